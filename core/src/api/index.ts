@@ -1,0 +1,5 @@
+export * from './account';
+export * from './analysis';
+export * from './clinic';
+export * from './errors';
+export * from './sync';

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { idSchema, patientSchema, visitSchema } from '../records';
+
+export const MAX_SYNC_PAGE_SIZE = 500;
+
+/** A record at its server revision. A null record is a tombstone. */
+export interface SyncRow<TRecord> {
+  id: string;
+  revision: number;
+  record: TRecord | null;
+}
+
+/** The response of GET /patients and GET /visits: rows changed after the request's cursor. */
+export interface PullResponse<TRecord> {
+  rows: SyncRow<TRecord>[];
+  cursor: number;
+  hasMore: boolean;
+}
+
+/** A write based on baseRevision, which is 0 for a new record. A null record is a deletion. */
+export interface SyncChange<TRecord> {
+  id: string;
+  baseRevision: number;
+  record: TRecord | null;
+}
+
+export type PushResult<TRecord> =
+  | { id: string; outcome: 'accepted'; revision: number }
+  | { id: string; outcome: 'stale'; current: SyncRow<TRecord> }
+  | { id: string; outcome: 'rejected'; code: string; message: string };
+
+/** The response of PUT /patients and PUT /visits: one result per change, in request order. */
+export interface PushResponse<TRecord> {
+  results: PushResult<TRecord>[];
+}
+
+export interface SyncSchemas<TRecord> {
+  record: z.ZodType<TRecord>;
+  pullResponse: z.ZodType<PullResponse<TRecord>>;
+  pushResponse: z.ZodType<PushResponse<TRecord>>;
+}
+
+const revisionSchema = z.int().min(0);
+
+export const pullQuerySchema = z.object({
+  cursor: z.coerce.number().int().min(0).default(0),
+  limit: z.coerce.number().int().min(1).max(MAX_SYNC_PAGE_SIZE).default(MAX_SYNC_PAGE_SIZE),
+});
+
+/** Each record is validated separately, so that an invalid one does not block its page. */
+export const pushRequestSchema = z.object({
+  changes: z
+    .array(z.object({ id: idSchema, baseRevision: revisionSchema, record: z.unknown() }))
+    .max(MAX_SYNC_PAGE_SIZE),
+});
+
+function createSyncSchemas<TRecord>(record: z.ZodType<TRecord>): SyncSchemas<TRecord> {
+  const row = z.object({ id: idSchema, revision: revisionSchema, record: record.nullable() });
+  const result = z.discriminatedUnion('outcome', [
+    z.object({ id: idSchema, outcome: z.literal('accepted'), revision: revisionSchema }),
+    z.object({ id: idSchema, outcome: z.literal('stale'), current: row }),
+    z.object({
+      id: idSchema,
+      outcome: z.literal('rejected'),
+      code: z.string(),
+      message: z.string(),
+    }),
+  ]);
+  return {
+    record,
+    pullResponse: z.object({ rows: z.array(row), cursor: revisionSchema, hasMore: z.boolean() }),
+    pushResponse: z.object({ results: z.array(result) }),
+  };
+}
+
+export const patientSyncSchemas = createSyncSchemas(patientSchema);
+export const visitSyncSchemas = createSyncSchemas(visitSchema);

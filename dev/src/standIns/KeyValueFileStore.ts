@@ -1,0 +1,50 @@
+import type { FileStore } from '@/services/files/FileStore';
+
+/** The subset of Map that a backing store implements, synchronously or not. */
+export interface FileEntries {
+  get(path: string): Promise<Uint8Array | undefined> | Uint8Array | undefined;
+  set(path: string, bytes: Uint8Array): unknown;
+  delete(path: string): unknown;
+  keys(): Promise<Iterable<string>> | Iterable<string>;
+  clear(): unknown;
+}
+
+/** A FileStore on a key-value store: a Map in tests, IndexedDB in a browser. */
+export class KeyValueFileStore implements FileStore {
+  constructor(private readonly entries: FileEntries = new Map<string, Uint8Array>()) {}
+
+  async hasFile(path: string): Promise<boolean> {
+    return (await this.entries.get(path)) !== undefined;
+  }
+
+  async readBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {
+    const bytes = await this.entries.get(path);
+    if (bytes === undefined) throw new Error(`file does not exist: ${path}`);
+    return new Uint8Array(bytes);
+  }
+
+  async writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+    await this.entries.set(path, new Uint8Array(bytes));
+  }
+
+  async deleteFile(path: string): Promise<void> {
+    await this.entries.delete(path);
+  }
+
+  async listFiles(directoryPath: string): Promise<string[]> {
+    const paths = [...(await this.entries.keys())];
+    return paths.filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
+  async getUri(path: string): Promise<string> {
+    return URL.createObjectURL(new Blob([await this.readBytes(path)]));
+  }
+
+  async createUploadPart(path: string, mimeType: string): Promise<Blob> {
+    return new Blob([await this.readBytes(path)], { type: mimeType });
+  }
+
+  async deleteAll(): Promise<void> {
+    await this.entries.clear();
+  }
+}

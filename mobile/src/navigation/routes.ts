@@ -1,0 +1,28 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Site } from '@thrum/core/records';
+
+export type RouteParams = {
+  Patients: undefined;
+  /** Adds a patient when patientId is absent. */
+  PatientForm: { patientId?: string };
+  PatientDetail: { patientId: string };
+  Stethoscope: undefined;
+  /** Without visitId, the first saved recording creates the visit. */
+  Record: { patientId: string; visitId?: string; site?: Site; noiseCancel?: boolean };
+  ReviewRecording: { visitId: string; recordingId: string };
+  AnalysisResult: { visitId: string; recordingId: string };
+  Compare: { visitId: string; recordingId: string };
+  VisitDetail: { visitId: string };
+  EditVisit: { visitId: string };
+  /** Starts a new report when reportId is absent. */
+  ReportBuilder: { visitId: string; reportId?: string };
+  Settings: undefined;
+  Profile: undefined;
+  Members: undefined;
+  AboutAnalysis: undefined;
+};
+
+export type ScreenProps<TRoute extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  TRoute
+>;

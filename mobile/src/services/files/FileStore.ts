@@ -1,0 +1,27 @@
+/** React Native's FormData streams a file that is described by these three fields. */
+export interface NativeUploadPart {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+/** One account's file directory. Every path is relative to it, such as audio/ID.wav. */
+export interface FileStore {
+  hasFile(path: string): Promise<boolean>;
+  readBytes(path: string): Promise<Uint8Array>;
+  /** Creates parent directories. A failed write leaves no partial file at path. */
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Succeeds when the file does not exist. */
+  deleteFile(path: string): Promise<void>;
+  /** Returns the paths of all files under directoryPath, at any depth. */
+  listFiles(directoryPath: string): Promise<string[]>;
+  /** Returns an absolute URI. It must not be stored: the iOS container path changes on update. */
+  getUri(path: string): Promise<string>;
+  /** Returns a value for FormData.append. */
+  createUploadPart(path: string, mimeType: string): Promise<NativeUploadPart | Blob>;
+  /** Removes the account's directory. */
+  deleteAll(): Promise<void>;
+}
+
+/** Holds playback renders and copies for sharing. It is emptied when the account opens. */
+export const TEMPORARY_DIRECTORY = 'temporary';
