@@ -1,0 +1,25 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import type { PdfPrinter } from './PdfPrinter';
+
+/** In points. expo-print defaults to US Letter. */
+const A4_SIZE = { width: 595.28, height: 841.89 };
+
+export const expoPdfPrinter: PdfPrinter = {
+  async printToPdf(html) {
+    const { uri } = await printToFileAsync({
+      html,
+      ...A4_SIZE,
+      margins: { top: 0, right: 0, bottom: 0, left: 0 },
+      // Android otherwise applies the system font scale, which would overflow the pages.
+      textZoom: 100,
+    });
+    const file = new File(uri);
+    try {
+      return await file.bytes();
+    } finally {
+      // The cache is outside the account's directory, so deleting a patient would not reach it.
+      file.delete();
+    }
+  },
+};

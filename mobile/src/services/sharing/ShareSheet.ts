@@ -1,0 +1,14 @@
+export type SharedFileType = 'pdf' | 'wav';
+
+export interface SharedFile {
+  uri: string;
+  /** The name that the recipient sees, extension included. */
+  fileName: string;
+  type: SharedFileType;
+}
+
+/** The system share sheet. */
+export interface ShareSheet {
+  /** Resolves when the sheet closes. Neither platform reports whether the file was sent. */
+  open(file: SharedFile): Promise<void>;
+}

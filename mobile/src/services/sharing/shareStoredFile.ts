@@ -1,0 +1,31 @@
+import { TEMPORARY_DIRECTORY, type FileStore } from '../files/FileStore';
+import type { SharedFileType, ShareSheet } from './ShareSheet';
+
+interface StoredFile {
+  /** Relative to the account's file directory. */
+  path: string;
+  /** Arbitrary text from which the file name is derived. */
+  title: string;
+  type: SharedFileType;
+}
+
+/** A letter or digit of any script, followed by letters, digits and combining marks. */
+const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+
+/** Joins the words of title with hyphens, which drops separators, dots and control characters. */
+function createFileName(title: string, type: SharedFileType): string {
+  const words = title.replace(/['’]/g, '').match(WORD_PATTERN) ?? ['Thrum'];
+  return `${words.join('-')}.${type}`;
+}
+
+/** Shares a renamed copy, because both platforms take the shared name from the file itself. */
+export async function shareStoredFile(
+  files: FileStore,
+  shareSheet: ShareSheet,
+  { path, title, type }: StoredFile,
+): Promise<void> {
+  const fileName = createFileName(title, type);
+  const copyPath = `${TEMPORARY_DIRECTORY}/${fileName}`;
+  await files.writeBytes(copyPath, await files.readBytes(path));
+  await shareSheet.open({ uri: await files.getUri(copyPath), fileName, type });
+}
