@@ -3,6 +3,9 @@ import { idSchema, patientSchema, visitSchema } from '../records';
 
 export const MAX_SYNC_PAGE_SIZE = 500;
 
+/** Limits the body of a push, and the records of a pull, in UTF-8 bytes. */
+export const MAX_SYNC_PAGE_BYTES = 4 * 1024 * 1024;
+
 /** A record at its server revision. A null record is a tombstone. */
 export interface SyncRow<TRecord> {
   id: string;
@@ -24,8 +27,9 @@ export interface SyncChange<TRecord> {
   record: TRecord | null;
 }
 
+/** An accepted result has a record only when the server stored a corrected version of the change. */
 export type PushResult<TRecord> =
-  | { id: string; outcome: 'accepted'; revision: number }
+  | { id: string; outcome: 'accepted'; revision: number; record?: TRecord }
   | { id: string; outcome: 'stale'; current: SyncRow<TRecord> }
   | { id: string; outcome: 'rejected'; code: string; message: string };
 
@@ -57,7 +61,12 @@ export const pushRequestSchema = z.object({
 function createSyncSchemas<TRecord>(record: z.ZodType<TRecord>): SyncSchemas<TRecord> {
   const row = z.object({ id: idSchema, revision: revisionSchema, record: record.nullable() });
   const result = z.discriminatedUnion('outcome', [
-    z.object({ id: idSchema, outcome: z.literal('accepted'), revision: revisionSchema }),
+    z.object({
+      id: idSchema,
+      outcome: z.literal('accepted'),
+      revision: revisionSchema,
+      record: record.optional(),
+    }),
     z.object({ id: idSchema, outcome: z.literal('stale'), current: row }),
     z.object({
       id: idSchema,
