@@ -1,0 +1,47 @@
+import { compareByCreation, getVisitResult } from '@thrum/core/clinical';
+import {
+  acvimStageSchema,
+  analysisSchema,
+  levineGradeSchema,
+  recordingSchema,
+  WAVEFORM_PEAK_SEC,
+  type Analysis,
+  type Recording,
+  type Visit,
+} from '@thrum/core/records';
+import { z } from 'zod';
+
+const traceSchema = z.object({
+  ...recordingSchema.pick({ waveformPeaks: true, waveformStartSec: true }).shape,
+  ...analysisSchema.pick({ beats: true, murmurTiming: true }).shape,
+});
+
+/** What a list shows of a visit. It is stored with the visit, so that lists parse no aggregate. */
+export const visitSummarySchema = z.object({
+  result: z.object({ grade: levineGradeSchema, stage: acvimStageSchema }).nullable(),
+  /** Of the loudest site, or else the newest recording. Beat times are offsets in the recording. */
+  trace: traceSchema.nullable(),
+});
+export type VisitSummary = z.infer<typeof visitSummarySchema>;
+
+function getTrace(recording: Recording, analysis?: Analysis): VisitSummary['trace'] {
+  const { waveformPeaks, waveformStartSec } = recording;
+  const endSec = waveformStartSec + waveformPeaks.length * WAVEFORM_PEAK_SEC;
+  // A continuous murmur spans two beats, so one beat on each side of the excerpt is included.
+  const beats = (analysis?.beats ?? []).filter(
+    (_beat, index, allBeats) =>
+      (allBeats[index + 1]?.s1StartSec ?? Infinity) > waveformStartSec &&
+      (allBeats[index - 1]?.s1StartSec ?? 0) < endSec,
+  );
+  return { waveformPeaks, waveformStartSec, beats, murmurTiming: analysis?.murmurTiming ?? null };
+}
+
+export function summarizeVisit(visit: Visit): VisitSummary {
+  const result = getVisitResult(visit);
+  if (result !== null) {
+    const { grade, stage, loudest } = result;
+    return { result: { grade, stage }, trace: getTrace(loudest.recording, loudest.analysis) };
+  }
+  const newestRecording = [...visit.recordings].sort(compareByCreation).at(-1);
+  return { result: null, trace: newestRecording ? getTrace(newestRecording) : null };
+}
