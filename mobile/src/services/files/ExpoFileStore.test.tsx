@@ -1,0 +1,65 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { ExpoFileStore } from './ExpoFileStore';
+
+const BYTES = Uint8Array.of(1, 2, 3);
+const files = new ExpoFileStore('user-1');
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await files.deleteAll();
+});
+
+describe('ExpoFileStore', () => {
+  it('reads the bytes that it wrote', async () => {
+    await files.writeBytes('audio/a.wav', BYTES);
+
+    expect(await files.readBytes('audio/a.wav')).toEqual(BYTES);
+  });
+
+  it('replaces an existing file', async () => {
+    await files.writeBytes('audio/a.wav', Uint8Array.of(9));
+    await files.writeBytes('audio/a.wav', BYTES);
+
+    expect(await files.readBytes('audio/a.wav')).toEqual(BYTES);
+  });
+
+  it('keeps the previous content when a write fails', async () => {
+    await files.writeBytes('audio/a.wav', BYTES);
+    jest.spyOn(File.prototype, 'write').mockRejectedValue(new Error('No space left on device'));
+
+    await expect(files.writeBytes('audio/a.wav', Uint8Array.of(9))).rejects.toThrow('No space');
+    expect(await files.readBytes('audio/a.wav')).toEqual(BYTES);
+  });
+
+  it('lists nested files by relative path', async () => {
+    await files.writeBytes('reports/one/report.pdf', BYTES);
+
+    expect(await files.listFiles('reports')).toEqual(['reports/one/report.pdf']);
+  });
+
+  it('hides the files of another account', async () => {
+    await files.writeBytes('audio/a.wav', BYTES);
+
+    expect(await new ExpoFileStore('user-2').hasFile('audio/a.wav')).toBe(false);
+  });
+
+  it('creates an upload part with uri, name and type', async () => {
+    expect(await files.createUploadPart('audio/a.wav', 'audio/wav')).toEqual({
+      uri: `${Paths.document.uri}accounts/user-1/audio/a.wav`,
+      name: 'a.wav',
+      type: 'audio/wav',
+    });
+  });
+
+  it('resolves a stored path after the container path changes', async () => {
+    await files.writeBytes('audio/a.wav', BYTES);
+    const newContainer = new Directory(Paths.cache, 'new-container');
+    newContainer.create();
+    await new Directory(Paths.document, 'accounts').move(newContainer);
+    jest.spyOn(Paths, 'document', 'get').mockReturnValue(newContainer);
+
+    const uri = await new ExpoFileStore('user-1').getUri('audio/a.wav');
+
+    expect(await new File(uri).bytes()).toEqual(BYTES);
+  });
+});
