@@ -1,0 +1,50 @@
+import { createFilterChain, type AudioSettings, type FilterSettings } from './filterRecording';
+import { applyGain } from './gain';
+import { createResampler } from './resampling/resample';
+import { concatenateSamples, STORED_SAMPLE_RATE_HZ } from './samples';
+import { SignalQualityMeter, type SignalQuality } from './SignalQualityMeter';
+import type { StreamProcessor } from './StreamProcessor';
+
+interface LiveOutput {
+  /** Resampled to STORED_SAMPLE_RATE_HZ and otherwise unprocessed. */
+  storedSamples: Float32Array;
+  /** storedSamples with the settings applied; noise cancellation delays them by up to 52 ms. */
+  displaySamples: Float32Array;
+  quality: SignalQuality;
+}
+
+/** Processes the buffers of one capture stream. Settings may change between buffers. */
+export class LiveProcessor {
+  private readonly resampler: StreamProcessor;
+  private readonly qualityMeter: SignalQualityMeter;
+  private filter: (FilterSettings & { chain: StreamProcessor }) | null = null;
+
+  constructor(inputRateHz: number) {
+    this.resampler = createResampler(inputRateHz, STORED_SAMPLE_RATE_HZ);
+    this.qualityMeter = new SignalQualityMeter(inputRateHz);
+  }
+
+  process(samples: Float32Array, settings: AudioSettings): LiveOutput {
+    const storedSamples = this.resampler.process(samples);
+    return {
+      storedSamples,
+      displaySamples: applyGain(this.filterSamples(storedSamples, settings), settings.gain),
+      quality: this.qualityMeter.addSamples(samples),
+    };
+  }
+
+  /** Ends the stream and returns the stored samples that the resampler still holds. */
+  flush(): Float32Array {
+    return this.resampler.flush();
+  }
+
+  private filterSamples(samples: Float32Array, settings: FilterSettings): Float32Array {
+    const { filterMode, noiseCancel } = settings;
+    if (this.filter?.filterMode === filterMode && this.filter.noiseCancel === noiseCancel) {
+      return this.filter.chain.process(samples);
+    }
+    const remainder = this.filter?.chain.flush() ?? new Float32Array();
+    this.filter = { filterMode, noiseCancel, chain: createFilterChain(settings) };
+    return concatenateSamples([remainder, this.filter.chain.process(samples)]);
+  }
+}

@@ -1,0 +1,55 @@
+import type { FilterMode } from '../records/recording';
+import { STORED_SAMPLE_RATE_HZ } from './samples';
+import { chainProcessors, type StreamProcessor } from './StreamProcessor';
+
+const HIGH_PASS_CUTOFF_HZ = 25;
+const HEART_LOW_PASS_CUTOFF_HZ = 600;
+/** Q factors of the two sections of a fourth-order Butterworth filter. */
+const BUTTERWORTH_Q_FACTORS = [0.5411961, 1.306563];
+
+type PassType = 'lowPass' | 'highPass';
+
+/** A second-order section in direct form II, started in the steady state of its first sample. */
+function createBiquad(type: PassType, cutoffHz: number, qFactor: number): StreamProcessor {
+  const warped = Math.tan((Math.PI * cutoffHz) / STORED_SAMPLE_RATE_HZ);
+  const normalization = 1 / (1 + warped / qFactor + warped ** 2);
+  const coefficients = {
+    scale: type === 'lowPass' ? warped ** 2 * normalization : normalization,
+    feedforward1: type === 'lowPass' ? 2 : -2,
+    feedback1: 2 * (warped ** 2 - 1) * normalization,
+    feedback2: (1 - warped / qFactor + warped ** 2) * normalization,
+  };
+  let delayLine: [number, number] | undefined;
+
+  function process(samples: Float32Array): Float32Array {
+    const { length } = samples;
+    if (length === 0) return samples;
+    const { scale, feedforward1, feedback1, feedback2 } = coefficients;
+    const steadyState = samples[0] / (1 + feedback1 + feedback2);
+    let [delayed1, delayed2] = delayLine ?? [steadyState, steadyState];
+    const output = new Float32Array(length);
+    for (let index = 0; index < length; index++) {
+      const current = samples[index] - feedback1 * delayed1 - feedback2 * delayed2;
+      output[index] = scale * (current + feedforward1 * delayed1 + delayed2);
+      delayed2 = delayed1;
+      delayed1 = current;
+    }
+    delayLine = [delayed1, delayed2];
+    return output;
+  }
+
+  return { process, flush: () => new Float32Array() };
+}
+
+function createButterworthSections(type: PassType, cutoffHz: number): StreamProcessor[] {
+  return BUTTERWORTH_Q_FACTORS.map((qFactor) => createBiquad(type, cutoffHz, qFactor));
+}
+
+/** For STORED_SAMPLE_RATE_HZ. heart passes 25–600 Hz; wide passes everything above 25 Hz. */
+export function createFilter(filterMode: FilterMode): StreamProcessor {
+  const sections = createButterworthSections('highPass', HIGH_PASS_CUTOFF_HZ);
+  if (filterMode === 'heart') {
+    sections.push(...createButterworthSections('lowPass', HEART_LOW_PASS_CUTOFF_HZ));
+  }
+  return chainProcessors(sections);
+}

@@ -1,0 +1,22 @@
+export { AudioInputError } from './AudioInputError';
+export { computeSpectrogram, SPECTROGRAM_MAX_HZ, type Spectrogram } from './computeSpectrogram';
+export { extractWaveformPeaks, findTypicalExcerpt } from './extractWaveformPeaks';
+export { filterRecording, type AudioSettings } from './filterRecording';
+export { applyGain } from './gain';
+export { LiveProcessor } from './LiveProcessor';
+export { cancelNoise } from './noise/cancelNoise';
+export { renderPlaybackWav } from './renderPlaybackWav';
+export { createResampler, resample } from './resampling/resample';
+export {
+  concatenateSamples,
+  getPeak,
+  getQuantile,
+  getRms,
+  STORED_SAMPLE_RATE_HZ,
+  type PcmAudio,
+} from './samples';
+export type { SignalQuality } from './SignalQualityMeter';
+export { decodeWav } from './wav/decodeWav';
+export { encodeWav } from './wav/encodeWav';
+export { importWav } from './wav/importWav';
+export { assertImportSize, readWavHeader } from './wav/readWavHeader';

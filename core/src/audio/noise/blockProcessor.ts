@@ -1,0 +1,34 @@
+import { concatenateSamples } from '../samples';
+import type { StreamProcessor } from '../StreamProcessor';
+
+/**
+ * Adapts transformBlock, which overwrites blockLength samples with output that is delayed by
+ * delayLength, to a stream with no delay and the same length as its input.
+ */
+export function createBlockProcessor(
+  blockLength: number,
+  delayLength: number,
+  transformBlock: (block: Float32Array) => void,
+): StreamProcessor {
+  let pending: Float32Array = new Float32Array();
+  let remainingDelay = delayLength;
+
+  function process(chunk: Float32Array): Float32Array {
+    const samples = concatenateSamples([pending, chunk]);
+    const readyLength = samples.length - (samples.length % blockLength);
+    for (let offset = 0; offset < readyLength; offset += blockLength) {
+      transformBlock(samples.subarray(offset, offset + blockLength));
+    }
+    pending = samples.subarray(readyLength);
+    const skippedLength = Math.min(remainingDelay, readyLength);
+    remainingDelay -= skippedLength;
+    return samples.subarray(skippedLength, readyLength);
+  }
+
+  function flush(): Float32Array {
+    const remainingLength = pending.length + delayLength - remainingDelay;
+    return process(new Float32Array(blockLength + delayLength)).subarray(0, remainingLength);
+  }
+
+  return { process, flush };
+}

@@ -1,0 +1,26 @@
+import { chainProcessors, processToEnd, type StreamProcessor } from '../StreamProcessor';
+import { createHalfRateDecimator } from './halfBand';
+import { createSincResampler } from './sincResampler';
+
+/** The response is flat, and aliases are at least 60 dB down, up to 0.45 of the lower rate. */
+export function createResampler(inputRateHz: number, outputRateHz: number): StreamProcessor {
+  if (![inputRateHz, outputRateHz].every((rateHz) => Number.isFinite(rateHz) && rateHz > 0)) {
+    throw new RangeError(
+      `inputRateHz and outputRateHz must be positive, received ${inputRateHz} and ${outputRateHz}`,
+    );
+  }
+  // The sinc stage's cost is proportional to its input rate, so cheap stages lower it first.
+  const stages: StreamProcessor[] = [];
+  let rateHz = inputRateHz;
+  for (; rateHz >= 4 * outputRateHz; rateHz /= 2) stages.push(createHalfRateDecimator());
+  if (rateHz !== outputRateHz) stages.push(createSincResampler(rateHz, outputRateHz));
+  return chainProcessors(stages);
+}
+
+export function resample(
+  samples: Float32Array,
+  inputRateHz: number,
+  outputRateHz: number,
+): Float32Array {
+  return processToEnd(createResampler(inputRateHz, outputRateHz), samples);
+}

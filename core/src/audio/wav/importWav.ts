@@ -1,0 +1,74 @@
+import { MAX_GAIN, MIN_GAIN } from '../../records/limits';
+import { LIMITER_THRESHOLD } from '../gain';
+import { createResampler } from '../resampling/resample';
+import {
+  concatenateSamples,
+  getBlockPeaks,
+  getMean,
+  getPeak,
+  getQuantile,
+  rescaleInPlace,
+  STORED_SAMPLE_RATE_HZ,
+} from '../samples';
+import { findLoudestChannel, readChannel } from './decodeWav';
+import { readWavHeader, type WavHeader } from './readWavHeader';
+
+/** Audio converted between two onProgress calls. */
+const STEP_SEC = 0.5;
+/** Share of the progress range that resampling takes; the rest is level adjustment. */
+const RESAMPLING_PROGRESS_SHARE = 0.97;
+/** The peak is moved into this range, where 16-bit storage neither clips nor quantizes coarsely. */
+const MIN_STORED_PEAK = 0.25;
+const MAX_STORED_PEAK = 0.98;
+/** Below the 24-bit quantization step, a peak is rounding error of digital silence. */
+const SILENCE_PEAK = 2 ** -23;
+
+type ProgressCallback = (fraction: number) => Promise<void> | void;
+
+interface ImportedAudio {
+  /** At STORED_SAMPLE_RATE_HZ. */
+  samples: Float32Array;
+  /** The integer gain that brings a typical beat closest to the limiter from below. */
+  gain: number;
+}
+
+async function resampleInSteps(
+  header: WavHeader,
+  onProgress: ProgressCallback,
+): Promise<Float32Array> {
+  const channelIndex = findLoudestChannel(header);
+  const resampler = createResampler(header.sampleRateHz, STORED_SAMPLE_RATE_HZ);
+  const stepFrameCount = Math.round(STEP_SEC * header.sampleRateHz);
+  const chunks: Float32Array[] = [];
+  for (let frameIndex = 0; frameIndex < header.frameCount; frameIndex += stepFrameCount) {
+    await onProgress((RESAMPLING_PROGRESS_SHARE * frameIndex) / header.frameCount);
+    const frameCount = Math.min(stepFrameCount, header.frameCount - frameIndex);
+    chunks.push(resampler.process(readChannel(header, channelIndex, frameIndex, frameCount)));
+  }
+  return concatenateSamples([...chunks, resampler.flush()]);
+}
+
+/**
+ * Converts a WAV file for storage, in short steps. onProgress receives the completed fraction
+ * and is awaited between steps, so it can yield to the event loop. Rejects with AudioInputError.
+ */
+export async function importWav(
+  bytes: Uint8Array,
+  onProgress: ProgressCallback,
+): Promise<ImportedAudio> {
+  const samples = await resampleInSteps(readWavHeader(bytes), onProgress);
+
+  await onProgress(RESAMPLING_PROGRESS_SHARE);
+  rescaleInPlace(samples, getMean(samples), 1);
+
+  await onProgress((RESAMPLING_PROGRESS_SHARE + 1) / 2);
+  const peaksPerSecond = getBlockPeaks(samples, STORED_SAMPLE_RATE_HZ);
+  const peak = getPeak(peaksPerSecond);
+  const storedPeak = Math.min(Math.max(peak, MIN_STORED_PEAK), MAX_STORED_PEAK);
+  const scale = peak < SILENCE_PEAK ? 0 : storedPeak / peak;
+  rescaleInPlace(samples, 0, scale);
+
+  await onProgress(1);
+  const gain = Math.floor(LIMITER_THRESHOLD / (getQuantile(peaksPerSecond, 0.75) * scale));
+  return { samples, gain: Math.min(Math.max(gain, MIN_GAIN), MAX_GAIN) };
+}
