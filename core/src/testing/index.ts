@@ -1,1 +1,2 @@
 export * from './recordFixtures';
+export * from './seededRandom';

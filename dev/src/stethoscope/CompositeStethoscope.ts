@@ -1,0 +1,66 @@
+import type {
+  Stethoscope,
+  StethoscopeState,
+  StreamListener,
+} from '@/services/stethoscope/Stethoscope';
+import { FAKE_INPUT } from './FakeStethoscope';
+
+type StateListener = (state: StethoscopeState) => void;
+
+/** Adds the fake's input to a real stethoscope's list, and delegates to the one last chosen. */
+export class CompositeStethoscope implements Stethoscope {
+  private readonly real: Stethoscope;
+  private readonly fake: Stethoscope;
+  private readonly listeners = new Set<StateListener>();
+  private selected: Stethoscope;
+  private state: StethoscopeState;
+
+  constructor(real: Stethoscope, fake: Stethoscope) {
+    this.real = real;
+    this.fake = fake;
+    this.selected = real;
+    this.state = this.mergeStates();
+    real.subscribe(() => this.publishState());
+    fake.subscribe(() => this.publishState());
+  }
+
+  readonly getState = (): StethoscopeState => this.state;
+
+  readonly subscribe = (listener: StateListener): (() => void) => {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  };
+
+  async search(): Promise<void> {
+    await Promise.all([this.real.search(), this.fake.search()]);
+  }
+
+  connect(inputId: string): Promise<boolean> {
+    this.selected = inputId === FAKE_INPUT.id ? this.fake : this.real;
+    const connection = this.selected.connect(inputId);
+    this.publishState();
+    return connection;
+  }
+
+  startStream(listener: StreamListener): () => void {
+    return this.selected.startStream(listener);
+  }
+
+  private mergeStates(): StethoscopeState {
+    const { inputs, isSearching, isBluetoothOff, nearbyDeviceNames } = this.real.getState();
+    return {
+      ...this.selected.getState(),
+      inputs: [...inputs, ...this.fake.getState().inputs],
+      isSearching,
+      isBluetoothOff,
+      nearbyDeviceNames,
+    };
+  }
+
+  private publishState(): void {
+    this.state = this.mergeStates();
+    for (const listener of this.listeners) listener(this.state);
+  }
+}
