@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii, sizes, spacing } from '@/theme/layout';
+import { Icon } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface CheckboxProps {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      haptic="selection"
+      feedback="opacity"
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}
+    >
+      <View style={[styles.box, isChecked && styles.checked]}>
+        {isChecked && <Icon name="checkmark" size={18} color="onPrimary" />}
+      </View>
+      <Text style={styles.label}>{label}</Text>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  box: {
+    width: sizes.checkbox,
+    height: sizes.checkbox,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.segment,
+    borderWidth: 1.5,
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.surface,
+  },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flex: 1 },
+}));

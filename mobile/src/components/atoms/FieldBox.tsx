@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { borderWidths, radii, sizes } from '@/theme/layout';
+
+interface FieldBoxProps {
+  isFocused?: boolean;
+  hasError?: boolean;
+  minHeight?: number;
+  children: ReactNode;
+}
+
+/** The bordered row that holds an input and its accessories. */
+export function FieldBox({
+  isFocused = false,
+  hasError = false,
+  minHeight = sizes.field,
+  children,
+}: FieldBoxProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.box, { minHeight }, isFocused && styles.focused, hasError && styles.invalid]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.field,
+    borderWidth: borderWidths.regular,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+}));

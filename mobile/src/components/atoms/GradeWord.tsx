@@ -1,0 +1,22 @@
+import { getGradeWord } from '@thrum/core/clinical';
+import type { ReactElement } from 'react';
+import { getGradeColors } from '@/theme/gradeColors';
+import { COMPACT_MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
+import { Text } from './Text';
+
+interface GradeWordProps {
+  grade: number | null;
+  variant?: TextVariant;
+}
+
+export function GradeWord({ grade, variant = 'captionStrong' }: GradeWordProps): ReactElement {
+  return (
+    <Text
+      variant={variant}
+      color={getGradeColors(grade).word}
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+    >
+      {getGradeWord(grade)}
+    </Text>
+  );
+}

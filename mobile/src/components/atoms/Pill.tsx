@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { borderWidths, radii, sizes, spacing } from '@/theme/layout';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface PillProps {
+  label: string;
+  count?: number;
+  /** When defined, the pill is a radio button; otherwise it is a plain button. */
+  isSelected?: boolean;
+  onPress: () => unknown;
+}
+
+export function Pill({ label, count, isSelected, onPress }: PillProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={count === undefined ? label : `${label}, ${count}`}
+      aria-checked={isSelected}
+      haptic="selection"
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.pill, isSelected && styles.selected]}>
+        <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'textPrimary'}>
+          {label}
+        </Text>
+        {count !== undefined && (
+          <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'accent'} isTabular>
+            {count}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  touchTarget: { paddingVertical: (sizes.touchTarget - sizes.pill) / 2 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.pill,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: borderWidths.regular,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,24 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme/layout';
+
+/** Sets buttons side by side, and stacks them when their labels do not fit on one line. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((button) => (
+          <View key={button.key} style={styles.cell}>
+            {button}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Labels narrower than minWidth get equal widths.
+  cell: { flexGrow: 1, minWidth: '35%' },
+});

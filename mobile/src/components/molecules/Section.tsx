@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme/layout';
+import { SectionLabel } from '../atoms/SectionLabel';
+
+interface SectionProps {
+  label: string;
+  children: ReactNode;
+}
+
+export function Section({ label, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionLabel>{label}</SectionLabel>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, marginTop: spacing.sm },
+});

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii, sizes, spacing } from '@/theme/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
+import { Pressable } from '../atoms/Pressable';
+import { Text } from '../atoms/Text';
+
+/** An inline track is drawn shorter than its segments' touch targets. */
+const INLINE_INSET = (sizes.touchTarget - sizes.inlineSegmentedControl) / 2;
+
+interface SegmentedControlProps<TValue extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: TValue; label: string }[];
+  value: TValue | null;
+  onChange: (value: TValue) => void;
+  /** An inline control sits at the end of a row and is as wide as its content. */
+  size?: 'regular' | 'inline';
+}
+
+export function SegmentedControl<TValue extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  size = 'regular',
+}: SegmentedControlProps<TValue>): ReactElement {
+  const styles = useStyles();
+  const isInline = size === 'inline';
+  const hasEqualWidths = !isInline && options.length === 2;
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.control}>
+      <View style={[styles.track, isInline && styles.inlineTrack]} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.target,
+              isInline && styles.inlineTarget,
+              hasEqualWidths && styles.equalWidth,
+            ]}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+                align="center"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  control: { flexDirection: 'row', paddingHorizontal: spacing.xs },
+  track: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.field,
+    backgroundColor: colors.track,
+  },
+  inlineTrack: { marginVertical: INLINE_INSET },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
+  inlineTarget: { minWidth: 76, paddingVertical: spacing.xs + INLINE_INSET },
+  equalWidth: { flexBasis: 0 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.segment,
+    overflow: 'hidden',
+  },
+  selected: { backgroundColor: colors.primary },
+}));

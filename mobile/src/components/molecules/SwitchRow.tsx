@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
+import { Icon } from '../atoms/Icon';
+import { Pressable } from '../atoms/Pressable';
+import { SwitchIndicator } from '../atoms/SwitchIndicator';
+import { Text } from '../atoms/Text';
+import { RowContent, type RowContentProps } from './RowContent';
+
+interface SwitchRowProps extends Pick<RowContentProps, 'size'> {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange?: (value: boolean) => void;
+  /** Disables the switch and says why, such as "Always on". */
+  lockedLabel?: string;
+  disabled?: boolean;
+}
+
+export function SwitchRow({
+  label,
+  description,
+  value,
+  onChange,
+  lockedLabel,
+  disabled = lockedLabel !== undefined,
+  size = 'compact',
+}: SwitchRowProps): ReactElement {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={lockedLabel ?? description}
+      disabled={disabled}
+      haptic="selection"
+      feedback="opacity"
+      onPress={() => onChange?.(!value)}
+    >
+      <RowContent
+        title={label}
+        subtitle={description}
+        size={size}
+        trailing={
+          <>
+            {lockedLabel !== undefined && (
+              <View style={styles.lock}>
+                <Icon name="lock-closed" size={14} color="textSecondary" />
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                >
+                  {lockedLabel}
+                </Text>
+              </View>
+            )}
+            <SwitchIndicator isOn={value} disabled={disabled} />
+          </>
+        }
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  lock: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme/layout';
+import { Button } from '../atoms/Button';
+import type { IconName } from '../atoms/Icon';
+import { IconTile } from '../atoms/IconTile';
+import { Text } from '../atoms/Text';
+import { ButtonRow } from '../molecules/ButtonRow';
+import { Overlay } from '../templates/Overlay';
+import { DialogPanel } from './DialogPanel';
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  /** Shows a spinner on the confirm button. */
+  isLoading?: boolean;
+  /** The dialog stays open until the caller sets isOpen to false or unmounts it. */
+  onConfirm: () => unknown;
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  icon = isDestructive ? 'trash-outline' : 'help-circle-outline',
+  isLoading,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement | null {
+  if (!isOpen) return null;
+
+  const actions = (
+    <ButtonRow>
+      <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        size="medium"
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Overlay onDismiss={onCancel}>
+      <DialogPanel label={title} actions={actions}>
+        <View style={styles.icon}>
+          <IconTile name={icon} tone={isDestructive ? 'danger' : 'accent'} size={48} />
+        </View>
+        <Text role="heading" variant="headline" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </DialogPanel>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { alignItems: 'center', marginBottom: spacing.xs },
+});

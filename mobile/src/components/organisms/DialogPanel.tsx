@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { borderWidths, radii, spacing } from '@/theme/layout';
+import { useOverlayContext } from '../hooks/useOverlayContext';
+import { OverlayProgressContext } from '../templates/overlayContexts';
+
+interface DialogPanelProps {
+  /** The accessible name. */
+  label: string;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+export function DialogPanel({ label, actions, children }: DialogPanelProps): ReactElement {
+  const styles = useStyles();
+  const progress = useOverlayContext(OverlayProgressContext);
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: interpolate(progress.get(), [0, 1], [0.94, 1]) }],
+  }));
+
+  return (
+    <Animated.View role="dialog" aria-label={label} style={[styles.panel, entranceStyle]}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {actions}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    alignSelf: 'center',
+    gap: spacing.xl,
+    width: '88%',
+    maxWidth: 380,
+    maxHeight: '85%',
+    marginVertical: 'auto',
+    padding: spacing.xxl,
+    borderRadius: radii.hero,
+    borderWidth: borderWidths.regular,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm },
+}));

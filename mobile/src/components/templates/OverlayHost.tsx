@@ -1,0 +1,61 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Toast, type ToastContent } from '../molecules/Toast';
+import {
+  SetOverlayEntryContext,
+  ShowToastContext,
+  type OverlayEntry,
+  type ShowToast,
+} from './overlayContexts';
+import { OverlayLayer } from './OverlayLayer';
+
+/** Draws sheets, dialogs and toasts above children, in the same native window. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const [entries, setEntries] = useState<OverlayEntry[]>([]);
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const activeEntry = entries.filter(({ isOpen }) => isOpen).at(-1);
+
+  const setEntry = useCallback((entry: OverlayEntry) => {
+    setEntries((current) =>
+      current.some(({ id }) => id === entry.id)
+        ? current.map((existing) => (existing.id === entry.id ? entry : existing))
+        : [...current, entry],
+    );
+  }, []);
+
+  const removeEntry = useCallback((entryId: string) => {
+    setEntries((current) => current.filter(({ id }) => id !== entryId));
+  }, []);
+
+  const showToast = useCallback<ShowToast>(
+    (message, tone = 'success') => setToast({ message, tone }),
+    [],
+  );
+  const hideToast = useCallback(() => setToast(null), []);
+
+  return (
+    <SetOverlayEntryContext value={setEntry}>
+      <ShowToastContext value={showToast}>
+        <View style={styles.fill}>
+          {/* Without collapsable, toggling aria-hidden would reparent the native screens. */}
+          <View collapsable={false} aria-hidden={activeEntry !== undefined} style={styles.fill}>
+            {children}
+          </View>
+          {entries.map((entry) => (
+            <OverlayLayer
+              key={entry.id}
+              entry={entry}
+              isActive={entry === activeEntry}
+              onExited={removeEntry}
+            />
+          ))}
+          {toast && <Toast content={toast} onExpired={hideToast} />}
+        </View>
+      </ShowToastContext>
+    </SetOverlayEntryContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { durationsMs } from '@/theme/motion';
+import { useKeyboardOffset } from '../hooks/useKeyboardOffset';
+import { OverlayProgressContext, type OverlayEntry } from './overlayContexts';
+
+interface OverlayLayerProps {
+  entry: OverlayEntry;
+  /** True for the topmost open layer, which alone receives input. */
+  isActive: boolean;
+  onExited: (id: string) => void;
+}
+
+export function OverlayLayer({ entry, isActive, onExited }: OverlayLayerProps): ReactElement {
+  const { id, content, isOpen, onDismiss } = entry;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardOffset = useKeyboardOffset();
+  const [hasLayout, setHasLayout] = useState(false);
+  const progress = useSharedValue(0);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  // Starting after the first layout keeps the cost of mounting out of the animation.
+  useEffect(() => {
+    if (!hasLayout) return;
+    const duration = isOpen ? durationsMs.overlayOpen : durationsMs.overlayClose;
+    progress.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
+  }, [hasLayout, isOpen, progress]);
+
+  useEffect(() => {
+    if (isOpen) return;
+    const timeoutId = setTimeout(() => onExited(id), durationsMs.overlayClose);
+    return () => clearTimeout(timeoutId);
+  }, [id, isOpen, onExited]);
+
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isActive) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isActive]);
+
+  /** Ignores taps during the entrance: the second half of a double tap lands on the scrim. */
+  function handleScrimPress(): void {
+    if (isActive && progress.get() === 1) onDismiss();
+  }
+
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isActive}
+      onAccessibilityEscape={onDismiss}
+      onLayout={() => setHasLayout(true)}
+      style={[styles.layer, { paddingTop: insets.top, paddingBottom: keyboardOffset }]}
+    >
+      <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
+        <Pressable focusable={false} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <OverlayProgressContext value={progress}>{content}</OverlayProgressContext>
+      {!isOpen && <View collapsable={false} style={styles.inputBlocker} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', elevation: 24 },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  inputBlocker: { position: 'absolute', inset: 0 },
+}));

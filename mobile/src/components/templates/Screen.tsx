@@ -1,0 +1,101 @@
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  Keyboard,
+  type ScrollViewInstance,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/layout';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
+import { Footer, MIN_FOOTER_BOTTOM_PADDING } from '../molecules/Footer';
+import { StatusLineContext } from './StatusLineContext';
+
+interface ScreenProps {
+  /** Usually a NavigationBar. */
+  header?: ReactNode;
+  /** Buttons pinned above the home bar or the keyboard. */
+  footer?: ReactNode;
+  hasDisclaimer?: boolean;
+  /** Drawn behind everything, including the status bar. */
+  backdrop?: ReactNode;
+  /** A fullBleed body has no padding and is meant for a list that scrolls itself. */
+  body?: 'scroll' | 'fixed' | 'fullBleed';
+  scrollRef?: Ref<ScrollViewInstance>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Owns the safe area, gutters and keyboard avoidance. It must start at the top of the window. */
+export function Screen({
+  header,
+  footer,
+  hasDisclaimer = false,
+  backdrop,
+  body = 'scroll',
+  scrollRef,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const statusLine = use(StatusLineContext);
+  const { isOverflowing, measurementProps } = useScrollOverflow();
+
+  const hasFooter = !!footer || hasDisclaimer;
+  const paddingBottom = hasFooter ? spacing.md : insets.bottom + spacing.lg;
+  const paddedStyle = [styles.content, { paddingBottom }, contentStyle];
+
+  return (
+    <KeyboardAvoidingView
+      // Edge-to-edge Android does not resize for the keyboard, so both platforms need padding.
+      behavior="padding"
+      // The keyboard may cover the footer's home bar padding.
+      keyboardVerticalOffset={Math.min(0, MIN_FOOTER_BOTTOM_PADDING - insets.bottom)}
+      style={styles.screen}
+    >
+      {backdrop}
+      <View style={{ paddingTop: insets.top }}>
+        {statusLine}
+        {header}
+      </View>
+      {body === 'scroll' ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          style={styles.body}
+          contentContainerStyle={paddedStyle}
+          {...measurementProps}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, body === 'fixed' ? paddedStyle : contentStyle]}>{children}</View>
+      )}
+      {hasFooter && (
+        <Footer
+          hasDisclaimer={hasDisclaimer}
+          hasBorder={body === 'scroll' ? isOverflowing : body === 'fullBleed'}
+        >
+          {footer}
+        </Footer>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.cardGap,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+}));

@@ -1,0 +1,22 @@
+import { createContext, type ReactNode } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+import type { ToastContent } from '../molecules/Toast';
+
+export interface OverlayEntry {
+  id: string;
+  content: ReactNode;
+  /** Called for a tap on the scrim, Android Back and the VoiceOver escape gesture. */
+  onDismiss: () => void;
+  /** False during the exit animation. */
+  isOpen: boolean;
+}
+
+/** Adds the entry, or replaces the one that has its id. */
+export const SetOverlayEntryContext = createContext<((entry: OverlayEntry) => void) | null>(null);
+
+/** Runs from 0 (hidden) to 1 (open) for the enclosing overlay. */
+export const OverlayProgressContext = createContext<SharedValue<number> | null>(null);
+
+export type ShowToast = (message: string, tone?: ToastContent['tone']) => void;
+
+export const ShowToastContext = createContext<ShowToast | null>(null);

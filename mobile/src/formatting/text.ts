@@ -1,0 +1,23 @@
+/** singularNoun must form its plural with "s". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count.toLocaleString('en')} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the non-empty details with middle dots. */
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+const HONORIFIC_PATTERN = /^(dr|prof|mr|mrs|ms|mx)\.?\s+/i;
+
+/** One initial is the name's first character. Two are a person's first and last initials. */
+export function getInitials(name: string, initialCount: 1 | 2): string {
+  const significantName = initialCount === 1 ? name : name.replace(HONORIFIC_PATTERN, '');
+  const initials = significantName
+    .trim()
+    .split(/\s+/)
+    .map(([firstCharacter = '']) => firstCharacter.toUpperCase());
+  return initialCount === 1 || initials.length === 1
+    ? initials[0]
+    : `${initials[0]}${initials.at(-1)}`;
+}

@@ -1,0 +1,17 @@
+/** Reanimated skips these animations when the system requests reduced motion. */
+export const durationsMs = {
+  press: 90,
+  toggle: 160,
+  entrance: 420,
+  entranceStagger: 45,
+  overlayOpen: 330,
+  overlayClose: 210,
+  skeletonPulse: 850,
+};
+
+export const PRESSED_SCALE = 0.96;
+export const PRESSED_OPACITY = 0.55;
+export const DISABLED_OPACITY = 0.4;
+
+/** Vertical travel of an entrance, in points. */
+export const ENTRANCE_OFFSET = 10;
