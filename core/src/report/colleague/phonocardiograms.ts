@@ -1,0 +1,59 @@
+import { FILTER_MODE_LABELS, SITE_LABELS } from '../../clinical';
+import { html, type Html } from '../../html';
+import { getTimeTicks } from '../../waveform';
+import { GRAPH_WINDOW, MAJOR_GRID_SEC, renderGrid, renderTrace } from '../graphs/traceShapes';
+import { createGraphTrace, type ReportAudio } from '../graphs/traceSource';
+import { CONTENT_WIDTH_PX, HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
+import { getGradeClass, renderHeading, renderSvg } from '../layout/elements';
+import type { RecordedSite } from '../reportContent';
+import { describeSiteGrade } from './siteTable';
+
+const STRIP_SIZE = { width: 600, height: 56 };
+/** A strip with its border and the gap below it. */
+const STRIP_PITCH_PX = STRIP_SIZE.height + 6;
+const TRACE_TOP_PX = 12;
+const TRACE_SIZE = { width: STRIP_SIZE.width, height: STRIP_SIZE.height - TRACE_TOP_PX - 2 };
+const TIME_AXIS_HEIGHT_PX = 12;
+const LABEL_MARGIN_PX = 9;
+
+function describeProcessing({ recording }: RecordedSite, audio: ReportAudio): string {
+  if (audio[recording.id] === undefined) return 'Envelope only';
+  const filterLabel = FILTER_MODE_LABELS[recording.filterMode];
+  return recording.noiseCancel ? `${filterLabel}, denoised` : `${filterLabel} filter`;
+}
+
+function renderStrip(site: RecordedSite, audio: ReportAudio): Html {
+  const siteLabel = SITE_LABELS[site.site];
+  const trace = createGraphTrace(site, audio, TRACE_SIZE);
+  const soundLabels = trace.soundMarkers
+    .filter(({ x }) => x >= LABEL_MARGIN_PX)
+    .slice(0, 2)
+    .map(({ sound, x }) => html`<text x="${x}" y="10">${sound}</text>`);
+  const shapes = html`${renderGrid(STRIP_SIZE)}${renderTrace(trace, TRACE_TOP_PX, 0.4)}${soundLabels}`;
+  return html`<div class="strip frame">
+    <div class="strip-label">
+      <h3>${siteLabel}</h3>
+      <b class="${getGradeClass(site.result?.grade ?? null)}">${describeSiteGrade(site)}</b>
+      <p class="muted">${describeProcessing(site, audio)}</p>
+    </div>
+    ${renderSvg(STRIP_SIZE.width, STRIP_SIZE.height, `${siteLabel} phonocardiogram`, shapes)}
+  </div>`;
+}
+
+function renderTimeAxis(): Html {
+  const originX = CONTENT_WIDTH_PX - STRIP_SIZE.width - 1;
+  const labels = getTimeTicks(GRAPH_WINDOW, STRIP_SIZE.width, 1).map(({ timeSec, x }) => {
+    const labelX = Math.min(originX + x, CONTENT_WIDTH_PX - LABEL_MARGIN_PX);
+    return html`<text x="${labelX}" y="10">${timeSec} s</text>`;
+  });
+  return renderSvg(CONTENT_WIDTH_PX, TIME_AXIS_HEIGHT_PX, 'Time in seconds', html`${labels}`);
+}
+
+export function createPhonocardiograms(sites: RecordedSite[], audio: ReportAudio): Block {
+  const caption = `Murmur in amber · Each excerpt scaled to its own peak · ${MAJOR_GRID_SEC} s per major line`;
+  const strips = sites.map((site) => renderStrip(site, audio));
+  return {
+    markup: html`${renderHeading('Phonocardiograms', caption)}${strips}${renderTimeAxis()}`,
+    heightPx: HEADING_HEIGHT_PX + sites.length * STRIP_PITCH_PX + TIME_AXIS_HEIGHT_PX,
+  };
+}

@@ -1,0 +1,11 @@
+export { getContentDigest } from './contentDigest';
+export { createAudioExcerpt, type ReportAudio } from './graphs/traceSource';
+export { DRAFT_LABEL } from './layout/pageFrame';
+export * from './renderReport';
+export {
+  getReportContent,
+  listRecordedSites,
+  type ReportContent,
+  type ReportSource,
+} from './reportContent';
+export * from './reportOptions';

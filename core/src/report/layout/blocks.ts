@@ -1,0 +1,26 @@
+import type { Html } from '../../html';
+
+/** A4 is 794 px wide, less two 44 px margins. */
+export const CONTENT_WIDTH_PX = 705;
+export const HALF_WIDTH_PX = 340;
+export const BLOCK_GAP_PX = 12;
+export const HEADING_HEIGHT_PX = 30;
+export const BODY_FONT_SIZE_PX = 13.3;
+export const BODY_LINE_HEIGHT_PX = 20;
+export const CAPTION_FONT_SIZE_PX = 11;
+export const CAPTION_LINE_HEIGHT_PX = 16;
+
+/** Markup that is never split across pages. */
+export interface Block {
+  markup: Html;
+  /** An upper bound of the rendered height. */
+  heightPx: number;
+}
+
+/** Users' text, which continues on as many pages as it needs. */
+export interface TextSection {
+  title: string;
+  text: string;
+}
+
+export type FlowItem = Block | TextSection;

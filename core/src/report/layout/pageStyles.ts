@@ -1,0 +1,106 @@
+import { html } from '../../html';
+import { BLOCK_GAP_PX, CONTENT_WIDTH_PX } from './blocks';
+import { PALETTE } from './palette';
+
+export const PAGE_STYLES = html`<style>
+  @page {
+    size: A4;
+    margin: 0;
+  }
+  .page {
+    width: 210mm;
+    background: ${PALETTE.paper};
+  }
+  .page + .page {
+    page-break-before: always;
+  }
+  @media screen {
+    .page + .page {
+      margin-top: 24px;
+    }
+  }
+  header {
+    display: flex;
+    align-items: center;
+    padding: 0 44px;
+    border-bottom: 3px solid ${PALETTE.accent};
+    background: ${PALETTE.ink};
+    color: ${PALETTE.onHeader};
+  }
+  header b,
+  header .icon,
+  .header-title {
+    color: ${PALETTE.paper};
+  }
+  .header-titles {
+    width: 380px;
+    margin: 0 auto 0 12px;
+  }
+  .header-title {
+    font-size: 21px;
+    font-weight: 800;
+    line-height: 28px;
+    letter-spacing: -0.4px;
+  }
+  .header-patient {
+    width: 240px;
+    font-size: 12px;
+    line-height: 18px;
+    text-align: right;
+  }
+  main,
+  footer {
+    box-sizing: content-box;
+    width: ${CONTENT_WIDTH_PX}px;
+    margin: 0 auto;
+  }
+  main {
+    padding: 20px 0 12px;
+  }
+  section + section {
+    margin-top: ${BLOCK_GAP_PX}px;
+  }
+  .disclaimer {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+    height: 50px;
+    padding: 0 12px 0 16px;
+    border-radius: 12px;
+    background: ${PALETTE.murmurPanel};
+    color: ${PALETTE.murmurText};
+    line-height: 18px;
+  }
+  .imaging-note {
+    font-size: 11px;
+    line-height: 15px;
+  }
+  .footer-line {
+    display: grid;
+    grid-template-columns: 300px 1fr 300px;
+    margin-top: 10px;
+    padding: 9px 0 4px;
+    border-top: 1px solid ${PALETTE.rule};
+  }
+  footer {
+    padding-bottom: 16px;
+  }
+  .footer-line b {
+    color: ${PALETTE.ink};
+  }
+  .footer-line .draft {
+    color: ${PALETTE.murmurText};
+    font-size: 12px;
+  }
+  .review-line {
+    display: flex;
+    align-items: center;
+    gap: 6px;
+  }
+  .page-number {
+    text-align: center;
+  }
+  .credit {
+    text-align: right;
+  }
+</style>`;

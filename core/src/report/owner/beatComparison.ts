@@ -1,0 +1,102 @@
+import { html, type Html } from '../../html';
+import type { Trace } from '../../waveform';
+import { createNormalBeatTrace } from '../graphs/normalBeat';
+import { renderTrace } from '../graphs/traceShapes';
+import { createCloseUpTrace, type ReportAudio } from '../graphs/traceSource';
+import type { Block } from '../layout/blocks';
+import { renderSvg } from '../layout/elements';
+import { PALETTE } from '../layout/palette';
+import type { RecordedSite } from '../reportContent';
+import { getInlineName, insertName } from './ownerWording';
+
+const TRACE_SIZE = { width: 312, height: 88 };
+const LABEL_HEIGHT_PX = 22;
+const FIGURE_HEIGHT_PX = TRACE_SIZE.height + 2 * LABEL_HEIGHT_PX;
+const CARD_HEIGHT_PX = FIGURE_HEIGHT_PX + 64;
+const SOUND_WORDS = { S1: 'lub', S2: 'dub' };
+const LABEL_CHARACTER_WIDTH_PX = 8;
+
+interface BeatCard {
+  title: Html;
+  dotColor: string;
+  trace: Trace;
+  gapLabels: Html[];
+  description: string;
+}
+
+/** Omits a label that the edge of the figure would cut. */
+function renderLabel(text: string, x: number, y: number, className: string): Html {
+  const marginPx = (text.length * LABEL_CHARACTER_WIDTH_PX) / 2;
+  const isInside = x >= marginPx && x <= TRACE_SIZE.width - marginPx;
+  return html`${isInside && html`<text class="${className}" x="${x}" y="${y}">${text}</text>`}`;
+}
+
+function renderGapLabel(text: string, x: number, className: string): Html {
+  return renderLabel(text, x, FIGURE_HEIGHT_PX - 7, className);
+}
+
+function renderCard({ title, dotColor, trace, gapLabels, description }: BeatCard): Html {
+  const bands = trace.murmurBands.map(
+    ({ x, width }) =>
+      html`<rect
+        x="${x}"
+        y="${LABEL_HEIGHT_PX}"
+        width="${width}"
+        height="${TRACE_SIZE.height}"
+        rx="5"
+      />`,
+  );
+  const soundLabels = trace.soundMarkers.map(({ sound, x }) =>
+    renderLabel(SOUND_WORDS[sound], x, LABEL_HEIGHT_PX - 5, 'muted'),
+  );
+  const shapes = html`<g fill="${PALETTE.murmurBand}">${bands}</g>
+    ${renderTrace(trace, LABEL_HEIGHT_PX, 1.4)}${soundLabels}${gapLabels}`;
+  return html`<div class="beat-card frame">
+    <h3><span class="dot" style="background: ${dotColor}"></span> ${title}</h3>
+    ${renderSvg(TRACE_SIZE.width, FIGURE_HEIGHT_PX, description, shapes)}
+    <p class="muted">${description}</p>
+  </div>`;
+}
+
+function renderNormalCard(): Html {
+  const trace = createNormalBeatTrace(TRACE_SIZE);
+  const gapLabels = trace.soundMarkers.flatMap(({ sound, x }, index, markers) =>
+    sound === 'S2' ? renderGapLabel('quiet', (markers[index - 1].x + x) / 2, 'tone-clear') : [],
+  );
+  return renderCard({
+    title: html`A normal heartbeat <span class="illustration-label caption">Illustration</span>`,
+    dotColor: PALETTE.clear,
+    trace,
+    gapLabels,
+    description: 'Two clear sounds with quiet between.',
+  });
+}
+
+function describeBeat({ result, analysis }: RecordedSite, trace: Trace): string {
+  if (!result?.murmurPresent) return 'We heard no whoosh between the sounds.';
+  if (trace.murmurBands.length === 0) return 'The murmur is not marked in this picture.';
+  return analysis?.murmurTiming === 'continuous'
+    ? 'A whoosh runs through the whole beat.'
+    : 'A whoosh fills the gap between them.';
+}
+
+export function createBeatComparison(
+  patientName: string,
+  site: RecordedSite,
+  audio: ReportAudio,
+): Block {
+  const trace = createCloseUpTrace(site, audio, TRACE_SIZE);
+  const patientCard = renderCard({
+    title: insertName('{name}’s heartbeat', getInlineName(patientName, 'Your dog')),
+    dotColor: site.result?.murmurPresent ? PALETTE.murmur : PALETTE.clear,
+    trace,
+    gapLabels: trace.murmurBands.map(({ x, width }) =>
+      renderGapLabel('murmur', x + width / 2, 'tone-murmur'),
+    ),
+    description: describeBeat(site, trace),
+  });
+  return {
+    markup: html`<div class="beat-cards">${renderNormalCard()}${patientCard}</div>`,
+    heightPx: CARD_HEIGHT_PX,
+  };
+}

@@ -1,0 +1,37 @@
+import { html } from '../../html';
+import { renderGrid, renderTrace } from '../graphs/traceShapes';
+import { createGraphTrace, type ReportAudio } from '../graphs/traceSource';
+import { CONTENT_WIDTH_PX, HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
+import { renderHeading, renderSvg } from '../layout/elements';
+import { listRecordedSites, type RecordedSite, type ReportContent } from '../reportContent';
+import { createBeatComparison } from './beatComparison';
+
+const BORDERS_PX = 2;
+const GRAPH_SIZE = { width: CONTENT_WIDTH_PX - BORDERS_PX, height: 168 };
+const TRACE_INSET_PX = 12;
+
+function createGraphBlock(site: RecordedSite, audio: ReportAudio): Block {
+  const { width, height } = GRAPH_SIZE;
+  const trace = createGraphTrace(site, audio, { width, height: height - 2 * TRACE_INSET_PX });
+  const caption = trace.murmurPath
+    ? 'A murmur is an extra whoosh in the heartbeat, shown here in amber'
+    : 'A few seconds of the recording: the taller the line, the louder the sound';
+  const shapes = html`${renderGrid(GRAPH_SIZE)}${renderTrace(trace, TRACE_INSET_PX, 0.7)}`;
+  return {
+    markup: html`${renderHeading('What we heard', caption)}
+      <div class="frame">${renderSvg(width, height, 'Heart sound graph', shapes)}</div>`,
+    heightPx: HEADING_HEIGHT_PX + height + BORDERS_PX,
+  };
+}
+
+/** Draws the site that gave the grade. An ungraded recording is not compared with a normal beat. */
+export function createGraphBlocks(content: ReportContent, audio: ReportAudio): Block[] {
+  const { patient, result } = content;
+  const site = listRecordedSites(content).find(
+    (candidate) => result === null || candidate.site === result.loudest.site,
+  );
+  if (site === undefined) return [];
+
+  const graphBlock = createGraphBlock(site, audio);
+  return result ? [graphBlock, createBeatComparison(patient.name, site, audio)] : [graphBlock];
+}

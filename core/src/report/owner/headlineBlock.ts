@@ -1,0 +1,89 @@
+import {
+  getGradeWord,
+  LOW_CONFIDENCE_LABEL,
+  MITRAL_NOT_ASSESSED_LABEL,
+  type VisitResult,
+} from '../../clinical';
+import { html, type Html } from '../../html';
+import { MAX_LEVINE_GRADE } from '../../records';
+import type { Block } from '../layout/blocks';
+import {
+  ADJUSTED_CHIP,
+  getGradeClass,
+  MISSING_VALUE,
+  renderLines,
+  renderWarningChip,
+} from '../layout/elements';
+import { countLines, wrapText } from '../layout/wrapText';
+import type { ReportContent } from '../reportContent';
+import { getHeadline, insertName, PLAIN_CAUSE_LABELS } from './ownerWording';
+
+const HEADLINE_BOX = { widthPx: 545, fontSizePx: 28, isBold: true };
+const LEAD_BOX = { widthPx: 545, fontSizePx: 14.5 };
+const MAX_LEAD_LINE_COUNT = 6;
+const LINE_HEIGHT_PX = 22;
+
+/** Returns true when summary is short enough to stand under the headline. */
+export function fitsUnderHeadline(summary: string): boolean {
+  return countLines(summary, LEAD_BOX) <= MAX_LEAD_LINE_COUNT;
+}
+
+function createGradeTile(result: VisitResult | null): Block {
+  const grade = result?.grade ?? null;
+  const chips = [
+    result?.isGradeAdjusted && ADJUSTED_CHIP,
+    result?.isLowConfidence && renderWarningChip(LOW_CONFIDENCE_LABEL),
+  ].filter(Boolean);
+  const markup = html`<div class="grade-tile panel ${getGradeClass(grade)}">
+    <p class="grade-figure">
+      ${grade === null ? MISSING_VALUE : html`${grade}<small>/${MAX_LEVINE_GRADE}</small>`}
+    </p>
+    <p class="overline">${getGradeWord(grade)}</p>
+    ${chips}
+  </div>`;
+  return { markup, heightPx: 96 + chips.length * LINE_HEIGHT_PX };
+}
+
+function renderFact(label: string, value: string, isAdjusted: boolean): Html {
+  return html`<span class="fact">${label} <b>${value}</b>${isAdjusted && ADJUSTED_CHIP}</span>`;
+}
+
+/** Returns one element for each line. Cause and stage share a line unless a chip widens them. */
+function listFactLines(result: VisitResult): Html[] {
+  const { murmurPresent, etiology, stage, isEtiologyAdjusted, isStageAdjusted } = result;
+  const lines: Html[] = [];
+  if (murmurPresent) {
+    const facts = [
+      renderFact('Likely cause', PLAIN_CAUSE_LABELS[etiology], isEtiologyAdjusted),
+      renderFact(
+        'Probable stage',
+        stage === 'indeterminate' ? 'Not known' : stage,
+        isStageAdjusted,
+      ),
+    ];
+    lines.push(...(isEtiologyAdjusted && isStageAdjusted ? facts : [html`${facts}`]));
+  }
+  if (!result.isMitralAssessed) lines.push(renderWarningChip(MITRAL_NOT_ASSESSED_LABEL));
+  return lines;
+}
+
+export function createHeadlineBlock(content: ReportContent, lead: string): Block {
+  const { patient, result } = content;
+  const headline = getHeadline(content);
+  const leadLines = wrapText(lead, LEAD_BOX);
+  const factLines = result === null ? [] : listFactLines(result);
+  const gradeTile = createGradeTile(result);
+  const headlineLineCount = countLines(headline.split('{name}').join(patient.name), HEADLINE_BOX);
+  const textHeightPx =
+    34 * headlineLineCount + 4 + LINE_HEIGHT_PX * (leadLines.length + factLines.length);
+
+  const markup = html`<div class="headline">
+    <div>
+      <h1>${insertName(headline, patient.name)}</h1>
+      <div class="lead muted">${renderLines(leadLines)}</div>
+      ${factLines.map((line) => html`<div class="fact-line muted">${line}</div>`)}
+    </div>
+    ${gradeTile.markup}
+  </div>`;
+  return { markup, heightPx: Math.max(textHeightPx, gradeTile.heightPx) };
+}
