@@ -46,6 +46,8 @@ export const recordingSchema = z.object({
 });
 export type Recording = z.infer<typeof recordingSchema>;
 
+export const AUDIO_DIRECTORY = 'audio';
+
 export function getRecordingFilePath(recordingId: string): string {
-  return `audio/${recordingId}.wav`;
+  return `${AUDIO_DIRECTORY}/${recordingId}.wav`;
 }

@@ -4,6 +4,7 @@ import {
   type AnalysisInputs,
   type Patient,
   type Recording,
+  type Report,
   type User,
   type Visit,
 } from '../records';
@@ -142,6 +143,21 @@ export function createVisitFixture(overrides: Partial<Visit> = {}): Visit {
     reviewedAt: null,
     recordings: [createRecordingFixture({ visitId: overrides.id ?? 'visit-1' })],
     analyses: [createAnalysisFixture()],
+    ...overrides,
+  };
+}
+
+export function createReportFixture(overrides: Partial<Report> = {}): Report {
+  return {
+    id: 'report-1',
+    visitId: 'visit-1',
+    template: 'owner',
+    sections: [],
+    summary: '',
+    isSummaryEdited: false,
+    pdfPath: 'reports/report-1.pdf',
+    contentDigest: 'digest-1',
+    createdAt: TIMESTAMP,
     ...overrides,
   };
 }

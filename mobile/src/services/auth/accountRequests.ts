@@ -9,7 +9,7 @@ import {
   type ProfileUpdate,
 } from '@thrum/core/api';
 import type { ClinicMember, Role } from '@thrum/core/records';
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 export interface AuthorizationGrant {
   code: string;
@@ -48,8 +48,11 @@ export async function deleteProfile(http: AxiosInstance): Promise<void> {
   await http.delete('/me');
 }
 
-export async function fetchMembers(http: AxiosInstance): Promise<ClinicMember[]> {
-  return memberListSchema.parse((await http.get('/clinic/members')).data).members;
+export async function fetchMembers(
+  http: AxiosInstance,
+  config?: AxiosRequestConfig,
+): Promise<ClinicMember[]> {
+  return memberListSchema.parse((await http.get('/clinic/members', config)).data).members;
 }
 
 export async function removeMember(http: AxiosInstance, userId: string): Promise<void> {

@@ -24,24 +24,30 @@ export const visitSummarySchema = z.object({
 });
 export type VisitSummary = z.infer<typeof visitSummarySchema>;
 
-function getTrace(recording: Recording, analysis?: Analysis): VisitSummary['trace'] {
+function getTrace(
+  recording: Recording,
+  findings: Pick<Analysis, 'beats' | 'murmurTiming'>,
+): VisitSummary['trace'] {
   const { waveformPeaks, waveformStartSec } = recording;
   const endSec = waveformStartSec + waveformPeaks.length * WAVEFORM_PEAK_SEC;
   // A continuous murmur spans two beats, so one beat on each side of the excerpt is included.
-  const beats = (analysis?.beats ?? []).filter(
+  const beats = findings.beats.filter(
     (_beat, index, allBeats) =>
       (allBeats[index + 1]?.s1StartSec ?? Infinity) > waveformStartSec &&
       (allBeats[index - 1]?.s1StartSec ?? 0) < endSec,
   );
-  return { waveformPeaks, waveformStartSec, beats, murmurTiming: analysis?.murmurTiming ?? null };
+  return { waveformPeaks, waveformStartSec, beats, murmurTiming: findings.murmurTiming };
 }
 
 export function summarizeVisit(visit: Visit): VisitSummary {
   const result = getVisitResult(visit);
   if (result !== null) {
     const { grade, stage, loudest } = result;
-    return { result: { grade, stage }, trace: getTrace(loudest.recording, loudest.analysis) };
+    const { beats, murmurTiming } = loudest.analysis;
+    const findings = { beats, murmurTiming: grade > 0 ? (murmurTiming ?? 'systolic') : null };
+    return { result: { grade, stage }, trace: getTrace(loudest.recording, findings) };
   }
   const newestRecording = [...visit.recordings].sort(compareByCreation).at(-1);
-  return { result: null, trace: newestRecording ? getTrace(newestRecording) : null };
+  if (newestRecording === undefined) return { result: null, trace: null };
+  return { result: null, trace: getTrace(newestRecording, { beats: [], murmurTiming: null }) };
 }

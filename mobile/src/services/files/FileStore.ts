@@ -25,3 +25,6 @@ export interface FileStore {
 
 /** Holds playback renders and copies for sharing. It is emptied when the account opens. */
 export const TEMPORARY_DIRECTORY = 'temporary';
+
+/** Holds saved PDFs. One that no report refers to is deleted when the account opens. */
+export const REPORT_DIRECTORY = 'reports';

@@ -1,0 +1,137 @@
+import { Mutex } from 'async-mutex';
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { FileStore } from '../files/FileStore';
+import type { DatabaseChange, DatabaseChangeListener } from './DatabaseChange';
+import { isStorageFull, StorageFullError } from './errors';
+import type { SqliteDriver } from './SqliteDriver';
+
+export type Orm = SqliteRemoteDatabase;
+
+export interface ConnectionOptions {
+  driver: SqliteDriver;
+  files: FileStore;
+  createId: () => string;
+  getNow: () => Date;
+}
+
+export interface Transaction extends Omit<ConnectionOptions, 'driver'> {
+  orm: Orm;
+  /** Reported to listeners after the commit. */
+  change: DatabaseChange;
+  /** Files to delete after the commit. */
+  obsoletePaths: Set<string>;
+  /** Writes a file at once, so that no committed row lacks its file. A rollback deletes it. */
+  createFile(path: string, bytes: Uint8Array): Promise<void>;
+}
+
+/** Drops drizzle's wrapper, whose message contains the bound patient data. */
+function translateError(error: unknown): unknown {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return isStorageFull(cause) ? new StorageFullError(cause) : cause;
+}
+
+function isEmptyChange(change: DatabaseChange): boolean {
+  const idCount = change.patientIds.size + change.visitIds.size + change.reportIds.size;
+  return idCount === 0 && !change.hasMemberChange && !change.hasPreferenceChange;
+}
+
+/**
+ * Runs reads and transactions one at a time, because they share one SQLite connection: a
+ * concurrent statement would otherwise join the open transaction. Calls must not be nested.
+ */
+export class Connection {
+  private readonly orm: Orm;
+  private readonly listeners = new Set<DatabaseChangeListener>();
+  private readonly mutex = new Mutex();
+  private isClosed = false;
+
+  constructor(private readonly options: ConnectionOptions) {
+    this.orm = drizzle(async (sql, parameters) => ({
+      rows: await options.driver.executeStatement(sql, parameters),
+    }));
+  }
+
+  read<TResult>(query: (orm: Orm) => Promise<TResult>): Promise<TResult> {
+    return this.enqueueTask(() => query(this.orm));
+  }
+
+  write<TResult>(
+    work: (transaction: Transaction) => Promise<TResult>,
+    origin: DatabaseChange['origin'] = 'local',
+  ): Promise<TResult> {
+    return this.enqueueTask(async () => {
+      const createdPaths: string[] = [];
+      const transaction = this.createTransaction(origin, createdPaths);
+      const result = await this.runAtomically(() => work(transaction), createdPaths);
+
+      const { change, obsoletePaths } = transaction;
+      await this.deleteFiles([...obsoletePaths]);
+      if (!isEmptyChange(change)) this.listeners.forEach((listener) => listener(change));
+      return result;
+    });
+  }
+
+  subscribe(listener: DatabaseChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Waits for queued tasks. Later reads and writes are rejected. */
+  async close(): Promise<void> {
+    if (this.isClosed) return;
+    this.isClosed = true;
+    this.listeners.clear();
+    await this.mutex.runExclusive(() => this.options.driver.close());
+  }
+
+  private createTransaction(origin: DatabaseChange['origin'], createdPaths: string[]): Transaction {
+    const { files, createId, getNow } = this.options;
+    const change: DatabaseChange = {
+      origin,
+      patientIds: new Set(),
+      visitIds: new Set(),
+      reportIds: new Set(),
+      hasMemberChange: false,
+      hasPreferenceChange: false,
+    };
+    const createFile: Transaction['createFile'] = (path, bytes) => {
+      createdPaths.push(path);
+      return files.writeBytes(path, bytes);
+    };
+    return { orm: this.orm, files, createId, getNow, change, obsoletePaths: new Set(), createFile };
+  }
+
+  /** A file that cannot be deleted now is deleted when the database next opens. */
+  private async deleteFiles(paths: string[]): Promise<void> {
+    await Promise.allSettled(paths.map((path) => this.options.files.deleteFile(path)));
+  }
+
+  /** drizzle's own transaction would replace SQLITE_FULL with the error of its failed ROLLBACK. */
+  private async runAtomically<TResult>(
+    work: () => Promise<TResult>,
+    createdPaths: string[],
+  ): Promise<TResult> {
+    const { driver } = this.options;
+    await driver.executeScript('BEGIN IMMEDIATE');
+    try {
+      const result = await work();
+      await driver.executeScript('COMMIT');
+      return result;
+    } catch (error) {
+      // ROLLBACK fails when SQLite has already rolled back, as it may on a full disk.
+      await driver.executeScript('ROLLBACK').catch(() => undefined);
+      await this.deleteFiles(createdPaths);
+      throw error;
+    }
+  }
+
+  private async enqueueTask<TResult>(task: () => Promise<TResult>): Promise<TResult> {
+    if (this.isClosed) throw new Error('database is closed');
+    try {
+      return await this.mutex.runExclusive(task);
+    } catch (error) {
+      throw translateError(error);
+    }
+  }
+}

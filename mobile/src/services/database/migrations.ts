@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import type { SqliteDriver } from './SqliteDriver';
+
+/** The script at index N upgrades user_version N to N + 1. A released script never changes. */
+const MIGRATIONS = [
+  `
+  CREATE TABLE clinic (id TEXT PRIMARY KEY NOT NULL);
+  CREATE TABLE members (id TEXT PRIMARY KEY NOT NULL, record TEXT NOT NULL);
+  CREATE TABLE preferences (name TEXT PRIMARY KEY NOT NULL, value TEXT);
+
+  CREATE TABLE patients (
+    id TEXT PRIMARY KEY NOT NULL,
+    revision INTEGER NOT NULL,
+    created_at_ms INTEGER NOT NULL,
+    search_text TEXT NOT NULL,
+    name_and_owner TEXT NOT NULL,
+    record TEXT NOT NULL
+  );
+
+  CREATE TABLE visits (
+    id TEXT PRIMARY KEY NOT NULL,
+    patient_id TEXT NOT NULL REFERENCES patients (id) ON DELETE CASCADE,
+    revision INTEGER NOT NULL,
+    date_ms INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    summary TEXT NOT NULL,
+    record TEXT NOT NULL
+  );
+  CREATE INDEX visits_by_patient ON visits (patient_id, date_ms, id, status);
+
+  CREATE TABLE audio_files (
+    recording_id TEXT PRIMARY KEY NOT NULL,
+    visit_id TEXT NOT NULL REFERENCES visits (id) ON DELETE CASCADE,
+    is_unsent INTEGER NOT NULL,
+    rejection TEXT
+  );
+  CREATE INDEX audio_files_by_visit ON audio_files (visit_id);
+  CREATE INDEX audio_files_by_unsent ON audio_files (is_unsent);
+
+  CREATE TABLE unfinished_analyses (
+    id TEXT PRIMARY KEY NOT NULL,
+    recording_id TEXT NOT NULL REFERENCES audio_files (recording_id) ON DELETE CASCADE,
+    visit_id TEXT NOT NULL,
+    record TEXT NOT NULL
+  );
+
+  CREATE TABLE reports (
+    id TEXT PRIMARY KEY NOT NULL,
+    visit_id TEXT NOT NULL REFERENCES visits (id) ON DELETE CASCADE,
+    pdf_path TEXT NOT NULL,
+    record TEXT NOT NULL
+  );
+  CREATE INDEX reports_by_visit ON reports (visit_id);
+
+  CREATE TABLE pending_changes (
+    table_name TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    rejection TEXT,
+    change TEXT NOT NULL,
+    PRIMARY KEY (table_name, record_id)
+  );
+  CREATE TABLE sync_cursors (table_name TEXT PRIMARY KEY NOT NULL, cursor INTEGER NOT NULL);
+
+  CREATE TABLE orphaned_visits (
+    id TEXT PRIMARY KEY NOT NULL,
+    patient_id TEXT NOT NULL,
+    patient TEXT NOT NULL,
+    visit TEXT NOT NULL
+  );
+  `,
+];
+
+/** A failed script leaves its transaction open; closing the connection rolls it back. */
+export async function migrateDatabase(driver: SqliteDriver): Promise<void> {
+  const rows = await driver.executeStatement('PRAGMA user_version', []);
+  const [version] = z.tuple([z.int()]).parse(rows[0]);
+  if (version > MIGRATIONS.length) {
+    throw new Error(`user_version must be at most ${MIGRATIONS.length}, received ${version}`);
+  }
+  for (let index = version; index < MIGRATIONS.length; index++) {
+    await driver.executeScript(
+      `BEGIN; ${MIGRATIONS[index]} PRAGMA user_version = ${index + 1}; COMMIT;`,
+    );
+  }
+}

@@ -1,0 +1,44 @@
+import { compareByCreation } from '@thrum/core/clinical';
+import { reportSchema, type Report } from '@thrum/core/records';
+import { eq } from 'drizzle-orm';
+import type { Connection, Transaction } from '../Connection';
+import type { ReportRepository } from '../Repositories';
+import { reports } from '../schema';
+import { deleteReportRows } from '../tables/deleteReportRows';
+import { requireVisit } from './visitQueries';
+
+async function saveReport(transaction: Transaction, report: Report): Promise<Report> {
+  const { orm, change, obsoletePaths } = transaction;
+  const record = reportSchema.parse(report);
+  const { id, visitId, pdfPath } = record;
+  await requireVisit(orm, visitId);
+
+  await deleteReportRows(transaction, eq(reports.id, id));
+  await orm.insert(reports).values({ id, visitId, pdfPath, record });
+  obsoletePaths.delete(pdfPath);
+  change.reportIds.add(id);
+  change.visitIds.add(visitId);
+  return record;
+}
+
+export function createReportRepository(connection: Connection): ReportRepository {
+  return {
+    getReport: (reportId) =>
+      connection.read(async (orm) => {
+        const rows = await orm.select().from(reports).where(eq(reports.id, reportId));
+        return rows.at(0)?.record ?? null;
+      }),
+
+    listReports: (visitId) =>
+      connection.read(async (orm) => {
+        const rows = await orm.select().from(reports).where(eq(reports.visitId, visitId));
+        const records = rows.map(({ record }) => record);
+        return records.sort(compareByCreation).reverse();
+      }),
+
+    saveReport: (report) => connection.write((transaction) => saveReport(transaction, report)),
+
+    deleteReport: (reportId) =>
+      connection.write((transaction) => deleteReportRows(transaction, eq(reports.id, reportId))),
+  };
+}

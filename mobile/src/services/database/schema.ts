@@ -1,0 +1,116 @@
+import { errorResponseSchema } from '@thrum/core/api';
+import {
+  analysisSchema,
+  clinicMemberSchema,
+  patientSchema,
+  reportSchema,
+  visitSchema,
+  type VisitStatus,
+} from '@thrum/core/records';
+import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { z } from 'zod';
+import { visitSummarySchema } from './visitSummary';
+
+// These declarations type the queries. Keys, indexes and cascades are defined in migrations.ts.
+
+type JsonType<TValue> = { data: TValue; driverData: string };
+
+/** Returns a column type that stores JSON and validates it with schema on every read. */
+function createJsonType<TValue>(
+  schema: z.ZodType<TValue>,
+): ReturnType<typeof customType<JsonType<TValue>>> {
+  return customType<JsonType<TValue>>({
+    dataType: () => 'text',
+    toDriver: (value) => JSON.stringify(value),
+    fromDriver: (json) => schema.parse(JSON.parse(json)),
+  });
+}
+
+const patientJson = createJsonType(patientSchema);
+const visitJson = createJsonType(visitSchema);
+const visitSummaryJson = createJsonType(visitSummarySchema);
+const analysisJson = createJsonType(analysisSchema);
+const reportJson = createJsonType(reportSchema);
+const memberJson = createJsonType(clinicMemberSchema);
+const rejectionJson = createJsonType(errorResponseSchema);
+
+/** One row: the clinic that every other row belongs to. */
+export const clinic = sqliteTable('clinic', { id: text('id').primaryKey() });
+
+export const members = sqliteTable('members', {
+  id: text('id').primaryKey(),
+  record: memberJson('record').notNull(),
+});
+
+export const preferences = sqliteTable('preferences', {
+  name: text('name').primaryKey(),
+  value: text('value', { mode: 'json' }),
+});
+
+export const patients = sqliteTable('patients', {
+  id: text('id').primaryKey(),
+  /** 0 until the server has accepted the row. */
+  revision: integer('revision').notNull(),
+  createdAtMs: integer('created_at_ms').notNull(),
+  searchText: text('search_text').notNull(),
+  nameAndOwner: text('name_and_owner').notNull(),
+  record: patientJson('record').notNull(),
+});
+
+export const visits = sqliteTable('visits', {
+  id: text('id').primaryKey(),
+  patientId: text('patient_id').notNull(),
+  revision: integer('revision').notNull(),
+  dateMs: integer('date_ms').notNull(),
+  status: text('status').$type<VisitStatus>().notNull(),
+  summary: visitSummaryJson('summary').notNull(),
+  /** The aggregate as it syncs: recordings and finished analyses included. */
+  record: visitJson('record').notNull(),
+});
+
+/** One row per recording, whether or not its file has been downloaded. */
+export const audioFiles = sqliteTable('audio_files', {
+  recordingId: text('recording_id').primaryKey(),
+  visitId: text('visit_id').notNull(),
+  /** True while this phone holds the only copy. */
+  isUnsent: integer('is_unsent', { mode: 'boolean' }).notNull(),
+  rejection: rejectionJson('rejection'),
+});
+
+/** This phone's pending and failed analyses. */
+export const unfinishedAnalyses = sqliteTable('unfinished_analyses', {
+  id: text('id').primaryKey(),
+  recordingId: text('recording_id').notNull(),
+  visitId: text('visit_id').notNull(),
+  record: analysisJson('record').notNull(),
+});
+
+export const reports = sqliteTable('reports', {
+  id: text('id').primaryKey(),
+  visitId: text('visit_id').notNull(),
+  pdfPath: text('pdf_path').notNull(),
+  record: reportJson('record').notNull(),
+});
+
+export type SyncedTableName = 'patients' | 'visits';
+
+/** The push queue: at most one row per record. */
+export const pendingChanges = sqliteTable('pending_changes', {
+  tableName: text('table_name').$type<SyncedTableName>().notNull(),
+  recordId: text('record_id').notNull(),
+  rejection: rejectionJson('rejection'),
+  change: text('change', { mode: 'json' }).notNull(),
+});
+
+export const syncCursors = sqliteTable('sync_cursors', {
+  tableName: text('table_name').$type<SyncedTableName>().primaryKey(),
+  cursor: integer('cursor').notNull(),
+});
+
+/** Unsent recordings whose visit or patient was deleted on another phone. */
+export const orphanedVisits = sqliteTable('orphaned_visits', {
+  id: text('id').primaryKey(),
+  patientId: text('patient_id').notNull(),
+  patient: patientJson('patient').notNull(),
+  visit: visitJson('visit').notNull(),
+});

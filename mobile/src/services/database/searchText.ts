@@ -1,0 +1,26 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+/** Letters that Unicode does not decompose, and the apostrophes that phone keyboards substitute. */
+const REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+};
+
+/** Returns text in lower case, without accents, and with single spaces between words. */
+export function normalizeSearchText(text: string): string {
+  return [...text.normalize('NFKD').toLowerCase().replace(COMBINING_MARKS, '')]
+    .map((character) => REPLACEMENTS[character] ?? character)
+    .join('')
+    .replace(/\s+/g, ' ')
+    .trim();
+}

@@ -1,0 +1,60 @@
+import { patientSchema, type Patient } from '@thrum/core/records';
+import { createPendingChangeSchema } from '@thrum/core/sync';
+import { eq, inArray, sql } from 'drizzle-orm';
+import { patients } from '../schema';
+import { normalizeSearchText } from '../searchText';
+import { deletePendingChanges } from './pendingChanges';
+import type { SyncedTable } from './SyncedTable';
+import { listVisitIds, visitTable } from './visitTable';
+
+export function getNameAndOwnerKey(patient: Pick<Patient, 'name' | 'ownerLabel'>): string {
+  return [patient.name, patient.ownerLabel].map(normalizeSearchText).join('\n');
+}
+
+export const patientTable: SyncedTable<Patient> = {
+  name: 'patients',
+  pendingChangeSchema: createPendingChangeSchema(patientSchema),
+
+  async readRow(orm, id) {
+    const rows = await orm
+      .select({ record: patients.record, revision: patients.revision })
+      .from(patients)
+      .where(eq(patients.id, id));
+    return rows.at(0) ?? null;
+  },
+
+  async writeRows({ orm, change }, rows) {
+    if (rows.length === 0) return;
+    const values = rows.map(({ record, revision }) => ({
+      id: record.id,
+      revision,
+      createdAtMs: Date.parse(record.createdAt),
+      searchText: normalizeSearchText(`${record.name} ${record.breed} ${record.ownerLabel}`),
+      nameAndOwner: getNameAndOwnerKey(record),
+      record,
+    }));
+    await orm
+      .insert(patients)
+      .values(values)
+      .onConflictDoUpdate({
+        target: patients.id,
+        set: {
+          revision: sql`excluded.revision`,
+          searchText: sql`excluded.search_text`,
+          nameAndOwner: sql`excluded.name_and_owner`,
+          record: sql`excluded.record`,
+        },
+      });
+    values.forEach(({ id }) => change.patientIds.add(id));
+  },
+
+  async deleteRows(transaction, ids) {
+    const { orm, change } = transaction;
+    const visitIds = await listVisitIds(orm, ids);
+    await visitTable.deleteRows(transaction, visitIds);
+    // The server deletes the visits together with their patient.
+    await deletePendingChanges(orm, visitTable, visitIds);
+    await orm.delete(patients).where(inArray(patients.id, ids));
+    ids.forEach((id) => change.patientIds.add(id));
+  },
+};

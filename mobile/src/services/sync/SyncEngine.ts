@@ -1,0 +1,198 @@
+import { isSameValue } from '@thrum/core/sync';
+import { Mutex } from 'async-mutex';
+import type { AxiosInstance } from 'axios';
+import { fetchMembers } from '../auth/accountRequests';
+import type { Transaction } from '../database/Connection';
+import type { LocalDatabase } from '../database/openLocalDatabase';
+import type { NetworkMonitor } from '../network/NetworkMonitor';
+import { readOrDownloadAudio, uploadAudio } from './audioTransfer';
+import { classifyFailure } from './classifyFailure';
+import { UnsentChangesError } from './errors';
+import { deleteOrphanedRecordings, restoreOrphanedRecordings } from './orphanedRecordings';
+import { pullChanges } from './pullChanges';
+import { pushChanges } from './pushChanges';
+import { readQueueStatus } from './readQueueStatus';
+import { clearRejections, revertRejectedChange } from './rejectedChanges';
+import { patientResource, visitResource, type SyncContext } from './syncResources';
+import type { RejectedChange, SyncStatus } from './SyncStatus';
+
+const POLL_INTERVAL_MS = 15_000;
+
+/** Longer than the client's default, because a page or a recording can reach a megabyte. */
+const REQUEST_TIMEOUT_MS = 60_000;
+
+const INITIAL_STATUS: SyncStatus = {
+  isSyncing: false,
+  isRestoring: false,
+  failure: null,
+  unsentCount: 0,
+  rejectedChanges: [],
+  orphanedRecordings: [],
+};
+
+interface SyncEngineOptions {
+  database: LocalDatabase;
+  /** Sends the account's token. */
+  http: AxiosInstance;
+  network: NetworkMonitor;
+  userId: string;
+}
+
+/** Decides when one account syncs, and reports the outcome. */
+export class SyncEngine {
+  private readonly context: SyncContext;
+  private readonly abortController = new AbortController();
+  private readonly runMutex = new Mutex();
+  private readonly listeners = new Set<() => void>();
+  private readonly audioRequests = new Map<string, Promise<Uint8Array>>();
+  private unsubscribeCallbacks: (() => void)[] = [];
+  private pollTimer: ReturnType<typeof setInterval> | undefined;
+  private queuedRun: Promise<void> | null = null;
+  private status = INITIAL_STATUS;
+
+  constructor(private readonly options: SyncEngineOptions) {
+    const requestConfig = { signal: this.abortController.signal, timeout: REQUEST_TIMEOUT_MS };
+    this.context = { database: options.database, http: options.http, requestConfig };
+  }
+
+  readonly getStatus = (): SyncStatus => this.status;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Syncs now, after each local write, on reconnection, and periodically in the foreground. */
+  start(): void {
+    const { database, network } = this.options;
+    this.unsubscribeCallbacks = [
+      database.subscribe(({ origin, patientIds }) => {
+        if (origin !== 'local' || patientIds.size === 0) return;
+        void this.refreshQueueStatus();
+        void this.synchronize();
+      }),
+      network.subscribe((isConnected) => {
+        if (isConnected) void this.synchronize();
+        else this.updateStatus({ failure: 'offline' });
+      }),
+    ];
+    void this.refreshQueueStatus();
+    this.setForeground(true);
+  }
+
+  setForeground(isForeground: boolean): void {
+    clearInterval(this.pollTimer);
+    if (!isForeground || this.abortController.signal.aborted) return;
+    this.pollTimer = setInterval(() => void this.synchronize(), POLL_INTERVAL_MS);
+    void this.synchronize();
+  }
+
+  /** Aborts requests and waits until the database is no longer in use. It cannot be restarted. */
+  async stop(): Promise<void> {
+    this.abortController.abort();
+    clearInterval(this.pollTimer);
+    this.unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+    await Promise.allSettled([this.runMutex.waitForUnlock(), ...this.audioRequests.values()]);
+  }
+
+  /** Resolves after a run that starts after this call. A failure appears in the status. */
+  synchronize(): Promise<void> {
+    this.queuedRun ??= this.runMutex.runExclusive(() => {
+      this.queuedRun = null;
+      return this.runSync();
+    });
+    return this.queuedRun;
+  }
+
+  /** Throws UnsentChangesError unless the server then holds every change and recording. */
+  async sendPendingChanges(): Promise<void> {
+    await this.synchronize();
+    const { unsentCount } = await this.options.database.connection.read(readQueueStatus);
+    if (unsentCount > 0) throw new UnsentChangesError(unsentCount);
+  }
+
+  /**
+   * Returns a recording's WAV bytes, downloading them to getRecordingFilePath(recordingId) when
+   * this phone lacks them. Throws AudioUnavailableError when that download fails.
+   */
+  getRecordingAudio(recordingId: string): Promise<Uint8Array> {
+    const request =
+      this.audioRequests.get(recordingId) ??
+      readOrDownloadAudio(this.context, recordingId).finally(() =>
+        this.audioRequests.delete(recordingId),
+      );
+    this.audioRequests.set(recordingId, request);
+    return request;
+  }
+
+  async retryRejectedChanges(): Promise<void> {
+    await this.options.database.connection.write(clearRejections);
+    await this.synchronize();
+  }
+
+  discardRejectedChange(change: RejectedChange): Promise<void> {
+    return this.updateQueue((transaction) => revertRejectedChange(transaction, change));
+  }
+
+  keepOrphanedRecordings(patientId: string): Promise<void> {
+    const { userId } = this.options;
+    return this.updateQueue((transaction) =>
+      restoreOrphanedRecordings(transaction, patientId, userId),
+    );
+  }
+
+  discardOrphanedRecordings(patientId: string): Promise<void> {
+    return this.updateQueue((transaction) => deleteOrphanedRecordings(transaction, patientId));
+  }
+
+  private async runSync(): Promise<void> {
+    if (this.abortController.signal.aborted) return;
+    this.updateStatus({ isSyncing: true });
+    try {
+      do {
+        // Pushing first leaves no unanswered push when a pull skips the rows with queued changes.
+        await pushChanges(this.context, patientResource);
+        await pushChanges(this.context, visitResource);
+        await this.refreshMembers();
+        await pullChanges(this.context, () =>
+          this.updateStatus({ isRestoring: true, failure: null }),
+        );
+      } while (await uploadAudio(this.context));
+      this.updateStatus({ failure: null });
+    } catch (error) {
+      await this.reportFailure(error);
+    }
+    await this.refreshQueueStatus();
+    this.updateStatus({ isSyncing: false, isRestoring: false });
+  }
+
+  private async refreshMembers(): Promise<void> {
+    const { database, http, requestConfig } = this.context;
+    await database.repositories.members.replaceMembers(await fetchMembers(http, requestConfig));
+  }
+
+  private async updateQueue(work: (transaction: Transaction) => Promise<unknown>): Promise<void> {
+    await this.options.database.connection.write(work);
+    await this.refreshQueueStatus();
+  }
+
+  private async refreshQueueStatus(): Promise<void> {
+    try {
+      this.updateStatus(await this.options.database.connection.read(readQueueStatus));
+    } catch (error) {
+      await this.reportFailure(error);
+    }
+  }
+
+  private async reportFailure(error: unknown): Promise<void> {
+    if (this.abortController.signal.aborted) return;
+    this.updateStatus({ failure: await classifyFailure(error, this.options.network) });
+  }
+
+  private updateStatus(changedFields: Partial<SyncStatus>): void {
+    const status = { ...this.status, ...changedFields };
+    if (isSameValue(status, this.status)) return;
+    this.status = status;
+    this.listeners.forEach((listener) => listener());
+  }
+}
