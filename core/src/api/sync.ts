@@ -25,6 +25,10 @@ export interface SyncChange<TRecord> {
   id: string;
   baseRevision: number;
   record: TRecord | null;
+  /** Makes the change replayable: once accepted, it is accepted again and writes nothing. */
+  changeId?: string;
+  /** Makes a deletion stale when baseRevision is not current. Other deletions always apply. */
+  isConditional?: boolean;
 }
 
 /** An accepted result has a record only when the server stored a corrected version of the change. */
@@ -54,7 +58,15 @@ export const pullQuerySchema = z.object({
 /** Each record is validated separately, so that an invalid one does not block its page. */
 export const pushRequestSchema = z.object({
   changes: z
-    .array(z.object({ id: idSchema, baseRevision: revisionSchema, record: z.unknown() }))
+    .array(
+      z.object({
+        id: idSchema,
+        baseRevision: revisionSchema,
+        record: z.unknown(),
+        changeId: idSchema.optional(),
+        isConditional: z.boolean().optional(),
+      }),
+    )
     .max(MAX_SYNC_PAGE_SIZE),
 });
 

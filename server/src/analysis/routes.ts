@@ -1,0 +1,48 @@
+import multipart from '@fastify/multipart';
+import { ANALYSIS_AUDIO_FIELD, analysisResponseSchema } from '@thrum/core/api';
+import { AudioInputError } from '@thrum/core/audio';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { HttpError } from '../http/HttpError';
+import { AdmissionControl } from './AdmissionControl';
+import { analysisFieldsSchema } from './analysisFields';
+import type { AudioAnalyzer } from './analyzerPool';
+import { getUploadByteCount, readAnalysisRequest } from './readAnalysisRequest';
+
+interface AnalysisRouteOptions {
+  analyzer: AudioAnalyzer;
+  maxPendingAnalyses?: number;
+}
+
+export const analysisRoutes: FastifyPluginAsyncZod<AnalysisRouteOptions> = async (
+  server,
+  { analyzer, maxPendingAnalyses },
+) => {
+  const admissionControl = new AdmissionControl(maxPendingAnalyses);
+  server.removeAllContentTypeParsers();
+  await server.register(multipart);
+
+  server.post(
+    '/analysis',
+    {
+      schema: {
+        summary: 'Grade the murmur in a WAV recording',
+        consumes: ['multipart/form-data'],
+        response: { 200: analysisResponseSchema },
+      },
+      config: { documentedBody: analysisFieldsSchema.extend({ [ANALYSIS_AUDIO_FIELD]: z.file() }) },
+    },
+    // The body is read only after admission, so a refused request allocates no memory.
+    async (request) =>
+      admissionControl.runTask(getUploadByteCount(request), async () => {
+        const { wavBytes, inputs } = await readAnalysisRequest(request);
+        try {
+          return await analyzer.analyzeAudio(wavBytes, inputs);
+        } catch (error) {
+          throw error instanceof AudioInputError
+            ? new HttpError(422, error.code, error.message)
+            : error;
+        }
+      }),
+  );
+};

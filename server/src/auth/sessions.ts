@@ -1,0 +1,68 @@
+import { MEMBERSHIP_REVOKED_CODE, type Profile } from '@thrum/core/api';
+import { and, eq, lt } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { clinics, memberships, sessions, users } from '../database/accountTables';
+import type { Database } from '../database/connection';
+import { HttpError } from '../http/HttpError';
+import { buildProfile } from '../me/profile';
+import { hashSecret } from './secrets';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+
+function createUnauthorizedError(code: string, message: string): HttpError {
+  return new HttpError(401, code, message, { 'www-authenticate': 'Bearer' });
+}
+
+export function createSessionExpiredError(): HttpError {
+  return createUnauthorizedError('unauthorized', 'Sign in to continue.');
+}
+
+export function createMembershipRevokedError(): HttpError {
+  return createUnauthorizedError(MEMBERSHIP_REVOKED_CODE, 'You were removed from this clinic.');
+}
+
+export function getBearerToken(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (token === undefined) throw createSessionExpiredError();
+  return token;
+}
+
+/** Also deletes the expired sessions of all users. */
+export async function createSession(
+  database: Database,
+  userId: string,
+  token: string,
+): Promise<void> {
+  await database
+    .delete(sessions)
+    .where(and(lt(sessions.expiresAt, new Date()), eq(sessions.isMembershipRevoked, false)));
+  const expiresAt = new Date(Date.now() + SESSION_IDLE_TIMEOUT_MS);
+  await database.insert(sessions).values({ tokenHash: hashSecret(token), userId, expiresAt });
+}
+
+/** Returns the profile that token belongs to, and extends the session at most once a day. */
+export async function authenticateToken(database: Database, token: string): Promise<Profile> {
+  const matchesToken = eq(sessions.tokenHash, hashSecret(token));
+  const [row] = await database
+    .select()
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(memberships, eq(memberships.userId, users.id))
+    .leftJoin(clinics, eq(clinics.id, memberships.clinicId))
+    .where(matchesToken);
+  if (row === undefined) throw createSessionExpiredError();
+  if (row.sessions.isMembershipRevoked) throw createMembershipRevokedError();
+
+  const remainingMs = row.sessions.expiresAt.getTime() - Date.now();
+  if (remainingMs <= 0) throw createSessionExpiredError();
+  if (remainingMs < SESSION_IDLE_TIMEOUT_MS - DAY_MS) {
+    const expiresAt = new Date(Date.now() + SESSION_IDLE_TIMEOUT_MS);
+    await database.update(sessions).set({ expiresAt }).where(matchesToken);
+  }
+  return buildProfile(row);
+}
+
+export async function deleteSession(database: Database, token: string): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.tokenHash, hashSecret(token)));
+}

@@ -1,0 +1,102 @@
+import helmet from '@fastify/helmet';
+import { APP_REDIRECT_URI, type Profile } from '@thrum/core/api';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { AudioAnalyzer } from './analysis/analyzerPool';
+import { analysisRoutes } from './analysis/routes';
+import { AttemptLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from './auth/AttemptLimiter';
+import { authRoutes } from './auth/routes';
+import { authenticateToken, getBearerToken } from './auth/sessions';
+import { clinicRoutes } from './clinic/routes';
+import { connectDatabase, type Database } from './database/connection';
+import { migrateDatabase } from './database/migrateDatabase';
+import { healthRoutes } from './health/routes';
+import { handleError } from './http/errorHandler';
+import { HttpError } from './http/HttpError';
+import { logSerializers, type LogOptions } from './http/logging';
+import { registerOpenApi } from './http/openApi';
+import { createHelmetOptions } from './http/securityHeaders';
+import { meRoutes } from './me/routes';
+import { patientRoutes } from './patients/routes';
+import { recordingRoutes } from './recordings/routes';
+import { visitRoutes } from './visits/routes';
+
+const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    database: Database;
+    attemptLimiter: AttemptLimiter;
+  }
+  interface FastifyRequest {
+    /** The caller. Set in onRequest, on the routes that require a session token. */
+    profile: Profile;
+  }
+}
+
+export interface ServerOptions {
+  databaseUrl: string;
+  publicUrl: string;
+  analyzer: AudioAnalyzer;
+  /** The allow-list for sign-in, compared exactly. Defaults to the app's own URI. */
+  redirectUris?: string[];
+  maxPendingAnalyses?: number;
+  rateLimits?: Partial<RateLimits>;
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
+  trustedProxies?: string[];
+  /** Defaults to no logging. */
+  logger?: LogOptions;
+}
+
+/** Migrates the database and returns a server that still accepts hooks and plugins. */
+export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { databaseUrl, analyzer, maxPendingAnalyses, redirectUris = [APP_REDIRECT_URI] } = options;
+  await migrateDatabase(databaseUrl);
+
+  const server = Fastify({
+    logger: options.logger ? { ...options.logger, serializers: logSerializers } : false,
+    trustProxy: options.trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  const database = connectDatabase(databaseUrl, server.log);
+  server.decorate('database', database);
+  server.decorate(
+    'attemptLimiter',
+    new AttemptLimiter(database, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits }),
+  );
+  server.decorateRequest('profile');
+  server.addHook('onClose', async () => {
+    await analyzer.close?.();
+    await database.$client.end();
+  });
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(() => {
+    throw new HttpError(404, 'not_found', 'no such route; see /openapi.json');
+  });
+  // Keeps tokens and patient data out of the HTTP caches of phones and proxies.
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  await server.register(helmet, createHelmetOptions(redirectUris));
+  await registerOpenApi(server, options.publicUrl);
+
+  server.register(healthRoutes);
+  server.register(authRoutes, { redirectUris });
+  server.register(async (authenticated) => {
+    authenticated.addHook('onRequest', async (request) => {
+      request.profile = await authenticateToken(database, getBearerToken(request));
+    });
+    await authenticated.register(meRoutes);
+    await authenticated.register(clinicRoutes);
+    await authenticated.register(analysisRoutes, { analyzer, maxPendingAnalyses });
+    await authenticated.register(patientRoutes);
+    await authenticated.register(visitRoutes);
+    await authenticated.register(recordingRoutes);
+  });
+  return server;
+}

@@ -1,0 +1,93 @@
+import { roleSchema, type Role } from '@thrum/core/records';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+export const memberRole = pgEnum('member_role', roleSchema.options as [Role, ...Role[]]);
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  passwordHash: text().notNull(),
+  recoveryCodeHash: text().notNull(),
+});
+
+export const clinics = pgTable('clinics', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  /** The last revision assigned to a patient or visit of this clinic. */
+  revision: bigint({ mode: 'number' }).notNull().default(0),
+});
+
+/** A user has a membership from onboarding until removal from the clinic. */
+export const memberships = pgTable(
+  'memberships',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    clinicId: uuid()
+      .notNull()
+      .references(() => clinics.id, { onDelete: 'cascade' }),
+    displayName: text().notNull(),
+    role: memberRole().notNull(),
+    isClinicCreator: boolean().notNull(),
+    /** Identifies a repeated onboarding request. Null when the user created the clinic. */
+    inviteCodeHash: text(),
+    termsAcceptedAt: text().notNull(),
+    joinedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  (table) => [index('memberships_clinic').on(table.clinicId)],
+);
+
+export const invites = pgTable('invites', {
+  codeHash: text().primaryKey(),
+  clinicId: uuid()
+    .notNull()
+    .references(() => clinics.id, { onDelete: 'cascade' }),
+  /** The cascade prevents a removed member from rejoining with an invite of their own. */
+  createdBy: uuid()
+    .notNull()
+    .references(() => memberships.userId, { onDelete: 'cascade' }),
+  role: memberRole().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export const authorizationCodes = pgTable('authorization_codes', {
+  codeHash: text().primaryKey(),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  redirectUri: text().notNull(),
+  codeChallenge: text().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+    /** Such a row outlives expiresAt, so that a phone learns of the removal however late it calls. */
+    isMembershipRevoked: boolean().notNull().default(false),
+  },
+  (table) => [index('sessions_user').on(table.userId)],
+);
+
+/** The table layout that rate-limiter-flexible requires. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[], string> {
+  return z
+    .string()
+    .transform((text) => text.split(',').map((item) => item.trim()))
+    .pipe(z.array(itemSchema));
+}
+
+const countSchema = z.coerce.number().int().min(1);
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected an IP address or a CIDR range',
+);
+
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string('required, as postgres://USER:PASSWORD@HOST:5432/DATABASE')
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  REDIRECT_URIS: createListSchema(z.url()).optional(),
+  TRUSTED_PROXIES: createListSchema(proxySchema).optional(),
+  ANALYSIS_WORKERS: countSchema.optional(),
+  MAX_PENDING_ANALYSES: countSchema.optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+/** An empty variable counts as unset. Throws an error that names every invalid variable. */
+export function parseEnvironment(
+  variables: Record<string, string | undefined>,
+): z.infer<typeof environmentSchema> {
+  const entries = Object.entries(variables).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const parsed = environmentSchema.safeParse(Object.fromEntries(entries));
+  if (!parsed.success) throw new Error(`invalid environment\n${z.prettifyError(parsed.error)}`);
+  return parsed.data;
+}

@@ -1,0 +1,59 @@
+import type { ErrorResponse } from '@thrum/core/api';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ZodError } from 'zod';
+import { getRootCause } from './getRootCause';
+import { HttpError } from './HttpError';
+
+/** Socket errors, and the SQLSTATE classes for connections, resources and shutdown. */
+const OUTAGE_CODE_PATTERN = /^(ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|08|53|57)/;
+/** The errors that pg raises for a lost connection have no code. */
+const OUTAGE_MESSAGE_PATTERN = /Connection terminated|not queryable|trying to connect|read timeout/;
+
+function isDatabaseOutage(error: Error): boolean {
+  const { code, message } = getRootCause(error);
+  return OUTAGE_CODE_PATTERN.test(code ?? '') || OUTAGE_MESSAGE_PATTERN.test(message);
+}
+
+function convertToHttpError(error: FastifyError | HttpError): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error.validation) {
+    const [{ instancePath, message }] = error.validation;
+    return new HttpError(
+      422,
+      'invalid_request',
+      `${instancePath.slice(1) || error.validationContext}: ${message}`,
+    );
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new HttpError(
+      error.statusCode,
+      error.statusCode === 413 ? 'too_large' : 'bad_request',
+      error.message,
+    );
+  }
+  if (isDatabaseOutage(error)) {
+    const message = 'The server is temporarily unavailable. Try again in a moment.';
+    return new HttpError(503, 'database_unavailable', message, { 'retry-after': 5 });
+  }
+  return new HttpError(500, 'internal_error', 'Something went wrong on the server. Try again.');
+}
+
+/** Sets the status and headers of reply for error, logs it if unexpected, and returns the body. */
+export function handleError(
+  error: FastifyError | HttpError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): ErrorResponse {
+  const { statusCode, code, message, headers } = convertToHttpError(error);
+  if (statusCode >= 500 && !(error instanceof HttpError)) {
+    request.log.error({ err: error }, 'request failed');
+  }
+  reply.code(statusCode).headers(headers);
+  return { code, message };
+}
+
+/** Returns the first issue as "path: message". */
+export function formatFirstIssue(error: ZodError): string {
+  const [{ path, message }] = error.issues;
+  return path.length > 0 ? `${path.join('/')}: ${message}` : message;
+}

@@ -1,0 +1,2 @@
+export { createAnalyzerPool } from './analysis/analyzerPool';
+export { createServer } from './createServer';

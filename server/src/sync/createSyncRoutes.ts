@@ -1,0 +1,86 @@
+import {
+  MAX_SYNC_PAGE_BYTES,
+  MAX_SYNC_PAGE_SIZE,
+  pullQuerySchema,
+  pushRequestSchema,
+  type PushResult,
+  type SyncSchemas,
+} from '@thrum/core/api';
+import type { User } from '@thrum/core/records';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { runClinicTransaction } from '../clinic/clinicLock';
+import type { Queryable } from '../database/connection';
+import { requireMember } from '../me/profile';
+import { parseChanges, type ParsedChange } from './parseChanges';
+import { pullPageJson, type SyncTable } from './syncQueries';
+
+interface SyncResource<TInput, TRecord> {
+  name: string;
+  table: SyncTable;
+  schemas: SyncSchemas<TRecord>;
+  inputSchema: z.ZodType<TInput>;
+  /** Runs under the clinic's lock. */
+  pushChanges(
+    transaction: Queryable,
+    user: User,
+    changes: ParsedChange<TInput>[],
+  ): Promise<PushResult<TRecord>[]>;
+}
+
+/** Returns a plugin with the pull route and the push route of resource. */
+export function createSyncRoutes<TInput extends { id: string }, TRecord>(
+  resource: SyncResource<TInput, TRecord>,
+): FastifyPluginAsyncZod {
+  const { name, table, inputSchema, pushChanges } = resource;
+  const schemas: SyncSchemas<unknown> = resource.schemas;
+  const changeSchema = pushRequestSchema.shape.changes.element.extend({
+    record: inputSchema.nullable(),
+  });
+
+  return async (server) => {
+    server.get(
+      `/${name}`,
+      {
+        schema: {
+          summary: `Pull the ${name} changed after a cursor`,
+          querystring: pullQuerySchema,
+          // Fastify sends JSON text as it is, so this schema only documents the response.
+          response: { 200: schemas.pullResponse as z.ZodType },
+        },
+      },
+      async ({ profile, query }, reply) => {
+        const pageJson = await pullPageJson(
+          server.database,
+          table,
+          requireMember(profile).clinicId,
+          query,
+        );
+        return reply.type('application/json').send(pageJson);
+      },
+    );
+
+    server.put(
+      `/${name}`,
+      {
+        bodyLimit: MAX_SYNC_PAGE_BYTES,
+        schema: {
+          summary: `Push changes to ${name}`,
+          body: pushRequestSchema,
+          response: { 200: schemas.pushResponse },
+        },
+        config: {
+          documentedBody: z.object({ changes: z.array(changeSchema).max(MAX_SYNC_PAGE_SIZE) }),
+        },
+      },
+      async ({ profile, body }) => {
+        const caller = requireMember(profile);
+        const changes = parseChanges(body.changes, inputSchema);
+        const results = await runClinicTransaction(server.database, caller, (transaction, user) =>
+          pushChanges(transaction, user, changes),
+        );
+        return { results };
+      },
+    );
+  };
+}
