@@ -14,7 +14,11 @@ export function formatRelativeDate(isoDate: string, now = new Date()): string {
   const elapsedDayCount = differenceInCalendarDays(now, date);
   if (elapsedDayCount === 0) return 'Today';
   if (elapsedDayCount === 1) return 'Yesterday';
-  return isSameYear(now, date) ? format(date, 'd MMM') : formatDate(isoDate);
+  return isSameYear(now, date) ? formatDayAndMonth(isoDate) : formatDate(isoDate);
+}
+
+export function formatDayAndMonth(isoDate: string): string {
+  return format(parseISO(isoDate), 'd MMM');
 }
 
 export function formatMonth(isoDate: string): string {

@@ -1,3 +1,6 @@
+import { getGradeWord } from '@thrum/core/clinical';
+import { MAX_LEVINE_GRADE } from '@thrum/core/records';
+
 /** singularNoun must form its plural with "s". */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count.toLocaleString('en')} ${singularNoun}${count === 1 ? '' : 's'}`;
@@ -20,4 +23,10 @@ export function getInitials(name: string, initialCount: 1 | 2): string {
   return initialCount === 1 || initials.length === 1
     ? initials[0]
     : `${initials[0]}${initials.at(-1)}`;
+}
+
+/** Returns the spoken form of a grade: "Grade 3 of 6, Moderate", or "No grade". */
+export function describeGrade(grade: number | null): string {
+  const word = getGradeWord(grade);
+  return grade === null ? word : `Grade ${grade} of ${MAX_LEVINE_GRADE}, ${word}`;
 }

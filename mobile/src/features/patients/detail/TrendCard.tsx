@@ -1,0 +1,95 @@
+import { formatWeight, getGradeWord } from '@thrum/core/clinical';
+import { MAX_LEVINE_GRADE } from '@thrum/core/records';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Card } from '@/components/atoms/Card';
+import { SectionLabel } from '@/components/atoms/SectionLabel';
+import { Text } from '@/components/atoms/Text';
+import { getGradeColors } from '@/theme/gradeColors';
+import { borderWidths, spacing } from '@/theme/layout';
+import { textStyles } from '@/theme/typography';
+import type { VisitHistoryEntry } from '../patientsApi';
+import { PLOT_INSETS, TrendChart } from './TrendChart';
+import {
+  formatAxisDates,
+  getPointOffset,
+  getWeightDomain,
+  selectLabelIndices,
+} from './trendLayout';
+
+const DATE_LABEL_WIDTH = 60;
+const CARD_INSET = spacing.gutter + borderWidths.regular + spacing.cardPadding;
+
+/** Grade and weight as two charts on one x axis. visits is newest first and must not be empty. */
+export function TrendCard({ visits }: { visits: VisitHistoryEntry[] }): ReactElement {
+  const plotWidth =
+    useSafeAreaFrame().width - 2 * CARD_INSET - PLOT_INSETS.left - PLOT_INSETS.right;
+  const oldestFirst = [...visits].reverse();
+  const dateLabels = formatAxisDates(oldestFirst.map(({ date }) => date));
+
+  const gradePoints = oldestFirst.map(({ id, result }) => {
+    const grade = result?.grade ?? null;
+    return {
+      id,
+      value: grade,
+      valueLabel: String(grade ?? getGradeWord(null)),
+      color: getGradeColors(grade).fill,
+    };
+  });
+  const weightPoints = oldestFirst.map(({ id, weightKg }) => ({
+    id,
+    value: weightKg,
+    valueLabel: formatWeight(weightKg),
+    color: 'accent' as const,
+  }));
+  const hasMurmur = gradePoints.some(({ value }) => value !== null && value > 0);
+
+  return (
+    <Card>
+      <SectionLabel>Grade</SectionLabel>
+      <TrendChart
+        seriesName="Grade"
+        points={gradePoints}
+        domain={[0, MAX_LEVINE_GRADE]}
+        gridLabels={['0', '3', '6']}
+        lineColor={hasMurmur ? 'warning' : 'success'}
+        plotWidth={plotWidth}
+        plotHeight={60}
+      />
+      <SectionLabel>Weight, kg</SectionLabel>
+      <TrendChart
+        seriesName="Weight"
+        points={weightPoints}
+        domain={getWeightDomain(visits.map(({ weightKg }) => weightKg))}
+        gridLabels={['']}
+        lineColor="accent"
+        plotWidth={plotWidth}
+        plotHeight={28}
+      />
+      <View aria-hidden style={styles.dateAxis}>
+        {selectLabelIndices(visits.length, plotWidth, DATE_LABEL_WIDTH).map((index) => (
+          <Text
+            key={index}
+            variant="axisLabel"
+            color="textSecondary"
+            align="center"
+            allowFontScaling={false}
+            style={[styles.dateLabel, { left: getPointOffset(index, visits.length, plotWidth) }]}
+          >
+            {dateLabels[index]}
+          </Text>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  dateAxis: {
+    height: textStyles.axisLabel.lineHeight,
+    marginTop: -spacing.xs,
+    marginLeft: PLOT_INSETS.left - DATE_LABEL_WIDTH / 2,
+  },
+  dateLabel: { position: 'absolute', width: DATE_LABEL_WIDTH },
+});

@@ -1,0 +1,141 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { Circle, G, Text as SvgText } from 'react-native-svg';
+import { Text } from '@/components/atoms/Text';
+import type { ColorName } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { borderWidths, spacing } from '@/theme/layout';
+import { textStyles } from '@/theme/typography';
+import { useTheme } from '@/theme/useTheme';
+import { selectLabelIndices } from './trendLayout';
+
+/** LineChart's padding around its plot, given Y_AXIS_LABEL_WIDTH and hidden x labels. */
+const CHART_PADDING = { top: 16, right: 18, bottom: 12, left: 40 };
+const Y_AXIS_LABEL_WIDTH = 22;
+
+/** Distances from the component's edges to the first and last points. */
+export const PLOT_INSETS = { left: CHART_PADDING.left, right: 28 };
+
+const VALUE_LABEL_WIDTH = 32;
+const CHART_THEME = { background: 'transparent', plotBackground: 'transparent' };
+
+type TrendPoint = {
+  id: string;
+  /** Null keeps the visit's position on the x axis and draws no point. */
+  value: number | null;
+  valueLabel: string;
+  color: ColorName;
+};
+
+interface TrendChartProps {
+  seriesName: string;
+  /** Oldest first. */
+  points: TrendPoint[];
+  domain: [number, number];
+  /** Labels of evenly spaced grid lines, lowest first. */
+  gridLabels: string[];
+  lineColor: ColorName;
+  plotWidth: number;
+  plotHeight: number;
+}
+
+export function TrendChart({
+  seriesName,
+  points,
+  domain,
+  gridLabels,
+  lineColor,
+  plotWidth,
+  plotHeight,
+}: TrendChartProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const labelIndices = selectLabelIndices(points.length, plotWidth, VALUE_LABEL_WIDTH);
+  const spokenValues = points.map(({ valueLabel }) => valueLabel).join(', ');
+
+  function renderPoint({
+    x,
+    y,
+    dataIndex,
+  }: {
+    x: number;
+    y: number;
+    dataIndex: number;
+  }): ReactElement {
+    const { valueLabel, color } = points[dataIndex];
+    const hasLabel = labelIndices.includes(dataIndex);
+    return (
+      <G testID={`${seriesName.toLowerCase()}-point`}>
+        {hasLabel && <Circle cx={x} cy={y} r={6} fill={colors.surface} />}
+        <Circle cx={x} cy={y} r={hasLabel ? 4 : 2.5} fill={colors[color]} />
+        {hasLabel && (
+          <SvgText
+            x={x}
+            y={y - spacing.sm}
+            textAnchor="middle"
+            fontSize={textStyles.axisLabel.fontSize}
+            fontWeight="700"
+            fill={colors.textPrimary}
+          >
+            {valueLabel}
+          </SvgText>
+        )}
+      </G>
+    );
+  }
+
+  return (
+    <View style={styles.chart}>
+      <View aria-hidden style={styles.grid}>
+        {gridLabels.map((gridLabel) => (
+          <View key={gridLabel} style={styles.gridRow}>
+            <Text
+              variant="axisLabel"
+              color="textSecondary"
+              allowFontScaling={false}
+              style={styles.gridLabel}
+            >
+              {gridLabel}
+            </Text>
+            <View style={styles.gridLine} />
+          </View>
+        ))}
+      </View>
+      <LineChart
+        accessibilityLabel={`${seriesName} by visit, oldest first: ${spokenValues}`}
+        data={points}
+        xKey="id"
+        series={[{ yKey: 'value', color: colors[lineColor], strokeWidth: 2, area: true }]}
+        areaFill={{ fromOpacity: 0.22, toOpacity: 0 }}
+        yDomain={domain}
+        width={CHART_PADDING.left + plotWidth + CHART_PADDING.right}
+        height={CHART_PADDING.top + plotHeight + CHART_PADDING.bottom}
+        theme={CHART_THEME}
+        connectNulls
+        legend={false}
+        labelStrategy="hide"
+        yAxisLabelWidth={Y_AXIS_LABEL_WIDTH}
+        formatYLabel={() => ''}
+        renderDot={renderPoint}
+      />
+    </View>
+  );
+}
+
+const GRID_ROW_HEIGHT = textStyles.axisLabel.lineHeight;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chart: { overflow: 'hidden' },
+  grid: {
+    position: 'absolute',
+    top: CHART_PADDING.top - GRID_ROW_HEIGHT / 2,
+    bottom: CHART_PADDING.bottom - GRID_ROW_HEIGHT / 2,
+    width: '100%',
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+  },
+  gridRow: { flexDirection: 'row', alignItems: 'center', height: GRID_ROW_HEIGHT },
+  gridLabel: { width: spacing.lg },
+  gridLine: { flex: 1, height: borderWidths.regular, backgroundColor: colors.border },
+}));

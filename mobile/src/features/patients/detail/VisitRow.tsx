@@ -1,0 +1,74 @@
+import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chevron } from '@/components/atoms/Chevron';
+import { PeaksTrace } from '@/components/atoms/PeaksTrace';
+import { Pressable } from '@/components/atoms/Pressable';
+import { Text } from '@/components/atoms/Text';
+import { GradeSummary } from '@/components/molecules/GradeSummary';
+import { formatRelativeDate } from '@/formatting/dates';
+import { describeGrade } from '@/formatting/text';
+import type { ColorName } from '@/theme/colors';
+import { sizes, spacing } from '@/theme/layout';
+import type { TextVariant } from '@/theme/typography';
+import type { VisitHistoryEntry } from '../patientsApi';
+
+const TRACE_DURATION_SEC = 1.6;
+
+interface StatusText {
+  label: string;
+  variant: TextVariant;
+  color: ColorName;
+}
+
+function describeStatus({ status, isOutOfDate }: VisitHistoryEntry): StatusText {
+  const label = VISIT_STATUS_LABELS[status];
+  if (isOutOfDate) return { label: 'Out of date', variant: 'captionStrong', color: 'warningText' };
+  if (status === 'analyzed') return { label, variant: 'captionStrong', color: 'accent' };
+  return { label, variant: 'caption', color: 'textSecondary' };
+}
+
+interface VisitRowProps {
+  visit: VisitHistoryEntry;
+  onPress: () => void;
+}
+
+export function VisitRow({ visit, onPress }: VisitRowProps): ReactElement {
+  const grade = visit.result?.grade ?? null;
+  const date = formatRelativeDate(visit.date);
+  const { label: status, ...statusStyle } = describeStatus(visit);
+
+  return (
+    <Pressable
+      aria-label={`${date}, ${status}, ${describeGrade(grade)}`}
+      feedback="opacity"
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{date}</Text>
+        <Text {...statusStyle}>{status}</Text>
+      </View>
+      <View style={styles.trace}>
+        {visit.trace && <PeaksTrace {...visit.trace} maxDurationSec={TRACE_DURATION_SEC} />}
+      </View>
+      <View style={styles.grade}>
+        <GradeSummary grade={grade} />
+      </View>
+      <Chevron />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.visitRow,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flexShrink: 1, minWidth: 96 },
+  trace: { flex: 1 },
+  grade: { minWidth: 76, marginRight: spacing.xs },
+});

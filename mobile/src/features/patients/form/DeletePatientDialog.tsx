@@ -1,0 +1,55 @@
+import type { Patient } from '@thrum/core/records';
+import type { ReactElement } from 'react';
+import { useToast } from '@/components/hooks/useToast';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { formatCount } from '@/formatting/text';
+import { describeSaveError } from '@/store/describeSaveError';
+import { formatNameWithOwner } from '../patientLabels';
+import { useDeletePatientMutation, useGetVisitHistoryQuery } from '../patientsApi';
+
+/** visitCount is undefined when the visits could not be read. */
+function describeDeletedRecords(visitCount: number | undefined): string {
+  if (visitCount === 0) return 'this patient';
+  if (visitCount === 1) return '1 visit with its recordings and reports';
+  const visits = visitCount === undefined ? 'all visits' : formatCount(visitCount, 'visit');
+  return `${visits} with their recordings and reports`;
+}
+
+interface DeletePatientDialogProps {
+  patient: Patient;
+  onDeleted: () => void;
+  onCancel: () => void;
+}
+
+export function DeletePatientDialog({
+  patient,
+  onDeleted,
+  onCancel,
+}: DeletePatientDialogProps): ReactElement {
+  const showToast = useToast();
+  const historyQuery = useGetVisitHistoryQuery(patient.id);
+  const [deletePatient, { isLoading }] = useDeletePatientMutation();
+
+  async function confirmDeletion(): Promise<void> {
+    const { error } = await deletePatient(patient.id);
+    if (error) {
+      showToast(describeSaveError(error), 'danger');
+      return;
+    }
+    showToast('Patient deleted');
+    onDeleted();
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen={!historyQuery.isLoading}
+      isDestructive
+      title={`Delete ${formatNameWithOwner(patient)}?`}
+      message={`This permanently removes ${describeDeletedRecords(historyQuery.data?.length)}, for everyone at your clinic.`}
+      confirmLabel="Delete"
+      isLoading={isLoading}
+      onConfirm={confirmDeletion}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { listOutOfDateSites } from '@thrum/core/clinical';
+import type { Patient, Visit } from '@thrum/core/records';
+import type {
+  PatientCounts,
+  PatientFields,
+  PatientListPage,
+  PatientListQuery,
+} from '@/services/database/Repositories';
+import { summarizeVisit, type VisitSummary } from '@/services/database/visitSummary';
+import { api, createQueryFn } from '@/store/api';
+
+const PAGE_SIZE = 40;
+
+type PatientFilter = Pick<PatientListQuery, 'searchText' | 'needsReviewOnly'>;
+
+export interface VisitHistoryEntry
+  extends Pick<Visit, 'id' | 'date' | 'status' | 'weightKg'>, VisitSummary {
+  isOutOfDate: boolean;
+}
+
+function createHistoryEntry(patient: Patient, visit: Visit): VisitHistoryEntry {
+  const { id, date, status, weightKg } = visit;
+  const isOutOfDate = listOutOfDateSites(patient, visit).length > 0;
+  return { id, date, status, weightKg, isOutOfDate, ...summarizeVisit(visit) };
+}
+
+export const {
+  useListPatientsInfiniteQuery,
+  useCountPatientsQuery,
+  useGetPatientQuery,
+  useGetVisitHistoryQuery,
+  useLazyFindDuplicatePatientsQuery,
+  useCreatePatientMutation,
+  useUpdatePatientMutation,
+  useDeletePatientMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    listPatients: build.infiniteQuery<PatientListPage, PatientFilter, number>({
+      infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
+      queryFn: createQueryFn(({ repositories }, { queryArg, pageParam }) =>
+        repositories.patients.listPatients({ ...queryArg, offset: pageParam, limit: PAGE_SIZE }),
+      ),
+      providesTags: ['PatientList'],
+    }),
+    countPatients: build.query<PatientCounts, string>({
+      queryFn: createQueryFn(({ repositories }, searchText) =>
+        repositories.patients.countPatients(searchText),
+      ),
+      providesTags: ['PatientList'],
+    }),
+    getPatient: build.query<Patient | null, string>({
+      queryFn: createQueryFn(({ repositories }, patientId) =>
+        repositories.patients.getPatient(patientId),
+      ),
+      providesTags: (_patient, _error, id) => [{ type: 'Patient', id }],
+    }),
+    /** Orders newest first. */
+    getVisitHistory: build.query<VisitHistoryEntry[], string>({
+      queryFn: createQueryFn(async ({ repositories }, patientId) => {
+        const patient = await repositories.patients.getPatient(patientId);
+        if (patient === null) return [];
+        const visits = await repositories.visits.listVisits(patientId);
+        return visits.map((visit) => createHistoryEntry(patient, visit));
+      }),
+      providesTags: (_history, _error, id) => [{ type: 'Patient', id }],
+    }),
+    findDuplicatePatients: build.query<Patient[], Pick<Patient, 'name' | 'ownerLabel'>>({
+      queryFn: createQueryFn(({ repositories }, fields) =>
+        repositories.patients.findByNameAndOwner(fields),
+      ),
+    }),
+    createPatient: build.mutation<Patient, PatientFields>({
+      queryFn: createQueryFn(({ repositories }, fields) =>
+        repositories.patients.createPatient(fields),
+      ),
+    }),
+    updatePatient: build.mutation<
+      Patient,
+      { patientId: string; changedFields: Partial<PatientFields> }
+    >({
+      queryFn: createQueryFn(({ repositories }, { patientId, changedFields }) =>
+        repositories.patients.updatePatient(patientId, changedFields),
+      ),
+    }),
+    deletePatient: build.mutation<null, string>({
+      queryFn: createQueryFn(async ({ repositories }, patientId) => {
+        await repositories.patients.deletePatient(patientId);
+        return null;
+      }),
+    }),
+  }),
+});

@@ -1,0 +1,41 @@
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { AboutAnalysisScreen } from '@/screens/AboutAnalysisScreen';
+import { MembersScreen } from '@/screens/MembersScreen';
+import { PatientDetailScreen } from '@/screens/PatientDetailScreen';
+import { PatientFormScreen } from '@/screens/PatientFormScreen';
+import { PatientsScreen } from '@/screens/PatientsScreen';
+import { ProfileScreen } from '@/screens/ProfileScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { useTheme } from '@/theme/useTheme';
+import type { RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+interface RootNavigatorProps {
+  initialState?: InitialState;
+}
+
+export function RootNavigator({ initialState }: RootNavigatorProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  return (
+    <NavigationContainer theme={navigationTheme} initialState={initialState}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Patients" component={PatientsScreen} />
+        <Stack.Screen name="PatientForm" component={PatientFormScreen} />
+        <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Members" component={MembersScreen} />
+        <Stack.Screen name="AboutAnalysis" component={AboutAnalysisScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

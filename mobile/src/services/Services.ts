@@ -1,0 +1,23 @@
+import type { AxiosInstance } from 'axios';
+import type { AuthorizationGrant } from './auth/accountRequests';
+import type { SqliteDatabases } from './database/SqliteDriver';
+import type { DatePicker } from './datePicker/DatePicker';
+import type { FileStore } from './files/FileStore';
+import type { NetworkMonitor } from './network/NetworkMonitor';
+import type { Permissions } from './permissions/Permissions';
+import type { Stethoscope } from './stethoscope/Stethoscope';
+import type { TokenStorage } from './tokens/TokenStorage';
+
+/** The I/O that an entry point passes to the app. */
+export interface Services {
+  createHttpClient(token: string | null): AxiosInstance;
+  requestAuthorization(authorizationEndpoint: string): Promise<AuthorizationGrant | null>;
+  createId(): string;
+  createFileStore(userId: string): FileStore;
+  databases: SqliteDatabases;
+  tokenStorage: TokenStorage;
+  network: NetworkMonitor;
+  permissions: Permissions;
+  stethoscope: Stethoscope;
+  DatePicker: DatePicker;
+}

@@ -1,0 +1,26 @@
+import { randomUUID } from 'expo-crypto';
+import { requestAuthorization } from './auth/requestAuthorization';
+import { expoSqliteDatabases } from './database/expoSqliteDatabases';
+import { SystemDatePicker } from './datePicker/SystemDatePicker';
+import { ExpoFileStore } from './files/ExpoFileStore';
+import { createHttpClient } from './http/createHttpClient';
+import { expoNetworkMonitor } from './network/expoNetworkMonitor';
+import { devicePermissions } from './permissions/devicePermissions';
+import type { Services } from './Services';
+import { createDeviceStethoscope } from './stethoscope/createDeviceStethoscope';
+import { secureTokenStorage } from './tokens/secureTokenStorage';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    createHttpClient: (token) => createHttpClient(apiUrl, token),
+    requestAuthorization,
+    createId: randomUUID,
+    createFileStore: (userId) => new ExpoFileStore(userId),
+    databases: expoSqliteDatabases,
+    tokenStorage: secureTokenStorage,
+    network: expoNetworkMonitor,
+    permissions: devicePermissions,
+    stethoscope: createDeviceStethoscope(),
+    DatePicker: SystemDatePicker,
+  };
+}
