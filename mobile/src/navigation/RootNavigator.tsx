@@ -2,12 +2,14 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AboutAnalysisScreen } from '@/screens/AboutAnalysisScreen';
+import { AnalysisResultScreen } from '@/screens/AnalysisResultScreen';
 import { MembersScreen } from '@/screens/MembersScreen';
 import { PatientDetailScreen } from '@/screens/PatientDetailScreen';
 import { PatientFormScreen } from '@/screens/PatientFormScreen';
 import { PatientsScreen } from '@/screens/PatientsScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { VisitDetailScreen } from '@/screens/VisitDetailScreen';
 import { useTheme } from '@/theme/useTheme';
 import type { RouteParams } from './routes';
 
@@ -31,6 +33,8 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         <Stack.Screen name="Patients" component={PatientsScreen} />
         <Stack.Screen name="PatientForm" component={PatientFormScreen} />
         <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+        <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
+        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />

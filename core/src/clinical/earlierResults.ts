@@ -1,0 +1,21 @@
+import type { Site, Visit } from '../records';
+import { getSiteResult, type SiteResult } from './siteResult';
+
+export interface EarlierResult extends SiteResult {
+  visit: Visit;
+}
+
+/** Returns the site's result at each of the visits that precede currentVisit, newest first. */
+export function listEarlierResults(
+  visits: Visit[],
+  currentVisit: Visit,
+  site: Site,
+): EarlierResult[] {
+  return visits
+    .filter((visit) => Date.parse(visit.date) < Date.parse(currentVisit.date))
+    .sort((first, second) => Date.parse(second.date) - Date.parse(first.date))
+    .flatMap((visit) => {
+      const siteResult = getSiteResult(visit, site);
+      return siteResult === null ? [] : [{ ...siteResult, visit }];
+    });
+}

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { Notice } from '@/components/molecules/Notice';
+import { formatCount } from '@/formatting/text';
+import { analysisApi } from './analysisApi';
+import { useAnalysisActions } from './useAnalysisActions';
+import { useIsConnected } from './useIsConnected';
+
+/** Offers to retry every failed analysis on this phone. It is hidden while offline. */
+export function FailedAnalysesNotice(): ReactElement | null {
+  const { data: failedAnalyses = [] } = analysisApi.useListFailedAnalysesQuery();
+  const { analyzeInSequence } = useAnalysisActions();
+  const isConnected = useIsConnected();
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  async function retryAll(): Promise<void> {
+    setIsRetrying(true);
+    await analyzeInSequence(failedAnalyses);
+    setIsRetrying(false);
+  }
+
+  if (isRetrying) return <Notice tone="accent" icon="pulse-outline" message="Analyzing…" />;
+  if (!isConnected || failedAnalyses.length === 0) return null;
+  return (
+    <Notice
+      tone="accent"
+      icon="pulse-outline"
+      message={`${formatCount(failedAnalyses.length, 'recording')} couldn’t be analyzed.`}
+      action={{ label: failedAnalyses.length === 1 ? 'Retry' : 'Retry all', onPress: retryAll }}
+    />
+  );
+}

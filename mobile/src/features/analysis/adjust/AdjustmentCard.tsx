@@ -1,0 +1,86 @@
+import {
+  canReviewVisits,
+  ETIOLOGY_LABELS,
+  getMemberName,
+  getModelFindings,
+  type Findings,
+} from '@thrum/core/clinical';
+import { MAX_LEVINE_GRADE, type Analysis } from '@thrum/core/records';
+import { useState, type ReactElement } from 'react';
+import { ListCard } from '@/components/molecules/ListCard';
+import { ListRow } from '@/components/molecules/ListRow';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { useMembers } from '@/features/clinic/useMembers';
+import { useUser } from '@/features/session/sessionContext';
+import { useSaveFeedback } from '@/features/visits/useSaveFeedback';
+import { useRemoveOverrideMutation } from '@/features/visits/visitsApi';
+import { formatDate, formatTime } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
+
+interface AdjustmentCardProps {
+  visitId: string;
+  analysis: Analysis;
+}
+
+/** Says who overrode a result, when, and what the model gave. A vet can remove the override. */
+export function AdjustmentCard({ visitId, analysis }: AdjustmentCardProps): ReactElement {
+  const user = useUser();
+  const members = useMembers();
+  const save = useSaveFeedback();
+  const [removeOverride] = useRemoveOverrideMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { overriddenBy, overriddenAt } = analysis;
+  const modelFindings = getModelFindings(analysis);
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="person-outline"
+        title={members ? `Adjusted by ${getMemberName(members, overriddenBy)}` : 'Adjusted'}
+        subtitle={
+          overriddenAt === null
+            ? undefined
+            : joinDetails([formatDate(overriddenAt), formatTime(overriddenAt)])
+        }
+      />
+      <ListRow
+        icon="pulse-outline"
+        title="AI estimate"
+        subtitle={describeFindings(modelFindings)}
+      />
+      {canReviewVisits(user) && (
+        <>
+          <ListRow
+            icon="arrow-undo-outline"
+            title="Remove adjustment"
+            isDestructive
+            onPress={() => setIsConfirming(true)}
+          />
+          <ConfirmDialog
+            isOpen={isConfirming}
+            isDestructive
+            icon="arrow-undo-outline"
+            title="Remove the adjustment?"
+            message={
+              modelFindings
+                ? 'The result goes back to the AI estimate.'
+                : 'This recording will have no grade.'
+            }
+            confirmLabel="Remove"
+            onConfirm={() =>
+              save(removeOverride({ visitId, analysisId: analysis.id }), 'Adjustment removed')
+            }
+            onCancel={() => setIsConfirming(false)}
+          />
+        </>
+      )}
+    </ListCard>
+  );
+}
+
+function describeFindings(findings: Findings | null): string {
+  if (findings === null) return 'None: the recording was unreadable';
+  const { grade, stage, etiology } = findings;
+  const details = grade === 0 ? ['No murmur'] : [`Stage ${stage}`, ETIOLOGY_LABELS[etiology]];
+  return joinDetails([`${grade}/${MAX_LEVINE_GRADE}`, ...details]);
+}

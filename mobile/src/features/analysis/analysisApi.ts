@@ -1,0 +1,19 @@
+import { completeAnalysis, type RecordingKey } from '@/services/analysis/analysisLifecycle';
+import type { FailedAnalysis } from '@/services/database/Repositories';
+import { api, createQueryFn } from '@/store/api';
+
+export const analysisApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listFailedAnalyses: build.query<FailedAnalysis[], void>({
+      queryFn: createQueryFn(({ repositories }) => repositories.visits.listFailedAnalyses()),
+      providesTags: ['VisitList'],
+    }),
+    /** Its fixedCacheKey is the recording id, so every screen sees the request's state. */
+    completeAnalysis: build.mutation<null, RecordingKey>({
+      queryFn: createQueryFn(async (context, recordingKey) => {
+        await completeAnalysis(context, recordingKey);
+        return null;
+      }),
+    }),
+  }),
+});

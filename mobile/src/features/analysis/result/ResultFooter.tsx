@@ -1,0 +1,88 @@
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/atoms/Button';
+import { ButtonRow } from '@/components/molecules/ButtonRow';
+import { useUser } from '@/features/session/sessionContext';
+import { ReviewSheet } from '@/features/visits/ReviewSheet';
+import { useMarkReviewed } from '@/features/visits/useMarkReviewed';
+import { useSaveFeedback } from '@/features/visits/useSaveFeedback';
+import { useConfirmRetakeMutation } from '@/features/visits/visitsApi';
+import { AdjustButton } from '../adjust/AdjustButton';
+import type { VisitRecording } from '../RecordingLoader';
+import { useAnalysisActions } from '../useAnalysisActions';
+import { selectResultActions, type ResultAction } from './selectResultActions';
+import { useResultNavigation } from './useResultNavigation';
+
+type ButtonPropsByAction = Record<Exclude<ResultAction, 'adjust'>, ComponentProps<typeof Button>>;
+
+export function ResultFooter(visitRecording: VisitRecording): ReactElement {
+  const { patient, visit, state } = visitRecording;
+  const { recording, analysis, inputs } = state;
+  const user = useUser();
+  const navigation = useResultNavigation(visitRecording);
+  const save = useSaveFeedback();
+  const markReviewed = useMarkReviewed(visit);
+  const { startAnalysis } = useAnalysisActions();
+  const [confirmRetake] = useConfirmRetakeMutation();
+  const [isReviewSheetOpen, setIsReviewSheetOpen] = useState(false);
+
+  const visitId = visit.id;
+  const { primary, secondary } = selectResultActions(visitRecording, user);
+  const isWholeVisitShown = visit.recordings.length === 1 && visit.clinicianNotes === '';
+  const analyzeRecording = (): Promise<boolean> =>
+    startAnalysis({ visitId, recordingId: recording.id });
+
+  const buttonProps: ButtonPropsByAction = {
+    analyze: { label: 'Analyze', icon: 'pulse-outline', onPress: analyzeRecording },
+    analyzeAgain: { label: 'Analyze again', icon: 'pulse-outline', onPress: analyzeRecording },
+    analyzing: { label: 'Analyzing…', isLoading: true, onPress: analyzeRecording },
+    retry: { label: 'Retry', icon: 'refresh-outline', onPress: analyzeRecording },
+    confirmRetake: {
+      label: 'Use this result',
+      icon: 'swap-horizontal-outline',
+      onPress: () =>
+        analysis && save(confirmRetake({ visitId, analysisId: analysis.id, vetId: user.id })),
+    },
+    markReviewed: {
+      label: 'Mark reviewed',
+      icon: 'checkmark',
+      onPress: isWholeVisitShown ? markReviewed : () => setIsReviewSheetOpen(true),
+    },
+    createReport: {
+      label: 'Create report',
+      icon: 'document-text-outline',
+      onPress: navigation.openReport,
+    },
+    nextSite: { label: 'Next site', icon: 'arrow-forward', onPress: navigation.recordNextSite },
+    recordAgain: { label: 'Record again', icon: 'mic-outline', onPress: navigation.recordAgain },
+    viewNewer: { label: 'View newer result', onPress: navigation.openNewerResult },
+    viewVisit: { label: 'View visit', onPress: navigation.openVisit },
+  };
+
+  function renderButton(action: ResultAction): ReactNode {
+    if (action === 'adjust') {
+      return (
+        analysis && (
+          <AdjustButton key={action} visitId={visitId} analysis={analysis} inputs={inputs} />
+        )
+      );
+    }
+    return (
+      <Button
+        key={action}
+        variant={action === primary ? 'primary' : 'secondary'}
+        {...buttonProps[action]}
+      />
+    );
+  }
+
+  return (
+    <>
+      {secondary.length > 0 && <ButtonRow>{secondary.map(renderButton)}</ButtonRow>}
+      {renderButton(primary)}
+      {isReviewSheetOpen && primary === 'markReviewed' && (
+        <ReviewSheet patient={patient} visit={visit} onClose={() => setIsReviewSheetOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { listOutOfDateSites } from '@thrum/core/clinical';
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/molecules/Notice';
+import type { VisitRecording } from '../RecordingLoader';
+import { describeChangedInputs } from './describeChangedInputs';
+import { useResultNavigation } from './useResultNavigation';
+
+/** Says why the displayed analysis is not, or not alone, the current result. */
+export function ResultNotice(visitRecording: VisitRecording): ReactElement | null {
+  const { patient, visit, state } = visitRecording;
+  const { recording, analysis, inputs, siteResult } = state;
+  const { openNewerResult } = useResultNavigation(visitRecording);
+
+  if (state.isSuperseded) {
+    return (
+      <Notice
+        icon="time-outline"
+        title="Replaced by a newer recording"
+        message={`The visit no longer uses this ${recording.site} recording.`}
+      />
+    );
+  }
+  if (state.isOutOfDate && analysis !== null) {
+    return (
+      <Notice
+        tone="warning"
+        title="Out of date"
+        message={describeChangedInputs(analysis, inputs)}
+      />
+    );
+  }
+  if (state.status !== 'graded' || siteResult === null) return null;
+  if (state.isUnconfirmedRetake) {
+    return (
+      <Notice
+        tone="accent"
+        title="Awaiting a veterinarian’s confirmation"
+        message={`Until then the visit keeps the earlier, adjusted result (grade ${siteResult.result.grade}).`}
+      />
+    );
+  }
+  if (siteResult.unconfirmedRetake !== null) {
+    return (
+      <Notice
+        tone="accent"
+        message="A newer result replaces this one once a veterinarian confirms it."
+        action={{ label: 'View', onPress: openNewerResult }}
+      />
+    );
+  }
+  if (listOutOfDateSites(patient, visit).length > 0) {
+    return (
+      <Notice
+        tone="warning"
+        message="Another site’s result is out of date. Open the visit to update it."
+      />
+    );
+  }
+  return null;
+}

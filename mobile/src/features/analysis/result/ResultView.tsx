@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasOverride, SITE_LABELS } from '@thrum/core/clinical';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/atoms/Card';
+import { Entrance } from '@/components/atoms/Entrance';
+import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
+import { ClinicalNotes } from '@/components/molecules/ClinicalNotes';
+import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { Screen } from '@/components/templates/Screen';
+import { ReviewStatus } from '@/features/visits/ReviewStatus';
+import { joinDetails } from '@/formatting/text';
+import { spacing } from '@/theme/layout';
+import { AdjustmentCard } from '../adjust/AdjustmentCard';
+import type { VisitRecording } from '../RecordingLoader';
+import { ResultCard } from './ResultCard';
+import { ResultFindings } from './ResultFindings';
+import { ResultFooter } from './ResultFooter';
+import { ResultLinks } from './ResultLinks';
+import { ResultNotice } from './ResultNotice';
+import { UngradedResult } from './UngradedResult';
+import { useResultNavigation } from './useResultNavigation';
+import { useUnsavedFailure } from './useUnsavedFailure';
+
+export function ResultView({ patient, visit, state: storedState }: VisitRecording): ReactElement {
+  const state = useUnsavedFailure(storedState);
+  const visitRecording = { patient, visit, state };
+  const { recording, analysis, result } = state;
+  const { goBack } = useNavigation();
+  const { openVisit } = useResultNavigation(visitRecording);
+  const isCurrent = result !== null && !state.isOutOfDate && !state.isSuperseded;
+
+  return (
+    <Screen
+      hasDisclaimer
+      backdrop={isCurrent && <GlowBackdrop grade={result.grade} />}
+      header={
+        <NavigationBar
+          title="Result"
+          subtitle={joinDetails([patient.name, SITE_LABELS[recording.site]])}
+          onBack={goBack}
+          action={{ label: 'Visit', onPress: openVisit }}
+        />
+      }
+      footer={<ResultFooter {...visitRecording} />}
+    >
+      <ResultNotice {...visitRecording} />
+      {isCurrent && visit.status === 'reviewed' && (
+        <Card padding="horizontal">
+          <ReviewStatus visit={visit} />
+        </Card>
+      )}
+      {analysis !== null && result !== null ? (
+        <Entrance style={styles.cards}>
+          <ResultCard recording={recording} analysis={analysis} result={result} />
+          {!state.isOutOfDate && <ResultFindings analysis={analysis} result={result} />}
+          {hasOverride(analysis) && <AdjustmentCard visitId={visit.id} analysis={analysis} />}
+        </Entrance>
+      ) : (
+        <UngradedResult state={state} />
+      )}
+      <ResultLinks {...visitRecording} />
+      <ClinicalNotes />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.cardGap },
+});

@@ -1,0 +1,60 @@
+import { UNREADABLE_REASON_LABELS, type RecordingState } from '@thrum/core/clinical';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/atoms/Card';
+import { PlayButton } from '@/components/atoms/PlayButton';
+import { Text } from '@/components/atoms/Text';
+import { GradeSummary } from '@/components/molecules/GradeSummary';
+import { RecordingTrace } from '@/components/molecules/RecordingTrace';
+import { SpeakerHint } from '@/features/playback/SpeakerHint';
+import { usePlayback } from '@/features/playback/usePlayback';
+import { joinDetails } from '@/formatting/text';
+import { spacing } from '@/theme/layout';
+
+const TRACE_HEIGHT = 56;
+
+/** A recording that has no grade, with its play button. */
+export function SavedRecordingCard({ state }: { state: RecordingState }): ReactElement {
+  const { recording, analysis, status } = state;
+  const { isPlaying, isLoading, isOutputLimited, toggle } = usePlayback(recording);
+  const isUnreadable = status === 'unreadable';
+  const reason = analysis?.unreadableReason;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <Text variant="subtitle">{isUnreadable ? 'Unreadable' : 'Recording saved'}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            {joinDetails([
+              reason ? UNREADABLE_REASON_LABELS[reason] : `${Math.floor(recording.durationSec)} s`,
+              recording.inputName,
+            ])}
+          </Text>
+        </View>
+        <GradeSummary grade={null} />
+      </View>
+      <View style={styles.row}>
+        <PlayButton
+          label={`${recording.site} recording`}
+          variant="tinted"
+          isPlaying={isPlaying}
+          isLoading={isLoading}
+          onPress={toggle}
+        />
+        <RecordingTrace
+          recording={recording}
+          height={TRACE_HEIGHT}
+          color={isUnreadable ? 'iconMuted' : 'trace'}
+        />
+      </View>
+      {isOutputLimited && <SpeakerHint />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

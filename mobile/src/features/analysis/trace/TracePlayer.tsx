@@ -1,0 +1,127 @@
+import type { GradedRecording } from '@thrum/core/clinical';
+import { WAVEFORM_PEAK_SEC } from '@thrum/core/records';
+import { createPeaksTrace } from '@thrum/core/waveform';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PlayButton } from '@/components/atoms/PlayButton';
+import { Skeleton } from '@/components/atoms/Skeleton';
+import { Text } from '@/components/atoms/Text';
+import { AnnotatedTrace, SOUND_LABEL_HEIGHT } from '@/components/molecules/AnnotatedTrace';
+import { Notice } from '@/components/molecules/Notice';
+import { TraceLegend } from '@/components/molecules/TraceLegend';
+import { SpeakerHint } from '@/features/playback/SpeakerHint';
+import { usePlayback } from '@/features/playback/usePlayback';
+import { useRecordingAudio } from '@/features/playback/useRecordingAudio';
+import { formatDuration } from '@/formatting/dates';
+import { spacing } from '@/theme/layout';
+import { PagedTrace } from './PagedTrace';
+import { usePlayheadStep } from './usePlayheadStep';
+
+const VIEW_BOX_WIDTH = 320;
+/** How much of the stored envelope is drawn when the audio is unavailable. */
+const FALLBACK_PEAK_COUNT = Math.round(1.8 / WAVEFORM_PEAK_SEC);
+
+interface TracePlayerProps extends GradedRecording {
+  /** Names the recording for screen readers, such as "mitral recording". */
+  label: string;
+  height: number;
+  pageDurationSec?: number;
+}
+
+/** A graded recording's annotated trace, with its play button, legend and input name. */
+export function TracePlayer({
+  recording,
+  analysis,
+  result,
+  label,
+  height,
+  pageDurationSec,
+}: TracePlayerProps): ReactElement {
+  const { audio, errorMessage, retry } = useRecordingAudio(recording);
+  const { isPlaying, isLoading, isOutputLimited, toggle, playheadSec } = usePlayback(recording);
+  const elapsedSec = usePlayheadStep(playheadSec, 1);
+
+  const size = useMemo(
+    () => ({ width: VIEW_BOX_WIDTH, height: height - SOUND_LABEL_HEIGHT }),
+    [height],
+  );
+  const { beats } = analysis;
+  const isMurmurMarked = result.murmurPresent && beats.length > 0;
+  const murmurTiming = isMurmurMarked ? (analysis.murmurTiming ?? 'systolic') : null;
+  const traceOptions = { size, beats, murmurTiming };
+
+  function renderTrace(): ReactElement {
+    if (audio !== null) {
+      return (
+        <PagedTrace
+          {...traceOptions}
+          audio={audio}
+          pageDurationSec={pageDurationSec}
+          playheadSec={playheadSec}
+        />
+      );
+    }
+    if (errorMessage === null) return <Skeleton height={height} />;
+    const waveformPeaks = recording.waveformPeaks.slice(0, FALLBACK_PEAK_COUNT);
+    return (
+      <AnnotatedTrace
+        trace={createPeaksTrace({ ...recording, ...traceOptions, waveformPeaks })}
+        size={size}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.player}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Heart sound graph${isMurmurMarked ? ' with the murmur marked' : ''}`}
+      >
+        {renderTrace()}
+      </View>
+      <View style={styles.controls}>
+        <PlayButton
+          label={label}
+          isPlaying={isPlaying}
+          isLoading={isLoading}
+          disabled={errorMessage !== null}
+          onPress={toggle}
+        />
+        <View style={styles.details}>
+          <View style={styles.legendRow}>
+            <Text variant="captionStrong" isTabular>
+              {formatDuration(elapsedSec ?? recording.durationSec)}
+            </Text>
+            <TraceLegend hasMurmur={isMurmurMarked} />
+          </View>
+          {recording.inputName !== '' && (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {recording.inputName}
+            </Text>
+          )}
+        </View>
+      </View>
+      {isOutputLimited && <SpeakerHint />}
+      {errorMessage !== null && (
+        <Notice
+          icon="cloud-offline-outline"
+          message={errorMessage}
+          action={{ label: 'Try again', onPress: retry }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { gap: spacing.md },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: { flex: 1 },
+  legendRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,41 @@
+import {
+  hasOverride,
+  LOW_CONFIDENCE_LABEL,
+  type RecordingState,
+  type RecordingStatus,
+} from '@thrum/core/clinical';
+import type { ColorName } from '@/theme/colors';
+
+const UNGRADED_LABELS: Record<Exclude<RecordingStatus, 'graded'>, string> = {
+  too_short: 'Too short',
+  not_analyzed: 'Not analyzed',
+  pending: 'Analyzing…',
+  failed: 'Analysis failed',
+  unreadable: 'Unreadable',
+};
+
+interface RecordingDescription {
+  /** Null when the recording has no current grade. */
+  grade: number | null;
+  qualifier: { label: string; color: ColorName } | null;
+}
+
+function getQualifier(state: RecordingState): RecordingDescription['qualifier'] {
+  const { status, analysis, result } = state;
+  if (state.isOutOfDate) return { label: 'Out of date', color: 'warningText' };
+  if (status !== 'graded') {
+    return {
+      label: UNGRADED_LABELS[status],
+      color: status === 'failed' ? 'danger' : 'textSecondary',
+    };
+  }
+  if (state.isUnconfirmedRetake) return { label: 'Unconfirmed', color: 'warningText' };
+  if (analysis !== null && hasOverride(analysis)) return { label: 'Adjusted', color: 'accent' };
+  return result?.isLowConfidence ? { label: LOW_CONFIDENCE_LABEL, color: 'warningText' } : null;
+}
+
+/** Returns what a list row shows of a recording beside its site. */
+export function describeRecordingState(state: RecordingState): RecordingDescription {
+  const grade = state.isOutOfDate ? null : (state.result?.grade ?? null);
+  return { grade, qualifier: getQualifier(state) };
+}
