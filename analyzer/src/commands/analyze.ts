@@ -1,0 +1,71 @@
+import { parseArgs } from 'node:util';
+import type { AnalysisResponse } from '@thrum/core/api';
+import {
+  DISCLAIMER,
+  ETIOLOGY_LABELS,
+  formatConfidence,
+  UNREADABLE_REASON_LABELS,
+  VALIDATION_NOTE,
+} from '@thrum/core/clinical';
+import { analysisInputsSchema, siteSchema } from '@thrum/core/records';
+import { loadAnalyzer } from '../analyzer';
+import { readWavFile } from '../readWavFile';
+import { resolveArgumentPath, runCommand } from './commandLine';
+
+const USAGE = 'Usage: npm run analyze -- [--site mitral] [--json] FILE...';
+
+type FileResult = AnalysisResponse | { status: 'error'; message: string };
+
+function describeResult(result: FileResult): string {
+  if (result.status === 'error') {
+    return `error: ${result.message}`;
+  }
+  if (result.status === 'unreadable') {
+    return `unreadable: ${UNREADABLE_REASON_LABELS[result.unreadableReason ?? 'no_heartbeat']}`;
+  }
+  const findings = result.murmurPresent
+    ? [
+        `grade ${result.levineGrade}/6 ${result.murmurTiming} murmur`,
+        `cause: ${ETIOLOGY_LABELS[result.etiology].toLowerCase()}`,
+        `stage ${result.acvimStage}`,
+      ]
+    : ['grade 0/6', 'no murmur'];
+  const confidence = `confidence ${formatConfidence(result.confidence)}`;
+  return [...findings, `${result.heartRateBpm} bpm`, confidence].join(', ');
+}
+
+await runCommand(async () => {
+  const { values, positionals: filePaths } = parseArgs({
+    options: { site: { type: 'string', default: 'mitral' }, json: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (filePaths.length === 0) {
+    throw new Error(USAGE);
+  }
+  const { data: inputs } = analysisInputsSchema.safeParse({
+    site: values.site.trim().toLowerCase(),
+  });
+  if (inputs === undefined) {
+    throw new Error(
+      `--site must be one of ${siteSchema.options.join(', ')}, received ${values.site}`,
+    );
+  }
+
+  const analyzer = await loadAnalyzer();
+  for (const filePath of filePaths) {
+    const result = await readWavFile(resolveArgumentPath(filePath))
+      .then((wavBytes) => analyzer.analyzeAudio(wavBytes, inputs))
+      .catch(({ message }: Error): FileResult => ({ status: 'error', message }));
+    if (result.status === 'error') {
+      process.exitCode = 1;
+    }
+    console.log(
+      values.json
+        ? JSON.stringify({ filePath, ...result })
+        : `${filePath}: ${describeResult(result)}`,
+    );
+  }
+  if (!values.json) {
+    console.log(`\n${DISCLAIMER} ${VALIDATION_NOTE}`);
+  }
+});

@@ -1,0 +1,16 @@
+import { resolve } from 'node:path';
+
+/** npm runs scripts in the repository root and keeps the caller's directory in INIT_CWD. */
+export function resolveArgumentPath(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '', path);
+}
+
+/** Reports a failure of command as its message and exit code 2. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    console.error((error as Error).message);
+    process.exitCode = 2;
+  }
+}

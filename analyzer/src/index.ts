@@ -1,0 +1,1 @@
+export { loadAnalyzer, type Analyzer } from './analyzer';

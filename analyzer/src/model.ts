@@ -1,0 +1,24 @@
+import { fileURLToPath } from 'node:url';
+import { InferenceSession } from 'onnxruntime-node';
+import calibration from '../model/calibration.json' with { type: 'json' };
+import type { Calibration } from './calibration';
+
+/** Stored with every analysis. Change it whenever the model files change. */
+export const MODEL_VERSION = 'm1';
+export const MODEL_CALIBRATION: Calibration = calibration;
+export const FOLDS = [0];
+
+export function getModelFilePath(fileName: string): string {
+  return fileURLToPath(new URL(`../model/${fileName}`, import.meta.url));
+}
+
+/**
+ * Element k was trained without fold k. Inference is single-threaded, because the server runs one
+ * analyzer per worker.
+ */
+export function loadNetworks(): Promise<InferenceSession[]> {
+  const options = { intraOpNumThreads: 1, interOpNumThreads: 1 };
+  return Promise.all(
+    FOLDS.map((fold) => InferenceSession.create(getModelFilePath(`fold-${fold}.onnx`), options)),
+  );
+}

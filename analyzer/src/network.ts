@@ -1,0 +1,51 @@
+import { Tensor, type InferenceSession } from 'onnxruntime-node';
+
+export const NETWORK_SAMPLE_RATE_HZ = 2000;
+export const FRAME_DURATION_MS = 16;
+
+/** Column order of stateProbabilities. */
+export const State = { s1: 0, systole: 1, s2: 2, diastole: 3, noHeartbeat: 4 } as const;
+export const STATE_COUNT = 5;
+
+/** Uncalibrated log-odds for the whole recording. */
+export interface MurmurLogits {
+  atLeastGrade1: number;
+  atLeastGrade2: number;
+  atLeastGrade3: number;
+  continuous: number;
+}
+
+interface NetworkOutput {
+  /** One row of STATE_COUNT probabilities per frame. */
+  stateProbabilities: Float32Array;
+  /** Power above 60 Hz in each frame, on an arbitrary linear scale. */
+  framePowers: Float32Array;
+  logits: MurmurLogits;
+}
+
+function averageTensors(tensors: Tensor[]): Float32Array {
+  const averages = new Float32Array(tensors[0].size);
+  for (const tensor of tensors) {
+    (tensor.data as Float32Array).forEach((value, index) => {
+      averages[index] += value / tensors.length;
+    });
+  }
+  return averages;
+}
+
+/** Returns the mean output of networks; samples are at NETWORK_SAMPLE_RATE_HZ and any level. */
+export async function runNetworks(
+  networks: InferenceSession[],
+  samples: Float32Array,
+): Promise<NetworkOutput> {
+  const feeds = { samples: new Tensor(samples, [1, samples.length]) };
+  const outputs = await Promise.all(networks.map((network) => network.run(feeds)));
+  const [atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous] = averageTensors(
+    outputs.map((output) => output.murmurLogits),
+  );
+  return {
+    stateProbabilities: averageTensors(outputs.map((output) => output.stateProbabilities)),
+    framePowers: outputs[0].framePowers.data as Float32Array,
+    logits: { atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous },
+  };
+}

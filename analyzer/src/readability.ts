@@ -1,0 +1,36 @@
+import type { UnreadableReason } from '@thrum/core/records';
+import { sum } from 'simple-statistics';
+import { getHeartRateBpm, type Rhythm } from './rhythm';
+
+const MIN_HEARTBEAT_SEC = 4;
+/** Keeps chance resemblances in a long stretch of noise from adding up to a heartbeat. */
+const MIN_HEARTBEAT_FRACTION = 0.1;
+const MIN_INTERVAL_COUNT = 2;
+const MIN_CLEAN_FRACTION = 0.3;
+/** The canine range of 40–260 bpm, widened by the 5% error of the measurement. */
+const MIN_HEART_RATE_BPM = 38;
+const MAX_HEART_RATE_BPM = 273;
+
+/** Returns null when rhythm supports a grade. Irregularity is normal in dogs and is no reason. */
+export function findUnreadableReason(
+  { intervalsSec, heartbeatSec }: Rhythm,
+  durationSec: number,
+): UnreadableReason | null {
+  if (intervalsSec.length === 0) {
+    return 'no_heartbeat';
+  }
+  if (heartbeatSec < MIN_HEARTBEAT_SEC || intervalsSec.length < MIN_INTERVAL_COUNT) {
+    return 'too_few_beats';
+  }
+  if (
+    heartbeatSec < MIN_HEARTBEAT_FRACTION * durationSec ||
+    sum(intervalsSec) < MIN_CLEAN_FRACTION * heartbeatSec
+  ) {
+    return 'too_noisy';
+  }
+  const heartRateBpm = getHeartRateBpm(intervalsSec);
+  if (heartRateBpm < MIN_HEART_RATE_BPM || heartRateBpm > MAX_HEART_RATE_BPM) {
+    return 'heart_rate_out_of_range';
+  }
+  return null;
+}

@@ -1,0 +1,42 @@
+import type { AnalysisResponse } from '@thrum/core/api';
+import { estimateEtiology, estimateStage } from '@thrum/core/clinical';
+import type { AnalysisInputs } from '@thrum/core/records';
+import { gradeMurmur } from './grading';
+import type { Measurement } from './measurement';
+import { MODEL_CALIBRATION, MODEL_VERSION } from './model';
+
+function roundProbability(probability: number): number {
+  return Number(probability.toFixed(5));
+}
+
+/** confidenceFactor, from 0 to 1, scales the calibrated confidence. */
+export function createResponse(
+  measurement: Measurement,
+  inputs: AnalysisInputs,
+  confidenceFactor = 1,
+): AnalysisResponse {
+  if (measurement.status === 'unreadable') {
+    return measurement;
+  }
+  const grading = gradeMurmur(measurement, MODEL_CALIBRATION, inputs.precordialThrill);
+  if (grading.grade === 0 && inputs.precordialThrill !== 'none') {
+    return { status: 'unreadable', unreadableReason: 'thrill_without_murmur' };
+  }
+  const { etiology, etiologyReason } = estimateEtiology(grading, inputs);
+  const { acvimStage, stageReason } = estimateStage(grading.grade, etiology, inputs);
+  return {
+    status: 'done',
+    murmurPresent: grading.grade > 0,
+    levineGrade: grading.grade,
+    confidence: roundProbability(grading.confidence * confidenceFactor),
+    etiology,
+    acvimStage,
+    heartRateBpm: measurement.heartRateBpm,
+    modelVersion: MODEL_VERSION,
+    murmurProbability: roundProbability(grading.murmurProbability),
+    murmurTiming: grading.timing ?? undefined,
+    etiologyReason,
+    stageReason,
+    beats: measurement.beats,
+  };
+}

@@ -1,0 +1,90 @@
+"""The responses and distortions of stethoscopes, phone microphones and Bluetooth speech links."""
+
+import numpy as np
+from numpy.random import Generator
+from numpy.typing import NDArray
+from scipy import fft
+
+from signals import (
+    Signal,
+    apply_response,
+    draw_gain,
+    draw_log_uniform,
+    get_frequencies_hz,
+    get_times_sec,
+    measure_envelope,
+    measure_rms,
+    to_sample_count,
+)
+
+type Response = NDArray[np.complex128]
+
+
+def to_minimum_phase(gains_db: Signal) -> Response:
+    """Returns the causal response with these gains, which rings after a sound as hardware does."""
+    cepstrum = fft.irfft(gains_db * np.log(10) / 20)
+    middle = len(cepstrum) // 2
+    cepstrum[1:middle] *= 2
+    cepstrum[middle + 1 :] = 0
+    return np.asarray(np.exp(fft.rfft(cepstrum)))
+
+
+def draw_device_response(rng: Generator, sample_count: int) -> Response:
+    """Returns a random tilt, ripple, resonance and pass band; sample_count must be even."""
+    frequencies_hz = get_frequencies_hz(sample_count)
+    octaves = np.log2(np.maximum(frequencies_hz, 15) / 125)
+    gains_db = rng.normal(0, 3) * octaves + np.interp(octaves, range(-3, 4), rng.normal(0, 3, 7))
+    if rng.random() < 0.3:
+        distances = (octaves - rng.uniform(-1.5, 2.3)) / rng.uniform(0.1, 0.4)
+        gains_db += rng.uniform(4, 16) / (1 + distances**2)
+    if rng.random() < 0.5:
+        # Phone microphones and speech codecs cut everything below 80-300 Hz.
+        ratios = draw_log_uniform(rng, 30, 300) / np.maximum(frequencies_hz, 10)
+        gains_db -= 10 * np.log10(1 + ratios ** (2 * rng.integers(1, 5)))
+    if rng.random() < 0.25:
+        ratios = frequencies_hz / draw_log_uniform(rng, 200, 800)
+        gains_db -= 10 * np.log10(1 + ratios ** (2 * rng.integers(1, 7)))
+    return to_minimum_phase(gains_db)
+
+
+def clip_peaks(rng: Generator, samples: Signal) -> Signal:
+    limit = float(np.quantile(np.abs(samples[::4]), 1 - draw_log_uniform(rng, 0.003, 0.15))) + 1e-9
+    if rng.random() < 0.4:
+        return np.asarray(limit * np.tanh(samples / limit))
+    return np.clip(samples, -limit, limit)
+
+
+def add_reverberation(rng: Generator, samples: Signal) -> Signal:
+    """Adds the decaying tail of a stethoscope's tube and chest piece."""
+    times_sec = get_times_sec(to_sample_count(0.25))
+    decay_sec = draw_log_uniform(rng, 0.006, 0.06)
+    tail = draw_band_noise(rng, len(times_sec), 20, draw_log_uniform(rng, 120, 1500))
+    tail *= np.exp(-times_sec / decay_sec)
+    # Longer tails are quieter, so that systole is never filled.
+    tail *= draw_gain(rng, -10, 0) * min(0.025 / decay_sec, 2) / np.abs(fft.rfft(tail)).max()
+    return apply_response(samples, 1 + fft.rfft(tail, len(samples)))
+
+
+def add_codec_noise(rng: Generator, samples: Signal) -> Signal:
+    """Adds quantization noise that follows the level, as CVSD, mSBC and mu-law coding do."""
+    envelope = measure_envelope(samples, draw_log_uniform(rng, 0.005, 0.06))
+    return samples + envelope * draw_gain(rng, -40, -14) * rng.standard_normal(len(samples))
+
+
+def change_dynamics(rng: Generator, samples: Signal) -> Signal:
+    """Compresses like an automatic gain control, or expands like a noise suppressor."""
+    levels = measure_envelope(samples, rng.uniform(0.06, 0.25)) / measure_rms(samples)
+    return np.asarray(samples * np.clip(levels, 0.05, 2) ** rng.uniform(-0.5, 1))
+
+
+def distort_signal(rng: Generator, samples: Signal) -> Signal:
+    """Applies each distortion with its own probability."""
+    for probability, distort in [
+        (0.2, change_dynamics),
+        (0.3, clip_peaks),
+        (0.25, add_codec_noise),
+        (0.3, add_reverberation),
+    ]:
+        if rng.random() < probability:
+            samples = distort(rng, samples)
+    return samples

@@ -1,0 +1,126 @@
+"""Draws augmented training examples from the recordings of one fold."""
+
+from dataclasses import dataclass
+from pathlib import Path
+
+import numpy as np
+from numpy.random import Generator
+
+from devices import distort_signal, draw_device_response
+from murmurs import draw_murmur, get_level_targets, scale_murmur
+from noises import draw_noise, draw_steady_noise
+from recordings import (
+    UNKNOWN_TARGETS,
+    Recording,
+    Targets,
+    load_cinc,
+    load_circor,
+    load_noise_clips,
+)
+from reshaping import Clip, draw_canine_clip, draw_human_clip
+from signals import (
+    Signal,
+    apply_response,
+    draw_gain,
+    draw_log_uniform,
+    normalize_rms,
+    smooth_signal,
+    to_sample_count,
+)
+
+NO_HEARTBEAT_PHASE = 5
+MIN_CYCLE_COUNT = 4
+
+
+@dataclass(frozen=True)
+class Sources:
+    murmurs: list[Recording]
+    circor_normals: list[Recording]
+    cinc_normals: list[Recording]
+    unlabelled: list[Recording]
+    noise_clips: list[Signal]
+
+
+def load_sources(data_directory: Path, fold: int) -> Sources:
+    circor = load_circor(data_directory, fold)
+    cinc = load_cinc(data_directory, fold)
+    return Sources(
+        murmurs=[recording for recording in circor if recording.targets[0] == 1],
+        circor_normals=[recording for recording in circor if recording.targets[0] == 0],
+        cinc_normals=[recording for recording in cinc if recording.targets[0] == 0],
+        unlabelled=[recording for recording in circor + cinc if np.isnan(recording.targets[0])],
+        noise_clips=load_noise_clips(data_directory, fold),
+    )
+
+
+def draw_background(rng: Generator, sources: Sources, sample_count: int) -> Signal:
+    """Returns zero to two noises, at levels that leave a unit-RMS heartbeat audible."""
+    background = np.zeros(sample_count)
+    for _ in range(rng.choice(3, p=[0.45, 0.4, 0.15])):
+        background += draw_noise(rng, sample_count, sources.noise_clips) * draw_gain(rng, -32, -2)
+    return background
+
+
+def interrupt_heartbeat(rng: Generator, sources: Sources, clip: Clip) -> Clip:
+    """Replaces 0.6 to 2.8 s of clip with noise or silence, as when the chest piece slips."""
+    sample_count = len(clip.samples)
+    distances = np.abs(np.arange(sample_count) - rng.integers(sample_count))
+    is_silent = rng.random() < 0.25
+    duration_sec = rng.uniform(2, 2.8) if is_silent else rng.uniform(0.6, 2.8)
+    is_interrupted = distances < to_sample_count(duration_sec / 2)
+    weights = smooth_signal(1.0 * is_interrupted, 0.04)
+    noise = draw_noise(rng, sample_count, sources.noise_clips)
+    noise += normalize_rms(draw_steady_noise(rng, sample_count)) * draw_gain(rng, -20, 0)
+    noise *= draw_gain(rng, -120, -30) if is_silent else draw_gain(rng, -6, 22)
+    samples = clip.samples + weights * (noise - clip.samples)
+    return Clip(samples, np.where(is_interrupted, NO_HEARTBEAT_PHASE, clip.phases))
+
+
+def draw_heart_example(
+    rng: Generator, sources: Sources, recording: Recording, sample_count: int
+) -> tuple[Clip, Targets]:
+    has_cycles = len(recording.cycles) >= MIN_CYCLE_COUNT
+    is_editable = has_cycles and recording.targets[0] == 0
+    is_isolated = is_editable and rng.random() < 0.2
+    has_constructed_murmur = is_editable and rng.random() < (0.35 if is_isolated else 0.19)
+    if has_cycles and rng.random() < 0.5:
+        clip = draw_canine_clip(rng, recording, sample_count, draw_log_uniform(rng, 42, 265))
+    else:
+        clip = draw_human_clip(rng, recording, sample_count, is_isolated or has_constructed_murmur)
+    if is_isolated:
+        clip = isolate_heart_sounds(rng, clip)
+
+    is_other_device = rng.random() < 0.65
+    response = draw_device_response(rng, sample_count) if is_other_device else np.ones(1)
+    clip = Clip(normalize_rms(apply_response(clip.samples, response)), clip.phases)
+    noise = draw_background(rng, sources, sample_count)
+    if is_isolated:
+        noise += normalize_rms(draw_steady_noise(rng, sample_count)) * draw_gain(rng, -40, -15)
+        noise *= draw_gain(rng, -15, 0)
+    samples, targets = clip.samples + noise, recording.targets
+    if has_constructed_murmur:
+        is_continuous = rng.random() < 0.3
+        murmur = apply_response(draw_murmur(rng, clip.phases, is_continuous), response)
+        murmur, level_db = scale_murmur(rng, murmur, clip, noise)
+        samples, targets = samples + murmur, get_level_targets(level_db, is_continuous)
+    if is_other_device:
+        samples = distort_signal(rng, samples)
+
+    clip = Clip(normalize_rms(samples), clip.phases)
+    return (interrupt_heartbeat(rng, sources, clip) if rng.random() < 0.12 else clip), targets
+
+
+def draw_noise_example(rng: Generator, sources: Sources, sample_count: int) -> tuple[Clip, Targets]:
+    samples = draw_noise(rng, sample_count, sources.noise_clips)
+    if rng.random() < 0.6:
+        samples = normalize_rms(apply_response(samples, draw_device_response(rng, sample_count)))
+    samples = distort_signal(rng, samples + draw_background(rng, sources, sample_count))
+    return Clip(samples, np.full(sample_count, float(NO_HEARTBEAT_PHASE))), UNKNOWN_TARGETS
+
+
+def draw_example(rng: Generator, sources: Sources, sample_count: int) -> tuple[Clip, Targets]:
+    if rng.random() < 0.1:
+        return draw_noise_example(rng, sources, sample_count)
+    groups = [sources.murmurs, sources.circor_normals, sources.cinc_normals, sources.unlabelled]
+    group = groups[rng.choice(len(groups), p=[0.29, 0.55, 0.12, 0.04])]
+    return draw_heart_example(rng, sources, group[rng.integers(len(group))], sample_count)
