@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify',
   '@gorhom',
   '@reduxjs',
+  '@noble',
   'react-redux',
   'react-error-boundary',
   'immer',
@@ -32,6 +33,7 @@ function createProject(platform) {
       '@shopify/react-native-skia/jestSetup.js',
       '@shopify/flash-list/jestSetup.js',
     ],
+    setupFilesAfterEnv: ['<rootDir>/mobile/test/setupTests.ts'],
   };
 }
 

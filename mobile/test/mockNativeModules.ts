@@ -4,3 +4,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => jest.requireActual('./native/expoCrypto'));
+for (const pickerName of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${pickerName}`, () =>
+    jest.requireActual('./native/datePickerDialog'),
+  );
+}
+jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));

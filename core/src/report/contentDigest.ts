@@ -5,11 +5,12 @@ import type { ReportContent } from './reportContent';
 
 /** Returns a digest that changes whenever a report built from content would change. */
 export function getContentDigest(content: ReportContent): string {
-  // Omits unprinted fields, and the large arrays that the recording and analysis ids determine.
+  // Omits unprinted fields, and large values that the remaining fields determine.
   const printedContent = {
     ...content,
     patient: { ...content.patient, notes: null, weightKg: null, updatedAt: null },
     visit: { ...content.visit, recordings: null, analyses: null },
+    result: null,
     sites: content.sites.map((site) => ({
       ...site,
       recording: { ...site.recording, waveformPeaks: null, gain: null },

@@ -1,5 +1,5 @@
 export { getContentDigest } from './contentDigest';
-export { createAudioExcerpt, type ReportAudio } from './graphs/traceSource';
+export type { ReportAudio } from './graphs/traceSource';
 export { DRAFT_LABEL } from './layout/pageFrame';
 export * from './renderReport';
 export {

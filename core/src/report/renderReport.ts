@@ -12,7 +12,7 @@ import { OWNER_STYLES } from './owner/ownerStyles';
 import { listOwnerItems } from './owner/ownerTemplate';
 import { getOwnerAdvice } from './owner/ownerWording';
 import type { ReportContent } from './reportContent';
-import type { ReportOptions } from './reportOptions';
+import { getEmptySectionReason, type ReportOptions } from './reportOptions';
 
 export const PAGE_WIDTH_PX = 794;
 
@@ -45,6 +45,8 @@ export function renderReport(
   audio: ReportAudio,
 ): string {
   const { heading, styles, listItems } = TEMPLATES[options.template];
+  const sections = options.sections.filter((section) => !getEmptySectionReason(content, section));
+  const items = listItems(content, { ...options, sections }, audio);
   const document = html`<!doctype html>
     <html lang="en">
       <head>
@@ -54,7 +56,7 @@ export function renderReport(
         ${BASE_STYLES}${PAGE_STYLES}${styles}
       </head>
       <body>
-        ${renderPages(content, heading, listItems(content, options, audio))}
+        ${renderPages(content, heading, items)}
       </body>
     </html>`;
   return String(document);

@@ -1,14 +1,12 @@
 import {
   compareByCreation,
   getAgeYears,
-  getAnalysisInputs,
   getLatestAnalysis,
   getMemberName,
   getSiteResult,
   getVisitResult,
-  isAnalysisOutOfDate,
+  listOutOfDateSites,
   type DisplayedResult,
-  type GradedRecording,
   type VisitResult,
 } from '../clinical';
 import {
@@ -71,15 +69,11 @@ export interface ReportContent {
   review: { reviewerName: string; reviewedAt: string } | null;
 }
 
-function isGradeOutOfDate(patient: Patient, visit: Visit, graded: GradedRecording): boolean {
-  return isAnalysisOutOfDate(graded.analysis, getAnalysisInputs(patient, visit, graded.recording));
-}
-
 function getReportSite(patient: Patient, visit: Visit, site: Site): ReportSite {
   const graded = getSiteResult(visit, site);
   if (graded !== null) {
     const { recording, analysis, result } = graded;
-    const isOutOfDate = isGradeOutOfDate(patient, visit, graded);
+    const isOutOfDate = listOutOfDateSites(patient, visit).some((entry) => entry.site === site);
     return { site, recording, analysis, result: isOutOfDate ? null : result, isOutOfDate };
   }
   const recordings = visit.recordings.filter((recording) => recording.site === site);
@@ -95,7 +89,7 @@ function getTrendPoint(patient: Patient, visit: Visit): TrendPoint {
     weightKg: visit.weightKg,
     grade: result?.grade ?? null,
     isGradeAdjusted: result?.isGradeAdjusted ?? false,
-    isOutOfDate: result?.sites.some((site) => isGradeOutOfDate(patient, visit, site)) ?? false,
+    isOutOfDate: listOutOfDateSites(patient, visit).length > 0,
   };
 }
 

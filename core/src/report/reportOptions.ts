@@ -1,4 +1,5 @@
 import type { ReportTemplate } from '../records';
+import type { ReportContent } from './reportContent';
 
 export type ReportSection = 'graph' | 'loudness' | 'nextSteps' | 'trend' | 'notes';
 
@@ -37,3 +38,15 @@ export const DEFAULT_SECTIONS: Record<ReportTemplate, ReportSection[]> = {
   owner: ['graph', 'loudness', 'nextSteps'],
   colleague: ['graph', 'trend', 'notes'],
 };
+
+/** Returns why section has nothing to show, in users' words, or null when it has content. */
+export function getEmptySectionReason(
+  { visit, result, trend }: ReportContent,
+  section: ReportSection,
+): string | null {
+  if (section === 'graph' && visit.recordings.length === 0) return 'No recording';
+  if (section === 'loudness' && result === null) return 'No grade';
+  if (section === 'trend' && trend.length < 2) return 'First visit';
+  if (section === 'notes' && visit.clinicianNotes === '') return 'No notes';
+  return null;
+}

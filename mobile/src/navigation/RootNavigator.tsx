@@ -8,6 +8,7 @@ import { PatientDetailScreen } from '@/screens/PatientDetailScreen';
 import { PatientFormScreen } from '@/screens/PatientFormScreen';
 import { PatientsScreen } from '@/screens/PatientsScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
+import { ReportBuilderScreen } from '@/screens/ReportBuilderScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { VisitDetailScreen } from '@/screens/VisitDetailScreen';
 import { useTheme } from '@/theme/useTheme';
@@ -35,6 +36,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
         <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />

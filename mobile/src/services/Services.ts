@@ -3,8 +3,11 @@ import type { AuthorizationGrant } from './auth/accountRequests';
 import type { SqliteDatabases } from './database/SqliteDriver';
 import type { DatePicker } from './datePicker/DatePicker';
 import type { FileStore } from './files/FileStore';
+import type { HtmlPreview } from './htmlPreview/HtmlPreview';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { Permissions } from './permissions/Permissions';
+import type { PdfPrinter } from './printing/PdfPrinter';
+import type { ShareSheet } from './sharing/ShareSheet';
 import type { Stethoscope } from './stethoscope/Stethoscope';
 import type { TokenStorage } from './tokens/TokenStorage';
 
@@ -19,5 +22,8 @@ export interface Services {
   network: NetworkMonitor;
   permissions: Permissions;
   stethoscope: Stethoscope;
+  pdfPrinter: PdfPrinter;
+  shareSheet: ShareSheet;
   DatePicker: DatePicker;
+  HtmlPreview: HtmlPreview;
 }

@@ -3,10 +3,13 @@ import { requestAuthorization } from './auth/requestAuthorization';
 import { expoSqliteDatabases } from './database/expoSqliteDatabases';
 import { SystemDatePicker } from './datePicker/SystemDatePicker';
 import { ExpoFileStore } from './files/ExpoFileStore';
+import { WebViewPreview } from './htmlPreview/WebViewPreview';
 import { createHttpClient } from './http/createHttpClient';
 import { expoNetworkMonitor } from './network/expoNetworkMonitor';
 import { devicePermissions } from './permissions/devicePermissions';
+import { expoPdfPrinter } from './printing/expoPdfPrinter';
 import type { Services } from './Services';
+import { expoShareSheet } from './sharing/expoShareSheet';
 import { createDeviceStethoscope } from './stethoscope/createDeviceStethoscope';
 import { secureTokenStorage } from './tokens/secureTokenStorage';
 
@@ -21,6 +24,9 @@ export function createDeviceServices(apiUrl: string): Services {
     network: expoNetworkMonitor,
     permissions: devicePermissions,
     stethoscope: createDeviceStethoscope(),
+    pdfPrinter: expoPdfPrinter,
+    shareSheet: expoShareSheet,
     DatePicker: SystemDatePicker,
+    HtmlPreview: WebViewPreview,
   };
 }

@@ -3,8 +3,8 @@ import { html } from '../../html';
 import type { ReportAudio } from '../graphs/traceSource';
 import { createHalfTrendBlock, createTrendBlock } from '../graphs/trendBlocks';
 import {
-  BLOCK_GAP_PX,
   BODY_FONT_SIZE_PX,
+  getStackHeight,
   HALF_WIDTH_PX,
   type Block,
   type FlowItem,
@@ -35,10 +35,7 @@ const MAX_COLUMN_HEIGHT_PX = 240;
 /** Sets short texts in a column beside the trend, and long ones at full width after it. */
 function arrangeTrendAndTexts(trend: TrendPoint[], texts: TextSection[]): FlowItem[] {
   const column = texts.map(({ title, text }) => createTextBlock(title, wrapText(text, COLUMN_BOX)));
-  const columnHeightPx = column.reduce(
-    (sum, { heightPx }) => sum + BLOCK_GAP_PX + heightPx,
-    -BLOCK_GAP_PX,
-  );
+  const columnHeightPx = getStackHeight(column);
   if (texts.length === 0 || columnHeightPx > MAX_COLUMN_HEIGHT_PX) {
     return [createTrendBlock(trend), ...texts];
   }

@@ -2,17 +2,25 @@ import { FILTER_MODE_LABELS, SITE_LABELS } from '../../clinical';
 import { html, type Html } from '../../html';
 import { getTimeTicks } from '../../waveform';
 import { GRAPH_WINDOW, MAJOR_GRID_SEC, renderGrid, renderTrace } from '../graphs/traceShapes';
-import { createGraphTrace, type ReportAudio } from '../graphs/traceSource';
+import {
+  createSiteTrace,
+  getGraphDurationSec,
+  GRAPH_DURATION_SEC,
+  type ReportAudio,
+} from '../graphs/traceSource';
 import { CONTENT_WIDTH_PX, HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
 import { getGradeClass, renderHeading, renderSvg } from '../layout/elements';
 import type { RecordedSite } from '../reportContent';
 import { describeSiteGrade } from './siteTable';
 
-const STRIP_SIZE = { width: 600, height: 56 };
-/** A strip with its border and the gap below it. */
-const STRIP_PITCH_PX = STRIP_SIZE.height + 6;
+const STRIP_WIDTH_PX = 600;
+/** The strips share this height, each up to MAX_STRIP_PITCH_PX. */
+const STRIPS_HEIGHT_PX = 236;
+const MAX_STRIP_PITCH_PX = 118;
+/** A strip's borders and the gap below it. */
+const STRIP_MARGIN_PX = 6;
 const TRACE_TOP_PX = 12;
-const TRACE_SIZE = { width: STRIP_SIZE.width, height: STRIP_SIZE.height - TRACE_TOP_PX - 2 };
+const TRACE_BOTTOM_PX = 2;
 const TIME_AXIS_HEIGHT_PX = 12;
 const LABEL_MARGIN_PX = 9;
 
@@ -22,27 +30,34 @@ function describeProcessing({ recording }: RecordedSite, audio: ReportAudio): st
   return recording.noiseCancel ? `${filterLabel}, denoised` : `${filterLabel} filter`;
 }
 
-function renderStrip(site: RecordedSite, audio: ReportAudio): Html {
+function renderStrip(site: RecordedSite, audio: ReportAudio, heightPx: number): Html {
   const siteLabel = SITE_LABELS[site.site];
-  const trace = createGraphTrace(site, audio, TRACE_SIZE);
+  const durationSec = getGraphDurationSec(site, audio);
+  // A shorter excerpt ends early, which keeps the time scale.
+  const traceSize = {
+    width: (STRIP_WIDTH_PX * durationSec) / GRAPH_DURATION_SEC,
+    height: heightPx - TRACE_TOP_PX - TRACE_BOTTOM_PX,
+  };
+  const trace = createSiteTrace(site, audio, { durationSec }, traceSize);
   const soundLabels = trace.soundMarkers
     .filter(({ x }) => x >= LABEL_MARGIN_PX)
     .slice(0, 2)
     .map(({ sound, x }) => html`<text x="${x}" y="10">${sound}</text>`);
-  const shapes = html`${renderGrid(STRIP_SIZE)}${renderTrace(trace, TRACE_TOP_PX, 0.4)}${soundLabels}`;
+  const grid = renderGrid({ width: STRIP_WIDTH_PX, height: heightPx });
+  const shapes = html`${grid}${renderTrace(trace, TRACE_TOP_PX, 0.4)}${soundLabels}`;
   return html`<div class="strip frame">
     <div class="strip-label">
       <h3>${siteLabel}</h3>
       <b class="${getGradeClass(site.result?.grade ?? null)}">${describeSiteGrade(site)}</b>
       <p class="muted">${describeProcessing(site, audio)}</p>
     </div>
-    ${renderSvg(STRIP_SIZE.width, STRIP_SIZE.height, `${siteLabel} phonocardiogram`, shapes)}
+    ${renderSvg(STRIP_WIDTH_PX, heightPx, `${siteLabel} phonocardiogram`, shapes)}
   </div>`;
 }
 
 function renderTimeAxis(): Html {
-  const originX = CONTENT_WIDTH_PX - STRIP_SIZE.width - 1;
-  const labels = getTimeTicks(GRAPH_WINDOW, STRIP_SIZE.width, 1).map(({ timeSec, x }) => {
+  const originX = CONTENT_WIDTH_PX - STRIP_WIDTH_PX - 1;
+  const labels = getTimeTicks(GRAPH_WINDOW, STRIP_WIDTH_PX, 1).map(({ timeSec, x }) => {
     const labelX = Math.min(originX + x, CONTENT_WIDTH_PX - LABEL_MARGIN_PX);
     return html`<text x="${labelX}" y="10">${timeSec} s</text>`;
   });
@@ -51,9 +66,10 @@ function renderTimeAxis(): Html {
 
 export function createPhonocardiograms(sites: RecordedSite[], audio: ReportAudio): Block {
   const caption = `Murmur in amber · Each excerpt scaled to its own peak · ${MAJOR_GRID_SEC} s per major line`;
-  const strips = sites.map((site) => renderStrip(site, audio));
+  const pitchPx = Math.min(MAX_STRIP_PITCH_PX, Math.floor(STRIPS_HEIGHT_PX / sites.length));
+  const strips = sites.map((site) => renderStrip(site, audio, pitchPx - STRIP_MARGIN_PX));
   return {
     markup: html`${renderHeading('Phonocardiograms', caption)}${strips}${renderTimeAxis()}`,
-    heightPx: HEADING_HEIGHT_PX + sites.length * STRIP_PITCH_PX + TIME_AXIS_HEIGHT_PX,
+    heightPx: HEADING_HEIGHT_PX + sites.length * pitchPx + TIME_AXIS_HEIGHT_PX,
   };
 }

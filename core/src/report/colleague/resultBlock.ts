@@ -10,7 +10,7 @@ import {
 } from '../../clinical';
 import { html, type Html, type HtmlValue } from '../../html';
 import { MAX_LEVINE_GRADE } from '../../records';
-import type { Block } from '../layout/blocks';
+import { CHIP_HEIGHT_PX, type Block } from '../layout/blocks';
 import {
   ADJUSTED_CHIP,
   createCaptionBlock,
@@ -21,7 +21,6 @@ import {
 import type { ReportContent } from '../reportContent';
 
 const TILE_HEIGHT_PX = 58;
-const CHIP_HEIGHT_PX = 22;
 const REASONS_GAP_PX = 5;
 
 interface Tile {

@@ -6,6 +6,8 @@ import { GRAPH_DURATION_SEC } from './traceSource';
 export const GRAPH_WINDOW = { startSec: 0, endSec: GRAPH_DURATION_SEC };
 export const MAJOR_GRID_SEC = 0.2;
 const MINOR_GRID_SEC = 0.04;
+/** Hides the antialiased edge of the trace beneath the murmur. */
+const MURMUR_OVERLAP_PX = 0.5;
 
 function createVerticalLinesPath({ width, height }: Size, stepSec: number): string {
   return getTimeTicks(GRAPH_WINDOW, width, stepSec)
@@ -33,6 +35,11 @@ export function renderTrace(trace: Trace, offsetYPx: number, strokeWidthPx: numb
     stroke-linejoin="round"
   >
     <path d="${trace.path}" fill="${ink}" stroke="${ink}" />
-    <path d="${trace.murmurPath}" fill="${murmur}" stroke="${murmur}" />
+    <path
+      d="${trace.murmurPath}"
+      fill="${murmur}"
+      stroke="${murmur}"
+      stroke-width="${strokeWidthPx + MURMUR_OVERLAP_PX}"
+    />
   </g>`;
 }

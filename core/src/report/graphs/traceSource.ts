@@ -1,5 +1,5 @@
-import { filterRecording, STORED_SAMPLE_RATE_HZ, type PcmAudio } from '../../audio';
-import { WAVEFORM_PEAK_SEC, type Beat, type MurmurTiming } from '../../records';
+import type { PcmAudio } from '../../audio';
+import { WAVEFORM_PEAK_SEC } from '../../records';
 import {
   createPeaksTrace,
   createTrace,
@@ -9,88 +9,49 @@ import {
 } from '../../waveform';
 import type { RecordedSite } from '../reportContent';
 
-/** The time that a full-width graph spans. */
+/** The most time that a full-width graph spans. */
 export const GRAPH_DURATION_SEC = 4;
-const CLOSE_UP_BEAT_COUNT = 2;
-const CLOSE_UP_PEAK_COUNT = 75;
 
-/** The filtered part of a recording that a report draws. Beat times are relative to its start. */
-export interface AudioExcerpt {
-  audio: PcmAudio;
-  beats: Beat[];
+/** Sizes an excerpt of waveformPeaks that is requested in beats. */
+const PEAKS_PER_BEAT = 38;
+
+/** Filtered audio by recording id. A recording without an entry is drawn from its waveformPeaks. */
+export type ReportAudio = Partial<Record<string, PcmAudio>>;
+
+type ExcerptLength = { durationSec: number } | { beatCount: number };
+
+/** Returns GRAPH_DURATION_SEC, or less when the audio or the stored peaks are shorter. */
+export function getGraphDurationSec({ recording }: RecordedSite, audio: ReportAudio): number {
+  const peaksDurationSec = recording.waveformPeaks.length * WAVEFORM_PEAK_SEC;
+  return Math.min(
+    GRAPH_DURATION_SEC,
+    audio[recording.id] ? recording.durationSec : peaksDurationSec,
+  );
 }
 
-/** Keyed by recording id. A recording without an entry is drawn from its waveformPeaks. */
-export type ReportAudio = Partial<Record<string, AudioExcerpt>>;
-
-/** Cuts the cleanest GRAPH_DURATION_SEC from the stored samples and filters only that. */
-export function createAudioExcerpt(
-  { recording, analysis }: RecordedSite,
-  storedSamples: Float32Array,
-): AudioExcerpt {
-  const sampleRateHz = STORED_SAMPLE_RATE_HZ;
-  const beats = analysis?.beats ?? [];
-  const { startSec, endSec } = selectBeatWindow({ samples: storedSamples, sampleRateHz }, beats, {
-    durationSec: GRAPH_DURATION_SEC,
-  });
-  const samples = storedSamples.subarray(startSec * sampleRateHz, endSec * sampleRateHz);
-  return {
-    audio: { samples: filterRecording(samples, recording), sampleRateHz },
-    beats: beats
-      .filter((beat) => beat.s2EndSec > startSec && beat.s1StartSec < endSec)
-      .map((beat) => ({
-        s1StartSec: beat.s1StartSec - startSec,
-        s1EndSec: beat.s1EndSec - startSec,
-        s2StartSec: beat.s2StartSec - startSec,
-        s2EndSec: beat.s2EndSec - startSec,
-      })),
-  };
-}
-
-function getMurmurTiming({ result, analysis }: RecordedSite): MurmurTiming | null {
-  return result?.murmurPresent ? (analysis?.murmurTiming ?? null) : null;
-}
-
-function createStoredPeaksTrace(site: RecordedSite, peakCount: number, size: Size): Trace {
-  return createPeaksTrace({
-    waveformPeaks: site.recording.waveformPeaks.slice(0, peakCount),
-    waveformStartSec: site.recording.waveformStartSec,
-    size,
-    beats: site.analysis?.beats,
-    murmurTiming: getMurmurTiming(site),
-  });
-}
-
-/** size.width spans GRAPH_DURATION_SEC, so a shorter excerpt ends early and keeps the time scale. */
-export function createGraphTrace(site: RecordedSite, reportAudio: ReportAudio, size: Size): Trace {
-  const getScaledSize = (durationSec: number): Size => ({
-    width: (size.width * durationSec) / GRAPH_DURATION_SEC,
-    height: size.height,
-  });
-  const excerpt = reportAudio[site.recording.id];
-  if (excerpt === undefined) {
-    const maxPeakCount = GRAPH_DURATION_SEC / WAVEFORM_PEAK_SEC;
-    const peakCount = Math.min(site.recording.waveformPeaks.length, maxPeakCount);
-    return createStoredPeaksTrace(site, peakCount, getScaledSize(peakCount * WAVEFORM_PEAK_SEC));
-  }
-  const endSec = excerpt.audio.samples.length / excerpt.audio.sampleRateHz;
-  return createTrace({
-    ...excerpt,
-    window: { startSec: 0, endSec },
-    size: getScaledSize(endSec),
-    murmurTiming: getMurmurTiming(site),
-  });
-}
-
-/** Returns about two beats, stretched to size.width. */
-export function createCloseUpTrace(
-  site: RecordedSite,
+/** Returns the cleanest excerpt of the given length, with the murmur marked. */
+export function createSiteTrace(
+  { recording, analysis, result }: RecordedSite,
   reportAudio: ReportAudio,
+  length: ExcerptLength,
   size: Size,
 ): Trace {
-  const excerpt = reportAudio[site.recording.id];
-  if (excerpt === undefined) return createStoredPeaksTrace(site, CLOSE_UP_PEAK_COUNT, size);
-
-  const window = selectBeatWindow(excerpt.audio, excerpt.beats, { beatCount: CLOSE_UP_BEAT_COUNT });
-  return createTrace({ ...excerpt, window, size, murmurTiming: getMurmurTiming(site) });
+  const beats = analysis?.beats ?? [];
+  const murmurTiming = result?.murmurPresent ? (analysis?.murmurTiming ?? 'systolic') : null;
+  const audio = reportAudio[recording.id];
+  if (audio !== undefined) {
+    const window = selectBeatWindow(audio, beats, length);
+    return createTrace({ audio, window, size, beats, murmurTiming });
+  }
+  const peakCount =
+    'beatCount' in length
+      ? length.beatCount * PEAKS_PER_BEAT
+      : Math.round(length.durationSec / WAVEFORM_PEAK_SEC);
+  return createPeaksTrace({
+    waveformPeaks: recording.waveformPeaks.slice(0, peakCount),
+    waveformStartSec: recording.waveformStartSec,
+    size,
+    beats,
+    murmurTiming,
+  });
 }

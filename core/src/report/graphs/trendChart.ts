@@ -10,7 +10,7 @@ import type { TrendPoint } from '../reportContent';
 export const CHART_TITLE_HEIGHT_PX = 16;
 export const DATE_AXIS_HEIGHT_PX = 16;
 const PLOT_TOP_PX = 19;
-const PLOT_BOTTOM_INSET_PX = 6;
+const PLOT_BOTTOM_INSET_PX = 7;
 
 /** The weight axis extends by this fraction at each end, so that a small change looks small. */
 const WEIGHT_AXIS_PADDING = 0.04;

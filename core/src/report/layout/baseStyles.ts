@@ -22,10 +22,11 @@ export const BASE_STYLES = html`<style>
   }
   body {
     color: ${PALETTE.ink};
-    font-family: -apple-system, 'Inter Variable', Roboto, Arial, sans-serif;
+    font-family: -apple-system, Inter, Roboto, Arial, sans-serif;
     font-size: ${BODY_FONT_SIZE_PX}px;
     line-height: ${BODY_LINE_HEIGHT_PX}px;
     overflow-wrap: break-word;
+    text-rendering: geometricPrecision;
   }
   svg {
     display: block;
@@ -121,7 +122,7 @@ export const BASE_STYLES = html`<style>
   .panel .chip {
     display: flex;
     width: fit-content;
-    margin-top: 4px;
+    margin-top: 2px;
     background: ${PALETTE.paper};
   }
 </style>`;

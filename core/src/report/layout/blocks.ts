@@ -5,6 +5,8 @@ export const CONTENT_WIDTH_PX = 705;
 export const HALF_WIDTH_PX = 340;
 export const BLOCK_GAP_PX = 12;
 export const HEADING_HEIGHT_PX = 30;
+/** A chip in a panel, with its margin. */
+export const CHIP_HEIGHT_PX = 20;
 export const BODY_FONT_SIZE_PX = 13.3;
 export const BODY_LINE_HEIGHT_PX = 20;
 export const CAPTION_FONT_SIZE_PX = 11;
@@ -24,3 +26,7 @@ export interface TextSection {
 }
 
 export type FlowItem = Block | TextSection;
+
+export function getStackHeight(blocks: Block[]): number {
+  return blocks.reduce((sum, { heightPx }) => sum + BLOCK_GAP_PX + heightPx, -BLOCK_GAP_PX);
+}

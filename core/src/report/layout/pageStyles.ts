@@ -60,6 +60,9 @@ export const PAGE_STYLES = html`<style>
   section + section {
     margin-top: ${BLOCK_GAP_PX}px;
   }
+  main > section + section {
+    padding-top: var(--extra-gap);
+  }
   .disclaimer {
     display: flex;
     align-items: center;

@@ -2,7 +2,7 @@ import { html, type Html } from '../../html';
 import type { Trace } from '../../waveform';
 import { createNormalBeatTrace } from '../graphs/normalBeat';
 import { renderTrace } from '../graphs/traceShapes';
-import { createCloseUpTrace, type ReportAudio } from '../graphs/traceSource';
+import { createSiteTrace, type ReportAudio } from '../graphs/traceSource';
 import type { Block } from '../layout/blocks';
 import { renderSvg } from '../layout/elements';
 import { PALETTE } from '../layout/palette';
@@ -80,19 +80,23 @@ function describeBeat({ result, analysis }: RecordedSite, trace: Trace): string 
     : 'A whoosh fills the gap between them.';
 }
 
+function renderMurmurLabels({ analysis }: RecordedSite, { murmurBands }: Trace): Html[] {
+  const isContinuous = analysis?.murmurTiming === 'continuous' && murmurBands.length > 0;
+  const bands = isContinuous ? [{ x: 0, width: TRACE_SIZE.width }] : murmurBands;
+  return bands.map(({ x, width }) => renderGapLabel('murmur', x + width / 2, 'tone-murmur'));
+}
+
 export function createBeatComparison(
   patientName: string,
   site: RecordedSite,
   audio: ReportAudio,
 ): Block {
-  const trace = createCloseUpTrace(site, audio, TRACE_SIZE);
+  const trace = createSiteTrace(site, audio, { beatCount: 2 }, TRACE_SIZE);
   const patientCard = renderCard({
     title: insertName('{name}’s heartbeat', getInlineName(patientName, 'Your dog')),
     dotColor: site.result?.murmurPresent ? PALETTE.murmur : PALETTE.clear,
     trace,
-    gapLabels: trace.murmurBands.map(({ x, width }) =>
-      renderGapLabel('murmur', x + width / 2, 'tone-murmur'),
-    ),
+    gapLabels: renderMurmurLabels(site, trace),
     description: describeBeat(site, trace),
   });
   return {

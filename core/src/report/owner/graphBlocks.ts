@@ -1,6 +1,6 @@
 import { html } from '../../html';
 import { renderGrid, renderTrace } from '../graphs/traceShapes';
-import { createGraphTrace, type ReportAudio } from '../graphs/traceSource';
+import { createSiteTrace, getGraphDurationSec, type ReportAudio } from '../graphs/traceSource';
 import { CONTENT_WIDTH_PX, HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
 import { renderHeading, renderSvg } from '../layout/elements';
 import { listRecordedSites, type RecordedSite, type ReportContent } from '../reportContent';
@@ -12,7 +12,9 @@ const TRACE_INSET_PX = 12;
 
 function createGraphBlock(site: RecordedSite, audio: ReportAudio): Block {
   const { width, height } = GRAPH_SIZE;
-  const trace = createGraphTrace(site, audio, { width, height: height - 2 * TRACE_INSET_PX });
+  const durationSec = getGraphDurationSec(site, audio);
+  const traceSize = { width, height: height - 2 * TRACE_INSET_PX };
+  const trace = createSiteTrace(site, audio, { durationSec }, traceSize);
   const caption = trace.murmurPath
     ? 'A murmur is an extra whoosh in the heartbeat, shown here in amber'
     : 'A few seconds of the recording: the taller the line, the louder the sound';

@@ -6,7 +6,7 @@ import {
 } from '../../clinical';
 import { html, type Html } from '../../html';
 import { MAX_LEVINE_GRADE } from '../../records';
-import type { Block } from '../layout/blocks';
+import { CHIP_HEIGHT_PX, type Block } from '../layout/blocks';
 import {
   ADJUSTED_CHIP,
   getGradeClass,
@@ -41,28 +41,24 @@ function createGradeTile(result: VisitResult | null): Block {
     <p class="overline">${getGradeWord(grade)}</p>
     ${chips}
   </div>`;
-  return { markup, heightPx: 96 + chips.length * LINE_HEIGHT_PX };
+  return { markup, heightPx: 96 + chips.length * CHIP_HEIGHT_PX };
 }
 
 function renderFact(label: string, value: string, isAdjusted: boolean): Html {
   return html`<span class="fact">${label} <b>${value}</b>${isAdjusted && ADJUSTED_CHIP}</span>`;
 }
 
-/** Returns one element for each line. Cause and stage share a line unless a chip widens them. */
+/** Returns one element for each line. Cause and stage share a line unless both have a chip. */
 function listFactLines(result: VisitResult): Html[] {
   const { murmurPresent, etiology, stage, isEtiologyAdjusted, isStageAdjusted } = result;
-  const lines: Html[] = [];
+  const facts: Html[] = [];
   if (murmurPresent) {
-    const facts = [
-      renderFact('Likely cause', PLAIN_CAUSE_LABELS[etiology], isEtiologyAdjusted),
-      renderFact(
-        'Probable stage',
-        stage === 'indeterminate' ? 'Not known' : stage,
-        isStageAdjusted,
-      ),
-    ];
-    lines.push(...(isEtiologyAdjusted && isStageAdjusted ? facts : [html`${facts}`]));
+    facts.push(renderFact('Likely cause', PLAIN_CAUSE_LABELS[etiology], isEtiologyAdjusted));
   }
+  if (stage !== 'indeterminate') facts.push(renderFact('Probable stage', stage, isStageAdjusted));
+
+  const sharesLine = facts.length > 1 && !(isEtiologyAdjusted && isStageAdjusted);
+  const lines = sharesLine ? [html`${facts}`] : facts;
   if (!result.isMitralAssessed) lines.push(renderWarningChip(MITRAL_NOT_ASSESSED_LABEL));
   return lines;
 }

@@ -71,7 +71,7 @@ export const OWNER_ADVICE = {
   },
   noMurmur: {
     summary:
-      'We heard no extra sound between the beats. Some heart conditions make no murmur, so this does not rule out heart disease.',
+      'We heard no extra sound in the heartbeat. Some heart conditions make no murmur, so this does not rule out heart disease.',
     steps: [LISTEN_AT_CHECKUPS, COUNT_BREATHS, REPORT_CHANGES],
   },
   innocentPuppy: {
@@ -117,11 +117,11 @@ export const OWNER_ADVICE = {
     ],
   },
   B2: {
-    summary: 'The murmur is loud enough that the heart may be enlarged. A scan will tell us more.',
+    summary: 'The murmur is loud enough that the heart may be enlarged.\nA scan will tell us more.',
     steps: STAGE_B2_STEPS,
   },
   softB2: {
-    summary: 'The murmur is soft, but the heart may still be enlarged. A scan will tell us more.',
+    summary: 'The murmur is soft, but the heart may still be enlarged.\nA scan will tell us more.',
     steps: STAGE_B2_STEPS,
   },
   C: {

@@ -24,10 +24,10 @@ export function listOwnerItems(
     createHeadlineBlock(content, isSummaryShort ? summary : LONG_SUMMARY_LEAD),
   ];
   if (sections.includes('graph')) items.push(...createGraphBlocks(content, audio));
+  if (inputNames) items.push(createCaptionBlock(`Sound source: ${inputNames}`));
   if (sections.includes('loudness') && result)
     items.push(createLoudnessBlock(patient.name, result.grade));
   if (sections.includes('nextSteps')) items.push(createNextStepsBlock(content));
-  if (inputNames) items.push(createCaptionBlock(`Sound source: ${inputNames}`));
   if (sections.includes('trend')) items.push(createTrendBlock(trend));
   if (!isSummaryShort) items.push({ title: 'Summary', text: summary });
   return items;

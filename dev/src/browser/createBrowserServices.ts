@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+import { requestAuthorization } from '@/services/auth/requestAuthorization';
+import { expoSqliteDatabases } from '@/services/database/expoSqliteDatabases';
+import { createHttpClient } from '@/services/http/createHttpClient';
+import type { Services } from '@/services/Services';
+import type { SimulatedNetwork } from '../controls/SimulatedNetwork';
+import { API_PORT } from '../ports';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserTokenStorage, createBrowserFileStore } from './browserStorage';
+import { IframePreview } from './IframePreview';
+
+interface ControlledServices extends Pick<
+  Services,
+  'stethoscope' | 'permissions' | 'pdfPrinter' | 'shareSheet'
+> {
+  network: SimulatedNetwork;
+}
+
+export function createBrowserServices(controlled: ControlledServices): Services {
+  // End-to-end tests store the address of their own server.
+  const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
+
+  return {
+    ...controlled,
+    createHttpClient: (token) =>
+      controlled.network.interceptRequests(createHttpClient(apiUrl, token)),
+    requestAuthorization,
+    createId: randomUUID,
+    createFileStore: createBrowserFileStore,
+    databases: expoSqliteDatabases,
+    tokenStorage: browserTokenStorage,
+    DatePicker: BrowserDatePicker,
+    HtmlPreview: IframePreview,
+  };
+}

@@ -1,0 +1,9 @@
+import type { SharedFile, ShareSheet } from '@/services/sharing/ShareSheet';
+
+export class FakeShareSheet implements ShareSheet {
+  readonly sharedFiles: SharedFile[] = [];
+
+  async open(file: SharedFile): Promise<void> {
+    this.sharedFiles.push(file);
+  }
+}

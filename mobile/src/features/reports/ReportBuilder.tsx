@@ -1,0 +1,131 @@
+import { reportTemplateSchema } from '@thrum/core/records';
+import { TEMPLATE_LABELS } from '@thrum/core/report';
+import { useState, type ReactElement } from 'react';
+import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
+import { Overlay } from '@/components/templates/Overlay';
+import { Screen } from '@/components/templates/Screen';
+import { formatDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
+import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
+import { playHaptic } from '@/theme/haptics';
+import { DeleteReportDialog } from './DeleteReportDialog';
+import { needsSummaryCheck } from './reportDraft';
+import { ReportNotices } from './ReportNotices';
+import { ReportPreviewPanel } from './ReportPreviewPanel';
+import { ReportThumbnail } from './ReportThumbnail';
+import { SectionSwitches } from './SectionSwitches';
+import { ShareActions } from './ShareActions';
+import { SummaryCard } from './SummaryCard';
+import { SummarySheet } from './SummarySheet';
+import { useReportDraft } from './useReportDraft';
+import { useReportHtml } from './useReportHtml';
+import { useReportSharing } from './useReportSharing';
+import type { VisitReports } from './useVisitReports';
+
+const TEMPLATE_OPTIONS = reportTemplateSchema.options.map((value) => ({
+  value,
+  label: TEMPLATE_LABELS[value],
+}));
+
+interface ReportBuilderProps {
+  visitReports: VisitReports;
+  initialReportId: string | undefined;
+  onBack: () => void;
+}
+
+export function ReportBuilder({
+  visitReports,
+  initialReportId,
+  onBack,
+}: ReportBuilderProps): ReactElement {
+  const { content, contentDigest } = visitReports;
+  const { draft, options, ...editor } = useReportDraft(visitReports, initialReportId);
+  const { html, isAudioMissing } = useReportHtml(content, options);
+  const { shareDraft } = useReportSharing(visitReports);
+  const guard = useUnsavedChangesGuard(editor.hasUnsavedSummary);
+  const [overlay, setOverlay] = useState<'preview' | 'summary' | 'delete' | null>(null);
+  const [isSharing, setIsSharing] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+
+  async function handleShare(): Promise<void> {
+    if (html === null) return;
+    setErrorMessage(null);
+    setIsSharing(true);
+    const outcome = await shareDraft(draft, html);
+    setIsSharing(false);
+    setErrorMessage(outcome.errorMessage);
+    if (outcome.errorMessage) playHaptic('error');
+    if (outcome.report) editor.setReportId(outcome.report.id);
+  }
+
+  function handleDeleted(): void {
+    closeOverlay();
+    guard.allowNavigation();
+    onBack();
+  }
+
+  const deleteAction = {
+    label: 'Delete',
+    isDestructive: true,
+    onPress: () => setOverlay('delete'),
+  };
+  const header = (
+    <NavigationBar
+      title="Report"
+      subtitle={joinDetails([content.patient.name, formatDate(content.visit.date)])}
+      action={draft.reportId === null ? undefined : deleteAction}
+      onBack={onBack}
+    />
+  );
+  const footer = (
+    <ShareActions
+      isReady={html !== null}
+      isSharing={isSharing}
+      isSummaryUnchecked={needsSummaryCheck(draft, contentDigest)}
+      errorMessage={errorMessage}
+      onShare={handleShare}
+      onCheckSummary={() => setOverlay('summary')}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <SegmentedControl
+        label="Template"
+        options={TEMPLATE_OPTIONS}
+        value={draft.template}
+        onChange={editor.setTemplate}
+      />
+      <ReportNotices content={content} isAudioMissing={isAudioMissing} />
+      <ReportThumbnail html={html} onPress={() => setOverlay('preview')} />
+      <SectionSwitches content={content} options={options} onChange={editor.setSectionIncluded} />
+      <SummaryCard summary={options.summary} onPress={() => setOverlay('summary')} />
+
+      {overlay === 'preview' && html !== null && (
+        <Overlay onDismiss={closeOverlay}>
+          <ReportPreviewPanel html={html} footer={footer} onClose={closeOverlay} />
+        </Overlay>
+      )}
+      {overlay === 'summary' && (
+        <SummarySheet
+          summary={options.summary}
+          suggestedSummary={editor.suggestedSummary}
+          result={content.result}
+          onSave={editor.setSummary}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'delete' && draft.reportId !== null && (
+        <DeleteReportDialog
+          reportId={draft.reportId}
+          onDeleted={handleDeleted}
+          onCancel={closeOverlay}
+        />
+      )}
+      <UnsavedChangesDialog {...guard.dialogProps} />
+    </Screen>
+  );
+}

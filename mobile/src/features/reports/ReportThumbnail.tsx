@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/atoms/Icon';
+import { Pressable } from '@/components/atoms/Pressable';
+import { Skeleton } from '@/components/atoms/Skeleton';
+import { Text } from '@/components/atoms/Text';
+import { useServices } from '@/features/session/sessionContext';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii, spacing } from '@/theme/layout';
+
+const MIN_HEIGHT = 240;
+
+interface ReportThumbnailProps {
+  /** Null while the report is being built. */
+  html: string | null;
+  onPress: () => void;
+}
+
+export function ReportThumbnail({ html, onPress }: ReportThumbnailProps): ReactElement {
+  const styles = useStyles();
+  const { HtmlPreview } = useServices();
+
+  if (html === null) {
+    return (
+      <View style={styles.backdrop}>
+        <View style={styles.page}>
+          <Skeleton height={2 * MIN_HEIGHT} radius={0} />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <Pressable aria-label="Preview" feedback="opacity" onPress={onPress} style={styles.backdrop}>
+      <View aria-hidden style={styles.page}>
+        <HtmlPreview html={html} isInteractive={false} />
+      </View>
+      <View style={styles.badge}>
+        <Icon name="expand-outline" size={16} color="onPrimary" />
+        <Text variant="bodyStrong" color="onPrimary">
+          Preview
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: {
+    flexGrow: 1,
+    minHeight: MIN_HEIGHT,
+    borderRadius: radii.card,
+    backgroundColor: colors.illustrationFill,
+  },
+  page: {
+    position: 'absolute',
+    top: spacing.lg,
+    right: spacing.xxxl,
+    bottom: 0,
+    left: spacing.xxxl,
+    overflow: 'hidden',
+    borderTopLeftRadius: spacing.xs,
+    borderTopRightRadius: spacing.xs,
+    pointerEvents: 'none',
+  },
+  badge: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));

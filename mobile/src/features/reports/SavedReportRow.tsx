@@ -1,0 +1,69 @@
+import type { Report } from '@thrum/core/records';
+import { TEMPLATE_LABELS } from '@thrum/core/report';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/atoms/Chip';
+import { IconButton } from '@/components/atoms/IconButton';
+import { Spinner } from '@/components/atoms/Spinner';
+import { useToast } from '@/components/hooks/useToast';
+import { ListRow } from '@/components/molecules/ListRow';
+import { formatRelativeDate, formatTime } from '@/formatting/dates';
+import { sizes } from '@/theme/layout';
+import { needsSummaryCheck, restoreDraft } from './reportDraft';
+import { useReportSharing } from './useReportSharing';
+import type { VisitReports } from './useVisitReports';
+
+interface SavedReportRowProps {
+  report: Report;
+  visitReports: VisitReports;
+  onOpen: () => void;
+}
+
+export function SavedReportRow({
+  report,
+  visitReports,
+  onOpen,
+}: SavedReportRowProps): ReactElement {
+  const { contentDigest } = visitReports;
+  const { shareSavedReport } = useReportSharing(visitReports);
+  const showToast = useToast();
+  const [isSharing, setIsSharing] = useState(false);
+  const title = `${TEMPLATE_LABELS[report.template]} report`;
+
+  async function handleShare(): Promise<void> {
+    if (needsSummaryCheck(restoreDraft(report), contentDigest)) return onOpen();
+    setIsSharing(true);
+    const { errorMessage } = await shareSavedReport(report).finally(() => setIsSharing(false));
+    if (errorMessage) showToast(errorMessage, 'danger');
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.details}>
+        <ListRow
+          icon="document-text-outline"
+          title={title}
+          titleAccessory={
+            report.contentDigest !== contentDigest && <Chip label="Out of date" tone="warning" />
+          }
+          subtitle={`${formatRelativeDate(report.createdAt)}, ${formatTime(report.createdAt)}`}
+          hasChevron={false}
+          onPress={onOpen}
+        />
+      </View>
+      <View style={styles.action}>
+        {isSharing ? (
+          <Spinner />
+        ) : (
+          <IconButton icon="share-outline" label={`Share ${title}`} onPress={handleShare} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1 },
+  action: { alignItems: 'center', width: sizes.touchTarget },
+});

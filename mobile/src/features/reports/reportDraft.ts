@@ -1,0 +1,50 @@
+import type { Report, ReportTemplate } from '@thrum/core/records';
+import {
+  DEFAULT_SECTIONS,
+  SECTION_CHOICES,
+  suggestSummary,
+  type ReportContent,
+  type ReportOptions,
+  type ReportSection,
+} from '@thrum/core/report';
+
+/** The user's choices for one template. */
+export interface ReportDraft {
+  /** The saved report that sharing replaces. */
+  reportId: string | null;
+  template: ReportTemplate;
+  sections: ReportSection[];
+  /** Null follows the suggestion. contentDigest identifies the content that text was written for. */
+  editedSummary: { text: string; contentDigest: string } | null;
+}
+
+/** Returns the sections of template that are in sectionNames, in the template's order. */
+export function selectSections(template: ReportTemplate, sectionNames: string[]): ReportSection[] {
+  return SECTION_CHOICES[template]
+    .map(({ section }) => section)
+    .filter((section) => sectionNames.includes(section));
+}
+
+export function createDraft(template: ReportTemplate): ReportDraft {
+  return { reportId: null, template, sections: DEFAULT_SECTIONS[template], editedSummary: null };
+}
+
+export function restoreDraft(report: Report): ReportDraft {
+  const { id, template, sections, summary, isSummaryEdited, contentDigest } = report;
+  return {
+    reportId: id,
+    template,
+    sections: selectSections(template, sections),
+    editedSummary: isSummaryEdited ? { text: summary, contentDigest } : null,
+  };
+}
+
+export function getDraftOptions(draft: ReportDraft, content: ReportContent): ReportOptions {
+  const { template, sections, editedSummary } = draft;
+  return { template, sections, summary: editedSummary?.text ?? suggestSummary(content, template) };
+}
+
+/** Returns true when the visit changed after the user wrote the summary, which may now be wrong. */
+export function needsSummaryCheck({ editedSummary }: ReportDraft, contentDigest: string): boolean {
+  return !!editedSummary?.text && editedSummary.contentDigest !== contentDigest;
+}
