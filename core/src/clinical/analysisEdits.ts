@@ -24,7 +24,7 @@ export function getPendingAnalysis(visit: Visit, recordingId: string): Analysis 
   return visit.analyses.find(isPending) ?? null;
 }
 
-function createPendingAnalysis(newAnalysis: NewAnalysis): Analysis {
+export function createPendingAnalysis(newAnalysis: NewAnalysis): Analysis {
   return analysisSchema.parse({
     ...newAnalysis,
     status: 'pending',

@@ -1,4 +1,5 @@
 export { isSameValue, type Versions } from './mergeFields';
+export { mergeNotes } from './mergeNotes';
 export * from './mergePatient';
 export * from './mergeVisit';
 export * from './pendingChange';

@@ -3,13 +3,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AboutAnalysisScreen } from '@/screens/AboutAnalysisScreen';
 import { AnalysisResultScreen } from '@/screens/AnalysisResultScreen';
+import { CompareScreen } from '@/screens/CompareScreen';
+import { EditVisitScreen } from '@/screens/EditVisitScreen';
 import { MembersScreen } from '@/screens/MembersScreen';
 import { PatientDetailScreen } from '@/screens/PatientDetailScreen';
 import { PatientFormScreen } from '@/screens/PatientFormScreen';
 import { PatientsScreen } from '@/screens/PatientsScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
 import { ReportBuilderScreen } from '@/screens/ReportBuilderScreen';
+import { RecordScreen } from '@/screens/RecordScreen';
+import { ReviewRecordingScreen } from '@/screens/ReviewRecordingScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { StethoscopeScreen } from '@/screens/StethoscopeScreen';
 import { VisitDetailScreen } from '@/screens/VisitDetailScreen';
 import { useTheme } from '@/theme/useTheme';
 import type { RouteParams } from './routes';
@@ -34,9 +39,14 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         <Stack.Screen name="Patients" component={PatientsScreen} />
         <Stack.Screen name="PatientForm" component={PatientFormScreen} />
         <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+        <Stack.Screen name="Stethoscope" component={StethoscopeScreen} />
+        <Stack.Screen name="Record" component={RecordScreen} />
+        <Stack.Screen name="ReviewRecording" component={ReviewRecordingScreen} />
         <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="EditVisit" component={EditVisitScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />

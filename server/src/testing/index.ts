@@ -1,4 +1,5 @@
 export { ApiClient } from './ApiClient';
 export { ADMIN_DATABASE_URL, runQuery, createTestDatabase } from './createTestDatabase';
+export { startServerProcess } from './startServerProcess';
 export { startTestServer } from './startTestServer';
-export { addMember, createClinic, signIn, signUp } from './testAccounts';
+export { addMember, createClinic, signIn, signUp, type TestMember } from './testAccounts';

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { Notice } from '@/components/molecules/Notice';
+import { useSyncStatus } from '@/features/sync/useSyncStatus';
 import { formatCount } from '@/formatting/text';
 import { analysisApi } from './analysisApi';
 import { useAnalysisActions } from './useAnalysisActions';
-import { useIsConnected } from './useIsConnected';
 
 /** Offers to retry every failed analysis on this phone. It is hidden while offline. */
 export function FailedAnalysesNotice(): ReactElement | null {
   const { data: failedAnalyses = [] } = analysisApi.useListFailedAnalysesQuery();
   const { analyzeInSequence } = useAnalysisActions();
-  const isConnected = useIsConnected();
+  const isOffline = useSyncStatus().failure === 'offline';
   const [isRetrying, setIsRetrying] = useState(false);
 
   async function retryAll(): Promise<void> {
@@ -19,7 +19,7 @@ export function FailedAnalysesNotice(): ReactElement | null {
   }
 
   if (isRetrying) return <Notice tone="accent" icon="pulse-outline" message="Analyzing…" />;
-  if (!isConnected || failedAnalyses.length === 0) return null;
+  if (isOffline || failedAnalyses.length === 0) return null;
   return (
     <Notice
       tone="accent"

@@ -19,6 +19,7 @@ import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Notice } from '@/components/molecules/Notice';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
+import { SavedReports } from '@/features/reports/SavedReports';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { RecordingCard } from './RecordingCard';
@@ -102,6 +103,10 @@ export function VisitDetailView({ patient, visit }: PatientVisit): ReactElement 
         )}
       </LabeledCard>
       <VisitFacts patient={patient} visit={visit} />
+      <SavedReports
+        visitId={visitId}
+        onOpen={(reportId) => navigation.navigate('ReportBuilder', { visitId, reportId })}
+      />
       {supersededStates.length > 0 && (
         <Section label="Replaced recordings">{supersededStates.map(renderCard)}</Section>
       )}

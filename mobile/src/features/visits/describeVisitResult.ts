@@ -8,7 +8,7 @@ interface VisitResultDescription {
   details: string[];
 }
 
-function describeGrade(grade: number): string {
+function describeMurmur(grade: number): string {
   if (grade === 0) return 'No murmur';
   return grade >= 5 ? 'Murmur with a thrill' : `${getGradeWord(grade)} murmur`;
 }
@@ -47,5 +47,5 @@ export function describeVisitResult(
       details: ['Details were corrected after the analysis.'],
     };
   }
-  return { grade: result.grade, title: describeGrade(result.grade), details: listDetails(result) };
+  return { grade: result.grade, title: describeMurmur(result.grade), details: listDetails(result) };
 }

@@ -1,0 +1,131 @@
+import { analysisResponseSchema } from '@thrum/core/api';
+import { encodeWav, extractWaveformPeaks } from '@thrum/core/audio';
+import { clearReview, createPendingAnalysis, getAnalysisInputs } from '@thrum/core/clinical';
+import {
+  getRecordingFilePath,
+  type Analysis,
+  type AnalysisInputs,
+  type Patient,
+  type Recording,
+  type Site,
+  type Visit,
+} from '@thrum/core/records';
+import type { ApiClient } from '@thrum/server/testing';
+import { addMinutes } from 'date-fns/addMinutes';
+import { randomUUID } from 'node:crypto';
+import { synthesizeHeartbeat, type HeartbeatPreset } from '../heartbeat';
+import { FAKE_INPUT } from '../stethoscope/FakeStethoscope';
+
+interface RecordingPlan extends Partial<Pick<Recording, 'durationSec' | 'precordialThrill'>> {
+  site: Site;
+  preset: HeartbeatPreset;
+  isAnalyzed?: boolean;
+}
+
+export interface VisitPlan extends Partial<
+  Pick<Visit, 'date' | 'weightKg' | 'heartFailure' | 'clinicianNotes'>
+> {
+  recordings: RecordingPlan[];
+  /** Also seeds the synthesizer, so equal plans give equal audio. */
+  heartRateBpm?: number;
+}
+
+export interface SimulatedVisit {
+  visit: Visit;
+  wavBytesByRecordingId: Map<string, Uint8Array>;
+}
+
+async function analyzeRecording(
+  client: ApiClient,
+  recording: Recording,
+  wavBytes: Uint8Array,
+  inputs: AnalysisInputs,
+): Promise<Analysis> {
+  const fields = Object.entries(inputs).flatMap(([name, value]) =>
+    value === null ? [] : [[name, String(value)]],
+  );
+  const response = await client.requestAnalysis(wavBytes, Object.fromEntries(fields));
+  if (!response.ok)
+    throw new Error(`POST /analysis returned ${response.status}: ${await response.text()}`);
+  const { id: recordingId, createdAt } = recording;
+  return {
+    ...createPendingAnalysis({ id: randomUUID(), recordingId, createdAt, inputs }),
+    ...analysisResponseSchema.parse(await response.json()),
+  };
+}
+
+/** Synthesizes the audio of a visit and has the server's analyzer grade it. It stores nothing. */
+export async function createSimulatedVisit(
+  client: ApiClient,
+  patient: Patient,
+  { recordings: plans, heartRateBpm = 110, ...fields }: VisitPlan,
+): Promise<SimulatedVisit> {
+  const wavBytesByRecordingId = new Map<string, Uint8Array>();
+  const visit: Visit = {
+    id: randomUUID(),
+    patientId: patient.id,
+    date: addMinutes(new Date(), -plans.length).toISOString(),
+    weightKg: patient.weightKg,
+    status: 'draft',
+    clinicianNotes: '',
+    heartFailure: 'none',
+    reviewedBy: null,
+    reviewedAt: null,
+    recordings: [],
+    analyses: [],
+    ...fields,
+  };
+
+  for (const [index, plan] of plans.entries()) {
+    const { site, preset, durationSec = 15, precordialThrill = 'none', isAnalyzed = true } = plan;
+    const audio = synthesizeHeartbeat({
+      preset,
+      durationSec,
+      heartRateBpm,
+      seed: heartRateBpm + index,
+    });
+    const wavBytes = encodeWav(audio);
+    const id = randomUUID();
+    const recording: Recording = {
+      id,
+      visitId: visit.id,
+      site,
+      filePath: getRecordingFilePath(id),
+      durationSec,
+      sampleRate: audio.sampleRateHz,
+      gain: 12,
+      noiseCancel: true,
+      filterMode: 'heart',
+      ...extractWaveformPeaks(audio.samples),
+      precordialThrill,
+      inputName: FAKE_INPUT.name,
+      createdAt: addMinutes(visit.date, index).toISOString(),
+    };
+    visit.recordings.push(recording);
+    wavBytesByRecordingId.set(id, wavBytes);
+    if (isAnalyzed) {
+      visit.analyses.push(
+        await analyzeRecording(
+          client,
+          recording,
+          wavBytes,
+          getAnalysisInputs(patient, visit, recording),
+        ),
+      );
+    }
+  }
+  return { visit: clearReview(visit), wavBytesByRecordingId };
+}
+
+/** Stores a visit and its audio on the server. Its patient must be stored already. */
+export async function uploadVisit(
+  client: ApiClient,
+  { visit, wavBytesByRecordingId }: SimulatedVisit,
+): Promise<void> {
+  const result = await client.pushRecord('visits', visit);
+  if (result.outcome !== 'accepted')
+    throw new Error(`visit was not accepted: ${JSON.stringify(result)}`);
+  await Promise.all(
+    [...wavBytesByRecordingId].map(([id, wavBytes]) => client.uploadAudio(id, wavBytes)),
+  );
+}

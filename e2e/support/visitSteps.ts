@@ -1,0 +1,30 @@
+import type { Phone } from './Phone';
+
+/** Goes from Patients to the patient's visit of today. */
+export async function openVisit(phone: Phone, patientName = 'Rex'): Promise<void> {
+  await phone.tapButton(new RegExp(`^${patientName},`));
+  // A visit seeded minutes ago is dated yesterday just after midnight.
+  await phone
+    .getButton(/^(Today|Yesterday),/)
+    .first()
+    .click();
+}
+
+/** Goes from Visit detail to the result of the site's newest recording. */
+export function openResult(phone: Phone, siteLabel = 'Mitral'): Promise<void> {
+  return phone
+    .getButton(new RegExp(`^${siteLabel}`))
+    .first()
+    .click();
+}
+
+export function selectOption(phone: Phone, name: string | RegExp): Promise<void> {
+  return phone.page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Overrides the displayed result with the grade whose row matches gradeDescription. */
+export async function adjustGrade(phone: Phone, gradeDescription: RegExp): Promise<void> {
+  await phone.tapButton('Adjust');
+  await selectOption(phone, gradeDescription);
+  await phone.tapButton('Save adjustment');
+}

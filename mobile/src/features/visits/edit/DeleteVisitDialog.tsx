@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { formatDate } from '@/formatting/dates';
+import { formatCount } from '@/formatting/text';
+import { useSaveFeedback } from '../useSaveFeedback';
+import type { PatientVisit } from '../VisitLoader';
+import { useDeleteVisitMutation } from '../visitsApi';
+
+interface DeleteVisitDialogProps extends PatientVisit {
+  onDeleted: () => void;
+  onCancel: () => void;
+}
+
+export function DeleteVisitDialog({
+  patient,
+  visit,
+  onDeleted,
+  onCancel,
+}: DeleteVisitDialogProps): ReactElement {
+  const save = useSaveFeedback();
+  const [deleteVisit] = useDeleteVisitMutation();
+
+  async function confirmDeletion(): Promise<void> {
+    if (await save(deleteVisit(visit.id), 'Visit deleted')) onDeleted();
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      isDestructive
+      title="Delete this visit?"
+      message={`This permanently removes ${patient.name}’s visit of ${formatDate(visit.date)}, with ${formatCount(visit.recordings.length, 'recording')} and any reports, for everyone at your clinic.`}
+      confirmLabel="Delete"
+      onConfirm={confirmDeletion}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,116 @@
+import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
+import { heartFailureSchema } from '@thrum/core/records';
+import { useState, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/atoms/Button';
+import { Field } from '@/components/molecules/Field';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { Notice } from '@/components/molecules/Notice';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
+import { Screen } from '@/components/templates/Screen';
+import { formatDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
+import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
+import { spacing } from '@/theme/layout';
+import type { PatientVisit } from '../VisitLoader';
+import { DeleteVisitDialog } from './DeleteVisitDialog';
+import { useVisitForm } from './useVisitForm';
+import { VisitRecordingList } from './VisitRecordingList';
+
+const HEART_FAILURE_OPTIONS = heartFailureSchema.options.map((value) => ({
+  value,
+  label: HEART_FAILURE_LABELS[value],
+}));
+
+export function VisitForm({ patient, visit }: PatientVisit): ReactElement {
+  const navigation = useStackNavigation();
+  const { form, submitForm } = useVisitForm(visit);
+  const { control, formState } = form;
+  const guard = useUnsavedChangesGuard(formState.isDirty);
+  const [isDeleteRequested, setIsDeleteRequested] = useState(false);
+
+  function handleSaved(): void {
+    guard.allowNavigation();
+    navigation.goBack();
+  }
+
+  function handleDeleted(): void {
+    guard.allowNavigation();
+    navigation.popTo('PatientDetail', { patientId: patient.id });
+  }
+
+  return (
+    <Screen
+      header={
+        <NavigationBar
+          title="Edit visit"
+          subtitle={joinDetails([patient.name, formatDate(visit.date)])}
+          onBack={navigation.goBack}
+          action={{
+            label: 'Delete',
+            isDestructive: true,
+            onPress: () => setIsDeleteRequested(true),
+          }}
+        />
+      }
+      footer={
+        <Button
+          label="Save visit"
+          isLoading={formState.isSubmitting}
+          onPress={() => submitForm(handleSaved)}
+        />
+      }
+      contentStyle={styles.content}
+    >
+      {visit.status === 'reviewed' && (
+        <Notice message="After a change, this visit needs review again." />
+      )}
+      <FormTextField
+        control={control}
+        name="clinicianNotes"
+        label="Notes"
+        placeholder="History, findings and plan"
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="weightKg"
+        label="Weight"
+        suffix="kg"
+        inputMode="decimal"
+      />
+      <Field label="Heart failure" hint="Stages C and D come from this answer, not from the sound.">
+        <Controller
+          control={control}
+          name="heartFailure"
+          render={({ field }) => (
+            <SegmentedControl
+              label="Heart failure"
+              options={HEART_FAILURE_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Field>
+      {visit.recordings.length > 0 && <VisitRecordingList patient={patient} visit={visit} />}
+      {isDeleteRequested && (
+        <DeleteVisitDialog
+          patient={patient}
+          visit={visit}
+          onDeleted={handleDeleted}
+          onCancel={() => setIsDeleteRequested(false)}
+        />
+      )}
+      <UnsavedChangesDialog {...guard.dialogProps} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingTop: spacing.sm },
+});
