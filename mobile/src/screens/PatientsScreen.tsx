@@ -4,16 +4,20 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { Entrance } from '@/components/atoms/Entrance';
 import { Screen } from '@/components/templates/Screen';
+import { FailedAnalysesNotice } from '@/features/analysis/FailedAnalysesNotice';
 import { PatientCard } from '@/features/patients/list/PatientCard';
 import { PatientListFilters } from '@/features/patients/list/PatientListFilters';
 import { PatientListPlaceholder } from '@/features/patients/list/PatientListPlaceholder';
 import { PatientListTitle } from '@/features/patients/list/PatientListTitle';
 import { usePatientList } from '@/features/patients/list/usePatientList';
+import { SyncNotices } from '@/features/sync/SyncNotices';
+import { usePullToRefresh } from '@/features/sync/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/layout';
 
 export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactElement {
   const list = usePatientList();
+  const refreshProps = usePullToRefresh();
   const openPatient = useCallback(
     (patientId: string) => navigation.navigate('PatientDetail', { patientId }),
     [navigation],
@@ -25,6 +29,8 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
         patientCount={list.totalCount}
         onOpenSettings={() => navigation.navigate('Settings')}
       />
+      <SyncNotices />
+      <FailedAnalysesNotice />
       {list.totalCount !== 0 && <PatientListFilters list={list} />}
     </View>
   );
@@ -51,6 +57,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
         )}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<PatientListPlaceholder list={list} />}
+        {...refreshProps}
         onEndReached={list.loadNextPage}
         onEndReachedThreshold={2}
         // The default would scroll past a patient who has just moved to the top.

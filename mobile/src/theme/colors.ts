@@ -2,6 +2,7 @@
 const fixedColors = {
   brand: '#0A2540',
   brandHighlight: '#1E3F66',
+  brandGlow: '#1A3F7D',
   brandAccent: '#F0B84A',
   onBrand: '#FFFFFF',
   scrim: '#0F172A75',

@@ -38,7 +38,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.lg,
     fontSize: textStyles.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -1,8 +1,7 @@
 import { formatWeight, getGradeWord } from '@thrum/core/clinical';
 import { MAX_LEVINE_GRADE } from '@thrum/core/records';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { SectionLabel } from '@/components/atoms/SectionLabel';
 import { Text } from '@/components/atoms/Text';
@@ -19,12 +18,13 @@ import {
 } from './trendLayout';
 
 const DATE_LABEL_WIDTH = 60;
-const CARD_INSET = spacing.gutter + borderWidths.regular + spacing.cardPadding;
+const CARD_INSET = borderWidths.regular + spacing.cardPadding;
 
 /** Grade and weight as two charts on one x axis. visits is newest first and must not be empty. */
 export function TrendCard({ visits }: { visits: VisitHistoryEntry[] }): ReactElement {
-  const plotWidth =
-    useSafeAreaFrame().width - 2 * CARD_INSET - PLOT_INSETS.left - PLOT_INSETS.right;
+  // The estimate lets the charts draw before the first layout.
+  const [cardWidth, setCardWidth] = useState(useWindowDimensions().width - 2 * spacing.gutter);
+  const plotWidth = cardWidth - 2 * CARD_INSET - PLOT_INSETS.left - PLOT_INSETS.right;
   const oldestFirst = [...visits].reverse();
   const dateLabels = formatAxisDates(oldestFirst.map(({ date }) => date));
 
@@ -46,7 +46,9 @@ export function TrendCard({ visits }: { visits: VisitHistoryEntry[] }): ReactEle
   const hasMurmur = gradePoints.some(({ value }) => value !== null && value > 0);
 
   return (
-    <Card>
+    <Card
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setCardWidth(layout.width)}
+    >
       <SectionLabel>Grade</SectionLabel>
       <TrendChart
         seriesName="Grade"

@@ -1,0 +1,192 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { BackHandler } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useHapticsSuspension } from '@/theme/haptics';
+import { Button } from './atoms/Button';
+import { Slider } from './atoms/Slider';
+import { useToast } from './hooks/useToast';
+import { ConfirmDialog } from './organisms/ConfirmDialog';
+import { RecordingLengthSheet } from './organisms/RecordingLengthSheet';
+import { RenderErrorView } from './organisms/RenderErrorView';
+import { OverlayHost } from './templates/OverlayHost';
+
+jest.mock('expo-haptics');
+
+function Providers({ children }) {
+  return (
+    <GestureHandlerRootView>
+      <OverlayHost>{children}</OverlayHost>
+    </GestureHandlerRootView>
+  );
+}
+
+const renderInHost = (element) => render(element, { wrapper: Providers });
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.clearAllMocks();
+});
+
+describe('Button', () => {
+  it('ignores a second press while an async onPress is running', async () => {
+    const onPress = jest.fn(() => new Promise(() => {}));
+    await renderInHost(<Button label="Save" onPress={onPress} />);
+
+    await pressButton('Save');
+    await pressButton('Save');
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  it('accepts another press once onPress has settled', async () => {
+    const onPress = jest.fn(async () => {});
+    await renderInHost(<Button label="Save" onPress={onPress} />);
+
+    await pressButton('Save');
+    await pressButton('Save');
+
+    expect(onPress).toHaveBeenCalledTimes(2);
+  });
+
+  it.each([
+    { isSuspended: false, expectedCount: 1 },
+    { isSuspended: true, expectedCount: 0 },
+  ])(
+    'plays $expectedCount haptics when isSuspended is $isSuspended',
+    async ({ isSuspended, expectedCount }) => {
+      function StopButton() {
+        useHapticsSuspension(isSuspended);
+        return <Button label="Stop" onPress={jest.fn()} />;
+      }
+      await renderInHost(<StopButton />);
+
+      await pressButton('Stop');
+
+      expect(Haptics.impactAsync).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+});
+
+describe('Slider', () => {
+  it.each([
+    ['increment', 12, 13],
+    ['decrement', 12, 11],
+    ['increment', 40, 40],
+  ])('applies a screen reader %s to %d', async (actionName, value, expectedValue) => {
+    const onChangeEnd = jest.fn();
+    await renderInHost(
+      <Slider
+        label="Gain"
+        value={value}
+        min={1}
+        max={40}
+        onChange={jest.fn()}
+        onChangeEnd={onChangeEnd}
+      />,
+    );
+
+    await fireEvent(screen.getByLabelText('Gain'), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
+
+    expect(onChangeEnd).toHaveBeenCalledWith(expectedValue);
+  });
+});
+
+describe('ConfirmDialog', () => {
+  function ScreenWithDialog() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <>
+        <Button label="Add patient" onPress={jest.fn()} />
+        <ConfirmDialog
+          isOpen={isOpen}
+          title="Delete Rex?"
+          message="This is permanent."
+          confirmLabel="Delete"
+          onConfirm={jest.fn()}
+          onCancel={() => setIsOpen(false)}
+        />
+      </>
+    );
+  }
+
+  it('hides the screen behind it from screen readers', async () => {
+    await renderInHost(<ScreenWithDialog />);
+
+    expect(screen.queryByRole('button', { name: 'Add patient' })).toBeNull();
+  });
+
+  it('exposes the screen again after Cancel', async () => {
+    await renderInHost(<ScreenWithDialog />);
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Add patient' })).toBeOnTheScreen();
+  });
+
+  it('consumes Android Back and closes', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderInHost(<ScreenWithDialog />);
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    expect(await act(handleBackPress)).toBe(true);
+    expect(screen.queryByText('Delete Rex?')).toBeNull();
+  });
+});
+
+describe('RecordingLengthSheet', () => {
+  it('saves the selected length', async () => {
+    const onSave = jest.fn();
+    await renderInHost(
+      <RecordingLengthSheet isOpen lengthSec={15} onSave={onSave} onClose={jest.fn()} />,
+    );
+
+    await fireEvent.press(screen.getByRole('radio', { name: '30 s' }));
+    await pressButton('Save');
+
+    expect(onSave).toHaveBeenCalledWith(30);
+  });
+});
+
+describe('useToast', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('shows the message until its timeout', async () => {
+    function SaveButton() {
+      const showToast = useToast();
+      return <Button label="Save" onPress={() => showToast('Saved')} />;
+    }
+    jest.useFakeTimers();
+    await renderInHost(<SaveButton />);
+
+    await pressButton('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('Saved');
+
+    await act(() => jest.advanceTimersByTime(2500));
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('RenderErrorView', () => {
+  it('resets the error boundary on Try again', async () => {
+    function ThrowingScreen() {
+      throw new Error('render failed');
+    }
+    const onReset = jest.fn();
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    await render(
+      <ErrorBoundary FallbackComponent={RenderErrorView} onReset={onReset}>
+        <ThrowingScreen />
+      </ErrorBoundary>,
+    );
+
+    await pressButton('Try again');
+
+    expect(onReset).toHaveBeenCalledTimes(1);
+  });
+});
