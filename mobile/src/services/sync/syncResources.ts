@@ -13,8 +13,7 @@ import { storeOrphanedRecordings } from './orphanedRecordings';
 export interface SyncContext {
   database: LocalDatabase;
   http: AxiosInstance;
-  /** The timeout and abort signal of every request. */
-  requestConfig: AxiosRequestConfig;
+  requestConfig: Pick<AxiosRequestConfig, 'signal' | 'timeout'>;
 }
 
 /** Everything that differs between syncing patients and syncing visits. */

@@ -1,0 +1,35 @@
+import { createSeededRandom } from '@thrum/core/testing';
+
+/** Every choice of a run, so that its seed reproduces it. */
+export class Random {
+  private readonly getFraction: () => number;
+  private idCount = 0;
+
+  constructor(private readonly seed: number) {
+    this.getFraction = createSeededRandom(seed);
+  }
+
+  /** No id is a prefix of another. */
+  createId(): string {
+    return `${this.seed}-${String(++this.idCount).padStart(5, '0')}`;
+  }
+
+  getBoolean(probability: number): boolean {
+    return this.getFraction() < probability;
+  }
+
+  /** Both bounds are inclusive. */
+  getInteger(min: number, max: number): number {
+    return min + Math.floor(this.getFraction() * (max - min + 1));
+  }
+
+  pickItem<TItem>(items: readonly TItem[]): TItem {
+    return items[this.getInteger(0, items.length - 1)];
+  }
+
+  pickWeightedItem<TItem>(weightedItems: [weight: number, item: TItem][]): TItem {
+    return this.pickItem(
+      weightedItems.flatMap(([weight, item]) => Array<TItem>(weight).fill(item)),
+    );
+  }
+}

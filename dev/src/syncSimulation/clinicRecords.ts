@@ -1,0 +1,27 @@
+import type { Patient, Visit } from '@thrum/core/records';
+import type { ApiClient } from '@thrum/server/testing';
+import type { TestPhone } from '../testing/TestPhone';
+
+/** Both lists are ordered by id. */
+export interface ClinicRecords {
+  patients: Patient[];
+  visits: Visit[];
+}
+
+function sortById<TRecord extends { id: string }>(records: TRecord[]): TRecord[] {
+  return records.toSorted((first, second) => first.id.localeCompare(second.id));
+}
+
+export async function readPhoneRecords(phone: TestPhone): Promise<ClinicRecords> {
+  const query = { searchText: '', needsReviewOnly: false, offset: 0, limit: 500 };
+  const patients = (await phone.patients.listPatients(query)).rows.map(({ patient }) => patient);
+  const visits = await Promise.all(patients.map(({ id }) => phone.visits.listVisits(id)));
+  return { patients: sortById(patients), visits: sortById(visits.flat()) };
+}
+
+/** Reads one page of each resource, which holds everything that a run creates. */
+export async function readServerRecords(client: ApiClient): Promise<ClinicRecords> {
+  const patients = (await client.pullPage('patients')).rows.flatMap(({ record }) => record ?? []);
+  const visits = (await client.pullPage('visits')).rows.flatMap(({ record }) => record ?? []);
+  return { patients: sortById(patients), visits: sortById(visits) };
+}

@@ -1,0 +1,93 @@
+import type { User } from '@thrum/core/records';
+import { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
+import type { LocalDatabase, LocalDatabaseOptions } from '@/services/database/openLocalDatabase';
+import type { Repositories } from '@/services/database/Repositories';
+import { createHttpClient } from '@/services/http/createHttpClient';
+import { SyncEngine } from '@/services/sync/SyncEngine';
+import { SimulatedNetwork } from '../controls/SimulatedNetwork';
+import { KeyValueFileStore } from '../standIns/KeyValueFileStore';
+import { LibsqlDatabases } from '../standIns/LibsqlDatabases';
+import { openTestDatabase } from './testDatabase';
+
+interface PhoneSession {
+  serverUrl: string;
+  token: string;
+  user: User;
+}
+
+/** The app's database and sync engine in Node, on a network whose faults a test controls. */
+export class TestPhone {
+  database!: LocalDatabase;
+  /** Not started, so it syncs only when told to. */
+  sync!: SyncEngine;
+  readonly files = new KeyValueFileStore();
+  readonly network = new SimulatedNetwork();
+  readonly http: AxiosInstance;
+  readonly user: User;
+  /** Runs after the server handled a request and before the app sees the response. */
+  onResponse: (response: AxiosResponse) => unknown = () => undefined;
+
+  private readonly databases = new LibsqlDatabases();
+
+  private constructor(
+    session: PhoneSession,
+    private readonly databaseOptions: Partial<LocalDatabaseOptions>,
+  ) {
+    this.user = session.user;
+    this.http = createHttpClient(session.serverUrl, session.token);
+    this.network.interceptRequests(this.http);
+    this.http.interceptors.response.use(async (response) => {
+      await this.onResponse(response);
+      return response;
+    });
+  }
+
+  static async open(
+    session: PhoneSession,
+    databaseOptions: Partial<LocalDatabaseOptions> = {},
+  ): Promise<TestPhone> {
+    const phone = new TestPhone(session, databaseOptions);
+    await phone.openAccount();
+    return phone;
+  }
+
+  get patients(): Repositories['patients'] {
+    return this.database.repositories.patients;
+  }
+
+  get visits(): Repositories['visits'] {
+    return this.database.repositories.visits;
+  }
+
+  async restart(): Promise<void> {
+    await this.close();
+    await this.openAccount();
+  }
+
+  async close(): Promise<void> {
+    await this.sync.stop();
+    await this.database.close();
+  }
+
+  private async openAccount(): Promise<void> {
+    const { id: userId, clinicId } = this.user;
+    const driver = await this.databases.openDatabase(userId);
+    this.database = await openTestDatabase({
+      driver,
+      files: this.files,
+      clinicId,
+      ...this.databaseOptions,
+    });
+    this.sync = new SyncEngine({
+      database: this.database,
+      http: this.http,
+      network: this.network,
+      userId,
+    });
+  }
+}
+
+/** Call it from onResponse to lose a response. */
+export function throwNetworkError(): never {
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+}

@@ -1,0 +1,61 @@
+import { encodeWav } from '@thrum/core/audio';
+import type { Recording, Visit } from '@thrum/core/records';
+import {
+  createAnalysisFixture,
+  createPatientFixture,
+  createRecordingFixture,
+} from '@thrum/core/testing';
+import { addMember, createClinic } from '@thrum/server/testing';
+import { TestPhone } from './TestPhone';
+
+export const WAV_BYTES = encodeWav({
+  samples: Float32Array.of(0, 0.5, -0.5, 0),
+  sampleRateHz: 4000,
+});
+
+interface ClinicPhones {
+  vet: TestPhone;
+  nurse: TestPhone;
+  patientId: string;
+  visitId: string;
+  recordingId: string;
+}
+
+export function saveTestRecording(
+  phone: TestPhone,
+  patientId: string,
+  visitId?: string,
+): Promise<Recording> {
+  return phone.visits.saveRecording({
+    patientId,
+    visitId,
+    fields: createRecordingFixture(),
+    wavBytes: WAV_BYTES,
+  });
+}
+
+export function setVisitNotes(
+  phone: TestPhone,
+  visitId: string,
+  clinicianNotes: string,
+): Promise<Visit> {
+  return phone.visits.updateVisit(visitId, (visit) => ({ ...visit, clinicianNotes }));
+}
+
+export async function synchronizeInOrder(...phones: TestPhone[]): Promise<void> {
+  for (const phone of phones) await phone.sync.synchronize();
+}
+
+/** Returns two synced phones of a new clinic, with one analyzed visit that the nurse recorded. */
+export async function openClinicPhones(serverUrl: string): Promise<ClinicPhones> {
+  const creator = await createClinic(serverUrl);
+  const vet = await TestPhone.open(creator);
+  const nurse = await TestPhone.open(await addMember(creator));
+
+  const { id: patientId } = await nurse.patients.createPatient(createPatientFixture());
+  const { id: recordingId, visitId } = await saveTestRecording(nurse, patientId);
+  const analyses = [createAnalysisFixture({ recordingId })];
+  await nurse.visits.updateVisit(visitId, (visit) => ({ ...visit, analyses }));
+  await synchronizeInOrder(nurse, vet);
+  return { vet, nurse, patientId, visitId, recordingId };
+}

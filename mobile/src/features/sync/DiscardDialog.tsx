@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { describeSaveError } from '@/store/describeSaveError';
+
+interface DiscardDialogProps {
+  title: string;
+  message: string;
+  onDiscard: () => Promise<void>;
+  /** Called after a cancellation or a successful discard. */
+  onClose: () => void;
+}
+
+export function DiscardDialog({
+  title,
+  message,
+  onDiscard,
+  onClose,
+}: DiscardDialogProps): ReactElement {
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function confirmDiscard(): Promise<void> {
+    try {
+      await onDiscard();
+      onClose();
+    } catch (error) {
+      setErrorMessage(describeSaveError(error));
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      isDestructive
+      title={title}
+      message={`${message} This can’t be undone.`}
+      confirmLabel="Discard"
+      errorMessage={errorMessage}
+      onConfirm={confirmDiscard}
+      onCancel={onClose}
+    />
+  );
+}

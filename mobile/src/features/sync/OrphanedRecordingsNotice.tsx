@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useToast } from '@/components/hooks/useToast';
+import { Notice } from '@/components/molecules/Notice';
+import { formatCount } from '@/formatting/text';
+import type { OrphanedRecordings } from '@/services/sync/SyncStatus';
+import { describeSaveError } from '@/store/describeSaveError';
+import { useAccount } from '../session/sessionContext';
+import { DiscardDialog } from './DiscardDialog';
+import { describeDeletion, describeKeepOffer } from './syncLabels';
+
+interface OrphanedRecordingsNoticeProps {
+  recordings: OrphanedRecordings;
+}
+
+export function OrphanedRecordingsNotice({
+  recordings,
+}: OrphanedRecordingsNoticeProps): ReactElement {
+  const { sync } = useAccount();
+  const showToast = useToast();
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const { patientId, patientName, recordingCount } = recordings;
+  const countLabel = formatCount(recordingCount, 'recording');
+
+  async function keepRecordings(): Promise<void> {
+    try {
+      await sync.keepOrphanedRecordings(patientId);
+      showToast(`Kept ${countLabel}`);
+    } catch (error) {
+      showToast(describeSaveError(error), 'danger');
+    }
+  }
+
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={describeDeletion(recordings)}
+        message={describeKeepOffer(recordings)}
+        action={{ label: `Keep ${countLabel}`, onPress: keepRecordings }}
+        secondaryAction={{ label: 'Discard', onPress: () => setIsDiscardDialogOpen(true) }}
+      />
+      {isDiscardDialogOpen && (
+        <DiscardDialog
+          title={`Discard ${countLabel}?`}
+          message={`This phone has the only copy of this audio of ${patientName}.`}
+          onDiscard={() => sync.discardOrphanedRecordings(patientId)}
+          onClose={() => setIsDiscardDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

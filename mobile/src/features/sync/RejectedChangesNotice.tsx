@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/atoms/Button';
+import { useToast } from '@/components/hooks/useToast';
+import { Notice } from '@/components/molecules/Notice';
+import { BottomSheet } from '@/components/organisms/BottomSheet';
+import { formatCount } from '@/formatting/text';
+import type { RejectedChange } from '@/services/sync/SyncStatus';
+import { describeSaveError } from '@/store/describeSaveError';
+import { useAccount } from '../session/sessionContext';
+import { DiscardDialog } from './DiscardDialog';
+import { RejectedChangeCard } from './RejectedChangeCard';
+import { describeDiscardEffect } from './syncLabels';
+
+interface RejectedChangesNoticeProps {
+  changes: RejectedChange[];
+}
+
+export function RejectedChangesNotice({ changes }: RejectedChangesNoticeProps): ReactElement {
+  const { sync } = useAccount();
+  const showToast = useToast();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [selectedChange, setSelectedChange] = useState<RejectedChange | null>(null);
+
+  async function retryChanges(): Promise<void> {
+    try {
+      await sync.retryRejectedChanges();
+      if (sync.getStatus().unsentCount === 0) showToast('Changes sent');
+      else showToast('Still not sent. Your changes are saved on this phone.', 'danger');
+    } catch (error) {
+      showToast(describeSaveError(error), 'danger');
+    }
+  }
+
+  return (
+    <>
+      <Notice
+        tone="danger"
+        message={`${formatCount(changes.length, 'change')} couldn’t be sent.`}
+        action={{ label: 'View', onPress: () => setIsSheetOpen(true) }}
+      />
+      <BottomSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title="Changes not sent"
+        subtitle="Saved on this phone, but colleagues can’t see them."
+        footer={<Button label="Try again" onPress={retryChanges} />}
+      >
+        {changes.map((change) => (
+          <RejectedChangeCard
+            key={change.id}
+            change={change}
+            onDiscard={() => setSelectedChange(change)}
+          />
+        ))}
+      </BottomSheet>
+      {selectedChange && (
+        <DiscardDialog
+          title="Discard this change?"
+          message={describeDiscardEffect(selectedChange)}
+          onDiscard={() => sync.discardRejectedChange(selectedChange)}
+          onClose={() => setSelectedChange(null)}
+        />
+      )}
+    </>
+  );
+}

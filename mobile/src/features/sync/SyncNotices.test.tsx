@@ -1,0 +1,136 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createPatientFixture, createRecordingFixture } from '@thrum/core/testing';
+import { renderApp } from '../../../test/renderApp';
+
+const ACCEPTED = { outcome: 'accepted', revision: 2 };
+const REJECTED = { outcome: 'rejected', code: 'invalid_record', message: 'name is invalid' };
+
+function answerPushes(server, getResult) {
+  server.onGet('/clinic/members').reply(200, { members: [] });
+  for (const path of ['/patients', '/visits']) {
+    server.onGet(path).reply(200, { rows: [], cursor: 0, hasMore: false });
+    server
+      .onPut(path)
+      .reply(({ data }) => [
+        200,
+        { results: JSON.parse(data).changes.map(({ id }) => ({ id, ...getResult(id) })) },
+      ]);
+  }
+}
+
+function reconnectNetwork(services) {
+  return act(async () => services.network.setAirplaneMode(false));
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderRejectedEdit() {
+  const app = await renderApp({ patients: [createPatientFixture()] });
+  await app.repositories.patients.updatePatient('patient-1', { name: 'Max' });
+  answerPushes(app.services.server, () => REJECTED);
+  await reconnectNetwork(app.services);
+  await pressButton('View');
+  return app;
+}
+
+async function renderOrphanedRecording() {
+  const app = await renderApp({ patients: [createPatientFixture()] });
+  await app.repositories.visits.saveRecording({
+    patientId: 'patient-1',
+    fields: createRecordingFixture(),
+    wavBytes: Uint8Array.of(1),
+  });
+  answerPushes(app.services.server, (id) => ({
+    outcome: 'stale',
+    current: { id, revision: 2, record: null },
+  }));
+  await reconnectNetwork(app.services);
+  await screen.findByText('Rex’s visit was deleted on another phone');
+  app.services.server.reset();
+  return app;
+}
+
+describe('SyncStatusLine', () => {
+  it('shows offline with the number of unsent changes', async () => {
+    const { services, repositories } = await renderApp({ patients: [createPatientFixture()] });
+    await repositories.patients.updatePatient('patient-1', { name: 'Max' });
+    await reconnectNetwork(services);
+    await screen.findByText('Can’t reach the server · 1 unsent change');
+
+    await act(async () => services.network.setAirplaneMode(true));
+
+    expect(screen.getByText('Offline · 1 unsent change')).toBeOnTheScreen();
+  });
+
+  it('disappears after a successful sync', async () => {
+    const { services } = await renderApp();
+    await screen.findByText('Can’t reach the server');
+    answerPushes(services.server, () => ACCEPTED);
+
+    await reconnectNetwork(services);
+
+    await waitFor(() => expect(screen.queryByText('Can’t reach the server')).toBeNull());
+  });
+});
+
+describe('a rejected change', () => {
+  it('shows its reason', async () => {
+    await renderRejectedEdit();
+
+    expect(screen.getByText(/Some of its details aren’t valid/)).toBeOnTheScreen();
+  });
+
+  it('is sent by Try again', async () => {
+    const { services } = await renderRejectedEdit();
+    answerPushes(services.server, () => ACCEPTED);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Changes sent')).toBeOnTheScreen();
+  });
+
+  it('is reverted after Discard is confirmed', async () => {
+    const { services, repositories } = await renderRejectedEdit();
+    answerPushes(services.server, () => ACCEPTED);
+
+    await pressButton('Discard');
+    await screen.findByText('Discard this change?');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(screen.queryByText('Changes not sent')).toBeNull());
+    expect((await repositories.patients.getPatient('patient-1')).name).toBe('Rex');
+  });
+});
+
+describe('an orphaned recording', () => {
+  it('is saved in a new visit by Keep', async () => {
+    const { repositories } = await renderOrphanedRecording();
+
+    await pressButton('Keep 1 recording');
+
+    await screen.findByText('Kept 1 recording');
+    expect(await repositories.visits.listVisits('patient-1')).toHaveLength(1);
+  });
+
+  it('stays on offer when Keep meets a full disk', async () => {
+    const { files } = await renderOrphanedRecording();
+    jest.spyOn(files, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButton('Keep 1 recording');
+
+    expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Keep 1 recording' })).toBeOnTheScreen();
+  });
+
+  it('is deleted after Discard is confirmed', async () => {
+    const { files } = await renderOrphanedRecording();
+
+    await pressButton('Discard');
+    await screen.findByText('Discard 1 recording?');
+    await pressButton('Discard');
+
+    await waitFor(async () => expect(await files.listFiles('audio')).toEqual([]));
+  });
+});

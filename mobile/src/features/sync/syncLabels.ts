@@ -1,0 +1,70 @@
+import { formatDate } from '@/formatting/dates';
+import { formatCount, joinDetails } from '@/formatting/text';
+import type { OrphanedRecordings, RejectedChange, SyncStatus } from '@/services/sync/SyncStatus';
+
+const FAILURE_LABELS: Record<NonNullable<SyncStatus['failure']>, string> = {
+  offline: 'Offline',
+  server_unavailable: 'Can’t reach the server',
+  storage_full: 'Phone storage is full',
+  unexpected: 'Couldn’t sync',
+};
+
+const TYPE_LABELS: Record<RejectedChange['type'], string> = {
+  patient: 'Patient details',
+  visit: 'Visit',
+  audio: 'Recording',
+};
+
+const REJECTION_REASONS = new Map([
+  ['vet_only', 'Only a veterinarian can adjust a result or review a visit.'],
+  ['invalid_signature', 'It includes an adjustment or review in a colleague’s name.'],
+  ['invalid_record', 'Some of its details aren’t valid. Edit them to send it again.'],
+  ['record_too_large', 'It is too large to send. Shorten the notes or delete some recordings.'],
+  ['unreadable_audio', 'Its audio file can’t be read on this phone.'],
+]);
+
+/** Returns null while all is well, so that a routine sync never moves the screen. */
+export function describeSyncStatus({
+  failure,
+  isRestoring,
+  unsentCount,
+}: SyncStatus): string | null {
+  if (failure === null) return isRestoring ? 'Downloading your clinic’s records…' : null;
+  return joinDetails([
+    FAILURE_LABELS[failure],
+    unsentCount > 0 && formatCount(unsentCount, 'unsent change'),
+  ]);
+}
+
+export function describeRejectedRecord({ type, visitDate }: RejectedChange): string {
+  return joinDetails([TYPE_LABELS[type], visitDate && formatDate(visitDate)]);
+}
+
+export function describeRejectionReason({ code }: RejectedChange): string {
+  return REJECTION_REASONS.get(code) ?? 'The server didn’t accept it.';
+}
+
+export function describeDiscardEffect({ type, isNew, patientName }: RejectedChange): string {
+  if (type === 'audio') return 'This recording and its result will be deleted.';
+  if (type === 'patient') {
+    return isNew
+      ? `${patientName} is only on this phone, and will be deleted with every visit and recording.`
+      : `${patientName}’s details will go back to the clinic’s version.`;
+  }
+  return isNew
+    ? 'This visit is only on this phone, and will be deleted with its recordings.'
+    : 'This visit will go back to the clinic’s version. Its unsent notes and recordings will be deleted.';
+}
+
+export function describeDeletion({ patientName, isPatientDeleted }: OrphanedRecordings): string {
+  return `${isPatientDeleted ? patientName : `${patientName}’s visit`} was deleted on another phone`;
+}
+
+export function describeKeepOffer({
+  recordingCount,
+  isPatientDeleted,
+}: OrphanedRecordings): string {
+  const pronoun = recordingCount === 1 ? 'it' : 'them';
+  const destination = isPatientDeleted ? 'under a new patient' : 'in a new visit';
+  return `This phone has ${formatCount(recordingCount, 'unsent recording')}. Keep ${pronoun} ${destination}?`;
+}

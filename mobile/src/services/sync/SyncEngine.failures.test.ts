@@ -1,0 +1,179 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { startTestServer } from '@thrum/server/testing';
+import {
+  openClinicPhones,
+  saveTestRecording,
+  setVisitNotes,
+  synchronizeInOrder,
+} from '../../../../dev/src/testing/clinicPhones';
+import { throwNetworkError } from '../../../../dev/src/testing/TestPhone';
+import { UnsentChangesError } from './errors';
+
+let server, vet, nurse, patientId, visitId;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  ({ vet, nurse, patientId, visitId } = await openClinicPhones(server.url));
+});
+afterEach(() => Promise.all([vet.close(), nurse.close()]));
+afterAll(() => server.close());
+
+async function readNotes(phone) {
+  return (await phone.visits.getVisit(visitId)).clinicianNotes;
+}
+
+describe('after a lost response and a restart', () => {
+  async function loseResponse(phone) {
+    phone.onResponse = vi.fn().mockImplementationOnce(throwNetworkError);
+    await phone.sync.synchronize();
+    await phone.restart();
+  }
+
+  it('does not restore a note that a colleague corrected', async () => {
+    await setVisitNotes(nurse, visitId, 'Cuogh');
+    await loseResponse(nurse);
+    await vet.sync.synchronize();
+    await setVisitNotes(vet, visitId, 'Cough');
+
+    await synchronizeInOrder(vet, nurse);
+
+    expect(await readNotes(nurse)).toBe('Cough');
+  });
+
+  it('does not duplicate a note that its author extended', async () => {
+    await setVisitNotes(nurse, visitId, 'Cough');
+    await loseResponse(nurse);
+    await setVisitNotes(nurse, visitId, 'Cough at night');
+
+    await synchronizeInOrder(nurse, vet);
+
+    expect(await readNotes(vet)).toBe('Cough at night');
+  });
+
+  it('does not restore a recording that its author deleted', async () => {
+    const { id } = await saveTestRecording(nurse, patientId, visitId);
+    await loseResponse(nurse);
+    await nurse.visits.deleteRecording(visitId, id);
+
+    await synchronizeInOrder(nurse, vet);
+
+    expect((await vet.visits.getVisit(visitId)).recordings).toHaveLength(1);
+  });
+});
+
+describe('a failing server', () => {
+  it.each([
+    ['dies during the request', (request) => request.socket.destroy(), 'server_unavailable'],
+    [
+      'has lost its database',
+      (_request, response) => response.writeHead(503).end(),
+      'server_unavailable',
+    ],
+    ['answers with a web page', (_request, response) => response.end('<html>'), 'unexpected'],
+  ])(
+    'that %s is reported, and the edit is sent later',
+    async (_description, handleRequest, failure) => {
+      const failingServer = createServer(handleRequest).listen(0, '127.0.0.1');
+      await once(failingServer, 'listening');
+      nurse.http.defaults.baseURL = `http://127.0.0.1:${failingServer.address().port}`;
+      await setVisitNotes(nurse, visitId, 'Cough');
+
+      await nurse.sync.synchronize();
+      failingServer.close();
+
+      expect(nurse.sync.getStatus()).toMatchObject({ failure, unsentCount: 1 });
+      nurse.http.defaults.baseURL = server.url;
+      await synchronizeInOrder(nurse, vet);
+      expect(await readNotes(vet)).toBe('Cough');
+    },
+  );
+
+  it('makes sendPendingChanges throw', async () => {
+    nurse.network.setAirplaneMode(true);
+    await setVisitNotes(nurse, visitId, 'Cough');
+
+    await expect(nurse.sync.sendPendingChanges()).rejects.toThrow(UnsentChangesError);
+  });
+});
+
+describe('a full disk', () => {
+  function setMaxPageCount(phone, pageCount) {
+    return phone.database.connection.read((orm) => orm.run(`PRAGMA max_page_count = ${pageCount}`));
+  }
+
+  it('is reported, and the pull resumes once space is free', async () => {
+    const notes = 'x'.repeat(50_000);
+    await setVisitNotes(nurse, visitId, notes);
+    await setMaxPageCount(vet, 1);
+
+    await synchronizeInOrder(nurse, vet);
+
+    expect(vet.sync.getStatus().failure).toBe('storage_full');
+    await setMaxPageCount(vet, 10_000);
+    await vet.sync.synchronize();
+    expect(await readNotes(vet)).toBe(notes);
+  });
+});
+
+describe('a rejected visit', () => {
+  beforeEach(async () => {
+    await nurse.visits.reviewVisit(await nurse.visits.getVisit(visitId), nurse.user.id);
+    await nurse.sync.synchronize();
+  });
+
+  it('is reported with its patient', () => {
+    expect(nurse.sync.getStatus().rejectedChanges).toMatchObject([
+      { type: 'visit', id: visitId, code: 'vet_only', patientName: 'Rex', isNew: false },
+    ]);
+  });
+
+  it('does not block other changes', async () => {
+    await saveTestRecording(nurse, patientId);
+
+    await synchronizeInOrder(nurse, vet);
+
+    expect(await vet.visits.listVisits(patientId)).toHaveLength(2);
+  });
+
+  it('is accepted on retry once the cause is gone', async () => {
+    await server.database.runQuery(`update users set role = 'vet' where id = $1`, [nurse.user.id]);
+
+    await nurse.sync.retryRejectedChanges();
+
+    expect(nurse.sync.getStatus()).toMatchObject({ rejectedChanges: [], unsentCount: 0 });
+  });
+
+  it('is replaced by the newest server version when discarded', async () => {
+    const expectedVisit = await setVisitNotes(vet, visitId, 'Cough');
+    await synchronizeInOrder(vet, nurse);
+
+    await nurse.sync.discardRejectedChange(nurse.sync.getStatus().rejectedChanges[0]);
+
+    await nurse.sync.synchronize();
+    expect(await nurse.visits.getVisit(visitId)).toEqual(expectedVisit);
+  });
+});
+
+describe('rejected audio', () => {
+  beforeEach(async () => {
+    const { filePath } = await saveTestRecording(nurse, patientId, visitId);
+    await nurse.files.writeBytes(filePath, Uint8Array.of(1, 2, 3));
+    await nurse.sync.synchronize();
+  });
+
+  it('is reported without failing the run', () => {
+    expect(nurse.sync.getStatus()).toMatchObject({
+      failure: null,
+      rejectedChanges: [{ type: 'audio' }],
+    });
+  });
+
+  it('deletes its recording when discarded', async () => {
+    await nurse.sync.discardRejectedChange(nurse.sync.getStatus().rejectedChanges[0]);
+
+    expect((await nurse.visits.getVisit(visitId)).recordings).toHaveLength(1);
+  });
+});

@@ -1,0 +1,232 @@
+import { createPatientFixture, createUngradedAnalysisFixture } from '@thrum/core/testing';
+import { startTestServer } from '@thrum/server/testing';
+import {
+  openClinicPhones,
+  saveTestRecording,
+  setVisitNotes,
+  synchronizeInOrder,
+  WAV_BYTES,
+} from '../../../../dev/src/testing/clinicPhones';
+
+let server, vet, nurse, patientId, visitId, recordingId;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  ({ vet, nurse, patientId, visitId, recordingId } = await openClinicPhones(server.url));
+});
+afterEach(() => Promise.all([vet.close(), nurse.close()]));
+afterAll(() => server.close());
+
+describe('synchronize', () => {
+  it('returns a review to the phone that recorded', async () => {
+    await vet.visits.reviewVisit(await vet.visits.getVisit(visitId), vet.user.id);
+
+    await synchronizeInOrder(vet, nurse);
+
+    expect((await nurse.visits.getVisit(visitId)).reviewedBy).toBe(vet.user.id);
+  });
+
+  it('caches the members', async () => {
+    expect(await vet.database.repositories.members.listMembers()).toHaveLength(2);
+  });
+
+  it('keeps a pending analysis on its own phone through a pull', async () => {
+    const pending = createUngradedAnalysisFixture({
+      id: 'analysis-2',
+      recordingId,
+      status: 'pending',
+    });
+    await nurse.visits.updateVisit(visitId, (visit) => ({
+      ...visit,
+      analyses: [...visit.analyses, pending],
+    }));
+    await setVisitNotes(vet, visitId, 'Cough');
+
+    await synchronizeInOrder(vet, nurse, vet);
+
+    expect((await nurse.visits.getVisit(visitId)).analyses).toHaveLength(2);
+    expect((await vet.visits.getVisit(visitId)).analyses).toHaveLength(1);
+  });
+
+  it('stores a visit whose patient was created after the patients were pulled', async () => {
+    const patient = await nurse.patients.createPatient(createPatientFixture());
+    await saveTestRecording(nurse, patient.id);
+    vet.onResponse = ({ config }) => config.url === '/patients' && nurse.sync.synchronize();
+
+    await vet.sync.synchronize();
+
+    expect(await vet.visits.listVisits(patient.id)).toHaveLength(1);
+  });
+
+  it('transfers a backlog of more than one batch and one page', async () => {
+    for (let index = 0; index < 51; index++) await saveTestRecording(nurse, patientId);
+
+    await synchronizeInOrder(nurse, vet);
+
+    expect(nurse.sync.getStatus().unsentCount).toBe(0);
+    expect(await vet.visits.listVisits(patientId)).toHaveLength(52);
+  });
+});
+
+describe('a started engine', () => {
+  async function startEngine({ sync }) {
+    sync.start();
+    await sync.synchronize();
+  }
+
+  async function pullNotes() {
+    await vet.sync.synchronize();
+    return (await vet.visits.getVisit(visitId)).clinicianNotes;
+  }
+
+  it('pushes after a local write', async () => {
+    await startEngine(nurse);
+
+    await setVisitNotes(nurse, visitId, 'Cough');
+
+    await expect.poll(pullNotes, { timeout: 10_000 }).toBe('Cough');
+  });
+
+  it('pushes on reconnection', async () => {
+    nurse.network.setAirplaneMode(true);
+    await setVisitNotes(nurse, visitId, 'Cough');
+    await startEngine(nurse);
+
+    nurse.network.setAirplaneMode(false);
+
+    await expect.poll(pullNotes, { timeout: 10_000 }).toBe('Cough');
+  });
+
+  it.each([
+    [true, 4],
+    [false, 0],
+  ])('with isForeground %s polls %d times a minute', (isForeground, expectedCount) => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    nurse.sync.start();
+    nurse.sync.setForeground(isForeground);
+    const synchronize = vi.spyOn(nurse.sync, 'synchronize');
+
+    vi.advanceTimersByTime(60_000);
+    vi.useRealTimers();
+
+    expect(synchronize).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('sends no further request when stopped during a run', async () => {
+    nurse.onResponse = vi.fn(() => void nurse.sync.stop());
+
+    await startEngine(nurse);
+
+    expect(nurse.onResponse).toHaveBeenCalledOnce();
+    expect(nurse.sync.getStatus()).toMatchObject({ isSyncing: false, failure: null });
+  });
+});
+
+describe('getRecordingAudio', () => {
+  it('downloads once for concurrent and later calls', async () => {
+    vet.onResponse = vi.fn();
+
+    await Promise.all([
+      vet.sync.getRecordingAudio(recordingId),
+      vet.sync.getRecordingAudio(recordingId),
+    ]);
+
+    expect(await vet.sync.getRecordingAudio(recordingId)).toEqual(WAV_BYTES);
+    expect(vet.onResponse).toHaveBeenCalledOnce();
+  });
+
+  it('reports offline without a network', async () => {
+    vet.network.setAirplaneMode(true);
+
+    await expect(vet.sync.getRecordingAudio(recordingId)).rejects.toMatchObject({
+      reason: 'offline',
+    });
+  });
+
+  it('reports not_uploaded when the server lacks the audio', async () => {
+    await expect(vet.sync.getRecordingAudio('unknown')).rejects.toMatchObject({
+      reason: 'not_uploaded',
+    });
+  });
+
+  it('stores no file for a visit that was deleted during the download', async () => {
+    vet.onResponse = () => vet.visits.deleteVisit(visitId);
+
+    await expect(vet.sync.getRecordingAudio(recordingId)).rejects.toThrow('does not exist');
+    expect(await vet.files.listFiles('audio')).toEqual([]);
+  });
+});
+
+describe('a deletion', () => {
+  async function orphanRecording(deleteRecord = () => vet.patients.deletePatient(patientId)) {
+    await saveTestRecording(nurse, patientId, visitId);
+    await deleteRecord();
+    await synchronizeInOrder(vet, nurse);
+  }
+
+  it('removes rows and files on a phone that edited the patient', async () => {
+    await nurse.patients.updatePatient(patientId, { name: 'Max' });
+    await vet.patients.deletePatient(patientId);
+
+    await synchronizeInOrder(vet, nurse);
+
+    expect(await nurse.patients.getPatient(patientId)).toBeNull();
+    expect(await nurse.files.listFiles('audio')).toEqual([]);
+  });
+
+  it('of the only recording keeps a visit that a colleague added to', async () => {
+    const addedRecording = await saveTestRecording(vet, patientId, visitId);
+    await nurse.visits.deleteRecording(visitId, recordingId);
+
+    await synchronizeInOrder(vet, nurse, vet);
+
+    expect((await vet.visits.getVisit(visitId)).recordings).toEqual([addedRecording]);
+  });
+
+  it('of the only recording removes the visit on other phones', async () => {
+    await nurse.visits.deleteRecording(visitId, recordingId);
+
+    await synchronizeInOrder(nurse, vet);
+
+    expect(await vet.visits.getVisit(visitId)).toBeNull();
+  });
+
+  it('reports the unsent recordings of the deleted dog', async () => {
+    await orphanRecording();
+
+    expect(nurse.sync.getStatus().orphanedRecordings).toEqual([
+      { patientId, patientName: 'Rex', isPatientDeleted: true, recordingCount: 1 },
+    ]);
+  });
+
+  it('lets them be kept under a new patient after a restart', async () => {
+    await orphanRecording();
+    await nurse.restart();
+
+    await nurse.sync.keepOrphanedRecordings(patientId);
+
+    await synchronizeInOrder(nurse, vet);
+    const [patient] = await vet.patients.findByNameAndOwner(createPatientFixture());
+    const [visit] = await vet.visits.listVisits(patient.id);
+    expect(await vet.sync.getRecordingAudio(visit.recordings[0].id)).toEqual(WAV_BYTES);
+  });
+
+  it('lets them be kept under the same patient when only the visit was deleted', async () => {
+    await orphanRecording(() => vet.visits.deleteVisit(visitId));
+
+    await nurse.sync.keepOrphanedRecordings(patientId);
+
+    expect(await nurse.visits.listVisits(patientId)).toHaveLength(1);
+  });
+
+  it('lets them be discarded', async () => {
+    await orphanRecording();
+
+    await nurse.sync.discardOrphanedRecordings(patientId);
+
+    expect(nurse.sync.getStatus().orphanedRecordings).toEqual([]);
+    expect(await nurse.files.listFiles('audio')).toEqual([]);
+  });
+});
