@@ -6,6 +6,8 @@ import type { Services } from '@/services/Services';
 import type { SimulatedNetwork } from '../controls/SimulatedNetwork';
 import { API_PORT } from '../ports';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDocumentPicker } from './browserDocumentPicker';
+import { browserPlayer } from './browserPlayer';
 import { browserTokenStorage, createBrowserFileStore } from './browserStorage';
 import { IframePreview } from './IframePreview';
 
@@ -29,6 +31,8 @@ export function createBrowserServices(controlled: ControlledServices): Services 
     createFileStore: createBrowserFileStore,
     databases: expoSqliteDatabases,
     tokenStorage: browserTokenStorage,
+    player: browserPlayer,
+    documentPicker: browserDocumentPicker,
     DatePicker: BrowserDatePicker,
     HtmlPreview: IframePreview,
   };

@@ -6,8 +6,10 @@ import { createHttpClient } from '@/services/http/createHttpClient';
 import type { Services } from '@/services/Services';
 import type { TokenStorage } from '@/services/tokens/TokenStorage';
 import { SimulatedNetwork } from '../controls/SimulatedNetwork';
+import { FakeDocumentPicker } from '../standIns/FakeDocumentPicker';
 import { FakePdfPrinter } from '../standIns/FakePdfPrinter';
 import { FakePermissions } from '../standIns/FakePermissions';
+import { FakePlayer } from '../standIns/FakePlayer';
 import { FakeShareSheet } from '../standIns/FakeShareSheet';
 import { KeyValueFileStore } from '../standIns/KeyValueFileStore';
 import { LibsqlDatabases } from '../standIns/LibsqlDatabases';
@@ -19,6 +21,8 @@ export interface TestServices extends Services {
   network: SimulatedNetwork;
   permissions: FakePermissions;
   stethoscope: FakeStethoscope;
+  player: FakePlayer;
+  documentPicker: FakeDocumentPicker;
   shareSheet: FakeShareSheet;
 }
 
@@ -62,8 +66,11 @@ export function createTestServices(user: User | null): TestServices {
     databases: new LibsqlDatabases(),
     tokenStorage: createTokenStorage(user),
     network,
+    DatePicker: () => null,
     permissions: new FakePermissions(),
     stethoscope: new FakeStethoscope({ isRealTime: false }),
+    player: new FakePlayer(),
+    documentPicker: new FakeDocumentPicker(),
     pdfPrinter: new FakePdfPrinter(),
     HtmlPreview: () => null,
     shareSheet: new FakeShareSheet(),

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Site } from '@thrum/core/records';
+import type { Interruption } from '@/features/recording/interruptions';
 
 export type RouteParams = {
   Patients: undefined;
@@ -9,7 +10,7 @@ export type RouteParams = {
   Stethoscope: undefined;
   /** Without visitId, the first saved recording creates the visit. */
   Record: { patientId: string; visitId?: string; site?: Site; noiseCancel?: boolean };
-  ReviewRecording: { visitId: string; recordingId: string };
+  ReviewRecording: { visitId: string; recordingId: string; interruption?: Interruption };
   AnalysisResult: { visitId: string; recordingId: string };
   Compare: { visitId: string; recordingId: string };
   VisitDetail: { visitId: string };

@@ -2,12 +2,14 @@ import type { AxiosInstance } from 'axios';
 import type { AuthorizationGrant } from './auth/accountRequests';
 import type { SqliteDatabases } from './database/SqliteDriver';
 import type { DatePicker } from './datePicker/DatePicker';
+import type { DocumentPicker } from './documentPicker/DocumentPicker';
 import type { FileStore } from './files/FileStore';
 import type { HtmlPreview } from './htmlPreview/HtmlPreview';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { Permissions } from './permissions/Permissions';
 import type { PdfPrinter } from './printing/PdfPrinter';
 import type { ShareSheet } from './sharing/ShareSheet';
+import type { AudioPlayer } from './player/AudioPlayer';
 import type { Stethoscope } from './stethoscope/Stethoscope';
 import type { TokenStorage } from './tokens/TokenStorage';
 
@@ -22,6 +24,8 @@ export interface Services {
   network: NetworkMonitor;
   permissions: Permissions;
   stethoscope: Stethoscope;
+  player: AudioPlayer;
+  documentPicker: DocumentPicker;
   pdfPrinter: PdfPrinter;
   shareSheet: ShareSheet;
   DatePicker: DatePicker;

@@ -2,12 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { requestAuthorization } from './auth/requestAuthorization';
 import { expoSqliteDatabases } from './database/expoSqliteDatabases';
 import { SystemDatePicker } from './datePicker/SystemDatePicker';
+import { expoDocumentPicker } from './documentPicker/expoDocumentPicker';
 import { ExpoFileStore } from './files/ExpoFileStore';
 import { WebViewPreview } from './htmlPreview/WebViewPreview';
 import { createHttpClient } from './http/createHttpClient';
 import { expoNetworkMonitor } from './network/expoNetworkMonitor';
 import { devicePermissions } from './permissions/devicePermissions';
 import { expoPdfPrinter } from './printing/expoPdfPrinter';
+import { expoAudioPlayer } from './player/expoAudioPlayer';
 import type { Services } from './Services';
 import { expoShareSheet } from './sharing/expoShareSheet';
 import { createDeviceStethoscope } from './stethoscope/createDeviceStethoscope';
@@ -24,6 +26,8 @@ export function createDeviceServices(apiUrl: string): Services {
     network: expoNetworkMonitor,
     permissions: devicePermissions,
     stethoscope: createDeviceStethoscope(),
+    player: expoAudioPlayer,
+    documentPicker: expoDocumentPicker,
     pdfPrinter: expoPdfPrinter,
     shareSheet: expoShareSheet,
     DatePicker: SystemDatePicker,

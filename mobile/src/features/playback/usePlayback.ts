@@ -1,0 +1,111 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { Recording } from '@thrum/core/records';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { cancelAnimation, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useToast } from '@/components/hooks/useToast';
+import { useAccount, useServices } from '@/features/session/sessionContext';
+import { animateClock } from '@/theme/animateClock';
+import { describeAudioError } from './describeAudioError';
+import { loadRecordingAudio } from './loadRecordingAudio';
+import { startPlayback, type PlaybackOutcome } from './startPlayback';
+
+/** The playhead aims this far past each reported position, which absorbs late reports. */
+const LOOKAHEAD_SEC = 0.3;
+
+export interface Playback {
+  isPlaying: boolean;
+  isLoading: boolean;
+  /** True while playing through the phone's speaker. */
+  isOutputLimited: boolean;
+  playheadSec: SharedValue<number>;
+  durationSec: number;
+  toggle(): void;
+  pause(): void;
+  /** Silences playback until the next seek, so that a drag can write playheadSec. */
+  suspend(): void;
+  seek(positionSec: number): void;
+}
+
+/** Loads nothing before the first toggle. A change of gain resumes at the playhead. */
+export function usePlayback(recording: Recording, gain = recording.gain): Playback {
+  const { player } = useServices();
+  const { files, sync } = useAccount();
+  const showToast = useToast();
+  const playheadSec = useSharedValue(0);
+  const [status, setStatus] = useState<'paused' | 'loading' | 'playing'>('paused');
+  const [isSpeakerOutput, setIsSpeakerOutput] = useState(false);
+  const stopPlaybackRef = useRef<() => void>(null);
+
+  const suspend = useCallback(() => {
+    stopPlaybackRef.current?.();
+    cancelAnimation(playheadSec);
+  }, [playheadSec]);
+
+  const pause = useCallback(() => {
+    suspend();
+    setStatus('paused');
+  }, [suspend]);
+
+  function advancePlayhead(positionSec: number): void {
+    const targetSec = Math.min(positionSec + LOOKAHEAD_SEC, recording.durationSec);
+    playheadSec.set(animateClock(targetSec, Math.max(0, targetSec - positionSec)));
+  }
+
+  function handleEnd(outcome: PlaybackOutcome): void {
+    if (outcome.reason === 'headphonesConnected') return playFrom(playheadSec.get());
+    pause();
+    if (outcome.reason === 'finished') playheadSec.set(0);
+    if (outcome.reason === 'failed') showToast(describeAudioError(outcome.error), 'danger');
+  }
+
+  function playFrom(startSec: number): void {
+    suspend();
+    stopPlaybackRef.current = startPlayback({
+      player,
+      files,
+      loadAudio: () => loadRecordingAudio(sync, recording),
+      gain,
+      startSec,
+      onStart(isSpeaker) {
+        setIsSpeakerOutput(isSpeaker);
+        setStatus('playing');
+      },
+      onProgress: advancePlayhead,
+      onEnd: handleEnd,
+    });
+  }
+
+  function toggle(): void {
+    if (status !== 'paused') return pause();
+    const isAtEnd = playheadSec.get() > recording.durationSec - LOOKAHEAD_SEC;
+    const startSec = isAtEnd ? 0 : playheadSec.get();
+    setStatus('loading');
+    playFrom(startSec);
+    playheadSec.set(startSec);
+  }
+
+  function seek(positionSec: number): void {
+    if (status !== 'paused') playFrom(positionSec);
+    playheadSec.set(positionSec);
+  }
+
+  const resumeAtPlayhead = useEffectEvent(() => {
+    if (status !== 'paused') playFrom(playheadSec.get());
+  });
+  useEffect(() => resumeAtPlayhead(), [gain]);
+
+  // The cleanup runs on blur and on unmount.
+  useFocusEffect(useCallback(() => pause, [pause]));
+
+  return {
+    isPlaying: status === 'playing',
+    isLoading: status === 'loading',
+    isOutputLimited: status === 'playing' && isSpeakerOutput,
+    playheadSec,
+    durationSec: recording.durationSec,
+    toggle,
+    pause,
+    suspend,
+    seek,
+  };
+}

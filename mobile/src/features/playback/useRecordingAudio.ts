@@ -1,0 +1,47 @@
+import type { PcmAudio } from '@thrum/core/audio';
+import type { Recording } from '@thrum/core/records';
+import { useEffect, useState } from 'react';
+import { useAccount } from '@/features/session/sessionContext';
+import { describeAudioError } from './describeAudioError';
+import { loadRecordingAudio } from './loadRecordingAudio';
+
+/** Both fields are null while loading. */
+interface LoadResult {
+  /** Filtered with the recording's settings, without gain. */
+  audio: PcmAudio | null;
+  errorMessage: string | null;
+}
+
+export interface RecordingAudio extends LoadResult {
+  retry(): void;
+}
+
+const LOADING: LoadResult = { audio: null, errorMessage: null };
+
+export function useRecordingAudio(recording: Recording | null): RecordingAudio {
+  const { sync } = useAccount();
+  const [retryCount, setRetryCount] = useState(0);
+  const [settled, setSettled] = useState({ requestKey: '', result: LOADING });
+  const { id, filterMode = 'heart', noiseCancel = false } = recording ?? {};
+  const requestKey = `${id} ${retryCount}`;
+
+  useEffect(() => {
+    if (id === undefined) return;
+    let isCurrent = true;
+    const setResult = (result: LoadResult): void => {
+      if (isCurrent) setSettled({ requestKey, result });
+    };
+    loadRecordingAudio(sync, { id, filterMode, noiseCancel }).then(
+      (audio) => setResult({ audio, errorMessage: null }),
+      (error) => setResult({ audio: null, errorMessage: describeAudioError(error) }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [sync, id, filterMode, noiseCancel, requestKey]);
+
+  return {
+    ...(settled.requestKey === requestKey ? settled.result : LOADING),
+    retry: () => setRetryCount(retryCount + 1),
+  };
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+
+interface DiscardDialogProps {
+  isOpen: boolean;
+  hasAnalysis?: boolean;
+  onConfirm: () => unknown;
+  onCancel: () => void;
+}
+
+export function DiscardDialog({
+  hasAnalysis = false,
+  ...dialogProps
+}: DiscardDialogProps): ReactElement {
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      isDestructive
+      title="Discard this recording?"
+      message={`${hasAnalysis ? 'The audio and its result' : 'The audio'} will be deleted. This can’t be undone.`}
+      confirmLabel="Discard"
+      cancelLabel="Keep"
+    />
+  );
+}

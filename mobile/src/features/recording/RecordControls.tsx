@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/atoms/Icon';
+import { Spinner } from '@/components/atoms/Spinner';
+import { Text } from '@/components/atoms/Text';
+import { CaptionedButton } from '@/components/molecules/CaptionedButton';
+import { RecordButton } from '@/components/molecules/RecordButton';
+import { RecordingLengthSheet } from '@/components/organisms/RecordingLengthSheet';
+import { spacing } from '@/theme/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
+import { formatLength } from './formatLength';
+import type { CaptureSettingsEditor } from './useCaptureSettings';
+import type { ImportControls } from './useImport';
+
+interface RecordControlsProps {
+  editor: CaptureSettingsEditor;
+  importControls: ImportControls;
+  canRecord: boolean;
+  onRecord: () => Promise<void>;
+}
+
+export function RecordControls({
+  editor,
+  importControls,
+  canRecord,
+  onRecord,
+}: RecordControlsProps): ReactElement {
+  const [isLengthSheetOpen, setIsLengthSheetOpen] = useState(false);
+  const { lengthSec } = editor.settings;
+  const { isPicking, pickFile } = importControls;
+
+  return (
+    <View style={styles.row}>
+      <CaptionedButton caption="Import" onPress={pickFile}>
+        {isPicking ? <Spinner /> : <Icon name="download-outline" size={22} />}
+      </CaptionedButton>
+      <RecordButton mode="record" disabled={!canRecord || isPicking} onPress={onRecord} />
+      <CaptionedButton
+        caption="Length"
+        label={`Length, ${lengthSec} seconds`}
+        onPress={() => setIsLengthSheetOpen(true)}
+      >
+        <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {formatLength(lengthSec)}
+        </Text>
+      </CaptionedButton>
+      <RecordingLengthSheet
+        isOpen={isLengthSheetOpen}
+        lengthSec={lengthSec}
+        onSave={(nextLengthSec) => editor.changeSettings({ lengthSec: nextLengthSec })}
+        onClose={() => setIsLengthSheetOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+});

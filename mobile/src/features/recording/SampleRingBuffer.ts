@@ -1,0 +1,32 @@
+/** Keeps the newest samples of a stream, addressed by their index in the stream. */
+export class SampleRingBuffer {
+  /** The number of samples written so far. */
+  endIndex = 0;
+  private readonly storage: Float32Array;
+
+  constructor(capacity: number) {
+    this.storage = new Float32Array(capacity);
+  }
+
+  writeSamples(samples: Float32Array): void {
+    const capacity = this.storage.length;
+    const retained = samples.subarray(-capacity);
+    this.endIndex += samples.length;
+    const offset = (this.endIndex - retained.length) % capacity;
+    this.storage.set(retained.subarray(0, capacity - offset), offset);
+    this.storage.set(retained.subarray(capacity - offset));
+  }
+
+  /** Returns the samples from startIndex to endIndex, with 0 for those not or no longer held. */
+  readSamples(startIndex: number): Float32Array {
+    const capacity = this.storage.length;
+    const output = new Float32Array(this.endIndex - startIndex);
+    const heldCount = Math.min(output.length, capacity, this.endIndex);
+    const offset = (this.endIndex - heldCount) % capacity;
+    const head = this.storage.subarray(offset, offset + heldCount);
+    const tail = this.storage.subarray(0, heldCount - head.length);
+    output.set(head, output.length - heldCount);
+    output.set(tail, output.length - tail.length);
+    return output;
+  }
+}

@@ -1,0 +1,49 @@
+import { useState, useTransition, type ReactElement, type ReactNode } from 'react';
+import { Button } from '@/components/atoms/Button';
+import { StateView } from '@/components/molecules/StateView';
+import { Screen } from '@/components/templates/Screen';
+import { DiscardDialog } from './DiscardDialog';
+
+interface SaveFailedViewProps {
+  header: ReactNode;
+  message: string;
+  onSave: () => Promise<void>;
+  onDiscard: () => void;
+}
+
+export function SaveFailedView({
+  header,
+  message,
+  onSave,
+  onDiscard,
+}: SaveFailedViewProps): ReactElement {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isSaving, startTransition] = useTransition();
+  const footer = (
+    <>
+      <Button
+        label="Discard"
+        variant="destructiveText"
+        disabled={isSaving}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      <Button label="Save again" isLoading={isSaving} onPress={() => startTransition(onSave)} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <StateView
+        icon="save-outline"
+        tone="danger"
+        title="Recording not saved yet"
+        message={`${message} The recording is kept until you close Thrum.`}
+      />
+      <DiscardDialog
+        isOpen={isDialogOpen}
+        onConfirm={onDiscard}
+        onCancel={() => setIsDialogOpen(false)}
+      />
+    </Screen>
+  );
+}

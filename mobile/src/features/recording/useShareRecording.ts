@@ -1,0 +1,24 @@
+import type { Recording } from '@thrum/core/records';
+import { format } from 'date-fns/format';
+import { useToast } from '@/components/hooks/useToast';
+import { describeAudioError } from '@/features/playback/describeAudioError';
+import { useAccount, useServices } from '@/features/session/sessionContext';
+import { shareStoredFile } from '@/services/sharing/shareStoredFile';
+
+/** Returns the function that shares a recording's unprocessed WAV file. It never rejects. */
+export function useShareRecording(): (recording: Recording, patientName: string) => Promise<void> {
+  const { shareSheet } = useServices();
+  const { files, sync } = useAccount();
+  const showToast = useToast();
+
+  return async ({ id, site, filePath, createdAt }, patientName) => {
+    try {
+      // Downloads the file when another phone made the recording.
+      await sync.getRecordingAudio(id);
+      const title = `${patientName} ${site} ${format(createdAt, 'yyyy-MM-dd')}`;
+      await shareStoredFile(files, shareSheet, { path: filePath, title, type: 'wav' });
+    } catch (error) {
+      showToast(describeAudioError(error), 'danger');
+    }
+  };
+}

@@ -1,0 +1,86 @@
+import { SITE_LABELS } from '@thrum/core/clinical';
+import type { Recording } from '@thrum/core/records';
+import { useState, type ReactElement } from 'react';
+import { GainRow } from '@/components/molecules/GainRow';
+import { ListCard } from '@/components/molecules/ListCard';
+import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { Screen } from '@/components/templates/Screen';
+import { usePlayback } from '@/features/playback/usePlayback';
+import { useRecordingAudio } from '@/features/playback/useRecordingAudio';
+import { formatLength } from '@/features/recording/formatLength';
+import type { Interruption } from '@/features/recording/interruptions';
+import { useShareRecording } from '@/features/recording/useShareRecording';
+import type { PatientVisit } from '@/features/visits/VisitLoader';
+import { joinDetails } from '@/formatting/text';
+import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { ExamFindings } from './ExamFindings';
+import { InterruptionNotice } from './InterruptionNotice';
+import { PhonocardiogramCard } from './PhonocardiogramCard';
+import { ReviewActions } from './ReviewActions';
+import { Transport } from './Transport';
+import { useRecordingUpdate } from './useRecordingUpdate';
+
+export const REVIEW_TITLE = 'Review recording';
+
+interface ReviewViewProps extends PatientVisit {
+  recording: Recording;
+  interruption?: Interruption;
+}
+
+export function ReviewView({
+  patient,
+  visit,
+  recording,
+  interruption,
+}: ReviewViewProps): ReactElement {
+  const navigation = useStackNavigation();
+  const shareRecording = useShareRecording();
+  const updateRecording = useRecordingUpdate(recording);
+  const recordingAudio = useRecordingAudio(recording);
+  // The trace follows a drag of the slider; the audio is rendered again on release.
+  const [traceGain, setTraceGain] = useState(recording.gain);
+  const [playbackGain, setPlaybackGain] = useState(recording.gain);
+  const playback = usePlayback(recording, playbackGain);
+
+  function commitGain(gain: number): void {
+    setPlaybackGain(gain);
+    // Any stored change would undo the vet's review.
+    if (visit.status !== 'reviewed') void updateRecording({ gain });
+  }
+
+  const header = (
+    <NavigationBar
+      title={REVIEW_TITLE}
+      subtitle={joinDetails([
+        patient.name,
+        SITE_LABELS[recording.site],
+        formatLength(recording.durationSec),
+      ])}
+      onBack={navigation.goBack}
+      action={{ label: 'Share', onPress: () => shareRecording(recording, patient.name) }}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={<ReviewActions visit={visit} recording={recording} />}>
+      {interruption && (
+        <InterruptionNotice
+          interruption={interruption}
+          durationSec={recording.durationSec}
+          onBeforeReconnect={playback.pause}
+        />
+      )}
+      <PhonocardiogramCard
+        recording={recording}
+        recordingAudio={recordingAudio}
+        gain={traceGain}
+        playback={playback}
+      />
+      <ListCard>
+        <Transport audio={recordingAudio.audio} playback={playback} />
+        <GainRow value={traceGain} onChange={setTraceGain} onChangeEnd={commitGain} />
+      </ListCard>
+      <ExamFindings visit={visit} recording={recording} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { PcmAudio } from '@thrum/core/audio';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { clamp } from 'react-native-reanimated';
+import { MeasuredView } from '@/components/atoms/MeasuredView';
+import { PlayButton } from '@/components/atoms/PlayButton';
+import { Text } from '@/components/atoms/Text';
+import type { Playback } from '@/features/playback/usePlayback';
+import { formatDuration } from '@/formatting/dates';
+import { spacing, traceHeights } from '@/theme/layout';
+import { Scrubber } from './Scrubber';
+import { usePlayheadSecond } from './usePlayheadSecond';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface TransportProps {
+  /** Null while loading. */
+  audio: PcmAudio | null;
+  playback: Playback;
+}
+
+export function Transport({ audio, playback }: TransportProps): ReactElement {
+  const { isPlaying, isLoading, playheadSec, durationSec, toggle, seek } = playback;
+  const wholeSec = usePlayheadSecond(playheadSec);
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    seek(clamp(wholeSec + (nativeEvent.actionName === 'increment' ? 1 : -1), 0, durationSec));
+  }
+
+  return (
+    <View style={styles.transport}>
+      <PlayButton size="large" isPlaying={isPlaying} isLoading={isLoading} onPress={toggle} />
+      <View style={styles.timeline}>
+        <MeasuredView
+          accessible
+          accessibilityRole="adjustable"
+          aria-label="Waveform position"
+          aria-valuemin={0}
+          aria-valuemax={Math.floor(durationSec)}
+          aria-valuenow={wholeSec}
+          aria-valuetext={`${wholeSec} of ${Math.floor(durationSec)} seconds`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
+          style={styles.scrubber}
+        >
+          {(size) => audio && <Scrubber audio={audio} playback={playback} {...size} />}
+        </MeasuredView>
+        <View aria-hidden style={styles.times}>
+          <Text variant="axisLabel" isTabular>
+            {formatDuration(wholeSec)}
+          </Text>
+          <Text variant="axisLabel" color="textSecondary" isTabular>
+            {formatDuration(durationSec)}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  transport: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  timeline: { flex: 1, gap: spacing.xs, paddingTop: 2 },
+  scrubber: { height: traceHeights.scrubber },
+  times: { flexDirection: 'row', justifyContent: 'space-between' },
+});

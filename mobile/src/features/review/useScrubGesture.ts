@@ -1,0 +1,29 @@
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Playback } from '@/features/playback/usePlayback';
+
+/** Below a scroll view's touch slop, so that a horizontal drag is claimed first. */
+const ACTIVATION_DISTANCE = 4;
+
+/**
+ * Returns a drag that moves the playhead on the UI thread and seeks on release. getPositionSec
+ * must be a worklet.
+ */
+export function useScrubGesture(
+  { playheadSec, durationSec, suspend, seek }: Playback,
+  getPositionSec: (event: { x: number; changeX: number }) => number,
+): PanGesture {
+  return usePanGesture({
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      scheduleOnRN(suspend);
+    },
+    onUpdate: (event) => {
+      playheadSec.set(clamp(getPositionSec(event), 0, durationSec));
+    },
+    onDeactivate: () => {
+      scheduleOnRN(seek, playheadSec.get());
+    },
+  });
+}
