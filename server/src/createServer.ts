@@ -78,9 +78,11 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   server.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'no such route; see /openapi.json');
   });
-  // Keeps tokens and patient data out of the HTTP caches of phones and proxies.
-  server.addHook('onRequest', async (_request, reply) => {
+  server.addHook('onSend', async (_request, reply) => {
+    // Keeps tokens and patient data out of the HTTP caches of phones and proxies.
     reply.header('cache-control', 'no-store');
+    // A connection kept alive after its last response would delay shutdown until it times out.
+    if (!server.server.listening) reply.header('connection', 'close');
   });
   await server.register(helmet, createHelmetOptions(redirectUris));
   await registerOpenApi(server, options.publicUrl);

@@ -3,7 +3,7 @@ import { errorResponseSchema } from '@thrum/core/api';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
-import packageJson from '../../package.json';
+import packageJson from '../../package.json' with { type: 'json' };
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -20,6 +20,20 @@ function encodeBody(body: unknown): { body?: BodyInit; headers?: Record<string, 
   return { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
 }
 
+export function createAnalysisForm(
+  wavBytes: Uint8Array,
+  fields: Record<string, string> = {},
+): FormData {
+  const form = new FormData();
+  form.set(
+    ANALYSIS_AUDIO_FIELD,
+    new Blob([new Uint8Array(wavBytes)], { type: 'audio/wav' }),
+    'recording.wav',
+  );
+  for (const [name, value] of Object.entries({ site: 'mitral', ...fields })) form.set(name, value);
+  return form;
+}
+
 /** Calls a listening server with a session token. */
 export class ApiClient {
   constructor(
@@ -78,14 +92,6 @@ export class ApiClient {
   }
 
   requestAnalysis(wavBytes: Uint8Array, fields: Record<string, string> = {}): Promise<Response> {
-    const form = new FormData();
-    form.set(
-      ANALYSIS_AUDIO_FIELD,
-      new Blob([new Uint8Array(wavBytes)], { type: 'audio/wav' }),
-      'recording.wav',
-    );
-    for (const [name, value] of Object.entries({ site: 'mitral', ...fields }))
-      form.set(name, value);
-    return this.sendRequest('POST', '/analysis', form);
+    return this.sendRequest('POST', '/analysis', createAnalysisForm(wavBytes, fields));
   }
 }

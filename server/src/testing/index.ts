@@ -1,4 +1,4 @@
-export { ApiClient } from './ApiClient';
+export { ApiClient, createAnalysisForm } from './ApiClient';
 export { ADMIN_DATABASE_URL, runQuery, createTestDatabase } from './createTestDatabase';
 export { startServerProcess } from './startServerProcess';
 export { startTestServer } from './startTestServer';

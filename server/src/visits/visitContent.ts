@@ -1,7 +1,8 @@
 import { clearReview } from '@thrum/core/clinical';
-import type { User, Visit } from '@thrum/core/records';
+import type { Analysis, User, Visit } from '@thrum/core/records';
 import { RejectedChangeError } from '../sync/parseChanges';
-import { assertOverridesAllowed, resolveReview } from './vetRules';
+import { resolveAnalyses } from './overrideRules';
+import { resolveReview } from './reviewRules';
 import type { VisitInput } from './visitInput';
 
 export interface VisitContent {
@@ -51,11 +52,14 @@ export function buildVisitContent(
   };
   const recordings = excludeIds(pushed.recordings, current.removedRecordingIds);
   const recordingIds = listIds(recordings);
-  const analyses = excludeIds(pushed.analyses, current.removedAnalysisIds).filter((analysis) =>
-    recordingIds.includes(analysis.recordingId),
+  const hasRecording = (analysis: Analysis): boolean => recordingIds.includes(analysis.recordingId);
+  // Any role may remove a whole recording, so the rules ignore the analyses that go with it.
+  const analyses = resolveAnalyses(
+    user,
+    excludeIds(pushed.analyses, current.removedAnalysisIds).filter(hasRecording),
+    stored.analyses.filter(hasRecording),
   );
   const visit = { ...pushed, recordings, analyses };
-  assertOverridesAllowed(user, visit, stored.analyses);
   const hasDiscardedContent =
     recordings.length < pushed.recordings.length || analyses.length < pushed.analyses.length;
 

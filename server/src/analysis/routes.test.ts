@@ -1,0 +1,143 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
+import { signUp, startTestServer } from '../testing';
+import { WAV_FIXTURE } from '../testing/seedVisit';
+import { AdmissionControl } from './AdmissionControl';
+
+const FILE_PART_HEADER =
+  '--b\r\nContent-Disposition: form-data; name="audio"; filename="a.wav"\r\n\r\n';
+
+const analyzeAudio = vi.fn(async () => ({ status: 'unreadable' }));
+const server = await startTestServer({ analyzer: { analyzeAudio }, maxPendingAnalyses: 1 });
+afterAll(() => server.close());
+
+const client = await signUp(server.url);
+
+/** Starts an upload whose body never ends. */
+function startUpload(headers = {}) {
+  const upload = request(`${server.url}/analysis`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${client.token}`,
+      'content-type': 'multipart/form-data; boundary=b',
+      ...headers,
+    },
+  });
+  upload.on('error', vi.fn());
+  upload.write(FILE_PART_HEADER);
+  onTestFinished(() => void upload.destroy());
+  return upload;
+}
+
+describe('POST /analysis', () => {
+  it('passes the audio and the fields, as people type them, to the analyzer', async () => {
+    const fields = {
+      site: ' Aortic ',
+      sampleRate: '4000',
+      gain: '12,5',
+      filterMode: 'heart',
+      noiseCancel: 'TRUE',
+      ageYears: '',
+      weightKg: ' 9,5',
+    };
+
+    await client.requestAnalysis(WAV_FIXTURE, fields);
+
+    expect(analyzeAudio).toHaveBeenLastCalledWith(Buffer.from(WAV_FIXTURE), {
+      site: 'aortic',
+      noiseCancel: true,
+      ageYears: null,
+      weightKg: 9.5,
+      precordialThrill: 'none',
+      heartFailure: 'none',
+    });
+  });
+
+  it('accepts the file under any field name', async () => {
+    const form = new FormData();
+    form.set('site', 'mitral');
+    form.set('file', new Blob([WAV_FIXTURE]));
+
+    expect(await client.fetchJson('POST', '/analysis', form)).toEqual({ status: 'unreadable' });
+  });
+
+  it.each([
+    ['site', 'apex'],
+    ['gain', '41'],
+    ['weightKg', '0'],
+    ['heartFailure', 'yes'],
+  ])('refuses %s=%s with 422, naming the field', async (name, value) => {
+    const response = await client.requestAnalysis(WAV_FIXTURE, { [name]: value });
+
+    expect(response.status).toBe(422);
+    expect((await response.json()).message).toContain(name);
+  });
+
+  it('refuses a form with no file', async () => {
+    const form = new FormData();
+    form.set('site', 'mitral');
+
+    expect((await client.sendRequest('POST', '/analysis', form)).status).toBe(422);
+  });
+
+  it('refuses a declared size past the limit before the body arrives', async () => {
+    const [response] = await once(
+      startUpload({ 'content-length': MAX_UPLOAD_BYTES + 1 }),
+      'response',
+    );
+
+    expect(response.statusCode).toBe(413);
+  });
+
+  it('refuses a chunked body as soon as it passes the limit', async () => {
+    const upload = startUpload();
+    upload.write(Buffer.alloc(MAX_UPLOAD_BYTES + 1024));
+
+    const [response] = await once(upload, 'response');
+
+    expect(response.statusCode).toBe(413);
+  });
+
+  it('returns 503 with Retry-After while the queue is full, then recovers', async () => {
+    let refusal;
+    analyzeAudio.mockImplementationOnce(async () => {
+      refusal = await client.requestAnalysis(WAV_FIXTURE);
+      return { status: 'unreadable' };
+    });
+
+    await client.requestAnalysis(WAV_FIXTURE);
+
+    expect([refusal.status, refusal.headers.get('retry-after')]).toEqual([503, '2']);
+    expect((await client.requestAnalysis(WAV_FIXTURE)).status).toBe(200);
+  });
+
+  it('frees the queue when a client disconnects during its upload', async () => {
+    const runTask = vi.spyOn(AdmissionControl.prototype, 'runTask');
+    const upload = startUpload();
+    await expect.poll(() => runTask, { timeout: 10_000 }).toHaveBeenCalled();
+
+    upload.destroy();
+
+    await expect
+      .poll(async () => (await client.requestAnalysis(WAV_FIXTURE)).status, { timeout: 10_000 })
+      .toBe(200);
+  });
+});
+
+describe('AdmissionControl', () => {
+  it('refuses a fourth upload of the maximum size', async () => {
+    const admissionControl = new AdmissionControl();
+
+    const results = await Promise.allSettled(
+      Array.from({ length: 4 }, () => admissionControl.runTask(MAX_UPLOAD_BYTES, analyzeAudio)),
+    );
+
+    expect(results.map((result) => result.status)).toEqual([
+      'fulfilled',
+      'fulfilled',
+      'fulfilled',
+      'rejected',
+    ]);
+  });
+});

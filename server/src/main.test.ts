@@ -1,0 +1,83 @@
+import { encodeWav } from '@thrum/core/audio';
+import { createPatientFixture, createVisitFixture } from '@thrum/core/testing';
+import { parseEnvironment } from './environment';
+import { ApiClient, createClinic, createTestDatabase, startServerProcess } from './testing';
+import { TableLock } from './testing/TableLock';
+
+const database = await createTestDatabase();
+// Both instances migrate the empty database at the same time.
+const [instance, disposableInstance] = await Promise.all([
+  startServerProcess(database.url, { ANALYSIS_WORKERS: '1' }),
+  startServerProcess(database.url, { ANALYSIS_WORKERS: '1' }),
+]);
+afterAll(async () => {
+  await Promise.all([instance.stop(), disposableInstance.stop()]);
+  await database.drop();
+});
+
+const vet = await createClinic(instance.url);
+await vet.pushRecord('patients', createPatientFixture());
+
+function encodeSilence(durationSec) {
+  return encodeWav({ samples: new Float32Array(durationSec * 4000), sampleRateHz: 4000 });
+}
+
+describe('parseEnvironment', () => {
+  it('names every invalid variable', () => {
+    expect(() => parseEnvironment({ PORT: 'http' })).toThrow(/DATABASE_URL.*PORT/s);
+  });
+
+  it('splits lists and ignores empty variables', () => {
+    const environment = parseEnvironment({
+      DATABASE_URL: database.url,
+      TRUSTED_PROXIES: '10.0.0.0/8, ::1',
+      PORT: '',
+    });
+
+    expect(environment).toMatchObject({ TRUSTED_PROXIES: ['10.0.0.0/8', '::1'], PORT: 3000 });
+  });
+});
+
+describe('the server process', () => {
+  it('analyzes audio on a worker thread', async () => {
+    const response = await vet.requestAnalysis(encodeSilence(5));
+
+    expect(await response.json()).toEqual({ status: 'unreadable', unreadableReason: 'silence' });
+  });
+
+  it('returns the input error of a worker thread as 422', async () => {
+    const response = await vet.requestAnalysis(encodeSilence(3));
+
+    expect(response.status).toBe(422);
+    expect(await response.json()).toMatchObject({ code: 'audio_too_short' });
+  });
+
+  it('stores nothing of a push that SIGKILL interrupts, and accepts its retry', async () => {
+    const visit = createVisitFixture();
+    const lock = await TableLock.acquire(database.url, 'recordings');
+    const failure = new ApiClient(disposableInstance.url, vet.token)
+      .pushRecord('visits', visit)
+      .catch((error) => error);
+    await lock.waitForBlockedQuery();
+
+    await disposableInstance.stop('SIGKILL');
+    await lock.release();
+
+    expect(await failure).toMatchObject({ message: 'fetch failed' });
+    expect((await vet.pullPage('visits')).rows).toEqual([]);
+    expect(await vet.pushRecord('visits', visit)).toMatchObject({ outcome: 'accepted' });
+  });
+
+  it('finishes a request in progress after SIGTERM, then exits with 0', async () => {
+    const lock = await TableLock.acquire(database.url, 'patients');
+    const result = vet.pushRecord('patients', createPatientFixture({ id: 'patient-2' }));
+    await lock.waitForBlockedQuery();
+
+    const exitCode = instance.stop('SIGTERM');
+    await vi.waitFor(() => expect(fetch(`${instance.url}/health`)).rejects.toThrow(), 10_000);
+    await lock.release();
+
+    expect(await result).toMatchObject({ outcome: 'accepted' });
+    expect(await exitCode).toBe(0);
+  });
+});

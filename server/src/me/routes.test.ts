@@ -1,0 +1,150 @@
+import { addMember, createClinic, signUp, startTestServer } from '../testing';
+import { seedVisit } from '../testing/seedVisit';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+const onboarding = {
+  displayName: 'Sam Ortiz',
+  role: 'staff',
+  clinicName: 'Hill Vets',
+  termsAcceptedAt: '2027-01-08T09:30:00.000Z',
+};
+
+/** Returns the names of the tables in which any row contains text. */
+async function listTablesContaining(text) {
+  const rows = await server.database.runQuery(
+    `select tablename from pg_tables where schemaname = 'public'
+     and strpos(table_to_xml(format('%I.%I', schemaname, tablename)::regclass, false, false, '')::text, $1) > 0`,
+    [text],
+  );
+  return rows.map((row) => row.tablename);
+}
+
+describe('GET /me', () => {
+  it('returns no clinic before onboarding', async () => {
+    const client = await signUp(server.url);
+
+    expect(await client.fetchJson('GET', '/me')).toMatchObject({
+      clinicId: null,
+      termsAcceptedAt: null,
+    });
+  });
+});
+
+describe('PUT /me', () => {
+  it('creates a clinic at onboarding', async () => {
+    const client = await signUp(server.url);
+
+    await client.fetchJson('PUT', '/me', onboarding);
+
+    expect(await client.fetchJson('GET', '/me')).toMatchObject({
+      ...onboarding,
+      isClinicCreator: true,
+    });
+  });
+
+  it.each(['role', 'clinicName', 'termsAcceptedAt'])(
+    'refuses onboarding without %s',
+    async (field) => {
+      const client = await signUp(server.url);
+
+      const response = await client.sendRequest('PUT', '/me', {
+        ...onboarding,
+        [field]: undefined,
+      });
+
+      expect(await response.json()).toEqual({
+        code: 'invalid_request',
+        message: expect.stringContaining(field),
+      });
+    },
+  );
+
+  it('creates one clinic for two concurrent requests', async () => {
+    const client = await signUp(server.url);
+
+    const [first, second] = await Promise.all([
+      client.fetchJson('PUT', '/me', onboarding),
+      client.fetchJson('PUT', '/me', onboarding),
+    ]);
+
+    expect(second).toEqual(first);
+  });
+
+  it('does not join a clinic that has the same name', async () => {
+    const [first, second] = [await createClinic(server.url), await createClinic(server.url)];
+
+    expect(second.user.clinicId).not.toBe(first.user.clinicId);
+  });
+
+  it('renames the clinic for every member', async () => {
+    const vet = await createClinic(server.url);
+    const staff = await addMember(vet);
+
+    await vet.fetchJson('PUT', '/me', { displayName: 'Dr Lee', clinicName: 'Hill Vets' });
+
+    expect(await staff.fetchJson('GET', '/me')).toEqual({ ...staff.user, clinicName: 'Hill Vets' });
+  });
+
+  it('lets a sole member change role', async () => {
+    const staff = await createClinic(server.url, { role: 'staff' });
+
+    await staff.fetchJson('PUT', '/me', { displayName: 'Sam', role: 'vet' });
+
+    expect(await staff.fetchJson('GET', '/me')).toMatchObject({ role: 'vet' });
+  });
+
+  it('refuses a role change by a creator who has colleagues', async () => {
+    const staff = await createClinic(server.url, { role: 'staff' });
+    await addMember(staff);
+
+    expect(
+      (await staff.sendRequest('PUT', '/me', { displayName: 'Sam', role: 'vet' })).status,
+    ).toBe(403);
+  });
+});
+
+describe('DELETE /me', () => {
+  it('leaves no row of the last member or their clinic', async () => {
+    const vet = await createClinic(server.url);
+    await seedVisit(vet);
+    await vet.fetchJson('POST', '/clinic/invites', { role: 'vet' });
+    expect(await listTablesContaining(vet.user.clinicId)).toContain('recordings');
+
+    await vet.sendRequest('DELETE', '/me');
+
+    expect(await listTablesContaining(vet.user.clinicId)).toEqual([]);
+    expect(await listTablesContaining(vet.user.id)).toEqual([]);
+  });
+
+  it('leaves the records and audio with the remaining members', async () => {
+    const vet = await createClinic(server.url);
+    const staff = await addMember(vet);
+    await seedVisit(vet);
+
+    await vet.sendRequest('DELETE', '/me');
+
+    expect(await listTablesContaining(vet.credentials.email)).toEqual([]);
+    expect((await staff.sendRequest('GET', '/recordings/recording-1/audio')).status).toBe(200);
+  });
+
+  it('lets the longest-standing member manage a clinic that has only staff left', async () => {
+    const vet = await createClinic(server.url);
+    const [first, second] = [await addMember(vet), await addMember(vet)];
+
+    await vet.sendRequest('DELETE', '/me');
+
+    expect(await first.fetchJson('GET', '/me')).toMatchObject({ isClinicCreator: true });
+    expect(await second.fetchJson('GET', '/me')).toMatchObject({ isClinicCreator: false });
+  });
+
+  it('deletes the clinic when its two members leave concurrently', async () => {
+    const vet = await createClinic(server.url);
+    const staff = await addMember(vet);
+
+    await Promise.all([vet.sendRequest('DELETE', '/me'), staff.sendRequest('DELETE', '/me')]);
+
+    expect(await listTablesContaining(vet.user.clinicId)).toEqual([]);
+  });
+});

@@ -1,0 +1,25 @@
+import { setTimeout } from 'node:timers/promises';
+import { Client } from 'pg';
+
+const POLL_INTERVAL_MS = 10;
+
+/** Blocks writes to a table, so that a test can interrupt a request inside its transaction. */
+export class TableLock {
+  private constructor(private readonly client: Client) {}
+
+  static async acquire(databaseUrl: string, tableName: string): Promise<TableLock> {
+    const client = new Client(databaseUrl);
+    await client.connect();
+    await client.query(`begin; lock table ${client.escapeIdentifier(tableName)} in share mode`);
+    return new TableLock(client);
+  }
+
+  async waitForBlockedQuery(): Promise<void> {
+    const statement = 'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))';
+    while ((await this.client.query(statement)).rowCount === 0) await setTimeout(POLL_INTERVAL_MS);
+  }
+
+  release(): Promise<void> {
+    return this.client.end();
+  }
+}

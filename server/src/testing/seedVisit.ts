@@ -1,0 +1,18 @@
+import { encodeWav } from '@thrum/core/audio';
+import { createPatientFixture, createVisitFixture } from '@thrum/core/testing';
+import type { ApiClient } from './ApiClient';
+
+export const WAV_FIXTURE = encodeWav({
+  samples: new Float32Array([0, 0.5, -0.5, 0]),
+  sampleRateHz: 4000,
+});
+
+/** Stores the patient fixture, visit and its audio. Returns the revision of visit. */
+export async function seedVisit(client: ApiClient, visit = createVisitFixture()): Promise<number> {
+  await client.pushRecord('patients', createPatientFixture());
+  const result = await client.pushRecord('visits', visit);
+  if (result.outcome !== 'accepted')
+    throw new Error(`visit ${visit.id} was not accepted: ${JSON.stringify(result)}`);
+  for (const recording of visit.recordings) await client.uploadAudio(recording.id, WAV_FIXTURE);
+  return result.revision;
+}

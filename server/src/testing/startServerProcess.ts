@@ -1,0 +1,52 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const MAIN_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
+
+export interface ServerProcess {
+  url: string;
+  processId: number;
+  /** Sends signal and returns the exit code, which is null when the signal ended the process. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Runs the production entry point on a free loopback port. */
+export async function startServerProcess(
+  databaseUrl: string,
+  environment: Record<string, string> = {},
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      LOG_LEVEL: 'info',
+      ...environment,
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exitCode = once(child, 'exit').then(() => child.exitCode);
+
+  const url = await new Promise<string>((resolve, reject) => {
+    exitCode.then(
+      (code) => reject(new Error(`the server exited with code ${code} before listening`)),
+      reject,
+    );
+    createInterface(child.stdout).on('line', (line) => {
+      const match = /listening at (http:[^"]+)/.exec(line);
+      if (match) resolve(match[1]);
+    });
+  });
+
+  return {
+    url,
+    processId: Number(child.pid),
+    stop: (signal = 'SIGTERM') => {
+      child.kill(signal);
+      return exitCode;
+    },
+  };
+}
