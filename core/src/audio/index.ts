@@ -6,7 +6,7 @@ export { applyGain } from './gain';
 export { LiveProcessor } from './LiveProcessor';
 export { cancelNoise } from './noise/cancelNoise';
 export { renderPlaybackWav } from './renderPlaybackWav';
-export { createResampler, resample } from './resampling/resample';
+export { resample } from './resampling/resample';
 export {
   concatenateSamples,
   getPeak,

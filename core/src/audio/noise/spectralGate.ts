@@ -7,7 +7,9 @@ const FRAME_SEC = 0.032;
 /** First FFT bin of each band; a bin is about 31 Hz wide. */
 const BAND_START_BINS = [0, 3, 6, 9, 12, 16, 20, 26, 34, 46];
 /** Band power, as a multiple of its floor, up to which the band is treated as noise. */
-const THRESHOLD_RATIO = 4;
+const THRESHOLD_RATIO = 4.4;
+/** Rumble falls into one or two bins of the lowest band, so that band's power varies more. */
+const LOWEST_BAND_THRESHOLD_RATIO = 13;
 const MIN_BAND_GAIN = 0.12;
 
 interface Band {
@@ -21,9 +23,11 @@ function getBandGain(spectrum: Float64Array, { startBin, endBin, floorTracker }:
   for (let index = 2 * startBin; index < 2 * endBin; index++) {
     power += spectrum[index] * spectrum[index];
   }
-  const threshold = THRESHOLD_RATIO * floorTracker.addLevel(power);
+  const ratio = startBin === 0 ? LOWEST_BAND_THRESHOLD_RATIO : THRESHOLD_RATIO;
+  const threshold = ratio * floorTracker.addLevel(power);
   if (power <= threshold) return MIN_BAND_GAIN;
-  return Math.max(MIN_BAND_GAIN, 1 - (threshold / power) ** 3);
+  // The steep curve leaves a soft murmur that is 2 dB above the threshold almost unchanged.
+  return Math.max(MIN_BAND_GAIN, 1 - (threshold / power) ** 6);
 }
 
 /**

@@ -17,6 +17,7 @@ export function createResampler(inputRateHz: number, outputRateHz: number): Stre
   return chainProcessors(stages);
 }
 
+/** Each stage rounds its length up, so the output can be one sample longer than the exact one. */
 export function resample(
   samples: Float32Array,
   inputRateHz: number,

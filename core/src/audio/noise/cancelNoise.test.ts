@@ -1,0 +1,91 @@
+import { listHeartbeatBeats, synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
+import { createNoise, createTone, measureErrorDb, measureLevelDb } from '../../testing/signals';
+import { concatenateSamples, getRms } from '../samples';
+import { cancelNoise } from './cancelNoise';
+
+const DURATION_SEC = 10;
+const SAMPLE_COUNT = DURATION_SEC * 4000;
+const ADAPTATION_SEC = 1;
+
+const NOISES = {
+  'white noise': createNoise(SAMPLE_COUNT),
+  'noise in the murmur band': createNoise(SAMPLE_COUNT, 0.4),
+  'low-frequency noise': createNoise(SAMPLE_COUNT, 0.05),
+  '50 Hz hum': createTone(50, { durationSec: DURATION_SEC }),
+  '60 Hz hum': createTone(60, { durationSec: DURATION_SEC }),
+  '49.9 Hz hum with harmonics': createTone(49.9, { durationSec: DURATION_SEC }).map(
+    (sample) => sample ** 5,
+  ),
+};
+
+function sliceSpans(samples, spans) {
+  return concatenateSamples(
+    spans.map(([startSec, endSec]) => samples.subarray(startSec * 4000, endSec * 4000)),
+  );
+}
+
+/** Mixes noise into a heartbeat at an SNR of 10 dB and cancels it. */
+function measureCancellation(noise, preset, heartRateBpm) {
+  const options = { preset, heartRateBpm, durationSec: DURATION_SEC, seed: 3 };
+  const clean = synthesizeHeartbeat(options).samples;
+  const noiseScale = getRms(clean) / getRms(noise) / Math.sqrt(10);
+  const input = clean.map((sample, index) => sample + noiseScale * noise[index]);
+  const output = cancelNoise(input, 4000);
+
+  const beats = listHeartbeatBeats(options).filter((beat) => beat.s1StartSec > ADAPTATION_SEC);
+  const systoles = beats.map((beat) => [beat.s1EndSec, beat.s2StartSec]);
+  const diastoles = beats.slice(1).map((beat, index) => [beats[index].s2EndSec, beat.s1StartSec]);
+  return {
+    noiseChangeDb: measureLevelDb(sliceSpans(output, diastoles), sliceSpans(input, diastoles)),
+    murmurChangeDb: measureLevelDb(sliceSpans(output, systoles), sliceSpans(clean, systoles)),
+  };
+}
+
+describe('cancelNoise', () => {
+  describe.each(Object.keys(NOISES))('with %s', (noiseName) => {
+    const noise = NOISES[noiseName];
+
+    it.each([
+      ['soft', 110],
+      ['moderate', 70],
+      ['moderate', 200],
+      ['loud', 140],
+    ])(
+      'takes 10 dB off the noise and at most 1.5 dB off a %s murmur at %i bpm',
+      (preset, heartRateBpm) => {
+        const { noiseChangeDb, murmurChangeDb } = measureCancellation(noise, preset, heartRateBpm);
+
+        expect(noiseChangeDb).toBeLessThan(-10);
+        expect(Math.abs(murmurChangeDb)).toBeLessThan(1.5);
+      },
+    );
+
+    it('takes 10 dB off the noise alone', () => {
+      const output = cancelNoise(noise, 4000).subarray(ADAPTATION_SEC * 4000);
+
+      expect(measureLevelDb(output, noise)).toBeLessThan(-10);
+    });
+
+    it('adds no sound to a normal systole', () => {
+      expect(measureCancellation(noise, 'normal', 110).murmurChangeDb).toBeLessThan(3);
+    });
+  });
+
+  it.each([2000, 4000])('keeps the waveform of a clean recording at %i Hz', (sampleRateHz) => {
+    const { samples } = synthesizeHeartbeat({ preset: 'moderate', durationSec: 5, sampleRateHz });
+
+    expect(measureErrorDb(cancelNoise(samples, sampleRateHz), samples)).toBeLessThan(-20);
+  });
+
+  it('leaves digital silence silent', () => {
+    expect(getRms(cancelNoise(new Float32Array(8000), 4000))).toBe(0);
+  });
+
+  it('does not modify its input', () => {
+    const samples = createNoise(4000);
+
+    cancelNoise(samples, 4000);
+
+    expect(samples).toEqual(createNoise(4000));
+  });
+});
