@@ -10,3 +10,6 @@ for (const pickerName of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Mat
   );
 }
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
+jest.mock('expo-audio', () => jest.requireActual('./native/expoAudio'));
+jest.mock('react-native-ble-plx', () => jest.requireActual('./native/blePlx'));
+jest.mock('../modules/audio-route', () => jest.requireActual('./native/audioRoute'));

@@ -49,13 +49,13 @@ export class CompositeStethoscope implements Stethoscope {
   }
 
   private mergeStates(): StethoscopeState {
-    const { inputs, isSearching, isBluetoothOff, nearbyDeviceNames } = this.real.getState();
+    const states = [this.real.getState(), this.fake.getState()];
     return {
       ...this.selected.getState(),
-      inputs: [...inputs, ...this.fake.getState().inputs],
-      isSearching,
-      isBluetoothOff,
-      nearbyDeviceNames,
+      inputs: states.flatMap((state) => state.inputs),
+      isSearching: states.some((state) => state.isSearching),
+      isBluetoothOff: states.some((state) => state.isBluetoothOff),
+      nearbyDeviceNames: states.flatMap((state) => state.nearbyDeviceNames),
     };
   }
 

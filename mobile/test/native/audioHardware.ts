@@ -1,0 +1,54 @@
+import { EventEmitter } from 'node:events';
+import type { AudioInput } from '../../modules/audio-route';
+
+export const BUILT_IN_INPUT: AudioInput = { id: 'built-in', name: 'Pixel 9', kind: 'builtIn' };
+export const BLUETOOTH_INPUT: AudioInput = {
+  id: 'bluetooth',
+  name: 'Room 2 stethoscope',
+  kind: 'bluetooth',
+};
+
+function createDefaults() {
+  return {
+    inputs: [BUILT_IN_INPUT, BLUETOOTH_INPUT],
+    /** Capture falls back to BUILT_IN_INPUT while this is null or unavailable. */
+    routedInputId: null as string | null,
+    /** How long a selection takes to become the route; null means that it never does. */
+    routingDelayMs: 0 as number | null,
+    sampleRateHz: 16_000,
+    runningStreamCount: 0,
+    isStalled: false,
+    isInCall: false,
+    isSpeakerOutput: true,
+    /** The iOS session category. */
+    category: 'playback' as 'playback' | 'record',
+    microphoneStatus: 'granted' as 'granted' | 'denied' | 'undetermined',
+    /** The user's answer to the microphone prompt. */
+    microphoneResponse: 'granted' as 'granted' | 'denied',
+  };
+}
+
+/** The state of the phone behind the simulated expo-audio and audio-route modules. */
+export const audioHardware = {
+  ...createDefaults(),
+  events: new EventEmitter(),
+
+  setInputs(inputs: AudioInput[]) {
+    this.inputs = inputs;
+    this.events.emit('onRouteChange');
+  },
+
+  startPhoneCall() {
+    this.isInCall = true;
+    this.events.emit(process.env.EXPO_OS === 'ios' ? 'onInterruption' : 'onRouteChange');
+  },
+
+  getLiveInput() {
+    return this.inputs.find(({ id }) => id === this.routedInputId) ?? BUILT_IN_INPUT;
+  },
+
+  reset() {
+    Object.assign(this, createDefaults());
+    this.events.removeAllListeners();
+  },
+};

@@ -1,0 +1,90 @@
+import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
+import { audioHardware, BUILT_IN_INPUT } from './audioHardware';
+
+/** Every sample from the phone's microphone, so that a test can recognize one. */
+export const BUILT_IN_SAMPLE_VALUE = 0.5;
+export const SIMULATED_HEART_RATE_BPM = 120;
+
+const BUFFER_MS = 100;
+const BEAT_INTERVAL_SEC = 60 / SIMULATED_HEART_RATE_BPM;
+const SESSION_DEACTIVATION_DELAY_MS = 100;
+
+const beatsBySampleRate = new Map<number, Float32Array>();
+
+function getBeatSamples(sampleRateHz: number) {
+  const samples =
+    beatsBySampleRate.get(sampleRateHz) ??
+    synthesizeHeartbeat({ preset: 'normal', durationSec: BEAT_INTERVAL_SEC, sampleRateHz }).samples;
+  beatsBySampleRate.set(sampleRateHz, samples);
+  return samples;
+}
+
+/** Like the native stream, it reports neither its input nor an interruption. */
+class AudioStream {
+  private readonly listeners = new Set<(buffer: object) => void>();
+  private timer: ReturnType<typeof setInterval> | null = null;
+  private bufferIndex = 0;
+  private isSessionActive = true;
+
+  addListener(_eventName: 'audioStreamBuffer', listener: (buffer: object) => void) {
+    this.listeners.add(listener);
+    return { remove: () => this.listeners.delete(listener) };
+  }
+
+  async start() {
+    if (audioHardware.microphoneStatus !== 'granted') {
+      throw new Error('Recording permission has not been granted');
+    }
+    audioHardware.runningStreamCount++;
+    audioHardware.events.on('sessionDeactivation', this.handleSessionDeactivation);
+    this.timer = setInterval(() => this.emitBuffer(), BUFFER_MS);
+  }
+
+  stop() {
+    if (this.timer === null) return;
+    clearInterval(this.timer);
+    this.timer = null;
+    audioHardware.runningStreamCount--;
+    audioHardware.events.off('sessionDeactivation', this.handleSessionDeactivation);
+    if (process.env.EXPO_OS !== 'ios') return;
+    setTimeout(
+      () => audioHardware.events.emit('sessionDeactivation'),
+      SESSION_DEACTIVATION_DELAY_MS,
+    );
+  }
+
+  release() {
+    this.listeners.clear();
+  }
+
+  private readonly handleSessionDeactivation = () => {
+    this.isSessionActive = false;
+  };
+
+  private emitBuffer() {
+    const { sampleRateHz, isStalled, isInCall } = audioHardware;
+    if (isStalled || !this.isSessionActive) return;
+    const beatSamples = getBeatSamples(sampleRateHz);
+    const bufferLength = (sampleRateHz * BUFFER_MS) / 1000;
+    const offset = (this.bufferIndex++ * bufferLength) % beatSamples.length;
+    const samples = beatSamples.slice(offset, offset + bufferLength);
+    if (audioHardware.getLiveInput() === BUILT_IN_INPUT) samples.fill(BUILT_IN_SAMPLE_VALUE);
+    if (isInCall) samples.fill(0);
+    for (const listener of this.listeners) {
+      listener({ data: samples.buffer, sampleRate: sampleRateHz, channels: 1, timestamp: 0 });
+    }
+  }
+}
+
+export const AudioModule = { AudioStream };
+
+export async function getRecordingPermissionsAsync() {
+  return { status: audioHardware.microphoneStatus };
+}
+
+export function requestRecordingPermissionsAsync() {
+  if (audioHardware.microphoneStatus === 'undetermined') {
+    audioHardware.microphoneStatus = audioHardware.microphoneResponse;
+  }
+  return getRecordingPermissionsAsync();
+}
