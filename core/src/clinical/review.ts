@@ -1,12 +1,11 @@
 import stringify from 'fast-json-stable-stringify';
 import type { HeartFailure, Visit } from '../records';
-import { getDisplayedResult } from './displayedResult';
 import { compareByCreation } from './siteResult';
 import { getVisitResult } from './visitResult';
 
-/** Removes any review and derives the status: analyzed when an analysis has a grade, else draft. */
+/** Removes any review and derives the status: analyzed when a site has a grade, else draft. */
 export function clearReview(visit: Visit): Visit {
-  const hasGrade = visit.analyses.some((analysis) => getDisplayedResult(analysis) !== null);
+  const hasGrade = getVisitResult(visit) !== null;
   return { ...visit, status: hasGrade ? 'analyzed' : 'draft', reviewedBy: null, reviewedAt: null };
 }
 

@@ -29,18 +29,25 @@ export function getLatestAnalysis(visit: VisitContents, recordingId: string): An
   return analyses.sort(compareByCreation).at(-1) ?? null;
 }
 
+/** An unreadable analysis withdraws the model's earlier grades of the recording, but no override. */
+function listGradedAnalyses(visit: VisitContents, recording: Recording): GradedRecording[] {
+  const analyses = visit.analyses.filter((analysis) => analysis.recordingId === recording.id);
+  let graded: GradedRecording[] = [];
+  for (const analysis of analyses.sort(compareByCreation)) {
+    if (analysis.status === 'unreadable')
+      graded = graded.filter((entry) => hasOverride(entry.analysis));
+    const result = getDisplayedResult(analysis);
+    if (result !== null) graded.push({ recording, analysis, result });
+  }
+  return graded;
+}
+
 /** Orders by recording first, so that reanalyzing an old recording does not displace its retake. */
 function listGradedRecordings(visit: VisitContents, site: Site): GradedRecording[] {
-  const recordings = visit.recordings.filter((recording) => recording.site === site);
-  return recordings.sort(compareByCreation).flatMap((recording) =>
-    visit.analyses
-      .filter((analysis) => analysis.recordingId === recording.id)
-      .sort(compareByCreation)
-      .flatMap((analysis) => {
-        const result = getDisplayedResult(analysis);
-        return result === null ? [] : [{ recording, analysis, result }];
-      }),
-  );
+  return visit.recordings
+    .filter((recording) => recording.site === site)
+    .sort(compareByCreation)
+    .flatMap((recording) => listGradedAnalyses(visit, recording));
 }
 
 /** Returns the newest graded analysis at a site, or an override that no confirmed retake follows. */

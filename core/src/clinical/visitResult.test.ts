@@ -37,6 +37,15 @@ describe('getVisitResult', () => {
     expect(getVisitResult(visit).grade).toBe(2);
   });
 
+  it('withdraws a grade when the same recording is later unreadable', () => {
+    const visit = createVisit(
+      { murmurPresent: false },
+      { status: 'unreadable', recordingId: 'id-0' },
+    );
+
+    expect(getVisitResult(visit)).toBeNull();
+  });
+
   it('takes the highest grade across sites', () => {
     expect(
       getVisitResult(createVisit({ levineGrade: 3 }, { ...TRICUSPID, levineGrade: 4 })).grade,

@@ -16,7 +16,7 @@ import {
 
 /**
  * One run of the analyzer on a recording. Model fields are null unless status is done.
- * Retry reuses a failed row; Analyze again adds a row.
+ * Retry replaces a failed row; Analyze again adds a row.
  */
 export const analysisSchema = z.object({
   id: idSchema,

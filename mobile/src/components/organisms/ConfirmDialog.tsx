@@ -19,6 +19,8 @@ interface ConfirmDialogProps {
   isDestructive?: boolean;
   /** Shows a spinner on the confirm button. */
   isLoading?: boolean;
+  /** Why the last confirmation failed. */
+  errorMessage?: string | null;
   /** The dialog stays open until the caller sets isOpen to false or unmounts it. */
   onConfirm: () => unknown;
   onCancel: () => void;
@@ -33,6 +35,7 @@ export function ConfirmDialog({
   isDestructive = false,
   icon = isDestructive ? 'trash-outline' : 'help-circle-outline',
   isLoading,
+  errorMessage,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
@@ -63,6 +66,11 @@ export function ConfirmDialog({
         <Text color="textSecondary" align="center">
           {message}
         </Text>
+        {!!errorMessage && (
+          <Text role="alert" variant="captionStrong" color="dangerText" align="center">
+            {errorMessage}
+          </Text>
+        )}
       </DialogPanel>
     </Overlay>
   );

@@ -1,0 +1,32 @@
+import type { User } from '@thrum/core/records';
+import { createContext, use, type Context } from 'react';
+import type { Account } from '@/services/auth/account';
+import type { SessionManager } from '@/services/auth/SessionManager';
+import type { Services } from '@/services/Services';
+
+export const ServicesContext = createContext<Services | null>(null);
+export const SessionManagerContext = createContext<SessionManager | null>(null);
+export const AccountContext = createContext<Account | null>(null);
+export const UserContext = createContext<User | null>(null);
+
+function useRequiredContext<TValue>(context: Context<TValue | null>, contextName: string): TValue {
+  const value = use(context);
+  if (value === null) throw new Error(`${contextName} has no provider above this component`);
+  return value;
+}
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
+
+export function useSessionManager(): SessionManager {
+  return useRequiredContext(SessionManagerContext, 'SessionManagerContext');
+}
+
+export function useAccount(): Account {
+  return useRequiredContext(AccountContext, 'AccountContext');
+}
+
+export function useUser(): User {
+  return useRequiredContext(UserContext, 'UserContext');
+}

@@ -1,0 +1,16 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import type { Session } from '@/services/auth/SessionManager';
+import { useSessionManager } from './sessionContext';
+
+/** Restores the stored session. A storage failure goes to the recovery screen, which can retry. */
+export function useSession(): Session {
+  const sessionManager = useSessionManager();
+  const { showBoundary } = useErrorBoundary();
+
+  useEffect(() => {
+    sessionManager.restoreSession().catch(showBoundary);
+  }, [sessionManager, showBoundary]);
+
+  return useSyncExternalStore(sessionManager.subscribe, sessionManager.getSession);
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { useClinicRequests } from '@/features/clinic/useClinicRequests';
+import { useAccount, useSessionManager, useUser } from '@/features/session/sessionContext';
+import { useRequest } from '@/features/session/useRequest';
+
+interface DeleteAccountDialogProps {
+  isLastMember: boolean;
+  onClose: () => void;
+}
+
+export function DeleteAccountDialog({
+  isLastMember,
+  onClose,
+}: DeleteAccountDialogProps): ReactElement {
+  const { clinicName } = useUser();
+  const { sync } = useAccount();
+  const sessionManager = useSessionManager();
+  const { refreshMembers } = useClinicRequests();
+  const { isRunning, errorMessage, runRequest } = useRequest();
+
+  async function deleteAccount(): Promise<void> {
+    const members = await refreshMembers();
+    // The cached list was stale: the dialog now states the other outcome and asks again.
+    if ((members.length === 1) !== isLastMember) return;
+
+    if (!isLastMember) await sync.sendPendingChanges();
+    await sessionManager.deleteAccount();
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      isDestructive
+      title={isLastMember ? 'Delete your account and clinic?' : 'Delete your account?'}
+      message={
+        isLastMember
+          ? `You are the only member of ${clinicName}. Every patient, visit, recording and report is permanently removed from this phone and the server.`
+          : `Your account and its data on this phone are permanently removed. The records of ${clinicName} stay with its other members, signed “a former member”.`
+      }
+      confirmLabel="Delete"
+      isLoading={isRunning}
+      errorMessage={errorMessage}
+      onConfirm={() => runRequest(deleteAccount)}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { useAccount, useSessionManager } from '@/features/session/sessionContext';
+import { formatCount } from '@/formatting/text';
+
+interface SignOutDialogProps {
+  onClose: () => void;
+}
+
+export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
+  const sessionManager = useSessionManager();
+  const { unsentCount } = useAccount().sync.getStatus();
+
+  return (
+    <ConfirmDialog
+      isOpen
+      icon="log-out-outline"
+      title="Sign out?"
+      message={
+        unsentCount > 0
+          ? `${formatCount(unsentCount, 'unsent change')} will stay on this phone until you sign in again.`
+          : 'Your records stay on this phone. Signing in again needs a connection.'
+      }
+      confirmLabel="Sign out"
+      onConfirm={() => sessionManager.signOut()}
+      onCancel={onClose}
+    />
+  );
+}

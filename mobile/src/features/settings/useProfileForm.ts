@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { canChangeRole } from '@thrum/core/clinical';
+import { userSchema } from '@thrum/core/records';
+import { useForm, type Control } from 'react-hook-form';
+import type { z } from 'zod';
+import { useMembers } from '@/features/clinic/useMembers';
+import { useSessionManager, useUser } from '@/features/session/sessionContext';
+import { useRequest } from '@/features/session/useRequest';
+
+const profileFormSchema = userSchema.pick({ displayName: true, role: true, clinicName: true });
+type ProfileValues = z.infer<typeof profileFormSchema>;
+
+interface ProfileForm {
+  control: Control<ProfileValues>;
+  isDirty: boolean;
+  isSaving: boolean;
+  isRoleEditable: boolean;
+  errorMessage: string | null;
+  saveProfile(onSaved: () => void): Promise<void>;
+}
+
+export function useProfileForm(): ProfileForm {
+  const user = useUser();
+  const members = useMembers();
+  const sessionManager = useSessionManager();
+  const { isRunning, errorMessage, runRequest } = useRequest();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: profileFormSchema.parse(user),
+  });
+  const { isDirty, dirtyFields } = formState;
+
+  async function sendChanges({ displayName, role, clinicName }: ProfileValues): Promise<void> {
+    if (dirtyFields.role) await sessionManager.updateProfile({ displayName, role });
+    await sessionManager.changeNames(
+      dirtyFields.clinicName ? { displayName, clinicName } : { displayName },
+    );
+  }
+
+  return {
+    control,
+    isDirty,
+    isSaving: isRunning,
+    isRoleEditable: members !== undefined && canChangeRole(members),
+    errorMessage,
+    saveProfile: (onSaved) =>
+      handleSubmit((values) => runRequest(() => sendChanges(values).then(onSaved)))(),
+  };
+}

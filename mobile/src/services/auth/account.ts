@@ -1,0 +1,53 @@
+import type { User } from '@thrum/core/records';
+import type { AxiosInstance } from 'axios';
+import type { DatabaseChangeListener } from '../database/DatabaseChange';
+import { openLocalDatabase } from '../database/openLocalDatabase';
+import type { Repositories } from '../database/Repositories';
+import type { FileStore } from '../files/FileStore';
+import type { Services } from '../Services';
+import { SyncEngine } from '../sync/SyncEngine';
+
+/** The storage and the server connection of one signed-in user. */
+export interface Account {
+  repositories: Repositories;
+  files: FileStore;
+  /** Sends the session's Bearer token. */
+  http: AxiosInstance;
+  sync: SyncEngine;
+  subscribeToChanges(listener: DatabaseChangeListener): () => void;
+  close(): Promise<void>;
+}
+
+export async function openAccount(
+  services: Services,
+  user: User,
+  http: AxiosInstance,
+): Promise<Account> {
+  const files = services.createFileStore(user.id);
+  const database = await openLocalDatabase({
+    driver: await services.databases.openDatabase(user.id),
+    files,
+    clinicId: user.clinicId,
+    createId: services.createId,
+    getNow: () => new Date(),
+  });
+  const sync = new SyncEngine({ database, http, network: services.network, userId: user.id });
+
+  return {
+    repositories: database.repositories,
+    files,
+    http,
+    sync,
+    subscribeToChanges: (listener) => database.subscribe(listener),
+    async close() {
+      await sync.stop();
+      await database.close();
+    },
+  };
+}
+
+/** Removes the user's database and files from this phone. The account must be closed. */
+export async function deleteAccountData(services: Services, userId: string): Promise<void> {
+  await services.createFileStore(userId).deleteAll();
+  await services.databases.deleteDatabase(userId);
+}

@@ -1,0 +1,39 @@
+import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import type { Account } from '@/services/auth/account';
+import type { Services } from '@/services/Services';
+
+/** The store's thunk extra argument. */
+export interface QueryContext extends Account {
+  services: Services;
+}
+
+/**
+ * Features inject their endpoints here. Queries provide tags; mutations invalidate none, because
+ * every database change, local or synced, invalidates through getChangedTags.
+ */
+export const api = createApi({
+  baseQuery: fakeBaseQuery<SerializedError>(),
+  tagTypes: ['Patient', 'PatientList', 'Visit', 'VisitList', 'Report', 'Members', 'Preferences'],
+  // The default delays invalidation until every mutation has settled, and an analysis takes seconds.
+  invalidationBehavior: 'immediately',
+  endpoints: () => ({}),
+});
+
+type QueryFunction<TResult, TArgument> = (
+  argument: TArgument,
+  queryApi: { extra: unknown },
+) => Promise<{ data: TResult } | { error: SerializedError }>;
+
+/** Adapts an operation that returns or throws to RTK Query's queryFn. */
+export function createQueryFn<TResult, TArgument>(
+  operation: (context: QueryContext, argument: TArgument) => Promise<TResult>,
+): QueryFunction<TResult, TArgument> {
+  return async (argument, { extra }) => {
+    try {
+      return { data: await operation(extra as QueryContext, argument) };
+    } catch (error) {
+      return { error: miniSerializeError(error) };
+    }
+  };
+}

@@ -1,0 +1,41 @@
+import { render, screen } from '@testing-library/react-native';
+import { createUserFixture } from '@thrum/core/testing';
+import { ThrumApp } from '@/ThrumApp';
+import { createTestServices } from '../../dev/src/testing/createTestServices';
+import { insertSyncedRecords, openTestDatabase } from '../../dev/src/testing/testDatabase';
+
+async function seedAccount(
+  services,
+  user,
+  { patients, visits, reports, members, preferences, files },
+) {
+  const fileStore = services.createFileStore(user.id);
+  const database = await openTestDatabase({
+    driver: await services.databases.openDatabase(user.id),
+    files: fileStore,
+    clinicId: user.clinicId,
+  });
+  await insertSyncedRecords(database, { patients, visits });
+  await database.repositories.members.replaceMembers(members ?? [user]);
+  await database.repositories.preferences.updatePreferences(preferences ?? {});
+  for (const [path, bytes] of Object.entries(files ?? {})) await fileStore.writeBytes(path, bytes);
+  for (const report of reports ?? []) await database.repositories.reports.saveReport(report);
+  return { repositories: database.repositories, files: fileStore };
+}
+
+/**
+ * Renders the whole app on real SQLite with the given records, and with routes stacked above
+ * Patients. The returned repositories read the app's database; their writes do not notify it.
+ */
+export async function renderApp({
+  user = createUserFixture(),
+  routes = [],
+  services = createTestServices(user),
+  ...records
+} = {}) {
+  const account = user && (await seedAccount(services, user, records));
+  const initialNavigationState = { routes: [{ name: 'Patients' }, ...routes] };
+  await render(<ThrumApp services={services} initialNavigationState={initialNavigationState} />);
+  await screen.findAllByRole('button');
+  return { services, ...account };
+}
