@@ -1,0 +1,13 @@
+import type { Services } from '@/services/Services';
+
+/** What the browser preview exposes to end-to-end tests and the console, as window.thrum. */
+export interface PreviewApi {
+  services: Services;
+  setControl(label: string, option: string): void;
+}
+
+declare global {
+  interface Window {
+    thrum: PreviewApi;
+  }
+}
