@@ -16,15 +16,13 @@ export class InputCapture {
 
   /** Resolves when the capture has ended and the input is released; never rejects. */
   captureAudio(request: CaptureRequest): Promise<CaptureEndReason> {
-    return this.mutex
-      .runExclusive(() => this.runWithRetry(request).finally(() => audioRoute.releaseInput()))
-      .catch(() => 'failed');
+    return this.mutex.runExclusive(() => this.runWithRetry(request)).catch(() => 'failed');
   }
 
   /** The iOS audio engine stops with no event when the route switches just after it starts. */
   private async runWithRetry(request: CaptureRequest): Promise<CaptureEndReason> {
     let hasDeliveredAudio = false;
-    const reason = await this.runStream({
+    const reason = await this.runAttempt({
       ...request,
       onBuffer: (buffer) => {
         hasDeliveredAudio = true;
@@ -33,13 +31,17 @@ export class InputCapture {
     });
     const isStartTimeout =
       !hasDeliveredAudio && (reason === 'stalled' || reason === 'routeChanged');
-    return isStartTimeout ? this.runStream(request) : reason;
+    return isStartTimeout ? this.runAttempt(request) : reason;
   }
 
-  private async runStream(request: CaptureRequest): Promise<CaptureEndReason> {
+  private async runAttempt(request: CaptureRequest): Promise<CaptureEndReason> {
     await this.restartDelay;
     if (request.signal.aborted) return 'aborted';
     if (!(await audioRoute.selectInput(request.inputId))) return 'disconnected';
+    return this.runStream(request).finally(() => audioRoute.releaseInput());
+  }
+
+  private async runStream(request: CaptureRequest): Promise<CaptureEndReason> {
     const stream = new AudioModule.AudioStream(STREAM_OPTIONS);
     try {
       await stream.start();

@@ -182,6 +182,16 @@ describe('Bluetooth Low Energy', () => {
     expect(bluetoothHardware).toMatchObject({ isScanning: false, openConnectionCount: 0 });
   });
 
+  it('reads the battery level again during a search', async () => {
+    bluetoothHardware.peripherals = [{ name, batteryPct: 80 }];
+    await connectInput();
+    bluetoothHardware.peripherals = [{ name, batteryPct: 0 }];
+
+    await advanceUntilSettled(stethoscope.search());
+
+    expect(stethoscope.getState().batteryPct).toBe(0);
+  });
+
   it('lists the named nearby devices that are not audio inputs', async () => {
     bluetoothHardware.peripherals = [{ name }, { name: 'New stethoscope' }, { name: null }];
 

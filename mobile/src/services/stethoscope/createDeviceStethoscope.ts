@@ -3,7 +3,7 @@ import { devicePermissions } from '../permissions/devicePermissions';
 import { BluetoothScanner } from './BluetoothScanner';
 import { InputCapture } from './InputCapture';
 import type { CaptureEndReason } from './monitorStream';
-import type { Stethoscope, StethoscopeInput, StreamListener } from './Stethoscope';
+import type { Stethoscope, StreamListener } from './Stethoscope';
 import { StethoscopeStateStore } from './StethoscopeStateStore';
 
 /** Android names these inputs after the phone's model or a driver. */
@@ -34,6 +34,7 @@ class DeviceStethoscope implements Stethoscope {
     this.store.updateState({ isSearching: true });
     // iOS can refuse to configure the session during a call; the list then stays as it was.
     this.refreshInputs(await audioRoute.listInputs().catch(() => undefined));
+    void this.refreshBattery();
     const nearbyNames = await this.scanner.listNearbyNames();
     this.refreshInputs();
     const inputNames = this.getState().inputs.map(({ name }) => name);
@@ -101,13 +102,15 @@ class DeviceStethoscope implements Stethoscope {
       return false;
     }
     this.store.setConnected(input);
-    if (input.kind === 'bluetooth') void this.refreshBattery(input);
+    void this.refreshBattery();
     return true;
   }
 
-  private async refreshBattery({ id, name }: StethoscopeInput): Promise<void> {
-    const batteryPct = await this.scanner.readBatteryPct(name);
-    if (id === this.store.getConnectedInputId()) this.store.updateState({ batteryPct });
+  private async refreshBattery(): Promise<void> {
+    const input = this.getState().inputs.find(({ id }) => id === this.store.getConnectedInputId());
+    if (input?.kind !== 'bluetooth') return;
+    const batteryPct = await this.scanner.readBatteryPct(input.name);
+    if (input.id === this.store.getConnectedInputId()) this.store.updateState({ batteryPct });
   }
 
   private refreshInputs(audioInputs = audioRoute.getRoute().inputs): void {

@@ -1,0 +1,70 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import createReleaseConfig from './app.config';
+
+const { resolve: resolveModule } = createRequire(import.meta.url);
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe('createReleaseConfig', () => {
+  it.each(['', 'thrum.example.com', 'http://thrum.example.com'])(
+    'rejects the address "%s"',
+    (apiUrl) => {
+      vi.stubEnv('THRUM_API_URL', apiUrl);
+
+      expect(() => createReleaseConfig({ config: {} })).toThrow('must be an HTTPS URL');
+    },
+  );
+});
+
+describe('generated native configuration', () => {
+  let modResults;
+
+  beforeAll(() => {
+    const output = execFileSync(
+      process.execPath,
+      [resolveModule('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+      {
+        cwd: import.meta.dirname,
+        env: { ...process.env, EXPO_OFFLINE: '1', THRUM_API_URL: 'https://thrum.example.com' },
+      },
+    );
+    modResults = JSON.parse(output)._internal.modResults;
+  });
+
+  it('requests no location or camera permission on Android', () => {
+    const { manifest } = modResults.android.manifest;
+
+    const permissionNames = [...manifest['uses-permission'], ...manifest['uses-permission-sdk-23']]
+      .filter((element) => element.$['tools:node'] !== 'remove')
+      .map((element) => element.$['android:name'].replace('android.permission.', ''));
+
+    expect(permissionNames.sort()).toEqual([
+      'BLUETOOTH',
+      'BLUETOOTH_ADMIN',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'RECORD_AUDIO',
+      'VIBRATE',
+    ]);
+  });
+
+  it('requests no location, camera or background access on iOS', () => {
+    const keys = Object.keys(modResults.ios.infoPlist);
+
+    expect(keys).toEqual(
+      expect.arrayContaining(['NSBluetoothAlwaysUsageDescription', 'NSMicrophoneUsageDescription']),
+    );
+    expect(keys.join()).not.toMatch(/Location|Camera|BackgroundModes/);
+  });
+
+  it('has the patch that lets expo-audio capture from Bluetooth on iOS', () => {
+    const sourcePath = join(resolveModule('expo-audio/package.json'), '../ios/AudioStream.swift');
+
+    expect(readFileSync(sourcePath, 'utf8')).toContain('options: [.allowBluetoothHFP]');
+  });
+});
