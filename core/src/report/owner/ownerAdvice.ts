@@ -43,7 +43,7 @@ export const HEART_FAILURE_STEPS: NextStep[] = [
 const STAGE_B2_STEPS: NextStep[] = [
   {
     title: 'Book a heart scan or X-ray',
-    detail: 'If the heart is enlarged, medicine can delay illness.',
+    detail: 'If the heart is enlarged, medicine can help.',
   },
   COUNT_BREATHS,
   REPORT_CHANGES,

@@ -113,7 +113,7 @@ export function ReportBuilder({
         <SummarySheet
           summary={options.summary}
           suggestedSummary={editor.suggestedSummary}
-          result={content.result}
+          content={content}
           onSave={editor.setSummary}
           onClose={closeOverlay}
         />

@@ -1,0 +1,43 @@
+import fc from 'fast-check';
+import { html } from '../../html';
+import { getStackHeight } from './blocks';
+import { paginate } from './paginate';
+
+const PAGE_HEIGHT_PX = 300;
+
+function createBlock(heightPx) {
+  return { markup: html``, heightPx };
+}
+
+function createSection(lineCount) {
+  return { title: 'Notes', text: 'entry\n'.repeat(lineCount) };
+}
+
+function countEntriesPerPage(items) {
+  return paginate(items, PAGE_HEIGHT_PX).map(
+    (blocks) => blocks.flatMap(({ markup }) => String(markup).match(/entry/g) ?? []).length,
+  );
+}
+
+describe('paginate', () => {
+  it('fills the rest of a page with text and continues it on the next pages', () => {
+    expect(countEntriesPerPage([createBlock(158), createSection(20)])).toEqual([5, 13, 2]);
+  });
+
+  it('starts a text on the next page when fewer than three lines would fit', () => {
+    expect(countEntriesPerPage([createBlock(210), createSection(4)])).toEqual([0, 4]);
+  });
+
+  it('returns no empty or overfull page', () => {
+    const arbitraryItem = fc.oneof(
+      fc.integer({ min: 1, max: PAGE_HEIGHT_PX }).map(createBlock),
+      fc.nat(40).map(createSection),
+    );
+    const property = fc.property(fc.array(arbitraryItem), (items) =>
+      paginate(items, PAGE_HEIGHT_PX).every(
+        (blocks) => blocks.length > 0 && getStackHeight(blocks) <= PAGE_HEIGHT_PX,
+      ),
+    );
+    fc.assert(property, { seed: 1 });
+  });
+});
