@@ -148,7 +148,7 @@ test('out-of-date result', async ({ phone, vet }) => {
   await phone.captureScreenshots('edit-recording');
 
   await phone.tapButton('Save recording');
-  await phone.getText('Out of date').scrollIntoViewIfNeeded();
+  await expect(phone.getText('Out of date')).toBeInViewport();
   await captureResult(phone, 'result-out-of-date');
   await phone.tapButton('Back');
   await phone.captureScreenshots('visit-out-of-date');

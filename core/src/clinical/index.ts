@@ -5,6 +5,7 @@ export * from './displayedResult';
 export * from './earlierResults';
 export * from './etiology';
 export * from './labels';
+export * from './markedMurmur';
 export * from './nextSite';
 export * from './override';
 export * from './permissions';

@@ -10,7 +10,7 @@ interface AnalysisFixture {
 }
 
 /** It has none of the optional fields, which the app must be able to do without. */
-const DONE_RESPONSE: AnalysisResponse = {
+export const DONE_RESPONSE: AnalysisResponse = {
   status: 'done',
   murmurPresent: true,
   levineGrade: 3,

@@ -20,6 +20,6 @@ describe('seedClinic', () => {
     await seedClinic(serverUrl);
 
     const staff = await signIn(serverUrl, TEST_LOGINS.staff);
-    expect((await staff.pullPage('patients')).changes).toHaveLength(SEED_PATIENTS.length);
+    expect((await staff.pullPage('patients')).rows).toHaveLength(SEED_PATIENTS.length);
   }, 60_000);
 });

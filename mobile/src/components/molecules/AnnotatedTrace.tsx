@@ -20,9 +20,12 @@ export const AnnotatedTrace = memo(function AnnotatedTrace({
   size: { width, height },
 }: AnnotatedTraceProps): ReactElement {
   const { colors } = useTheme();
+  const unclippedMarkers = trace.soundMarkers.filter(
+    ({ x }) => Math.min(x, width - x) > LABEL_WIDTH / 2,
+  );
   return (
     <View style={styles.trace}>
-      {trace.soundMarkers.map(({ sound, x }, index) => (
+      {unclippedMarkers.map(({ sound, x }, index) => (
         <Text
           key={index}
           variant="axisLabel"

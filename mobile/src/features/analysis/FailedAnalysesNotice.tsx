@@ -9,7 +9,7 @@ import { useAnalysisActions } from './useAnalysisActions';
 export function FailedAnalysesNotice(): ReactElement | null {
   const { data: failedAnalyses = [] } = analysisApi.useListFailedAnalysesQuery();
   const { analyzeInSequence } = useAnalysisActions();
-  const isOffline = useSyncStatus().failure === 'offline';
+  const isOffline = useSyncStatus(({ failure }) => failure === 'offline');
   const [isRetrying, setIsRetrying] = useState(false);
 
   async function retryAll(): Promise<void> {

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
-import { RadioRow } from '@/components/molecules/RadioRow';
+import { RadioList } from '@/components/molecules/RadioList';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
@@ -86,19 +86,13 @@ export function RecordingSheet({
           onChange={(value) => setChangedFields({ ...changedFields, site: value })}
         />
       </Section>
-      <Section label="Precordial thrill">
-        <ListCard>
-          {precordialThrillSchema.options.map((value) => (
-            <RadioRow
-              key={value}
-              size="compact"
-              title={THRILL_LABELS[value]}
-              isSelected={value === precordialThrill}
-              onPress={() => setChangedFields({ ...changedFields, precordialThrill: value })}
-            />
-          ))}
-        </ListCard>
-      </Section>
+      <RadioList
+        label="Precordial thrill"
+        options={precordialThrillSchema.options}
+        optionLabels={THRILL_LABELS}
+        value={precordialThrill}
+        onChange={(value) => setChangedFields({ ...changedFields, precordialThrill: value })}
+      />
       <Section label="Audio">
         <ListCard>
           <ListRow

@@ -6,14 +6,18 @@ import {
 } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
+import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { useAnalysisActions } from '@/features/analysis/useAnalysisActions';
 import { useUser } from '@/features/session/sessionContext';
-import { formatCount } from '@/formatting/text';
-import { useMarkReviewed } from './useMarkReviewed';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { useMarkReviewed } from './useMarkReviewed';
 import type { PatientVisit } from './VisitLoader';
 
-/** The pinned buttons of the visit's detail screen. */
+function needsAnalysis({ status, isOutOfDate, isSuperseded }: RecordingState): boolean {
+  return !isSuperseded && (isOutOfDate || ['not_analyzed', 'pending', 'failed'].includes(status));
+}
+
+/** The pinned buttons of Visit detail. An out-of-date result can be neither signed nor reported. */
 export function VisitActions({ patient, visit }: PatientVisit): ReactElement {
   const navigation = useStackNavigation();
   const user = useUser();
@@ -23,53 +27,50 @@ export function VisitActions({ patient, visit }: PatientVisit): ReactElement {
   const visitId = visit.id;
   const outOfDateSite = listOutOfDateSites(patient, visit).at(0);
   const statesToAnalyze = listRecordingStates(patient, visit).filter(needsAnalysis);
-  const canSign = canReviewVisits(user) && visit.status === 'analyzed';
+  const canAnalyze = statesToAnalyze.length > 0;
 
-  const analyzeButton = statesToAnalyze.length > 0 && (
-    <Button
-      label={
-        outOfDateSite
-          ? 'Analyze again'
-          : `Analyze ${formatCount(statesToAnalyze.length, 'recording')}`
-      }
-      icon="pulse-outline"
-      variant={canSign && !outOfDateSite ? 'secondary' : 'primary'}
-      isLoading={statesToAnalyze.some(({ status }) => status === 'pending')}
-      onPress={() =>
-        analyzeInSequence(
-          statesToAnalyze.map(({ recording }) => ({ visitId, recordingId: recording.id })),
-        )
-      }
-    />
-  );
+  const analyzeProps = {
+    label: outOfDateSite ? 'Analyze again' : 'Analyze',
+    icon: 'pulse-outline',
+    isLoading: statesToAnalyze.some(({ status }) => status === 'pending'),
+    onPress: () =>
+      analyzeInSequence(
+        statesToAnalyze.map(({ recording }) => ({ visitId, recordingId: recording.id })),
+      ),
+  } as const;
+  const reportProps = {
+    label: 'Create report',
+    icon: 'document-text-outline',
+    onPress: () => navigation.navigate('ReportBuilder', { visitId }),
+  } as const;
 
   if (outOfDateSite) {
+    if (canAnalyze) return <Button {...analyzeProps} />;
     const { recording } = outOfDateSite.unconfirmedRetake ?? outOfDateSite;
     return (
-      analyzeButton || (
-        <Button
-          label={`Open ${recording.site} result`}
-          onPress={() =>
-            navigation.navigate('AnalysisResult', { visitId, recordingId: recording.id })
-          }
-        />
-      )
+      <Button
+        label={`Open ${recording.site} result`}
+        onPress={() =>
+          navigation.navigate('AnalysisResult', { visitId, recordingId: recording.id })
+        }
+      />
+    );
+  }
+  if (canReviewVisits(user) && visit.status === 'analyzed') {
+    return (
+      <>
+        <ButtonRow>
+          {canAnalyze && <Button variant="secondary" {...analyzeProps} />}
+          <Button variant="secondary" {...reportProps} />
+        </ButtonRow>
+        <Button label="Mark reviewed" icon="checkmark" onPress={markReviewed} />
+      </>
     );
   }
   return (
     <>
-      <Button
-        label="Create report"
-        icon="document-text-outline"
-        variant={canSign || analyzeButton ? 'secondary' : 'primary'}
-        onPress={() => navigation.navigate('ReportBuilder', { visitId })}
-      />
-      {analyzeButton}
-      {canSign && <Button label="Mark reviewed" icon="checkmark" onPress={markReviewed} />}
+      <Button variant={canAnalyze ? 'secondary' : 'primary'} {...reportProps} />
+      {canAnalyze && <Button {...analyzeProps} />}
     </>
   );
-}
-
-function needsAnalysis({ status, isOutOfDate, isSuperseded }: RecordingState): boolean {
-  return !isSuperseded && (isOutOfDate || ['not_analyzed', 'pending', 'failed'].includes(status));
 }

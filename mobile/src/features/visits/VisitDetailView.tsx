@@ -20,6 +20,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { SavedReports } from '@/features/reports/SavedReports';
+import { abbreviateName } from '@/formatting/abbreviateName';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { RecordingCard } from './RecordingCard';
@@ -60,7 +61,7 @@ export function VisitDetailView({ patient, visit }: PatientVisit): ReactElement 
       header={
         <NavigationBar
           title="Visit"
-          subtitle={joinDetails([patient.name, formatDate(visit.date)])}
+          subtitle={joinDetails([abbreviateName(patient.name), formatDate(visit.date)])}
           onBack={navigation.goBack}
           action={{ label: 'Edit', onPress: openEditor }}
         />
@@ -77,7 +78,7 @@ export function VisitDetailView({ patient, visit }: PatientVisit): ReactElement 
         .map((state) => (
           <Notice
             key={state.recording.id}
-            tone="accent"
+            tone="warning"
             message={`A newer ${state.recording.site} result counts once a veterinarian confirms it.`}
             action={{ label: 'View', onPress: () => openResult(state) }}
           />

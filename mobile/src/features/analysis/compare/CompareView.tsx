@@ -4,14 +4,16 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
 import { Pill } from '@/components/atoms/Pill';
+import { Text } from '@/components/atoms/Text';
 import { ClinicalNotes } from '@/components/molecules/ClinicalNotes';
 import { ErrorState } from '@/components/molecules/ErrorState';
+import { LabeledCard } from '@/components/molecules/LabeledCard';
 import { LoadingState } from '@/components/molecules/LoadingState';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
-import { Notice } from '@/components/molecules/Notice';
 import { StateView } from '@/components/molecules/StateView';
 import { Screen } from '@/components/templates/Screen';
 import { useListVisitsQuery } from '@/features/visits/visitsApi';
+import { abbreviateName } from '@/formatting/abbreviateName';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
@@ -74,7 +76,12 @@ export function CompareView({ patient, visit, state }: VisitRecording): ReactEle
           patient={patient}
           {...earlier}
         />
-        <Notice message="Each graph is scaled to its own loudest sound. Compare the murmur with the heart sounds beside it." />
+        <LabeledCard label="Reading the graphs">
+          <Text variant="caption" color="textSecondary">
+            Each graph is scaled to its own loudest sound. Compare the murmur with the heart sounds
+            beside it.
+          </Text>
+        </LabeledCard>
         <ClinicalNotes />
       </>
     );
@@ -87,7 +94,7 @@ export function CompareView({ patient, visit, state }: VisitRecording): ReactEle
       header={
         <NavigationBar
           title="Compare"
-          subtitle={joinDetails([patient.name, SITE_LABELS[recording.site]])}
+          subtitle={joinDetails([abbreviateName(patient.name), SITE_LABELS[recording.site]])}
           onBack={goBack}
         />
       }

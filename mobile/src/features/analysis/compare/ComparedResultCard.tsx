@@ -75,7 +75,6 @@ export function ComparedResultCard({
       <TracePlayer
         recording={recording}
         analysis={analysis}
-        result={result}
         label={label.toLowerCase()}
         height={traceHeights.ready}
         pageDurationSec={PAGE_DURATION_SEC}

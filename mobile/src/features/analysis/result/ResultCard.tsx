@@ -22,7 +22,7 @@ import { TracePlayer } from '../trace/TracePlayer';
 export function ResultCard({ recording, analysis, result }: GradedRecording): ReactElement {
   const { grade, murmurPresent, isGradeAdjusted, isLowConfidence } = result;
   return (
-    <Card variant="hero">
+    <Card variant="hero" style={styles.card}>
       <Text role="heading" variant="headline">
         {murmurPresent ? 'Murmur detected' : 'No murmur detected'}
       </Text>
@@ -49,7 +49,6 @@ export function ResultCard({ recording, analysis, result }: GradedRecording): Re
         <TracePlayer
           recording={recording}
           analysis={analysis}
-          result={result}
           label={`${recording.site} recording`}
           height={traceHeights.result}
         />
@@ -68,6 +67,7 @@ function describeConfidence({ confidence, modelGrade, isGradeAdjusted }: Display
 }
 
 const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginVertical: spacing.sm },
   gradeRow: {
     flexDirection: 'row',
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   scale: { marginTop: -spacing.xs, marginBottom: spacing.sm },
-  player: { paddingTop: spacing.lg },
+  player: { paddingTop: spacing.md },
 });

@@ -33,7 +33,7 @@ export function ResultNotice(visitRecording: VisitRecording): ReactElement | nul
   if (state.isUnconfirmedRetake) {
     return (
       <Notice
-        tone="accent"
+        tone="warning"
         title="Awaiting a veterinarian’s confirmation"
         message={`Until then the visit keeps the earlier, adjusted result (grade ${siteResult.result.grade}).`}
       />
@@ -42,7 +42,7 @@ export function ResultNotice(visitRecording: VisitRecording): ReactElement | nul
   if (siteResult.unconfirmedRetake !== null) {
     return (
       <Notice
-        tone="accent"
+        tone="warning"
         message="A newer result replaces this one once a veterinarian confirms it."
         action={{ label: 'View', onPress: openNewerResult }}
       />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasOverride, SITE_LABELS } from '@thrum/core/clinical';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, type ScrollViewInstance } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { Entrance } from '@/components/atoms/Entrance';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
@@ -9,6 +9,7 @@ import { ClinicalNotes } from '@/components/molecules/ClinicalNotes';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Screen } from '@/components/templates/Screen';
 import { ReviewStatus } from '@/features/visits/ReviewStatus';
+import { abbreviateName } from '@/formatting/abbreviateName';
 import { joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 import { AdjustmentCard } from '../adjust/AdjustmentCard';
@@ -29,15 +30,22 @@ export function ResultView({ patient, visit, state: storedState }: VisitRecordin
   const { goBack } = useNavigation();
   const { openVisit } = useResultNavigation(visitRecording);
   const isCurrent = result !== null && !state.isOutOfDate && !state.isSuperseded;
+  const scrollRef = useRef<ScrollViewInstance>(null);
+
+  // Actions far down the screen change what is shown at its top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [state.isOutOfDate, result?.grade, visit.status]);
 
   return (
     <Screen
       hasDisclaimer
+      scrollRef={scrollRef}
       backdrop={isCurrent && <GlowBackdrop grade={result.grade} />}
       header={
         <NavigationBar
           title="Result"
-          subtitle={joinDetails([patient.name, SITE_LABELS[recording.site]])}
+          subtitle={joinDetails([abbreviateName(patient.name), SITE_LABELS[recording.site]])}
           onBack={goBack}
           action={{ label: 'Visit', onPress: openVisit }}
         />

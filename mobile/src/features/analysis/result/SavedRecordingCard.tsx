@@ -8,6 +8,7 @@ import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { RecordingTrace } from '@/components/molecules/RecordingTrace';
 import { SpeakerHint } from '@/features/playback/SpeakerHint';
 import { usePlayback } from '@/features/playback/usePlayback';
+import { formatLength } from '@/features/recording/formatLength';
 import { joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 
@@ -25,11 +26,9 @@ export function SavedRecordingCard({ state }: { state: RecordingState }): ReactE
       <View style={styles.row}>
         <View style={styles.texts}>
           <Text variant="subtitle">{isUnreadable ? 'Unreadable' : 'Recording saved'}</Text>
+          {reason && <Text variant="caption">{UNREADABLE_REASON_LABELS[reason]}</Text>}
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
-            {joinDetails([
-              reason ? UNREADABLE_REASON_LABELS[reason] : `${Math.floor(recording.durationSec)} s`,
-              recording.inputName,
-            ])}
+            {joinDetails([formatLength(recording.durationSec), recording.inputName])}
           </Text>
         </View>
         <GradeSummary grade={null} />

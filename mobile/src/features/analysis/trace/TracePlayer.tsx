@@ -1,5 +1,5 @@
-import type { GradedRecording } from '@thrum/core/clinical';
-import { WAVEFORM_PEAK_SEC } from '@thrum/core/records';
+import { getMarkedMurmurTiming } from '@thrum/core/clinical';
+import { WAVEFORM_PEAK_SEC, type Analysis, type Recording } from '@thrum/core/records';
 import { createPeaksTrace } from '@thrum/core/waveform';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +21,9 @@ const VIEW_BOX_WIDTH = 320;
 /** How much of the stored envelope is drawn when the audio is unavailable. */
 const FALLBACK_PEAK_COUNT = Math.round(1.8 / WAVEFORM_PEAK_SEC);
 
-interface TracePlayerProps extends GradedRecording {
+interface TracePlayerProps {
+  recording: Recording;
+  analysis: Analysis;
   /** Names the recording for screen readers, such as "mitral recording". */
   label: string;
   height: number;
@@ -32,7 +34,6 @@ interface TracePlayerProps extends GradedRecording {
 export function TracePlayer({
   recording,
   analysis,
-  result,
   label,
   height,
   pageDurationSec,
@@ -46,8 +47,8 @@ export function TracePlayer({
     [height],
   );
   const { beats } = analysis;
-  const isMurmurMarked = result.murmurPresent && beats.length > 0;
-  const murmurTiming = isMurmurMarked ? (analysis.murmurTiming ?? 'systolic') : null;
+  const murmurTiming = getMarkedMurmurTiming(analysis);
+  const isMurmurMarked = murmurTiming !== null && beats.length > 0;
   const traceOptions = { size, beats, murmurTiming };
 
   function renderTrace(): ReactElement {
@@ -115,7 +116,7 @@ export function TracePlayer({
 }
 
 const styles = StyleSheet.create({
-  player: { gap: spacing.md },
+  player: { gap: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
   legendRow: {

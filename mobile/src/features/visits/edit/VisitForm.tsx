@@ -11,6 +11,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
 import { Screen } from '@/components/templates/Screen';
+import { abbreviateName } from '@/formatting/abbreviateName';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -48,7 +49,7 @@ export function VisitForm({ patient, visit }: PatientVisit): ReactElement {
       header={
         <NavigationBar
           title="Edit visit"
-          subtitle={joinDetails([patient.name, formatDate(visit.date)])}
+          subtitle={joinDetails([abbreviateName(patient.name), formatDate(visit.date)])}
           onBack={navigation.goBack}
           action={{
             label: 'Delete',
