@@ -6,7 +6,7 @@ import type { AudioAnalyzer } from './analysis/analyzerPool';
 import { analysisRoutes } from './analysis/routes';
 import { AttemptLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from './auth/AttemptLimiter';
 import { authRoutes } from './auth/routes';
-import { authenticateToken, getBearerToken } from './auth/sessions';
+import { createTokenAuthenticator, getBearerToken } from './auth/sessions';
 import { clinicRoutes } from './clinic/routes';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
@@ -90,8 +90,9 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   server.register(healthRoutes);
   server.register(authRoutes, { redirectUris });
   server.register(async (authenticated) => {
+    const authenticateToken = createTokenAuthenticator(database);
     authenticated.addHook('onRequest', async (request) => {
-      request.profile = await authenticateToken(database, getBearerToken(request));
+      request.profile = await authenticateToken(getBearerToken(request));
     });
     await authenticated.register(meRoutes);
     await authenticated.register(clinicRoutes);

@@ -65,15 +65,13 @@ function generateField(fieldNames) {
 
 /** Each push has a new id, so that it is not stale and reaches the database. */
 function generatePush(createRecord) {
-  return fc
-    .uuid()
-    .chain((id) =>
-      mutateBody({
-        changes: [
-          { id, baseRevision: 0, changeId: id, isConditional: false, record: createRecord(id) },
-        ],
-      }),
-    );
+  return fc.uuid().chain((id) =>
+    mutateBody({
+      changes: [
+        { id, baseRevision: 0, changeId: id, isConditional: false, record: createRecord(id) },
+      ],
+    }),
+  );
 }
 
 function createVisitWithOwnRecording(id) {

@@ -4,7 +4,7 @@ import { AudioInputError } from '@thrum/core/audio';
 import type { AnalysisInputs } from '@thrum/core/records';
 
 export interface AnalysisTask {
-  wavBytes: Uint8Array;
+  wavBytes: Uint8Array<ArrayBuffer>;
   inputs: AnalysisInputs;
 }
 

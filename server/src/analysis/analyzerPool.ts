@@ -8,8 +8,11 @@ import type { AnalysisTask, AnalysisTaskResult } from './analysisWorker';
 const MAX_DEFAULT_WORKER_COUNT = 2;
 
 export interface AudioAnalyzer {
-  /** Throws AudioInputError when wavBytes is not audio within the limits. */
-  analyzeAudio(wavBytes: Uint8Array, inputs: AnalysisInputs): Promise<AnalysisResponse>;
+  /** May detach the buffer of wavBytes. Throws AudioInputError for audio outside the limits. */
+  analyzeAudio(
+    wavBytes: Uint8Array<ArrayBuffer>,
+    inputs: AnalysisInputs,
+  ): Promise<AnalysisResponse>;
   /** Called when the server closes. */
   close?(): Promise<void>;
 }
@@ -22,11 +25,13 @@ export function createAnalyzerPool(
     filename: new URL('analysisWorkerEntry.js', import.meta.url).href,
     minThreads: workerCount,
     maxThreads: workerCount,
+    // Frequent minor collections free the sample buffers, which live outside the heap.
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
 
   return {
     async analyzeAudio(wavBytes, inputs) {
-      const result = await pool.run({ wavBytes, inputs });
+      const result = await pool.run({ wavBytes, inputs }, { transferList: [wavBytes.buffer] });
       if (result.status === 'invalid') throw new AudioInputError(result.code, result.message);
       return result;
     },

@@ -3,11 +3,15 @@ import { ANALYSIS_AUDIO_FIELD, analysisResponseSchema } from '@thrum/core/api';
 import { AudioInputError } from '@thrum/core/audio';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { AdmissionControl } from '../http/AdmissionControl';
 import { HttpError } from '../http/HttpError';
-import { AdmissionControl } from './AdmissionControl';
+import { getUploadByteCount } from '../http/uploads';
 import { analysisFieldsSchema } from './analysisFields';
 import type { AudioAnalyzer } from './analyzerPool';
-import { getUploadByteCount, readAnalysisRequest } from './readAnalysisRequest';
+import { readAnalysisRequest } from './readAnalysisRequest';
+
+/** About two seconds of work at 30 analyses a second. */
+const DEFAULT_MAX_PENDING_ANALYSES = 64;
 
 interface AnalysisRouteOptions {
   analyzer: AudioAnalyzer;
@@ -16,7 +20,7 @@ interface AnalysisRouteOptions {
 
 export const analysisRoutes: FastifyPluginAsyncZod<AnalysisRouteOptions> = async (
   server,
-  { analyzer, maxPendingAnalyses },
+  { analyzer, maxPendingAnalyses = DEFAULT_MAX_PENDING_ANALYSES },
 ) => {
   const admissionControl = new AdmissionControl(maxPendingAnalyses);
   server.removeAllContentTypeParsers();

@@ -4,7 +4,7 @@ import { eq, lt } from 'drizzle-orm';
 import { authorizationCodes } from '../database/accountTables';
 import type { Database } from '../database/connection';
 import { hashSecret } from './secrets';
-import { authenticateToken, createSession } from './sessions';
+import { createSession } from './sessions';
 
 /** Returns the storage adapter of the OAuth server: one public client, and no refresh tokens. */
 export function createOAuthModel(
@@ -48,10 +48,7 @@ export function createOAuthModel(
       return { accessToken, client, user };
     },
 
-    getAccessToken: async (accessToken) => ({
-      accessToken,
-      client,
-      user: await authenticateToken(database, accessToken),
-    }),
+    // Required by the type. Requests are authenticated by createTokenAuthenticator instead.
+    getAccessToken: async () => false,
   };
 }

@@ -1,5 +1,5 @@
 import { MEMBERSHIP_REVOKED_CODE, type Profile } from '@thrum/core/api';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { clinics, memberships, sessions, users } from '../database/accountTables';
 import type { Database } from '../database/connection';
@@ -41,26 +41,31 @@ export async function createSession(
   await database.insert(sessions).values({ tokenHash: hashSecret(token), userId, expiresAt });
 }
 
-/** Returns the profile that token belongs to, and extends the session at most once a day. */
-export async function authenticateToken(database: Database, token: string): Promise<Profile> {
-  const matchesToken = eq(sessions.tokenHash, hashSecret(token));
-  const [row] = await database
+/** Returns a function that maps a token to its profile, and extends the session at most once a day. */
+export function createTokenAuthenticator(database: Database): (token: string) => Promise<Profile> {
+  const sessionQuery = database
     .select()
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(memberships, eq(memberships.userId, users.id))
     .leftJoin(clinics, eq(clinics.id, memberships.clinicId))
-    .where(matchesToken);
-  if (row === undefined) throw createSessionExpiredError();
-  if (row.sessions.isMembershipRevoked) throw createMembershipRevokedError();
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session');
 
-  const remainingMs = row.sessions.expiresAt.getTime() - Date.now();
-  if (remainingMs <= 0) throw createSessionExpiredError();
-  if (remainingMs < SESSION_IDLE_TIMEOUT_MS - DAY_MS) {
-    const expiresAt = new Date(Date.now() + SESSION_IDLE_TIMEOUT_MS);
-    await database.update(sessions).set({ expiresAt }).where(matchesToken);
-  }
-  return buildProfile(row);
+  return async (token) => {
+    const tokenHash = hashSecret(token);
+    const [row] = await sessionQuery.execute({ tokenHash });
+    if (row === undefined) throw createSessionExpiredError();
+    if (row.sessions.isMembershipRevoked) throw createMembershipRevokedError();
+
+    const remainingMs = row.sessions.expiresAt.getTime() - Date.now();
+    if (remainingMs <= 0) throw createSessionExpiredError();
+    if (remainingMs < SESSION_IDLE_TIMEOUT_MS - DAY_MS) {
+      const expiresAt = new Date(Date.now() + SESSION_IDLE_TIMEOUT_MS);
+      await database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
+    }
+    return buildProfile(row);
+  };
 }
 
 export async function deleteSession(database: Database, token: string): Promise<void> {

@@ -57,7 +57,7 @@ export async function saveAudio(
   database: Queryable,
   clinicId: string,
   recordingId: string,
-  audio: Buffer,
+  audio: Uint8Array,
 ): Promise<void> {
   const [row] = await database
     .update(recordings)

@@ -85,6 +85,16 @@ describe('a push', () => {
     expect(await pullRecords()).toEqual([patient]);
   });
 
+  it('refuses with 413 to load more than 32 MiB of stored records', async () => {
+    await vet.pushRecord('patients', patient);
+    await server.database.runQuery(
+      "update patients set record = to_json(repeat('x', 32 * 1024 * 1024)) where clinic_id = $1",
+      [vet.user.clinicId],
+    );
+
+    expect((await vet.sendRequest('PUT', '/patients', { changes: [deletion] })).status).toBe(413);
+  });
+
   it('refuses 501 changes with 422', async () => {
     expect(
       (await vet.sendRequest('PUT', '/patients', { changes: createChanges(501) })).status,

@@ -13,7 +13,7 @@ import { runClinicTransaction } from '../clinic/clinicLock';
 import type { Queryable } from '../database/connection';
 import { requireMember } from '../me/profile';
 import { parseChanges, type ParsedChange } from './parseChanges';
-import { pullPageJson, type SyncTable } from './syncQueries';
+import { assertLoadableSize, pullPageJson, type SyncTable } from './syncQueries';
 
 interface SyncResource<TInput, TRecord> {
   name: string;
@@ -76,10 +76,11 @@ export function createSyncRoutes<TInput extends { id: string }, TRecord>(
       async ({ profile, body }) => {
         const caller = requireMember(profile);
         const changes = parseChanges(body.changes, inputSchema);
-        const results = await runClinicTransaction(server.database, caller, (transaction, user) =>
-          pushChanges(transaction, user, changes),
-        );
-        return { results };
+        const ids = changes.map((change) => change.id);
+        return runClinicTransaction(server.database, caller, async (transaction, user) => {
+          await assertLoadableSize(transaction, table, user.clinicId, ids);
+          return { results: await pushChanges(transaction, user, changes) };
+        });
       },
     );
   };

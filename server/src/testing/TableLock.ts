@@ -3,14 +3,19 @@ import { Client } from 'pg';
 
 const POLL_INTERVAL_MS = 10;
 
-/** Blocks writes to a table, so that a test can interrupt a request inside its transaction. */
+/** Locks a table, so that a test can interrupt a request during a query. */
 export class TableLock {
   private constructor(private readonly client: Client) {}
 
-  static async acquire(databaseUrl: string, tableName: string): Promise<TableLock> {
+  /** The share mode blocks writes; access exclusive blocks reads too. */
+  static async acquire(
+    databaseUrl: string,
+    tableName: string,
+    mode: 'share' | 'access exclusive' = 'share',
+  ): Promise<TableLock> {
     const client = new Client(databaseUrl);
     await client.connect();
-    await client.query(`begin; lock table ${client.escapeIdentifier(tableName)} in share mode`);
+    await client.query(`begin; lock table ${client.escapeIdentifier(tableName)} in ${mode} mode`);
     return new TableLock(client);
   }
 

@@ -69,7 +69,7 @@ const newPasswordField: FormField = {
 export const signInForm = {
   path: 'authorize',
   title: 'Sign in',
-  subtitle: 'Use your own account, even on a shared phone.',
+  subtitle: 'On a shared phone, use your own account.',
   fields: [emailField, passwordField],
   schema: z.object({ email: emailSchema, password: passwordSchema.min(1, 'Enter your password') }),
   submitLabel: 'Sign in',

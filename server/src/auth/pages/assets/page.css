@@ -18,6 +18,7 @@ body {
     0.9375rem/1.35 system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 header {

@@ -13,7 +13,7 @@
   --warning-text: #8a5a00;
   --danger: #d32b21;
   --danger-tint: #d32b211a;
-  --danger-text: #b3231b;
+  --danger-text: #b42018;
 }
 
 @media (prefers-color-scheme: dark) {

@@ -1,15 +1,14 @@
 import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
-import { HttpError } from '../http/HttpError';
+import { HttpError } from './HttpError';
 
-const DEFAULT_MAX_PENDING_COUNT = 64;
 const MAX_PENDING_BYTES = 3 * MAX_UPLOAD_BYTES;
 
-/** Bounds the number and the total size of the analyses that are uploading, queued or running. */
+/** Bounds the number and the total size of the uploads that are held in memory. */
 export class AdmissionControl {
   private pendingCount = 0;
   private pendingBytes = 0;
 
-  constructor(private readonly maxPendingCount = DEFAULT_MAX_PENDING_COUNT) {}
+  constructor(private readonly maxPendingCount: number) {}
 
   /** Runs task, or throws 503 without running it when byteCount more would exceed a bound. */
   async runTask<TResult>(byteCount: number, task: () => Promise<TResult>): Promise<TResult> {
