@@ -42,8 +42,7 @@ export class History {
   /** Recordings that a user was asked to keep or discard. */
   readonly orphanedRecordingIds = new Set<string>();
   readonly uploadedRecordingIds = new Set<string>();
-  /** The JSON of every record that the server accepted. */
-  acceptedJson = '';
+  private readonly acceptedChanges: SyncChange<unknown>[] = [];
 
   recordResponse({ config, data }: AxiosResponse<PushResponse<unknown>>): void {
     if (config.method !== 'put') return;
@@ -54,7 +53,13 @@ export class History {
     }
     const { changes } = JSON.parse(String(config.data)) as { changes: SyncChange<unknown>[] };
     const accepted = changes.filter((_change, index) => data.results[index].outcome === 'accepted');
-    this.acceptedJson += JSON.stringify(accepted);
+    this.acceptedChanges.push(...accepted);
+  }
+
+  wasNoteAccepted(recordId: string, line: string): boolean {
+    return this.acceptedChanges.some(
+      ({ id, record }) => id === recordId && JSON.stringify(record).includes(line),
+    );
   }
 
   isDeleted(id: string): boolean {

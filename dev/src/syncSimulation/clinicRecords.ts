@@ -1,5 +1,6 @@
 import type { Patient, Visit } from '@thrum/core/records';
 import type { ApiClient } from '@thrum/server/testing';
+import * as schema from '@/services/database/schema';
 import type { TestPhone } from '../testing/TestPhone';
 
 /** Both lists are ordered by id. */
@@ -13,8 +14,8 @@ function sortById<TRecord extends { id: string }>(records: TRecord[]): TRecord[]
 }
 
 export async function readPhoneRecords(phone: TestPhone): Promise<ClinicRecords> {
-  const query = { searchText: '', needsReviewOnly: false, offset: 0, limit: 500 };
-  const patients = (await phone.patients.listPatients(query)).rows.map(({ patient }) => patient);
+  const rows = await phone.database.connection.read((orm) => orm.select().from(schema.patients));
+  const patients = rows.map(({ record }) => record);
   const visits = await Promise.all(patients.map(({ id }) => phone.visits.listVisits(id)));
   return { patients: sortById(patients), visits: sortById(visits.flat()) };
 }

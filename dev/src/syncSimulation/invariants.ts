@@ -68,7 +68,7 @@ export function assertNotesOccurOnce({ patients, visits }: ClinicRecords, histor
   for (const { line, recordId, patientId } of history.notes) {
     if (history.isDeleted(recordId) || history.isDeleted(patientId)) continue;
     const isVisitRemoved = history.emptiedVisitIds.has(recordId) && !notesById.has(recordId);
-    if (isVisitRemoved && !history.acceptedJson.includes(line)) continue;
+    if (isVisitRemoved && !history.wasNoteAccepted(recordId, line)) continue;
 
     const occurrenceCount = (notesById.get(recordId) ?? '').split(line).length - 1;
     assert.equal(occurrenceCount, 1, `"${line}" occurs ${occurrenceCount} times in ${recordId}`);

@@ -18,6 +18,7 @@ const STEP_COUNT = 100;
 const START_TIME_MS = Date.parse('2027-01-08T09:00:00Z');
 const DAY_MS = 86_400_000;
 const CLOCK_OFFSETS_MS = [0, DAY_MS, -DAY_MS];
+const OFFLINE_PROBABILITY = 0.35;
 const LOST_PUSH_RESPONSE_PROBABILITY = 0.2;
 const LOST_PULL_RESPONSE_PROBABILITY = 0.03;
 const IN_FLIGHT_EDIT_PROBABILITY = 0.08;
@@ -75,7 +76,7 @@ async function synchronizePhone(context: ActionContext): Promise<void> {
 const STEPS: [number, (context: ActionContext) => Promise<void> | void][] = [
   [28, performUserAction],
   [18, synchronizePhone],
-  [3, ({ phone, random }) => phone.network.setAirplaneMode(random.getBoolean(0.35))],
+  [3, ({ phone, random }) => phone.network.setAirplaneMode(random.getBoolean(OFFLINE_PROBABILITY))],
   [1, ({ phone }) => phone.restart()],
 ];
 

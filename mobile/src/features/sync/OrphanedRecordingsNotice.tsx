@@ -18,7 +18,7 @@ export function OrphanedRecordingsNotice({
   const { sync } = useAccount();
   const showToast = useToast();
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
-  const { patientId, patientName, recordingCount } = recordings;
+  const { patientId, recordingCount } = recordings;
   const countLabel = formatCount(recordingCount, 'recording');
 
   async function keepRecordings(): Promise<void> {
@@ -42,7 +42,7 @@ export function OrphanedRecordingsNotice({
       {isDiscardDialogOpen && (
         <DiscardDialog
           title={`Discard ${countLabel}?`}
-          message={`This phone has the only copy of this audio of ${patientName}.`}
+          message="This phone has the only copy."
           onDiscard={() => sync.discardOrphanedRecordings(patientId)}
           onClose={() => setIsDiscardDialogOpen(false)}
         />

@@ -16,6 +16,7 @@ const MIGRATIONS = [
     name_and_owner TEXT NOT NULL,
     record TEXT NOT NULL
   );
+  CREATE INDEX patients_for_list ON patients (id, created_at_ms, search_text);
 
   CREATE TABLE visits (
     id TEXT PRIMARY KEY NOT NULL,
@@ -27,6 +28,7 @@ const MIGRATIONS = [
     record TEXT NOT NULL
   );
   CREATE INDEX visits_by_patient ON visits (patient_id, date_ms, id, status);
+  CREATE INDEX visits_by_status ON visits (status, patient_id);
 
   CREATE TABLE audio_files (
     recording_id TEXT PRIMARY KEY NOT NULL,

@@ -27,8 +27,9 @@ async function readNotes(phone) {
 
 describe('after a lost response and a restart', () => {
   async function loseResponse(phone) {
-    phone.onResponse = vi.fn().mockImplementationOnce(throwNetworkError);
+    phone.onResponse = ({ config }) => config.method === 'put' && throwNetworkError();
     await phone.sync.synchronize();
+    phone.onResponse = vi.fn();
     await phone.restart();
   }
 
@@ -139,7 +140,9 @@ describe('a rejected visit', () => {
   });
 
   it('is accepted on retry once the cause is gone', async () => {
-    await server.database.runQuery(`update users set role = 'vet' where id = $1`, [nurse.user.id]);
+    await server.database.runQuery(`update memberships set role = 'vet' where user_id = $1`, [
+      nurse.user.id,
+    ]);
 
     await nurse.sync.retryRejectedChanges();
 

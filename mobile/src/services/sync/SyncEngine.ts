@@ -149,11 +149,11 @@ export class SyncEngine {
     if (this.abortController.signal.aborted) return;
     this.updateStatus({ isSyncing: true });
     try {
+      await this.refreshMembers();
       do {
         // Pushing first leaves no unanswered push when a pull skips the rows with queued changes.
         await pushChanges(this.context, patientResource);
         await pushChanges(this.context, visitResource);
-        await this.refreshMembers();
         await pullChanges(this.context, () =>
           this.updateStatus({ isRestoring: true, failure: null }),
         );
@@ -166,9 +166,10 @@ export class SyncEngine {
     this.updateStatus({ isSyncing: false, isRestoring: false });
   }
 
+  /** As the first request of a run, it keeps the default timeout to detect a dead network early. */
   private async refreshMembers(): Promise<void> {
-    const { database, http, requestConfig } = this.context;
-    await database.repositories.members.replaceMembers(await fetchMembers(http, requestConfig));
+    const members = await fetchMembers(this.options.http, { signal: this.abortController.signal });
+    await this.options.database.repositories.members.replaceMembers(members);
   }
 
   private async updateQueue(work: (transaction: Transaction) => Promise<unknown>): Promise<void> {
@@ -186,7 +187,10 @@ export class SyncEngine {
 
   private async reportFailure(error: unknown): Promise<void> {
     if (this.abortController.signal.aborted) return;
-    this.updateStatus({ failure: await classifyFailure(error, this.options.network) });
+    const failure = await classifyFailure(error, this.options.network);
+    // Only the message is logged: an axios error holds the token and the request body.
+    if (failure === 'unexpected') console.warn(`sync failed: ${String(error)}`);
+    this.updateStatus({ failure });
   }
 
   private updateStatus(changedFields: Partial<SyncStatus>): void {

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, exists, max, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, max, sql, type SQL } from 'drizzle-orm';
 import type { Orm } from '../Connection';
 import type { PatientCounts, PatientListPage, PatientListQuery } from '../Repositories';
 import { patients, visits } from '../schema';
@@ -6,15 +6,17 @@ import { normalizeSearchText } from '../searchText';
 
 const isPatientVisit = eq(visits.patientId, patients.id);
 
-function matchSearchText(searchText: string): SQL {
-  const words = JSON.stringify(normalizeSearchText(searchText).split(' '));
+function matchSearchText(searchText: string): SQL | undefined {
+  const normalizedText = normalizeSearchText(searchText);
+  if (normalizedText === '') return undefined;
+  const words = JSON.stringify(normalizedText.split(' '));
   return sql`NOT EXISTS (
     SELECT 1 FROM json_each(${words}) WHERE instr(${patients.searchText}, value) = 0)`;
 }
 
 function matchNeedsReview(orm: Orm): SQL {
   const isAnalyzed = eq(visits.status, 'analyzed');
-  return exists(orm.select({ id: visits.id }).from(visits).where(and(isPatientVisit, isAnalyzed)));
+  return inArray(patients.id, orm.select({ id: visits.patientId }).from(visits).where(isAnalyzed));
 }
 
 export async function listPatients(orm: Orm, query: PatientListQuery): Promise<PatientListPage> {
@@ -47,7 +49,7 @@ export async function listPatients(orm: Orm, query: PatientListQuery): Promise<P
       needsReview: matchNeedsReview(orm).mapWith(Boolean),
     })
     .from(patients)
-    .where(sql`${patients.id} IN ${pageIds}`)
+    .where(inArray(patients.id, pageIds))
     .orderBy(...order);
 
   return {
