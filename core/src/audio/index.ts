@@ -2,7 +2,6 @@ export { AudioInputError } from './AudioInputError';
 export { computeSpectrogram, SPECTROGRAM_MAX_HZ, type Spectrogram } from './computeSpectrogram';
 export { extractWaveformPeaks, findTypicalExcerpt } from './extractWaveformPeaks';
 export { filterRecording, type AudioSettings } from './filterRecording';
-export { applyGain } from './gain';
 export { LiveProcessor } from './LiveProcessor';
 export { cancelNoise } from './noise/cancelNoise';
 export { renderPlaybackWav } from './renderPlaybackWav';

@@ -6,8 +6,8 @@ import { createRhythm, type SyntheticBeat } from './rhythm';
 
 export const DEFAULT_HEART_RATE_BPM = 110;
 
-const S1_CYCLE_COUNT = 5;
-const S2_CYCLE_COUNT = 5.5;
+const S1_CYCLE_COUNT = 6;
+const S2_CYCLE_COUNT = 7;
 /** The murmur fades in under the end of S1 and out under the start of S2. */
 const MURMUR_FADE_SEC = 0.025;
 
@@ -58,7 +58,7 @@ export class HeartbeatSynthesizer {
     if (timeSec <= startSec || timeSec >= endSec) return 0;
     const progress = ((timeSec - startSec) / (endSec - startSec)) ** 0.8;
     const tone = Math.sin(2 * Math.PI * cycleCount * progress);
-    return Math.sin(Math.PI * progress) ** 4 * (0.7 * tone + 0.6 * this.noise.valve());
+    return Math.sin(Math.PI * progress) ** 4 * (0.8 * tone + 0.55 * this.noise.valve());
   }
 
   private generateMurmur(timeSec: number, startSec: number, endSec: number): number {

@@ -18,10 +18,10 @@ export interface SoundLevels {
 
 /** S2 weakens as the regurgitation worsens. */
 export const PRESET_LEVELS: Record<HeartbeatPreset, SoundLevels> = {
-  normal: { s1: 0.065, s2: 0.048, murmur: 0, background: 0.002 },
-  soft: { s1: 0.065, s2: 0.048, murmur: 0.009, background: 0.002 },
-  moderate: { s1: 0.062, s2: 0.046, murmur: 0.03, background: 0.002 },
-  loud: { s1: 0.04, s2: 0.024, murmur: 0.062, background: 0.002 },
+  normal: { s1: 0.065, s2: 0.048, murmur: 0, background: 0.004 },
+  soft: { s1: 0.065, s2: 0.048, murmur: 0.009, background: 0.004 },
+  moderate: { s1: 0.062, s2: 0.046, murmur: 0.03, background: 0.004 },
+  loud: { s1: 0.04, s2: 0.024, murmur: 0.062, background: 0.004 },
   noise: { s1: 0, s2: 0, murmur: 0, background: 0.025 },
   silence: { s1: 0, s2: 0, murmur: 0, background: 0 },
 };

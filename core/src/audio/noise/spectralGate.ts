@@ -4,10 +4,10 @@ import { createBlockProcessor } from './blockProcessor';
 import { NoiseFloorTracker } from './NoiseFloorTracker';
 
 const FRAME_SEC = 0.032;
-/** First FFT bin of each band; a bin is about 31 Hz wide. */
-const BAND_START_BINS = [0, 3, 6, 9, 12, 16, 20, 26, 34, 46];
+/** First FFT bin of each band; a bin is about 31 Hz wide. Wide bands have steadier noise power. */
+const BAND_START_BINS = [0, 3, 9, 15, 22, 32, 46];
 /** Band power, as a multiple of its floor, up to which the band is treated as noise. */
-const THRESHOLD_RATIO = 4.4;
+const THRESHOLD_RATIO = 2.85;
 /** Rumble falls into one or two bins of the lowest band, so that band's power varies more. */
 const LOWEST_BAND_THRESHOLD_RATIO = 13;
 const MIN_BAND_GAIN = 0.12;

@@ -14,7 +14,7 @@ import { findLoudestChannel, readChannel } from './decodeWav';
 import { readWavHeader, type WavHeader } from './readWavHeader';
 
 /** Audio converted between two onProgress calls. */
-const STEP_SEC = 0.5;
+const STEP_SEC = 0.25;
 /** Share of the progress range that resampling takes; the rest is level adjustment. */
 const RESAMPLING_PROGRESS_SHARE = 0.97;
 /** The peak is moved into this range, where 16-bit storage neither clips nor quantizes coarsely. */
