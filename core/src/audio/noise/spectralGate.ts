@@ -7,10 +7,10 @@ const FRAME_SEC = 0.032;
 /** First FFT bin of each band; a bin is about 31 Hz wide. Wide bands have steadier noise power. */
 const BAND_START_BINS = [0, 3, 9, 15, 22, 32, 46];
 /** Band power, as a multiple of its floor, up to which the band is treated as noise. */
-const THRESHOLD_RATIO = 2.85;
+const THRESHOLD_RATIO = 3;
 /** Rumble falls into one or two bins of the lowest band, so that band's power varies more. */
 const LOWEST_BAND_THRESHOLD_RATIO = 13;
-const MIN_BAND_GAIN = 0.12;
+const MIN_BAND_GAIN = 0.1;
 
 interface Band {
   startBin: number;
@@ -60,7 +60,7 @@ function convertToHartley(spectrum: Float64Array, coefficients: Float64Array): v
 
 function taperEdges(frame: Float64Array, taper: readonly number[]): void {
   const lastIndex = frame.length - 1;
-  for (let index = 0; index < taper.length; index++) {
+  for (let index = taper.length - 1; index >= 0; index--) {
     const weight = taper[index];
     frame[index] *= weight;
     frame[lastIndex - index] *= weight;
