@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { encodeWav } from '@thrum/core/audio';
 import { clearReview, getAnalysisInputs } from '@thrum/core/clinical';
 import {
@@ -50,9 +50,17 @@ export async function renderVisitScreens(
     ],
     ...options,
   });
+  // Expo's URL.createObjectURL needs a native module.
+  jest.spyOn(app.files, 'getUri').mockImplementation(async (path) => `file:///${path}`);
   return { ...app, readVisit: () => app.repositories.visits.getVisit('visit-1') };
 }
 
 export async function pressControl(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function pressMarkReviewed() {
+  const button = await screen.findByRole('button', { name: 'Mark reviewed' });
+  await waitFor(() => expect(button.parent).toHaveStyle({ pointerEvents: 'auto' }));
+  await fireEvent.press(button);
 }

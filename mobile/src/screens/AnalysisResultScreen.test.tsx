@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createRecordingFixture, createUngradedAnalysisFixture } from '@thrum/core/testing';
+import { Connection } from '@/services/database/Connection';
+import { StorageFullError } from '@/services/database/errors';
 import { DONE_RESPONSE } from '../../../dev/src/server/analysisStandIn';
 import {
   createCurrentAnalysis,
   pressControl,
+  pressMarkReviewed,
   renderVisitScreens,
   STAFF_USER,
 } from '../../test/visitScreens';
@@ -156,7 +159,7 @@ describe('decisions of a vet', () => {
       ],
     });
 
-    await pressControl('Mark reviewed');
+    await pressMarkReviewed();
     expect(await screen.findByText('Aortic')).toBeOnTheScreen();
     await pressControl('Confirm review');
 
@@ -197,6 +200,21 @@ describe('a recording without a grade', () => {
     await pressControl('Retry');
 
     expect(await screen.findByText('82% confidence')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the disk is too full to store the response', async () => {
+    const { services } = await renderResult({ analyses: [] });
+    services.server.onPost('/analysis').replyOnce(() => {
+      jest.spyOn(Connection.prototype, 'write').mockRejectedValueOnce(new StorageFullError(null));
+      return [200, DONE_RESPONSE];
+    });
+    services.server.onPost('/analysis').reply(200, DONE_RESPONSE);
+
+    await pressControl('Analyze');
+    await screen.findByText(/storage is full/);
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Murmur detected')).toBeOnTheScreen();
   });
 
   it('is retried from Patients', async () => {

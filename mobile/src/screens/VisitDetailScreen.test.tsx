@@ -4,6 +4,7 @@ import { DONE_RESPONSE } from '../../../dev/src/server/analysisStandIn';
 import {
   createCurrentAnalysis,
   pressControl,
+  pressMarkReviewed,
   renderVisitScreens,
   REVIEW_FIELDS,
   STAFF_USER,
@@ -52,7 +53,7 @@ describe('VisitDetailScreen', () => {
   it('lets a vet mark the visit reviewed', async () => {
     const { readVisit } = await renderVisit();
 
-    await pressControl('Mark reviewed');
+    await pressMarkReviewed();
 
     await screen.findByText('Reviewed by Dr Anna Lee');
     expect((await readVisit()).status).toBe('reviewed');

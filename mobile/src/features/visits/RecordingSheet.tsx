@@ -1,5 +1,6 @@
 import { SITE_LABELS, THRILL_LABELS } from '@thrum/core/clinical';
 import { precordialThrillSchema, SITES, type Recording } from '@thrum/core/records';
+import { isEmptyVisit } from '@thrum/core/sync';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ListCard } from '@/components/molecules/ListCard';
@@ -58,12 +59,16 @@ export function RecordingSheet({
   }
 
   if (isConfirmingDeletion) {
+    const recordings = visit.recordings.filter(({ id }) => id !== recording.id);
+    const deletedContent = isEmptyVisit({ ...visit, recordings })
+      ? 'its audio, its result and this visit'
+      : 'its audio and result';
     return (
       <ConfirmDialog
         isOpen
         isDestructive
         title={`Delete the ${recording.site} recording?`}
-        message="This permanently removes its audio and result from every phone in your clinic."
+        message={`This permanently removes ${deletedContent}, for everyone at your clinic.`}
         confirmLabel="Delete"
         onConfirm={confirmDeletion}
         onCancel={() => setIsConfirmingDeletion(false)}

@@ -10,6 +10,7 @@ import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { useAnalysisActions } from '@/features/analysis/useAnalysisActions';
 import { useUser } from '@/features/session/sessionContext';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { MarkReviewedButton } from './MarkReviewedButton';
 import { useMarkReviewed } from './useMarkReviewed';
 import type { PatientVisit } from './VisitLoader';
 
@@ -63,7 +64,7 @@ export function VisitActions({ patient, visit }: PatientVisit): ReactElement {
           {canAnalyze && <Button variant="secondary" {...analyzeProps} />}
           <Button variant="secondary" {...reportProps} />
         </ButtonRow>
-        <Button label="Mark reviewed" icon="checkmark" onPress={markReviewed} />
+        <MarkReviewedButton onPress={markReviewed} />
       </>
     );
   }

@@ -26,8 +26,12 @@ export function VisitResultSummary({ patient, visit }: PatientVisit): ReactEleme
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
-        {isOutOfDate ? (
-          <IconTile name="refresh-outline" tone="warning" size={48} />
+        {grade === null ? (
+          <IconTile
+            name={isOutOfDate ? 'refresh-outline' : 'pulse-outline'}
+            tone={isOutOfDate ? 'warning' : 'neutral'}
+            size={48}
+          />
         ) : (
           <GradeNumber grade={grade} size="display" />
         )}

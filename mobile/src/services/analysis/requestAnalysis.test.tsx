@@ -1,10 +1,11 @@
 import { createAnalysisInputsFixture, createRecordingFixture } from '@thrum/core/testing';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { ExpoFileStore } from '../files/ExpoFileStore';
-import { createHttpClient } from '../http/createHttpClient';
 import { requestAnalysis } from './requestAnalysis';
 
+// axios reads the global FormData when it loads.
 globalThis.FormData = NativeFormData;
+const { createHttpClient } = jest.requireActual('../http/createHttpClient');
 
 async function captureRequest() {
   const http = createHttpClient('https://thrum.test', 'token');

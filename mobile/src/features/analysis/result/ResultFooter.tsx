@@ -1,8 +1,8 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
-import type { ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { useUser } from '@/features/session/sessionContext';
+import { MarkReviewedButton } from '@/features/visits/MarkReviewedButton';
 import { ReviewSheet } from '@/features/visits/ReviewSheet';
 import { useMarkReviewed } from '@/features/visits/useMarkReviewed';
 import { useSaveFeedback } from '@/features/visits/useSaveFeedback';
@@ -13,7 +13,10 @@ import { useAnalysisActions } from '../useAnalysisActions';
 import { selectResultActions, type ResultAction } from './selectResultActions';
 import { useResultNavigation } from './useResultNavigation';
 
-type ButtonPropsByAction = Record<Exclude<ResultAction, 'adjust'>, ComponentProps<typeof Button>>;
+type ButtonPropsByAction = Record<
+  Exclude<ResultAction, 'adjust' | 'markReviewed'>,
+  ComponentProps<typeof Button>
+>;
 
 export function ResultFooter(visitRecording: VisitRecording): ReactElement {
   const { patient, visit, state } = visitRecording;
@@ -43,11 +46,6 @@ export function ResultFooter(visitRecording: VisitRecording): ReactElement {
       onPress: () =>
         analysis && save(confirmRetake({ visitId, analysisId: analysis.id, vetId: user.id })),
     },
-    markReviewed: {
-      label: 'Mark reviewed',
-      icon: 'checkmark',
-      onPress: isWholeVisitShown ? markReviewed : () => setIsReviewSheetOpen(true),
-    },
     createReport: {
       label: 'Create report',
       icon: 'document-text-outline',
@@ -60,6 +58,13 @@ export function ResultFooter(visitRecording: VisitRecording): ReactElement {
   };
 
   function renderButton(action: ResultAction): ReactNode {
+    if (action === 'markReviewed') {
+      return (
+        <MarkReviewedButton
+          onPress={isWholeVisitShown ? markReviewed : () => setIsReviewSheetOpen(true)}
+        />
+      );
+    }
     if (action === 'adjust') {
       return (
         analysis && (

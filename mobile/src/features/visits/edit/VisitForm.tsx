@@ -84,7 +84,7 @@ export function VisitForm({ patient, visit }: PatientVisit): ReactElement {
         suffix="kg"
         inputMode="decimal"
       />
-      <Field label="Heart failure" hint="Stages C and D come from this answer, not from the sound.">
+      <Field label="Heart failure" hint="Stages C and D depend on this answer.">
         <Controller
           control={control}
           name="heartFailure"
