@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 export interface Theme {
@@ -9,7 +10,16 @@ export interface Theme {
 export const lightTheme: Theme = { colors: lightColors, isDark: false };
 export const darkTheme: Theme = { colors: darkColors, isDark: true };
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
 /** Returns the theme for the system colour scheme. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useSyncExternalStore(subscribeToAppearance, getTheme);
 }

@@ -1,4 +1,4 @@
-import { getDisplayedResult } from '@thrum/core/clinical';
+import { getMarkedMurmurTiming } from '@thrum/core/clinical';
 import type { Analysis, Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { PeaksTrace, type TraceAppearance } from '../atoms/PeaksTrace';
@@ -15,14 +15,13 @@ export function RecordingTrace({
   analysis,
   ...appearance
 }: RecordingTraceProps): ReactElement {
-  const hasMurmur = !!analysis && getDisplayedResult(analysis)?.murmurPresent === true;
   return (
     <PeaksTrace
       {...appearance}
       waveformPeaks={recording.waveformPeaks}
       waveformStartSec={recording.waveformStartSec}
       beats={analysis?.beats}
-      murmurTiming={hasMurmur ? (analysis.murmurTiming ?? 'systolic') : null}
+      murmurTiming={analysis ? getMarkedMurmurTiming(analysis) : null}
     />
   );
 }

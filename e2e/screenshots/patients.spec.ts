@@ -1,0 +1,149 @@
+import { expect, test } from '../support/fixtures';
+import { seedClinicRecords, seedPatient, seedVisit } from '../support/seedRecords';
+import { selectOption } from '../support/visitSteps';
+
+test('adding a patient', async ({ phone, vet }) => {
+  await phone.launchApp(vet);
+  await expect(phone.getText('No patients yet')).toBeVisible();
+  await phone.captureScreenshots('patients-empty');
+
+  await phone.tapButton('Add patient');
+  await phone.fillField('Breed', 'spa');
+  await phone.tapButton('Estimate age instead');
+  await phone.tapButton('Save patient');
+  await phone.captureScreenshots('patient-form-errors');
+
+  await phone.fillField('Name', 'Rex');
+  await phone.tapButton('Cavalier King Charles Spaniel');
+  await selectOption(phone, 'Male');
+  await phone.page.getByRole('switch').click();
+  await phone.fillField('Weight', '9.0');
+  await phone.fillField('Owner label', 'Patel');
+  await phone.tapButton('Enter date of birth instead');
+  await phone.tapButton(/^Date of birth/);
+  await phone.fillField('Date', '2017-03-14');
+  await phone.captureScreenshots('patient-form-date');
+  await phone.tapButton('Done');
+  await phone.captureScreenshots('patient-form');
+
+  await phone.tapButton('Back');
+  await phone.captureScreenshots('patient-form-unsaved');
+  await phone.tapButton('Keep editing');
+  await phone.tapButton('Save patient');
+  await expect(phone.getText('No visits yet')).toBeVisible();
+  await phone.captureScreenshots('patient-detail-empty');
+
+  await phone.tapButton('Back');
+  await selectOption(phone, 'Needs review');
+  await phone.captureScreenshots('patients-nothing-to-review');
+
+  await phone.tapButton('Add patient');
+  await phone.fillField('Name', 'Rex');
+  await phone.fillField('Weight', '9');
+  await phone.fillField('Owner label', 'Patel');
+  await phone.tapButton('Save patient');
+  await expect(phone.getButton('Save anyway')).toBeVisible();
+  await phone.captureScreenshots('patient-form-duplicate');
+});
+
+test('patients of a clinic', async ({ phone, vet }) => {
+  await seedClinicRecords(vet);
+  await phone.launchApp(vet);
+  await expect(phone.getButton(/^Rex,.*Grade/)).toBeVisible();
+  await phone.captureScreenshots('patients');
+
+  await phone.page.getByRole('searchbox').fill('Saluki');
+  await expect(phone.getText('No matching dogs')).toBeVisible();
+  await phone.captureScreenshots('patients-no-match');
+  await phone.tapButton('Clear search');
+
+  await phone.tapButton(/^Rex,/);
+  await expect(phone.getButton('New visit')).toBeVisible();
+  await phone.captureScreenshots('patient-detail');
+
+  await phone.tapButton('Edit');
+  await phone.tapButton('Delete');
+  await phone.captureScreenshots('patient-delete');
+});
+
+test('a patient with long text and many visits', async ({ phone, vet }) => {
+  const patient = await seedPatient(vet, {
+    name: 'Sir Reginald Fluffington of Wimbledon IV',
+    breed: 'Nova Scotia Duck Tolling Retriever cross',
+    ownerLabel: 'Featherstonehaugh-Cholmondeley household',
+    sex: 'f',
+    birthDate: null,
+    estAgeYears: 11,
+    weightKg: 21.25,
+    notes: 'Nervous on the table; examine on the floor with the owner present. '.repeat(4),
+  });
+  for (let index = 0; index < 14; index += 1) {
+    await seedVisit(vet, patient, {
+      date: new Date(Date.UTC(2022, 3 * index, 20)).toISOString(),
+      weightKg: 18 + index / 4,
+      recordings: [
+        {
+          site: 'mitral',
+          preset: index < 6 ? 'soft' : 'loud',
+          durationSec: 6,
+          isAnalyzed: index !== 12,
+        },
+      ],
+    });
+  }
+  await seedVisit(vet, await seedPatient(vet), {
+    recordings: [{ site: 'mitral', preset: 'normal' }],
+  });
+  await seedPatient(vet, { name: 'Bo', breed: '', birthDate: null, ownerLabel: '' });
+  await phone.launchApp(vet);
+  await expect(phone.getButton(/^Sir Reginald.*Grade/)).toBeVisible();
+  await phone.setControl('Airplane mode', 'on');
+  await phone.captureScreenshots('patients-long-names-offline');
+
+  await phone.tapButton(/^Rex,/);
+  await phone.captureScreenshots('patient-detail-one-visit');
+  await phone.tapButton('Back');
+
+  await phone.tapButton(/^Sir Reginald/);
+  await phone.captureScreenshots('patient-detail-long-names');
+  await phone.getButton('Show earlier visits').scrollIntoViewIfNeeded();
+  await phone.captureScreenshots('patient-detail-many-visits');
+});
+
+test('a failing or blocked database', async ({ phone, vet }) => {
+  const setDatabaseFault = (fault) =>
+    phone.page.evaluate((value) => sessionStorage.setItem('databaseFault', value), fault);
+  await seedPatient(vet);
+  await seedPatient(vet, { name: 'Bella' });
+  await phone.launchApp();
+  await phone.page.evaluate(() => {
+    const { databases } = window.thrum.services;
+    const { openDatabase } = databases;
+    databases.openDatabase = async (userId) => {
+      const driver = await openDatabase(userId);
+      const executeStatement = (sql, parameters) => {
+        const fault = /^select/i.test(sql) && sessionStorage.getItem('databaseFault');
+        if (fault === 'error') return Promise.reject(new Error('disk I/O error'));
+        return fault === 'blocked'
+          ? new Promise(() => {})
+          : driver.executeStatement(sql, parameters);
+      };
+      return { ...driver, executeStatement };
+    };
+  });
+  await phone.signIn(vet.credentials);
+  await expect(phone.getText('2 dogs')).toBeVisible();
+
+  await setDatabaseFault('error');
+  await selectOption(phone, 'Needs review');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await phone.captureScreenshots('patients-error');
+  await selectOption(phone, 'All');
+  await phone.tapButton(/^Rex,/);
+  await phone.captureScreenshots('patient-detail-error');
+  await phone.tapButton('Back');
+
+  await setDatabaseFault('blocked');
+  await phone.tapButton(/^Bella,/);
+  await phone.captureScreenshots('patient-detail-loading');
+});
