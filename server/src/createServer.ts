@@ -47,6 +47,8 @@ export interface ServerOptions {
   trustedProxies?: string[];
   /** Defaults to no logging. */
   logger?: LogOptions;
+  /** Registers an entry point's own plugins, whose hooks then run before authentication. */
+  registerPlugins?(server: FastifyInstance): Promise<void>;
 }
 
 /** Migrates the database and returns a server that still accepts hooks and plugins. */
@@ -86,6 +88,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   });
   await server.register(helmet, createHelmetOptions(redirectUris));
   await registerOpenApi(server, options.publicUrl);
+  await options.registerPlugins?.(server);
 
   server.register(healthRoutes);
   server.register(authRoutes, { redirectUris });

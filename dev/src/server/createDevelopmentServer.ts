@@ -8,23 +8,24 @@ import { sendAnalysisFixture } from './analysisStandIn';
 const ANALYZER_WORKER_COUNT = 2;
 
 /** Returns the real server with the analysis stand-in, accepting the browser preview at previewUrls. */
-export async function createDevelopmentServer(
+export function createDevelopmentServer(
   databaseUrl: string,
   previewUrls: string[],
 ): Promise<FastifyInstance> {
-  const server = await createServer({
+  return createServer({
     databaseUrl,
     publicUrl: `http://localhost:${API_PORT}`,
     analyzer: createAnalyzerPool(ANALYZER_WORKER_COUNT),
     redirectUris: [APP_REDIRECT_URI, ...previewUrls],
     rateLimits: { signUpsPerAddress: 10_000 },
     logger: { level: 'warn' },
+    async registerPlugins(server) {
+      await server.register(cors, {
+        origin: previewUrls,
+        methods: ['GET', 'POST', 'PUT', 'DELETE'],
+        maxAge: 3600,
+      });
+      server.addHook('preHandler', sendAnalysisFixture);
+    },
   });
-  await server.register(cors, {
-    origin: previewUrls,
-    methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    maxAge: 3600,
-  });
-  server.addHook('preHandler', sendAnalysisFixture);
-  return server;
 }

@@ -1,0 +1,89 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { INVALID_INVITE_CODE } from '@thrum/core/api';
+import { createUserFixture } from '@thrum/core/testing';
+import { renderApp } from '../../test/renderApp';
+
+const NEW_USER = createUserFixture({
+  displayName: null,
+  role: null,
+  clinicName: null,
+  termsAcceptedAt: null,
+  clinicId: null,
+});
+
+function pressButton(name) {
+  return fireEvent.press(screen.getByRole('button', { name }));
+}
+
+async function openOnboarding() {
+  const { server } = (await renderApp({ user: null })).services;
+  server.onPost('/auth/session').reply(200, { access_token: 'token', token_type: 'Bearer' });
+  server.onGet('/me').replyOnce(200, NEW_USER);
+  await pressButton('Sign in');
+  await fireEvent.changeText(await screen.findByLabelText('Your name'), ' Sam Ortiz ');
+  return server;
+}
+
+async function describeNewClinic() {
+  await fireEvent.press(screen.getByRole('radio', { name: /Staff/ }));
+  await fireEvent.changeText(screen.getByLabelText('Clinic name'), 'Hillside Vets');
+}
+
+describe('SignInScreen', () => {
+  it('explains that the server is unreachable', async () => {
+    await renderApp({ user: null });
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByText(/Couldn’t reach the server/)).toBeOnTheScreen();
+  });
+});
+
+describe('OnboardingScreen', () => {
+  it('sends the profile and leads to Patients', async () => {
+    const server = await openOnboarding();
+    server.onPut('/me').reply(200, createUserFixture({ role: 'staff' }));
+    await describeNewClinic();
+    await fireEvent.press(screen.getByRole('checkbox'));
+
+    await pressButton('Continue');
+
+    await screen.findByRole('button', { name: 'Add patient' });
+    expect(JSON.parse(server.history.put[0].data)).toEqual({
+      displayName: 'Sam Ortiz',
+      role: 'staff',
+      clinicName: 'Hillside Vets',
+      termsAcceptedAt: expect.any(String),
+    });
+  });
+
+  it('requires the statement', async () => {
+    const server = await openOnboarding();
+    await describeNewClinic();
+
+    await pressButton('Continue');
+
+    await screen.findByText('Accept the statement to continue');
+    expect(server.history.put).toEqual([]);
+  });
+
+  it('requires a role', async () => {
+    await openOnboarding();
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Choose your role')).toBeOnTheScreen();
+  });
+
+  it('shows a refused invite code beside its field', async () => {
+    const server = await openOnboarding();
+    server.onPut('/me').reply(422, { code: INVALID_INVITE_CODE, message: '' });
+    await pressButton('Have an invite code?');
+    await fireEvent.changeText(screen.getByLabelText('Invite code'), 'K7M4-92QD');
+    await fireEvent.press(screen.getByRole('checkbox'));
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText(/wrong, used or expired/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,177 @@
+import { createPatientFixture } from '@thrum/core/testing';
+import { addMember, createClinic, startTestServer } from '@thrum/server/testing';
+import { createTestServices } from '../../../../dev/src/testing/createTestServices';
+import {
+  AuthorizationFlow,
+  readAuthorizationCode,
+} from '../../../../server/src/testing/AuthorizationFlow';
+import { createHttpClient } from '../http/createHttpClient';
+import { SessionManager } from './SessionManager';
+
+let server;
+let vet;
+let services;
+let sessionManager;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+
+afterAll(() => server.close());
+
+beforeEach(async () => {
+  vet = await createClinic(server.url);
+  services = createTestServices(null);
+  services.createHttpClient = (token) =>
+    services.network.interceptRequests(createHttpClient(server.url, token));
+  await launchApp();
+});
+
+afterEach(() => getSession().account?.close());
+
+function getSession() {
+  return sessionManager.getSession();
+}
+
+async function launchApp() {
+  sessionManager = new SessionManager(services);
+  await sessionManager.restoreSession();
+}
+
+async function restartApp() {
+  await getSession().account.close();
+  await launchApp();
+}
+
+async function signIn({ credentials }) {
+  const flow = new AuthorizationFlow(server.url);
+  const code = await readAuthorizationCode(await flow.submitForm('authorize', credentials));
+  services.requestAuthorization = async () => ({
+    code,
+    codeVerifier: flow.codeVerifier,
+    redirectUri: 'thrum://auth',
+  });
+  await sessionManager.signIn();
+}
+
+async function addPatientOffline() {
+  services.network.setAirplaneMode(true);
+  const { id, createdAt, updatedAt, ...fields } = createPatientFixture();
+  await getSession().account.repositories.patients.createPatient(fields);
+}
+
+async function countPatients() {
+  return (await getSession().account.repositories.patients.countPatients()).totalCount;
+}
+
+async function countLocalTablesAndFiles(userId) {
+  const driver = await services.databases.openDatabase(userId);
+  const tables = await driver.executeStatement('select name from sqlite_master', []);
+  return tables.length + (await services.createFileStore(userId).listFiles('audio')).length;
+}
+
+describe('SessionManager', () => {
+  it('stays signed out when the user closes the sign-in page', async () => {
+    services.requestAuthorization = async () => null;
+
+    await sessionManager.signIn();
+
+    expect(getSession().status).toBe('signedOut');
+  });
+
+  it('starts offline on the cached profile', async () => {
+    await signIn(vet);
+    services.network.setAirplaneMode(true);
+
+    await restartApp();
+    await sessionManager.refreshProfile();
+
+    expect(getSession()).toMatchObject({ status: 'active', user: vet.user });
+  });
+
+  it('starts signed out when the stored value is invalid', async () => {
+    await services.tokenStorage.writeValue('{"token":');
+
+    await launchApp();
+
+    expect(getSession().status).toBe('signedOut');
+  });
+
+  it('keeps unsent work after a 401', async () => {
+    await signIn(vet);
+    await addPatientOffline();
+    await server.database.runQuery('delete from sessions where user_id = $1', [vet.user.id]);
+
+    services.network.setAirplaneMode(false);
+    await expect
+      .poll(getSession, { timeout: 20_000 })
+      .toEqual({ status: 'signedOut', reason: 'expired' });
+    await signIn(vet);
+
+    expect(await countPatients()).toBe(1);
+  });
+
+  it('revokes the token at sign-out', async () => {
+    await signIn(vet);
+    const { token } = JSON.parse(await services.tokenStorage.readValue());
+
+    await sessionManager.signOut();
+
+    await expect(services.createHttpClient(token).get('/me')).rejects.toMatchObject({
+      status: 401,
+    });
+  });
+
+  it('hides the records of the previous account', async () => {
+    await signIn(vet);
+    await addPatientOffline();
+    await sessionManager.signOut();
+    services.network.setAirplaneMode(false);
+
+    await signIn(await createClinic(server.url));
+
+    expect(await countPatients()).toBe(0);
+  });
+
+  it('sends a clinic name that was changed offline before a restart', async () => {
+    await signIn(vet);
+    services.network.setAirplaneMode(true);
+    await sessionManager.changeNames({ clinicName: 'Hillside Vets' });
+    await restartApp();
+
+    services.network.setAirplaneMode(false);
+    await sessionManager.refreshProfile();
+
+    expect(await vet.fetchJson('GET', '/me')).toMatchObject({ clinicName: 'Hillside Vets' });
+  });
+
+  it('deletes the local copy of a removed member', async () => {
+    const nurse = await addMember(vet);
+    await signIn(nurse);
+    await getSession().account.files.writeBytes('audio/a.wav', Uint8Array.of(1));
+    await vet.sendRequest('DELETE', `/clinic/members/${nurse.user.id}`);
+
+    await sessionManager.refreshProfile();
+    await expect.poll(services.tokenStorage.readValue, { timeout: 20_000 }).toBeNull();
+
+    expect(await countLocalTablesAndFiles(nurse.user.id)).toBe(0);
+  });
+
+  it('deletes the local copy with the account', async () => {
+    await signIn(vet);
+    await getSession().account.files.writeBytes('audio/a.wav', Uint8Array.of(1));
+
+    await sessionManager.deleteAccount();
+
+    expect(await countLocalTablesAndFiles(vet.user.id)).toBe(0);
+  });
+
+  it('keeps the local copy when account deletion fails', async () => {
+    await signIn(vet);
+    await addPatientOffline();
+
+    await expect(sessionManager.deleteAccount()).rejects.toThrow('Network Error');
+
+    expect(await countPatients()).toBe(1);
+  });
+});
