@@ -1,1 +1,2 @@
 export * from './expoAudioCapture';
+export * from './expoAudioPlayback';

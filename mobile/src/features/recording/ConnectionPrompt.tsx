@@ -43,8 +43,8 @@ export function ConnectionPrompt({
         title={INTERRUPTION_TITLES[streamEndReason ?? 'disconnected']}
         message={
           streamEndReason === 'interrupted' || streamEndReason === 'failed'
-            ? 'Reconnect when the microphone is free.'
-            : 'Check that it is switched on and nearby.'
+            ? 'Reconnect once the mic is free.'
+            : 'Is it switched on and nearby?'
         }
         action={{ label: 'Reconnect', onPress: () => connectOrReport(lastInputId) }}
         secondaryAction={pairingAction}

@@ -17,7 +17,7 @@ export function DiscardDialog({
       {...dialogProps}
       isDestructive
       title="Discard this recording?"
-      message={`${hasAnalysis ? 'The audio and its result' : 'The audio'} will be deleted. This can’t be undone.`}
+      message={`${hasAnalysis ? 'The audio and its result' : 'The audio'} will be permanently deleted.`}
       confirmLabel="Discard"
       cancelLabel="Keep"
     />

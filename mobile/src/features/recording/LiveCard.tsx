@@ -8,6 +8,7 @@ import { Divider } from '@/components/atoms/Divider';
 import { Dot } from '@/components/atoms/Dot';
 import { MeasuredView } from '@/components/atoms/MeasuredView';
 import { Text } from '@/components/atoms/Text';
+import { useIsShortWindow } from '@/components/hooks/useIsShortWindow';
 import { spacing, traceHeights } from '@/theme/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 import { LiveTrace } from './LiveTrace';
@@ -36,6 +37,7 @@ interface LiveCardProps {
 /** Keeps the screen awake while it is shown, since both hands are on the dog. */
 export function LiveCard({ recorder, title, inputName, size }: LiveCardProps): ReactElement {
   const quality = useSyncExternalStore(recorder.subscribe, () => recorder.getState().quality);
+  const isShortWindow = useIsShortWindow();
   const textProps = {
     color: 'textSecondary',
     numberOfLines: 1,
@@ -53,7 +55,7 @@ export function LiveCard({ recorder, title, inputName, size }: LiveCardProps): R
             {title}
           </Text>
           {!!inputName && (
-            <Text variant="caption" style={styles.shrinking} {...textProps}>
+            <Text variant="caption" style={styles.inputName} {...textProps}>
               {inputName}
             </Text>
           )}
@@ -61,7 +63,12 @@ export function LiveCard({ recorder, title, inputName, size }: LiveCardProps): R
         {quality !== null && <Chip {...QUALITY_CHIPS[quality]} />}
       </View>
       <Divider />
-      <MeasuredView accessible role="img" aria-label="Live waveform" style={styles.trace}>
+      <MeasuredView
+        accessible
+        role="img"
+        aria-label="Live waveform"
+        style={[styles.trace, isShortWindow && styles.shortTrace]}
+      >
         {(traceSize) => (
           <LiveTrace
             recorder={recorder}
@@ -86,5 +93,7 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shrinking: { flexShrink: 1 },
+  inputName: { flex: 1 },
+  shortTrace: { minHeight: 76 },
   trace: { flexGrow: 1, minHeight: traceHeights.ready },
 });

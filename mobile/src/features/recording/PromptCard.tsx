@@ -1,5 +1,4 @@
 import { useTransition, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import type { IconName } from '@/components/atoms/Icon';

@@ -112,7 +112,9 @@ export class Recorder {
   private closeStream(streamEndReason: StreamEndReason | null): void {
     this.stopStream = null;
     this.processor = null;
-    this.stopCapture(streamEndReason ?? 'background');
+    // The connection state can change, and end monitoring, before the stream reports its end.
+    const isConnected = this.stethoscope.getState().status === 'connected';
+    this.stopCapture(streamEndReason ?? (isConnected ? 'background' : 'disconnected'));
     this.updateState({ quality: null, streamEndReason });
   }
 

@@ -1,5 +1,6 @@
 import type { Patient, Visit } from '@thrum/core/records';
 import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Notice } from '@/components/molecules/Notice';
@@ -8,7 +9,7 @@ import { useServices } from '@/features/session/sessionContext';
 import { ConnectionChip } from '@/features/stethoscope/ConnectionChip';
 import { MicrophoneDeniedView } from '@/features/stethoscope/MicrophoneDeniedView';
 import { useAutoReconnect } from '@/features/stethoscope/useAutoReconnect';
-import { usePermission } from '@/features/stethoscope/usePermission';
+import { useInputPermissions } from '@/features/stethoscope/useInputPermissions';
 import { useStethoscopeState } from '@/features/stethoscope/useStethoscopeState';
 import { joinDetails } from '@/formatting/text';
 import { CaptureView } from './CaptureView';
@@ -22,7 +23,6 @@ import { useCaptureSettings, type CaptureSettings } from './useCaptureSettings';
 import { useImport } from './useImport';
 import { useRecorder } from './useRecorder';
 import { useRecordingPhase, type SavedListener } from './useRecordingPhase';
-import { useRemovalBlock } from './useRemovalBlock';
 
 interface RecordingSessionProps {
   patient: Patient;
@@ -45,21 +45,21 @@ export function RecordingSession({
 }: RecordingSessionProps): ReactElement {
   const { permissions } = useServices();
   const { status, deviceName } = useStethoscopeState();
-  const permission = usePermission('microphone');
+  const permission = useInputPermissions().microphone;
   const editor = useCaptureSettings(initialSettings);
-  const { phase, hasUnsavedAudio, recordAudio, saveAudio, discardAudio } = useRecordingPhase(
+  const { phase, isSaved, recordAudio, saveAudio, discardAudio } = useRecordingPhase(
     { patientId: patient.id, visitId: visit?.id },
     onSaved,
   );
   const importControls = useImport(saveAudio);
   const needsInput =
     permission === 'granted' &&
+    !isSaved &&
     importControls.state.status === 'idle' &&
     (phase.name === 'ready' || phase.name === 'capturing');
   const hasAttemptedConnection = useAutoReconnect(needsInput);
   const recorder = useRecorder(editor.settings, needsInput);
   const { quality, streamEndReason } = useSyncExternalStore(recorder.subscribe, recorder.getState);
-  useRemovalBlock(hasUnsavedAudio);
 
   const header = (
     <NavigationBar
@@ -130,7 +130,7 @@ export function RecordingSession({
     />
   );
   return (
-    <Screen header={header} footer={controls}>
+    <Screen header={header} footer={controls} contentStyle={styles.content}>
       {phase.wasCaptureEmpty && (
         <Notice
           tone="danger"
@@ -149,7 +149,7 @@ export function RecordingSession({
           <LiveCard
             recorder={recorder}
             size="small"
-            title={quality === null ? 'Connecting…' : 'Live'}
+            title={status === 'connected' ? 'Live' : 'Connecting…'}
             inputName={deviceName}
           />
         )}
@@ -158,3 +158,7 @@ export function RecordingSession({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+});

@@ -8,6 +8,7 @@ import { playHaptic, useHapticsSuspension } from '@/theme/haptics';
 import type { Interruption } from './interruptions';
 import type { Recorder } from './Recorder';
 import type { CaptureSettings } from './useCaptureSettings';
+import { useRemovalBlock } from './useRemovalBlock';
 
 export interface UnsavedAudio {
   /** Unprocessed, at STORED_SAMPLE_RATE_HZ. */
@@ -28,8 +29,7 @@ export type SavedListener = (recording: Recording, interruption?: Interruption) 
 interface RecordingPhaseControls {
   /** After a successful save it stays as it was, so the screen does not change while it leaves. */
   phase: RecordingPhase;
-  /** True while leaving the screen could lose audio. */
-  hasUnsavedAudio: boolean;
+  isSaved: boolean;
   recordAudio(recorder: Recorder, settings: CaptureSettings, inputName: string): Promise<void>;
   /** Never rejects: after a failure, phase holds the audio. */
   saveAudio(audio: UnsavedAudio): Promise<void>;
@@ -65,8 +65,9 @@ export function useRecordingPhase(
   const [saved, setSaved] = useState<{ recording: Recording; interruption?: Interruption }>();
 
   useHapticsSuspension(phase.name === 'capturing');
+  useRemovalBlock(phase.name !== 'ready' && !saved);
 
-  // These run as effects, after the haptics suspension and the navigation guard have ended.
+  // These run as effects, after the haptics suspension and the removal block have ended.
   const notifySaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (!saved) return;
@@ -88,7 +89,7 @@ export function useRecordingPhase(
 
   return {
     phase,
-    hasUnsavedAudio: phase.name !== 'ready' && !saved,
+    isSaved: saved !== undefined,
     async recordAudio(recorder, settings, inputName) {
       setPhase({ name: 'capturing' });
       const capture = await recorder.captureAudio(settings.lengthSec);

@@ -1,6 +1,6 @@
 import { Canvas, Group, Path, RoundedRect, Skia } from '@shopify/react-native-skia';
-import type { PcmAudio } from '@thrum/core/audio';
-import { createTrace, type Size } from '@thrum/core/waveform';
+import { getQuantile, type PcmAudio } from '@thrum/core/audio';
+import { computeColumns, createColumnsPath, type Size } from '@thrum/core/waveform';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
@@ -13,6 +13,8 @@ import { useTheme } from '@/theme/useTheme';
 import { useScrubGesture } from './useScrubGesture';
 import { getWindowStartSec, POINTS_PER_SEC } from './viewport';
 
+/** Below the peak, so that one handling noise does not flatten every beat. */
+const FULL_SCALE_QUANTILE = 0.98;
 const TRACE_INSET = 5;
 const TRACE_TRANSFORM = [{ translateY: TRACE_INSET }];
 const MIN_MARKER_WIDTH = 10;
@@ -39,9 +41,10 @@ export function Scrubber({ audio, playback, width, height }: ScrubberProps): Rea
 
   const path = useMemo(() => {
     const size = { width, height: height - 2 * TRACE_INSET };
-    const trace = createTrace({ audio, window: { startSec: 0, endSec: durationSec }, size });
-    return Skia.Path.MakeFromSVGString(trace.path);
-  }, [audio, durationSec, width, height]);
+    const columns = computeColumns(audio.samples, width);
+    const fullScale = getQuantile(columns.maxima, FULL_SCALE_QUANTILE);
+    return Skia.Path.MakeFromSVGString(createColumnsPath(columns, size, fullScale));
+  }, [audio, width, height]);
 
   const playedClip = useDerivedValue(() => ({
     x: 0,

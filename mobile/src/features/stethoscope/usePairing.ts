@@ -5,7 +5,7 @@ import type { StethoscopeInput, StethoscopeState } from '@/services/stethoscope/
 import { playHaptic } from '@/theme/haptics';
 import { useAutoReconnect } from './useAutoReconnect';
 import { useConnection } from './useConnection';
-import { usePermission } from './usePermission';
+import { useInputPermissions } from './useInputPermissions';
 
 interface Pairing {
   state: StethoscopeState;
@@ -22,15 +22,13 @@ interface Pairing {
 export function usePairing(): Pairing {
   const { stethoscope } = useServices();
   const { state, connectInput } = useConnection();
-  const microphonePermission = usePermission('microphone');
-  // Android shows one permission prompt at a time.
-  const bluetoothPermission = usePermission('bluetooth', microphonePermission === 'granted');
-  const shouldSearch = useIsScreenActive() && bluetoothPermission !== 'checking';
+  const { microphone, bluetooth } = useInputPermissions();
+  const shouldSearch = useIsScreenActive() && microphone === 'granted';
   const [hasSearched, setHasSearched] = useState(false);
   const [connectingInput, setConnectingInput] = useState<StethoscopeInput | null>(null);
   const [failedInput, setFailedInput] = useState<StethoscopeInput | null>(null);
 
-  useAutoReconnect(microphonePermission === 'granted');
+  useAutoReconnect(microphone === 'granted');
 
   useEffect(() => {
     if (shouldSearch) void stethoscope.search().then(() => setHasSearched(true));
@@ -48,8 +46,8 @@ export function usePairing(): Pairing {
 
   return {
     state,
-    isMicrophoneDenied: microphonePermission === 'denied',
-    isBluetoothDenied: bluetoothPermission === 'denied',
+    isMicrophoneDenied: microphone === 'denied',
+    isBluetoothDenied: bluetooth === 'denied',
     isNothingFound: hasSearched && state.inputs.every(({ kind }) => kind === 'builtIn'),
     connectingInput,
     failedInput,

@@ -1,0 +1,63 @@
+import { expect } from '@playwright/test';
+import { encodeWav } from '@thrum/core/audio';
+import { synthesizeHeartbeat } from '../../dev/src/heartbeat';
+import type { Phone } from './Phone';
+import { selectOption } from './visitSteps';
+
+/** The longest recording, plus time to save it. */
+const RECORDING_TIMEOUT_MS = 50_000;
+
+interface AudioFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** Goes from Patients to Record. */
+export async function startVisit(phone: Phone, patientName = 'Rex'): Promise<void> {
+  await phone.tapButton(new RegExp(`^${patientName},`));
+  await phone.tapButton('New visit');
+}
+
+/** Accepts the input that Record suggests on a phone that has never connected one. */
+export async function connectStethoscope(phone: Phone): Promise<void> {
+  await phone.tapButton('Connect');
+  await expect(phone.getButton('Record')).toBeEnabled();
+}
+
+export async function setRecordingLength(
+  phone: Phone,
+  lengthSec: 5 | 10 | 15 | 20 | 30,
+): Promise<void> {
+  await phone.tapButton(/^Length/);
+  await selectOption(phone, `${lengthSec} s`);
+  await phone.tapButton('Save');
+}
+
+export function waitForReview(phone: Phone): Promise<void> {
+  return expect(phone.page.getByRole('img', { name: 'Phonocardiogram' })).toBeVisible({
+    timeout: RECORDING_TIMEOUT_MS,
+  });
+}
+
+/** Goes from Record to Review recording, letting the recording stop by itself. */
+export async function recordToEnd(phone: Phone): Promise<void> {
+  await phone.tapButton('Record');
+  await waitForReview(phone);
+}
+
+export function createHeartbeatFile(options: Parameters<typeof synthesizeHeartbeat>[0]): AudioFile {
+  const buffer = Buffer.from(encodeWav(synthesizeHeartbeat(options)));
+  return { name: 'rex.wav', mimeType: 'audio/wav', buffer };
+}
+
+/** Taps buttonName and answers the file picker with file, or with the file at that path. */
+export async function pickFile(
+  phone: Phone,
+  file: AudioFile | string,
+  buttonName = 'Import',
+): Promise<void> {
+  const chooserPromise = phone.page.waitForEvent('filechooser');
+  await phone.tapButton(buttonName);
+  await (await chooserPromise).setFiles(file);
+}

@@ -1,0 +1,94 @@
+import { act, screen } from '@testing-library/react-native';
+import { createUserFixture } from '@thrum/core/testing';
+import { createDeviceStethoscope } from '@/services/stethoscope/createDeviceStethoscope';
+import { FAKE_INPUT } from '../../../dev/src/stethoscope/FakeStethoscope';
+import { createTestServices } from '../../../dev/src/testing/createTestServices';
+import { audioHardware, BLUETOOTH_INPUT, BUILT_IN_INPUT } from '../../test/native/audioHardware';
+import { renderApp } from '../../test/renderApp';
+import { setAppState } from '../../test/setAppState';
+import { pressControl } from '../../test/visitScreens';
+
+let services;
+
+function renderPairing(preferences = {}) {
+  return renderApp({ services, preferences, routes: [{ name: 'Stethoscope' }] });
+}
+
+beforeEach(() => {
+  services = createTestServices(createUserFixture());
+});
+
+afterEach(() => audioHardware.reset());
+
+describe('StethoscopeScreen', () => {
+  it('connects the chosen input, shows its battery and remembers it', async () => {
+    const { repositories } = await renderPairing();
+
+    await pressControl(/Simulated stethoscope/, 'radio');
+
+    await screen.findByText('Battery 76%');
+    expect((await repositories.preferences.getPreferences()).lastInputId).toBe(FAKE_INPUT.id);
+  });
+
+  it('reconnects the remembered input by itself', async () => {
+    await renderPairing({ lastInputId: FAKE_INPUT.id });
+
+    expect(await screen.findByText('Connected')).toBeOnTheScreen();
+  });
+
+  it('does not fall back to the phone’s microphone when the remembered input is missing', async () => {
+    audioHardware.inputs = [BUILT_IN_INPUT];
+    services.stethoscope = createDeviceStethoscope();
+
+    await renderPairing({ lastInputId: BLUETOOTH_INPUT.id });
+
+    await screen.findByText('No stethoscope found');
+    await screen.findByText('Not connected');
+    expect(screen.getByRole('radio', { name: /Phone microphone/ })).not.toBeChecked();
+  });
+
+  it('says so when the chosen input does not connect', async () => {
+    jest.spyOn(services.stethoscope, 'connect').mockResolvedValue(false);
+    await renderPairing();
+
+    await pressControl(/Simulated stethoscope/, 'radio');
+
+    expect(await screen.findByText(/Couldn’t connect to Simulated stethoscope/)).toBeOnTheScreen();
+  });
+
+  it('says that Bluetooth is off and how to pair', async () => {
+    await renderPairing();
+
+    await act(() => services.stethoscope.setBluetoothOff(true));
+
+    expect(await screen.findByText(/Pair it in your phone’s Bluetooth settings/)).toBeOnTheScreen();
+    expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
+  });
+
+  it('asks for the microphone, then for Bluetooth', async () => {
+    services.permissions.setStatus('microphone', 'undetermined');
+    services.permissions.setStatus('bluetooth', 'undetermined');
+    const requestPermission = jest.spyOn(services.permissions, 'request');
+
+    await renderPairing();
+
+    await screen.findByText('Choose your stethoscope below');
+    expect(requestPermission.mock.calls).toEqual([['microphone'], ['bluetooth']]);
+  });
+
+  it.each([
+    ['microphone', 'Microphone access is off'],
+    ['bluetooth', 'Bluetooth access is off'],
+  ])('explains a denied %s permission until it is granted in Settings', async (name, title) => {
+    services.permissions.setStatus(name, 'denied');
+    await renderPairing();
+    await screen.findByText(title);
+
+    await pressControl('Open Settings');
+    services.permissions.setStatus(name, 'granted');
+    await setAppState('active');
+
+    expect(services.permissions.openSettingsCount).toBe(1);
+    expect(screen.queryByText(title)).toBeNull();
+  });
+});
