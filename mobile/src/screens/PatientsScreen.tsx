@@ -17,6 +17,7 @@ import { spacing } from '@/theme/layout';
 
 export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactElement {
   const list = usePatientList();
+  const rows = list.isError ? [] : (list.rows ?? []);
   const refreshProps = usePullToRefresh();
   const openPatient = useCallback(
     (patientId: string) => navigation.navigate('PatientDetail', { patientId }),
@@ -38,6 +39,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
   return (
     <Screen
       body="fullBleed"
+      hasFooterBorder={rows.length > 0}
       footer={
         <Button
           label="Add patient"
@@ -47,7 +49,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
       }
     >
       <FlashList
-        data={list.isError ? [] : (list.rows ?? [])}
+        data={rows}
         keyExtractor={(row) => row.patient.id}
         getItemType={(row) => (row.lastVisitDate === null ? 'withoutVisit' : 'withVisit')}
         renderItem={({ item, index }) => (

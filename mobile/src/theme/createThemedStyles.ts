@@ -1,4 +1,4 @@
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { darkTheme, lightTheme, useTheme, type Theme } from './useTheme';
 
 type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
@@ -7,8 +7,8 @@ type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 export function createThemedStyles<TStyles extends NamedStyles>(
   createStyles: (theme: Theme) => TStyles,
 ): () => TStyles {
-  const lightStyles = createStyles(lightTheme);
-  const darkStyles = createStyles(darkTheme);
+  const lightStyles = StyleSheet.create(createStyles(lightTheme));
+  const darkStyles = StyleSheet.create(createStyles(darkTheme));
 
   return function useStyles(): TStyles {
     return useTheme().isDark ? darkStyles : lightStyles;

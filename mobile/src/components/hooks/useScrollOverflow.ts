@@ -1,5 +1,9 @@
 import { useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
+import { spacing } from '@/theme/layout';
+
+/** Overflow within the content's bottom padding hides nothing. */
+const OVERFLOW_TOLERANCE = spacing.md;
 
 interface ScrollOverflow {
   isOverflowing: boolean;
@@ -12,7 +16,7 @@ export function useScrollOverflow(): ScrollOverflow {
   const [contentHeight, setContentHeight] = useState(0);
 
   return {
-    isOverflowing: contentHeight > viewportHeight + 1,
+    isOverflowing: contentHeight > viewportHeight + OVERFLOW_TOLERANCE,
     measurementProps: {
       onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
       onContentSizeChange: (_width, height) => setContentHeight(height),

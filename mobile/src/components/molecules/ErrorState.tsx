@@ -12,7 +12,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   title = 'Something went wrong',
-  message = 'Try again. If it keeps happening, close and reopen Thrum.',
+  message = 'If this keeps happening, close and reopen Thrum.',
   onRetry,
 }: ErrorStateProps): ReactElement {
   return (

@@ -48,7 +48,13 @@ export function SegmentedControl<TValue extends string>({
               hasEqualWidths && styles.equalWidth,
             ]}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isInline && styles.inlineSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               <Text
                 variant="captionStrong"
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
@@ -77,18 +83,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
   target: {
     flexGrow: 1,
     flexShrink: 1,
+    justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
-  inlineTarget: { minWidth: 76, paddingVertical: spacing.xs + INLINE_INSET },
+  inlineTarget: { flexGrow: 0, minWidth: 76 },
   equalWidth: { flexBasis: 0 },
   segment: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.segment,
     overflow: 'hidden',
   },
+  inlineSegment: { minHeight: sizes.inlineSegmentedControl - 2 * spacing.xs },
   selected: { backgroundColor: colors.primary },
 }));

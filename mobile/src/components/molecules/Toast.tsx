@@ -63,7 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    boxShadow: `0 6px 20px -6px ${colors.scrim}`,
     elevation: 25,
     pointerEvents: 'none',
   },

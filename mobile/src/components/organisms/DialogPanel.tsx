@@ -23,7 +23,11 @@ export function DialogPanel({ label, actions, children }: DialogPanelProps): Rea
 
   return (
     <Animated.View role="dialog" aria-label={label} style={[styles.panel, entranceStyle]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.body}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {actions}
@@ -45,5 +49,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // With ScrollView's default flexGrow, Yoga would stretch the panel to its maxHeight.
+  body: { flexGrow: 0 },
   content: { gap: spacing.sm },
 }));

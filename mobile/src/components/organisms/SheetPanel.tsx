@@ -90,6 +90,7 @@ export function SheetPanel({
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
+        style={styles.body}
         contentContainerStyle={styles.content}
         {...measurementProps}
       >
@@ -127,6 +128,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
+  // With ScrollView's default flexGrow, Yoga would stretch the panel to its maxHeight.
+  body: { flexGrow: 0 },
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

@@ -25,6 +25,7 @@ export function OverlayLayer({ entry, isActive, onExited }: OverlayLayerProps): 
   const insets = useSafeAreaInsets();
   const keyboardOffset = useKeyboardOffset();
   const [hasLayout, setHasLayout] = useState(false);
+  const [hasEntered, setHasEntered] = useState(false);
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -34,6 +35,13 @@ export function OverlayLayer({ entry, isActive, onExited }: OverlayLayerProps): 
     const duration = isOpen ? durationsMs.overlayOpen : durationsMs.overlayClose;
     progress.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
   }, [hasLayout, isOpen, progress]);
+
+  // Touches are blocked during the entrance, so the double tap that opens a dialog cannot also answer it.
+  useEffect(() => {
+    if (!hasLayout) return;
+    const timeoutId = setTimeout(() => setHasEntered(true), durationsMs.overlayOpen);
+    return () => clearTimeout(timeoutId);
+  }, [hasLayout]);
 
   useEffect(() => {
     if (isOpen) return;
@@ -52,11 +60,6 @@ export function OverlayLayer({ entry, isActive, onExited }: OverlayLayerProps): 
     return () => subscription.remove();
   }, [isActive]);
 
-  /** Ignores taps during the entrance: the second half of a double tap lands on the scrim. */
-  function handleScrimPress(): void {
-    if (isActive && progress.get() === 1) onDismiss();
-  }
-
   return (
     <View
       collapsable={false}
@@ -66,10 +69,10 @@ export function OverlayLayer({ entry, isActive, onExited }: OverlayLayerProps): 
       style={[styles.layer, { paddingTop: insets.top, paddingBottom: keyboardOffset }]}
     >
       <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
-        <Pressable focusable={false} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
+        <Pressable focusable={false} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <OverlayProgressContext value={progress}>{content}</OverlayProgressContext>
-      {!isOpen && <View collapsable={false} style={styles.inputBlocker} />}
+      {(!hasEntered || !isOpen) && <View collapsable={false} style={styles.inputBlocker} />}
     </View>
   );
 }

@@ -25,6 +25,8 @@ interface ScreenProps {
   backdrop?: ReactNode;
   /** A fullBleed body has no padding and is meant for a list that scrolls itself. */
   body?: 'scroll' | 'fixed' | 'fullBleed';
+  /** A scroll body decides this itself, from whether its content overflows. */
+  hasFooterBorder?: boolean;
   scrollRef?: Ref<ScrollViewInstance>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -37,6 +39,7 @@ export function Screen({
   hasDisclaimer = false,
   backdrop,
   body = 'scroll',
+  hasFooterBorder = false,
   scrollRef,
   contentStyle,
   children,
@@ -80,7 +83,7 @@ export function Screen({
       {hasFooter && (
         <Footer
           hasDisclaimer={hasDisclaimer}
-          hasBorder={body === 'scroll' ? isOverflowing : body === 'fullBleed'}
+          hasBorder={body === 'scroll' ? isOverflowing : hasFooterBorder}
         >
           {footer}
         </Footer>

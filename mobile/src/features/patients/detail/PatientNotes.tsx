@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/atoms/Card';
-import { SectionLabel } from '@/components/atoms/SectionLabel';
 import { Text } from '@/components/atoms/Text';
 import { TextLink } from '@/components/atoms/TextLink';
-import { spacing } from '@/theme/layout';
+import { LabeledCard } from '@/components/molecules/LabeledCard';
 
 /** Notes beyond either limit start collapsed, which keeps the trend on the first screenful. */
 const COLLAPSED_LINE_COUNT = 3;
@@ -16,8 +14,7 @@ export function PatientNotes({ notes }: { notes: string }): ReactElement {
     notes.length > MAX_UNCOLLAPSED_LENGTH || notes.split('\n').length > COLLAPSED_LINE_COUNT;
 
   return (
-    <Card style={[styles.card, isCollapsible && styles.collapsibleCard]}>
-      <SectionLabel>Notes</SectionLabel>
+    <LabeledCard label="Notes" style={isCollapsible && styles.collapsibleCard}>
       <Text numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
         {notes}
       </Text>
@@ -27,11 +24,10 @@ export function PatientNotes({ notes }: { notes: string }): ReactElement {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
-    </Card>
+    </LabeledCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
   collapsibleCard: { paddingBottom: 0 },
 });

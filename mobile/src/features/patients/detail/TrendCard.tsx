@@ -90,7 +90,7 @@ export function TrendCard({ visits }: { visits: VisitHistoryEntry[] }): ReactEle
 const styles = StyleSheet.create({
   dateAxis: {
     height: textStyles.axisLabel.lineHeight,
-    marginTop: -spacing.xs,
+    marginTop: -spacing.sm,
     marginLeft: PLOT_INSETS.left - DATE_LABEL_WIDTH / 2,
   },
   dateLabel: { position: 'absolute', width: DATE_LABEL_WIDTH },

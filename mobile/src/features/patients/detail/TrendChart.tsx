@@ -17,7 +17,7 @@ const Y_AXIS_LABEL_WIDTH = 22;
 /** Distances from the component's edges to the first and last points. */
 export const PLOT_INSETS = { left: CHART_PADDING.left, right: 28 };
 
-const VALUE_LABEL_WIDTH = 32;
+const LABEL_CHARACTER_WIDTH = 7;
 const CHART_THEME = { background: 'transparent', plotBackground: 'transparent' };
 
 type TrendPoint = {
@@ -51,7 +51,11 @@ export function TrendChart({
 }: TrendChartProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const labelIndices = selectLabelIndices(points.length, plotWidth, VALUE_LABEL_WIDTH);
+  const labelLengths = points.map(({ value, valueLabel }) =>
+    value === null ? 0 : valueLabel.length,
+  );
+  const labelWidth = Math.max(...labelLengths) * LABEL_CHARACTER_WIDTH + spacing.sm;
+  const labelIndices = selectLabelIndices(points.length, plotWidth, labelWidth);
   const spokenValues = points.map(({ valueLabel }) => valueLabel).join(', ');
 
   function renderPoint({
@@ -126,7 +130,7 @@ export function TrendChart({
 const GRID_ROW_HEIGHT = textStyles.axisLabel.lineHeight;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { overflow: 'hidden' },
+  chart: { marginBottom: spacing.xs, overflow: 'hidden' },
   grid: {
     position: 'absolute',
     top: CHART_PADDING.top - GRID_ROW_HEIGHT / 2,

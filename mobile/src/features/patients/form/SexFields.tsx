@@ -36,5 +36,5 @@ export function SexFields({ control }: { control: PatientFormControl }): ReactEl
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
-  sex: { flexGrow: 1, minWidth: 224 },
+  sex: { flexGrow: 1, flexBasis: 224 },
 });

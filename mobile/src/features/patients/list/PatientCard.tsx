@@ -84,7 +84,7 @@ export const PatientCard = memo(function PatientCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   nameRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   growing: { flex: 1 },
   shrinking: { flexShrink: 1 },
   ageAndOwner: { flexShrink: 0, maxWidth: '65%' },
-  date: { minWidth: 80 },
+  date: { minWidth: 76 },
 });
