@@ -25,8 +25,6 @@ export function createAnalyzerPool(
     filename: new URL('analysisWorkerEntry.js', import.meta.url).href,
     minThreads: workerCount,
     maxThreads: workerCount,
-    // Frequent minor collections free the sample buffers, which live outside the heap.
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
 
   return {

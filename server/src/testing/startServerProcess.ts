@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
+/** As in `npm start`. */
+const NODE_ARGUMENTS = ['--max-semi-space-size=2', '--import', 'tsx'];
 const MAIN_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
 
 export interface ServerProcess {
@@ -17,7 +19,7 @@ export async function startServerProcess(
   databaseUrl: string,
   environment: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, MAIN_PATH], {
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,
