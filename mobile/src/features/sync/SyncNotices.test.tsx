@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPatientFixture, createRecordingFixture } from '@thrum/core/testing';
 import { renderApp } from '../../../test/renderApp';
+import { pressControl } from '../../../test/visitScreens';
 
 const ACCEPTED = { outcome: 'accepted', revision: 2 };
 const REJECTED = { outcome: 'rejected', code: 'invalid_record', message: 'name is invalid' };
@@ -22,16 +23,12 @@ function reconnectNetwork(services) {
   return act(async () => services.network.setAirplaneMode(false));
 }
 
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function renderRejectedEdit() {
   const app = await renderApp({ patients: [createPatientFixture()] });
   await app.repositories.patients.updatePatient('patient-1', { name: 'Max' });
   answerPushes(app.services.server, () => REJECTED);
   await reconnectNetwork(app.services);
-  await pressButton('View');
+  await pressControl('View');
   return app;
 }
 
@@ -86,7 +83,7 @@ describe('a rejected change', () => {
     const { services } = await renderRejectedEdit();
     answerPushes(services.server, () => ACCEPTED);
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('Changes sent')).toBeOnTheScreen();
   });
@@ -95,9 +92,9 @@ describe('a rejected change', () => {
     const { services, repositories } = await renderRejectedEdit();
     answerPushes(services.server, () => ACCEPTED);
 
-    await pressButton('Discard');
+    await pressControl('Discard');
     await screen.findByText('Discard this change?');
-    await pressButton('Discard');
+    await pressControl('Discard');
 
     await waitFor(() => expect(screen.queryByText('Changes not sent')).toBeNull());
     expect((await repositories.patients.getPatient('patient-1')).name).toBe('Rex');
@@ -108,7 +105,7 @@ describe('an orphaned recording', () => {
   it('is saved in a new visit by Keep', async () => {
     const { repositories } = await renderOrphanedRecording();
 
-    await pressButton('Keep 1 recording');
+    await pressControl('Keep 1 recording');
 
     await screen.findByText('Kept 1 recording');
     expect(await repositories.visits.listVisits('patient-1')).toHaveLength(1);
@@ -118,7 +115,7 @@ describe('an orphaned recording', () => {
     const { files } = await renderOrphanedRecording();
     jest.spyOn(files, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
 
-    await pressButton('Keep 1 recording');
+    await pressControl('Keep 1 recording');
 
     expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Keep 1 recording' })).toBeOnTheScreen();
@@ -127,9 +124,9 @@ describe('an orphaned recording', () => {
   it('is deleted after Discard is confirmed', async () => {
     const { files } = await renderOrphanedRecording();
 
-    await pressButton('Discard');
+    await pressControl('Discard');
     await screen.findByText('Discard 1 recording?');
-    await pressButton('Discard');
+    await pressControl('Discard');
 
     await waitFor(async () => expect(await files.listFiles('audio')).toEqual([]));
   });

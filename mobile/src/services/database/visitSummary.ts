@@ -1,4 +1,4 @@
-import { compareByCreation, getVisitResult } from '@thrum/core/clinical';
+import { compareByCreation, getMarkedMurmurTiming, getVisitResult } from '@thrum/core/clinical';
 import {
   acvimStageSchema,
   analysisSchema,
@@ -43,8 +43,8 @@ export function summarizeVisit(visit: Visit): VisitSummary {
   const result = getVisitResult(visit);
   if (result !== null) {
     const { grade, stage, loudest } = result;
-    const { beats, murmurTiming } = loudest.analysis;
-    const findings = { beats, murmurTiming: grade > 0 ? (murmurTiming ?? 'systolic') : null };
+    const { analysis } = loudest;
+    const findings = { beats: analysis.beats, murmurTiming: getMarkedMurmurTiming(analysis) };
     return { result: { grade, stage }, trace: getTrace(loudest.recording, findings) };
   }
   const newestRecording = [...visit.recordings].sort(compareByCreation).at(-1);

@@ -45,18 +45,25 @@ async function pullResource<TRecord>(
   resource: SyncResource<TRecord>,
   onPageReceived: (page: PullResponse<TRecord>) => Promise<void> | void,
 ): Promise<void> {
-  let cursor = await connection.read((orm) => readCursor(orm, resource.table.name));
-  let hasMore = true;
-  while (hasMore) {
+  async function fetchPage(cursor: number): Promise<PullResponse<TRecord>> {
     const params = { cursor, limit: resource.pullPageSize };
     const response = await http.get(resource.path, { ...requestConfig, params });
-    const page = resource.schemas.pullResponse.parse(response.data);
-    if (page.rows.length === 0) return;
+    return resource.schemas.pullResponse.parse(response.data);
+  }
 
+  async function savePage(page: PullResponse<TRecord>): Promise<void> {
     await onPageReceived(page);
     await connection.write((transaction) => storePage(transaction, resource, page), 'sync');
-    ({ cursor, hasMore } = page);
   }
+
+  let page = await fetchPage(await connection.read((orm) => readCursor(orm, resource.table.name)));
+  while (page.hasMore) {
+    // The next page downloads during the write. Both settle first, so that none outlives the run.
+    const tasks = [fetchPage(page.cursor), savePage(page)] as const;
+    await Promise.allSettled(tasks);
+    [page] = await Promise.all(tasks);
+  }
+  if (page.rows.length > 0) await savePage(page);
 }
 
 /** Stores each page with its cursor, so that an interrupted pull resumes where it stopped. */
