@@ -1,9 +1,10 @@
 import type { RecordingState } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { PlayButton } from '@/components/atoms/PlayButton';
 import { Pressable } from '@/components/atoms/Pressable';
+import { SpeakerHint } from '@/features/playback/SpeakerHint';
 import { usePlayback } from '@/features/playback/usePlayback';
 import { spacing } from '@/theme/layout';
 import { RecordingSummary } from './RecordingSummary';
@@ -14,24 +15,29 @@ interface RecordingCardProps {
 }
 
 export function RecordingCard({ state, onOpen }: RecordingCardProps): ReactElement {
-  const { isPlaying, isLoading, toggle } = usePlayback(state.recording);
+  const { isPlaying, isLoading, isOutputLimited, toggle } = usePlayback(state.recording);
   return (
-    <Card padding="horizontal" style={styles.card}>
-      <PlayButton
-        label={`${state.recording.site} recording`}
-        variant="tinted"
-        isPlaying={isPlaying}
-        isLoading={isLoading}
-        onPress={toggle}
-      />
-      <Pressable feedback="opacity" onPress={onOpen} style={styles.summary}>
-        <RecordingSummary state={state} />
-      </Pressable>
+    <Card padding="none" style={[styles.card, isOutputLimited && styles.cardWithHint]}>
+      <View style={styles.row}>
+        <PlayButton
+          label={`${state.recording.site} recording`}
+          variant="tinted"
+          isPlaying={isPlaying}
+          isLoading={isLoading}
+          onPress={toggle}
+        />
+        <Pressable feedback="opacity" onPress={onOpen} style={styles.summary}>
+          <RecordingSummary state={state} />
+        </Pressable>
+      </View>
+      {isOutputLimited && <SpeakerHint />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.md },
+  card: { paddingLeft: spacing.md, paddingRight: spacing.cardPadding },
+  cardWithHint: { paddingBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { flex: 1 },
 });
