@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { LoadingState } from '@/components/molecules/LoadingState';
@@ -15,6 +15,9 @@ import type { ScreenProps } from '@/navigation/routes';
 
 const SKELETON_HEIGHTS = [72, 62, 220, 180];
 
+/** The scroll offset at which the profile's name has left the screen. */
+const NAME_HIDDEN_OFFSET = 48;
+
 export function PatientDetailScreen({
   navigation,
   route,
@@ -24,6 +27,7 @@ export function PatientDetailScreen({
   const historyQuery = useGetVisitHistoryQuery(patientId);
   const patient = patientQuery.currentData;
   const visits = historyQuery.currentData;
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const backBar = <NavigationBar onBack={navigation.goBack} />;
 
   if (patientQuery.isError || historyQuery.isError) {
@@ -51,7 +55,14 @@ export function PatientDetailScreen({
 
   return (
     <Screen
-      header={<NavigationBar onBack={navigation.goBack} action={editAction} />}
+      header={
+        <NavigationBar
+          onBack={navigation.goBack}
+          title={isNameHidden ? patient.name : undefined}
+          action={editAction}
+        />
+      }
+      onScroll={(offsetY) => setIsNameHidden(offsetY > NAME_HIDDEN_OFFSET)}
       footer={
         <Button
           label="New visit"

@@ -5,7 +5,6 @@ const fixedColors = {
   brandGlow: '#1A3F7D',
   brandAccent: '#F0B84A',
   onBrand: '#FFFFFF',
-  scrim: '#0F172A75',
   glowMurmur: '#F0B84A',
   glowNoMurmur: '#34D399',
   glowAccent: '#78AAFF',
@@ -43,6 +42,7 @@ export const lightColors = {
   gridMajor: '#0052FF1F',
   illustrationFill: '#C9D8EE',
   illustrationShade: '#A9BEDF',
+  scrim: '#0F172A75',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -80,6 +80,8 @@ export const darkColors: Colors = {
   gridMajor: '#4C8DFF33',
   illustrationFill: '#506892',
   illustrationShade: '#3A4D73',
+  // The light scrim is the colour of a dark surface, so it would hide a sheet's edge.
+  scrim: '#02040AA6',
 };
 
 /** Colour stops from the lowest level to the highest. */

@@ -38,7 +38,6 @@ export const sizes = {
   sliderTrack: 4,
   sliderThumb: 24,
   siteTile: 56,
-  siteCard: 80,
   recordButton: 80,
   recordDisc: 66,
   stopSquare: 32,

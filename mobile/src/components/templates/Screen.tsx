@@ -27,6 +27,8 @@ interface ScreenProps {
   body?: 'scroll' | 'fixed' | 'fullBleed';
   /** A scroll body decides this itself, from whether its content overflows. */
   hasFooterBorder?: boolean;
+  /** Receives a scroll body's vertical offset in points. */
+  onScroll?: (offsetY: number) => void;
   scrollRef?: Ref<ScrollViewInstance>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -40,6 +42,7 @@ export function Screen({
   backdrop,
   body = 'scroll',
   hasFooterBorder = false,
+  onScroll,
   scrollRef,
   contentStyle,
   children,
@@ -70,6 +73,8 @@ export function Screen({
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
+          onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+          scrollEventThrottle={16}
           onScrollBeginDrag={Keyboard.dismiss}
           style={styles.body}
           contentContainerStyle={paddedStyle}

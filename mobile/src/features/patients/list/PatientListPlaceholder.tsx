@@ -19,7 +19,7 @@ export function PatientListPlaceholder({ list }: { list: PatientList }): ReactEl
       <StateView
         illustration={<DogDrawing height={204} />}
         title="No patients yet"
-        message="Add a dog to record its first heart sounds."
+        message={'Add a dog to record\nits first heart sounds.'}
       />
     );
   }
