@@ -14,11 +14,15 @@ const FONT_FACE = `@font-face {
   src: url(data:font/woff2;base64,${readFileSync(fontPath, 'base64')});
 }`;
 
-/** Replaces the page's content with reportHtml and prints it as Android does: A4, no margins. */
-export async function printPdf(page: Page, reportHtml: string): Promise<Uint8Array> {
+/** Replaces the page's content with reportHtml. */
+export async function loadReport(page: Page, reportHtml: string): Promise<void> {
   await page.setContent(reportHtml);
   await page.addStyleTag({ content: FONT_FACE });
   await page.evaluate(() => document.fonts.load('1em Inter'));
+}
+
+export async function printPdf(page: Page, reportHtml: string): Promise<Uint8Array> {
+  await loadReport(page, reportHtml);
   return new Uint8Array(await page.pdf({ preferCSSPageSize: true }));
 }
 

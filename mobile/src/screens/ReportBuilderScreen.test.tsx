@@ -162,6 +162,16 @@ describe('Report builder', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
+  it('leaves without asking once the summary has been shared', async () => {
+    await renderBuilder();
+    await typeSummary(TYPED_SUMMARY);
+    await shareReport();
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['print', printToFileAsync, /Couldn’t create the PDF/],
     ['share', shareAsync, /sharing didn’t start/],
@@ -217,7 +227,7 @@ describe('Saved reports', () => {
   it('deletes a report and its PDF', async () => {
     const { files } = await renderRoute(VISIT_ROUTE, { reports: [OUTDATED_REPORT] });
 
-    await pressControl(/^Owner report/);
+    await pressControl(/Owner report.*Out of date/);
     await pressControl('Delete');
     await pressControl('Delete');
 

@@ -9,11 +9,14 @@ import {
 import { html } from '../../html';
 import { SITES } from '../../records';
 import type { Block } from '../layout/blocks';
-import { MISSING_VALUE } from '../layout/elements';
-import { countLines } from '../layout/wrapText';
+import { MISSING_VALUE, renderLines } from '../layout/elements';
+import { wrapText } from '../layout/wrapText';
 import { listRecordedSites, type ReportContent } from '../reportContent';
 
 const COLUMN_WIDTHS_PX = [110, 206, 134, 132, 58];
+const LABEL_HEIGHT_PX = 16;
+const VALUE_LINE_HEIGHT_PX = 18;
+const PADDING_AND_GAP_PX = 26;
 
 type Field = [label: string, value: string];
 
@@ -54,27 +57,24 @@ function listRows(content: ReportContent): Field[][] {
   ];
 }
 
-function getRowHeight(row: Field[]): number {
-  const lineCounts = row.map(([, value], index) =>
-    countLines(value, { widthPx: COLUMN_WIDTHS_PX[index], fontSizePx: 12.5, isBold: true }),
-  );
-  return 16 + 18 * Math.max(...lineCounts);
+function createCell([label, value]: Field, columnIndex: number): Block {
+  const widthPx = COLUMN_WIDTHS_PX[columnIndex];
+  const lines = wrapText(value, { widthPx, fontSizePx: 12.5, isBold: true });
+  const markup = html`<div>
+    <dt class="overline muted">${label}</dt>
+    <dd>${renderLines(lines)}</dd>
+  </div>`;
+  return { markup, heightPx: LABEL_HEIGHT_PX + lines.length * VALUE_LINE_HEIGHT_PX };
 }
 
 export function createSignalmentBlock(content: ReportContent): Block {
-  const rows = listRows(content);
+  const rows = listRows(content).map((fields) => fields.map(createCell));
+  const rowHeightsPx = rows.map((cells) => Math.max(...cells.map(({ heightPx }) => heightPx)));
   const columns = COLUMN_WIDTHS_PX.map((widthPx) => `${widthPx}px`).join(' ');
-  const fields = rows.flat().map(
-    ([label, value]) =>
-      html`<div>
-        <dt class="overline muted">${label}</dt>
-        <dd><bdi>${value}</bdi></dd>
-      </div>`,
-  );
   return {
     markup: html`<dl class="signalment panel" style="grid-template-columns: ${columns}">
-      ${fields}
+      ${rows.flat().map(({ markup }) => markup)}
     </dl>`,
-    heightPx: rows.reduce((heightPx, row) => heightPx + getRowHeight(row), 26),
+    heightPx: rowHeightsPx.reduce((sum, heightPx) => sum + heightPx, PADDING_AND_GAP_PX),
   };
 }

@@ -1,4 +1,5 @@
 import type { PcmAudio } from '../../audio';
+import { getMarkedMurmurTiming } from '../../clinical';
 import { WAVEFORM_PEAK_SEC } from '../../records';
 import {
   createPeaksTrace,
@@ -37,7 +38,7 @@ export function createSiteTrace(
   size: Size,
 ): Trace {
   const beats = analysis?.beats ?? [];
-  const murmurTiming = result?.murmurPresent ? (analysis?.murmurTiming ?? 'systolic') : null;
+  const murmurTiming = result && analysis && getMarkedMurmurTiming(analysis);
   const audio = reportAudio[recording.id];
   if (audio !== undefined) {
     const window = selectBeatWindow(audio, beats, length);

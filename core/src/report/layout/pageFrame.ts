@@ -59,7 +59,7 @@ function createReviewLine({ review }: ReportContent): Block {
   };
 }
 
-function renderFooter(reviewLine: Html, pageLabel: string): Html {
+function renderFooter(reviewLine: Block, pageLabel: string): Html {
   return html`<footer>
     <div class="disclaimer">
       ${INFO_ICON}
@@ -69,7 +69,9 @@ function renderFooter(reviewLine: Html, pageLabel: string): Html {
       </div>
     </div>
     <div class="footer-line caption">
-      <div class="review-line">${reviewLine}</div>
+      <div class="review-line" style="min-height: ${reviewLine.heightPx}px">
+        ${reviewLine.markup}
+      </div>
       <b class="page-number">${pageLabel}</b>
       <p class="credit">Recorded with Thrum</p>
     </div>
@@ -98,7 +100,7 @@ export function renderPages(content: ReportContent, title: string, items: FlowIt
         >
           ${renderBlocks(blocks)}
         </main>
-        ${renderFooter(reviewLine.markup, `Page ${pageIndex + 1} of ${pages.length}`)}
+        ${renderFooter(reviewLine, `Page ${pageIndex + 1} of ${pages.length}`)}
       </article>`,
   );
 }

@@ -81,6 +81,7 @@ export const PAGE_STYLES = html`<style>
   .footer-line {
     display: grid;
     grid-template-columns: 300px 1fr 300px;
+    align-items: center;
     margin-top: 10px;
     padding: 9px 0 4px;
     border-top: 1px solid ${PALETTE.rule};

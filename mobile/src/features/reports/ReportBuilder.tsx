@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
 import { Overlay } from '@/components/templates/Overlay';
 import { Screen } from '@/components/templates/Screen';
+import { abbreviateName } from '@/formatting/abbreviateName';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
@@ -31,12 +32,14 @@ const TEMPLATE_OPTIONS = reportTemplateSchema.options.map((value) => ({
 
 interface ReportBuilderProps {
   visitReports: VisitReports;
+  isFetching: boolean;
   initialReportId: string | undefined;
   onBack: () => void;
 }
 
 export function ReportBuilder({
   visitReports,
+  isFetching,
   initialReportId,
   onBack,
 }: ReportBuilderProps): ReactElement {
@@ -58,7 +61,7 @@ export function ReportBuilder({
     setIsSharing(false);
     setErrorMessage(outcome.errorMessage);
     if (outcome.errorMessage) playHaptic('error');
-    if (outcome.report) editor.setReportId(outcome.report.id);
+    if (outcome.report) editor.setSavedReport(outcome.report);
   }
 
   function handleDeleted(): void {
@@ -75,14 +78,14 @@ export function ReportBuilder({
   const header = (
     <NavigationBar
       title="Report"
-      subtitle={joinDetails([content.patient.name, formatDate(content.visit.date)])}
-      action={draft.reportId === null ? undefined : deleteAction}
+      subtitle={joinDetails([abbreviateName(content.patient.name), formatDate(content.visit.date)])}
+      action={draft.savedReport === null ? undefined : deleteAction}
       onBack={onBack}
     />
   );
   const footer = (
     <ShareActions
-      isReady={html !== null}
+      isReady={html !== null && !isFetching}
       isSharing={isSharing}
       isSummaryUnchecked={needsSummaryCheck(draft, contentDigest)}
       errorMessage={errorMessage}
@@ -99,8 +102,12 @@ export function ReportBuilder({
         value={draft.template}
         onChange={editor.setTemplate}
       />
-      <ReportNotices content={content} isAudioMissing={isAudioMissing} />
-      <ReportThumbnail html={html} onPress={() => setOverlay('preview')} />
+      <ReportNotices isOutOfDate={content.isOutOfDate} isAudioMissing={isAudioMissing} />
+      <ReportThumbnail
+        html={html}
+        isDraft={content.review === null}
+        onPress={() => setOverlay('preview')}
+      />
       <SectionSwitches content={content} options={options} onChange={editor.setSectionIncluded} />
       <SummaryCard summary={options.summary} onPress={() => setOverlay('summary')} />
 
@@ -118,9 +125,9 @@ export function ReportBuilder({
           onClose={closeOverlay}
         />
       )}
-      {overlay === 'delete' && draft.reportId !== null && (
+      {overlay === 'delete' && draft.savedReport !== null && (
         <DeleteReportDialog
-          reportId={draft.reportId}
+          reportId={draft.savedReport.id}
           onDeleted={handleDeleted}
           onCancel={closeOverlay}
         />

@@ -1,14 +1,12 @@
-import type { ReportContent } from '@thrum/core/report';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/molecules/Notice';
 
 interface ReportNoticesProps {
-  content: ReportContent;
+  isOutOfDate: boolean;
   isAudioMissing: boolean;
 }
 
-export function ReportNotices({ content, isAudioMissing }: ReportNoticesProps): ReactElement {
-  const { isOutOfDate, review } = content;
+export function ReportNotices({ isOutOfDate, isAudioMissing }: ReportNoticesProps): ReactElement {
   return (
     <>
       {isOutOfDate && (
@@ -17,9 +15,6 @@ export function ReportNotices({ content, isAudioMissing }: ReportNoticesProps): 
           title="The result is out of date"
           message="The report leaves it out. Go back to the visit and analyze again to include it."
         />
-      )}
-      {!isOutOfDate && review === null && (
-        <Notice message="Marked as a draft until a vet reviews the visit." />
       )}
       {isAudioMissing && (
         <Notice

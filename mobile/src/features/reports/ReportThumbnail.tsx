@@ -8,15 +8,17 @@ import { useServices } from '@/features/session/sessionContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/layout';
 
-const MIN_HEIGHT = 240;
+const MIN_HEIGHT = 220;
+const DRAFT_BADGE_LABEL = 'Draft: not reviewed';
 
 interface ReportThumbnailProps {
   /** Null while the report is being built. */
   html: string | null;
+  isDraft: boolean;
   onPress: () => void;
 }
 
-export function ReportThumbnail({ html, onPress }: ReportThumbnailProps): ReactElement {
+export function ReportThumbnail({ html, isDraft, onPress }: ReportThumbnailProps): ReactElement {
   const styles = useStyles();
   const { HtmlPreview } = useServices();
 
@@ -30,15 +32,30 @@ export function ReportThumbnail({ html, onPress }: ReportThumbnailProps): ReactE
     );
   }
   return (
-    <Pressable aria-label="Preview" feedback="opacity" onPress={onPress} style={styles.backdrop}>
+    <Pressable
+      aria-label="Preview"
+      accessibilityHint={isDraft ? DRAFT_BADGE_LABEL : undefined}
+      feedback="opacity"
+      onPress={onPress}
+      style={styles.backdrop}
+    >
       <View aria-hidden style={styles.page}>
         <HtmlPreview html={html} isInteractive={false} />
       </View>
-      <View style={styles.badge}>
-        <Icon name="expand-outline" size={16} color="onPrimary" />
-        <Text variant="bodyStrong" color="onPrimary">
-          Preview
-        </Text>
+      <View style={styles.badges}>
+        <View style={styles.previewBadge}>
+          <Icon name="expand-outline" size={16} color="onPrimary" />
+          <Text variant="bodyStrong" color="onPrimary">
+            Preview
+          </Text>
+        </View>
+        {isDraft && (
+          <View style={styles.draftBadge}>
+            <Text variant="captionStrong" color="warningText">
+              {DRAFT_BADGE_LABEL}
+            </Text>
+          </View>
+        )}
       </View>
     </Pressable>
   );
@@ -62,10 +79,22 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: spacing.xs,
     pointerEvents: 'none',
   },
-  badge: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
+  badges: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginTop: 'auto',
+    padding: spacing.sm,
+  },
+  draftBadge: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.banner,
+  },
+  previewBadge: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -16,12 +16,14 @@ import type { VisitReports } from './useVisitReports';
 interface SavedReportRowProps {
   report: Report;
   visitReports: VisitReports;
+  isFetching: boolean;
   onOpen: () => void;
 }
 
 export function SavedReportRow({
   report,
   visitReports,
+  isFetching,
   onOpen,
 }: SavedReportRowProps): ReactElement {
   const { contentDigest } = visitReports;
@@ -52,7 +54,7 @@ export function SavedReportRow({
         />
       </View>
       <View style={styles.action}>
-        {isSharing ? (
+        {isSharing || isFetching ? (
           <Spinner />
         ) : (
           <IconButton icon="share-outline" label={`Share ${title}`} onPress={handleShare} />

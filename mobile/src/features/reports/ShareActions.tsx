@@ -38,7 +38,7 @@ export function ShareActions({
         label={isSharing ? 'Preparing PDF…' : 'Share PDF'}
         icon="share-outline"
         isLoading={isSharing}
-        disabled={!isReady}
+        disabled={!isReady && !isSharing}
         onPress={onShare}
       />
     </>

@@ -10,8 +10,8 @@ import {
 
 /** The user's choices for one template. */
 export interface ReportDraft {
-  /** The saved report that sharing replaces. */
-  reportId: string | null;
+  /** The report that sharing replaces. */
+  savedReport: Report | null;
   template: ReportTemplate;
   sections: ReportSection[];
   /** Null follows the suggestion. contentDigest identifies the content that text was written for. */
@@ -26,13 +26,13 @@ export function selectSections(template: ReportTemplate, sectionNames: string[])
 }
 
 export function createDraft(template: ReportTemplate): ReportDraft {
-  return { reportId: null, template, sections: DEFAULT_SECTIONS[template], editedSummary: null };
+  return { savedReport: null, template, sections: DEFAULT_SECTIONS[template], editedSummary: null };
 }
 
 export function restoreDraft(report: Report): ReportDraft {
-  const { id, template, sections, summary, isSummaryEdited, contentDigest } = report;
+  const { template, sections, summary, isSummaryEdited, contentDigest } = report;
   return {
-    reportId: id,
+    savedReport: report,
     template,
     sections: selectSections(template, sections),
     editedSummary: isSummaryEdited ? { text: summary, contentDigest } : null,

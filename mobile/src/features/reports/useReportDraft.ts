@@ -1,4 +1,4 @@
-import type { ReportTemplate } from '@thrum/core/records';
+import type { Report, ReportTemplate } from '@thrum/core/records';
 import { suggestSummary, type ReportOptions, type ReportSection } from '@thrum/core/report';
 import { useMemo, useState } from 'react';
 import {
@@ -14,12 +14,12 @@ interface DraftEditor {
   draft: ReportDraft;
   options: ReportOptions;
   suggestedSummary: string;
-  /** True when either template has a typed summary that no saved report holds. */
+  /** True when either template has a typed summary that its saved report lacks. */
   hasUnsavedSummary: boolean;
   setTemplate(template: ReportTemplate): void;
   setSectionIncluded(section: ReportSection, isIncluded: boolean): void;
   setSummary(text: string): void;
-  setReportId(reportId: string): void;
+  setSavedReport(savedReport: Report): void;
 }
 
 /** Keeps one draft for each template, so that switching templates loses nothing. */
@@ -37,7 +37,6 @@ export function useReportDraft(
   const draft = drafts[template];
   const options = useMemo(() => getDraftOptions(draft, content), [draft, content]);
   const suggestedSummary = suggestSummary(content, template);
-  const savedSummaries = savedReports.map(({ summary }) => summary);
 
   function updateDraft(changedFields: Partial<ReportDraft>): void {
     setDrafts((current) => ({
@@ -51,7 +50,8 @@ export function useReportDraft(
     options,
     suggestedSummary,
     hasUnsavedSummary: Object.values(drafts).some(
-      ({ editedSummary }) => !!editedSummary?.text && !savedSummaries.includes(editedSummary.text),
+      ({ editedSummary, savedReport }) =>
+        !!editedSummary?.text && editedSummary.text !== savedReport?.summary,
     ),
     setTemplate,
     setSectionIncluded(section, isIncluded) {
@@ -61,6 +61,6 @@ export function useReportDraft(
     },
     setSummary: (text) =>
       updateDraft({ editedSummary: text === suggestedSummary ? null : { text, contentDigest } }),
-    setReportId: (reportId) => updateDraft({ reportId }),
+    setSavedReport: (savedReport) => updateDraft({ savedReport }),
   };
 }

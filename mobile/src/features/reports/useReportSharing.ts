@@ -45,7 +45,7 @@ export function useReportSharing({ content, contentDigest }: VisitReports): Repo
       isSummaryEdited: draft.editedSummary !== null,
       contentDigest,
     };
-    const { data: report } = await printReport({ html, fields, reportId: draft.reportId });
+    const { data: report } = await printReport({ html, fields, reportId: draft.savedReport?.id });
     return report ? openShareSheet(report) : { report: null, errorMessage: PRINT_ERROR_MESSAGE };
   }
 

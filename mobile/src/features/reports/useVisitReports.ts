@@ -16,12 +16,14 @@ export interface VisitReports {
 interface VisitReportsQuery {
   /** Undefined while loading or after an error; null when the visit was deleted. */
   visitReports: VisitReports | null | undefined;
+  /** True while visitReports may predate a database change, so it must not be shared. */
+  isFetching: boolean;
   isError: boolean;
   refetch(): unknown;
 }
 
 export function useVisitReports(visitId: string): VisitReportsQuery {
-  const { data: records, isError, refetch } = useGetReportRecordsQuery(visitId);
+  const { data: records, isFetching, isError, refetch } = useGetReportRecordsQuery(visitId);
   const members = useMembers();
   const { clinicName } = useUser();
 
@@ -32,5 +34,5 @@ export function useVisitReports(visitId: string): VisitReportsQuery {
     return { content, contentDigest: getContentDigest(content), savedReports: records.reports };
   }, [records, members, clinicName]);
 
-  return { visitReports, isError, refetch };
+  return { visitReports, isFetching, isError, refetch };
 }

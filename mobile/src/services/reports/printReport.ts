@@ -16,7 +16,7 @@ export interface PrintJob {
   html: string;
   fields: ReportFields;
   /** The saved report that this one replaces. */
-  reportId: string | null;
+  reportId?: string;
 }
 
 function hasSameChoices(first: ReportFields, second: ReportFields): boolean {

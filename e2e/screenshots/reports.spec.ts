@@ -1,0 +1,68 @@
+import { expect, test } from '../support/fixtures';
+import { seedClinicRecords, seedPatient, seedVisit } from '../support/seedRecords';
+import { openVisit, selectOption } from '../support/visitSteps';
+
+async function openBuilder(phone) {
+  await phone.tapButton('Create report');
+  await expect(phone.getButton('Preview')).toBeVisible();
+}
+
+async function shareReport(phone) {
+  await phone.tapButton('Share PDF');
+  await phone.tapButton('Close');
+}
+
+test('report builder', async ({ phone, vet }) => {
+  await seedClinicRecords(vet);
+  await phone.launchApp(vet);
+  await openVisit(phone);
+  await openBuilder(phone);
+  await phone.captureScreenshots('report-owner');
+
+  await selectOption(phone, 'Colleague');
+  await phone.captureScreenshots('report-colleague');
+
+  await phone.tapButton('Preview');
+  await phone.captureScreenshots('report-preview');
+
+  await phone.tapButton('Share PDF');
+  await expect(phone.getButton('Close')).toBeVisible();
+  await phone.captureScreenshots('report-share-sheet');
+});
+
+test('report builder offline, failing and out of date', async ({ phone, vet }) => {
+  const name = 'Sir Reginald Fluffington of Marlborough';
+  await seedVisit(vet, await seedPatient(vet, { name }));
+  await phone.launchApp(vet);
+  await openVisit(phone, name);
+  await phone.setControl('Airplane mode', 'on');
+  await openBuilder(phone);
+  await phone.captureScreenshots('report-offline-draft');
+
+  await phone.tapButton('Edit summary');
+  await phone.fillField('Summary', 'The murmur is a little louder. We will call to book the scan.');
+  await phone.captureScreenshots('report-summary');
+
+  await phone.tapButton('Save summary');
+  await phone.setControl('Printing', 'fails');
+  await phone.tapButton('Share PDF');
+  await phone.captureScreenshots('report-print-failure');
+
+  await phone.setControl('Printing', 'works');
+  await shareReport(phone);
+  await phone.tapButton('Back');
+  await phone.tapButton('Mark reviewed');
+  await openBuilder(phone);
+  await selectOption(phone, 'Colleague');
+  await shareReport(phone);
+  await phone.tapButton('Back');
+  await phone.getButton('Share Owner report').scrollIntoViewIfNeeded();
+  await phone.captureScreenshots('report-saved-list');
+
+  await phone.tapButton('Share Owner report');
+  await expect(phone.getButton('Preview')).toBeVisible();
+  await phone.captureScreenshots('report-check-summary');
+
+  await phone.tapButton('Delete');
+  await phone.captureScreenshots('report-delete');
+});
