@@ -86,6 +86,7 @@ test('an imported 44.1 kHz file is scrubbed, played and graded at the chosen sit
     phone,
     createHeartbeatFile({ preset: 'loud', durationSec: 21, sampleRateHz: 44_100 }),
   );
+  await expect(phone.getText('Which site is this?')).toBeVisible();
   await selectOption(phone, 'Tricuspid');
   await phone.tapButton('Import as tricuspid');
   await waitForReview(phone);

@@ -124,6 +124,7 @@ describe('capture', () => {
 
     await act(() => addBackListener.mock.calls.forEach(([, listener]) => listener()));
 
+    expect(addBackListener).toHaveBeenCalled();
     expect(screen.getByLabelText('13 seconds left')).toBeOnTheScreen();
   });
 

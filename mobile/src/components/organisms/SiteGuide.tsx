@@ -46,7 +46,7 @@ export const SiteGuide = memo(function SiteGuide({ site }: { site: Site }): Reac
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  card: { flex: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
   drawing: { flexGrow: 1, minHeight: 96 },
   corner: { position: 'absolute', top: spacing.md },
   leftCorner: { left: spacing.cardPadding },

@@ -15,6 +15,7 @@ import { LiveTrace } from './LiveTrace';
 import type { Recorder } from './Recorder';
 
 const HEADER_HEIGHT = 40;
+const SHORT_TRACE_HEIGHT = 76;
 export const SMALL_LIVE_CARD_HEIGHT = HEADER_HEIGHT + traceHeights.ready + 3;
 
 const SAMPLES_PER_COLUMN = { small: 32, large: 20 };
@@ -37,7 +38,7 @@ interface LiveCardProps {
 /** Keeps the screen awake while it is shown, since both hands are on the dog. */
 export function LiveCard({ recorder, title, inputName, size }: LiveCardProps): ReactElement {
   const quality = useSyncExternalStore(recorder.subscribe, () => recorder.getState().quality);
-  const isShortWindow = useIsShortWindow();
+  const minHeight = useIsShortWindow() ? SHORT_TRACE_HEIGHT : traceHeights.ready;
   const textProps = {
     color: 'textSecondary',
     numberOfLines: 1,
@@ -67,7 +68,7 @@ export function LiveCard({ recorder, title, inputName, size }: LiveCardProps): R
         accessible
         role="img"
         aria-label="Live waveform"
-        style={[styles.trace, isShortWindow && styles.shortTrace]}
+        style={[{ minHeight }, size === 'large' && styles.largeTrace]}
       >
         {(traceSize) => (
           <LiveTrace
@@ -82,7 +83,7 @@ export function LiveCard({ recorder, title, inputName, size }: LiveCardProps): R
 }
 
 const styles = StyleSheet.create({
-  largeCard: { flexGrow: 3 },
+  largeCard: { flexGrow: 3, flexBasis: SMALL_LIVE_CARD_HEIGHT },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -94,6 +95,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shrinking: { flexShrink: 1 },
   inputName: { flex: 1 },
-  shortTrace: { minHeight: 76 },
-  trace: { flexGrow: 1, minHeight: traceHeights.ready },
+  largeTrace: { flexGrow: 1 },
 });

@@ -149,7 +149,7 @@ export function RecordingSession({
           <LiveCard
             recorder={recorder}
             size="small"
-            title={status === 'connected' ? 'Live' : 'Connecting…'}
+            title={quality === null ? 'Waiting…' : 'Live'}
             inputName={deviceName}
           />
         )}

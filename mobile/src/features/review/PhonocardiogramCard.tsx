@@ -74,7 +74,7 @@ export function PhonocardiogramCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

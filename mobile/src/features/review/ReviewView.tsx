@@ -11,6 +11,7 @@ import { formatLength } from '@/features/recording/formatLength';
 import type { Interruption } from '@/features/recording/interruptions';
 import { useShareRecording } from '@/features/recording/useShareRecording';
 import type { PatientVisit } from '@/features/visits/VisitLoader';
+import { abbreviateName } from '@/formatting/abbreviateName';
 import { joinDetails } from '@/formatting/text';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 import { ExamFindings } from './ExamFindings';
@@ -52,7 +53,7 @@ export function ReviewView({
     <NavigationBar
       title={REVIEW_TITLE}
       subtitle={joinDetails([
-        patient.name,
+        abbreviateName(patient.name),
         SITE_LABELS[recording.site],
         formatLength(recording.durationSec),
       ])}

@@ -6,7 +6,7 @@ export function MicrophoneDeniedView(): ReactElement {
     <StateView
       icon="mic-off-outline"
       title="Microphone access is off"
-      message="Thrum needs it to hear your stethoscope. Turn on Microphone in Settings."
+      message={'Thrum needs it to hear your stethoscope.\nTurn on Microphone in Settings.'}
     />
   );
 }
