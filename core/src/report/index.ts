@@ -4,7 +4,7 @@ export { DRAFT_LABEL } from './layout/pageFrame';
 export * from './renderReport';
 export {
   getReportContent,
-  listRecordedSites,
+  listGraphedSites,
   type ReportContent,
   type ReportSource,
 } from './reportContent';

@@ -15,6 +15,7 @@ import {
   type ClinicMember,
   type Patient,
   type Recording,
+  type ReportTemplate,
   type Site,
   type Visit,
 } from '../records';
@@ -122,9 +123,16 @@ export function getReportContent(source: ReportSource): ReportContent {
   };
 }
 
-/** Returns the sites whose audio a report may draw. */
 export function listRecordedSites({ sites }: ReportContent): RecordedSite[] {
   return sites.filter((site): site is RecordedSite => site.recording !== null);
+}
+
+/** Returns the sites that template draws. An owner sees only the one that gave the grade. */
+export function listGraphedSites(content: ReportContent, template: ReportTemplate): RecordedSite[] {
+  const sites = listRecordedSites(content);
+  if (template === 'colleague') return sites;
+  const ownerSite = content.result?.loudest.site ?? sites.at(0)?.site;
+  return sites.filter(({ site }) => site === ownerSite);
 }
 
 /** Returns the distinct names of the inputs that were used, which reveal simulated recordings. */

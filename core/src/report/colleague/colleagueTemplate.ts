@@ -19,7 +19,7 @@ import {
 import { wrapText } from '../layout/wrapText';
 import {
   formatInputNames,
-  listRecordedSites,
+  listGraphedSites,
   type ReportContent,
   type TrendPoint,
 } from '../reportContent';
@@ -61,7 +61,7 @@ export function listColleagueItems(
   { sections, summary }: ReportOptions,
   audio: ReportAudio,
 ): FlowItem[] {
-  const graphedSites = sections.includes('graph') ? listRecordedSites(content) : [];
+  const graphedSites = sections.includes('graph') ? listGraphedSites(content, 'colleague') : [];
   const notes = sections.includes('notes') ? content.visit.clinicianNotes : '';
   const texts = [
     { title: 'Summary', text: summary },

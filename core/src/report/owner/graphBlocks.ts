@@ -3,7 +3,7 @@ import { renderGrid, renderTrace } from '../graphs/traceShapes';
 import { createSiteTrace, getGraphDurationSec, type ReportAudio } from '../graphs/traceSource';
 import { CONTENT_WIDTH_PX, HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
 import { renderHeading, renderSvg } from '../layout/elements';
-import { listRecordedSites, type RecordedSite, type ReportContent } from '../reportContent';
+import { listGraphedSites, type RecordedSite, type ReportContent } from '../reportContent';
 import { createBeatComparison } from './beatComparison';
 
 const BORDERS_PX = 2;
@@ -26,12 +26,10 @@ function createGraphBlock(site: RecordedSite, audio: ReportAudio): Block {
   };
 }
 
-/** Draws the site that gave the grade. An ungraded recording is not compared with a normal beat. */
+/** An ungraded recording is not compared with a normal beat. */
 export function createGraphBlocks(content: ReportContent, audio: ReportAudio): Block[] {
   const { patient, result } = content;
-  const site = listRecordedSites(content).find(
-    (candidate) => result === null || candidate.site === result.loudest.site,
-  );
+  const site = listGraphedSites(content, 'owner').at(0);
   if (site === undefined) return [];
 
   const graphBlock = createGraphBlock(site, audio);

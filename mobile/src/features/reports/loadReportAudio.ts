@@ -1,4 +1,5 @@
-import { listRecordedSites, type ReportAudio, type ReportContent } from '@thrum/core/report';
+import type { ReportTemplate } from '@thrum/core/records';
+import { listGraphedSites, type ReportAudio, type ReportContent } from '@thrum/core/report';
 import { loadRecordingAudio } from '@/features/playback/loadRecordingAudio';
 import type { SyncEngine } from '@/services/sync/SyncEngine';
 
@@ -6,9 +7,13 @@ import type { SyncEngine } from '@/services/sync/SyncEngine';
 const LOAD_TIMEOUT_MS = 4000;
 
 /** Resolves to the audio that loaded within LOAD_TIMEOUT_MS. It never rejects. */
-export function loadReportAudio(sync: SyncEngine, content: ReportContent): Promise<ReportAudio> {
+export function loadReportAudio(
+  sync: SyncEngine,
+  content: ReportContent,
+  template: ReportTemplate,
+): Promise<ReportAudio> {
   const audio: ReportAudio = {};
-  const loads = listRecordedSites(content).map(async ({ recording }) => {
+  const loads = listGraphedSites(content, template).map(async ({ recording }) => {
     audio[recording.id] = await loadRecordingAudio(sync, recording);
   });
   return new Promise((resolve) => {

@@ -1,5 +1,6 @@
+import type { ReportTemplate } from '@thrum/core/records';
 import {
-  listRecordedSites,
+  listGraphedSites,
   renderReport,
   type ReportAudio,
   type ReportContent,
@@ -9,6 +10,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useAccount } from '@/features/session/sessionContext';
 import { loadReportAudio } from './loadReportAudio';
 
+type AudioByTemplate = Partial<Record<ReportTemplate, ReportAudio>>;
+
 interface ReportHtml {
   /** Null until the audio has loaded or timed out. */
   html: string | null;
@@ -17,21 +20,26 @@ interface ReportHtml {
 
 export function useReportHtml(content: ReportContent, options: ReportOptions): ReportHtml {
   const { sync } = useAccount();
-  const [audio, setAudio] = useState<ReportAudio | null>(null);
+  const { template } = options;
+  const [audioByTemplate, setAudioByTemplate] = useState<AudioByTemplate>({});
+  const audio = audioByTemplate[template];
 
   useEffect(() => {
     let isCurrent = true;
-    loadReportAudio(sync, content).then((loadedAudio) => isCurrent && setAudio(loadedAudio));
+    loadReportAudio(sync, content, template).then((loadedAudio) => {
+      if (isCurrent) setAudioByTemplate((current) => ({ ...current, [template]: loadedAudio }));
+    });
     return () => {
       isCurrent = false;
     };
-  }, [sync, content]);
+  }, [sync, content, template]);
 
   return useMemo(() => {
-    if (audio === null) return { html: null, isAudioMissing: false };
+    if (audio === undefined) return { html: null, isAudioMissing: false };
+    const sites = listGraphedSites(content, options.template);
     return {
       html: renderReport(content, options, audio),
-      isAudioMissing: listRecordedSites(content).some(({ recording }) => !audio[recording.id]),
+      isAudioMissing: sites.some(({ recording }) => !audio[recording.id]),
     };
   }, [content, options, audio]);
 }

@@ -54,7 +54,7 @@ export function useReportSharing({ content, contentDigest }: VisitReports): Repo
       return openShareSheet(report);
     }
     const draft = restoreDraft(report);
-    const audio = await loadReportAudio(sync, content);
+    const audio = await loadReportAudio(sync, content, report.template);
     return shareDraft(draft, renderReport(content, getDraftOptions(draft, content), audio));
   }
 
