@@ -1,4 +1,4 @@
-export type SqliteValue = string | number | null;
+type SqliteValue = string | number | null;
 
 /** One SQLite connection. */
 export interface SqliteDriver {

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { createPatientFixture } from '@thrum/core/testing';
 import { startTestServer } from '@thrum/server/testing';
+import { AxiosError } from 'axios';
 import {
   openClinicPhones,
   saveTestRecording,
@@ -178,5 +180,33 @@ describe('rejected audio', () => {
     await nurse.sync.discardRejectedChange(nurse.sync.getStatus().rejectedChanges[0]);
 
     expect((await nurse.visits.getVisit(visitId)).recordings).toHaveLength(1);
+  });
+});
+
+describe('a new patient whose push is too large', () => {
+  let newPatient;
+
+  beforeEach(async () => {
+    newPatient = await nurse.patients.createPatient(createPatientFixture());
+    await saveTestRecording(nurse, newPatient.id);
+    const error = new AxiosError('Payload Too Large', undefined, undefined, undefined, {
+      status: 413,
+    });
+    vi.spyOn(nurse.http, 'put').mockRejectedValueOnce(error);
+    await nurse.sync.synchronize();
+  });
+
+  it('is rejected while its visit waits', () => {
+    expect(nurse.sync.getStatus()).toMatchObject({
+      unsentCount: 2,
+      rejectedChanges: [{ type: 'patient', code: 'record_too_large', isNew: true }],
+    });
+  });
+
+  it('is deleted with its visit when discarded', async () => {
+    await nurse.sync.discardRejectedChange(nurse.sync.getStatus().rejectedChanges[0]);
+
+    expect(await nurse.patients.getPatient(newPatient.id)).toBeNull();
+    expect(nurse.sync.getStatus().unsentCount).toBe(0);
   });
 });

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Orm, Transaction } from '../Connection';
 import type { SyncedTableName } from '../schema';
 
-export interface StoredRow<TRecord> {
+interface StoredRow<TRecord> {
   record: TRecord;
   revision: number;
 }
