@@ -26,5 +26,8 @@ export interface FileStore {
 /** Holds playback renders and copies for sharing. It is emptied when the account opens. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
+/** Holds the renamed copies for sharing. Deleting any visit empties it, since no row tracks them. */
+export const SHARED_COPY_DIRECTORY = `${TEMPORARY_DIRECTORY}/shared`;
+
 /** Holds saved PDFs. One that no report refers to is deleted when the account opens. */
 export const REPORT_DIRECTORY = 'reports';

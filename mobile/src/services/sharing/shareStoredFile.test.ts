@@ -15,7 +15,9 @@ describe('shareStoredFile', () => {
   it('shares a copy that has the readable name', async () => {
     const { files } = await shareWithTitle('Rex heart report 2027-01-08');
 
-    expect(await files.readBytes('temporary/Rex-heart-report-2027-01-08.pdf')).toEqual(PDF_BYTES);
+    expect(await files.readBytes('temporary/shared/Rex-heart-report-2027-01-08.pdf')).toEqual(
+      PDF_BYTES,
+    );
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import { TEMPORARY_DIRECTORY, type FileStore } from '../files/FileStore';
+import { SHARED_COPY_DIRECTORY, type FileStore } from '../files/FileStore';
 import type { SharedFileType, ShareSheet } from './ShareSheet';
 
 interface StoredFile {
@@ -25,7 +25,7 @@ export async function shareStoredFile(
   { path, title, type }: StoredFile,
 ): Promise<void> {
   const fileName = createFileName(title, type);
-  const copyPath = `${TEMPORARY_DIRECTORY}/${fileName}`;
+  const copyPath = `${SHARED_COPY_DIRECTORY}/${fileName}`;
   await files.writeBytes(copyPath, await files.readBytes(path));
   await shareSheet.open({ uri: await files.getUri(copyPath), fileName, type });
 }

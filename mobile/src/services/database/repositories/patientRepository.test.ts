@@ -169,6 +169,15 @@ describe('updatePatient', () => {
 });
 
 describe('deletePatient', () => {
+  it('deletes the copies that were made for sharing', async () => {
+    const { database, repository } = await createRepository({ visits: [createVisitFixture()] });
+    await database.files.writeBytes('temporary/shared/Rex-mitral.wav', Uint8Array.of(1));
+
+    await repository.deletePatient('patient-1');
+
+    expect(await database.files.listFiles('temporary')).toEqual([]);
+  });
+
   it('deletes visits, reports, audio and PDFs', async () => {
     const { database, repository } = await createRepository({ visits: [createVisitFixture()] });
     await database.files.writeBytes('audio/recording-1.wav', Uint8Array.of(1));

@@ -1,6 +1,7 @@
 import { getRecordingFilePath, visitSchema, type Visit } from '@thrum/core/records';
 import { createPendingChangeSchema } from '@thrum/core/sync';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { SHARED_COPY_DIRECTORY } from '../../files/FileStore';
 import type { Orm, Transaction } from '../Connection';
 import { audioFiles, patients, reports, visits } from '../schema';
 import { summarizeVisit } from '../visitSummary';
@@ -102,7 +103,7 @@ export const visitTable: SyncedTable<Visit> = {
   },
 
   async deleteRows(transaction, ids) {
-    const { orm, change } = transaction;
+    const { orm, change, files, obsoletePaths } = transaction;
     await deleteAudioRows(transaction, inArray(audioFiles.visitId, ids));
     await deleteReportRows(transaction, inArray(reports.visitId, ids));
     const rows = await orm
@@ -113,5 +114,7 @@ export const visitTable: SyncedTable<Visit> = {
       change.visitIds.add(id);
       change.patientIds.add(patientId);
     }
+    if (rows.length === 0) return;
+    for (const path of await files.listFiles(SHARED_COPY_DIRECTORY)) obsoletePaths.add(path);
   },
 };
