@@ -1,6 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { join } = require('node:path');
 
 const config = getDefaultConfig(module.path);
+
+// Expo's own workspace discovery calls fs.globSync, which Node 20 lacks.
+config.watchFolders = ['node_modules', 'core', 'mobile'].map((name) =>
+  join(module.path, '..', name),
+);
 
 // expo-sqlite loads its browser build as an asset.
 config.resolver.assetExts.push('wasm');

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import type { Account } from '@/services/auth/account';
+import { api } from '@/store/api';
 import { createStore } from '@/store/createStore';
 import { AccountContext, UserContext, useServices, useSessionManager } from './sessionContext';
 
@@ -32,8 +33,9 @@ export function AccountProvider({ user, account, children }: AccountProviderProp
       appStateSubscription.remove();
       unsubscribeFromNetwork();
       account.sync.setForeground(false);
+      store.dispatch(api.util.resetApiState());
     };
-  }, [account, services, sessionManager]);
+  }, [account, services, sessionManager, store]);
 
   return (
     <AccountContext value={account}>
