@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { decodeWav, encodeWav } from '@thrum/core/audio';
 import { createPatientFixture, createUserFixture, createVisitFixture } from '@thrum/core/testing';
 import * as Haptics from 'expo-haptics';
-import { BackHandler, Linking } from 'react-native';
+import { BackHandler, Linking, PermissionsAndroid } from 'react-native';
 import { devicePermissions } from '@/services/permissions/devicePermissions';
 import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
 import { FAKE_INPUT } from '../../../dev/src/stethoscope/FakeStethoscope';
@@ -244,6 +244,7 @@ describe('before a capture', () => {
   });
 
   it('acceptance check 11: explains a denied microphone, opens Settings and recovers', async () => {
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
     audioHardware.microphoneStatus = 'undetermined';
     audioHardware.microphoneResponse = 'denied';
     const services = { ...createTestServices(createUserFixture()), permissions: devicePermissions };
