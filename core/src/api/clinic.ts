@@ -4,8 +4,17 @@ import { clinicMemberSchema, roleSchema, timestampSchema } from '../records';
 /** The code of a PUT /me failure whose inviteCode is unknown, used or expired. */
 export const INVALID_INVITE_CODE = 'invalid_invite';
 
-/** The response of GET /clinic/members. */
-export const memberListSchema = z.object({ members: z.array(clinicMemberSchema) });
+/** Both bounds are inclusive. */
+const revisionRangeSchema = z.object({ first: z.int(), last: z.int() });
+export type RevisionRange = z.infer<typeof revisionRangeSchema>;
+
+/** The response of GET /clinic/members, with which every sync run starts. */
+export const memberListSchema = z.object({
+  members: z.array(clinicMemberSchema),
+  /** For each restore of a backup, the revisions that the server may have assigned and lost. */
+  lostRevisions: z.array(revisionRangeSchema).default([]),
+});
+export type MemberList = z.infer<typeof memberListSchema>;
 
 /** The body of POST /clinic/invites. */
 export const inviteRequestSchema = z.object({ role: roleSchema });

@@ -33,7 +33,7 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
       return <OnboardingScreen />;
     case 'active':
       return (
-        <AccountProvider user={session.user} account={session.account}>
+        <AccountProvider key={session.user.clinicId} user={session.user} account={session.account}>
           <StatusLineContext value={STATUS_LINE}>
             <OverlayHost>{children}</OverlayHost>
           </StatusLineContext>

@@ -1,5 +1,5 @@
-import { MEMBERSHIP_REVOKED_CODE, type Profile } from '@thrum/core/api';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { ACCOUNT_DELETED_CODE, MEMBERSHIP_REVOKED_CODE, type Profile } from '@thrum/core/api';
+import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { clinics, memberships, sessions, users } from '../database/accountTables';
 import type { Database } from '../database/connection';
@@ -14,7 +14,11 @@ function createUnauthorizedError(code: string, message: string): HttpError {
   return new HttpError(401, code, message, { 'www-authenticate': 'Bearer' });
 }
 
-export function createSessionExpiredError(): HttpError {
+export function createAccountDeletedError(): HttpError {
+  return createUnauthorizedError(ACCOUNT_DELETED_CODE, 'This account was deleted.');
+}
+
+function createSessionExpiredError(): HttpError {
   return createUnauthorizedError('unauthorized', 'Sign in to continue.');
 }
 
@@ -36,7 +40,13 @@ export async function createSession(
 ): Promise<void> {
   await database
     .delete(sessions)
-    .where(and(lt(sessions.expiresAt, new Date()), eq(sessions.isMembershipRevoked, false)));
+    .where(
+      and(
+        lt(sessions.expiresAt, new Date()),
+        isNotNull(sessions.userId),
+        eq(sessions.isMembershipRevoked, false),
+      ),
+    );
   const expiresAt = new Date(Date.now() + SESSION_IDLE_TIMEOUT_MS);
   await database.insert(sessions).values({ tokenHash: hashSecret(token), userId, expiresAt });
 }
@@ -46,7 +56,7 @@ export function createTokenAuthenticator(database: Database): (token: string) =>
   const sessionQuery = database
     .select()
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(users, eq(users.id, sessions.userId))
     .leftJoin(memberships, eq(memberships.userId, users.id))
     .leftJoin(clinics, eq(clinics.id, memberships.clinicId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
@@ -56,6 +66,7 @@ export function createTokenAuthenticator(database: Database): (token: string) =>
     const tokenHash = hashSecret(token);
     const [row] = await sessionQuery.execute({ tokenHash });
     if (row === undefined) throw createSessionExpiredError();
+    if (row.users === null) throw createAccountDeletedError();
     if (row.sessions.isMembershipRevoked) throw createMembershipRevokedError();
 
     const remainingMs = row.sessions.expiresAt.getTime() - Date.now();
@@ -64,7 +75,7 @@ export function createTokenAuthenticator(database: Database): (token: string) =>
       const expiresAt = new Date(Date.now() + SESSION_IDLE_TIMEOUT_MS);
       await database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
     }
-    return buildProfile(row);
+    return buildProfile({ ...row, users: row.users });
   };
 }
 

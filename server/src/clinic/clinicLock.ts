@@ -1,6 +1,6 @@
 import type { User } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
-import { createMembershipRevokedError, createSessionExpiredError } from '../auth/sessions';
+import { createMembershipRevokedError, createAccountDeletedError } from '../auth/sessions';
 import { clinics } from '../database/accountTables';
 import { runTransaction, type Database, type Queryable } from '../database/connection';
 import { findProfile } from '../me/profile';
@@ -22,7 +22,7 @@ export function runClinicTransaction<TResult>(
   return runTransaction(database, async (transaction) => {
     await lockClinic(transaction, caller.clinicId);
     const profile = await findProfile(transaction, caller.id);
-    if (profile === null) throw createSessionExpiredError();
+    if (profile === null) throw createAccountDeletedError();
     if (profile.clinicId !== caller.clinicId) throw createMembershipRevokedError();
     return operation(transaction, profile);
   });

@@ -1,9 +1,11 @@
+import type { RevisionRange } from '@thrum/core/api';
 import { roleSchema, type Role } from '@thrum/core/records';
 import {
   bigint,
   boolean,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -25,6 +27,8 @@ export const clinics = pgTable('clinics', {
   name: text().notNull(),
   /** The last revision assigned to a patient or visit of this clinic. */
   revision: bigint({ mode: 'number' }).notNull().default(0),
+  /** Written only by afterRestore.sql. */
+  lostRevisions: jsonb().$type<RevisionRange[]>().notNull().default([]),
 });
 
 /** A user has a membership from onboarding until removal from the clinic. */
@@ -71,15 +75,17 @@ export const authorizationCodes = pgTable('authorization_codes', {
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
 
+/**
+ * The row of a deleted account or a revoked membership outlives expiresAt, so that a phone deletes
+ * its copy of the records however late it calls.
+ */
 export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    /** Null once the account is deleted. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
-    /** Such a row outlives expiresAt, so that a phone learns of the removal however late it calls. */
     isMembershipRevoked: boolean().notNull().default(false),
   },
   (table) => [index('sessions_user').on(table.userId)],

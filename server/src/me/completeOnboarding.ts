@@ -1,6 +1,6 @@
 import type { Profile, ProfileUpdate } from '@thrum/core/api';
 import { hashTypedCode } from '../auth/secrets';
-import { createSessionExpiredError } from '../auth/sessions';
+import { createAccountDeletedError } from '../auth/sessions';
 import { redeemInvite } from '../clinic/invites';
 import { clinics, memberships } from '../database/accountTables';
 import { runTransaction, type Database, type Queryable } from '../database/connection';
@@ -57,7 +57,7 @@ export async function completeOnboarding(
   return runTransaction(database, async (transaction) => {
     // A concurrent duplicate of the request waits for this lock and then finds the membership.
     const profile = await lockProfile(transaction, userId);
-    if (profile === null) throw createSessionExpiredError();
+    if (profile === null) throw createAccountDeletedError();
     if (profile.clinicId !== null) return profile;
 
     const assignment =

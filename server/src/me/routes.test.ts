@@ -118,6 +118,20 @@ describe('DELETE /me', () => {
     expect(await listTablesContaining(vet.user.id)).toEqual([]);
   });
 
+  it('answers its token with account_deleted, even after expired sessions are purged', async () => {
+    const vet = await createClinic(server.url);
+    await vet.sendRequest('DELETE', '/me');
+    await server.database.runQuery(
+      "update sessions set expires_at = 'epoch' where user_id is null",
+    );
+    await signUp(server.url);
+
+    const response = await vet.sendRequest('GET', '/me');
+
+    expect(response.status).toBe(401);
+    expect(await response.json()).toMatchObject({ code: 'account_deleted' });
+  });
+
   it('leaves the records and audio with the remaining members', async () => {
     const vet = await createClinic(server.url);
     const staff = await addMember(vet);

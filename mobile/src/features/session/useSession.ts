@@ -3,7 +3,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import type { Session } from '@/services/auth/SessionManager';
 import { useSessionManager } from './sessionContext';
 
-/** Restores the stored session. A storage failure goes to the recovery screen, which can retry. */
+/** Restores the stored session. A failure to read the token goes to the recovery screen. */
 export function useSession(): Session {
   const sessionManager = useSessionManager();
   const { showBoundary } = useErrorBoundary();

@@ -8,6 +8,8 @@ const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
   expired: 'Your session has ended. Sign in again; your work is still on this phone.',
   removed: 'You were removed from the clinic, and its records were deleted from this phone.',
   deleted: 'Your account was deleted.',
+  storageFailure:
+    'Thrum couldn’t open your records on this phone. Free up some storage, then restart Thrum.',
 };
 
 interface SignIn {

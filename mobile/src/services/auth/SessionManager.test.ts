@@ -166,6 +166,53 @@ describe('SessionManager', () => {
     expect(await countLocalTablesAndFiles(vet.user.id)).toBe(0);
   });
 
+  it('deletes the local copy when the response to the account deletion never arrived', async () => {
+    await signIn(vet);
+    await vet.sendRequest('DELETE', '/me');
+
+    await sessionManager.refreshProfile();
+    await expect.poll(services.tokenStorage.readValue, { timeout: 20_000 }).toBeNull();
+
+    expect(getSession()).toEqual({ status: 'signedOut', reason: 'deleted' });
+    expect(await countLocalTablesAndFiles(vet.user.id)).toBe(0);
+  });
+
+  it('deletes the local copy of a member who was removed while signed out', async () => {
+    const nurse = await addMember(vet);
+    await signIn(nurse);
+    await sessionManager.signOut();
+    await vet.sendRequest('DELETE', `/clinic/members/${nurse.user.id}`);
+
+    await signIn(nurse);
+
+    expect(await countLocalTablesAndFiles(nurse.user.id)).toBe(0);
+  });
+
+  it('drops the previous clinic’s records when the profile names another clinic', async () => {
+    await vet.pushRecord('patients', createPatientFixture());
+    await signIn(vet);
+    await getSession().account.sync.synchronize();
+    const { clinicId } = (await createClinic(server.url)).user;
+    await server.database.runQuery('update memberships set clinic_id = $1 where user_id = $2', [
+      clinicId,
+      vet.user.id,
+    ]);
+
+    await sessionManager.refreshProfile();
+
+    expect(await countPatients()).toBe(0);
+  });
+
+  it('signs out offline for good', async () => {
+    await signIn(vet);
+    services.network.setAirplaneMode(true);
+
+    await sessionManager.signOut();
+    await launchApp();
+
+    expect(getSession().status).toBe('signedOut');
+  });
+
   it('keeps the local copy when account deletion fails', async () => {
     await signIn(vet);
     await addPatientOffline();
@@ -173,5 +220,32 @@ describe('SessionManager', () => {
     await expect(sessionManager.deleteAccount()).rejects.toThrow('Network Error');
 
     expect(await countPatients()).toBe(1);
+  });
+});
+
+describe('a database that fails to open', () => {
+  function failNextOpen() {
+    vi.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    vi.spyOn(services.databases, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
+  }
+
+  it('leads to Sign-in at launch, and the next launch resumes the session', async () => {
+    await signIn(vet);
+    await addPatientOffline();
+    failNextOpen();
+
+    await restartApp();
+
+    expect(getSession()).toEqual({ status: 'signedOut', reason: 'storageFailure' });
+    await launchApp();
+    expect(await countPatients()).toBe(1);
+  });
+
+  it('leaves no token after a sign-in', async () => {
+    failNextOpen();
+
+    await signIn(vet);
+
+    expect(await services.tokenStorage.readValue()).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { MEMBERSHIP_REVOKED_CODE, type ProfileUpdate } from '@thrum/core/api';
+import { ACCOUNT_DELETED_CODE, MEMBERSHIP_REVOKED_CODE, type ProfileUpdate } from '@thrum/core/api';
 import type { User } from '@thrum/core/records';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
@@ -14,7 +14,7 @@ import {
 } from './accountRequests';
 import { getUser, parseCredentials, type Credentials, type NameChanges } from './credentials';
 
-export type SignOutReason = 'expired' | 'removed' | 'deleted';
+export type SignOutReason = 'expired' | 'removed' | 'deleted' | 'storageFailure';
 
 export type Session =
   | { status: 'loading' }
@@ -22,7 +22,13 @@ export type Session =
   | { status: 'onboarding' }
   | { status: 'active'; user: User; account: Account };
 
-/** Owns the token, the cached profile and the open account. Only a 401 ends a session by itself. */
+function getSignOutReason(unauthorizedError: unknown): SignOutReason {
+  const code = getErrorResponse(unauthorizedError)?.code;
+  if (code === ACCOUNT_DELETED_CODE) return 'deleted';
+  return code === MEMBERSHIP_REVOKED_CODE ? 'removed' : 'expired';
+}
+
+/** Owns the token, the cached profile and the open account. No failed request but a 401 signs out. */
 export class SessionManager {
   private session: Session = { status: 'loading' };
   private credentials: Credentials | null = null;
@@ -60,9 +66,9 @@ export class SessionManager {
     const token = await createSession(anonymousHttp, grant);
     const profile = await fetchProfile(this.services.createHttpClient(token));
     await this.mutex.runExclusive(async () => {
-      // A member who was removed while signed out learns of it here.
-      if (profile.clinicId === null) await this.deleteLocalData(profile.id);
       await this.storeCredentials({ token, profile, pendingNames: null });
+      // Otherwise the next launch of a shared phone would resume a sign-in that visibly failed.
+      if (this.session.status === 'signedOut') await this.services.tokenStorage.deleteValue();
     });
   }
 
@@ -73,12 +79,11 @@ export class SessionManager {
     await Promise.allSettled([revokeSession(this.services.createHttpClient(token))]);
   }
 
+  /** After a lost response or a kill, the 401 of the next request completes the local deletion. */
   async deleteAccount(): Promise<void> {
-    const { token, profile } = this.getCredentials();
+    const { token } = this.getCredentials();
     await deleteProfile(this.createSessionClient(token));
-    // A concurrent request's 401 can end the session first, so the data is deleted separately.
     await this.endSession(token, 'deleted');
-    await this.mutex.runExclusive(() => this.deleteLocalData(profile.id));
   }
 
   /** Completes onboarding or changes the role, both of which the server must approve. */
@@ -121,8 +126,7 @@ export class SessionManager {
     const http = this.services.createHttpClient(token);
     http.interceptors.response.use(undefined, (error: unknown) => {
       if (getErrorStatus(error) === 401) {
-        const isRemoved = getErrorResponse(error)?.code === MEMBERSHIP_REVOKED_CODE;
-        this.endSession(token, isRemoved ? 'removed' : 'expired').catch(console.error);
+        this.endSession(token, getSignOutReason(error)).catch(console.error);
       }
       throw error;
     });
@@ -144,19 +148,33 @@ export class SessionManager {
     await this.activateSession(credentials);
   }
 
+  /** After a failure the stored token remains, so that the next launch can try again offline. */
   private async activateSession(credentials: Credentials): Promise<void> {
+    try {
+      this.setSession(await this.openSession(credentials));
+    } catch (error) {
+      console.warn(`opening local storage failed: ${String(error)}`);
+      this.credentials = null;
+      this.setSession({ status: 'signedOut', reason: 'storageFailure' });
+    }
+  }
+
+  private async openSession(credentials: Credentials): Promise<Session> {
     const user = getUser(credentials);
-    if (user === null) return this.setSession({ status: 'onboarding' });
-    if (this.session.status === 'active') return this.setSession({ ...this.session, user });
+    if (user === null) {
+      // A member who was removed while signed out learns of it here.
+      await this.deleteLocalData(credentials.profile.id);
+      return { status: 'onboarding' };
+    }
+    if (this.session.status === 'active' && this.session.user.clinicId === user.clinicId) {
+      return { ...this.session, user };
+    }
 
     await this.closeAccount();
-    this.account = await openAccount(
-      this.services,
-      user,
-      this.createSessionClient(credentials.token),
-    );
+    const http = this.createSessionClient(credentials.token);
+    this.account = await openAccount(this.services, user, http);
     this.account.sync.start();
-    this.setSession({ status: 'active', user, account: this.account });
+    return { status: 'active', user, account: this.account };
   }
 
   private endSession(token: string, reason: SignOutReason | null): Promise<void> {
@@ -166,7 +184,8 @@ export class SessionManager {
       this.credentials = null;
       this.setSession({ status: 'signedOut', reason });
       await this.account?.sync.stop();
-      if (reason === 'removed') await this.deleteLocalData(userId);
+      // The token is deleted last, so that the next launch repeats an interrupted deletion.
+      if (reason === 'removed' || reason === 'deleted') await this.deleteLocalData(userId);
       await this.services.tokenStorage.deleteValue();
     });
   }

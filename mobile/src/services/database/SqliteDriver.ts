@@ -13,6 +13,6 @@ export interface SqliteDriver {
 export interface SqliteDatabases {
   /** Creates the database when it does not exist. */
   openDatabase(userId: string): Promise<SqliteDriver>;
-  /** The database must exist and be closed. */
+  /** The database must be closed. It need not exist. */
   deleteDatabase(userId: string): Promise<void>;
 }

@@ -23,5 +23,10 @@ export const expoSqliteDatabases: SqliteDatabases = {
     };
   },
 
-  deleteDatabase: (userId) => deleteDatabaseAsync(getDatabaseName(userId)),
+  async deleteDatabase(userId) {
+    // deleteDatabaseAsync throws for a missing file, and opening creates one.
+    const database = await openDatabaseAsync(getDatabaseName(userId));
+    await database.closeAsync();
+    await deleteDatabaseAsync(getDatabaseName(userId));
+  },
 };
