@@ -59,3 +59,7 @@ export const VET_ONLY_ANALYSIS_FIELDS = [
   'overriddenAt',
   'retakeConfirmedBy',
 ] as const satisfies readonly (keyof Analysis)[];
+
+export function hasVetOnlyValue(analysis: Analysis): boolean {
+  return VET_ONLY_ANALYSIS_FIELDS.some((field) => analysis[field] !== null);
+}

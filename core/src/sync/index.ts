@@ -1,3 +1,4 @@
+export * from './clearForeignSignatures';
 export { isSameValue, type Versions } from './mergeFields';
 export { mergeNotes } from './mergeNotes';
 export * from './mergePatient';

@@ -21,7 +21,8 @@ export function isSameValue(first: unknown, second: unknown): boolean {
 
 /**
  * Takes each field from the side that changed it, and from local when both did. The fields in
- * linkedKeys only make sense together, so they all come from one side.
+ * linkedKeys only make sense together, so they all come from one side. Without a base, a null
+ * field counts as unchanged.
  */
 export function mergeFields<TRecord extends object>(
   { base, local, remote }: Versions<TRecord>,
@@ -33,7 +34,9 @@ export function mergeFields<TRecord extends object>(
   for (const key of Object.keys(local) as (keyof TRecord)[]) {
     const comparedKeys = linkedKeys.includes(key) ? linkedKeys : [key];
     const isDifferent = (first: TRecord | null, second: TRecord): boolean =>
-      comparedKeys.some((comparedKey) => !isSameValue(first?.[comparedKey], second[comparedKey]));
+      comparedKeys.some(
+        (comparedKey) => !isSameValue(first?.[comparedKey] ?? null, second[comparedKey]),
+      );
 
     if (!isDifferent(base, local)) continue;
     value[key] = local[key];

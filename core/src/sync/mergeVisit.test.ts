@@ -53,6 +53,19 @@ describe('mergeVisit', () => {
     ).toEqual([localAnalysis]);
   });
 
+  it.each([
+    ['keeps a deleted recording whose override local had not seen', null, ['recording-1']],
+    ['drops a deleted recording whose override local had seen', 4, []],
+  ])('%s', (_description, baseOverrideGrade, expectedIds) => {
+    const merged = mergeEdits(
+      { recordings: [], analyses: [] },
+      { analyses: [createAnalysisFixture({ overrideGrade: 4 })] },
+      { analyses: [createAnalysisFixture({ overrideGrade: baseOverrideGrade })] },
+    );
+
+    expect(listRecordingIds(merged)).toEqual(expectedIds);
+  });
+
   it('drops a new analysis of a recording that the other side deleted', () => {
     expect(mergeEdits({}, { recordings: [], analyses: [] }, { analyses: [] })).toMatchObject({
       status: 'draft',
@@ -104,8 +117,9 @@ describe('mergeVisit', () => {
     });
   });
 
-  it('keeps exactly the recordings that neither side deleted', () => {
+  it('keeps exactly the recordings that neither side deleted, when remote has no override', () => {
     assertForAllVersions((versions) => {
+      fc.pre(versions.remote.analyses.every(({ overrideGrade }) => overrideGrade === null));
       const [base, local, remote] = [versions.base, versions.local, versions.remote].map(
         listRecordingIds,
       );

@@ -1,4 +1,4 @@
-import { clearReview, hasSameReviewContent } from '../clinical';
+import { clearReview, hasSameReviewContent, hasVetDecision } from '../clinical';
 import { VET_ONLY_ANALYSIS_FIELDS, type Visit } from '../records';
 import { mergeFields, type MergeResult, type Versions } from './mergeFields';
 import { mergeNotes } from './mergeNotes';
@@ -52,7 +52,22 @@ function restoreReview(merged: Visit, { base, local, remote }: Versions<Visit>):
   return { ...merged, status, reviewedBy, reviewedAt };
 }
 
-export function mergeVisit(versions: Versions<Visit>): Visit {
+/**
+ * Removes from base each recording that local deleted without having seen a vet's decision on it.
+ * The merge then keeps that recording as an addition of remote.
+ */
+function omitOverruledDeletions({ base, local, remote }: Versions<Visit>): Versions<Visit> {
+  if (base === null) return { base, local, remote };
+  const isOverruled = (id: string): boolean =>
+    !local.recordings.some((recording) => recording.id === id) &&
+    !hasVetDecision(base, id) &&
+    hasVetDecision(remote, id);
+  const recordings = base.recordings.filter(({ id }) => !isOverruled(id));
+  return { base: omitDetachedAnalyses({ ...base, recordings }), local, remote };
+}
+
+export function mergeVisit(storedVersions: Versions<Visit>): Visit {
+  const versions = omitOverruledDeletions(storedVersions);
   const fields = mergeFields(
     selectVersions(versions, (visit) =>
       clearReview({ ...visit, clinicianNotes: '', recordings: [], analyses: [] }),

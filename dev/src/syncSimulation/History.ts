@@ -1,4 +1,3 @@
-import type { PushResponse, SyncChange } from '@thrum/core/api';
 import { VET_ONLY_ANALYSIS_FIELDS, type Analysis } from '@thrum/core/records';
 import type { AxiosResponse } from 'axios';
 
@@ -18,6 +17,7 @@ interface NoteEvent {
 
 interface OverrideEvent {
   analysisId: string;
+  recordingId: string;
   value: string;
   replacedValue: string;
 }
@@ -37,32 +37,25 @@ export class History {
   readonly reviews = new Set<string>();
   /** Explicit deletions of patients, visits and recordings. */
   readonly deletions: { id: string; userId: string }[] = [];
-  /** Visits that a phone removed together with their last recording. */
-  readonly emptiedVisitIds = new Set<string>();
+  readonly recordingIdsDeletedWithOverride = new Set<string>();
+  /** Lines of notes that a user was asked to keep or discard. */
+  readonly orphanedNoteLines: string[] = [];
   /** Recordings that a user was asked to keep or discard. */
   readonly orphanedRecordingIds = new Set<string>();
   readonly uploadedRecordingIds = new Set<string>();
-  private readonly acceptedChanges: SyncChange<unknown>[] = [];
 
-  recordResponse({ config, data }: AxiosResponse<PushResponse<unknown>>): void {
-    if (config.method !== 'put') return;
+  recordResponse({ config }: AxiosResponse): void {
     const recordingId = config.url?.match(/^\/recordings\/(.+)\/audio$/)?.[1];
-    if (recordingId !== undefined) {
-      this.uploadedRecordingIds.add(recordingId);
-      return;
-    }
-    const { changes } = JSON.parse(String(config.data)) as { changes: SyncChange<unknown>[] };
-    const accepted = changes.filter((_change, index) => data.results[index].outcome === 'accepted');
-    this.acceptedChanges.push(...accepted);
-  }
-
-  wasNoteAccepted(recordId: string, line: string): boolean {
-    return this.acceptedChanges.some(
-      ({ id, record }) => id === recordId && JSON.stringify(record).includes(line),
-    );
+    if (config.method === 'put' && recordingId) this.uploadedRecordingIds.add(recordingId);
   }
 
   isDeleted(id: string): boolean {
     return this.deletions.some((deletion) => deletion.id === id);
+  }
+
+  /** An override that the deleting user did not see may overrule the deletion of its recording. */
+  hasUnseenOverride(id: string): boolean {
+    const isOverridden = this.overrides.some(({ recordingId }) => recordingId === id);
+    return isOverridden && !this.recordingIdsDeletedWithOverride.has(id);
   }
 }

@@ -22,7 +22,10 @@ export async function assertConverged(
   assert.deepEqual({ patients, visits: visits.map(omitUnfinishedAnalyses) }, expected);
   assert.equal(phone.sync.getStatus().unsentCount, 0, 'a phone still has unsent changes');
 
-  const recordings = visits.flatMap((visit) => visit.recordings);
+  // An overruled deletion cannot restore audio that was never uploaded.
+  const recordings = visits
+    .flatMap((visit) => visit.recordings)
+    .filter(({ id }) => !history.isDeleted(id) || history.uploadedRecordingIds.has(id));
   for (const { id } of recordings) {
     const wavBytes = await phone.sync.getRecordingAudio(id);
     assert.deepEqual(wavBytes, history.recordings.get(id)?.wavBytes, `audio of ${id} differs`);
@@ -48,7 +51,9 @@ export function assertOnlyDeletionsAreAbsent(
   const children = visits.flatMap((visit) => [...visit.recordings, ...visit.analyses]);
   const ids = new Set([...patients, ...visits, ...children].map(({ id }) => id));
 
-  for (const { id } of history.deletions) assert.ok(!ids.has(id), `deleted record ${id} returned`);
+  for (const { id } of history.deletions) {
+    assert.ok(!ids.has(id) || history.hasUnseenOverride(id), `deleted record ${id} returned`);
+  }
   for (const id of history.patientIds) {
     assert.ok(ids.has(id) || history.isDeleted(id), `patient ${id} was lost`);
   }
@@ -67,8 +72,7 @@ export function assertNotesOccurOnce({ patients, visits }: ClinicRecords, histor
   ]);
   for (const { line, recordId, patientId } of history.notes) {
     if (history.isDeleted(recordId) || history.isDeleted(patientId)) continue;
-    const isVisitRemoved = history.emptiedVisitIds.has(recordId) && !notesById.has(recordId);
-    if (isVisitRemoved && !history.wasNoteAccepted(recordId, line)) continue;
+    if (history.orphanedNoteLines.includes(line)) continue;
 
     const occurrenceCount = (notesById.get(recordId) ?? '').split(line).length - 1;
     assert.equal(occurrenceCount, 1, `"${line}" occurs ${occurrenceCount} times in ${recordId}`);

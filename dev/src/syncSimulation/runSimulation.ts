@@ -39,9 +39,9 @@ async function performUserAction(context: ActionContext): Promise<void> {
 async function answerOrphanQuestions({ phone, history, random }: ActionContext): Promise<void> {
   for (const { patientId } of phone.sync.getStatus().orphanedRecordings) {
     const rows = await phone.database.connection.read((orm) => orm.select().from(orphanedVisits));
-    const orphans = rows.flatMap((row) =>
-      row.patientId === patientId ? row.visit.recordings : [],
-    );
+    const visits = rows.filter((row) => row.patientId === patientId).map(({ visit }) => visit);
+    const orphans = visits.flatMap(({ recordings }) => recordings);
+    history.orphanedNoteLines.push(...visits.flatMap((visit) => visit.clinicianNotes.split('\n')));
     orphans.forEach(({ id }) => history.orphanedRecordingIds.add(id));
     if (random.getBoolean(0.5)) {
       await phone.sync.discardOrphanedRecordings(patientId);

@@ -1,5 +1,5 @@
 import { encodeWav } from '@thrum/core/audio';
-import { serializeReviewContent } from '@thrum/core/clinical';
+import { canDeleteRecording, hasVetDecision, serializeReviewContent } from '@thrum/core/clinical';
 import { SITES, type Patient, type Visit } from '@thrum/core/records';
 import {
   createAnalysisFixture,
@@ -107,6 +107,7 @@ const overrideGrade: Action<Visit> = async ({ phone, history, random }, visit) =
   await phone.visits.updateVisit(visit.id, () => ({ ...visit, analyses }));
   history.overrides.push({
     analysisId: previous.id,
+    recordingId: previous.recordingId,
     value: serializeOverride(overridden),
     replacedValue: serializeOverride(previous),
   });
@@ -121,9 +122,10 @@ const reviewVisit: Action<Visit> = async ({ phone, history }, visit) => {
 const deleteRecording: Action<Visit> = async ({ phone, history, random }, visit) => {
   if (visit.recordings.length === 0) return;
   const { id } = random.pickItem(visit.recordings);
-  const remainingVisit = await phone.visits.deleteRecording(visit.id, id);
+  if (!canDeleteRecording(phone.user, visit, id)) return;
+  await phone.visits.deleteRecording(visit.id, id);
   history.deletions.push({ id, userId: phone.user.id });
-  if (remainingVisit === null) history.emptiedVisitIds.add(visit.id);
+  if (hasVetDecision(visit, id)) history.recordingIdsDeletedWithOverride.add(id);
 };
 
 const deleteVisit: Action<Visit> = async ({ phone, history }, { id }) => {

@@ -42,6 +42,18 @@ export function setVisitNotes(
   return phone.visits.updateVisit(visitId, (visit) => ({ ...visit, clinicianNotes }));
 }
 
+/** Overrides every analysis of the visit. */
+export function overrideGrade(phone: TestPhone, visitId: string, grade: number): Promise<Visit> {
+  return phone.visits.updateVisit(visitId, (visit) => {
+    const override = {
+      overrideGrade: grade,
+      overriddenBy: phone.user.id,
+      overriddenAt: visit.date,
+    };
+    return { ...visit, analyses: visit.analyses.map((analysis) => ({ ...analysis, ...override })) };
+  });
+}
+
 export async function synchronizeInOrder(...phones: TestPhone[]): Promise<void> {
   for (const phone of phones) await phone.sync.synchronize();
 }

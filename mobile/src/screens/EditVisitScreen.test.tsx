@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, renderVisitScreens, REVIEW_FIELDS } from '../../test/visitScreens';
+import {
+  createCurrentAnalysis,
+  pressControl,
+  renderVisitScreens,
+  REVIEW_FIELDS,
+  STAFF_USER,
+} from '../../test/visitScreens';
 
 async function renderEditor(visit = {}) {
   const app = await renderVisitScreens(['VisitDetail', 'EditVisit'], { visit });
@@ -81,6 +87,18 @@ describe('EditVisitScreen', () => {
 
     await screen.findByRole('button', { name: 'New visit' });
     expect(await readVisit()).toBeNull();
+  });
+
+  it('does not let staff delete a recording that a vet adjusted', async () => {
+    await renderVisitScreens(['EditVisit'], {
+      user: STAFF_USER,
+      visit: { analyses: [createCurrentAnalysis({ overrideGrade: 4, overriddenBy: 'vet-1' })] },
+    });
+
+    await pressControl(/^Mitral/);
+
+    expect(await screen.findByText('Share as WAV')).toBeOnTheScreen();
+    expect(screen.queryByText('Delete recording')).toBeNull();
   });
 
   it('deletes the visit with its audio', async () => {

@@ -91,6 +91,7 @@ describe('GET /clinic/members', () => {
     const otherVet = await createClinic(server.url, { displayName: 'Dr Novak' });
 
     expect(await otherVet.fetchJson('GET', '/clinic/members')).toEqual({
+      lostRevisions: [],
       members: [
         { id: otherVet.user.id, displayName: 'Dr Novak', role: 'vet', isClinicCreator: true },
       ],

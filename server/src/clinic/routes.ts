@@ -3,6 +3,7 @@ import { idSchema } from '@thrum/core/records';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { requireMember } from '../me/profile';
+import { listLostRevisions } from '../sync/syncQueries';
 import { runClinicTransaction } from './clinicLock';
 import { createInvite } from './invites';
 import { listMembers, removeMember } from './members';
@@ -13,9 +14,14 @@ export const clinicRoutes: FastifyPluginAsyncZod = async (server) => {
   server.get(
     '/clinic/members',
     { schema: { summary: 'List the members of the clinic', response: { 200: memberListSchema } } },
-    async ({ profile }) => ({
-      members: await listMembers(database, requireMember(profile).clinicId),
-    }),
+    async ({ profile }) => {
+      const { clinicId } = requireMember(profile);
+      const [members, lostRevisions] = await Promise.all([
+        listMembers(database, clinicId),
+        listLostRevisions(database, clinicId),
+      ]);
+      return { members, lostRevisions };
+    },
   );
 
   server.delete(

@@ -161,6 +161,15 @@ describe('a pull', () => {
     });
   });
 
+  it('is compressed', async () => {
+    await vet.pushChanges('patients', createChanges(10));
+
+    const response = await vet.sendRequest('GET', '/patients');
+
+    expect(response.headers.get('content-encoding')).toBe('gzip');
+    expect((await response.json()).rows).toHaveLength(10);
+  });
+
   it('keeps the cursor when nothing has changed', async () => {
     const { revision } = await vet.pushRecord('patients', patient);
 

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import {
   MAX_SYNC_PAGE_BYTES,
   MAX_SYNC_PAGE_SIZE,
@@ -39,6 +40,13 @@ export function createSyncRoutes<TInput extends { id: string }, TRecord>(
   });
 
   return async (server) => {
+    // The lowest level is the fastest, and a first sync waits for every page.
+    await server.register(compress, {
+      encodings: ['gzip'],
+      zlibOptions: { level: 1 },
+      globalDecompression: false,
+    });
+
     server.get(
       `/${name}`,
       {

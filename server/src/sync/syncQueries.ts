@@ -1,4 +1,4 @@
-import { MAX_SYNC_PAGE_BYTES } from '@thrum/core/api';
+import { MAX_SYNC_PAGE_BYTES, type RevisionRange } from '@thrum/core/api';
 import { and, eq, gt, lte, sql, sum, type Column, type SQL } from 'drizzle-orm';
 import { clinics } from '../database/accountTables';
 import type { Queryable } from '../database/connection';
@@ -50,6 +50,14 @@ export async function reserveRevisions(
     .where(eq(clinics.id, clinicId))
     .returning();
   return clinic.revision - revisionCount + 1;
+}
+
+export async function listLostRevisions(
+  database: Queryable,
+  clinicId: string,
+): Promise<RevisionRange[]> {
+  const rows = await database.select().from(clinics).where(eq(clinics.id, clinicId));
+  return rows.flatMap((clinic) => clinic.lostRevisions);
 }
 
 /**

@@ -1,19 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 import { hasOverride } from '@thrum/core/clinical';
-import { VET_ONLY_ANALYSIS_FIELDS, type Analysis, type User } from '@thrum/core/records';
+import {
+  hasVetOnlyValue,
+  VET_ONLY_ANALYSIS_FIELDS,
+  type Analysis,
+  type User,
+} from '@thrum/core/records';
 import { assertIsSigner, assertIsVet } from './vetAssertions';
 
 const VET_ONLY_MESSAGE = 'Only a veterinarian can adjust a result.';
 const OVERRIDE_FIELDS = VET_ONLY_ANALYSIS_FIELDS.filter((field) => field !== 'retakeConfirmedBy');
 
-function hasVetOnlyValue(analysis?: Analysis): boolean {
-  return (
-    analysis !== undefined && VET_ONLY_ANALYSIS_FIELDS.some((field) => analysis[field] !== null)
-  );
-}
-
 function resolveAnalysis(user: User, pushed: Analysis, stored?: Analysis): Analysis {
-  const isProtected = hasVetOnlyValue(pushed) || hasVetOnlyValue(stored);
+  const isProtected = hasVetOnlyValue(pushed) || (stored !== undefined && hasVetOnlyValue(stored));
   if (!isProtected || isDeepStrictEqual(pushed, stored)) return pushed;
   assertIsVet(user, VET_ONLY_MESSAGE);
 

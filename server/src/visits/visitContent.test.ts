@@ -37,6 +37,7 @@ describe('an override', () => {
   it.each([
     ['altered', createVisitWithAnalysis({ ...override, overrideGrade: 2 })],
     ['cleared', visit],
+    ['removed with its recording', { ...overriddenVisit, recordings: [] }],
     ['removed with its analysis', { ...visit, analyses: [] }],
     [
       'attached to another model result',
@@ -52,10 +53,10 @@ describe('an override', () => {
     expect(buildRecord(staff, pushed, overriddenVisit)).toEqual(pushed);
   });
 
-  it('does not prevent staff from deleting its whole recording', () => {
+  it('does not prevent a vet from deleting its whole recording', () => {
     const pushed = { ...visit, recordings: [], analyses: [] };
 
-    expect(buildRecord(staff, pushed, overriddenVisit)).toEqual({ ...pushed, status: 'draft' });
+    expect(buildRecord(otherVet, pushed, overriddenVisit)).toEqual({ ...pushed, status: 'draft' });
   });
 
   it('can be removed by another vet', () => {

@@ -53,11 +53,10 @@ export function buildVisitContent(
   const recordings = excludeIds(pushed.recordings, current.removedRecordingIds);
   const recordingIds = listIds(recordings);
   const hasRecording = (analysis: Analysis): boolean => recordingIds.includes(analysis.recordingId);
-  // Any role may remove a whole recording, so the rules ignore the analyses that go with it.
   const analyses = resolveAnalyses(
     user,
     excludeIds(pushed.analyses, current.removedAnalysisIds).filter(hasRecording),
-    stored.analyses.filter(hasRecording),
+    stored.analyses,
   );
   const visit = { ...pushed, recordings, analyses };
   const hasDiscardedContent =

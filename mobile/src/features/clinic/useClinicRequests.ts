@@ -2,7 +2,7 @@ import type { Invite } from '@thrum/core/api';
 import type { ClinicMember, Role } from '@thrum/core/records';
 import { useMemo } from 'react';
 import { useAccount } from '@/features/session/sessionContext';
-import { createInvite, fetchMembers, removeMember } from '@/services/auth/accountRequests';
+import { createInvite, fetchMemberList, removeMember } from '@/services/auth/accountRequests';
 
 interface ClinicRequests {
   /** Updates the cached member list. */
@@ -16,7 +16,7 @@ export function useClinicRequests(): ClinicRequests {
 
   return useMemo(() => {
     async function refreshMembers(): Promise<ClinicMember[]> {
-      const members = await fetchMembers(http);
+      const { members } = await fetchMemberList(http);
       await repositories.members.replaceMembers(members);
       return members;
     }

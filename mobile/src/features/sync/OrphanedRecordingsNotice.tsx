@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useToast } from '@/components/hooks/useToast';
 import { Notice } from '@/components/molecules/Notice';
-import { formatCount } from '@/formatting/text';
 import type { OrphanedRecordings } from '@/services/sync/SyncStatus';
 import { describeSaveError } from '@/store/describeSaveError';
 import { useAccount } from '../session/sessionContext';
 import { DiscardDialog } from './DiscardDialog';
-import { describeDeletion, describeKeepOffer } from './syncLabels';
+import { describeDeletion, describeKeepOffer, describeOrphanedContent } from './syncLabels';
 
 interface OrphanedRecordingsNoticeProps {
   recordings: OrphanedRecordings;
@@ -18,13 +17,13 @@ export function OrphanedRecordingsNotice({
   const { sync } = useAccount();
   const showToast = useToast();
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
-  const { patientId, recordingCount } = recordings;
-  const countLabel = formatCount(recordingCount, 'recording');
+  const { patientId } = recordings;
+  const contentLabel = describeOrphanedContent(recordings);
 
   async function keepRecordings(): Promise<void> {
     try {
       await sync.keepOrphanedRecordings(patientId);
-      showToast(`Kept ${countLabel}`);
+      showToast(`Kept ${contentLabel}`);
     } catch (error) {
       showToast(describeSaveError(error), 'danger');
     }
@@ -36,12 +35,12 @@ export function OrphanedRecordingsNotice({
         tone="warning"
         title={describeDeletion(recordings)}
         message={describeKeepOffer(recordings)}
-        action={{ label: `Keep ${countLabel}`, onPress: keepRecordings }}
+        action={{ label: `Keep ${contentLabel}`, onPress: keepRecordings }}
         secondaryAction={{ label: 'Discard', onPress: () => setIsDiscardDialogOpen(true) }}
       />
       {isDiscardDialogOpen && (
         <DiscardDialog
-          title={`Discard ${countLabel}?`}
+          title={`Discard ${contentLabel}?`}
           message="This phone has the only copy."
           onDiscard={() => sync.discardOrphanedRecordings(patientId)}
           onClose={() => setIsDiscardDialogOpen(false)}

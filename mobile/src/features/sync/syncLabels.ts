@@ -60,11 +60,18 @@ export function describeDeletion({ patientName, isPatientDeleted }: OrphanedReco
   return `${isPatientDeleted ? patientName : `${patientName}’s visit`} was deleted on another phone`;
 }
 
-export function describeKeepOffer({
-  recordingCount,
-  isPatientDeleted,
-}: OrphanedRecordings): string {
-  const pronoun = recordingCount === 1 ? 'it' : 'them';
+/** Returns text such as "2 recordings and notes", with qualifier before the first noun. */
+export function describeOrphanedContent(
+  { recordingCount, hasNotes }: OrphanedRecordings,
+  qualifier = '',
+): string {
+  if (recordingCount === 0) return `${qualifier}notes`;
+  return formatCount(recordingCount, `${qualifier}recording`) + (hasNotes ? ' and notes' : '');
+}
+
+export function describeKeepOffer(orphans: OrphanedRecordings): string {
+  const { recordingCount, hasNotes, isPatientDeleted } = orphans;
+  const pronoun = recordingCount === 1 && !hasNotes ? 'it' : 'them';
   const destination = isPatientDeleted ? 'under a new patient' : 'in a new visit';
-  return `This phone has ${formatCount(recordingCount, 'unsent recording')}. Keep ${pronoun} ${destination}?`;
+  return `This phone has ${describeOrphanedContent(orphans, 'unsent ')}. Keep ${pronoun} ${destination}?`;
 }

@@ -1,4 +1,4 @@
-import { SITE_LABELS, THRILL_LABELS } from '@thrum/core/clinical';
+import { canDeleteRecording, SITE_LABELS, THRILL_LABELS } from '@thrum/core/clinical';
 import { precordialThrillSchema, SITES, type Recording } from '@thrum/core/records';
 import { isEmptyVisit } from '@thrum/core/sync';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +11,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { useShareRecording } from '@/features/recording/useShareRecording';
+import { useUser } from '@/features/session/sessionContext';
 import { describeRecording } from './describeRecording';
 import { useSaveFeedback } from './useSaveFeedback';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -35,6 +36,7 @@ export function RecordingSheet({
   onDeleted,
 }: RecordingSheetProps): ReactElement {
   const navigation = useStackNavigation();
+  const user = useUser();
   const save = useSaveFeedback();
   const shareRecording = useShareRecording();
   const [updateRecording] = useUpdateRecordingMutation();
@@ -106,12 +108,14 @@ export function RecordingSheet({
             hasChevron={false}
             onPress={() => shareRecording(recording, patient.name)}
           />
-          <ListRow
-            icon="trash-outline"
-            title="Delete recording"
-            isDestructive
-            onPress={() => setIsConfirmingDeletion(true)}
-          />
+          {canDeleteRecording(user, visit, recording.id) && (
+            <ListRow
+              icon="trash-outline"
+              title="Delete recording"
+              isDestructive
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          )}
         </ListCard>
       </Section>
     </BottomSheet>

@@ -5,10 +5,11 @@ import {
   profileSchema,
   sessionResponseSchema,
   type Invite,
+  type MemberList,
   type Profile,
   type ProfileUpdate,
 } from '@thrum/core/api';
-import type { ClinicMember, Role } from '@thrum/core/records';
+import type { Role } from '@thrum/core/records';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 export interface AuthorizationGrant {
@@ -48,11 +49,11 @@ export async function deleteProfile(http: AxiosInstance): Promise<void> {
   await http.delete('/me');
 }
 
-export async function fetchMembers(
+export async function fetchMemberList(
   http: AxiosInstance,
   config?: AxiosRequestConfig,
-): Promise<ClinicMember[]> {
-  return memberListSchema.parse((await http.get('/clinic/members', config)).data).members;
+): Promise<MemberList> {
+  return memberListSchema.parse((await http.get('/clinic/members', config)).data);
 }
 
 export async function removeMember(http: AxiosInstance, userId: string): Promise<void> {

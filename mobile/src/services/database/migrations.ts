@@ -70,6 +70,10 @@ const MIGRATIONS = [
     visit TEXT NOT NULL
   );
   `,
+  `
+  CREATE INDEX patients_by_revision ON patients (revision);
+  CREATE INDEX visits_by_revision ON visits (revision);
+  `,
 ];
 
 /** A failed script leaves its transaction open; closing the connection rolls it back. */

@@ -107,7 +107,7 @@ export const syncCursors = sqliteTable('sync_cursors', {
   cursor: integer('cursor').notNull(),
 });
 
-/** Unsent recordings whose visit or patient was deleted on another phone. */
+/** Unsent recordings and notes whose visit or patient was deleted on another phone. */
 export const orphanedVisits = sqliteTable('orphaned_visits', {
   id: text('id').primaryKey(),
   patientId: text('patient_id').notNull(),

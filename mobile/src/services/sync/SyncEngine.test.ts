@@ -2,6 +2,7 @@ import { createPatientFixture, createUngradedAnalysisFixture } from '@thrum/core
 import { startTestServer } from '@thrum/server/testing';
 import {
   openClinicPhones,
+  overrideGrade,
   saveTestRecording,
   setVisitNotes,
   synchronizeInOrder,
@@ -185,6 +186,27 @@ describe('a deletion', () => {
     expect((await vet.visits.getVisit(visitId)).recordings).toEqual([addedRecording]);
   });
 
+  it('of the only recording lets a colleague keep their unsent notes', async () => {
+    await setVisitNotes(vet, visitId, 'Cough');
+    await nurse.visits.deleteRecording(visitId, recordingId);
+    await synchronizeInOrder(nurse, vet);
+
+    await vet.sync.keepOrphanedRecordings(patientId);
+
+    await synchronizeInOrder(vet, nurse);
+    expect(await nurse.visits.listVisits(patientId)).toMatchObject([{ clinicianNotes: 'Cough' }]);
+  });
+
+  it('of a recording is overruled by an override that staff had not seen', async () => {
+    const expectedVisit = await overrideGrade(vet, visitId, 4);
+    await nurse.visits.deleteRecording(visitId, recordingId);
+
+    await synchronizeInOrder(vet, nurse);
+
+    expect(await nurse.visits.getVisit(visitId)).toEqual(expectedVisit);
+    expect(nurse.sync.getStatus().unsentCount).toBe(0);
+  });
+
   it('of the only recording removes the visit on other phones', async () => {
     await nurse.visits.deleteRecording(visitId, recordingId);
 
@@ -197,7 +219,7 @@ describe('a deletion', () => {
     await orphanRecording();
 
     expect(nurse.sync.getStatus().orphanedRecordings).toEqual([
-      { patientId, patientName: 'Rex', isPatientDeleted: true, recordingCount: 1 },
+      { patientId, patientName: 'Rex', isPatientDeleted: true, recordingCount: 1, hasNotes: false },
     ]);
   });
 

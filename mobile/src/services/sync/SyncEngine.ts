@@ -1,7 +1,7 @@
 import { isSameValue } from '@thrum/core/sync';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
-import { fetchMembers } from '../auth/accountRequests';
+import { fetchMemberList } from '../auth/accountRequests';
 import type { Transaction } from '../database/Connection';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import type { NetworkMonitor } from '../network/NetworkMonitor';
@@ -13,6 +13,7 @@ import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { readQueueStatus } from './readQueueStatus';
 import { clearRejections, revertRejectedChange } from './rejectedChanges';
+import { requeueLostRecords } from './requeueLostRecords';
 import { patientResource, visitResource, type SyncContext } from './syncResources';
 import type { RejectedChange, SyncStatus } from './SyncStatus';
 
@@ -149,7 +150,7 @@ export class SyncEngine {
     if (this.abortController.signal.aborted) return;
     this.updateStatus({ isSyncing: true });
     try {
-      await this.refreshMembers();
+      await this.refreshClinic();
       do {
         // Pushing first leaves no unanswered push when a pull skips the rows with queued changes.
         await pushChanges(this.context, patientResource);
@@ -167,9 +168,17 @@ export class SyncEngine {
   }
 
   /** As the first request of a run, it keeps the default timeout to detect a dead network early. */
-  private async refreshMembers(): Promise<void> {
-    const members = await fetchMembers(this.options.http, { signal: this.abortController.signal });
-    await this.options.database.repositories.members.replaceMembers(members);
+  private async refreshClinic(): Promise<void> {
+    const { database, http, userId } = this.options;
+    const { signal } = this.abortController;
+    const { members, lostRevisions } = await fetchMemberList(http, { signal });
+    await database.repositories.members.replaceMembers(members);
+    for (const range of lostRevisions) {
+      await database.connection.write(
+        (transaction) => requeueLostRecords(transaction, range, userId),
+        'sync',
+      );
+    }
   }
 
   private async updateQueue(work: (transaction: Transaction) => Promise<unknown>): Promise<void> {

@@ -10,12 +10,13 @@ export interface RejectedChange {
   isNew: boolean;
 }
 
-/** Unsent recordings of one dog whose visit or patient was deleted on another phone. */
+/** Unsent recordings and visit notes of one dog whose visit or patient was deleted on another phone. */
 export interface OrphanedRecordings {
   patientId: string;
   patientName: string;
   isPatientDeleted: boolean;
   recordingCount: number;
+  hasNotes: boolean;
 }
 
 export interface QueueStatus {

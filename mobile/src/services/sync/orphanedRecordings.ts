@@ -1,11 +1,6 @@
 import { clearReview } from '@thrum/core/clinical';
-import {
-  getRecordingFilePath,
-  VET_ONLY_ANALYSIS_FIELDS,
-  type Analysis,
-  type Visit,
-} from '@thrum/core/records';
-import { omitDetachedAnalyses } from '@thrum/core/sync';
+import { getRecordingFilePath, type Visit } from '@thrum/core/records';
+import { clearForeignSignatures, omitDetachedAnalyses } from '@thrum/core/sync';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Orm, Transaction } from '../database/Connection';
 import {
@@ -16,7 +11,7 @@ import {
 import { markAudioUnsent } from '../database/repositories/saveRecording';
 import { requireVisit } from '../database/repositories/visitQueries';
 import { audioFiles, orphanedVisits } from '../database/schema';
-import { saveLocalRecord } from '../database/tables/pendingChanges';
+import { readPendingChanges, saveLocalRecord } from '../database/tables/pendingChanges';
 import { omitUnfinishedAnalyses } from '../database/tables/unfinishedAnalyses';
 import { visitTable } from '../database/tables/visitTable';
 import type { OrphanedRecordings } from './SyncStatus';
@@ -25,15 +20,32 @@ function listFilePaths(visit: Visit): string[] {
   return visit.recordings.map(({ id }) => getRecordingFilePath(id));
 }
 
-/** Copies the unsent recordings of visits that are about to be deleted. Returns their paths. */
+async function listVisitIdsWithUnsentNotes(orm: Orm, visitIds: string[]): Promise<string[]> {
+  const changes = await readPendingChanges(orm, visitTable, visitIds);
+  return changes
+    .filter(({ record, baseRecord }) => {
+      const notes = record?.clinicianNotes ?? '';
+      return notes !== '' && notes !== baseRecord?.clinicianNotes;
+    })
+    .map(({ id }) => id);
+}
+
+/**
+ * Copies the unsent recordings and notes of visits that are about to be deleted. Returns the paths
+ * of those recordings.
+ */
 export async function storeOrphanedRecordings(orm: Orm, visitIds: string[]): Promise<string[]> {
   const unsentRows = await orm
     .select()
     .from(audioFiles)
     .where(and(eq(audioFiles.isUnsent, true), inArray(audioFiles.visitId, visitIds)));
   const unsentIds = unsentRows.map(({ recordingId }) => recordingId);
+  const orphanedVisitIds = new Set([
+    ...unsentRows.map(({ visitId }) => visitId),
+    ...(await listVisitIdsWithUnsentNotes(orm, visitIds)),
+  ]);
 
-  for (const id of new Set(unsentRows.map(({ visitId }) => visitId))) {
+  for (const id of orphanedVisitIds) {
     const stored = omitUnfinishedAnalyses(await requireVisit(orm, id));
     const recordings = stored.recordings.filter((recording) => unsentIds.includes(recording.id));
     const visit = omitDetachedAnalyses({ ...stored, recordings });
@@ -46,21 +58,16 @@ export async function storeOrphanedRecordings(orm: Orm, visitIds: string[]): Pro
 export async function listOrphanedRecordings(orm: Orm): Promise<OrphanedRecordings[]> {
   const byPatientId = new Map<string, OrphanedRecordings>();
   for (const { patientId, patient, visit } of await orm.select().from(orphanedVisits)) {
+    const previous = byPatientId.get(patientId) ?? { recordingCount: 0, hasNotes: false };
     byPatientId.set(patientId, {
       patientId,
       patientName: patient.name,
       isPatientDeleted: (await readPatient(orm, patientId)) === null,
-      recordingCount: (byPatientId.get(patientId)?.recordingCount ?? 0) + visit.recordings.length,
+      recordingCount: previous.recordingCount + visit.recordings.length,
+      hasNotes: previous.hasNotes || visit.clinicianNotes !== '',
     });
   }
   return [...byPatientId.values()];
-}
-
-/** The server refuses a new analysis that is signed by anyone but the user who pushes it. */
-function clearForeignSignatures(analysis: Analysis, userId: string): Analysis {
-  const signatures = [analysis.overriddenBy, analysis.retakeConfirmedBy];
-  if (signatures.every((signature) => signature === null || signature === userId)) return analysis;
-  return { ...analysis, ...Object.fromEntries(VET_ONLY_ANALYSIS_FIELDS.map((key) => [key, null])) };
 }
 
 /** Every id is new, because the server keeps the old ones as deleted. */
@@ -78,14 +85,14 @@ async function saveVisitCopy(
     visit.recordings.push({ ...recording, id: recordingId, visitId: visit.id, filePath });
     for (const analysis of source.analyses) {
       if (analysis.recordingId !== recording.id) continue;
-      visit.analyses.push({
-        ...clearForeignSignatures(analysis, userId),
-        id: createId(),
-        recordingId,
-      });
+      visit.analyses.push({ ...analysis, id: createId(), recordingId });
     }
   }
-  await saveLocalRecord(transaction, visitTable, clearReview(visit));
+  await saveLocalRecord(
+    transaction,
+    visitTable,
+    clearForeignSignatures(clearReview(visit), userId),
+  );
   await markAudioUnsent(orm, visit.recordings);
 }
 
