@@ -1,6 +1,6 @@
 import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chevron } from '@/components/atoms/Chevron';
 import { PeaksTrace } from '@/components/atoms/PeaksTrace';
 import { Pressable } from '@/components/atoms/Pressable';
@@ -14,6 +14,9 @@ import type { TextVariant } from '@/theme/typography';
 import type { VisitHistoryEntry } from '../patientsApi';
 
 const TRACE_DURATION_SEC = 1.6;
+
+/** Larger text leaves too little width for a legible trace. */
+const MAX_TRACE_FONT_SCALE = 1.2;
 
 interface StatusText {
   label: string;
@@ -34,6 +37,7 @@ interface VisitRowProps {
 }
 
 export function VisitRow({ visit, onPress }: VisitRowProps): ReactElement {
+  const isTraceShown = useWindowDimensions().fontScale <= MAX_TRACE_FONT_SCALE;
   const grade = visit.result?.grade ?? null;
   const date = formatRelativeDate(visit.date);
   const { label: status, ...statusStyle } = describeStatus(visit);
@@ -50,7 +54,9 @@ export function VisitRow({ visit, onPress }: VisitRowProps): ReactElement {
         <Text {...statusStyle}>{status}</Text>
       </View>
       <View style={styles.trace}>
-        {visit.trace && <PeaksTrace {...visit.trace} maxDurationSec={TRACE_DURATION_SEC} />}
+        {isTraceShown && visit.trace && (
+          <PeaksTrace {...visit.trace} maxDurationSec={TRACE_DURATION_SEC} />
+        )}
       </View>
       <View style={styles.grade}>
         <GradeSummary grade={grade} />
