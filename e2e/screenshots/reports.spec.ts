@@ -20,6 +20,7 @@ test('report builder', async ({ phone, vet }) => {
   await phone.captureScreenshots('report-owner');
 
   await selectOption(phone, 'Colleague');
+  await expect(phone.getButton('Preview')).toBeVisible();
   await phone.captureScreenshots('report-colleague');
 
   await phone.tapButton('Preview');

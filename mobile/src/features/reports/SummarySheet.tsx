@@ -50,7 +50,7 @@ export function SummarySheet({
       <BottomSheet
         isOpen
         title="Edit summary"
-        subtitle={joinDetails([title, ...details])}
+        subtitle={joinDetails([title, details.at(-1)])}
         footer={<Button label="Save summary" onPress={() => saveSummary()} />}
         onClose={typedSummary === summary ? onClose : () => setIsConfirmingDiscard(true)}
       >
