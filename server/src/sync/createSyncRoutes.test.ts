@@ -95,6 +95,12 @@ describe('a push', () => {
     expect((await vet.sendRequest('PUT', '/patients', { changes: [deletion] })).status).toBe(413);
   });
 
+  it('refuses a million objects with 413', async () => {
+    const response = await vet.sendRequest('PUT', '/patients', { changes: Array(1e6).fill({}) });
+
+    expect(response.status).toBe(413);
+  });
+
   it('refuses 501 changes with 422', async () => {
     expect(
       (await vet.sendRequest('PUT', '/patients', { changes: createChanges(501) })).status,

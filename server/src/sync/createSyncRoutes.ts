@@ -14,6 +14,7 @@ import { runClinicTransaction } from '../clinic/clinicLock';
 import type { Queryable } from '../database/connection';
 import { requireMember } from '../me/profile';
 import { parseChanges, type ParsedChange } from './parseChanges';
+import { registerPushBodyParser } from './registerPushBodyParser';
 import { assertLoadableSize, pullPageJson, type SyncTable } from './syncQueries';
 
 interface SyncResource<TInput, TRecord> {
@@ -40,6 +41,7 @@ export function createSyncRoutes<TInput extends { id: string }, TRecord>(
   });
 
   return async (server) => {
+    registerPushBodyParser(server);
     // The lowest level is the fastest, and a first sync waits for every page.
     await server.register(compress, {
       encodings: ['gzip'],

@@ -1,6 +1,10 @@
-import { chainProcessors, processToEnd, type StreamProcessor } from '../StreamProcessor';
+import { concatenateSamples } from '../samples';
+import { chainProcessors, type StreamProcessor } from '../StreamProcessor';
 import { createHalfRateDecimator } from './halfBand';
 import { createSincResampler } from './sincResampler';
+
+/** Each stage copies its input, so chunks bound the memory that a long recording takes. */
+const CHUNK_SAMPLE_COUNT = 16_384;
 
 /** The response is flat, and aliases are at least 60 dB down, up to 0.45 of the lower rate. */
 export function createResampler(inputRateHz: number, outputRateHz: number): StreamProcessor {
@@ -23,5 +27,10 @@ export function resample(
   inputRateHz: number,
   outputRateHz: number,
 ): Float32Array {
-  return processToEnd(createResampler(inputRateHz, outputRateHz), samples);
+  const resampler = createResampler(inputRateHz, outputRateHz);
+  const chunks: Float32Array[] = [];
+  for (let offset = 0; offset < samples.length; offset += CHUNK_SAMPLE_COUNT) {
+    chunks.push(resampler.process(samples.subarray(offset, offset + CHUNK_SAMPLE_COUNT)));
+  }
+  return concatenateSamples([...chunks, resampler.flush()]);
 }
