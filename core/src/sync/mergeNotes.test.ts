@@ -38,3 +38,11 @@ describe('mergeNotes', () => {
     fc.assert(property, { seed: 1, numRuns: 500 });
   });
 });
+
+describe('mergeNotes without a base', () => {
+  it('keeps a line that both sides have once', () => {
+    const merged = mergeNotes({ base: null, local: 'Cough\nTired', remote: 'Cough\nPanting' });
+
+    expect(merged).toBe('Cough\nPanting\nTired');
+  });
+});

@@ -15,7 +15,7 @@ export function mergeNotes({ base, local, remote }: Versions<string>): string {
   if (local === base) return remote;
   if (remote === base || remote === '') return local;
 
-  const addedText = listAddedLines(base ?? '', local)
+  const addedText = listAddedLines(base ?? remote, local)
     .join('\n')
     .trim();
   const isAlreadyPresent = `\n${remote}\n`.includes(`\n${addedText}\n`);

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createUserFixture } from '@thrum/core/testing';
+import { createPatientFixture, createUserFixture } from '@thrum/core/testing';
 import { renderApp } from '../../test/renderApp';
 
 const VET = createUserFixture();
@@ -50,6 +50,19 @@ describe('SettingsScreen', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
+  });
+
+  it('keeps the account while colleagues lack one of its changes', async () => {
+    const { services, repositories } = await renderRoute('Settings', { members: [VET, NURSE] });
+    services.server.onGet('/clinic/members').reply(200, { members: [VET, NURSE] });
+    await repositories.patients.createPatient(createPatientFixture());
+
+    await pressButton(/Delete account/);
+    await screen.findByText(/stay with its other members/);
+    await pressButton('Delete');
+
+    await screen.findByText(/have not reached the clinic/);
+    expect(services.server.history.delete).toEqual([]);
   });
 
   it('asks again when the user has become the last member', async () => {

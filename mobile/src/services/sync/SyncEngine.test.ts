@@ -51,6 +51,16 @@ describe('synchronize', () => {
     expect((await vet.visits.getVisit(visitId)).analyses).toHaveLength(1);
   });
 
+  it('does not overwrite an edit that was made during the pull', async () => {
+    await setVisitNotes(vet, visitId, 'Cough');
+    nurse.onResponse = ({ config }) =>
+      config.url === '/visits' && setVisitNotes(nurse, visitId, 'Panting');
+
+    await synchronizeInOrder(vet, nurse);
+
+    expect((await nurse.visits.getVisit(visitId)).clinicianNotes).toBe('Panting');
+  });
+
   it('stores a visit whose patient was created after the patients were pulled', async () => {
     const patient = await nurse.patients.createPatient(createPatientFixture());
     await saveTestRecording(nurse, patient.id);
