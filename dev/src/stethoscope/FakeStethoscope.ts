@@ -52,7 +52,7 @@ export class FakeStethoscope implements Stethoscope {
   async connect(inputId: string): Promise<boolean> {
     if (inputId === this.store.getConnectedInputId()) return true;
     this.endStream('routeChanged');
-    this.store.setConnecting();
+    this.store.setConnecting(inputId);
     await this.simulateLatency(CONNECT_MS);
     const inputs = this.listInputs();
     const input = inputs.find(({ id }) => id === inputId);

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createUserFixture } from '@thrum/core/testing';
+import { createPatientFixture, createUserFixture } from '@thrum/core/testing';
 import { createDeviceStethoscope } from '@/services/stethoscope/createDeviceStethoscope';
 import { FAKE_INPUT } from '../../../dev/src/stethoscope/FakeStethoscope';
 import { createTestServices } from '../../../dev/src/testing/createTestServices';
@@ -12,6 +12,19 @@ let services;
 
 function renderPairing(preferences = {}) {
   return renderApp({ services, preferences, routes: [{ name: 'Stethoscope' }] });
+}
+
+/** Opens pairing above Record, on the real adapter, and connects the built-in input. */
+async function connectBuiltInInput() {
+  services.stethoscope = createDeviceStethoscope();
+  const app = await renderApp({
+    services,
+    patients: [createPatientFixture()],
+    routes: [{ name: 'Record', params: { patientId: 'patient-1' } }, { name: 'Stethoscope' }],
+  });
+  await pressControl(/Phone microphone/, 'radio');
+  await screen.findByRole('radio', { name: /Phone microphone.*Built in/, checked: true });
+  return app;
 }
 
 beforeEach(() => {
@@ -76,6 +89,15 @@ describe('StethoscopeScreen', () => {
     expect(requestPermission.mock.calls).toEqual([['microphone'], ['bluetooth']]);
   });
 
+  it('still connects when the Bluetooth permission request fails', async () => {
+    services.permissions.setStatus('bluetooth', 'undetermined');
+    jest.spyOn(services.permissions, 'request').mockRejectedValue(new Error('no activity'));
+
+    await renderPairing({ lastInputId: FAKE_INPUT.id });
+
+    expect(await screen.findByText('Connected')).toBeOnTheScreen();
+  });
+
   it.each([
     ['microphone', 'Microphone access is off'],
     ['bluetooth', 'Bluetooth access is off'],
@@ -90,5 +112,36 @@ describe('StethoscopeScreen', () => {
 
     expect(services.permissions.openSettingsCount).toBe(1);
     expect(screen.queryByText(title)).toBeNull();
+  });
+});
+
+describe('after the built-in input was chosen', () => {
+  it('does not remember it for the next launch', async () => {
+    const { repositories } = await connectBuiltInInput();
+
+    expect((await repositories.preferences.getPreferences()).lastInputId).toBeNull();
+  });
+
+  it('listens to a stethoscope that was still connecting when Done was pressed', async () => {
+    await connectBuiltInInput();
+    audioHardware.routingDelayMs = null;
+
+    await pressControl(/Room 2 stethoscope/, 'radio');
+    await pressControl('Done');
+    Object.assign(audioHardware, { routingDelayMs: 0, routedInputId: BLUETOOTH_INPUT.id });
+
+    await screen.findByText('Live');
+    expect(screen.getByText(BLUETOOTH_INPUT.name)).toBeOnTheScreen();
+  });
+
+  it('does not return to it when a stethoscope fails to connect', async () => {
+    await connectBuiltInInput();
+    audioHardware.inputs = [BUILT_IN_INPUT];
+
+    await pressControl(/Room 2 stethoscope/, 'radio');
+    await screen.findByText(/Couldn’t connect/);
+    await pressControl('Done');
+
+    expect(await screen.findByText('No stethoscope connected')).toBeOnTheScreen();
   });
 });

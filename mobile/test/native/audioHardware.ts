@@ -23,6 +23,8 @@ function createDefaults() {
     /** The iOS session category. */
     category: 'playback' as 'playback' | 'record',
     microphoneStatus: 'granted' as 'granted' | 'denied' | 'undetermined',
+    /** Whether a denied microphone can prompt again, as after Android's "Only this time". */
+    canAskAgain: false,
     /** The user's answer to the microphone prompt. */
     microphoneResponse: 'granted' as 'granted' | 'denied',
   };

@@ -79,7 +79,7 @@ class AudioStream {
 export const AudioModule = { AudioStream };
 
 export async function getRecordingPermissionsAsync() {
-  return { status: audioHardware.microphoneStatus };
+  return { status: audioHardware.microphoneStatus, canAskAgain: audioHardware.canAskAgain };
 }
 
 export function requestRecordingPermissionsAsync() {

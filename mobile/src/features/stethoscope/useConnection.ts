@@ -8,29 +8,43 @@ import { useStethoscopeState } from './useStethoscopeState';
 
 interface Connection {
   state: StethoscopeState;
-  /** The input that the user last picked; null when there is none, undefined while loading. */
+  /**
+   * The connected input, or else the last external one; null when there is none, undefined while
+   * loading.
+   */
   lastInputId: string | null | undefined;
-  /** Resolves to whether the input connected, and remembers it if so. */
+  /** Resolves to whether the input connected, and remembers it if it is external. */
   connectInput(inputId: string): Promise<boolean>;
-  /** Tries lastInputId and no other input. */
+  /** Waits for a connection in progress, or else tries lastInputId and no other input. */
   reconnectInput(): Promise<boolean>;
 }
 
+function isBuiltInInput({ inputs }: StethoscopeState, inputId: string | null): boolean {
+  return inputs.some(({ id, kind }) => id === inputId && kind === 'builtIn');
+}
+
+/** The built-in microphone connects only through connectInput, never through a reconnection. */
 export function useConnection(): Connection {
   const { stethoscope } = useServices();
   const state = useStethoscopeState();
   const { data: preferences } = useGetPreferencesQuery();
   const [updatePreferences] = useUpdatePreferencesMutation();
-  const lastInputId = state.inputId ?? preferences?.lastInputId;
+  const canReuseInput = state.status === 'connected' || !isBuiltInInput(state, state.inputId);
+  const lastInputId = (canReuseInput ? state.inputId : null) ?? preferences?.lastInputId;
 
   return {
     state,
     lastInputId,
     async connectInput(inputId) {
       const isConnected = await stethoscope.connect(inputId);
-      if (isConnected) await updatePreferences({ lastInputId: inputId });
+      if (isConnected && !isBuiltInInput(stethoscope.getState(), inputId)) {
+        await updatePreferences({ lastInputId: inputId });
+      }
       return isConnected;
     },
-    reconnectInput: async () => !!lastInputId && stethoscope.connect(lastInputId),
+    async reconnectInput() {
+      const inputId = stethoscope.getState().pendingInputId ?? lastInputId;
+      return !!inputId && stethoscope.connect(inputId);
+    },
   };
 }

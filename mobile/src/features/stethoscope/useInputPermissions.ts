@@ -33,7 +33,10 @@ export function useInputPermissions(): Record<PermissionName, PermissionState> {
     function refreshStates(isFirstCheck: boolean): void {
       void mutex.runExclusive(async () => {
         const microphone = await checkPermission('microphone', isFirstCheck);
-        const bluetooth = await checkPermission('bluetooth', microphone === 'granted');
+        // Capture works without Bluetooth access, so a failed check must not block it.
+        const bluetooth = await checkPermission('bluetooth', microphone === 'granted').catch(
+          (): PermissionState => 'denied',
+        );
         setStates({ microphone, bluetooth });
       });
     }

@@ -22,6 +22,16 @@ describe('devicePermissions', () => {
     },
   );
 
+  it.each([
+    [true, 'undetermined'],
+    [false, 'denied'],
+  ])('maps a denied microphone with canAskAgain %s to %s', async (canAskAgain, expectedStatus) => {
+    audioHardware.microphoneStatus = 'denied';
+    audioHardware.canAskAgain = canAskAgain;
+
+    expect(await devicePermissions.getStatus('microphone')).toBe(expectedStatus);
+  });
+
   it('opens the system settings', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
 

@@ -1,11 +1,17 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Linking } from 'react-native';
 import { createBluetoothPermission, type SystemPermission } from './bluetoothPermission';
-import type { PermissionName, Permissions } from './Permissions';
+import type { PermissionName, Permissions, PermissionStatus } from './Permissions';
+
+/** Android reports an expired "Only this time" grant as denied, although it prompts again. */
+async function getMicrophoneStatus(): Promise<PermissionStatus> {
+  const { status, canAskAgain } = await getRecordingPermissionsAsync();
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
 
 const systemPermissions: Record<PermissionName, SystemPermission> = {
   microphone: {
-    getStatus: async () => (await getRecordingPermissionsAsync()).status,
+    getStatus: getMicrophoneStatus,
     request: async () => (await requestRecordingPermissionsAsync()).status,
   },
   bluetooth: createBluetoothPermission(),

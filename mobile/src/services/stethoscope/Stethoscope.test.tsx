@@ -89,6 +89,15 @@ describe.each([
     expect(await advanceUntilSettled(Promise.all(connections))).toEqual([true, true]);
   });
 
+  it('reports pendingInputId until connect settles', async () => {
+    const connection = stethoscope.connect(subject.input.id);
+    expect(stethoscope.getState().pendingInputId).toBe(subject.input.id);
+
+    await advanceUntilSettled(connection);
+
+    expect(stethoscope.getState().pendingInputId).toBeNull();
+  });
+
   it('does not connect an unavailable input', async () => {
     subject.setAvailable(false);
 

@@ -13,6 +13,8 @@ export interface StethoscopeState {
   status: 'disconnected' | 'searching' | 'connected';
   /** The last input that connected. It is kept after a disconnect, for reconnecting. */
   inputId: string | null;
+  /** The input that connect is verifying; null once it settles. */
+  pendingInputId: string | null;
   /** Name of inputId; empty when inputId is null. */
   deviceName: string;
   batteryPct: number | null;
@@ -27,6 +29,7 @@ export interface StethoscopeState {
 export const INITIAL_STETHOSCOPE_STATE: StethoscopeState = {
   status: 'disconnected',
   inputId: null,
+  pendingInputId: null,
   deviceName: '',
   batteryPct: null,
   inputs: [],

@@ -4,13 +4,12 @@ import {
   type StethoscopeState,
 } from './Stethoscope';
 
-type Connection = 'none' | 'pending' | 'verified';
 type StateListener = (state: StethoscopeState) => void;
 
 /** Holds a StethoscopeState and derives its status, so that every implementation agrees on it. */
 export class StethoscopeStateStore {
   private state = INITIAL_STETHOSCOPE_STATE;
-  private connection: Connection = 'none';
+  private isVerified = false;
   private readonly listeners = new Set<StateListener>();
 
   readonly getState = (): StethoscopeState => this.state;
@@ -23,34 +22,37 @@ export class StethoscopeStateStore {
   };
 
   getConnectedInputId(): string | null {
-    return this.connection === 'verified' ? this.state.inputId : null;
+    return this.isVerified ? this.state.inputId : null;
   }
 
-  setConnecting(): void {
-    this.connection = 'pending';
-    this.updateState({ batteryPct: null });
+  setConnecting(pendingInputId: string): void {
+    this.isVerified = false;
+    this.updateState({ pendingInputId, batteryPct: null });
   }
 
   setConnected({ id, name }: StethoscopeInput): void {
-    this.connection = 'verified';
-    this.updateState({ inputId: id, deviceName: name });
+    this.isVerified = true;
+    this.updateState({ inputId: id, pendingInputId: null, deviceName: name });
   }
 
   setDisconnected(): void {
-    this.connection = 'none';
-    this.updateState({ batteryPct: null });
+    this.isVerified = false;
+    this.updateState({ pendingInputId: null, batteryPct: null });
   }
 
   updateState(changes: Partial<Omit<StethoscopeState, 'status'>>): void {
-    const { isSearching = this.state.isSearching } = changes;
-    const nextState = { ...this.state, ...changes, status: this.deriveStatus(isSearching) };
+    const fields = { ...this.state, ...changes };
+    const nextState = { ...fields, status: this.deriveStatus(fields) };
     if (JSON.stringify(nextState) === JSON.stringify(this.state)) return;
     this.state = nextState;
     for (const listener of this.listeners) listener(this.state);
   }
 
-  private deriveStatus(isSearching: boolean): StethoscopeState['status'] {
-    if (this.connection === 'verified') return 'connected';
-    return isSearching || this.connection === 'pending' ? 'searching' : 'disconnected';
+  private deriveStatus({
+    isSearching,
+    pendingInputId,
+  }: StethoscopeState): StethoscopeState['status'] {
+    if (this.isVerified) return 'connected';
+    return isSearching || pendingInputId !== null ? 'searching' : 'disconnected';
   }
 }

@@ -21,7 +21,7 @@ class DeviceStethoscope implements Stethoscope {
   });
   /** Aborts the latest capture, whether it serves connect or startStream. */
   private controller = new AbortController();
-  private pendingConnection: { inputId: string; result: Promise<boolean> } | null = null;
+  private latestVerification = Promise.resolve(false);
 
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
@@ -44,10 +44,10 @@ class DeviceStethoscope implements Stethoscope {
 
   async connect(inputId: string): Promise<boolean> {
     if (inputId === this.store.getConnectedInputId()) return true;
-    if (inputId !== this.pendingConnection?.inputId) {
-      this.pendingConnection = { inputId, result: this.verifyInput(inputId) };
+    if (inputId !== this.getState().pendingInputId) {
+      this.latestVerification = this.verifyInput(inputId);
     }
-    return this.pendingConnection.result;
+    return this.latestVerification;
   }
 
   startStream(listener: StreamListener): () => void {
@@ -83,7 +83,7 @@ class DeviceStethoscope implements Stethoscope {
   /** Captures one buffer, because Android reports the live route only during capture. */
   private async verifyInput(inputId: string): Promise<boolean> {
     const controller = this.replaceController();
-    this.store.setConnecting();
+    this.store.setConnecting(inputId);
     let isVerified = false;
     await this.capture.captureAudio({
       inputId,
@@ -94,7 +94,6 @@ class DeviceStethoscope implements Stethoscope {
       },
     });
     if (controller !== this.controller) return false;
-    this.pendingConnection = null;
     this.refreshInputs();
     const input = this.getState().inputs.find(({ id }) => id === inputId);
     if (!isVerified || !input) {
