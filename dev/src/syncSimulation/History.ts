@@ -17,7 +17,6 @@ interface NoteEvent {
 
 interface OverrideEvent {
   analysisId: string;
-  recordingId: string;
   value: string;
   replacedValue: string;
 }
@@ -37,7 +36,8 @@ export class History {
   readonly reviews = new Set<string>();
   /** Explicit deletions of patients, visits and recordings. */
   readonly deletions: { id: string; userId: string }[] = [];
-  readonly recordingIdsDeletedWithOverride = new Set<string>();
+  /** The serialized overrides that users saw on the recordings that they deleted. */
+  readonly deletedOverrides: string[] = [];
   /** Lines of notes that a user was asked to keep or discard. */
   readonly orphanedNoteLines: string[] = [];
   /** Recordings that a user was asked to keep or discard. */
@@ -51,11 +51,5 @@ export class History {
 
   isDeleted(id: string): boolean {
     return this.deletions.some((deletion) => deletion.id === id);
-  }
-
-  /** An override that the deleting user did not see may overrule the deletion of its recording. */
-  hasUnseenOverride(id: string): boolean {
-    const isOverridden = this.overrides.some(({ recordingId }) => recordingId === id);
-    return isOverridden && !this.recordingIdsDeletedWithOverride.has(id);
   }
 }

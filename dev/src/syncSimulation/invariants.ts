@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { serializeReviewContent } from '@thrum/core/clinical';
-import { AUDIO_DIRECTORY } from '@thrum/core/records';
+import { AUDIO_DIRECTORY, hasVetOnlyValue } from '@thrum/core/records';
 import { omitUnfinishedAnalyses } from '@/services/database/tables/unfinishedAnalyses';
 import type { TestPhone } from '../testing/TestPhone';
 import { readPhoneRecords, type ClinicRecords } from './clinicRecords';
@@ -51,8 +51,14 @@ export function assertOnlyDeletionsAreAbsent(
   const children = visits.flatMap((visit) => [...visit.recordings, ...visit.analyses]);
   const ids = new Set([...patients, ...visits, ...children].map(({ id }) => id));
 
+  // Only an override that the deleting user did not see may overrule a recording's deletion.
+  const overruledIds = visits
+    .flatMap((visit) => visit.analyses.filter(hasVetOnlyValue))
+    .filter((analysis) => !history.deletedOverrides.includes(serializeOverride(analysis)))
+    .map(({ recordingId }) => recordingId);
+
   for (const { id } of history.deletions) {
-    assert.ok(!ids.has(id) || history.hasUnseenOverride(id), `deleted record ${id} returned`);
+    assert.ok(!ids.has(id) || overruledIds.includes(id), `deleted record ${id} returned`);
   }
   for (const id of history.patientIds) {
     assert.ok(ids.has(id) || history.isDeleted(id), `patient ${id} was lost`);

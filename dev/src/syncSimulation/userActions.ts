@@ -1,5 +1,5 @@
 import { encodeWav } from '@thrum/core/audio';
-import { canDeleteRecording, hasVetDecision, serializeReviewContent } from '@thrum/core/clinical';
+import { canDeleteRecording, serializeReviewContent } from '@thrum/core/clinical';
 import { SITES, type Patient, type Visit } from '@thrum/core/records';
 import {
   createAnalysisFixture,
@@ -107,7 +107,6 @@ const overrideGrade: Action<Visit> = async ({ phone, history, random }, visit) =
   await phone.visits.updateVisit(visit.id, () => ({ ...visit, analyses }));
   history.overrides.push({
     analysisId: previous.id,
-    recordingId: previous.recordingId,
     value: serializeOverride(overridden),
     replacedValue: serializeOverride(previous),
   });
@@ -125,7 +124,8 @@ const deleteRecording: Action<Visit> = async ({ phone, history, random }, visit)
   if (!canDeleteRecording(phone.user, visit, id)) return;
   await phone.visits.deleteRecording(visit.id, id);
   history.deletions.push({ id, userId: phone.user.id });
-  if (hasVetDecision(visit, id)) history.recordingIdsDeletedWithOverride.add(id);
+  const analyses = visit.analyses.filter(({ recordingId }) => recordingId === id);
+  history.deletedOverrides.push(...analyses.map(serializeOverride));
 };
 
 const deleteVisit: Action<Visit> = async ({ phone, history }, { id }) => {
