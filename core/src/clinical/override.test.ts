@@ -6,7 +6,8 @@ import {
   createVisitFixture,
 } from '../testing';
 import { getDisplayedResult } from './displayedResult';
-import { applyOverride, confirmRetake, prefillFindings, removeOverride } from './override';
+import { prefillFindings } from './findings';
+import { applyOverride, confirmRetake, removeOverride } from './override';
 import { getSiteResult } from './siteResult';
 
 const inputs = createAnalysisInputsFixture();

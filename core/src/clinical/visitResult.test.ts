@@ -1,4 +1,8 @@
-import { createAnalysisFixture, createRecordingFixture } from '../testing';
+import {
+  createAnalysisFixture,
+  createAnalysisInputsFixture,
+  createRecordingFixture,
+} from '../testing';
 import { getVisitResult } from './visitResult';
 
 const TRICUSPID = {
@@ -74,6 +78,37 @@ describe('getVisitResult', () => {
     const visit = createVisit({}, { ...TRICUSPID, overrideGrade: 0, overrideEtiology: 'unknown' });
 
     expect(getVisitResult(visit).stage).toBe('B2');
+  });
+
+  describe('with a grade 4 mitral murmur and an override at the aortic site', () => {
+    function getResult(overrideFields) {
+      const aortic = {
+        site: 'aortic',
+        inputs: createAnalysisInputsFixture({ site: 'aortic' }),
+        levineGrade: 2,
+        etiology: 'unknown',
+        acvimStage: 'indeterminate',
+      };
+      return getVisitResult(createVisit({ levineGrade: 4 }, { ...aortic, ...overrideFields }));
+    }
+
+    it.each([
+      ['a prefilled etiology', { overrideGrade: 3, overrideEtiology: 'other' }],
+      ['an innocent murmur', { overrideEtiology: 'flow_innocent' }],
+      ['a radiating murmur', { overrideEtiology: 'mitral_regurgitation', overrideStage: 'B1' }],
+    ])('keeps the mitral etiology and stage despite %s', (_description, overrideFields) => {
+      expect(getResult(overrideFields)).toMatchObject({
+        etiology: 'mitral_regurgitation',
+        stage: 'B2',
+      });
+    });
+
+    it.each([
+      ['etiology', { overrideEtiology: 'congenital_shunt' }],
+      ['stage', { overrideEtiology: 'mitral_regurgitation', overrideStage: 'C' }],
+    ])('prefers the %s that the vet chose', (_field, overrideFields) => {
+      expect(getResult(overrideFields).causeSource.site).toBe('aortic');
+    });
   });
 
   it('reports that the mitral site has no grade', () => {

@@ -1,5 +1,6 @@
 import { SITES } from '../records';
 import type { DisplayedResult } from './displayedResult';
+import { prefillFindings, prefillStage } from './findings';
 import { getSiteResult, type SiteResult, type VisitContents } from './siteResult';
 
 /** Grade, confidence and heart rate are loudest's; etiology and stage are causeSource's. */
@@ -15,22 +16,45 @@ function isStagedMitral({ site, result }: SiteResult): boolean {
   return site === 'mitral' && result.stage !== 'indeterminate';
 }
 
+/** Returns false for a stage that was only prefilled from an overridden grade or etiology. */
+function isStageChosen({ analysis: { inputs }, result }: SiteResult): boolean {
+  const prefilled = inputs && prefillStage(result.grade, result.etiology, inputs);
+  return result.isStageAdjusted && result.stage !== prefilled?.stage;
+}
+
+/** Returns false for an etiology that was only prefilled from an overridden grade. */
+function isEtiologyChosen({ analysis, result }: SiteResult): boolean {
+  const prefilled = analysis.inputs && prefillFindings(analysis, result.grade, analysis.inputs);
+  return result.isEtiologyAdjusted && result.etiology !== prefilled?.etiology;
+}
+
+/** An innocent murmur, or a mitral murmur heard at another site, cannot explain a louder one. */
+function isSecondaryMurmur(siteResult: SiteResult, loudest: SiteResult): boolean {
+  const { grade, etiology } = siteResult.result;
+  const isRadiating = etiology === 'mitral_regurgitation' && siteResult.site !== 'mitral';
+  return (
+    grade < loudest.result.grade &&
+    (isRadiating || etiology === 'flow_innocent') &&
+    !isStageChosen(siteResult)
+  );
+}
+
 /**
- * Prefers a vet's override of stage or etiology, then a continuous murmur, then a staged mitral
- * murmur, then the loudest site. Sites without a murmur are excluded: an override to grade 0 says
- * nothing about a murmur at another site.
+ * Prefers a stage or etiology that a vet chose, then a continuous murmur, then a staged mitral
+ * murmur, then the loudest site. Sites with no murmur or a secondary one are excluded.
  */
 function selectCauseSource(loudestFirst: SiteResult[]): SiteResult {
-  const murmurs = loudestFirst.filter(({ result }) => result.murmurPresent);
-  const overridden = murmurs.filter(
-    ({ result }) => result.isStageAdjusted || result.isEtiologyAdjusted,
+  const [loudest] = loudestFirst;
+  const murmurs = loudestFirst.filter(
+    (site) => site.result.murmurPresent && !isSecondaryMurmur(site, loudest),
   );
-  const candidates = overridden.length > 0 ? overridden : murmurs;
+  const chosen = murmurs.filter((site) => isStageChosen(site) || isEtiologyChosen(site));
+  const candidates = chosen.length > 0 ? chosen : murmurs;
   return (
     candidates.find(({ analysis }) => analysis.murmurTiming === 'continuous') ??
     candidates.find(isStagedMitral) ??
     candidates.at(0) ??
-    loudestFirst[0]
+    loudest
   );
 }
 

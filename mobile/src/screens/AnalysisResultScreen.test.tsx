@@ -1,5 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createRecordingFixture, createUngradedAnalysisFixture } from '@thrum/core/testing';
+import {
+  createAnalysisFixture,
+  createRecordingFixture,
+  createUngradedAnalysisFixture,
+} from '@thrum/core/testing';
 import { Connection } from '@/services/database/Connection';
 import { StorageFullError } from '@/services/database/errors';
 import { DONE_RESPONSE } from '../../../dev/src/server/analysisStandIn';
@@ -53,6 +57,31 @@ describe('a graded result', () => {
 
     expect(screen.getByRole('img', { name: 'Grade 0 of 6' })).toBeOnTheScreen();
     expect(screen.getByText('Indeterminate')).toBeOnTheScreen();
+  });
+
+  it('names the murmur at another site when this site has none', async () => {
+    await renderResult({
+      recordings: [
+        createRecordingFixture(),
+        createRecordingFixture({ id: 'recording-2', site: 'aortic' }),
+      ],
+      analyses: [
+        createCurrentAnalysis({ murmurPresent: false }),
+        createAnalysisFixture({ id: 'analysis-2', recordingId: 'recording-2', levineGrade: 4 }),
+      ],
+    });
+
+    expect(screen.getByText('The aortic site has a grade 4 murmur.')).toBeOnTheScreen();
+  });
+
+  it('puts stage and heart rate above the trace in a short window', async () => {
+    await renderResult();
+
+    const texts = screen
+      .getAllByText(/^(B2|bpm|Room 2 stethoscope)$/)
+      .map(({ children }) => children[0]);
+
+    expect(texts).toEqual(['B2', 'bpm', 'Room 2 stethoscope']);
   });
 
   it('labels a confidence below 0.6', async () => {

@@ -84,6 +84,8 @@ describe('PatientDetailScreen', () => {
     });
 
     expect(screen.getByText('Out of date')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Grade by visit, oldest first: 3*')).toBeOnTheScreen();
+    expect(screen.getByText('* Out of date')).toBeOnTheScreen();
   });
 
   it('lists earlier visits on request', async () => {

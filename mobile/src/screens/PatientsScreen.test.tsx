@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createAnalysisFixture,
   createPatientFixture,
+  createRecordingFixture,
   createUngradedAnalysisFixture,
   createVisitFixture,
 } from '@thrum/core/testing';
@@ -48,6 +49,23 @@ describe('PatientsScreen', () => {
     await renderApp({ patients: [rex], visits: [visit] });
 
     expect(await findRexCard()).toHaveTextContent(/–No grade/);
+  });
+
+  it('dates the grade when a later visit has none', async () => {
+    const visits = [
+      createVisitFixture({ date: new Date(2026, 6, 10).toISOString() }),
+      createVisitFixture({ id: 'visit-2', status: 'draft', recordings: [], analyses: [] }),
+    ];
+    await renderApp({ patients: [rex], visits });
+
+    expect(await findRexCard()).toHaveTextContent(/Grade from an earlier visit, 10 Jul 2026/);
+  });
+
+  it('warns when the grade excludes the mitral site', async () => {
+    const visit = createVisitFixture({ recordings: [createRecordingFixture({ site: 'aortic' })] });
+    await renderApp({ patients: [rex], visits: [visit] });
+
+    expect(await findRexCard()).toHaveTextContent(/Mitral site not assessed/);
   });
 
   it('searches ignoring case and accents', async () => {

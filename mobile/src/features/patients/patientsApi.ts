@@ -1,4 +1,4 @@
-import { listOutOfDateSites } from '@thrum/core/clinical';
+import { getResultWarning } from '@thrum/core/clinical';
 import type { Patient, Visit } from '@thrum/core/records';
 import type {
   PatientCounts,
@@ -15,13 +15,14 @@ type PatientFilter = Pick<PatientListQuery, 'searchText' | 'needsReviewOnly'>;
 
 export interface VisitHistoryEntry
   extends Pick<Visit, 'id' | 'date' | 'status' | 'weightKg'>, VisitSummary {
-  isOutOfDate: boolean;
+  warning: string | null;
 }
 
 function createHistoryEntry(patient: Patient, visit: Visit): VisitHistoryEntry {
   const { id, date, status, weightKg } = visit;
-  const isOutOfDate = listOutOfDateSites(patient, visit).length > 0;
-  return { id, date, status, weightKg, isOutOfDate, ...summarizeVisit(visit) };
+  const { result, trace } = summarizeVisit(visit);
+  const warning = result && getResultWarning(patient, result);
+  return { id, date, status, weightKg, result, trace, warning };
 }
 
 export const {

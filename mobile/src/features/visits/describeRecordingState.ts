@@ -1,6 +1,7 @@
 import {
   hasOverride,
   LOW_CONFIDENCE_LABEL,
+  OUT_OF_DATE_LABEL,
   type RecordingState,
   type RecordingStatus,
 } from '@thrum/core/clinical';
@@ -22,7 +23,7 @@ interface RecordingDescription {
 
 function getQualifier(state: RecordingState): RecordingDescription['qualifier'] {
   const { status, analysis, result } = state;
-  if (state.isOutOfDate) return { label: 'Out of date', color: 'warningText' };
+  if (state.isOutOfDate) return { label: OUT_OF_DATE_LABEL, color: 'warningText' };
   if (status !== 'graded') {
     return {
       label: UNGRADED_LABELS[status],

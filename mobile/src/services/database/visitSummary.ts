@@ -1,8 +1,12 @@
-import { compareByCreation, getMarkedMurmurTiming, getVisitResult } from '@thrum/core/clinical';
 import {
-  acvimStageSchema,
+  compareByCreation,
+  getMarkedMurmurTiming,
+  getVisitResult,
+  resultSummarySchema,
+  summarizeResult,
+} from '@thrum/core/clinical';
+import {
   analysisSchema,
-  levineGradeSchema,
   recordingSchema,
   WAVEFORM_PEAK_SEC,
   type Analysis,
@@ -18,7 +22,7 @@ const traceSchema = z.object({
 
 /** What a list shows of a visit. It is stored with the visit, so that lists parse no aggregate. */
 export const visitSummarySchema = z.object({
-  result: z.object({ grade: levineGradeSchema, stage: acvimStageSchema }).nullable(),
+  result: resultSummarySchema.nullable(),
   /** Of the loudest site, or else the newest recording. Beat times are offsets in the recording. */
   trace: traceSchema.nullable(),
 });
@@ -42,10 +46,9 @@ function getTrace(
 export function summarizeVisit(visit: Visit): VisitSummary {
   const result = getVisitResult(visit);
   if (result !== null) {
-    const { grade, stage, loudest } = result;
-    const { analysis } = loudest;
+    const { recording, analysis } = result.loudest;
     const findings = { beats: analysis.beats, murmurTiming: getMarkedMurmurTiming(analysis) };
-    return { result: { grade, stage }, trace: getTrace(loudest.recording, findings) };
+    return { result: summarizeResult(visit, result), trace: getTrace(recording, findings) };
   }
   const newestRecording = [...visit.recordings].sort(compareByCreation).at(-1);
   if (newestRecording === undefined) return { result: null, trace: null };

@@ -5,6 +5,7 @@ import {
   hasOverride,
   isAnalysisOutOfDate,
   LOW_CONFIDENCE_LABEL,
+  OUT_OF_DATE_LABEL,
   type GradedRecording,
 } from '@thrum/core/clinical';
 import type { Patient, Visit } from '@thrum/core/records';
@@ -42,7 +43,7 @@ export function ComparedResultCard({
   const { stage, heartRateBpm } = result;
   const isOutOfDate = isAnalysisOutOfDate(analysis, getAnalysisInputs(patient, visit, recording));
   const warnings = joinDetails([
-    isOutOfDate && 'Out of date',
+    isOutOfDate && OUT_OF_DATE_LABEL,
     result.isLowConfidence && LOW_CONFIDENCE_LABEL,
   ]);
 

@@ -3,10 +3,9 @@ import {
   formatConfidence,
   LOW_CONFIDENCE_LABEL,
   type DisplayedResult,
-  type GradedRecording,
 } from '@thrum/core/clinical';
 import { MAX_LEVINE_GRADE } from '@thrum/core/records';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { Chip } from '@/components/atoms/Chip';
@@ -16,10 +15,15 @@ import { GradeWord } from '@/components/atoms/GradeWord';
 import { Text } from '@/components/atoms/Text';
 import { GradeScale } from '@/components/molecules/GradeScale';
 import { joinDetails } from '@/formatting/text';
-import { spacing, traceHeights } from '@/theme/layout';
-import { TracePlayer } from '../trace/TracePlayer';
+import { spacing } from '@/theme/layout';
 
-export function ResultCard({ recording, analysis, result }: GradedRecording): ReactElement {
+interface ResultCardProps {
+  result: DisplayedResult;
+  /** Drawn under a divider. */
+  children: ReactNode;
+}
+
+export function ResultCard({ result, children }: ResultCardProps): ReactElement {
   const { grade, murmurPresent, isGradeAdjusted, isLowConfidence } = result;
   return (
     <Card variant="hero" style={styles.card}>
@@ -44,15 +48,12 @@ export function ResultCard({ recording, analysis, result }: GradedRecording): Re
           <GradeScale grade={grade} />
         </View>
       </View>
-      <Divider />
-      <View style={styles.player}>
-        <TracePlayer
-          recording={recording}
-          analysis={analysis}
-          label={`${recording.site} recording`}
-          height={traceHeights.result}
-        />
-      </View>
+      {children && (
+        <>
+          <Divider />
+          <View style={styles.footer}>{children}</View>
+        </>
+      )}
     </Card>
   );
 }
@@ -67,7 +68,7 @@ function describeConfidence({ confidence, modelGrade, isGradeAdjusted }: Display
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.md },
+  card: { paddingBottom: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginVertical: spacing.sm },
   gradeRow: {
     flexDirection: 'row',
@@ -83,5 +84,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   scale: { marginTop: -spacing.xs, marginBottom: spacing.sm },
-  player: { paddingTop: spacing.md },
+  footer: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

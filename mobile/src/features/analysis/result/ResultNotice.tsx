@@ -1,4 +1,4 @@
-import { listOutOfDateSites } from '@thrum/core/clinical';
+import { getVisitResult, listOutOfDateSites, OUT_OF_DATE_LABEL } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/molecules/Notice';
 import type { VisitRecording } from '../RecordingLoader';
@@ -24,7 +24,7 @@ export function ResultNotice(visitRecording: VisitRecording): ReactElement | nul
     return (
       <Notice
         tone="warning"
-        title="Out of date"
+        title={OUT_OF_DATE_LABEL}
         message={describeChangedInputs(analysis, inputs)}
       />
     );
@@ -54,6 +54,13 @@ export function ResultNotice(visitRecording: VisitRecording): ReactElement | nul
         tone="warning"
         message="Another site’s result is out of date. Open the visit to update it."
       />
+    );
+  }
+  const visitResult = getVisitResult(visit);
+  if (!siteResult.result.murmurPresent && visitResult?.murmurPresent) {
+    const { grade, loudest } = visitResult;
+    return (
+      <Notice tone="warning" message={`The ${loudest.site} site has a grade ${grade} murmur.`} />
     );
   }
   return null;

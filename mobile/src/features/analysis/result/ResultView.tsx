@@ -14,8 +14,7 @@ import { joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 import { AdjustmentCard } from '../adjust/AdjustmentCard';
 import type { VisitRecording } from '../RecordingLoader';
-import { ResultCard } from './ResultCard';
-import { ResultFindings } from './ResultFindings';
+import { GradedResult } from './GradedResult';
 import { ResultFooter } from './ResultFooter';
 import { ResultLinks } from './ResultLinks';
 import { ResultNotice } from './ResultNotice';
@@ -60,8 +59,12 @@ export function ResultView({ patient, visit, state: storedState }: VisitRecordin
       )}
       {analysis !== null && result !== null ? (
         <Entrance style={styles.cards}>
-          <ResultCard recording={recording} analysis={analysis} result={result} />
-          {!state.isOutOfDate && <ResultFindings analysis={analysis} result={result} />}
+          <GradedResult
+            recording={recording}
+            analysis={analysis}
+            result={result}
+            isOutOfDate={state.isOutOfDate}
+          />
           {hasOverride(analysis) && <AdjustmentCard visitId={visit.id} analysis={analysis} />}
         </Entrance>
       ) : (

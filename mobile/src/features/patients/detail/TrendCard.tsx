@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { SectionLabel } from '@/components/atoms/SectionLabel';
 import { Text } from '@/components/atoms/Text';
+import { joinDetails } from '@/formatting/text';
 import { getGradeColors } from '@/theme/gradeColors';
 import { borderWidths, spacing } from '@/theme/layout';
 import { textStyles } from '@/theme/typography';
@@ -17,6 +18,7 @@ import {
   selectLabelIndices,
 } from './trendLayout';
 
+const FOOTNOTE_MARK = '*';
 const DATE_LABEL_WIDTH = 60;
 const CARD_INSET = borderWidths.regular + spacing.cardPadding;
 
@@ -28,13 +30,13 @@ export function TrendCard({ visits }: { visits: VisitHistoryEntry[] }): ReactEle
   const oldestFirst = [...visits].reverse();
   const dateLabels = formatAxisDates(oldestFirst.map(({ date }) => date));
 
-  const gradePoints = oldestFirst.map(({ id, result }) => {
+  const gradePoints = oldestFirst.map(({ id, result, warning }) => {
     const grade = result?.grade ?? null;
     return {
       id,
       value: grade,
-      valueLabel: String(grade ?? getGradeWord(null)),
-      color: getGradeColors(grade).fill,
+      valueLabel: `${grade ?? getGradeWord(null)}${warning === null ? '' : FOOTNOTE_MARK}`,
+      color: getGradeColors(warning === null ? grade : null).fill,
     };
   });
   const weightPoints = oldestFirst.map(({ id, weightKg }) => ({
@@ -43,6 +45,7 @@ export function TrendCard({ visits }: { visits: VisitHistoryEntry[] }): ReactEle
     valueLabel: formatWeight(weightKg),
     color: 'accent' as const,
   }));
+  const warnings = [...new Set(oldestFirst.flatMap(({ warning }) => warning ?? []))];
   const hasMurmur = gradePoints.some(({ value }) => value !== null && value > 0);
 
   return (
@@ -83,6 +86,11 @@ export function TrendCard({ visits }: { visits: VisitHistoryEntry[] }): ReactEle
           </Text>
         ))}
       </View>
+      {warnings.length > 0 && (
+        <Text variant="caption" color="textSecondary" style={styles.footnote}>
+          {FOOTNOTE_MARK} {joinDetails(warnings)}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -93,5 +101,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginLeft: PLOT_INSETS.left - DATE_LABEL_WIDTH / 2,
   },
+  footnote: { marginTop: spacing.sm },
   dateLabel: { position: 'absolute', width: DATE_LABEL_WIDTH },
 });

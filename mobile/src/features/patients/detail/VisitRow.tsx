@@ -8,28 +8,13 @@ import { Text } from '@/components/atoms/Text';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { formatRelativeDate } from '@/formatting/dates';
 import { describeGrade } from '@/formatting/text';
-import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/layout';
-import type { TextVariant } from '@/theme/typography';
 import type { VisitHistoryEntry } from '../patientsApi';
 
 const TRACE_DURATION_SEC = 1.6;
 
 /** Larger text leaves too little width for a legible trace. */
 const MAX_TRACE_FONT_SCALE = 1.2;
-
-interface StatusText {
-  label: string;
-  variant: TextVariant;
-  color: ColorName;
-}
-
-function describeStatus({ status, isOutOfDate }: VisitHistoryEntry): StatusText {
-  const label = VISIT_STATUS_LABELS[status];
-  if (isOutOfDate) return { label: 'Out of date', variant: 'captionStrong', color: 'warningText' };
-  if (status === 'analyzed') return { label, variant: 'captionStrong', color: 'accent' };
-  return { label, variant: 'caption', color: 'textSecondary' };
-}
 
 interface VisitRowProps {
   visit: VisitHistoryEntry;
@@ -40,40 +25,48 @@ export function VisitRow({ visit, onPress }: VisitRowProps): ReactElement {
   const isTraceShown = useWindowDimensions().fontScale <= MAX_TRACE_FONT_SCALE;
   const grade = visit.result?.grade ?? null;
   const date = formatRelativeDate(visit.date);
-  const { label: status, ...statusStyle } = describeStatus(visit);
+  const status = VISIT_STATUS_LABELS[visit.status];
+  const needsReview = visit.status === 'analyzed';
 
   return (
     <Pressable
-      aria-label={`${date}, ${status}, ${describeGrade(grade)}`}
+      aria-label={[date, status, describeGrade(grade), visit.warning].filter(Boolean).join(', ')}
       feedback="opacity"
       onPress={onPress}
-      style={styles.row}
+      style={styles.container}
     >
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{date}</Text>
-        <Text {...statusStyle}>{status}</Text>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{date}</Text>
+          <Text
+            variant={needsReview ? 'captionStrong' : 'caption'}
+            color={needsReview ? 'accent' : 'textSecondary'}
+          >
+            {status}
+          </Text>
+        </View>
+        <View style={styles.trace}>
+          {isTraceShown && visit.trace && (
+            <PeaksTrace {...visit.trace} maxDurationSec={TRACE_DURATION_SEC} />
+          )}
+        </View>
+        <View style={styles.grade}>
+          <GradeSummary grade={grade} />
+        </View>
+        <Chevron />
       </View>
-      <View style={styles.trace}>
-        {isTraceShown && visit.trace && (
-          <PeaksTrace {...visit.trace} maxDurationSec={TRACE_DURATION_SEC} />
-        )}
-      </View>
-      <View style={styles.grade}>
-        <GradeSummary grade={grade} />
-      </View>
-      <Chevron />
+      {visit.warning !== null && (
+        <Text variant="captionStrong" color="warningText">
+          {visit.warning}
+        </Text>
+      )}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.visitRow,
-    paddingVertical: spacing.xs,
-  },
+  container: { justifyContent: 'center', minHeight: sizes.visitRow, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flexShrink: 1, minWidth: 96 },
   trace: { flex: 1 },
   grade: { minWidth: 76, marginRight: spacing.xs },

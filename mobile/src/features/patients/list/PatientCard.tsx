@@ -1,4 +1,4 @@
-import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
+import { getResultWarning, VISIT_STATUS_LABELS } from '@thrum/core/clinical';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -6,15 +6,28 @@ import { Chip } from '@/components/atoms/Chip';
 import { PeaksTrace } from '@/components/atoms/PeaksTrace';
 import { Text } from '@/components/atoms/Text';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
-import { formatRelativeDate } from '@/formatting/dates';
+import { formatDate, formatRelativeDate } from '@/formatting/dates';
 import { describeGrade, joinDetails } from '@/formatting/text';
 import type { PatientListRow } from '@/services/database/Repositories';
 import { spacing } from '@/theme/layout';
 import { formatPatientAge } from '../patientLabels';
 
+const SEPARATOR_WIDTH = spacing.md;
+
 interface PatientCardProps {
   row: PatientListRow;
   onOpen: (patientId: string) => void;
+}
+
+/** Returns what qualifies the card's grade, or an empty string. */
+function describeGradeWarnings({ patient, lastResult, lastVisitDate }: PatientListRow): string {
+  if (lastResult === null || lastVisitDate === null) return '';
+  const { visitDate } = lastResult;
+  return joinDetails([
+    Date.parse(visitDate) < Date.parse(lastVisitDate) &&
+      `Grade from an earlier visit, ${formatDate(visitDate)}`,
+    getResultWarning(patient, lastResult),
+  ]);
 }
 
 export const PatientCard = memo(function PatientCard({
@@ -25,11 +38,13 @@ export const PatientCard = memo(function PatientCard({
   const grade = row.lastResult?.grade ?? null;
   const ageAndOwner = joinDetails([formatPatientAge(patient), patient.ownerLabel]);
   const visitDate = lastVisitDate === null ? null : formatRelativeDate(lastVisitDate);
+  const warnings = describeGradeWarnings(row);
   const spokenDetails = [
     patient.name,
     patient.breed,
     ageAndOwner,
     describeGrade(grade),
+    warnings,
     visitDate && `Last visit ${visitDate}`,
     needsReview && VISIT_STATUS_LABELS.analyzed,
   ];
@@ -40,32 +55,35 @@ export const PatientCard = memo(function PatientCard({
       onPress={() => onOpen(patient.id)}
       style={styles.card}
     >
-      <View style={styles.row}>
-        <View style={styles.growing}>
+      <View style={styles.header}>
+        <View style={styles.texts}>
           <View style={styles.nameRow}>
             <Text variant="subtitle" numberOfLines={1} style={styles.shrinking}>
               {patient.name}
             </Text>
             {needsReview && <Chip label={VISIT_STATUS_LABELS.analyzed} tone="accent" />}
           </View>
-          {/* The breed is truncated first, because age and owner distinguish dogs that share a name. */}
-          <View style={styles.detailRow}>
-            <Text
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.shrinking}
-            >
-              {patient.breed}
-            </Text>
-            <Text
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.ageAndOwner}
-            >
-              {patient.breed && ageAndOwner ? `\u00A0· ${ageAndOwner}` : ageAndOwner}
-            </Text>
+          <View style={styles.details}>
+            {[patient.breed, ageAndOwner].filter(Boolean).map((detail, index) => (
+              <View key={index} style={styles.detail}>
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  align="center"
+                  style={styles.separator}
+                >
+                  ·
+                </Text>
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={1}
+                  style={styles.shrinking}
+                >
+                  {detail}
+                </Text>
+              </View>
+            ))}
           </View>
         </View>
         <GradeSummary grade={grade} />
@@ -78,12 +96,19 @@ export const PatientCard = memo(function PatientCard({
           </Text>
         </View>
       )}
+      {warnings !== '' && (
+        <Text variant="captionStrong" color="warningText">
+          {warnings}
+        </Text>
+      )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  texts: { flex: 1, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   nameRow: {
     flexDirection: 'row',
@@ -92,9 +117,11 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  detailRow: { flexDirection: 'row', marginTop: 2 },
+  // The negative margin clips the separator at the start of each line.
+  details: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 2, marginLeft: -SEPARATOR_WIDTH },
+  detail: { flexDirection: 'row', maxWidth: '100%' },
+  separator: { width: SEPARATOR_WIDTH },
   growing: { flex: 1 },
   shrinking: { flexShrink: 1 },
-  ageAndOwner: { flexShrink: 0, maxWidth: '65%' },
   date: { minWidth: 76 },
 });

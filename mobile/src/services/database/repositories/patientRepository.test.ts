@@ -62,7 +62,7 @@ describe('listPatients', () => {
 
     expect(rows[0]).toMatchObject({
       lastVisitDate: '2027-01-01T00:00:00.000Z',
-      lastResult: { grade: 4, stage: 'B2' },
+      lastResult: { grade: 4, visitDate: '2026-01-01T00:00:00.000Z' },
       trace: { waveformPeaks: createRecordingFixture().waveformPeaks, murmurTiming: 'systolic' },
     });
   });

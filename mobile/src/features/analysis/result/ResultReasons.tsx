@@ -3,18 +3,14 @@ import {
   describeEtiologyReason,
   describeStageReason,
   ETIOLOGY_LABELS,
-  STAGE_LABELS,
   type GradedRecording,
 } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/atoms/Text';
 import { LabeledCard } from '@/components/molecules/LabeledCard';
-import { spacing } from '@/theme/layout';
-import { ValueTile } from './ValueTile';
 
-/** Stage, heart rate and cause, with the reason for each estimate. */
-export function ResultFindings({
+/** The likely cause, and the reasons for it and for the stage. */
+export function ResultReasons({
   analysis,
   result,
 }: Omit<GradedRecording, 'recording'>): ReactElement {
@@ -24,21 +20,6 @@ export function ResultFindings({
 
   return (
     <>
-      <View style={styles.tiles}>
-        <ValueTile
-          label="Probable stage"
-          value={stage === 'indeterminate' ? null : stage}
-          unit="ACVIM"
-          placeholder={STAGE_LABELS.indeterminate}
-          isAdjusted={result.isStageAdjusted}
-        />
-        <ValueTile
-          label="Heart rate"
-          value={result.heartRateBpm}
-          unit="bpm"
-          placeholder="Not measured"
-        />
-      </View>
       {murmurPresent ? (
         <LabeledCard label="Likely cause">
           <Text variant="subtitle">{ETIOLOGY_LABELS[etiology]}</Text>
@@ -70,7 +51,3 @@ export function ResultFindings({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.cardGap },
-});
