@@ -33,6 +33,8 @@ export async function renderApp({
   services = createTestServices(user),
   ...records
 } = {}) {
+  // Real timers and SQLite update the app between a test's steps, where no act scope can wrap them.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const account = user && (await seedAccount(services, user, records));
   const initialNavigationState = { routes: [{ name: 'Patients' }, ...routes] };
   await render(<ThrumApp services={services} initialNavigationState={initialNavigationState} />);

@@ -27,6 +27,7 @@ const renderInHost = (element) => render(element, { wrapper: Providers });
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 afterEach(() => {
+  jest.useRealTimers();
   jest.restoreAllMocks();
   jest.clearAllMocks();
 });
@@ -129,6 +130,16 @@ describe('ConfirmDialog', () => {
     expect(screen.getByRole('button', { name: 'Add patient' })).toBeOnTheScreen();
   });
 
+  it('keeps covering the screen for the second half of a double tap', async () => {
+    jest.useFakeTimers();
+    await renderInHost(<ScreenWithDialog />);
+
+    await pressButton('Cancel');
+    await act(() => jest.advanceTimersByTime(300));
+
+    expect(screen.getByText('Delete Rex?', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   it('consumes Android Back and closes', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderInHost(<ScreenWithDialog />);
@@ -154,8 +165,6 @@ describe('RecordingLengthSheet', () => {
 });
 
 describe('useToast', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('shows the message until its timeout', async () => {
     function SaveButton() {
       const showToast = useToast();

@@ -17,6 +17,7 @@ import { SettingsScreen } from '@/screens/SettingsScreen';
 import { StethoscopeScreen } from '@/screens/StethoscopeScreen';
 import { VisitDetailScreen } from '@/screens/VisitDetailScreen';
 import { useTheme } from '@/theme/useTheme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -35,7 +36,10 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
 
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <DoubleTapGuard>{children}</DoubleTapGuard>}
+      >
         <Stack.Screen name="Patients" component={PatientsScreen} />
         <Stack.Screen name="PatientForm" component={PatientFormScreen} />
         <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />

@@ -9,6 +9,9 @@ export const durationsMs = {
   skeletonPulse: 850,
 };
 
+/** The longest delay between the two halves of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 350;
+
 export const PRESSED_SCALE = 0.96;
 export const PRESSED_OPACITY = 0.55;
 export const DISABLED_OPACITY = 0.4;

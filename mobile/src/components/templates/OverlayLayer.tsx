@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { durationsMs } from '@/theme/motion';
+import { DOUBLE_TAP_INTERVAL_MS, durationsMs } from '@/theme/motion';
 import { useKeyboardOffset } from '../hooks/useKeyboardOffset';
 import { OverlayProgressContext, type OverlayEntry } from './overlayContexts';
 
@@ -39,13 +39,14 @@ export function OverlayLayer({ entry, isActive, onExited }: OverlayLayerProps): 
   // Touches are blocked during the entrance, so the double tap that opens a dialog cannot also answer it.
   useEffect(() => {
     if (!hasLayout) return;
-    const timeoutId = setTimeout(() => setHasEntered(true), durationsMs.overlayOpen);
+    const timeoutId = setTimeout(() => setHasEntered(true), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, [hasLayout]);
 
+  // The layer outlasts its exit, so the double tap that closes it cannot press the screen behind it.
   useEffect(() => {
     if (isOpen) return;
-    const timeoutId = setTimeout(() => onExited(id), durationsMs.overlayClose);
+    const timeoutId = setTimeout(() => onExited(id), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, [id, isOpen, onExited]);
 
