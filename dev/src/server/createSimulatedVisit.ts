@@ -23,7 +23,7 @@ interface RecordingPlan extends Partial<Pick<Recording, 'durationSec' | 'precord
 }
 
 export interface VisitPlan extends Partial<
-  Pick<Visit, 'date' | 'weightKg' | 'heartFailure' | 'clinicianNotes'>
+  Pick<Visit, 'id' | 'date' | 'weightKg' | 'heartFailure' | 'clinicianNotes'>
 > {
   recordings: RecordingPlan[];
   /** Also seeds the synthesizer, so equal plans give equal audio. */
@@ -85,7 +85,7 @@ export async function createSimulatedVisit(
       seed: heartRateBpm + index,
     });
     const wavBytes = encodeWav(audio);
-    const id = randomUUID();
+    const id = `${visit.id}-${index}`;
     const recording: Recording = {
       id,
       visitId: visit.id,
@@ -117,14 +117,14 @@ export async function createSimulatedVisit(
   return { visit: clearReview(visit), wavBytesByRecordingId };
 }
 
-/** Stores a visit and its audio on the server. Its patient must be stored already. */
+/** Stores whatever the server lacks of a visit and its audio. Its patient must be stored already. */
 export async function uploadVisit(
   client: ApiClient,
   { visit, wavBytesByRecordingId }: SimulatedVisit,
 ): Promise<void> {
   const result = await client.pushRecord('visits', visit);
-  if (result.outcome !== 'accepted')
-    throw new Error(`visit was not accepted: ${JSON.stringify(result)}`);
+  if (result.outcome === 'rejected')
+    throw new Error(`visit was rejected: ${JSON.stringify(result)}`);
   await Promise.all(
     [...wavBytesByRecordingId].map(([id, wavBytes]) => client.uploadAudio(id, wavBytes)),
   );

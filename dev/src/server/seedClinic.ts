@@ -5,11 +5,10 @@ import {
   markVisitReviewed,
   prefillFindings,
 } from '@thrum/core/clinical';
-import type { Patient, Visit } from '@thrum/core/records';
-import { addMember, createClinic, signIn, type TestMember } from '@thrum/server/testing';
+import type { Patient, User, Visit } from '@thrum/core/records';
+import { addMember, createClinic, signIn, type ApiClient } from '@thrum/server/testing';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sub } from 'date-fns/sub';
-import { randomUUID } from 'node:crypto';
 import { formatCalendarDate } from '@/formatting/dates';
 import { createSimulatedVisit, uploadVisit } from './createSimulatedVisit';
 import { SEED_PATIENTS, type SeedPatient, type SeedVisit } from './seedPatients';
@@ -46,12 +45,14 @@ function applyVetDecisions(
 }
 
 async function seedPatient(
-  vet: TestMember,
+  vet: ApiClient,
+  vetId: string,
+  patientId: string,
   { ageMonths, visits, ...fields }: SeedPatient,
 ): Promise<void> {
   const createdAt = getPastTimestamp(visits.at(0)?.daysAgo ?? 2);
   const patient: Patient = {
-    id: randomUUID(),
+    id: patientId,
     birthDate: formatCalendarDate(sub(new Date(), { months: ageMonths, days: 9 })),
     estAgeYears: null,
     ageEstimatedOn: null,
@@ -62,30 +63,33 @@ async function seedPatient(
   };
   await vet.pushRecord('patients', patient);
 
-  for (const seedVisit of visits) {
+  for (const [index, seedVisit] of visits.entries()) {
     const { daysAgo, isReviewed, adjustedGrade, ...plan } = seedVisit;
     const simulated = await createSimulatedVisit(vet, patient, {
       ...plan,
+      id: `${patientId}-${index}`,
       date: getPastTimestamp(daysAgo),
     });
-    const visit = applyVetDecisions(vet.user.id, patient, simulated.visit, seedVisit);
+    const visit = applyVetDecisions(vetId, patient, simulated.visit, seedVisit);
     await uploadVisit(vet, { ...simulated, visit });
   }
 }
 
-/** Adds SEED_PATIENTS and their visits to the vet's clinic. */
-export async function seedClinicRecords(vet: TestMember): Promise<void> {
-  await Promise.all(SEED_PATIENTS.map((patient) => seedPatient(vet, patient)));
+/** Adds SEED_PATIENTS to the vet's clinic. Ids are deterministic, so a rerun adds only what is missing. */
+export async function seedClinicRecords(vet: ApiClient): Promise<void> {
+  const { id: vetId, clinicId } = await vet.fetchJson<User>('GET', '/me');
+  await Promise.all(
+    SEED_PATIENTS.map((patient, index) => seedPatient(vet, vetId, `${clinicId}-${index}`, patient)),
+  );
 }
 
-/** Creates whichever test login is missing on a listening server. Only a new clinic gets records. */
+/** Seeds a listening server. The staff login is created last, so an interrupted run is resumed. */
 export async function seedClinic(serverUrl: string): Promise<void> {
   const staff = await signIn(serverUrl, TEST_LOGINS.staff).catch(() => null);
-  let vet = await signIn(serverUrl, TEST_LOGINS.vet).catch(() => null);
-  if (vet === null) {
-    const creator = await createClinic(serverUrl, { credentials: TEST_LOGINS.vet });
-    await seedClinicRecords(creator);
-    vet = creator;
-  }
+  const existingVet = await signIn(serverUrl, TEST_LOGINS.vet).catch(() => null);
+  if (staff !== null && existingVet !== null) return;
+
+  const vet = existingVet ?? (await createClinic(serverUrl, { credentials: TEST_LOGINS.vet }));
+  await seedClinicRecords(vet);
   if (staff === null) await addMember(vet, { credentials: TEST_LOGINS.staff });
 }
