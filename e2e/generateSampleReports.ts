@@ -24,7 +24,8 @@ try {
     const sampleData = createSampleData(sampleCase);
     for (const template of reportTemplateSchema.options) {
       const pdfPath = join(outputDirectory, `${template}-${caseName}.pdf`);
-      await writeFile(pdfPath, await printPdf(page, renderSampleReport(sampleData, template)));
+      await page.setContent(renderSampleReport(sampleData, template));
+      await writeFile(pdfPath, await printPdf(page));
       console.log(pdfPath);
     }
   }

@@ -67,3 +67,27 @@ test('report builder offline, failing and out of date', async ({ phone, vet }) =
   await phone.tapButton('Delete');
   await phone.captureScreenshots('report-delete');
 });
+
+test('report builder with an out-of-date analysis', async ({ phone, vet }) => {
+  await seedVisit(vet, await seedPatient(vet), {}, (visit) => ({ ...visit, weightKg: 24 }));
+  await phone.launchApp(vet);
+  await openVisit(phone);
+  await openBuilder(phone);
+  await phone.captureScreenshots('report-out-of-date-analysis');
+});
+
+test('report builder with a summary typed by staff', async ({ phone, vet, nurse }) => {
+  await seedVisit(vet, await seedPatient(vet), {}, (visit) => ({
+    ...visit,
+    status: 'reviewed',
+    reviewedBy: vet.user.id,
+    reviewedAt: visit.date,
+  }));
+  await phone.launchApp(nurse);
+  await openVisit(phone);
+  await openBuilder(phone);
+  await phone.tapButton('Edit summary');
+  await phone.fillField('Summary', 'We will call to book the scan.');
+  await phone.tapButton('Save summary');
+  await phone.captureScreenshots('report-staff-summary');
+});

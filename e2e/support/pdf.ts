@@ -7,22 +7,24 @@ const fontPath = createRequire(import.meta.url).resolve(
   '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
 );
 
-/** Inter stands in for a phone's system font, so that output does not depend on installed fonts. */
-const FONT_FACE = `@font-face {
-  font-family: Inter;
-  font-weight: 100 900;
-  src: url(data:font/woff2;base64,${readFileSync(fontPath, 'base64')});
-}`;
+const FONT_URL = `data:font/woff2;base64,${readFileSync(fontPath, 'base64')}`;
 
-/** Replaces the page's content with reportHtml. */
-export async function loadReport(page: Page, reportHtml: string): Promise<void> {
-  await page.setContent(reportHtml);
-  await page.addStyleTag({ content: FONT_FACE });
-  await page.evaluate(() => document.fonts.load('1em Inter'));
+/**
+ * Inter stands in for a phone's system font, so that output does not depend on installed fonts.
+ * sizeAdjust scales every glyph.
+ */
+export async function loadFont(page: Page, sizeAdjust = '100%'): Promise<void> {
+  await page.evaluate(
+    async ({ url, descriptors }) => {
+      document.fonts.add(await new FontFace('Inter', `url(${url})`, descriptors).load());
+    },
+    { url: FONT_URL, descriptors: { weight: '100 900', sizeAdjust } },
+  );
 }
 
-export async function printPdf(page: Page, reportHtml: string): Promise<Uint8Array> {
-  await loadReport(page, reportHtml);
+/** Prints the report that page shows. */
+export async function printPdf(page: Page): Promise<Uint8Array> {
+  await loadFont(page);
   return new Uint8Array(await page.pdf({ preferCSSPageSize: true }));
 }
 

@@ -1,7 +1,8 @@
-import type { Analysis, Patient, User, Visit } from '../records';
+import type { Analysis, Patient, Recording, User, Visit } from '../records';
 import {
   createAnalysisFixture,
   createPatientFixture,
+  createRecordingFixture,
   createUserFixture,
   createVisitFixture,
 } from '../testing';
@@ -11,6 +12,8 @@ interface ContentOverrides {
   patient?: Partial<Patient>;
   visit?: Partial<Visit>;
   analysis?: Partial<Analysis>;
+  /** Adds a newer recording, by default tricuspid. It has no grade unless analysis is given. */
+  secondRecording?: Partial<Recording> & { analysis?: Partial<Analysis> };
   user?: Partial<User>;
   visits?: Visit[];
 }
@@ -19,9 +22,17 @@ interface ContentOverrides {
 export function createContentFixture(overrides: ContentOverrides = {}): ReportContent {
   const user = createUserFixture(overrides.user);
   const analyses = [createAnalysisFixture(overrides.analysis)];
+  const recordings = [createRecordingFixture()];
+  if (overrides.secondRecording) {
+    const { analysis, ...fields } = overrides.secondRecording;
+    const recordingId = 'recording-2';
+    recordings.push(createRecordingFixture({ id: recordingId, site: 'tricuspid', ...fields }));
+    if (analysis)
+      analyses.push(createAnalysisFixture({ id: 'analysis-2', recordingId, ...analysis }));
+  }
   return getReportContent({
     patient: createPatientFixture(overrides.patient),
-    visit: createVisitFixture({ analyses, ...overrides.visit }),
+    visit: createVisitFixture({ recordings, analyses, ...overrides.visit }),
     visits: overrides.visits ?? [],
     members: [user],
     clinicName: user.clinicName,

@@ -1,5 +1,5 @@
 export { getContentDigest } from './contentDigest';
-export type { ReportAudio } from './graphs/traceSource';
+export { extractAudioExcerpt, type ReportAudio } from './graphs/audioExcerpt';
 export { DRAFT_LABEL } from './layout/pageFrame';
 export * from './renderReport';
 export {

@@ -6,6 +6,7 @@ import {
   createVisitFixture,
 } from '../testing';
 import { createContentFixture } from './contentFixture';
+import { DRAFT_LABEL } from './layout/pageFrame';
 import { renderReport } from './renderReport';
 
 const ALL_SECTIONS = ['graph', 'loudness', 'nextSteps', 'trend', 'notes'];
@@ -22,7 +23,7 @@ function renderText(template, overrides) {
   return body.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
 }
 
-function putInEveryField(text) {
+function fillTextFields(text) {
   return {
     patient: { name: text, breed: text, ownerLabel: text },
     user: { displayName: text, clinicName: text },
@@ -42,6 +43,17 @@ describe.each(['owner', 'colleague'])('renderReport, %s template', (template) =>
 
     expect(text).toContain(`${DISCLAIMER} ${IMAGING_NOTE}`);
   });
+
+  it.each([DISCLAIMER, IMAGING_NOTE, DRAFT_LABEL, 'Riverside Veterinary Clinic'])(
+    'repeats "%s" on every page',
+    (expectedText) => {
+      const markup = renderMarkup(template, { options: { summary: 'Line\n'.repeat(100) } });
+
+      const pages = markup.split('<article').slice(1);
+      expect(pages.length).toBeGreaterThan(2);
+      expect(pages.every((page) => page.includes(expectedText))).toBe(true);
+    },
+  );
 
   it('names a simulated input with every section off', () => {
     const recordings = [createRecordingFixture({ inputName: 'Simulated stethoscope' })];
@@ -67,10 +79,20 @@ describe.each(['owner', 'colleague'])('renderReport, %s template', (template) =>
   it.each([
     [{ overrideGrade: 4 }, /4 ?\/6 Loud(, mitral)? Clinician-adjusted/],
     [{ overrideStage: 'C' }, /stage C (ACVIM )?Clinician-adjusted/],
+    [{ overrideStage: 'indeterminate' }, /stage (Not known|Indeterminate) Clinician-adjusted/i],
     [{ overrideEtiology: 'tricuspid_regurgitation' }, /tricuspid \w+ Clinician-adjusted/i],
     [{ confidence: 0.59 }, /Low confidence/],
   ])('labels %o', (analysis, expectedPattern) => {
     expect(renderText(template, { analysis })).toMatch(expectedPattern);
+  });
+
+  it('labels a stage that comes from a softer site with low confidence', () => {
+    const text = renderText(template, {
+      analysis: { confidence: 0.59 },
+      secondRecording: { analysis: { levineGrade: 4, acvimStage: 'indeterminate' } },
+    });
+
+    expect(text).toMatch(/stage B2 (ACVIM )?Low confidence/);
   });
 
   it('says when the mitral site was not assessed', () => {
@@ -80,7 +102,7 @@ describe.each(['owner', 'colleague'])('renderReport, %s template', (template) =>
   });
 
   it('lets no field add an element or an attribute', () => {
-    const markup = renderMarkup(template, putInEveryField('" onload="a"><script>'));
+    const markup = renderMarkup(template, fillTextFields('" onload="a"><script>'));
 
     expect(markup).not.toMatch(/<script|onload="/);
   });
@@ -89,7 +111,7 @@ describe.each(['owner', 'colleague'])('renderReport, %s template', (template) =>
     'prints %s wherever it prints plain text',
     (text) => {
       const countOccurrences = (value) =>
-        renderText(template, putInEveryField(value)).split(String(html`${value}`)).length;
+        renderText(template, fillTextFields(value)).split(String(html`${value}`)).length;
 
       expect(countOccurrences(text)).toBe(countOccurrences('Ziggy'));
     },
@@ -126,8 +148,25 @@ describe('renderReport sections', () => {
     expect(renderText(template, { ...records, options: { sections } })).not.toContain(expectedText);
   });
 
+  it.each([
+    ['owner', /How loud it is Clinician-adjusted/],
+    ['colleague', /Phonocardiograms \* Clinician-adjusted .* Mitral 4\/6 Loud\*/],
+  ])('labels an overridden grade where the %s report repeats it', (template, expectedPattern) => {
+    expect(renderText(template, { analysis: { overrideGrade: 4 } })).toMatch(expectedPattern);
+  });
+
   it('keeps clinician notes out of the Owner report', () => {
     expect(renderText('owner', { visit: { clinicianNotes: 'Bites' } })).not.toContain('Bites');
+  });
+
+  it.each([
+    ['mitral', 'tone-clear'],
+    ['aortic', 'tone-ungraded'],
+  ])('colours an owner’s grade 0 from only the %s site with %s', (site, expectedClass) => {
+    const visit = { recordings: [createRecordingFixture({ site })] };
+    const markup = renderMarkup('owner', { visit, analysis: { murmurPresent: false } });
+
+    expect(markup).toContain(`grade-tile panel ${expectedClass}`);
   });
 
   it('labels the normal heartbeat as an illustration', () => {

@@ -4,7 +4,7 @@ import type { ReportTemplate } from '../records';
 import { COLLEAGUE_STYLES } from './colleague/colleagueStyles';
 import { suggestColleagueSummary } from './colleague/colleagueSummary';
 import { listColleagueItems } from './colleague/colleagueTemplate';
-import type { ReportAudio } from './graphs/traceSource';
+import type { ReportAudio } from './graphs/audioExcerpt';
 import { BASE_STYLES } from './layout/baseStyles';
 import { renderPages } from './layout/pageFrame';
 import { PAGE_STYLES } from './layout/pageStyles';

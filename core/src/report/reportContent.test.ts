@@ -22,6 +22,16 @@ describe('getReportContent', () => {
     expect(content.sites[0]).toMatchObject({ isOutOfDate: true, result: null });
   });
 
+  it('withholds an out-of-date result from the trend', () => {
+    expect(createContentFixture({ analysis: OUTDATED_ANALYSIS }).trend[0].grade).toBeNull();
+  });
+
+  it('reports a thrill that was noted on an ungraded retake', () => {
+    const secondRecording = { site: 'mitral', precordialThrill: 'palpable' };
+
+    expect(createContentFixture({ secondRecording }).sites[0].thrill).toBe('palpable');
+  });
+
   it('drops the review of an out-of-date result', () => {
     expect(createContentFixture({ analysis: OUTDATED_ANALYSIS, visit: REVIEW }).review).toBeNull();
   });

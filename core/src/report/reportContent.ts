@@ -14,6 +14,7 @@ import {
   type Analysis,
   type ClinicMember,
   type Patient,
+  type PrecordialThrill,
   type Recording,
   type ReportTemplate,
   type Site,
@@ -39,6 +40,8 @@ export interface ReportSite {
   /** Null when the site has no grade or its analysis is out of date. */
   result: DisplayedResult | null;
   isOutOfDate: boolean;
+  /** Noted on recording, or on a newer recording of the site that has no grade. */
+  thrill: PrecordialThrill;
 }
 
 export interface RecordedSite extends ReportSite {
@@ -48,6 +51,7 @@ export interface RecordedSite extends ReportSite {
 export interface TrendPoint {
   date: string;
   weightKg: number;
+  /** Null when the visit has no grade, or when the report withholds it. */
   grade: number | null;
   isGradeAdjusted: boolean;
   isOutOfDate: boolean;
@@ -72,19 +76,20 @@ export interface ReportContent {
 
 function getReportSite(patient: Patient, visit: Visit, site: Site): ReportSite {
   const graded = getSiteResult(visit, site);
-  if (graded !== null) {
-    const { recording, analysis, result } = graded;
-    const isOutOfDate = listOutOfDateSites(patient, visit).some((entry) => entry.site === site);
-    return { site, recording, analysis, result: isOutOfDate ? null : result, isOutOfDate };
-  }
   const recordings = visit.recordings.filter((recording) => recording.site === site);
-  const recording = recordings.sort(compareByCreation).at(-1) ?? null;
-  const analysis = recording && getLatestAnalysis(visit, recording.id);
-  return { site, recording, analysis, result: null, isOutOfDate: false };
+  const newest = recordings.sort(compareByCreation).at(-1) ?? null;
+  const thrills = [newest?.precordialThrill, graded?.recording.precordialThrill];
+  const thrill = thrills.find((value) => value !== 'none') ?? 'none';
+  if (graded === null) {
+    const analysis = newest && getLatestAnalysis(visit, newest.id);
+    return { site, recording: newest, analysis, result: null, isOutOfDate: false, thrill };
+  }
+  const { recording, analysis, result } = graded;
+  const isOutOfDate = listOutOfDateSites(patient, visit).some((entry) => entry.site === site);
+  return { site, recording, analysis, result: isOutOfDate ? null : result, isOutOfDate, thrill };
 }
 
-function getTrendPoint(patient: Patient, visit: Visit): TrendPoint {
-  const result = getVisitResult(visit);
+function getTrendPoint(patient: Patient, visit: Visit, result: VisitResult | null): TrendPoint {
   return {
     date: visit.date,
     weightKg: visit.weightKg,
@@ -94,13 +99,16 @@ function getTrendPoint(patient: Patient, visit: Visit): TrendPoint {
   };
 }
 
-function getTrend({ patient, visit, visits }: ReportSource): TrendPoint[] {
-  const earlierVisits = visits
+function getTrend(
+  { patient, visit, visits }: ReportSource,
+  result: VisitResult | null,
+): TrendPoint[] {
+  const earlierPoints = visits
     .filter(({ id, date }) => id !== visit.id && Date.parse(date) < Date.parse(visit.date))
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
-  return [...earlierVisits, visit]
-    .slice(-MAX_TREND_POINT_COUNT)
-    .map((trendVisit) => getTrendPoint(patient, trendVisit));
+    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+    .slice(1 - MAX_TREND_POINT_COUNT)
+    .map((earlierVisit) => getTrendPoint(patient, earlierVisit, getVisitResult(earlierVisit)));
+  return [...earlierPoints, getTrendPoint(patient, visit, result)];
 }
 
 export function getReportContent(source: ReportSource): ReportContent {
@@ -108,6 +116,7 @@ export function getReportContent(source: ReportSource): ReportContent {
   const { status, reviewedBy, reviewedAt } = visit;
   const sites = SITES.map((site) => getReportSite(patient, visit, site));
   const isOutOfDate = sites.some((site) => site.isOutOfDate);
+  const result = isOutOfDate ? null : getVisitResult(visit);
   const isReviewed = status === 'reviewed' && reviewedAt !== null && !isOutOfDate;
 
   return {
@@ -115,10 +124,10 @@ export function getReportContent(source: ReportSource): ReportContent {
     visit,
     clinicName,
     ageYears: getAgeYears(patient, new Date(visit.date)),
-    result: isOutOfDate ? null : getVisitResult(visit),
+    result,
     isOutOfDate,
     sites,
-    trend: getTrend(source),
+    trend: getTrend(source, result),
     review: isReviewed ? { reviewerName: getMemberName(members, reviewedBy), reviewedAt } : null,
   };
 }
@@ -133,6 +142,16 @@ export function listGraphedSites(content: ReportContent, template: ReportTemplat
   if (template === 'colleague') return sites;
   const ownerSite = content.result?.loudest.site ?? sites.at(0)?.site;
   return sites.filter(({ site }) => site === ownerSite);
+}
+
+/** Returns true when cause and stage come from another site than the grade, with low confidence. */
+export function isCauseLowConfidence({ causeSource, loudest }: VisitResult): boolean {
+  return causeSource.site !== loudest.site && causeSource.result.isLowConfidence;
+}
+
+/** Returns true when a thrill, which implies grade 5 or 6, was noted at a site with no grade. */
+export function hasUngradedThrill({ sites }: ReportContent): boolean {
+  return sites.some(({ thrill, result }) => thrill !== 'none' && result === null);
 }
 
 /** Returns the distinct names of the inputs that were used, which reveal simulated recordings. */

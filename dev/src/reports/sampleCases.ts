@@ -97,6 +97,17 @@ export const SAMPLE_CASES = {
     sites: { mitral: { grade: 2, analysis: { inputs: createAnalysisInputsFixture() } } },
     visit: { ...UNREVIEWED, heartFailure: 'current_or_past' },
   },
+  'heart-failure': {
+    sites: {
+      tricuspid: { grade: 4 },
+      pulmonic: { grade: 2, analysis: { murmurTiming: 'continuous', confidence: 0.5 } },
+    },
+    visit: { heartFailure: 'refractory' },
+  },
+  incomplete: {
+    sites: { mitral: { grade: null }, aortic: { grade: 0 } },
+    visit: UNREVIEWED,
+  },
   'audio-missing': { sites: { mitral: { grade: 4 }, aortic: { grade: 0 } }, isAudioMissing: true },
   'longest-text': createLongestTextCase(PARAGRAPH),
 } satisfies Record<string, SampleCase>;

@@ -1,4 +1,4 @@
-import { extractWaveformPeaks, filterRecording, type PcmAudio } from '@thrum/core/audio';
+import { extractWaveformPeaks } from '@thrum/core/audio';
 import { estimateEtiology, estimateStage, getAnalysisInputs } from '@thrum/core/clinical';
 import {
   SITES,
@@ -36,7 +36,7 @@ export interface SampleSite {
 interface SampleRecording {
   recording: Recording;
   analysis: Analysis;
-  audio: PcmAudio;
+  samples: Float32Array;
 }
 
 /** Returns synthetic audio and the analysis that the clinical rules give for sampleSite.grade. */
@@ -54,7 +54,7 @@ export function createSampleRecording(
     heartRateBpm: 111 - 2 * siteIndex,
     seed: siteIndex + 1,
   };
-  const { samples, sampleRateHz } = synthesizeHeartbeat(heartbeat);
+  const { samples } = synthesizeHeartbeat(heartbeat);
   const recording = createRecordingFixture({
     id: `recording-${site}`,
     site,
@@ -62,7 +62,6 @@ export function createSampleRecording(
     ...extractWaveformPeaks(samples),
     ...sampleSite.recording,
   });
-  const audio = { samples: filterRecording(samples, recording), sampleRateHz };
   const inputs = getAnalysisInputs(patient, visit, recording);
   const identity = { id: `analysis-${site}`, recordingId: recording.id, inputs };
   if (grade === null) {
@@ -71,7 +70,7 @@ export function createSampleRecording(
       unreadableReason: 'too_noisy',
       ...sampleSite.analysis,
     });
-    return { recording, analysis, audio };
+    return { recording, analysis, samples };
   }
 
   const murmurTiming = grade > 0 ? (sampleSite.analysis?.murmurTiming ?? 'systolic') : null;
@@ -88,5 +87,5 @@ export function createSampleRecording(
     beats: listHeartbeatBeats(heartbeat),
     ...sampleSite.analysis,
   });
-  return { recording, analysis, audio };
+  return { recording, analysis, samples };
 }

@@ -8,6 +8,7 @@ import {
 } from '@thrum/core/records';
 import {
   DEFAULT_SECTIONS,
+  extractAudioExcerpt,
   getReportContent,
   renderReport,
   suggestSummary,
@@ -79,7 +80,10 @@ export function createSampleData(sampleCase: SampleCase): SampleData {
       clinicName: reviewer.clinicName,
     },
     audio: Object.fromEntries(
-      availableRecordings.map(({ recording, audio }) => [recording.id, audio]),
+      availableRecordings.map(({ samples, ...site }) => [
+        site.recording.id,
+        extractAudioExcerpt(samples, site),
+      ]),
     ),
     options: sampleCase.options,
   };

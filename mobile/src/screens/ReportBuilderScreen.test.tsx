@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { encodeWav } from '@thrum/core/audio';
 import { DISCLAIMER } from '@thrum/core/clinical';
+import { DRAFT_LABEL } from '@thrum/core/report';
 import {
   createPatientFixture,
   createReportFixture,
@@ -18,6 +19,7 @@ import { expoShareSheet } from '@/services/sharing/expoShareSheet';
 import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
 import { createTestServices } from '../../../dev/src/testing/createTestServices';
 import { renderApp } from '../../test/renderApp';
+import { pressMarkReviewed, REVIEW_FIELDS, STAFF_USER } from '../../test/visitScreens';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -40,15 +42,16 @@ beforeEach(() => {
 
 afterEach(() => new ExpoFileStore('user-1').deleteAll());
 
-function renderRoute(route, records) {
+function renderRoute(route, { user = createUserFixture(), ...records } = {}) {
   const services = {
-    ...createTestServices(createUserFixture()),
+    ...createTestServices(user),
     createFileStore: (userId) => new ExpoFileStore(userId),
     pdfPrinter: expoPdfPrinter,
     shareSheet: expoShareSheet,
     HtmlPreview: WebViewPreview,
   };
   return renderApp({
+    user,
     services,
     routes: [route],
     patients: [createPatientFixture()],
@@ -132,6 +135,24 @@ describe('Report builder', () => {
     expect(sharedHtml).not.toContain('Phonocardiograms');
   });
 
+  it('keeps the reviewer under a summary that a vet typed', async () => {
+    await renderBuilder({ visits: [createVisitFixture(REVIEW_FIELDS)] });
+
+    await typeSummary(TYPED_SUMMARY);
+
+    expect(await shareReport()).toContain('Reviewed by');
+  });
+
+  it('marks a reviewed visit’s report as a draft once staff type a summary', async () => {
+    await renderBuilder({ user: STAFF_USER, visits: [createVisitFixture(REVIEW_FIELDS)] });
+    expect(await shareReport()).toContain('Reviewed by');
+
+    await typeSummary(TYPED_SUMMARY);
+
+    expect(await screen.findByText(/so this report is a draft/)).toBeOnTheScreen();
+    expect(await shareReport()).toContain(DRAFT_LABEL);
+  });
+
   it('locks the disclaimer on', async () => {
     await renderBuilder();
 
@@ -211,6 +232,18 @@ describe('Saved reports', () => {
 
     expect(await shareReport('Share Owner report')).toContain('The murmur is loud enough');
     await waitFor(() => expect(screen.queryByText('Out of date')).not.toBeOnTheScreen());
+  });
+
+  it('rebuilds a report that was made before the review', async () => {
+    await renderRoute(VISIT_ROUTE);
+    await pressControl('Create report');
+    await shareReport();
+    await pressControl('Back');
+
+    await pressMarkReviewed();
+    await screen.findByText('Out of date');
+
+    expect(await shareReport('Share Owner report')).toContain('Reviewed by');
   });
 
   it('shares an out-of-date edited summary only after it has been checked', async () => {

@@ -37,7 +37,7 @@ export const COLLEAGUE_STYLES = html`<style>
     letter-spacing: -0.4px;
   }
   .tile-value strong {
-    font-size: 16px;
+    font-size: 15px;
   }
   .tone-stage {
     --panel: ${PALETTE.stagePanel};

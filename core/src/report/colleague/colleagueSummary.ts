@@ -1,21 +1,42 @@
-import type { ReportContent } from '../reportContent';
+import type { VisitResult } from '../../clinical';
+import { hasUngradedThrill, type ReportContent } from '../reportContent';
+
+function describeMurmur({ loudest, sites }: VisitResult): string {
+  const { murmurTiming } = loudest.analysis;
+  const murmur = murmurTiming ? `A ${murmurTiming} murmur` : 'A murmur';
+  const location = `${sites.length > 1 ? 'loudest' : 'recorded'} at the ${loudest.site} site`;
+  const continuous = sites.find(
+    ({ analysis, result }) => result.murmurPresent && analysis.murmurTiming === 'continuous',
+  );
+  return continuous && murmurTiming !== 'continuous'
+    ? `${murmur}, ${location}, and a continuous murmur at the ${continuous.site} site.`
+    : `${murmur}, ${location}.`;
+}
+
+function describeFinding(result: VisitResult | null): string {
+  if (result === null) return 'No graded recording.';
+  return result.murmurPresent ? describeMurmur(result) : 'No murmur detected at the graded sites.';
+}
+
+function getAdvice(content: ReportContent): string {
+  const { result, visit } = content;
+  const hasExamFinding = visit.heartFailure !== 'none' || hasUngradedThrill(content);
+  if (!hasExamFinding) {
+    if (result === null) return 'Repeat auscultation advised.';
+    if (!result.murmurPresent) return 'This does not exclude heart disease.';
+    if (result.etiology === 'flow_innocent') {
+      return 'Echocardiography advised if it persists or grows louder.';
+    }
+  }
+  return 'Echocardiography advised.';
+}
 
 /**
  * Describes timing and location only. Grade, cause and stage stay in the tiles, where an
  * overridden or uncertain value carries its label.
  */
-export function suggestColleagueSummary({ result, isOutOfDate, visit }: ReportContent): string {
-  if (isOutOfDate) return 'The recordings need to be analyzed again with the corrected details.';
-  if (result === null) return 'No graded recording. Repeat auscultation advised.';
-  if (!result.murmurPresent) {
-    return 'No murmur detected at the graded sites. This does not exclude heart disease.';
-  }
-  const { site, analysis } = result.loudest;
-  const murmur = analysis.murmurTiming ? `A ${analysis.murmurTiming} murmur` : 'A murmur';
-  const location = result.sites.length > 1 ? 'loudest' : 'recorded';
-  const advice =
-    result.etiology === 'flow_innocent' && visit.heartFailure === 'none'
-      ? 'Echocardiography advised if it persists or grows louder.'
-      : 'Echocardiography advised.';
-  return `${murmur}, ${location} at the ${site} site. ${advice}`;
+export function suggestColleagueSummary(content: ReportContent): string {
+  return content.isOutOfDate
+    ? 'The recordings need to be analyzed again with the corrected details.'
+    : `${describeFinding(content.result)} ${getAdvice(content)}`;
 }

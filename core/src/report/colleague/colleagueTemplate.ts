@@ -1,6 +1,6 @@
 import { VALIDATION_NOTE } from '../../clinical';
 import { html } from '../../html';
-import type { ReportAudio } from '../graphs/traceSource';
+import type { ReportAudio } from '../graphs/audioExcerpt';
 import { createHalfTrendBlock, createTrendBlock } from '../graphs/trendBlocks';
 import {
   BODY_FONT_SIZE_PX,

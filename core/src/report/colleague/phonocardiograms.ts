@@ -1,15 +1,17 @@
 import { FILTER_MODE_LABELS, SITE_LABELS } from '../../clinical';
 import { html, type Html } from '../../html';
 import { getTimeTicks } from '../../waveform';
+import { GRAPH_DURATION_SEC, type ReportAudio } from '../graphs/audioExcerpt';
 import { GRAPH_WINDOW, MAJOR_GRID_SEC, renderGrid, renderTrace } from '../graphs/traceShapes';
-import {
-  createSiteTrace,
-  getGraphDurationSec,
-  GRAPH_DURATION_SEC,
-  type ReportAudio,
-} from '../graphs/traceSource';
+import { createSiteTrace, getGraphDurationSec } from '../graphs/traceSource';
 import { CONTENT_WIDTH_PX, HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
-import { getGradeClass, renderHeading, renderSvg } from '../layout/elements';
+import {
+  ADJUSTED_LEGEND,
+  ADJUSTED_MARK,
+  getGradeClass,
+  renderHeading,
+  renderSvg,
+} from '../layout/elements';
 import type { RecordedSite } from '../reportContent';
 import { describeSiteGrade } from './siteTable';
 
@@ -32,6 +34,7 @@ function describeProcessing({ recording }: RecordedSite, audio: ReportAudio): st
 
 function renderStrip(site: RecordedSite, audio: ReportAudio, heightPx: number): Html {
   const siteLabel = SITE_LABELS[site.site];
+  const gradeLabel = [describeSiteGrade(site), site.result?.isGradeAdjusted && ADJUSTED_MARK];
   const durationSec = getGraphDurationSec(site, audio);
   // A shorter excerpt ends early, which keeps the time scale.
   const traceSize = {
@@ -48,7 +51,7 @@ function renderStrip(site: RecordedSite, audio: ReportAudio, heightPx: number): 
   return html`<div class="strip frame">
     <div class="strip-label">
       <h3>${siteLabel}</h3>
-      <b class="${getGradeClass(site.result?.grade ?? null)}">${describeSiteGrade(site)}</b>
+      <b class="${getGradeClass(site.result?.grade ?? null)}">${gradeLabel}</b>
       <p class="muted">${describeProcessing(site, audio)}</p>
     </div>
     ${renderSvg(STRIP_WIDTH_PX, heightPx, `${siteLabel} phonocardiogram`, shapes)}
@@ -65,7 +68,14 @@ function renderTimeAxis(): Html {
 }
 
 export function createPhonocardiograms(sites: RecordedSite[], audio: ReportAudio): Block {
-  const caption = `Murmur in amber · Each excerpt scaled to its own peak · ${MAJOR_GRID_SEC} s per major line`;
+  const caption = [
+    sites.some(({ result }) => result?.isGradeAdjusted) && ADJUSTED_LEGEND,
+    sites.some(({ result }) => result?.murmurPresent) && 'Murmur in amber',
+    'Each scaled to its peak',
+    `${MAJOR_GRID_SEC} s per major line`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const pitchPx = Math.min(MAX_STRIP_PITCH_PX, Math.floor(STRIPS_HEIGHT_PX / sites.length));
   const strips = sites.map((site) => renderStrip(site, audio, pitchPx - STRIP_MARGIN_PX));
   return {

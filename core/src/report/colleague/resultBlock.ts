@@ -3,8 +3,6 @@ import {
   describeStageReason,
   ETIOLOGY_LABELS,
   getGradeWord,
-  LOW_CONFIDENCE_LABEL,
-  MITRAL_NOT_ASSESSED_LABEL,
   STAGE_LABELS,
   type VisitResult,
 } from '../../clinical';
@@ -15,10 +13,11 @@ import {
   ADJUSTED_CHIP,
   createCaptionBlock,
   getGradeClass,
+  LOW_CONFIDENCE_CHIP,
   MISSING_VALUE,
-  renderWarningChip,
+  MITRAL_NOT_ASSESSED_CHIP,
 } from '../layout/elements';
-import type { ReportContent } from '../reportContent';
+import { isCauseLowConfidence, type ReportContent } from '../reportContent';
 
 const TILE_HEIGHT_PX = 58;
 const REASONS_GAP_PX = 5;
@@ -33,6 +32,7 @@ interface Tile {
 function listTiles(result: VisitResult): Tile[] {
   const { grade, stage, heartRateBpm } = result;
   const siteSuffix = result.murmurPresent ? `, ${result.loudest.site}` : '';
+  const causeConfidenceChip = isCauseLowConfidence(result) && LOW_CONFIDENCE_CHIP;
   return [
     {
       label: 'Levine grade',
@@ -40,8 +40,8 @@ function listTiles(result: VisitResult): Tile[] {
       value: html`<b>${grade}/${MAX_LEVINE_GRADE}</b> ${getGradeWord(grade)}${siteSuffix}`,
       chips: [
         result.isGradeAdjusted && ADJUSTED_CHIP,
-        result.isLowConfidence && renderWarningChip(LOW_CONFIDENCE_LABEL),
-        !result.isMitralAssessed && renderWarningChip(MITRAL_NOT_ASSESSED_LABEL),
+        result.isLowConfidence && LOW_CONFIDENCE_CHIP,
+        !result.isMitralAssessed && MITRAL_NOT_ASSESSED_CHIP,
       ],
     },
     {
@@ -50,7 +50,7 @@ function listTiles(result: VisitResult): Tile[] {
       value: html`<strong
         >${result.murmurPresent ? ETIOLOGY_LABELS[result.etiology] : MISSING_VALUE}</strong
       >`,
-      chips: [result.isEtiologyAdjusted && ADJUSTED_CHIP],
+      chips: [result.isEtiologyAdjusted && ADJUSTED_CHIP, causeConfidenceChip],
     },
     {
       label: 'Probable stage',
@@ -59,7 +59,7 @@ function listTiles(result: VisitResult): Tile[] {
         stage === 'indeterminate'
           ? html`<strong>${STAGE_LABELS[stage]}</strong>`
           : html`<b>${STAGE_LABELS[stage]}</b> ACVIM`,
-      chips: [result.isStageAdjusted && ADJUSTED_CHIP],
+      chips: [result.isStageAdjusted && ADJUSTED_CHIP, causeConfidenceChip],
     },
     {
       label: 'Heart rate',

@@ -26,10 +26,10 @@ function describeAge({ patient, ageYears }: ReportContent): string {
 }
 
 /** The field defaults to none, so its absence is reported as not noted rather than as a finding. */
-function describeThrills(content: ReportContent): string {
-  const thrills = listRecordedSites(content)
-    .filter(({ recording }) => recording.precordialThrill !== 'none')
-    .map(({ site, recording }) => `${THRILL_LABELS[recording.precordialThrill]} (${site})`);
+function describeThrills({ sites }: ReportContent): string {
+  const thrills = sites
+    .filter(({ thrill }) => thrill !== 'none')
+    .map(({ site, thrill }) => `${THRILL_LABELS[thrill]} (${site})`);
   return thrills.join('; ') || 'None noted';
 }
 

@@ -1,7 +1,6 @@
 import {
   formatConfidence,
   getGradeWord,
-  LOW_CONFIDENCE_LABEL,
   SITE_LABELS,
   UNREADABLE_REASON_LABELS,
 } from '../../clinical';
@@ -11,9 +10,9 @@ import type { Block } from '../layout/blocks';
 import {
   ADJUSTED_CHIP,
   getGradeClass,
+  LOW_CONFIDENCE_CHIP,
   MISSING_VALUE,
   OUT_OF_DATE_LABEL,
-  renderWarningChip,
 } from '../layout/elements';
 import type { ReportSite } from '../reportContent';
 
@@ -59,7 +58,7 @@ function renderRow(reportSite: ReportSite): Html {
       <span class="muted">${getGradeRemark(reportSite)}</span>
     </td>
     <td class="numeric">
-      ${result?.isLowConfidence && renderWarningChip(LOW_CONFIDENCE_LABEL)}
+      ${result?.isLowConfidence && LOW_CONFIDENCE_CHIP}
       ${confidence === null ? MISSING_VALUE : formatConfidence(confidence)}
     </td>
     <td class="numeric">${result?.heartRateBpm ? `${result.heartRateBpm} bpm` : MISSING_VALUE}</td>

@@ -1,7 +1,7 @@
 import { html, type Html } from '../../html';
 import { getTimeTicks, type Size, type Trace } from '../../waveform';
 import { PALETTE } from '../layout/palette';
-import { GRAPH_DURATION_SEC } from './traceSource';
+import { GRAPH_DURATION_SEC } from './audioExcerpt';
 
 export const GRAPH_WINDOW = { startSec: 0, endSec: GRAPH_DURATION_SEC };
 export const MAJOR_GRID_SEC = 0.2;

@@ -1,25 +1,20 @@
-import type { PcmAudio } from '../../audio';
 import { getMarkedMurmurTiming } from '../../clinical';
-import { WAVEFORM_PEAK_SEC } from '../../records';
+import { WAVEFORM_PEAK_SEC, type Beat } from '../../records';
 import {
   createPeaksTrace,
   createTrace,
   selectBeatWindow,
   type Size,
+  type TimeSpan,
   type Trace,
 } from '../../waveform';
 import type { RecordedSite } from '../reportContent';
+import { GRAPH_DURATION_SEC, type AudioExcerpt, type ReportAudio } from './audioExcerpt';
 
-/** The most time that a full-width graph spans. */
-export const GRAPH_DURATION_SEC = 4;
-
-/** Sizes an excerpt of waveformPeaks that is requested in beats. */
+/** Sizes a trace of waveformPeaks that is requested in beats. */
 const PEAKS_PER_BEAT = 38;
 
-/** Filtered audio by recording id. A recording without an entry is drawn from its waveformPeaks. */
-export type ReportAudio = Partial<Record<string, PcmAudio>>;
-
-type ExcerptLength = { durationSec: number } | { beatCount: number };
+type TraceLength = { durationSec: number } | { beatCount: number };
 
 /** Returns GRAPH_DURATION_SEC, or less when the audio or the stored peaks are shorter. */
 export function getGraphDurationSec({ recording }: RecordedSite, audio: ReportAudio): number {
@@ -30,19 +25,38 @@ export function getGraphDurationSec({ recording }: RecordedSite, audio: ReportAu
   );
 }
 
-/** Returns the cleanest excerpt of the given length, with the murmur marked. */
+function shiftBeat(beat: Beat, offsetSec: number): Beat {
+  return {
+    s1StartSec: beat.s1StartSec + offsetSec,
+    s1EndSec: beat.s1EndSec + offsetSec,
+    s2StartSec: beat.s2StartSec + offsetSec,
+    s2EndSec: beat.s2EndSec + offsetSec,
+  };
+}
+
+/** The times of beats and of the returned window are relative to the start of excerpt. */
+function selectWindow(excerpt: AudioExcerpt, beats: Beat[], length: TraceLength): TimeSpan {
+  if ('durationSec' in length) return { startSec: 0, endSec: length.durationSec };
+  const containedBeats = beats.filter(
+    ({ s1StartSec, s2EndSec }) => s1StartSec >= 0 && s2EndSec <= GRAPH_DURATION_SEC,
+  );
+  return selectBeatWindow(excerpt, containedBeats, length);
+}
+
+/** Returns a trace of the given length, with the murmur marked. */
 export function createSiteTrace(
   { recording, analysis, result }: RecordedSite,
-  reportAudio: ReportAudio,
-  length: ExcerptLength,
+  audio: ReportAudio,
+  length: TraceLength,
   size: Size,
 ): Trace {
   const beats = analysis?.beats ?? [];
   const murmurTiming = result && analysis && getMarkedMurmurTiming(analysis);
-  const audio = reportAudio[recording.id];
-  if (audio !== undefined) {
-    const window = selectBeatWindow(audio, beats, length);
-    return createTrace({ audio, window, size, beats, murmurTiming });
+  const excerpt = audio[recording.id];
+  if (excerpt !== undefined) {
+    const excerptBeats = beats.map((beat) => shiftBeat(beat, -excerpt.startSec));
+    const window = selectWindow(excerpt, excerptBeats, length);
+    return createTrace({ audio: excerpt, window, size, beats: excerptBeats, murmurTiming });
   }
   const peakCount =
     'beatCount' in length

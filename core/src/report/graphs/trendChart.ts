@@ -1,9 +1,15 @@
 import { format } from 'date-fns/format';
-import { ADJUSTED_LABEL, formatWeight } from '../../clinical';
+import { formatWeight } from '../../clinical';
 import { html, type Html } from '../../html';
 import { MAX_LEVINE_GRADE } from '../../records';
 import { HALF_WIDTH_PX } from '../layout/blocks';
-import { MISSING_VALUE, OUT_OF_DATE_LABEL, renderSvg } from '../layout/elements';
+import {
+  ADJUSTED_LEGEND,
+  ADJUSTED_MARK,
+  MISSING_VALUE,
+  OUT_OF_DATE_LABEL,
+  renderSvg,
+} from '../layout/elements';
 import { PALETTE } from '../layout/palette';
 import type { TrendPoint } from '../reportContent';
 
@@ -57,7 +63,7 @@ function renderChart(title: string, values: ChartValue[], heightPx: number): Htm
 export function renderGradeChart(trend: TrendPoint[], heightPx: number): Html {
   const values = trend.map(({ grade, isGradeAdjusted, isOutOfDate }) => ({
     fraction: grade === null ? null : grade / MAX_LEVINE_GRADE,
-    label: `${grade ?? MISSING_VALUE}${isGradeAdjusted ? '*' : ''}${isOutOfDate ? '†' : ''}`,
+    label: `${grade ?? MISSING_VALUE}${isGradeAdjusted ? ADJUSTED_MARK : ''}${isOutOfDate ? '†' : ''}`,
     color: grade === 0 ? PALETTE.clear : PALETTE.murmur,
   }));
   return renderChart(`Grade, 0–${MAX_LEVINE_GRADE}`, values, heightPx);
@@ -86,7 +92,7 @@ export function renderDateAxis(trend: TrendPoint[]): Html {
 /** Explains the marks that renderGradeChart adds to its labels. */
 export function getTrendLegend(trend: TrendPoint[]): string {
   return [
-    trend.some((point) => point.isGradeAdjusted) && `* ${ADJUSTED_LABEL}`,
+    trend.some((point) => point.isGradeAdjusted) && ADJUSTED_LEGEND,
     trend.some((point) => point.isOutOfDate) && `† ${OUT_OF_DATE_LABEL}`,
   ]
     .filter(Boolean)

@@ -1,4 +1,4 @@
-import { ADJUSTED_LABEL } from '../../clinical';
+import { ADJUSTED_LABEL, LOW_CONFIDENCE_LABEL, MITRAL_NOT_ASSESSED_LABEL } from '../../clinical';
 import { html, type Html } from '../../html';
 import {
   BODY_LINE_HEIGHT_PX,
@@ -14,11 +14,19 @@ import { wrapText, type TextLine } from './wrapText';
 export const MISSING_VALUE = '–';
 export const OUT_OF_DATE_LABEL = 'Out of date';
 
-export const ADJUSTED_CHIP = html`<span class="chip adjusted">${EDIT_ICON}${ADJUSTED_LABEL}</span>`;
+/** Follows an overridden grade where a chip does not fit. */
+export const ADJUSTED_MARK = '*';
+export const ADJUSTED_LEGEND = `${ADJUSTED_MARK} ${ADJUSTED_LABEL}`;
 
-export function renderWarningChip(label: string): Html {
+const BLOCK_GAP = html`<div class="block-gap"></div>`;
+
+function renderWarningChip(label: string): Html {
   return html`<span class="chip warning">${label}</span>`;
 }
+
+export const ADJUSTED_CHIP = html`<span class="chip adjusted">${EDIT_ICON}${ADJUSTED_LABEL}</span>`;
+export const LOW_CONFIDENCE_CHIP = renderWarningChip(LOW_CONFIDENCE_LABEL);
+export const MITRAL_NOT_ASSESSED_CHIP = renderWarningChip(MITRAL_NOT_ASSESSED_LABEL);
 
 /** Returns the class that sets a grade's text and panel colours. */
 export function getGradeClass(grade: number | null): string {
@@ -34,11 +42,17 @@ export function renderHeading(title: string, caption = ''): Html {
 }
 
 export function renderBlocks(blocks: Block[]): Html[] {
-  return blocks.map(({ markup }) => html`<section>${markup}</section>`);
+  return blocks.map(
+    ({ markup }, index) =>
+      html`${index > 0 && BLOCK_GAP}
+        <section>${markup}</section>`,
+  );
 }
 
 export function renderLines(lines: TextLine[]): Html[] {
-  return lines.map(({ text, direction }) => html`<p dir="${direction}">${text}<br /></p>`);
+  return lines.map(
+    ({ text, direction }) => html`<p class="line" dir="${direction}">${text}<br /></p>`,
+  );
 }
 
 export function createTextBlock(title: string, lines: TextLine[]): Block {

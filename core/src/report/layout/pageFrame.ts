@@ -2,13 +2,7 @@ import { format } from 'date-fns/format';
 import { DISCLAIMER, IMAGING_NOTE } from '../../clinical';
 import { html, type Html } from '../../html';
 import type { ReportContent } from '../reportContent';
-import {
-  CAPTION_FONT_SIZE_PX,
-  CAPTION_LINE_HEIGHT_PX,
-  getStackHeight,
-  type Block,
-  type FlowItem,
-} from './blocks';
+import { CAPTION_FONT_SIZE_PX, CAPTION_LINE_HEIGHT_PX, type Block, type FlowItem } from './blocks';
 import { renderBlocks } from './elements';
 import { CHECK_ICON, INFO_ICON, LOGO } from './icons';
 import { paginate } from './paginate';
@@ -20,7 +14,6 @@ export const DRAFT_LABEL = 'Draft: not reviewed by a veterinarian';
 const PAGE_HEIGHT_PX = 1118;
 /** The padding of main, the disclaimer, and the margins around the review line. */
 const FRAME_HEIGHT_PX = 122;
-const MAX_EXTRA_GAP_PX = 10;
 
 /** The font size includes the letter spacing. */
 const CLINIC_BOX = { widthPx: 380, fontSizePx: 12.5, isBold: true };
@@ -78,12 +71,6 @@ function renderFooter(reviewLine: Block, pageLabel: string): Html {
   </footer>`;
 }
 
-/** Spreads some of a page's unused height between its blocks. */
-function getExtraGap(blocks: Block[], bodyHeightPx: number): number {
-  const freeHeightPx = bodyHeightPx - getStackHeight(blocks);
-  return Math.min(MAX_EXTRA_GAP_PX, Math.floor(freeHeightPx / blocks.length));
-}
-
 /** Lays items out on A4 pages, each with the header, the disclaimer and the review line. */
 export function renderPages(content: ReportContent, title: string, items: FlowItem[]): Html[] {
   const header = createHeader(content, title);
@@ -95,11 +82,7 @@ export function renderPages(content: ReportContent, title: string, items: FlowIt
     (blocks, pageIndex) =>
       html`<article class="page">
         ${header.markup}
-        <main
-          style="min-height: ${bodyHeightPx}px; --extra-gap: ${getExtraGap(blocks, bodyHeightPx)}px"
-        >
-          ${renderBlocks(blocks)}
-        </main>
+        <main style="min-height: ${bodyHeightPx}px">${renderBlocks(blocks)}</main>
         ${renderFooter(reviewLine, `Page ${pageIndex + 1} of ${pages.length}`)}
       </article>`,
   );

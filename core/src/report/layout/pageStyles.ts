@@ -55,13 +55,21 @@ export const PAGE_STYLES = html`<style>
     margin: 0 auto;
   }
   main {
+    display: flex;
+    flex-direction: column;
     padding: 20px 0 12px;
   }
-  section + section {
-    margin-top: ${BLOCK_GAP_PX}px;
+  .block-gap {
+    height: ${BLOCK_GAP_PX}px;
   }
-  main > section + section {
-    padding-top: var(--extra-gap);
+  /* The gaps absorb a block that is taller or shorter than its heightPx. */
+  main > .block-gap {
+    flex: 1 0 2px;
+    max-height: 22px;
+  }
+  /* A line that is wider than estimated extends into the margin before it wraps. */
+  .line {
+    margin-inline-end: -5%;
   }
   .disclaimer {
     display: flex;

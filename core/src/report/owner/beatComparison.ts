@@ -1,8 +1,9 @@
 import { html, type Html } from '../../html';
 import type { Trace } from '../../waveform';
+import type { ReportAudio } from '../graphs/audioExcerpt';
 import { createNormalBeatTrace } from '../graphs/normalBeat';
 import { renderTrace } from '../graphs/traceShapes';
-import { createSiteTrace, type ReportAudio } from '../graphs/traceSource';
+import { createSiteTrace } from '../graphs/traceSource';
 import type { Block } from '../layout/blocks';
 import { renderSvg } from '../layout/elements';
 import { PALETTE } from '../layout/palette';

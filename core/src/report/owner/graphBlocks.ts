@@ -1,6 +1,7 @@
 import { html } from '../../html';
+import type { ReportAudio } from '../graphs/audioExcerpt';
 import { renderGrid, renderTrace } from '../graphs/traceShapes';
-import { createSiteTrace, getGraphDurationSec, type ReportAudio } from '../graphs/traceSource';
+import { createSiteTrace, getGraphDurationSec } from '../graphs/traceSource';
 import { CONTENT_WIDTH_PX, HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
 import { renderHeading, renderSvg } from '../layout/elements';
 import { listGraphedSites, type RecordedSite, type ReportContent } from '../reportContent';

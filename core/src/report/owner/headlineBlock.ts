@@ -1,25 +1,21 @@
-import {
-  getGradeWord,
-  LOW_CONFIDENCE_LABEL,
-  MITRAL_NOT_ASSESSED_LABEL,
-  type VisitResult,
-} from '../../clinical';
+import { getGradeWord, type VisitResult } from '../../clinical';
 import { html, type Html } from '../../html';
 import { MAX_LEVINE_GRADE } from '../../records';
 import { CHIP_HEIGHT_PX, type Block } from '../layout/blocks';
 import {
   ADJUSTED_CHIP,
   getGradeClass,
+  LOW_CONFIDENCE_CHIP,
   MISSING_VALUE,
+  MITRAL_NOT_ASSESSED_CHIP,
   renderLines,
-  renderWarningChip,
 } from '../layout/elements';
 import { countLines, wrapText } from '../layout/wrapText';
-import type { ReportContent } from '../reportContent';
-import { getHeadline, insertName, PLAIN_CAUSE_LABELS } from './ownerWording';
+import { isCauseLowConfidence, type ReportContent } from '../reportContent';
+import { getHeadline, insertName, isResultIncomplete, PLAIN_CAUSE_LABELS } from './ownerWording';
 
 const HEADLINE_BOX = { widthPx: 545, fontSizePx: 28, isBold: true };
-const LEAD_BOX = { widthPx: 545, fontSizePx: 14.5 };
+const LEAD_BOX = { widthPx: 530, fontSizePx: 14.5 };
 const MAX_LEAD_LINE_COUNT = 6;
 const LINE_HEIGHT_PX = 22;
 
@@ -28,13 +24,15 @@ export function fitsUnderHeadline(summary: string): boolean {
   return countLines(summary, LEAD_BOX) <= MAX_LEAD_LINE_COUNT;
 }
 
-function createGradeTile(result: VisitResult | null): Block {
+function createGradeTile(content: ReportContent): Block {
+  const { result } = content;
   const grade = result?.grade ?? null;
+  const className = getGradeClass(isResultIncomplete(content) ? null : grade);
   const chips = [
     result?.isGradeAdjusted && ADJUSTED_CHIP,
-    result?.isLowConfidence && renderWarningChip(LOW_CONFIDENCE_LABEL),
+    result?.isLowConfidence && LOW_CONFIDENCE_CHIP,
   ].filter(Boolean);
-  const markup = html`<div class="grade-tile panel ${getGradeClass(grade)}">
+  const markup = html`<div class="grade-tile panel ${className}">
     <p class="grade-figure">
       ${grade === null ? MISSING_VALUE : html`${grade}<small>/${MAX_LEVINE_GRADE}</small>`}
     </p>
@@ -55,11 +53,16 @@ function listFactLines(result: VisitResult): Html[] {
   if (murmurPresent) {
     facts.push(renderFact('Likely cause', PLAIN_CAUSE_LABELS[etiology], isEtiologyAdjusted));
   }
-  if (stage !== 'indeterminate') facts.push(renderFact('Probable stage', stage, isStageAdjusted));
+  if (stage !== 'indeterminate') {
+    facts.push(renderFact('Probable stage', stage, isStageAdjusted));
+  } else if (murmurPresent && isStageAdjusted) {
+    facts.push(renderFact('Stage', 'Not known', isStageAdjusted));
+  }
 
   const sharesLine = facts.length > 1 && !(isEtiologyAdjusted && isStageAdjusted);
   const lines = sharesLine ? [html`${facts}`] : facts;
-  if (!result.isMitralAssessed) lines.push(renderWarningChip(MITRAL_NOT_ASSESSED_LABEL));
+  if (isCauseLowConfidence(result)) lines.push(LOW_CONFIDENCE_CHIP);
+  if (!result.isMitralAssessed) lines.push(MITRAL_NOT_ASSESSED_CHIP);
   return lines;
 }
 
@@ -68,7 +71,7 @@ export function createHeadlineBlock(content: ReportContent, lead: string): Block
   const headline = getHeadline(content);
   const leadLines = wrapText(lead, LEAD_BOX);
   const factLines = result === null ? [] : listFactLines(result);
-  const gradeTile = createGradeTile(result);
+  const gradeTile = createGradeTile(content);
   const headlineLineCount = countLines(headline.split('{name}').join(patient.name), HEADLINE_BOX);
   const textHeightPx =
     34 * headlineLineCount + 4 + LINE_HEIGHT_PX * (leadLines.length + factLines.length);

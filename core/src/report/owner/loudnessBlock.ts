@@ -1,4 +1,4 @@
-import { getGradeWord } from '../../clinical';
+import { ADJUSTED_LABEL, getGradeWord, type VisitResult } from '../../clinical';
 import { html } from '../../html';
 import { HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
 import { renderHeading } from '../layout/elements';
@@ -16,7 +16,10 @@ const GRADE_GROUPS = [
   { grades: [5, 6], hint: ' (can be felt)' },
 ];
 
-export function createLoudnessBlock(patientName: string, patientGrade: number): Block {
+export function createLoudnessBlock(
+  patientName: string,
+  { grade: patientGrade, isGradeAdjusted }: VisitResult,
+): Block {
   const name = getInlineName(patientName, 'Your dog');
   const steps = GRADE_FILLS.map((fill, grade) =>
     grade === patientGrade
@@ -30,7 +33,7 @@ export function createLoudnessBlock(patientName: string, patientGrade: number): 
     </p>`;
   });
   return {
-    markup: html`${renderHeading('How loud it is')}
+    markup: html`${renderHeading('How loud it is', isGradeAdjusted ? ADJUSTED_LABEL : '')}
       <div class="loudness-scale">${steps}${words}</div>`,
     heightPx: HEADING_HEIGHT_PX + SCALE_HEIGHT_PX,
   };

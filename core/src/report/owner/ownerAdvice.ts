@@ -1,4 +1,4 @@
-export interface NextStep {
+interface NextStep {
   /** May contain {name}. Each text fits one line of half the page. */
   title: string;
   detail: string;
@@ -34,10 +34,22 @@ const LISTEN_AT_CHECKUPS: NextStep = {
   detail: 'We will listen again each time.',
 };
 
-export const HEART_FAILURE_STEPS: NextStep[] = [
+const HEART_FAILURE_STEPS: NextStep[] = [
   FOLLOW_TREATMENT,
   { title: 'Keep every recheck', detail: 'Scans and blood tests guide the treatment.' },
   COUNT_BREATHS_DAILY,
+];
+
+const REPEAT_EXAM_STEPS: NextStep[] = [
+  { title: 'Let us listen again', detail: 'A calm dog in a quiet room gives a clear sound.' },
+  COUNT_BREATHS,
+  REPORT_CHANGES,
+];
+
+const SCAN_STEPS: NextStep[] = [
+  { title: 'Book a heart scan', detail: 'It shows the cause and the size of the heart.' },
+  COUNT_BREATHS,
+  REPORT_CHANGES,
 ];
 
 const STAGE_B2_STEPS: NextStep[] = [
@@ -54,11 +66,7 @@ export const OWNER_ADVICE = {
   ungraded: {
     summary:
       'We do not have a graded recording from this visit, so we cannot say whether there is a murmur.',
-    steps: [
-      { title: 'Let us listen again', detail: 'A calm dog in a quiet room gives a clear sound.' },
-      COUNT_BREATHS,
-      REPORT_CHANGES,
-    ],
+    steps: REPEAT_EXAM_STEPS,
   },
   outOfDate: {
     summary:
@@ -74,6 +82,11 @@ export const OWNER_ADVICE = {
       'We heard no extra sound in the heartbeat. Some heart conditions make no murmur, so this does not rule out heart disease.',
     steps: [LISTEN_AT_CHECKUPS, COUNT_BREATHS, REPORT_CHANGES],
   },
+  mitralNotAssessed: {
+    summary:
+      'We have no result from the spot where most murmurs in dogs are heard, so we cannot rule out a murmur or heart disease.',
+    steps: REPEAT_EXAM_STEPS,
+  },
   innocentPuppy: {
     summary:
       'Murmurs like this are common in puppies and often fade as they grow. If it stays or gets louder, a scan will tell us more.',
@@ -86,7 +99,7 @@ export const OWNER_ADVICE = {
       REPORT_YOUNG_DOG_CHANGES,
     ],
   },
-  innocentAdult: {
+  persistentFlow: {
     summary:
       'This may be a flow murmur, made by blood moving quickly through the heart. Only a scan can confirm that.',
     steps: [
@@ -144,10 +157,16 @@ export const OWNER_ADVICE = {
   indeterminate: {
     summary:
       'The sound alone cannot tell us how much this murmur matters, however loud or soft it is. A scan will tell us more.',
-    steps: [
-      { title: 'Book a heart scan', detail: 'It shows the cause and the size of the heart.' },
-      COUNT_BREATHS,
-      REPORT_CHANGES,
-    ],
+    steps: SCAN_STEPS,
+  },
+  ungradedThrill: {
+    summary:
+      'We felt a vibration on the chest at a spot where we have no grade. That usually means a loud murmur, so a scan matters.',
+    steps: SCAN_STEPS,
+  },
+  heartFailure: {
+    summary:
+      'Your dog has, or has had, heart failure. A recording cannot show how well it is controlled, so treatment and rechecks still matter.',
+    steps: HEART_FAILURE_STEPS,
   },
 } satisfies Record<string, OwnerAdvice>;

@@ -1,4 +1,4 @@
-import type { ReportAudio } from '../graphs/traceSource';
+import type { ReportAudio } from '../graphs/audioExcerpt';
 import { createTrendBlock } from '../graphs/trendBlocks';
 import type { FlowItem } from '../layout/blocks';
 import { createCaptionBlock } from '../layout/elements';
@@ -26,7 +26,7 @@ export function listOwnerItems(
   if (sections.includes('graph')) items.push(...createGraphBlocks(content, audio));
   if (inputNames) items.push(createCaptionBlock(`Sound source: ${inputNames}`));
   if (sections.includes('loudness') && result)
-    items.push(createLoudnessBlock(patient.name, result.grade));
+    items.push(createLoudnessBlock(patient.name, result));
   if (sections.includes('nextSteps')) items.push(createNextStepsBlock(content));
   if (sections.includes('trend')) items.push(createTrendBlock(trend));
   if (!isSummaryShort) items.push({ title: 'Summary', text: summary });

@@ -6,13 +6,14 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
 import { Overlay } from '@/components/templates/Overlay';
 import { Screen } from '@/components/templates/Screen';
+import { useUser } from '@/features/session/sessionContext';
 import { abbreviateName } from '@/formatting/abbreviateName';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
 import { playHaptic } from '@/theme/haptics';
 import { DeleteReportDialog } from './DeleteReportDialog';
-import { needsSummaryCheck } from './reportDraft';
+import { isSummaryUnreviewed, needsSummaryCheck } from './reportDraft';
 import { ReportNotices } from './ReportNotices';
 import { ReportPreviewPanel } from './ReportPreviewPanel';
 import { ReportThumbnail } from './ReportThumbnail';
@@ -45,8 +46,10 @@ export function ReportBuilder({
 }: ReportBuilderProps): ReactElement {
   const { content, contentDigest } = visitReports;
   const { draft, options, ...editor } = useReportDraft(visitReports, initialReportId);
-  const { html, isAudioMissing } = useReportHtml(content, options);
+  const { html, isAudioMissing } = useReportHtml(visitReports, draft);
   const { shareDraft } = useReportSharing(visitReports);
+  const user = useUser();
+  const isReviewWithheld = content.review !== null && isSummaryUnreviewed(draft, user);
   const guard = useUnsavedChangesGuard(editor.hasUnsavedSummary);
   const [overlay, setOverlay] = useState<'preview' | 'summary' | 'delete' | null>(null);
   const [isSharing, setIsSharing] = useState(false);
@@ -102,10 +105,14 @@ export function ReportBuilder({
         value={draft.template}
         onChange={editor.setTemplate}
       />
-      <ReportNotices isOutOfDate={content.isOutOfDate} isAudioMissing={isAudioMissing} />
+      <ReportNotices
+        isOutOfDate={content.isOutOfDate}
+        isReviewWithheld={isReviewWithheld}
+        isAudioMissing={isAudioMissing}
+      />
       <ReportThumbnail
         html={html}
-        isDraft={content.review === null}
+        isDraft={content.review === null || isReviewWithheld}
         onPress={() => setOverlay('preview')}
       />
       <SectionSwitches content={content} options={options} onChange={editor.setSectionIncluded} />

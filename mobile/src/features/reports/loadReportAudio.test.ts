@@ -1,13 +1,15 @@
-import { encodeWav } from '@thrum/core/audio';
+import { encodeWav, filterRecording, getRms } from '@thrum/core/audio';
 import { getReportContent } from '@thrum/core/report';
+import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
 import { createSampleData } from '../../../../dev/src/reports/sampleReport';
 import { loadReportAudio } from './loadReportAudio';
 
-const { source, audio } = createSampleData({
+const { source } = createSampleData({
   sites: { mitral: { grade: 2 }, aortic: { grade: 3 } },
 });
 const content = getReportContent(source);
-const wavBytes = encodeWav(audio['recording-mitral']);
+const heartbeat = synthesizeHeartbeat({ preset: 'soft', durationSec: 15, heartRateBpm: 111 });
+const wavBytes = encodeWav(heartbeat);
 
 afterEach(() => vi.useRealTimers());
 
@@ -18,6 +20,30 @@ describe('loadReportAudio', () => {
     expect(Object.keys(await loadReportAudio(sync, content, 'owner'))).toEqual([
       'recording-aortic',
     ]);
+  });
+
+  it('returns 4 s that match the same part of the whole filtered recording', async () => {
+    const sync = { getRecordingAudio: async () => wavBytes };
+
+    const audio = await loadReportAudio(sync, content, 'colleague');
+
+    const { samples, sampleRateHz, startSec } = audio['recording-mitral'];
+    const filtered = filterRecording(heartbeat.samples, source.visit.recordings[0]);
+    const expected = filtered.subarray(Math.round(startSec * sampleRateHz));
+    const errors = samples.map((sample, index) => sample - expected[index]);
+    expect(samples).toHaveLength(4 * sampleRateHz);
+    expect(getRms(errors)).toBeLessThan(0.1 * getRms(samples));
+  });
+
+  it('skips the first second, in which the noise canceller adapts', async () => {
+    const sync = {
+      getRecordingAudio: async () =>
+        encodeWav({ ...heartbeat, samples: heartbeat.samples.map(() => 0) }),
+    };
+
+    const audio = await loadReportAudio(sync, content, 'colleague');
+
+    expect(audio['recording-mitral'].startSec).toBeGreaterThan(1);
   });
 
   it('resolves without the audio whose download stalls', async () => {

@@ -1,6 +1,11 @@
+import { decodeWav, resample, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
 import type { ReportTemplate } from '@thrum/core/records';
-import { listGraphedSites, type ReportAudio, type ReportContent } from '@thrum/core/report';
-import { loadRecordingAudio } from '@/features/playback/loadRecordingAudio';
+import {
+  extractAudioExcerpt,
+  listGraphedSites,
+  type ReportAudio,
+  type ReportContent,
+} from '@thrum/core/report';
 import type { SyncEngine } from '@/services/sync/SyncEngine';
 
 /** A stalled download must not hold up a report that can be drawn from the stored peaks. */
@@ -8,13 +13,15 @@ const LOAD_TIMEOUT_MS = 4000;
 
 /** Resolves to the audio that loaded within LOAD_TIMEOUT_MS. It never rejects. */
 export function loadReportAudio(
-  sync: SyncEngine,
+  sync: Pick<SyncEngine, 'getRecordingAudio'>,
   content: ReportContent,
   template: ReportTemplate,
 ): Promise<ReportAudio> {
   const audio: ReportAudio = {};
-  const loads = listGraphedSites(content, template).map(async ({ recording }) => {
-    audio[recording.id] = await loadRecordingAudio(sync, recording);
+  const loads = listGraphedSites(content, template).map(async (site) => {
+    const { samples, sampleRateHz } = decodeWav(await sync.getRecordingAudio(site.recording.id));
+    const storedSamples = resample(samples, sampleRateHz, STORED_SAMPLE_RATE_HZ);
+    audio[site.recording.id] = extractAudioExcerpt(storedSamples, site);
   });
   return new Promise((resolve) => {
     const timeoutId = setTimeout(() => resolve({ ...audio }), LOAD_TIMEOUT_MS);

@@ -1,8 +1,11 @@
-import type { Report, ReportTemplate } from '@thrum/core/records';
+import { canReviewVisits } from '@thrum/core/clinical';
+import type { Report, ReportTemplate, User } from '@thrum/core/records';
 import {
   DEFAULT_SECTIONS,
+  renderReport,
   SECTION_CHOICES,
   suggestSummary,
+  type ReportAudio,
   type ReportContent,
   type ReportOptions,
   type ReportSection,
@@ -42,6 +45,22 @@ export function restoreDraft(report: Report): ReportDraft {
 export function getDraftOptions(draft: ReportDraft, content: ReportContent): ReportOptions {
   const { template, sections, editedSummary } = draft;
   return { template, sections, summary: editedSummary?.text ?? suggestSummary(content, template) };
+}
+
+/** Returns true for text typed by staff, which the visit's reviewer has not seen. */
+export function isSummaryUnreviewed({ editedSummary }: ReportDraft, author: User): boolean {
+  return !!editedSummary?.text && !canReviewVisits(author);
+}
+
+/** Returns the report's HTML. An unreviewed summary replaces the reviewer with the draft label. */
+export function renderDraft(
+  draft: ReportDraft,
+  content: ReportContent,
+  author: User,
+  audio: ReportAudio,
+): string {
+  const review = isSummaryUnreviewed(draft, author) ? null : content.review;
+  return renderReport({ ...content, review }, getDraftOptions(draft, content), audio);
 }
 
 /** Returns true when the visit changed after the user wrote the summary, which may now be wrong. */

@@ -1,45 +1,48 @@
 import type { ReportTemplate } from '@thrum/core/records';
-import {
-  listGraphedSites,
-  renderReport,
-  type ReportAudio,
-  type ReportContent,
-  type ReportOptions,
-} from '@thrum/core/report';
+import { listGraphedSites, type ReportAudio } from '@thrum/core/report';
 import { useEffect, useMemo, useState } from 'react';
-import { useAccount } from '@/features/session/sessionContext';
+import { useAccount, useUser } from '@/features/session/sessionContext';
 import { loadReportAudio } from './loadReportAudio';
+import { renderDraft, type ReportDraft } from './reportDraft';
+import type { VisitReports } from './useVisitReports';
 
-type AudioByTemplate = Partial<Record<ReportTemplate, ReportAudio>>;
+type AudioCache = Partial<Record<ReportTemplate, { contentDigest: string; audio: ReportAudio }>>;
 
 interface ReportHtml {
-  /** Null until the audio has loaded or timed out. */
+  /** Null until the audio for the current content has loaded or timed out. */
   html: string | null;
   isAudioMissing: boolean;
 }
 
-export function useReportHtml(content: ReportContent, options: ReportOptions): ReportHtml {
+export function useReportHtml(
+  { content, contentDigest }: VisitReports,
+  draft: ReportDraft,
+): ReportHtml {
   const { sync } = useAccount();
-  const { template } = options;
-  const [audioByTemplate, setAudioByTemplate] = useState<AudioByTemplate>({});
-  const audio = audioByTemplate[template];
+  const user = useUser();
+  const { template } = draft;
+  const [audioCache, setAudioCache] = useState<AudioCache>({});
+  const cacheEntry = audioCache[template];
+  const audio = cacheEntry?.contentDigest === contentDigest ? cacheEntry.audio : null;
 
   useEffect(() => {
+    if (audio !== null) return;
     let isCurrent = true;
     loadReportAudio(sync, content, template).then((loadedAudio) => {
-      if (isCurrent) setAudioByTemplate((current) => ({ ...current, [template]: loadedAudio }));
+      const loadedEntry = { contentDigest, audio: loadedAudio };
+      if (isCurrent) setAudioCache((current) => ({ ...current, [template]: loadedEntry }));
     });
     return () => {
       isCurrent = false;
     };
-  }, [sync, content, template]);
+  }, [sync, content, contentDigest, template, audio]);
 
   return useMemo(() => {
-    if (audio === undefined) return { html: null, isAudioMissing: false };
-    const sites = listGraphedSites(content, options.template);
+    if (audio === null) return { html: null, isAudioMissing: false };
+    const sites = listGraphedSites(content, draft.template);
     return {
-      html: renderReport(content, options, audio),
+      html: renderDraft(draft, content, user, audio),
       isAudioMissing: sites.some(({ recording }) => !audio[recording.id]),
     };
-  }, [content, options, audio]);
+  }, [draft, content, user, audio]);
 }

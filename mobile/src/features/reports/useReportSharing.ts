@@ -1,9 +1,9 @@
 import type { Report } from '@thrum/core/records';
-import { getReportTitle, renderReport } from '@thrum/core/report';
-import { useAccount, useServices } from '@/features/session/sessionContext';
+import { getReportTitle } from '@thrum/core/report';
+import { useAccount, useServices, useUser } from '@/features/session/sessionContext';
 import { shareStoredFile } from '@/services/sharing/shareStoredFile';
 import { loadReportAudio } from './loadReportAudio';
-import { getDraftOptions, restoreDraft, type ReportDraft } from './reportDraft';
+import { getDraftOptions, renderDraft, restoreDraft, type ReportDraft } from './reportDraft';
 import { usePrintReportMutation } from './reportsApi';
 import type { VisitReports } from './useVisitReports';
 
@@ -26,6 +26,7 @@ interface ReportSharing {
 export function useReportSharing({ content, contentDigest }: VisitReports): ReportSharing {
   const { shareSheet } = useServices();
   const { files, sync } = useAccount();
+  const user = useUser();
   const [printReport] = usePrintReportMutation();
 
   async function openShareSheet(report: Report): Promise<ShareOutcome> {
@@ -55,7 +56,7 @@ export function useReportSharing({ content, contentDigest }: VisitReports): Repo
     }
     const draft = restoreDraft(report);
     const audio = await loadReportAudio(sync, content, report.template);
-    return shareDraft(draft, renderReport(content, getDraftOptions(draft, content), audio));
+    return shareDraft(draft, renderDraft(draft, content, user, audio));
   }
 
   return { shareDraft, shareSavedReport };

@@ -19,7 +19,7 @@ export interface PrintJob {
   reportId?: string;
 }
 
-function hasSameChoices(first: ReportFields, second: ReportFields): boolean {
+function hasSameOptions(first: ReportFields, second: ReportFields): boolean {
   return (
     first.template === second.template &&
     first.sections.join() === second.sections.join() &&
@@ -27,14 +27,14 @@ function hasSameChoices(first: ReportFields, second: ReportFields): boolean {
   );
 }
 
-/** Prints and saves a report. Without reportId, it replaces a report that has the same choices. */
+/** Prints and saves a report. Without reportId, it replaces a report that has the same options. */
 export async function printReport(
   { pdfPrinter, files, reports, createId }: PrintDependencies,
   { html, fields, reportId }: PrintJob,
 ): Promise<Report> {
   const savedReports = await reports.listReports(fields.visitId);
   const id =
-    reportId ?? savedReports.find((saved) => hasSameChoices(saved, fields))?.id ?? createId();
+    reportId ?? savedReports.find((saved) => hasSameOptions(saved, fields))?.id ?? createId();
 
   // A new path leaves the replaced PDF intact until its row has been updated.
   const pdfPath = `${REPORT_DIRECTORY}/${createId()}.pdf`;
