@@ -33,11 +33,6 @@ export class LiveProcessor {
     };
   }
 
-  /** Ends the stream and returns the stored samples that the resampler still holds. */
-  flush(): Float32Array {
-    return this.resampler.flush();
-  }
-
   private filterSamples(samples: Float32Array, settings: FilterSettings): Float32Array {
     const { filterMode, noiseCancel } = settings;
     if (this.filter?.filterMode === filterMode && this.filter.noiseCancel === noiseCancel) {

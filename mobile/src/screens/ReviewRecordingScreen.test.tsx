@@ -8,13 +8,20 @@ import {
   pressControl,
   renderVisitScreens,
   REVIEW_FIELDS,
+  STAFF_USER,
 } from '../../test/visitScreens';
 
-async function renderReview(visit = {}, { routeNames = ['ReviewRecording'], ...options } = {}) {
-  const services = createTestServices(createUserFixture());
+const REVIEW_ROUTE = {
+  name: 'ReviewRecording',
+  params: { visitId: 'visit-1', recordingId: 'recording-1' },
+};
+
+async function renderReview(visit = {}, options = {}) {
+  const services = createTestServices(options.user ?? createUserFixture());
   const fileStore = new ExpoFileStore(services.createId());
   services.createFileStore = () => fileStore;
-  const app = await renderVisitScreens(routeNames, {
+  const app = await renderVisitScreens([], {
+    routes: [REVIEW_ROUTE],
     services,
     visit: { analyses: [], ...visit },
     ...options,
@@ -94,7 +101,13 @@ describe('actions', () => {
   it('removes the visit and its screen with the only recording', async () => {
     const { readVisit } = await renderReview(
       {},
-      { routeNames: ['VisitDetail', 'ReviewRecording'] },
+      {
+        routes: [
+          { name: 'PatientDetail', params: { patientId: 'patient-1' } },
+          { name: 'VisitDetail', params: { visitId: 'visit-1' } },
+          REVIEW_ROUTE,
+        ],
+      },
     );
 
     await discardRecording();
@@ -102,6 +115,14 @@ describe('actions', () => {
 
     expect(await screen.findByText('New visit')).toBeOnTheScreen();
     expect(await readVisit()).toBeNull();
+  });
+
+  it('disables Discard for staff once a vet has overridden the grade', async () => {
+    const analyses = [createCurrentAnalysis({ overrideGrade: 4 })];
+
+    await renderReview({ analyses }, { user: STAFF_USER });
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeDisabled();
   });
 
   it('shares a WAV file named after the dog and the site', async () => {

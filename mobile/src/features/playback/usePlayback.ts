@@ -19,14 +19,14 @@ export interface Playback {
   isOutputLimited: boolean;
   playheadSec: SharedValue<number>;
   durationSec: number;
-  toggle(): void;
-  pause(): void;
-  /** Silences playback until the next seek, so that a drag can write playheadSec. */
-  suspend(): void;
-  seek(positionSec: number): void;
+  togglePlayback(): void;
+  pausePlayback(): void;
+  /** Silences playback until the next seekToPosition, so that a drag can write playheadSec. */
+  suspendPlayback(): void;
+  seekToPosition(positionSec: number): void;
 }
 
-/** Loads nothing before the first toggle. A change of gain resumes at the playhead. */
+/** Loads nothing before the first togglePlayback. A change of gain resumes at the playhead. */
 export function usePlayback(recording: Recording, gain = recording.gain): Playback {
   const { player } = useServices();
   const { files, sync } = useAccount();
@@ -36,15 +36,15 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
   const [isSpeakerOutput, setIsSpeakerOutput] = useState(false);
   const stopPlaybackRef = useRef<() => void>(null);
 
-  const suspend = useCallback(() => {
+  const suspendPlayback = useCallback(() => {
     stopPlaybackRef.current?.();
     cancelAnimation(playheadSec);
   }, [playheadSec]);
 
-  const pause = useCallback(() => {
-    suspend();
+  const pausePlayback = useCallback(() => {
+    suspendPlayback();
     setStatus('paused');
-  }, [suspend]);
+  }, [suspendPlayback]);
 
   function advancePlayhead(positionSec: number): void {
     const targetSec = Math.min(positionSec + LOOKAHEAD_SEC, recording.durationSec);
@@ -53,13 +53,13 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
 
   function handleEnd(outcome: PlaybackOutcome): void {
     if (outcome.reason === 'headphonesConnected') return playFrom(playheadSec.get());
-    pause();
+    pausePlayback();
     if (outcome.reason === 'finished') playheadSec.set(0);
     if (outcome.reason === 'failed') showToast(describeAudioError(outcome.error), 'danger');
   }
 
   function playFrom(startSec: number): void {
-    suspend();
+    suspendPlayback();
     stopPlaybackRef.current = startPlayback({
       player,
       files,
@@ -75,8 +75,8 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
     });
   }
 
-  function toggle(): void {
-    if (status !== 'paused') return pause();
+  function togglePlayback(): void {
+    if (status !== 'paused') return pausePlayback();
     const isAtEnd = playheadSec.get() > recording.durationSec - LOOKAHEAD_SEC;
     const startSec = isAtEnd ? 0 : playheadSec.get();
     setStatus('loading');
@@ -84,7 +84,7 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
     playheadSec.set(startSec);
   }
 
-  function seek(positionSec: number): void {
+  function seekToPosition(positionSec: number): void {
     if (status !== 'paused') playFrom(positionSec);
     playheadSec.set(positionSec);
   }
@@ -95,7 +95,7 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
   useEffect(() => resumeAtPlayhead(), [gain]);
 
   // The cleanup runs on blur and on unmount.
-  useFocusEffect(useCallback(() => pause, [pause]));
+  useFocusEffect(useCallback(() => pausePlayback, [pausePlayback]));
 
   return {
     isPlaying: status === 'playing',
@@ -103,9 +103,9 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
     isOutputLimited: status === 'playing' && isSpeakerOutput,
     playheadSec,
     durationSec: recording.durationSec,
-    toggle,
-    pause,
-    suspend,
-    seek,
+    togglePlayback,
+    pausePlayback,
+    suspendPlayback,
+    seekToPosition,
   };
 }

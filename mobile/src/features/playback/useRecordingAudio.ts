@@ -13,20 +13,18 @@ interface LoadResult {
 }
 
 export interface RecordingAudio extends LoadResult {
-  retry(): void;
+  retryLoading(): void;
 }
 
 const LOADING: LoadResult = { audio: null, errorMessage: null };
 
-export function useRecordingAudio(recording: Recording | null): RecordingAudio {
+export function useRecordingAudio({ id, filterMode, noiseCancel }: Recording): RecordingAudio {
   const { sync } = useAccount();
   const [retryCount, setRetryCount] = useState(0);
   const [settled, setSettled] = useState({ requestKey: '', result: LOADING });
-  const { id, filterMode = 'heart', noiseCancel = false } = recording ?? {};
   const requestKey = `${id} ${retryCount}`;
 
   useEffect(() => {
-    if (id === undefined) return;
     let isCurrent = true;
     const setResult = (result: LoadResult): void => {
       if (isCurrent) setSettled({ requestKey, result });
@@ -42,6 +40,6 @@ export function useRecordingAudio(recording: Recording | null): RecordingAudio {
 
   return {
     ...(settled.requestKey === requestKey ? settled.result : LOADING),
-    retry: () => setRetryCount(retryCount + 1),
+    retryLoading: () => setRetryCount(retryCount + 1),
   };
 }

@@ -28,7 +28,7 @@ export function PhonocardiogramCard({
   gain,
   playback,
 }: PhonocardiogramCardProps): ReactElement {
-  const { audio, errorMessage, retry } = recordingAudio;
+  const { audio, errorMessage, retryLoading } = recordingAudio;
   return (
     <Card padding="none" style={styles.card}>
       <View style={styles.header}>
@@ -66,7 +66,7 @@ export function PhonocardiogramCard({
         </MeasuredView>
       ) : (
         <View style={[styles.chart, styles.error]}>
-          <Notice message={errorMessage} action={{ label: 'Try again', onPress: retry }} />
+          <Notice message={errorMessage} action={{ label: 'Try again', onPress: retryLoading }} />
         </View>
       )}
     </Card>

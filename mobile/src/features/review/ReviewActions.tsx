@@ -1,4 +1,4 @@
-import { getLatestAnalysis } from '@thrum/core/clinical';
+import { canDeleteRecording, getLatestAnalysis } from '@thrum/core/clinical';
 import { MIN_ANALYSIS_SEC, type Recording, type Visit } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
@@ -6,6 +6,7 @@ import { Text } from '@/components/atoms/Text';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { useAnalysisActions } from '@/features/analysis/useAnalysisActions';
 import { DiscardDialog } from '@/features/recording/DiscardDialog';
+import { useUser } from '@/features/session/sessionContext';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 import { useDiscardRecording } from './useDiscardRecording';
 
@@ -16,6 +17,7 @@ interface ReviewActionsProps {
 
 export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactElement {
   const navigation = useStackNavigation();
+  const user = useUser();
   const { startAnalysis } = useAnalysisActions();
   const discardRecording = useDiscardRecording(visit.patientId, recording);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -35,7 +37,12 @@ export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactEl
         </Text>
       )}
       <ButtonRow>
-        <Button label="Discard" variant="destructiveText" onPress={() => setIsDialogOpen(true)} />
+        <Button
+          label="Discard"
+          variant="destructiveText"
+          disabled={!canDeleteRecording(user, visit, recording.id)}
+          onPress={() => setIsDialogOpen(true)}
+        />
         <Button
           label="Save without analysis"
           variant="secondary"

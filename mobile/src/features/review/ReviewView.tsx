@@ -68,7 +68,7 @@ export function ReviewView({
         <InterruptionNotice
           interruption={interruption}
           durationSec={recording.durationSec}
-          onBeforeReconnect={playback.pause}
+          onBeforeReconnect={playback.pausePlayback}
         />
       )}
       <PhonocardiogramCard

@@ -28,7 +28,7 @@ interface ScrubberProps extends Size {
 /** The whole recording, with a marker around the part that the phonocardiogram shows. */
 export function Scrubber({ audio, playback, width, height }: ScrubberProps): ReactElement {
   const { colors } = useTheme();
-  const { playheadSec, durationSec, seek } = playback;
+  const { playheadSec, durationSec, seekToPosition } = playback;
   const windowSec = (useSafeAreaFrame().width - 2 * spacing.gutter) / POINTS_PER_SEC;
   const markerWidth = clamp((width * windowSec) / durationSec, MIN_MARKER_WIDTH, width);
   const marker = {
@@ -64,7 +64,7 @@ export function Scrubber({ audio, playback, width, height }: ScrubberProps): Rea
   const panGesture = useScrubGesture(playback, getPositionSec);
   const tapGesture = useTapGesture({
     onActivate: (event) => {
-      scheduleOnRN(seek, getPositionSec(event));
+      scheduleOnRN(seekToPosition, getPositionSec(event));
     },
   });
   const gesture = useCompetingGestures(panGesture, tapGesture);

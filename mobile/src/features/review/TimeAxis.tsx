@@ -7,7 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { Text } from '@/components/atoms/Text';
-import { usePlayheadSecond } from './usePlayheadSecond';
+import { usePlayheadStep } from '@/features/playback/usePlayheadStep';
 import { POINTS_PER_SEC } from './viewport';
 
 export const TIME_AXIS_HEIGHT = 30;
@@ -26,7 +26,7 @@ interface TimeAxisProps {
 }
 
 export function TimeAxis({ durationSec, playheadSec, scrollX }: TimeAxisProps): ReactElement {
-  const wholeSec = usePlayheadSecond(playheadSec);
+  const wholeSec = usePlayheadStep(playheadSec, 1) ?? 0;
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
   const width = durationSec * POINTS_PER_SEC;
   const firstSec = Math.max(EDGE_MARGIN_SEC, wholeSec - MOUNTED_RANGE_SEC);

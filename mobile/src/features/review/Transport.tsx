@@ -6,10 +6,10 @@ import { MeasuredView } from '@/components/atoms/MeasuredView';
 import { PlayButton } from '@/components/atoms/PlayButton';
 import { Text } from '@/components/atoms/Text';
 import type { Playback } from '@/features/playback/usePlayback';
+import { usePlayheadStep } from '@/features/playback/usePlayheadStep';
 import { formatDuration } from '@/formatting/dates';
 import { spacing, traceHeights } from '@/theme/layout';
 import { Scrubber } from './Scrubber';
-import { usePlayheadSecond } from './usePlayheadSecond';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -20,16 +20,24 @@ interface TransportProps {
 }
 
 export function Transport({ audio, playback }: TransportProps): ReactElement {
-  const { isPlaying, isLoading, playheadSec, durationSec, toggle, seek } = playback;
-  const wholeSec = usePlayheadSecond(playheadSec);
+  const { isPlaying, isLoading, playheadSec, durationSec, togglePlayback, seekToPosition } =
+    playback;
+  const wholeSec = usePlayheadStep(playheadSec, 1) ?? 0;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    seek(clamp(wholeSec + (nativeEvent.actionName === 'increment' ? 1 : -1), 0, durationSec));
+    seekToPosition(
+      clamp(wholeSec + (nativeEvent.actionName === 'increment' ? 1 : -1), 0, durationSec),
+    );
   }
 
   return (
     <View style={styles.transport}>
-      <PlayButton size="large" isPlaying={isPlaying} isLoading={isLoading} onPress={toggle} />
+      <PlayButton
+        size="large"
+        isPlaying={isPlaying}
+        isLoading={isLoading}
+        onPress={togglePlayback}
+      />
       <View style={styles.timeline}>
         <MeasuredView
           accessible

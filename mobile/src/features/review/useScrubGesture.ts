@@ -11,19 +11,19 @@ const ACTIVATION_DISTANCE = 4;
  * must be a worklet.
  */
 export function useScrubGesture(
-  { playheadSec, durationSec, suspend, seek }: Playback,
+  { playheadSec, durationSec, suspendPlayback, seekToPosition }: Playback,
   getPositionSec: (event: { x: number; changeX: number }) => number,
 ): PanGesture {
   return usePanGesture({
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => {
-      scheduleOnRN(suspend);
+      scheduleOnRN(suspendPlayback);
     },
     onUpdate: (event) => {
       playheadSec.set(clamp(getPositionSec(event), 0, durationSec));
     },
     onDeactivate: () => {
-      scheduleOnRN(seek, playheadSec.get());
+      scheduleOnRN(seekToPosition, playheadSec.get());
     },
   });
 }

@@ -15,7 +15,7 @@ interface RecordingCardProps {
 }
 
 export function RecordingCard({ state, onOpen }: RecordingCardProps): ReactElement {
-  const { isPlaying, isLoading, isOutputLimited, toggle } = usePlayback(state.recording);
+  const { isPlaying, isLoading, isOutputLimited, togglePlayback } = usePlayback(state.recording);
   return (
     <Card padding="none" style={[styles.card, isOutputLimited && styles.cardWithHint]}>
       <View style={styles.row}>
@@ -24,7 +24,7 @@ export function RecordingCard({ state, onOpen }: RecordingCardProps): ReactEleme
           variant="tinted"
           isPlaying={isPlaying}
           isLoading={isLoading}
-          onPress={toggle}
+          onPress={togglePlayback}
         />
         <Pressable feedback="opacity" onPress={onOpen} style={styles.summary}>
           <RecordingSummary state={state} />

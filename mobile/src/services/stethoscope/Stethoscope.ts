@@ -64,9 +64,9 @@ export interface StreamListener {
 
 export interface Stethoscope {
   /** Returns the same object until the state changes. */
-  getState(): StethoscopeState;
+  readonly getState: () => StethoscopeState;
   /** Returns the function that removes the listener. */
-  subscribe(listener: (state: StethoscopeState) => void): () => void;
+  readonly subscribe: (listener: (state: StethoscopeState) => void) => () => void;
   /**
    * Refreshes state.inputs first, then scans for nearby devices for a few seconds. It connects
    * nothing and never rejects.

@@ -17,7 +17,7 @@ const TRACE_HEIGHT = 56;
 /** A recording that has no grade, with its play button. */
 export function SavedRecordingCard({ state }: { state: RecordingState }): ReactElement {
   const { recording, analysis, status } = state;
-  const { isPlaying, isLoading, isOutputLimited, toggle } = usePlayback(recording);
+  const { isPlaying, isLoading, isOutputLimited, togglePlayback } = usePlayback(recording);
   const isUnreadable = status === 'unreadable';
   const reason = analysis?.unreadableReason;
 
@@ -39,7 +39,7 @@ export function SavedRecordingCard({ state }: { state: RecordingState }): ReactE
           variant="tinted"
           isPlaying={isPlaying}
           isLoading={isLoading}
-          onPress={toggle}
+          onPress={togglePlayback}
         />
         <RecordingTrace
           recording={recording}

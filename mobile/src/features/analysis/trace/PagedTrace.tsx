@@ -5,9 +5,9 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AnnotatedTrace, SOUND_LABEL_HEIGHT } from '@/components/molecules/AnnotatedTrace';
+import { usePlayheadStep } from '@/features/playback/usePlayheadStep';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths } from '@/theme/layout';
-import { usePlayheadStep } from './usePlayheadStep';
 
 const BEAT_COUNT = 3;
 

@@ -11,11 +11,11 @@ import { Notice } from '@/components/molecules/Notice';
 import { TraceLegend } from '@/components/molecules/TraceLegend';
 import { SpeakerHint } from '@/features/playback/SpeakerHint';
 import { usePlayback } from '@/features/playback/usePlayback';
+import { usePlayheadStep } from '@/features/playback/usePlayheadStep';
 import { useRecordingAudio } from '@/features/playback/useRecordingAudio';
 import { formatDuration } from '@/formatting/dates';
 import { spacing } from '@/theme/layout';
 import { PagedTrace } from './PagedTrace';
-import { usePlayheadStep } from './usePlayheadStep';
 
 const VIEW_BOX_WIDTH = 320;
 /** How much of the stored envelope is drawn when the audio is unavailable. */
@@ -38,8 +38,9 @@ export function TracePlayer({
   height,
   pageDurationSec,
 }: TracePlayerProps): ReactElement {
-  const { audio, errorMessage, retry } = useRecordingAudio(recording);
-  const { isPlaying, isLoading, isOutputLimited, toggle, playheadSec } = usePlayback(recording);
+  const { audio, errorMessage, retryLoading } = useRecordingAudio(recording);
+  const { isPlaying, isLoading, isOutputLimited, togglePlayback, playheadSec } =
+    usePlayback(recording);
   const elapsedSec = usePlayheadStep(playheadSec, 1);
 
   const size = useMemo(
@@ -87,7 +88,7 @@ export function TracePlayer({
           isPlaying={isPlaying}
           isLoading={isLoading}
           disabled={errorMessage !== null}
-          onPress={toggle}
+          onPress={togglePlayback}
         />
         <View style={styles.details}>
           <View style={styles.legendRow}>
@@ -108,7 +109,7 @@ export function TracePlayer({
         <Notice
           icon="cloud-offline-outline"
           message={errorMessage}
-          action={{ label: 'Try again', onPress: retry }}
+          action={{ label: 'Try again', onPress: retryLoading }}
         />
       )}
     </View>
