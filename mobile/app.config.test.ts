@@ -61,10 +61,24 @@ describe('generated native configuration', () => {
     );
     expect(keys.join()).not.toMatch(/Location|Camera|BackgroundModes/);
   });
+});
 
-  it('has the patch that lets expo-audio capture from Bluetooth on iOS', () => {
-    const sourcePath = join(resolveModule('expo-audio/package.json'), '../ios/AudioStream.swift');
+describe('Bluetooth capture on iOS', () => {
+  const streamPath = join(resolveModule('expo-audio/package.json'), '../ios/AudioStream.swift');
+  const routePath = join(import.meta.dirname, 'modules/audio-route/ios/AudioRouteModule.swift');
+  const readCategoryCalls = (path) => readFileSync(path, 'utf8').match(/setCategory\(.*/g);
 
-    expect(readFileSync(sourcePath, 'utf8')).toContain('options: [.allowBluetoothHFP]');
+  it('is allowed by the patched expo-audio', () => {
+    expect(readCategoryCalls(streamPath)[0]).toContain('options: [.allowBluetoothHFP]');
+  });
+
+  it('has the same session options in audio-route', () => {
+    expect(readCategoryCalls(routePath)).toEqual(readCategoryCalls(streamPath));
+  });
+
+  it.each(['./package.json', '../dev/package.json'])('is compiled from source by %s', (path) => {
+    const { expo } = JSON.parse(readFileSync(resolveModule(path), 'utf8'));
+
+    expect(expo.autolinking.apple.buildFromSource).toContain('expo-audio');
   });
 });

@@ -15,10 +15,11 @@ function renderPairing(preferences = {}) {
 }
 
 /** Opens pairing above Record, on the real adapter, and connects the built-in input. */
-async function connectBuiltInInput() {
+async function connectBuiltInInput(preferences = {}) {
   services.stethoscope = createDeviceStethoscope();
   const app = await renderApp({
     services,
+    preferences,
     patients: [createPatientFixture()],
     routes: [{ name: 'Record', params: { patientId: 'patient-1' } }, { name: 'Stethoscope' }],
   });
@@ -123,7 +124,7 @@ describe('after the built-in input was chosen', () => {
   });
 
   it('listens to a stethoscope that was still connecting when Done was pressed', async () => {
-    await connectBuiltInInput();
+    await connectBuiltInInput({ lastInputId: 'earlier-input' });
     audioHardware.routingDelayMs = null;
 
     await pressControl(/Room 2 stethoscope/, 'radio');

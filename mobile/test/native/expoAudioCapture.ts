@@ -25,6 +25,7 @@ class AudioStream {
   private timer: ReturnType<typeof setInterval> | null = null;
   private bufferIndex = 0;
   private isSessionActive = true;
+  private previousInput = audioHardware.getLiveInput();
 
   addListener(_eventName: 'audioStreamBuffer', listener: (buffer: object) => void) {
     this.listeners.add(listener);
@@ -68,7 +69,11 @@ class AudioStream {
     const bufferLength = (sampleRateHz * BUFFER_MS) / 1000;
     const offset = (this.bufferIndex++ * bufferLength) % beatSamples.length;
     const samples = beatSamples.slice(offset, offset + bufferLength);
-    if (audioHardware.getLiveInput() === BUILT_IN_INPUT) samples.fill(BUILT_IN_SAMPLE_VALUE);
+    const input = audioHardware.getLiveInput();
+    // A buffer that spans a route switch starts with audio from the previous input.
+    if (this.previousInput === BUILT_IN_INPUT) samples[0] = BUILT_IN_SAMPLE_VALUE;
+    if (input === BUILT_IN_INPUT) samples.fill(BUILT_IN_SAMPLE_VALUE);
+    this.previousInput = input;
     if (isInCall) samples.fill(0);
     for (const listener of this.listeners) {
       listener({ data: samples.buffer, sampleRate: sampleRateHz, channels: 1, timestamp: 0 });
