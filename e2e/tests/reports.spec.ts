@@ -1,7 +1,8 @@
 import { expect, test } from '../support/fixtures';
 import { printPdf, readPdfPages } from '../support/pdf';
+import { selectColleagueTemplate, waitForPreview } from '../support/reportSteps';
 import { seedPatient, seedVisit } from '../support/seedRecords';
-import { adjustGrade, openResult, openVisit, selectOption } from '../support/visitSteps';
+import { adjustGrade, openResult, openVisit } from '../support/visitSteps';
 
 /** Opens the file offered by the share sheet, prints it, and returns its page and the PDF's text. */
 async function printSharedReport(phone) {
@@ -28,7 +29,7 @@ test('acceptance check 8: a grade overridden from 3 to 4 is labelled in the Coll
   await adjustGrade(phone, /Louder than/);
   await phone.tapButton('Back');
   await phone.tapButton('Create report');
-  await selectOption(phone, 'Colleague');
+  await selectColleagueTemplate(phone);
   await phone.tapButton('Share PDF');
 
   const { pdfText } = await printSharedReport(phone);
@@ -45,6 +46,7 @@ test('acceptance check 9: Share opens the share sheet with an Owner PDF that has
   await openVisit(phone);
 
   await phone.tapButton('Create report');
+  await waitForPreview(phone);
   await phone.tapButton('Share PDF');
 
   const shareSheet = phone.page.getByRole('dialog', { name: 'Share sheet' });

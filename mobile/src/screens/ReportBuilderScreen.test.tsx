@@ -19,7 +19,12 @@ import { expoShareSheet } from '@/services/sharing/expoShareSheet';
 import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
 import { createTestServices } from '../../../dev/src/testing/createTestServices';
 import { renderApp } from '../../test/renderApp';
-import { pressMarkReviewed, REVIEW_FIELDS, STAFF_USER } from '../../test/visitScreens';
+import {
+  createCurrentAnalysis,
+  pressMarkReviewed,
+  REVIEW_FIELDS,
+  STAFF_USER,
+} from '../../test/visitScreens';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -255,6 +260,16 @@ describe('Saved reports', () => {
     await pressControl('Save summary');
 
     expect(await shareReport()).toContain(OUTDATED_REPORT.summary);
+  });
+
+  it('opens the builder instead of sharing a report whose result is now withheld', async () => {
+    const visits = [createVisitFixture({ weightKg: 24, analyses: [createCurrentAnalysis()] })];
+    await renderRoute(VISIT_ROUTE, { visits, reports: [OUTDATED_REPORT] });
+
+    await pressControl('Share Owner report');
+
+    expect(await screen.findByText(/The report leaves it out/)).toBeOnTheScreen();
+    expect(printToFileAsync).not.toHaveBeenCalled();
   });
 
   it('deletes a report and its PDF', async () => {

@@ -1,6 +1,7 @@
 import {
   formatConfidence,
   getGradeWord,
+  OUT_OF_DATE_LABEL,
   SITE_LABELS,
   UNREADABLE_REASON_LABELS,
 } from '../../clinical';
@@ -12,7 +13,6 @@ import {
   getGradeClass,
   LOW_CONFIDENCE_CHIP,
   MISSING_VALUE,
-  OUT_OF_DATE_LABEL,
 } from '../layout/elements';
 import type { ReportSite } from '../reportContent';
 

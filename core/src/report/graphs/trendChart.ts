@@ -1,15 +1,9 @@
 import { format } from 'date-fns/format';
-import { formatWeight } from '../../clinical';
+import { formatWeight, OUT_OF_DATE_LABEL } from '../../clinical';
 import { html, type Html } from '../../html';
 import { MAX_LEVINE_GRADE } from '../../records';
 import { HALF_WIDTH_PX } from '../layout/blocks';
-import {
-  ADJUSTED_LEGEND,
-  ADJUSTED_MARK,
-  MISSING_VALUE,
-  OUT_OF_DATE_LABEL,
-  renderSvg,
-} from '../layout/elements';
+import { ADJUSTED_LEGEND, ADJUSTED_MARK, MISSING_VALUE, renderSvg } from '../layout/elements';
 import { PALETTE } from '../layout/palette';
 import type { TrendPoint } from '../reportContent';
 

@@ -12,7 +12,6 @@ import { EDIT_ICON } from './icons';
 import { wrapText, type TextLine } from './wrapText';
 
 export const MISSING_VALUE = '–';
-export const OUT_OF_DATE_LABEL = 'Out of date';
 
 /** Follows an overridden grade where a chip does not fit. */
 export const ADJUSTED_MARK = '*';

@@ -1,3 +1,4 @@
+import { OUT_OF_DATE_LABEL } from '@thrum/core/clinical';
 import type { Report } from '@thrum/core/records';
 import { TEMPLATE_LABELS } from '@thrum/core/report';
 import { useState, type ReactElement } from 'react';
@@ -26,14 +27,16 @@ export function SavedReportRow({
   isFetching,
   onOpen,
 }: SavedReportRowProps): ReactElement {
-  const { contentDigest } = visitReports;
+  const { content, contentDigest } = visitReports;
   const { shareSavedReport } = useReportSharing(visitReports);
   const showToast = useToast();
   const [isSharing, setIsSharing] = useState(false);
   const title = `${TEMPLATE_LABELS[report.template]} report`;
 
   async function handleShare(): Promise<void> {
-    if (needsSummaryCheck(restoreDraft(report), contentDigest)) return onOpen();
+    // The builder explains a withheld result or an outdated summary before anything is shared.
+    if (content.isOutOfDate || needsSummaryCheck(restoreDraft(report), contentDigest))
+      return onOpen();
     setIsSharing(true);
     const { errorMessage } = await shareSavedReport(report).finally(() => setIsSharing(false));
     if (errorMessage) showToast(errorMessage, 'danger');
@@ -46,7 +49,9 @@ export function SavedReportRow({
           icon="document-text-outline"
           title={title}
           titleAccessory={
-            report.contentDigest !== contentDigest && <Chip label="Out of date" tone="warning" />
+            report.contentDigest !== contentDigest && (
+              <Chip label={OUT_OF_DATE_LABEL} tone="warning" />
+            )
           }
           subtitle={`${formatRelativeDate(report.createdAt)}, ${formatTime(report.createdAt)}`}
           hasChevron={false}
