@@ -110,6 +110,54 @@ test('a patient with long text and many visits', async ({ phone, vet }) => {
   await phone.captureScreenshots('patient-detail-many-visits');
 });
 
+test('a patient deleted on another phone', async ({ phone, vet, nurse }) => {
+  const { id } = await seedPatient(vet);
+  await phone.launchApp(vet);
+  await phone.tapButton(/^Rex,/);
+  await nurse.pushChanges('patients', [{ id, baseRevision: 0, record: null }]);
+  await phone.setControl('Airplane mode', 'on');
+  await phone.setControl('Airplane mode', 'off');
+  await expect(phone.getText('This patient was deleted')).toBeVisible();
+  await phone.captureScreenshots('patient-deleted');
+});
+
+test('grades with a warning', async ({ phone, vet }) => {
+  const patient = await seedPatient(vet);
+  await seedVisit(vet, patient, { date: '2025-07-15T09:00:00.000Z' });
+  await seedVisit(vet, patient, {
+    date: '2026-01-12T09:00:00.000Z',
+    recordings: [{ site: 'aortic', preset: 'normal' }],
+  });
+  await seedVisit(vet, patient, { date: '2026-07-10T09:00:00.000Z' }, (visit) => ({
+    ...visit,
+    heartFailure: 'current_or_past',
+  }));
+  await seedVisit(vet, patient, { recordings: [{ site: 'mitral', preset: 'noise' }] });
+  await phone.launchApp(vet);
+  await expect(phone.getButton(/^Rex,.*Out of date/)).toBeVisible();
+  await phone.captureScreenshots('patients-warnings');
+
+  await phone.tapButton(/^Rex,/);
+  await phone.captureScreenshots('patient-detail-warnings');
+});
+
+test('a render error', async ({ phone, vet }) => {
+  const { weightKg } = await seedPatient(vet);
+  await phone.launchApp(vet);
+  await expect(phone.getButton(/^Rex,/)).toBeVisible();
+  // Patient detail calls toFixed to format the weight.
+  await phone.page.evaluate((failingValue) => {
+    const { toFixed } = Number.prototype;
+    Number.prototype.toFixed = function (digitCount) {
+      if (Number(this) === failingValue) throw new Error('render failed');
+      return toFixed.call(this, digitCount);
+    };
+  }, weightKg);
+  await phone.tapButton(/^Rex,/);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await phone.captureScreenshots('render-error');
+});
+
 test('a failing or blocked database', async ({ phone, vet }) => {
   const setDatabaseFault = (fault) =>
     phone.page.evaluate((value) => sessionStorage.setItem('databaseFault', value), fault);
@@ -121,17 +169,21 @@ test('a failing or blocked database', async ({ phone, vet }) => {
     const { openDatabase } = databases;
     databases.openDatabase = async (userId) => {
       const driver = await openDatabase(userId);
-      const executeStatement = (sql, parameters) => {
-        const fault = /^select/i.test(sql) && sessionStorage.getItem('databaseFault');
-        if (fault === 'error') return Promise.reject(new Error('disk I/O error'));
-        return fault === 'blocked'
-          ? new Promise(() => {})
-          : driver.executeStatement(sql, parameters);
+      const executeStatement = async (sql, parameters) => {
+        const getFault = () =>
+          /^select.* from "patients"/i.test(sql) && sessionStorage.getItem('databaseFault');
+        while (getFault() === 'blocked') await new Promise(requestAnimationFrame);
+        if (getFault() === 'error') throw new Error('disk I/O error');
+        return driver.executeStatement(sql, parameters);
       };
       return { ...driver, executeStatement };
     };
   });
+  await setDatabaseFault('blocked');
   await phone.signIn(vet.credentials);
+  await expect(phone.getButton('Add patient')).toBeVisible();
+  await phone.captureScreenshots('patients-loading');
+  await setDatabaseFault('none');
   await expect(phone.getText('2 dogs')).toBeVisible();
 
   await setDatabaseFault('error');

@@ -57,7 +57,9 @@ export async function pickFile(
   file: AudioFile | string,
   buttonName = 'Import',
 ): Promise<void> {
-  const chooserPromise = phone.page.waitForEvent('filechooser');
-  await phone.tapButton(buttonName);
-  await (await chooserPromise).setFiles(file);
+  const [chooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    phone.tapButton(buttonName),
+  ]);
+  await chooser.setFiles(file);
 }

@@ -2,12 +2,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { BackHandler } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useHapticsSuspension } from '@/theme/haptics';
 import { Button } from './atoms/Button';
 import { Slider } from './atoms/Slider';
 import { useToast } from './hooks/useToast';
+import { ListRow } from './molecules/ListRow';
 import { ConfirmDialog } from './organisms/ConfirmDialog';
 import { RecordingLengthSheet } from './organisms/RecordingLengthSheet';
 import { RenderErrorView } from './organisms/RenderErrorView';
@@ -95,6 +96,19 @@ describe('Slider', () => {
     });
 
     expect(onChangeEnd).toHaveBeenCalledWith(expectedValue);
+  });
+});
+
+describe('ListRow', () => {
+  it.each([
+    [1, 1],
+    [2, undefined],
+  ])('at fontScale %d limits its value to %s lines', async (fontScale, expectedLineCount) => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 360, height: 640, scale: 2, fontScale });
+
+    await renderInHost(<ListRow title="Likely cause" value="Mitral regurgitation" />);
+
+    expect(screen.getByText('Mitral regurgitation').props.numberOfLines).toBe(expectedLineCount);
   });
 });
 

@@ -113,6 +113,22 @@ describe('a graded result', () => {
     expect(queryButton(/^(Adjust|Mark reviewed)$/)).toBeNull();
   });
 
+  it('cannot be signed while another site is out of date', async () => {
+    await renderResult({
+      recordings: [
+        createRecordingFixture(),
+        createRecordingFixture({ id: 'recording-2', site: 'aortic', precordialThrill: 'palpable' }),
+      ],
+      analyses: [
+        createCurrentAnalysis(),
+        createCurrentAnalysis({ id: 'analysis-2', recordingId: 'recording-2' }),
+      ],
+    });
+
+    expect(screen.getByText(/Another site’s result is out of date/)).toBeOnTheScreen();
+    expect(queryButton('Mark reviewed')).toBeNull();
+  });
+
   it('leads from a superseded result to the newer one', async () => {
     await renderResult({
       recordings: [
@@ -178,6 +194,15 @@ describe('decisions of a vet', () => {
 
     await screen.findByRole('button', { name: 'Mark reviewed' });
     expect((await readVisit()).analyses[1].retakeConfirmedBy).toBe('user-1');
+  });
+
+  it('shows the notes before the visit is signed', async () => {
+    const { readVisit } = await renderResult({ clinicianNotes: 'Coughs at night.' });
+
+    await pressMarkReviewed();
+
+    expect(screen.getByText('Coughs at night.')).toBeOnTheScreen();
+    expect((await readVisit()).status).toBe('analyzed');
   });
 
   it('shows the other sites before the visit is signed', async () => {

@@ -42,6 +42,17 @@ describe('VisitDetailScreen', () => {
     }
   });
 
+  it('says why a soft murmur in a large dog has no stage', async () => {
+    const analysis = createAnalysisFixture({
+      levineGrade: 2,
+      acvimStage: 'indeterminate',
+      stageReason: 'soft_murmur_large_dog',
+    });
+    await renderVisit({ weightKg: 38, analyses: [analysis] });
+
+    expect(screen.getByText(/does not rule out serious disease/)).toBeOnTheScreen();
+  });
+
   it('plays a recording', async () => {
     await renderVisit();
 

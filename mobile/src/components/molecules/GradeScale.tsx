@@ -38,7 +38,12 @@ export function GradeScale({ grade }: { grade: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scale: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  scale: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   column: { width: BAR_WIDTH, gap: spacing.xs },
   bar: { borderRadius: radii.pill },
   exceeded: { opacity: 0.45 },

@@ -4,6 +4,7 @@ import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/layout';
 import type { TextVariant } from '@/theme/typography';
 import { Text } from '../atoms/Text';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 
 export interface RowContentProps {
   title: string;
@@ -12,7 +13,7 @@ export interface RowContentProps {
   titleAccessory?: ReactNode;
   titleVariant?: TextVariant;
   titleColor?: ColorName;
-  /** Right-aligned text; it is truncated before the title wraps. */
+  /** Right-aligned and truncated before the title wraps; under large text it follows the title. */
   value?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -31,10 +32,13 @@ export function RowContent({
   trailing,
   size = 'regular',
 }: RowContentProps): ReactElement {
+  const isValueInline = !useIsLargeText() && !!value;
+  const captions = [subtitle, !isValueInline && value].filter(Boolean);
+
   return (
     <View style={[styles.row, styles[size]]}>
       {leading}
-      <View style={[styles.texts, !value && styles.growing]}>
+      <View style={[styles.texts, !isValueInline && styles.growing]}>
         <View style={styles.titleRow}>
           <Text variant={titleVariant} color={titleColor} style={styles.title}>
             {title}
@@ -47,13 +51,13 @@ export function RowContent({
             titleAccessory
           )}
         </View>
-        {!!subtitle && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+        {captions.map((caption, index) => (
+          <Text key={index} variant="caption" color="textSecondary">
+            {caption}
           </Text>
-        )}
+        ))}
       </View>
-      {!!value && (
+      {isValueInline && (
         <Text
           variant="caption"
           color="textSecondary"

@@ -1,5 +1,6 @@
 import {
   ADJUSTED_LABEL,
+  describeStageReason,
   getVisitResult,
   listOutOfDateSites,
   LOW_CONFIDENCE_LABEL,
@@ -12,20 +13,24 @@ import { Chip } from '@/components/atoms/Chip';
 import { GradeNumber } from '@/components/atoms/GradeNumber';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 import { describeVisitResult } from './describeVisitResult';
 import type { PatientVisit } from './VisitLoader';
 
 export function VisitResultSummary({ patient, visit }: PatientVisit): ReactElement {
+  const isLargeText = useIsLargeText();
   const result = getVisitResult(visit);
   const isOutOfDate = listOutOfDateSites(patient, visit).length > 0;
   const { grade, title, details } = describeVisitResult(result, isOutOfDate);
   const chips = result === null || isOutOfDate ? [] : listChips(result);
+  const isUnstaged = !isOutOfDate && result?.murmurPresent && result.stage === 'indeterminate';
+  const stageReason = isUnstaged ? describeStageReason(result.causeSource.analysis) : null;
 
   return (
     <View style={styles.summary}>
-      <View style={styles.row}>
+      <View style={!isLargeText && styles.row}>
         {grade === null ? (
           <IconTile
             name={isOutOfDate ? 'refresh-outline' : 'pulse-outline'}
@@ -35,7 +40,7 @@ export function VisitResultSummary({ patient, visit }: PatientVisit): ReactEleme
         ) : (
           <GradeNumber grade={grade} size="display" />
         )}
-        <View style={styles.texts}>
+        <View style={!isLargeText && styles.texts}>
           <Text role="heading" variant="subtitle">
             {title}
           </Text>
@@ -46,6 +51,7 @@ export function VisitResultSummary({ patient, visit }: PatientVisit): ReactEleme
           ))}
         </View>
       </View>
+      {stageReason !== null && <Text variant="caption">{stageReason}</Text>}
       {chips.length > 0 && (
         <View style={styles.chips}>
           {chips.map(({ label, tone }) => (

@@ -83,6 +83,12 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  scale: { marginTop: -spacing.xs, marginBottom: spacing.sm },
+  scale: {
+    flexGrow: 1,
+    maxWidth: 132,
+    marginLeft: spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: spacing.sm,
+  },
   footer: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -1,10 +1,11 @@
 import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chevron } from '@/components/atoms/Chevron';
 import { PeaksTrace } from '@/components/atoms/PeaksTrace';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { formatRelativeDate } from '@/formatting/dates';
 import { describeGrade } from '@/formatting/text';
@@ -13,16 +14,13 @@ import type { VisitHistoryEntry } from '../patientsApi';
 
 const TRACE_DURATION_SEC = 1.6;
 
-/** Larger text leaves too little width for a legible trace. */
-const MAX_TRACE_FONT_SCALE = 1.2;
-
 interface VisitRowProps {
   visit: VisitHistoryEntry;
   onPress: () => void;
 }
 
 export function VisitRow({ visit, onPress }: VisitRowProps): ReactElement {
-  const isTraceShown = useWindowDimensions().fontScale <= MAX_TRACE_FONT_SCALE;
+  const isTraceShown = !useIsLargeText();
   const grade = visit.result?.grade ?? null;
   const date = formatRelativeDate(visit.date);
   const status = VISIT_STATUS_LABELS[visit.status];

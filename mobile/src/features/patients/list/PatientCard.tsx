@@ -24,8 +24,7 @@ function describeGradeWarnings({ patient, lastResult, lastVisitDate }: PatientLi
   if (lastResult === null || lastVisitDate === null) return '';
   const { visitDate } = lastResult;
   return joinDetails([
-    Date.parse(visitDate) < Date.parse(lastVisitDate) &&
-      `Grade from an earlier visit, ${formatDate(visitDate)}`,
+    Date.parse(visitDate) < Date.parse(lastVisitDate) && `Grade from ${formatDate(visitDate)}`,
     getResultWarning(patient, lastResult),
   ]);
 }
@@ -120,7 +119,7 @@ const styles = StyleSheet.create({
   // The negative margin clips the separator at the start of each line.
   details: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 2, marginLeft: -SEPARATOR_WIDTH },
   detail: { flexDirection: 'row', maxWidth: '100%' },
-  separator: { width: SEPARATOR_WIDTH },
+  separator: { flexShrink: 0, width: SEPARATOR_WIDTH },
   growing: { flex: 1 },
   shrinking: { flexShrink: 1 },
   date: { minWidth: 76 },
