@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { StorageFullError } from '../database/errors';
 import { ExpoFileStore } from './ExpoFileStore';
 
 const BYTES = Uint8Array.of(1, 2, 3);
@@ -29,6 +30,26 @@ describe('ExpoFileStore', () => {
 
     await expect(files.writeBytes('audio/a.wav', Uint8Array.of(9))).rejects.toThrow('No space');
     expect(await files.readBytes('audio/a.wav')).toEqual(BYTES);
+  });
+
+  describe('when Android writes only the bytes that fit on the disk', () => {
+    beforeEach(() => {
+      const writeAllBytes = File.prototype.write;
+      jest.spyOn(File.prototype, 'write').mockImplementation(function (bytes) {
+        return writeAllBytes.call(this, bytes.slice(0, 1));
+      });
+    });
+
+    it('throws StorageFullError', async () => {
+      await expect(files.writeBytes('audio/a.wav', BYTES)).rejects.toThrow(StorageFullError);
+    });
+
+    it('leaves no truncated file', async () => {
+      await Promise.allSettled([files.writeBytes('audio/a.wav', BYTES)]);
+
+      expect(await files.listFiles('audio')).toEqual([]);
+      expect(await files.listFiles('temporary')).toEqual([]);
+    });
   });
 
   it('lists nested files by relative path', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { StorageFullError } from '../database/errors';
 import { TEMPORARY_DIRECTORY, type FileStore, type NativeUploadPart } from './FileStore';
 
 export class ExpoFileStore implements FileStore {
@@ -18,12 +19,21 @@ export class ExpoFileStore implements FileStore {
   }
 
   async writeBytes(path: string, bytes: Uint8Array): Promise<void> {
-    const partialFile = this.getFile(`${TEMPORARY_DIRECTORY}/${randomUUID()}.partial`);
+    const partialPath = `${TEMPORARY_DIRECTORY}/${randomUUID()}.partial`;
+    const partialFile = this.getFile(partialPath);
     const targetFile = this.getFile(path);
     partialFile.parentDirectory.create({ intermediates: true, idempotent: true });
     targetFile.parentDirectory.create({ intermediates: true, idempotent: true });
-    await partialFile.write(bytes);
-    await partialFile.move(targetFile, { overwrite: true });
+    try {
+      await partialFile.write(bytes);
+      // Android ignores the count that FileChannel.write returns, so a short write resolves.
+      if (partialFile.size !== bytes.length) {
+        throw new StorageFullError(`wrote ${partialFile.size} of ${bytes.length} bytes`);
+      }
+      await partialFile.move(targetFile, { overwrite: true });
+    } finally {
+      await this.deleteFile(partialPath);
+    }
   }
 
   async deleteFile(path: string): Promise<void> {
