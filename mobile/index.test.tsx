@@ -14,7 +14,7 @@ jest.mock('react-native/Libraries/Network/RCTNetworking', () =>
 );
 jest.mock('expo-sqlite', () => jest.requireActual('./test/native/expoSqlite'));
 jest.mock('expo-secure-store', () => ({
-  AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
   getItemAsync: async () => null,
   setItemAsync: jest.fn(),
 }));
@@ -92,12 +92,12 @@ describe('the production entry point', () => {
     );
   });
 
-  it('stores the token so that a locked iPhone can read it', () => {
+  it('stores the token as readable while locked, on this iPhone only', () => {
     expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(
       'session',
       expect.stringContaining('token-1'),
       {
-        keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
+        keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       },
     );
   });
