@@ -18,6 +18,6 @@ export default async function startServers(): Promise<() => Promise<void>> {
   return async () => {
     await preview.close();
     await server.close();
-    await database.drop();
+    await database.dropDatabase();
   };
 }

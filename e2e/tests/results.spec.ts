@@ -81,14 +81,14 @@ test('acceptance check 7: only a vet can mark a visit reviewed', async ({
 
 test('an analysis finishes while the next site is recorded', async ({ phone, vet }) => {
   await launchAtReview(phone, vet);
-  const heldRoutes = [];
-  await phone.page.route('**/analysis', (route) => heldRoutes.push(route), { times: 1 });
+  const interceptedRoutes = [];
+  await phone.page.route('**/analysis', (route) => interceptedRoutes.push(route), { times: 1 });
 
   await phone.tapButton('Analyze');
   await expect(phone.getText('Analyzing the recording')).toBeVisible();
   await phone.tapButton('Next site');
   await importRecording(phone, 'tricuspid', 'normal');
-  await heldRoutes[0].continue();
+  await interceptedRoutes[0].continue();
   await phone.tapButton('Analyze');
   await phone.tapButton('Visit');
 

@@ -14,13 +14,13 @@ const proxy = new DatabaseProxy(database.url);
 let logText = '';
 const server = await startTestServer({
   database,
-  databaseUrl: await proxy.start(),
+  databaseUrl: await proxy.startListening(),
   logger: { level: 'debug', stream: { write: (line) => (logText += line) } },
 });
 afterAll(async () => {
   await server.close();
-  await proxy.stop();
-  await database.drop();
+  await proxy.stopListening();
+  await database.dropDatabase();
 });
 
 const vet = await createClinic(server.url);
@@ -69,14 +69,14 @@ describe('the routes in the OpenAPI document', () => {
 
 describe('a database outage', () => {
   it('fails a push in progress with 503, and its retry succeeds afterwards', async () => {
-    const lock = await TableLock.acquire(database.url, 'patients');
+    const lock = await TableLock.lockTable(database.url, 'patients');
     const pendingResponse = sendPatient();
     await lock.waitForBlockedQuery();
 
-    await proxy.stop();
+    await proxy.stopListening();
     const response = await pendingResponse;
-    await lock.release();
-    await proxy.start();
+    await lock.unlockTable();
+    await proxy.startListening();
 
     expect(response.status).toBe(503);
     expect(await response.json()).toMatchObject({ code: 'database_unavailable' });
@@ -86,13 +86,13 @@ describe('a database outage', () => {
   });
 
   it('gives 503, not 401, from the health check, the API and the sign-in page', async () => {
-    await proxy.stop();
+    await proxy.stopListening();
     const responses = [
       await fetch(`${server.url}/health`),
       await vet.sendRequest('GET', '/me'),
       await new AuthorizationFlow(server.url).submitForm('authorize', vet.credentials),
     ];
-    await proxy.start();
+    await proxy.startListening();
 
     expect(responses.map((response) => response.status)).toEqual([503, 503, 503]);
     expect((await fetch(`${server.url}/health`)).status).toBe(200);

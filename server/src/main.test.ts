@@ -6,13 +6,13 @@ import { TableLock } from './testing/TableLock';
 
 const database = await createTestDatabase();
 // Both instances migrate the empty database at the same time.
-const [instance, disposableInstance] = await Promise.all([
+const [instance, secondInstance] = await Promise.all([
   startServerProcess(database.url, { ANALYSIS_WORKERS: '1' }),
   startServerProcess(database.url, { ANALYSIS_WORKERS: '1' }),
 ]);
 afterAll(async () => {
-  await Promise.all([instance.stop(), disposableInstance.stop()]);
-  await database.drop();
+  await Promise.all([instance.stopProcess(), secondInstance.stopProcess()]);
+  await database.dropDatabase();
 });
 
 const vet = await createClinic(instance.url);
@@ -54,14 +54,14 @@ describe('the server process', () => {
 
   it('stores nothing of a push that SIGKILL interrupts, and accepts its retry', async () => {
     const visit = createVisitFixture();
-    const lock = await TableLock.acquire(database.url, 'recordings');
-    const failure = new ApiClient(disposableInstance.url, vet.token)
+    const lock = await TableLock.lockTable(database.url, 'recordings');
+    const failure = new ApiClient(secondInstance.url, vet.token)
       .pushRecord('visits', visit)
       .catch((error) => error);
     await lock.waitForBlockedQuery();
 
-    await disposableInstance.stop('SIGKILL');
-    await lock.release();
+    await secondInstance.stopProcess('SIGKILL');
+    await lock.unlockTable();
 
     expect(await failure).toMatchObject({ message: 'fetch failed' });
     expect((await vet.pullPage('visits')).rows).toEqual([]);
@@ -69,13 +69,13 @@ describe('the server process', () => {
   });
 
   it('finishes a request in progress after SIGTERM, then exits with 0', async () => {
-    const lock = await TableLock.acquire(database.url, 'patients');
+    const lock = await TableLock.lockTable(database.url, 'patients');
     const result = vet.pushRecord('patients', createPatientFixture({ id: 'patient-2' }));
     await lock.waitForBlockedQuery();
 
-    const exitCode = instance.stop('SIGTERM');
+    const exitCode = instance.stopProcess('SIGTERM');
     await vi.waitFor(() => expect(fetch(`${instance.url}/health`)).rejects.toThrow(), 10_000);
-    await lock.release();
+    await lock.unlockTable();
 
     expect(await result).toMatchObject({ outcome: 'accepted' });
     expect(await exitCode).toBe(0);

@@ -19,7 +19,7 @@ const vet = await createClinic(server.url);
 const newUser = await signUp(server.url);
 await seedVisit(vet);
 
-const text = fc.oneof(
+const textArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),
   fc.constantFrom(
     '',
@@ -33,8 +33,8 @@ const text = fc.oneof(
     'x'.repeat(1000),
   ),
 );
-const jsonValue = fc.oneof(
-  text,
+const jsonValueArbitrary = fc.oneof(
+  textArbitrary,
   fc.jsonValue({ maxDepth: 2 }),
   fc.constantFrom(undefined, null, -1, 0.5, 2 ** 53 - 1),
 );
@@ -54,13 +54,15 @@ function replaceAtPath(value, [key, ...remainingPath], replacement) {
 /** Generates validBody with one value, at any depth, replaced. */
 function mutateBody(validBody) {
   return fc
-    .tuple(fc.constantFrom(...listPaths(validBody)), jsonValue)
+    .tuple(fc.constantFrom(...listPaths(validBody)), jsonValueArbitrary)
     .map(([path, replacement]) => replaceAtPath(validBody, path, replacement));
 }
 
 /** Generates an object with arbitrary text under one of fieldNames. */
 function generateField(fieldNames) {
-  return fc.tuple(fc.constantFrom(...fieldNames), text).map(([name, value]) => ({ [name]: value }));
+  return fc
+    .tuple(fc.constantFrom(...fieldNames), textArbitrary)
+    .map(([name, value]) => ({ [name]: value }));
 }
 
 /** Each push has a new id, so that it is not stale and reaches the database. */
@@ -93,8 +95,8 @@ const profile = {
   clinicName: 'Hill Vets',
   termsAcceptedAt: '2027-01-08T09:30:00Z',
 };
-const pathSegment = text.map((value) => encodeURIComponent(value.toWellFormed()));
-const rawRequest = fc.tuple(
+const pathSegmentArbitrary = textArbitrary.map((value) => encodeURIComponent(value.toWellFormed()));
+const rawRequestArbitrary = fc.tuple(
   fc.constantFrom(
     ['POST', '/analysis'],
     ['PUT', '/recordings/recording-1/audio'],
@@ -111,7 +113,7 @@ const rawRequest = fc.tuple(
   ),
   fc.oneof(
     fc.uint8Array(),
-    text.map(
+    textArbitrary.map(
       (value) => `--b\r\nContent-Disposition: form-data; name="a"; filename="a"\r\n\r\n${value}`,
     ),
   ),
@@ -150,7 +152,7 @@ describe('arbitrary input', () => {
     ],
     [
       'DELETE /clinic/members/:id',
-      pathSegment,
+      pathSegmentArbitrary,
       (id) => vet.sendRequest('DELETE', `/clinic/members/${id}`),
     ],
     [
@@ -173,8 +175,8 @@ describe('arbitrary input', () => {
       generatePush(createVisitWithOwnRecording),
       (body) => vet.sendRequest('PUT', '/visits', body),
     ],
-    ['PUT /recordings/:id/audio', pathSegment, (id) => vet.uploadAudio(id, WAV_FIXTURE)],
-    ['a raw body', rawRequest, sendRawBody],
+    ['PUT /recordings/:id/audio', pathSegmentArbitrary, (id) => vet.uploadAudio(id, WAV_FIXTURE)],
+    ['a raw body', rawRequestArbitrary, sendRawBody],
   ])('in %s causes no 5xx response', async (_, arbitrary, sendRequest) => {
     await fc.assert(
       fc.asyncProperty(arbitrary, async (input) => {

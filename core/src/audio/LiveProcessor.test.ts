@@ -2,7 +2,7 @@ import { createNoise, createTone, measureErrorDb } from '../testing/signals';
 import { filterRecording } from './filterRecording';
 import { applyGain } from './gain';
 import { LiveProcessor } from './LiveProcessor';
-import { createResampler } from './resampling/resample';
+import { createResampler } from './resampling/resampleAudio';
 import { concatenateSamples } from './samples';
 
 const SETTINGS = { gain: 12, filterMode: 'heart', noiseCancel: true };
@@ -12,7 +12,7 @@ const alternateSettings = (bufferIndex) => (bufferIndex % 2 === 0 ? SETTINGS : O
 function processBuffers(samples, getSettings = () => SETTINGS) {
   const processor = new LiveProcessor(16_000);
   const outputs = Array.from({ length: samples.length / 1600 }, (_, index) =>
-    processor.process(samples.subarray(index * 1600, (index + 1) * 1600), getSettings(index)),
+    processor.processBuffer(samples.subarray(index * 1600, (index + 1) * 1600), getSettings(index)),
   );
   return {
     stored: concatenateSamples(outputs.map((output) => output.storedSamples)),
@@ -26,11 +26,11 @@ describe('LiveProcessor', () => {
 
   it('stores unprocessed audio, whatever the settings', () => {
     expect(processBuffers(noise, alternateSettings).stored).toEqual(
-      createResampler(16_000, 4000).process(noise),
+      createResampler(16_000, 4000).processChunk(noise),
     );
   });
 
-  it('displays what review later shows', () => {
+  it('returns displaySamples equal to the filtered and amplified storedSamples', () => {
     const { stored, displayed } = processBuffers(noise);
 
     const reviewed = applyGain(filterRecording(stored, SETTINGS), SETTINGS.gain);
@@ -66,7 +66,7 @@ describe('LiveProcessor', () => {
     expect(processBuffers(samples).quality).toBe(expectedQuality);
   });
 
-  it('does not take a DC offset for a signal', () => {
+  it('classifies a DC offset as none', () => {
     expect(processBuffers(new Float32Array(1600).fill(0.2)).quality).toBe('none');
   });
 });

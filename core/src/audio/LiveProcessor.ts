@@ -1,6 +1,6 @@
 import { createFilterChain, type AudioSettings, type FilterSettings } from './filterRecording';
 import { applyGain } from './gain';
-import { createResampler } from './resampling/resample';
+import { createResampler } from './resampling/resampleAudio';
 import { concatenateSamples, STORED_SAMPLE_RATE_HZ } from './samples';
 import { SignalQualityMeter, type SignalQuality } from './SignalQualityMeter';
 import type { StreamProcessor } from './StreamProcessor';
@@ -24,8 +24,8 @@ export class LiveProcessor {
     this.qualityMeter = new SignalQualityMeter(inputRateHz);
   }
 
-  process(samples: Float32Array, settings: AudioSettings): LiveOutput {
-    const storedSamples = this.resampler.process(samples);
+  processBuffer(samples: Float32Array, settings: AudioSettings): LiveOutput {
+    const storedSamples = this.resampler.processChunk(samples);
     return {
       storedSamples,
       displaySamples: applyGain(this.filterSamples(storedSamples, settings), settings.gain),
@@ -36,10 +36,10 @@ export class LiveProcessor {
   private filterSamples(samples: Float32Array, settings: FilterSettings): Float32Array {
     const { filterMode, noiseCancel } = settings;
     if (this.filter?.filterMode === filterMode && this.filter.noiseCancel === noiseCancel) {
-      return this.filter.chain.process(samples);
+      return this.filter.chain.processChunk(samples);
     }
     const remainder = this.filter?.chain.flush() ?? new Float32Array();
     this.filter = { filterMode, noiseCancel, chain: createFilterChain(settings) };
-    return concatenateSamples([remainder, this.filter.chain.process(samples)]);
+    return concatenateSamples([remainder, this.filter.chain.processChunk(samples)]);
   }
 }

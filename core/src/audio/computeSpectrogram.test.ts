@@ -10,7 +10,7 @@ describe('computeSpectrogram', () => {
   it.each([
     [0.25, 100],
     [0.75, 500],
-  ])('is brightest at fraction %d of its width at %i Hz', (fraction, expectedHz) => {
+  ])('has its maximum level at fraction %d of its width at %i Hz', (fraction, expectedHz) => {
     const spectrogram = computeSpectrogram(concatenateSamples([createTone(100), createTone(500)]));
 
     const column = getColumn(spectrogram, fraction);
@@ -27,7 +27,7 @@ describe('computeSpectrogram', () => {
     expect(Math.max(...getColumn(spectrogram, 0.75)) / 255).toBeCloseTo(0.5, 2);
   });
 
-  it.each([0, 1, 4000])('is dark for %i samples of silence', (sampleCount) => {
+  it.each([0, 1, 4000])('returns level 0 for %i samples of silence', (sampleCount) => {
     const { levels } = computeSpectrogram(new Float32Array(sampleCount));
 
     expect(new Set(levels)).toEqual(new Set([0]));

@@ -11,17 +11,17 @@ type PassType = 'lowPass' | 'highPass';
 
 /** A second-order section in direct form II, started in the steady state of its first sample. */
 function createBiquad(type: PassType, cutoffHz: number, qFactor: number): StreamProcessor {
-  const warped = Math.tan((Math.PI * cutoffHz) / STORED_SAMPLE_RATE_HZ);
-  const normalization = 1 / (1 + warped / qFactor + warped ** 2);
+  const prewarpedCutoff = Math.tan((Math.PI * cutoffHz) / STORED_SAMPLE_RATE_HZ);
+  const normalization = 1 / (1 + prewarpedCutoff / qFactor + prewarpedCutoff ** 2);
   const coefficients = {
-    scale: type === 'lowPass' ? warped ** 2 * normalization : normalization,
+    scale: type === 'lowPass' ? prewarpedCutoff ** 2 * normalization : normalization,
     feedforward1: type === 'lowPass' ? 2 : -2,
-    feedback1: 2 * (warped ** 2 - 1) * normalization,
-    feedback2: (1 - warped / qFactor + warped ** 2) * normalization,
+    feedback1: 2 * (prewarpedCutoff ** 2 - 1) * normalization,
+    feedback2: (1 - prewarpedCutoff / qFactor + prewarpedCutoff ** 2) * normalization,
   };
   let delayLine: [number, number] | undefined;
 
-  function process(samples: Float32Array): Float32Array {
+  function processChunk(samples: Float32Array): Float32Array {
     const { length } = samples;
     if (length === 0) return samples;
     const { scale, feedforward1, feedback1, feedback2 } = coefficients;
@@ -38,7 +38,7 @@ function createBiquad(type: PassType, cutoffHz: number, qFactor: number): Stream
     return output;
   }
 
-  return { process, flush: () => new Float32Array() };
+  return { processChunk, flush: () => new Float32Array() };
 }
 
 function createButterworthSections(type: PassType, cutoffHz: number): StreamProcessor[] {

@@ -10,11 +10,11 @@ describe('applyGain', () => {
     expect(applyGain(samples, gain)).toEqual(samples.map((sample) => sample * gain));
   });
 
-  it('never passes full scale', () => {
+  it('never exceeds full scale', () => {
     expect(getPeak(applyGain(RAMP, 40))).toBeLessThanOrEqual(1);
   });
 
-  it('enters the limiter with no corner', () => {
+  it('enters the limiter with a continuous slope', () => {
     const output = applyGain(RAMP, 2);
 
     const secondDifferences = output

@@ -5,7 +5,7 @@ export { filterRecording, type AudioSettings } from './filterRecording';
 export { LiveProcessor } from './LiveProcessor';
 export { cancelNoise } from './noise/cancelNoise';
 export { renderPlaybackWav } from './renderPlaybackWav';
-export { resample } from './resampling/resample';
+export { resampleAudio } from './resampling/resampleAudio';
 export {
   concatenateSamples,
   getPeak,

@@ -63,7 +63,7 @@ export function describeStageReason(analysis: Analysis): string | null {
 
 /**
  * The stored reason codes describe the model's grade. After a grade override they are derived
- * again, and dropped where the tables no longer give the displayed value.
+ * again, and dropped where the tables no longer give the model's value.
  */
 function getCurrentReasons(analysis: Analysis): Pick<Analysis, 'etiologyReason' | 'stageReason'> {
   const { overrideGrade: grade, murmurTiming: timing, inputs } = analysis;

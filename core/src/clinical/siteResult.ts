@@ -15,10 +15,10 @@ export interface SiteResult extends GradedRecording {
   unconfirmedRetake: GradedRecording | null;
 }
 
-type Created = Pick<Analysis, 'id' | 'createdAt'>;
+type CreationKey = Pick<Analysis, 'id' | 'createdAt'>;
 
 /** Orders oldest first. The id breaks ties, so that every phone computes the same order. */
-export function compareByCreation(first: Created, second: Created): number {
+export function compareByCreation(first: CreationKey, second: CreationKey): number {
   const differenceMs = Date.parse(first.createdAt) - Date.parse(second.createdAt);
   return differenceMs || (first.id < second.id ? -1 : 1);
 }

@@ -2,7 +2,7 @@ import { createAnalysisInputsFixture, createVisitFixture } from '../testing';
 import { createContentFixture } from './contentFixture';
 
 const REVIEW = { status: 'reviewed', reviewedBy: 'user-1', reviewedAt: '2027-01-08T12:00:00.000Z' };
-const OUTDATED_ANALYSIS = { inputs: createAnalysisInputsFixture({ weightKg: 30 }) };
+const OUT_OF_DATE_ANALYSIS = { inputs: createAnalysisInputsFixture({ weightKg: 30 }) };
 
 function createVisitsIn(years) {
   return years.map((year) =>
@@ -16,14 +16,14 @@ function getTrendYears(visits) {
 
 describe('getReportContent', () => {
   it('withholds an out-of-date result from the visit and its site', () => {
-    const content = createContentFixture({ analysis: OUTDATED_ANALYSIS });
+    const content = createContentFixture({ analysis: OUT_OF_DATE_ANALYSIS });
 
     expect(content).toMatchObject({ isOutOfDate: true, result: null });
     expect(content.sites[0]).toMatchObject({ isOutOfDate: true, result: null });
   });
 
   it('withholds an out-of-date result from the trend', () => {
-    expect(createContentFixture({ analysis: OUTDATED_ANALYSIS }).trend[0].grade).toBeNull();
+    expect(createContentFixture({ analysis: OUT_OF_DATE_ANALYSIS }).trend[0].grade).toBeNull();
   });
 
   it('reports a thrill that was noted on an ungraded retake', () => {
@@ -33,7 +33,9 @@ describe('getReportContent', () => {
   });
 
   it('drops the review of an out-of-date result', () => {
-    expect(createContentFixture({ analysis: OUTDATED_ANALYSIS, visit: REVIEW }).review).toBeNull();
+    expect(
+      createContentFixture({ analysis: OUT_OF_DATE_ANALYSIS, visit: REVIEW }).review,
+    ).toBeNull();
   });
 
   it('leaves later visits out of the trend', () => {

@@ -17,7 +17,7 @@ describe('mergePatient', () => {
     });
   });
 
-  it('lets the later push win, whatever the clocks say', () => {
+  it('lets the later push win, regardless of updatedAt', () => {
     const merged = mergeEdits(
       { weightKg: 10, updatedAt: '2020-01-01T00:00:00Z' },
       { weightKg: 11, updatedAt: '2030-01-01T00:00:00Z' },

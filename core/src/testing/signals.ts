@@ -40,7 +40,7 @@ export function processInChunks(
 ): Float32Array {
   let offset = 0;
   const outputs = [...chunkLengths, samples.length].map((chunkLength) =>
-    processor.process(samples.subarray(offset, (offset += chunkLength))),
+    processor.processChunk(samples.subarray(offset, (offset += chunkLength))),
   );
   return concatenateSamples([...outputs, processor.flush()]);
 }

@@ -14,17 +14,14 @@ describe('selectBeatWindow', () => {
     ).toHaveLength(3);
   });
 
-  it.each([{ beatCount: 3 }, { durationSec: 4 }])(
-    'moves away from an artifact for %o',
-    (length) => {
-      const artifactSec = selectBeatWindow(AUDIO, BEATS, length).startSec + 0.7;
-      const samples = AUDIO.samples.slice().fill(0.9, artifactSec * 4000, artifactSec * 4000 + 40);
+  it.each([{ beatCount: 3 }, { durationSec: 4 }])('excludes an artifact for %o', (length) => {
+    const artifactSec = selectBeatWindow(AUDIO, BEATS, length).startSec + 0.7;
+    const samples = AUDIO.samples.slice().fill(0.9, artifactSec * 4000, artifactSec * 4000 + 40);
 
-      const { startSec, endSec } = selectBeatWindow({ ...AUDIO, samples }, BEATS, length);
+    const { startSec, endSec } = selectBeatWindow({ ...AUDIO, samples }, BEATS, length);
 
-      expect(artifactSec < startSec || artifactSec > endSec).toBe(true);
-    },
-  );
+    expect(artifactSec < startSec || artifactSec > endSec).toBe(true);
+  });
 
   it('does not span a gap in the detected beats', () => {
     const beats = [BEATS[1], BEATS[2], BEATS[10], BEATS[20], BEATS[21], BEATS[22]];

@@ -85,21 +85,21 @@ describe('createTrace', () => {
   });
 
   it('gives only finite coordinates for any input', () => {
-    const number = fc.oneof(
+    const numberArbitrary = fc.oneof(
       fc.double({ min: -5, max: 50 }),
       fc.integer({ min: -1, max: 9 }),
       fc.constantFrom(NaN, Infinity, -Infinity),
     );
     const createRecord = (...keys) =>
-      fc.record(Object.fromEntries(keys.map((key) => [key, number])));
+      fc.record(Object.fromEntries(keys.map((key) => [key, numberArbitrary])));
     const traceOptions = fc.record({
-      waveformPeaks: fc.array(number),
-      waveformStartSec: number,
+      waveformPeaks: fc.array(numberArbitrary),
+      waveformStartSec: numberArbitrary,
       window: createRecord('startSec', 'endSec'),
       size: createRecord('width', 'height'),
       beats: fc.array(createRecord('s1StartSec', 's1EndSec', 's2StartSec', 's2EndSec')),
       murmurTiming: fc.constantFrom('systolic', 'continuous'),
-      fullScale: fc.option(number, { nil: undefined }),
+      fullScale: fc.option(numberArbitrary, { nil: undefined }),
     });
 
     fc.assert(

@@ -12,7 +12,7 @@ async function createDocumentUrl(uri: string): Promise<string> {
 export class BrowserShareSheet implements ShareSheet {
   isFailing = false;
 
-  async open({ uri, fileName, type }: SharedFile): Promise<void> {
+  async shareFile({ uri, fileName, type }: SharedFile): Promise<void> {
     if (this.isFailing) throw new Error('simulated share failure');
 
     const link =

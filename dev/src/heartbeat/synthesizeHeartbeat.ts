@@ -1,4 +1,4 @@
-import { resample, STORED_SAMPLE_RATE_HZ, type PcmAudio } from '@thrum/core/audio';
+import { resampleAudio, STORED_SAMPLE_RATE_HZ, type PcmAudio } from '@thrum/core/audio';
 import type { Beat } from '@thrum/core/records';
 import { DEFAULT_HEART_RATE_BPM, HeartbeatSynthesizer } from './HeartbeatSynthesizer';
 import type { HeartbeatPreset } from './presets';
@@ -22,7 +22,7 @@ export function synthesizeHeartbeat({
 }: HeartbeatOptions): PcmAudio {
   const sampleCount = Math.round(durationSec * STORED_SAMPLE_RATE_HZ);
   const samples = new HeartbeatSynthesizer(heartRateBpm, seed).generateSamples(sampleCount, preset);
-  return { samples: resample(samples, STORED_SAMPLE_RATE_HZ, sampleRateHz), sampleRateHz };
+  return { samples: resampleAudio(samples, STORED_SAMPLE_RATE_HZ, sampleRateHz), sampleRateHz };
 }
 
 /** Returns the complete beats of synthesizeHeartbeat's output for the same options. */

@@ -10,7 +10,7 @@ describe('seedClinic', () => {
     const server = await createDevelopmentServer(database.url, []);
     onTestFinished(async () => {
       await server.close();
-      await database.drop();
+      await database.dropDatabase();
     });
     const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
     vi.spyOn(ApiClient.prototype, 'requestAnalysis').mockRejectedValueOnce(

@@ -20,7 +20,7 @@ export class FakePermissions implements Permissions {
     return this.statuses[name];
   }
 
-  async request(name: PermissionName): Promise<PermissionStatus> {
+  async requestAccess(name: PermissionName): Promise<PermissionStatus> {
     if (this.statuses[name] === 'undetermined') this.statuses[name] = 'granted';
     return this.statuses[name];
   }

@@ -3,7 +3,7 @@ import type { SharedFile, ShareSheet } from '@/services/sharing/ShareSheet';
 export class FakeShareSheet implements ShareSheet {
   readonly sharedFiles: SharedFile[] = [];
 
-  async open(file: SharedFile): Promise<void> {
+  async shareFile(file: SharedFile): Promise<void> {
     this.sharedFiles.push(file);
   }
 }

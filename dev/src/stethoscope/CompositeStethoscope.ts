@@ -33,13 +33,13 @@ export class CompositeStethoscope implements Stethoscope {
     };
   };
 
-  async search(): Promise<void> {
-    await Promise.all([this.real.search(), this.fake.search()]);
+  async searchInputs(): Promise<void> {
+    await Promise.all([this.real.searchInputs(), this.fake.searchInputs()]);
   }
 
-  connect(inputId: string): Promise<boolean> {
+  connectInput(inputId: string): Promise<boolean> {
     this.selected = inputId === FAKE_INPUT.id ? this.fake : this.real;
-    const connection = this.selected.connect(inputId);
+    const connection = this.selected.connectInput(inputId);
     this.publishState();
     return connection;
   }

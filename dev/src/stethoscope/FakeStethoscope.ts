@@ -43,13 +43,13 @@ export class FakeStethoscope implements Stethoscope {
     this.isRealTime = isRealTime;
   }
 
-  async search(): Promise<void> {
+  async searchInputs(): Promise<void> {
     this.store.updateState({ isSearching: true, inputs: this.listInputs() });
     await this.simulateLatency(SEARCH_MS);
     this.store.updateState({ isSearching: false });
   }
 
-  async connect(inputId: string): Promise<boolean> {
+  async connectInput(inputId: string): Promise<boolean> {
     if (inputId === this.store.getConnectedInputId()) return true;
     this.endStream('routeChanged');
     this.store.setConnecting(inputId);

@@ -14,7 +14,9 @@ function sortById<TRecord extends { id: string }>(records: TRecord[]): TRecord[]
 }
 
 export async function readPhoneRecords(phone: TestPhone): Promise<ClinicRecords> {
-  const rows = await phone.database.connection.read((orm) => orm.select().from(schema.patients));
+  const rows = await phone.database.connection.runQuery((orm) =>
+    orm.select().from(schema.patients),
+  );
   const patients = rows.map(({ record }) => record);
   const visits = await Promise.all(patients.map(({ id }) => phone.visits.listVisits(id)));
   return { patients: sortById(patients), visits: sortById(visits.flat()) };

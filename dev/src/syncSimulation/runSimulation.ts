@@ -36,9 +36,11 @@ async function performUserAction(context: ActionContext): Promise<void> {
   }
 }
 
-async function answerOrphanQuestions({ phone, history, random }: ActionContext): Promise<void> {
+async function resolveOrphanedRecordings({ phone, history, random }: ActionContext): Promise<void> {
   for (const { patientId } of phone.sync.getStatus().orphanedRecordings) {
-    const rows = await phone.database.connection.read((orm) => orm.select().from(orphanedVisits));
+    const rows = await phone.database.connection.runQuery((orm) =>
+      orm.select().from(orphanedVisits),
+    );
     const visits = rows.filter((row) => row.patientId === patientId).map(({ visit }) => visit);
     const orphans = visits.flatMap(({ recordings }) => recordings);
     history.orphanedNoteLines.push(...visits.flatMap((visit) => visit.clinicianNotes.split('\n')));
@@ -65,19 +67,19 @@ async function answerOrphanQuestions({ phone, history, random }: ActionContext):
 
 async function synchronizePhone(context: ActionContext): Promise<void> {
   const { phone, history } = context;
-  await phone.sync.synchronize();
+  await phone.sync.syncRecords();
   const { failure, rejectedChanges } = phone.sync.getStatus();
   assert.notEqual(failure, 'unexpected', 'a sync run threw an unexpected error');
   assert.deepEqual(rejectedChanges, []);
   assertReviewsWereSeen(await readPhoneRecords(phone), history);
-  await answerOrphanQuestions(context);
+  await resolveOrphanedRecordings(context);
 }
 
 const STEPS: [number, (context: ActionContext) => Promise<void> | void][] = [
   [28, performUserAction],
   [18, synchronizePhone],
   [3, ({ phone, random }) => phone.network.setAirplaneMode(random.getBoolean(OFFLINE_PROBABILITY))],
-  [1, ({ phone }) => phone.restart()],
+  [1, ({ phone }) => phone.restartApp()],
 ];
 
 function injectFaults(context: ActionContext): void {
@@ -94,7 +96,7 @@ function injectFaults(context: ActionContext): void {
 }
 
 /** Removes the faults and syncs every phone until a whole round pushes nothing. */
-async function settlePhones(contexts: ActionContext[]): Promise<void> {
+async function synchronizeUntilConverged(contexts: ActionContext[]): Promise<void> {
   let hasPushed = true;
   for (const { phone, history } of contexts) {
     phone.network.setAirplaneMode(false);
@@ -120,7 +122,7 @@ export async function runSimulation(serverUrl: string, seed: number): Promise<vo
   const contexts = await Promise.all(
     members.map(async (member, index) => {
       const clockOffsetMs = CLOCK_OFFSETS_MS[(seed + index) % CLOCK_OFFSETS_MS.length];
-      const phone = await TestPhone.open(member, {
+      const phone = await TestPhone.launchApp(member, {
         createId: () => random.createId(),
         getNow: () => new Date((timeMs += 1000) + clockOffsetMs),
       });
@@ -130,12 +132,12 @@ export async function runSimulation(serverUrl: string, seed: number): Promise<vo
 
   try {
     await addPatient(contexts[0]);
-    await settlePhones(contexts);
+    await synchronizeUntilConverged(contexts);
     contexts.forEach(injectFaults);
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
       await random.pickWeightedItem(STEPS)(random.pickItem(contexts));
     }
-    await settlePhones(contexts);
+    await synchronizeUntilConverged(contexts);
 
     const records = await readServerRecords(creator);
     assertOnlyDeletionsAreAbsent(records, history);

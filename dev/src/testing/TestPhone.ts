@@ -18,7 +18,7 @@ interface PhoneSession {
 /** The app's database and sync engine in Node, on a network whose faults a test controls. */
 export class TestPhone {
   database!: LocalDatabase;
-  /** Not started, so it syncs only when told to. */
+  /** Not started, so it syncs only when synchronize is called. */
   sync!: SyncEngine;
   readonly files = new KeyValueFileStore();
   readonly network = new SimulatedNetwork();
@@ -42,7 +42,7 @@ export class TestPhone {
     });
   }
 
-  static async open(
+  static async launchApp(
     session: PhoneSession,
     databaseOptions: Partial<LocalDatabaseOptions> = {},
   ): Promise<TestPhone> {
@@ -59,13 +59,13 @@ export class TestPhone {
     return this.database.repositories.visits;
   }
 
-  async restart(): Promise<void> {
+  async restartApp(): Promise<void> {
     await this.close();
     await this.openAccount();
   }
 
   async close(): Promise<void> {
-    await this.sync.stop();
+    await this.sync.stopSyncing();
     await this.database.close();
   }
 

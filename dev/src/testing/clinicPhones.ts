@@ -55,14 +55,14 @@ export function overrideGrade(phone: TestPhone, visitId: string, grade: number):
 }
 
 export async function synchronizeInOrder(...phones: TestPhone[]): Promise<void> {
-  for (const phone of phones) await phone.sync.synchronize();
+  for (const phone of phones) await phone.sync.syncRecords();
 }
 
 /** Returns two synced phones of a new clinic, with one analyzed visit that the nurse recorded. */
 export async function openClinicPhones(serverUrl: string): Promise<ClinicPhones> {
   const creator = await createClinic(serverUrl);
-  const vet = await TestPhone.open(creator);
-  const nurse = await TestPhone.open(await addMember(creator));
+  const vet = await TestPhone.launchApp(creator);
+  const nurse = await TestPhone.launchApp(await addMember(creator));
 
   const { id: patientId } = await nurse.patients.createPatient(createPatientFixture());
   const { id: recordingId, visitId } = await saveTestRecording(nurse, patientId);

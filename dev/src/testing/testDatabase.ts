@@ -35,7 +35,7 @@ export function insertSyncedRecords(
 ): Promise<void> {
   const patientRows = patients.map((record) => ({ record, revision: 1 }));
   const visitRows = visits.map((visit) => ({ record: omitUnfinishedAnalyses(visit), revision: 1 }));
-  return database.connection.write(async (transaction) => {
+  return database.connection.runTransaction(async (transaction) => {
     await patientTable.writeRows(transaction, patientRows);
     await visitTable.writeRows(transaction, visitRows);
     for (const visit of visits) await replaceUnfinishedAnalyses(transaction, visit);

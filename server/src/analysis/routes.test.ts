@@ -131,14 +131,14 @@ describe('POST /analysis', () => {
   });
 
   it('frees the queue when a client disconnects during authentication', async () => {
-    const lock = await TableLock.acquire(server.database.url, 'sessions', 'access exclusive');
+    const lock = await TableLock.lockTable(server.database.url, 'sessions', 'access exclusive');
     const upload = startUpload();
     await lock.waitForBlockedQuery();
     upload.destroy();
     // The server handles the disconnection before it answers this request.
     await fetch(`${server.url}/health`);
 
-    await lock.release();
+    await lock.unlockTable();
 
     await expect
       .poll(() => runTask.mock.settledResults, POLL_OPTIONS)

@@ -12,7 +12,7 @@ export class DatabaseProxy {
   constructor(private readonly databaseUrl: string) {}
 
   /** Returns the database URL through the proxy, which is the same after a restart. */
-  async start(): Promise<string> {
+  async startListening(): Promise<string> {
     await once(this.server.listen(this.port, '127.0.0.1'), 'listening');
     this.port = (this.server.address() as AddressInfo).port;
     const url = new URL(this.databaseUrl);
@@ -21,7 +21,7 @@ export class DatabaseProxy {
     return url.href;
   }
 
-  async stop(): Promise<void> {
+  async stopListening(): Promise<void> {
     for (const socket of this.sockets) socket.destroy();
     await once(this.server.close(), 'close');
   }

@@ -8,7 +8,7 @@ export class TableLock {
   private constructor(private readonly client: Client) {}
 
   /** The share mode blocks writes; access exclusive blocks reads too. */
-  static async acquire(
+  static async lockTable(
     databaseUrl: string,
     tableName: string,
     mode: 'share' | 'access exclusive' = 'share',
@@ -24,7 +24,7 @@ export class TableLock {
     while ((await this.client.query(statement)).rowCount === 0) await setTimeout(POLL_INTERVAL_MS);
   }
 
-  release(): Promise<void> {
+  unlockTable(): Promise<void> {
     return this.client.end();
   }
 }

@@ -7,7 +7,7 @@ export const ADMIN_DATABASE_URL =
 export interface TestDatabase {
   url: string;
   runQuery(statement: string, parameters?: unknown[]): Promise<QueryResultRow[]>;
-  drop(): Promise<void>;
+  dropDatabase(): Promise<void>;
 }
 
 export async function runQuery(
@@ -39,7 +39,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   return {
     url: url.href,
     runQuery: (statement, parameters) => runQuery(url.href, statement, parameters),
-    drop: async () => {
+    dropDatabase: async () => {
       await runQuery(ADMIN_DATABASE_URL, `drop database ${name} with (force)`);
     },
   };

@@ -11,7 +11,7 @@ export interface ServerProcess {
   url: string;
   processId: number;
   /** Sends signal and returns the exit code, which is null when the signal ended the process. */
-  stop(signal?: NodeJS.Signals): Promise<number | null>;
+  stopProcess(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Runs the production entry point on a free loopback port. */
@@ -46,7 +46,7 @@ export async function startServerProcess(
   return {
     url,
     processId: Number(child.pid),
-    stop: (signal = 'SIGTERM') => {
+    stopProcess: (signal = 'SIGTERM') => {
       child.kill(signal);
       return exitCode;
     },

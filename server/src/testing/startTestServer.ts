@@ -31,7 +31,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     database,
     close: async () => {
       await server.close();
-      if (options.database === undefined) await database.drop();
+      if (options.database === undefined) await database.dropDatabase();
     },
   };
 }

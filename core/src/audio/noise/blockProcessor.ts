@@ -13,7 +13,7 @@ export function createBlockProcessor(
   let pending: Float32Array = new Float32Array();
   let remainingDelay = delayLength;
 
-  function process(chunk: Float32Array): Float32Array {
+  function processChunk(chunk: Float32Array): Float32Array {
     const samples = concatenateSamples([pending, chunk]);
     const readyLength = samples.length - (samples.length % blockLength);
     for (let offset = 0; offset < readyLength; offset += blockLength) {
@@ -27,8 +27,8 @@ export function createBlockProcessor(
 
   function flush(): Float32Array {
     const remainingLength = pending.length + delayLength - remainingDelay;
-    return process(new Float32Array(blockLength + delayLength)).subarray(0, remainingLength);
+    return processChunk(new Float32Array(blockLength + delayLength)).subarray(0, remainingLength);
   }
 
-  return { process, flush };
+  return { processChunk, flush };
 }

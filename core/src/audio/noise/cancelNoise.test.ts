@@ -55,7 +55,7 @@ describe('cancelNoise', () => {
       ['moderate', 200],
       ['loud', 140],
     ])(
-      'takes 10 dB off the noise and at most 1.5 dB off a %s murmur at %i bpm',
+      'attenuates the noise by 10 dB and a %s murmur at %i bpm by at most 1.5 dB',
       (preset, heartRateBpm) => {
         const { noiseChangeDb, murmurChangeDb } = measureCancellation(noise, preset, heartRateBpm);
 
@@ -64,7 +64,7 @@ describe('cancelNoise', () => {
       },
     );
 
-    it('takes 10 dB off the noise alone', () => {
+    it('attenuates the noise alone by 10 dB', () => {
       const output = cancelNoise(noise, 4000).subarray(ADAPTATION_SEC * 4000);
 
       expect(measureLevelDb(output, noise)).toBeLessThan(-10);

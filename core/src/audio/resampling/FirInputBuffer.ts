@@ -15,7 +15,7 @@ export class FirInputBuffer {
     this.startIndex = -extensionLength;
   }
 
-  append(chunk: Float32Array): void {
+  appendChunk(chunk: Float32Array): void {
     if (chunk.length === 0) return;
     const retained = this.samples.length > 0 ? this.samples : this.createExtension(chunk[0]);
     this.samples = concatenateSamples([retained, chunk]);
@@ -27,7 +27,7 @@ export class FirInputBuffer {
     return samples.length > 0 ? this.createExtension(samples[samples.length - 1]) : samples;
   }
 
-  discard(sampleCount: number): void {
+  discardSamples(sampleCount: number): void {
     this.samples = this.samples.subarray(sampleCount);
     this.startIndex += sampleCount;
   }

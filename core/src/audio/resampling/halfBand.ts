@@ -8,8 +8,8 @@ export function createHalfRateDecimator(): StreamProcessor {
   const radius = 5;
   const buffer = new FirInputBuffer(radius);
 
-  function process(chunk: Float32Array): Float32Array {
-    buffer.append(chunk);
+  function processChunk(chunk: Float32Array): Float32Array {
+    buffer.appendChunk(chunk);
     const input = buffer.samples;
     const outputLength = Math.max(0, Math.ceil(input.length / 2) - radius);
     const output = new Float32Array(outputLength);
@@ -20,19 +20,19 @@ export function createHalfRateDecimator(): StreamProcessor {
         0.0607909 * (input[center - 3] + input[center + 3]) +
         0.0111548 * (input[center - 5] + input[center + 5]);
     }
-    buffer.discard(2 * outputLength);
+    buffer.discardSamples(2 * outputLength);
     return output;
   }
 
-  return { process, flush: () => process(buffer.createTrailingExtension()) };
+  return { processChunk, flush: () => processChunk(buffer.createTrailingExtension()) };
 }
 
 /** Doubles the sample rate. Images of content below 0.34 of the input rate are 67 dB down. */
 export function doubleSampleRate(samples: Float32Array): Float32Array {
   const radius = 6;
   const buffer = new FirInputBuffer(radius);
-  buffer.append(samples);
-  buffer.append(buffer.createTrailingExtension());
+  buffer.appendChunk(samples);
+  buffer.appendChunk(buffer.createTrailingExtension());
   const input = buffer.samples;
   const outputLength = 2 * samples.length;
   const output = new Float32Array(outputLength);

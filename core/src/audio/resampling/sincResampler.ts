@@ -45,17 +45,17 @@ export function createSincResampler(inputRateHz: number, outputRateHz: number): 
     return sum;
   }
 
-  function process(chunk: Float32Array): Float32Array {
-    buffer.append(chunk);
+  function processChunk(chunk: Float32Array): Float32Array {
+    buffer.appendChunk(chunk);
     const endPosition = buffer.startIndex + buffer.samples.length - radius;
     const readyCount = Math.ceil((endPosition * outputRateHz) / inputRateHz) - outputCount;
     const output = new Float32Array(Math.max(0, readyCount));
     for (let index = 0; index < readyCount; index++) {
       output[index] = interpolateSample(getInputPosition(outputCount++));
     }
-    buffer.discard(Math.floor(getInputPosition(outputCount)) - radius - buffer.startIndex);
+    buffer.discardSamples(Math.floor(getInputPosition(outputCount)) - radius - buffer.startIndex);
     return output;
   }
 
-  return { process, flush: () => process(buffer.createTrailingExtension()) };
+  return { processChunk, flush: () => processChunk(buffer.createTrailingExtension()) };
 }

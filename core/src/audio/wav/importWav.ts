@@ -1,6 +1,6 @@
 import { MAX_GAIN, MIN_GAIN } from '../../records/limits';
 import { LIMITER_THRESHOLD } from '../gain';
-import { createResampler } from '../resampling/resample';
+import { createResampler } from '../resampling/resampleAudio';
 import {
   concatenateSamples,
   getBlockPeaks,
@@ -43,7 +43,7 @@ async function resampleInSteps(
   for (let frameIndex = 0; frameIndex < header.frameCount; frameIndex += stepFrameCount) {
     await onProgress((RESAMPLING_PROGRESS_SHARE * frameIndex) / header.frameCount);
     const frameCount = Math.min(stepFrameCount, header.frameCount - frameIndex);
-    chunks.push(resampler.process(readChannel(header, channelIndex, frameIndex, frameCount)));
+    chunks.push(resampler.processChunk(readChannel(header, channelIndex, frameIndex, frameCount)));
   }
   return concatenateSamples([...chunks, resampler.flush()]);
 }

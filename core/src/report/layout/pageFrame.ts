@@ -5,7 +5,7 @@ import type { ReportContent } from '../reportContent';
 import { CAPTION_FONT_SIZE_PX, CAPTION_LINE_HEIGHT_PX, type Block, type FlowItem } from './blocks';
 import { renderBlocks } from './elements';
 import { CHECK_ICON, INFO_ICON, LOGO } from './icons';
-import { paginate } from './paginate';
+import { paginateItems } from './paginateItems';
 import { countLines } from './wrapText';
 
 export const DRAFT_LABEL = 'Draft: not reviewed by a veterinarian';
@@ -76,7 +76,7 @@ export function renderPages(content: ReportContent, title: string, items: FlowIt
   const header = createHeader(content, title);
   const reviewLine = createReviewLine(content);
   const bodyHeightPx = PAGE_HEIGHT_PX - FRAME_HEIGHT_PX - header.heightPx - reviewLine.heightPx;
-  const pages = paginate(items, bodyHeightPx);
+  const pages = paginateItems(items, bodyHeightPx);
 
   return pages.map(
     (blocks, pageIndex) =>

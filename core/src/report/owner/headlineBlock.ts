@@ -20,7 +20,7 @@ const MAX_LEAD_LINE_COUNT = 6;
 const LINE_HEIGHT_PX = 22;
 
 /** Returns true when summary is short enough to stand under the headline. */
-export function fitsUnderHeadline(summary: string): boolean {
+export function canFitUnderHeadline(summary: string): boolean {
   return countLines(summary, LEAD_BOX) <= MAX_LEAD_LINE_COUNT;
 }
 

@@ -5,7 +5,7 @@ import { createCaptionBlock } from '../layout/elements';
 import { formatInputNames, type ReportContent } from '../reportContent';
 import type { ReportOptions } from '../reportOptions';
 import { createGraphBlocks } from './graphBlocks';
-import { createHeadlineBlock, fitsUnderHeadline } from './headlineBlock';
+import { createHeadlineBlock, canFitUnderHeadline } from './headlineBlock';
 import { createLoudnessBlock } from './loudnessBlock';
 import { createNextStepsBlock } from './nextStepsBlock';
 
@@ -17,7 +17,7 @@ export function listOwnerItems(
   audio: ReportAudio,
 ): FlowItem[] {
   const { patient, result, trend } = content;
-  const isSummaryShort = fitsUnderHeadline(summary);
+  const isSummaryShort = canFitUnderHeadline(summary);
   const inputNames = formatInputNames(content);
 
   const items: FlowItem[] = [

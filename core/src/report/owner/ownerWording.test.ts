@@ -48,7 +48,7 @@ describe('getOwnerAdvice', () => {
       { analysis: { etiology: 'other', overrideStage: 'C' } },
       'has, or has had, heart failure',
     ],
-  ])('fits %s', (_caseName, overrides, expectedText) => {
+  ])('returns the summary for %s', (_caseName, overrides, expectedText) => {
     expect(getOwnerAdvice(createContentFixture(overrides)).summary).toContain(expectedText);
   });
 

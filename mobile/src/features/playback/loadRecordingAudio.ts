@@ -1,7 +1,7 @@
 import {
   decodeWav,
   filterRecording,
-  resample,
+  resampleAudio,
   STORED_SAMPLE_RATE_HZ,
   type PcmAudio,
 } from '@thrum/core/audio';
@@ -24,7 +24,7 @@ export async function loadRecordingAudio(
   if (cachedAudio) return cachedAudio;
 
   const { samples, sampleRateHz } = decodeWav(await sync.getRecordingAudio(id));
-  const storedSamples = resample(samples, sampleRateHz, STORED_SAMPLE_RATE_HZ);
+  const storedSamples = resampleAudio(samples, sampleRateHz, STORED_SAMPLE_RATE_HZ);
   const audio = {
     samples: filterRecording(storedSamples, { filterMode, noiseCancel }),
     sampleRateHz: STORED_SAMPLE_RATE_HZ,

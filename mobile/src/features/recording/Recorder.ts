@@ -18,7 +18,7 @@ const TRACE_CAPACITY_SEC = 6;
 interface RecorderState {
   /** Null while no audio is arriving. */
   quality: SignalQuality | null;
-  /** Why the last stream ended by itself; null once a new one starts. */
+  /** Why the last stream ended unexpectedly; null once a new one starts. */
   streamEndReason: StreamEndReason | null;
   /** Whole seconds in the current or last capture. */
   elapsedSec: number;
@@ -73,7 +73,7 @@ export class Recorder {
     this.reopenStream();
   }
 
-  /** Replaces a stream that ended by itself. Does nothing after stopMonitoring. */
+  /** Replaces a stream that ended unexpectedly. Does nothing after stopMonitoring. */
   reopenStream(): void {
     if (!this.isMonitoring || this.stopStream) return;
     this.stopStream = this.stethoscope.startStream({
@@ -120,7 +120,7 @@ export class Recorder {
 
   private handleBuffer({ samples, sampleRateHz }: StethoscopeBuffer): void {
     this.processor ??= new LiveProcessor(sampleRateHz);
-    const { storedSamples, displaySamples, quality } = this.processor.process(
+    const { storedSamples, displaySamples, quality } = this.processor.processBuffer(
       samples,
       this.settings,
     );

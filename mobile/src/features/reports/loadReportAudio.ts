@@ -1,4 +1,4 @@
-import { decodeWav, resample, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
+import { decodeWav, resampleAudio, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
 import type { ReportTemplate } from '@thrum/core/records';
 import {
   extractAudioExcerpt,
@@ -8,7 +8,7 @@ import {
 } from '@thrum/core/report';
 import type { SyncEngine } from '@/services/sync/SyncEngine';
 
-/** A stalled download must not hold up a report that can be drawn from the stored peaks. */
+/** A stalled download must not block a report that can be drawn from the stored peaks. */
 const LOAD_TIMEOUT_MS = 4000;
 
 /** Resolves to the audio that loaded within LOAD_TIMEOUT_MS. It never rejects. */
@@ -20,7 +20,7 @@ export function loadReportAudio(
   const audio: ReportAudio = {};
   const loads = listGraphedSites(content, template).map(async (site) => {
     const { samples, sampleRateHz } = decodeWav(await sync.getRecordingAudio(site.recording.id));
-    const storedSamples = resample(samples, sampleRateHz, STORED_SAMPLE_RATE_HZ);
+    const storedSamples = resampleAudio(samples, sampleRateHz, STORED_SAMPLE_RATE_HZ);
     audio[site.recording.id] = extractAudioExcerpt(storedSamples, site);
   });
   return new Promise((resolve) => {

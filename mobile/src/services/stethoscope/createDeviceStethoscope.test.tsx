@@ -17,7 +17,7 @@ import { createDeviceStethoscope } from './createDeviceStethoscope';
 
 let stethoscope;
 const connectInput = (input = BLUETOOTH_INPUT) =>
-  advanceUntilSettled(stethoscope.connect(input.id));
+  advanceUntilSettled(stethoscope.connectInput(input.id));
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -79,7 +79,9 @@ describe('route verification', () => {
   });
 
   it('connects the later of two inputs chosen in a row', async () => {
-    const connections = [BUILT_IN_INPUT, BLUETOOTH_INPUT].map(({ id }) => stethoscope.connect(id));
+    const connections = [BUILT_IN_INPUT, BLUETOOTH_INPUT].map(({ id }) =>
+      stethoscope.connectInput(id),
+    );
 
     expect(await advanceUntilSettled(Promise.all(connections))).toEqual([false, true]);
     expect(stethoscope.getState().inputId).toBe(BLUETOOTH_INPUT.id);
@@ -105,7 +107,7 @@ describe('capture', () => {
     const processor = new LiveProcessor(buffers[0].sampleRateHz);
     const settings = { gain: 1, filterMode: 'wide', noiseCancel: false };
     const magnitudes = concatenateSamples(
-      buffers.map(({ samples }) => processor.process(samples, settings).storedSamples),
+      buffers.map(({ samples }) => processor.processBuffer(samples, settings).storedSamples),
     ).map(Math.abs);
     const peak = getPeak(magnitudes);
     const peakIndices = [...magnitudes.keys()].filter((index) => peak - magnitudes[index] < 1e-5);
@@ -158,7 +160,7 @@ describe('capture', () => {
     const stream = collectStream(stethoscope);
     if (delayMs > 0) await jest.advanceTimersByTimeAsync(delayMs);
 
-    stream.stop();
+    stream.stopStream();
     await jest.advanceTimersByTimeAsync(100);
 
     expect(audioHardware).toMatchObject({ runningStreamCount: 0, routedInputId: null });
@@ -187,7 +189,7 @@ describe('Bluetooth Low Energy', () => {
     await connectInput();
     bluetoothHardware.peripherals = [{ name, batteryPct: 0 }];
 
-    await advanceUntilSettled(stethoscope.search());
+    await advanceUntilSettled(stethoscope.searchInputs());
 
     expect(stethoscope.getState().batteryPct).toBe(0);
   });
@@ -195,7 +197,7 @@ describe('Bluetooth Low Energy', () => {
   it('lists the named nearby devices that are not audio inputs', async () => {
     bluetoothHardware.peripherals = [{ name }, { name: 'New stethoscope' }, { name: null }];
 
-    await advanceUntilSettled(stethoscope.search());
+    await advanceUntilSettled(stethoscope.searchInputs());
 
     expect(stethoscope.getState().nearbyDeviceNames).toEqual(['New stethoscope']);
   });

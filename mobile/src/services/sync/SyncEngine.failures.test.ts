@@ -28,17 +28,17 @@ async function readNotes(phone) {
 }
 
 describe('after a lost response and a restart', () => {
-  async function loseResponse(phone) {
+  async function dropResponse(phone) {
     phone.onResponse = ({ config }) => config.method === 'put' && throwNetworkError();
-    await phone.sync.synchronize();
+    await phone.sync.syncRecords();
     phone.onResponse = vi.fn();
-    await phone.restart();
+    await phone.restartApp();
   }
 
   it('does not restore a note that a colleague corrected', async () => {
     await setVisitNotes(nurse, visitId, 'Cuogh');
-    await loseResponse(nurse);
-    await vet.sync.synchronize();
+    await dropResponse(nurse);
+    await vet.sync.syncRecords();
     await setVisitNotes(vet, visitId, 'Cough');
 
     await synchronizeInOrder(vet, nurse);
@@ -48,7 +48,7 @@ describe('after a lost response and a restart', () => {
 
   it('does not duplicate a note that its author extended', async () => {
     await setVisitNotes(nurse, visitId, 'Cough');
-    await loseResponse(nurse);
+    await dropResponse(nurse);
     await setVisitNotes(nurse, visitId, 'Cough at night');
 
     await synchronizeInOrder(nurse, vet);
@@ -58,7 +58,7 @@ describe('after a lost response and a restart', () => {
 
   it('does not restore a recording that its author deleted', async () => {
     const { id } = await saveTestRecording(nurse, patientId, visitId);
-    await loseResponse(nurse);
+    await dropResponse(nurse);
     await nurse.visits.deleteRecording(visitId, id);
 
     await synchronizeInOrder(nurse, vet);
@@ -84,7 +84,7 @@ describe('a failing server', () => {
       nurse.http.defaults.baseURL = `http://127.0.0.1:${failingServer.address().port}`;
       await setVisitNotes(nurse, visitId, 'Cough');
 
-      await nurse.sync.synchronize();
+      await nurse.sync.syncRecords();
       failingServer.close();
 
       expect(nurse.sync.getStatus()).toMatchObject({ failure, unsentCount: 1 });
@@ -104,7 +104,9 @@ describe('a failing server', () => {
 
 describe('a full disk', () => {
   function setMaxPageCount(phone, pageCount) {
-    return phone.database.connection.read((orm) => orm.run(`PRAGMA max_page_count = ${pageCount}`));
+    return phone.database.connection.runQuery((orm) =>
+      orm.run(`PRAGMA max_page_count = ${pageCount}`),
+    );
   }
 
   it('is reported, and the pull resumes once space is free', async () => {
@@ -116,7 +118,7 @@ describe('a full disk', () => {
 
     expect(vet.sync.getStatus().failure).toBe('storage_full');
     await setMaxPageCount(vet, 10_000);
-    await vet.sync.synchronize();
+    await vet.sync.syncRecords();
     expect(await readNotes(vet)).toBe(notes);
   });
 });
@@ -124,7 +126,7 @@ describe('a full disk', () => {
 describe('a rejected visit', () => {
   beforeEach(async () => {
     await nurse.visits.reviewVisit(await nurse.visits.getVisit(visitId), nurse.user.id);
-    await nurse.sync.synchronize();
+    await nurse.sync.syncRecords();
   });
 
   it('is reported with its patient', () => {
@@ -157,7 +159,7 @@ describe('a rejected visit', () => {
 
     await nurse.sync.discardRejectedChange(nurse.sync.getStatus().rejectedChanges[0]);
 
-    await nurse.sync.synchronize();
+    await nurse.sync.syncRecords();
     expect(await nurse.visits.getVisit(visitId)).toEqual(expectedVisit);
   });
 });
@@ -166,7 +168,7 @@ describe('rejected audio', () => {
   beforeEach(async () => {
     const { filePath } = await saveTestRecording(nurse, patientId, visitId);
     await nurse.files.writeBytes(filePath, Uint8Array.of(1, 2, 3));
-    await nurse.sync.synchronize();
+    await nurse.sync.syncRecords();
   });
 
   it('is reported without failing the run', () => {
@@ -193,7 +195,7 @@ describe('a new patient whose push is too large', () => {
       status: 413,
     });
     vi.spyOn(nurse.http, 'put').mockRejectedValueOnce(error);
-    await nurse.sync.synchronize();
+    await nurse.sync.syncRecords();
   });
 
   it('is rejected while its visit waits', () => {

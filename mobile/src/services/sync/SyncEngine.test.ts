@@ -20,7 +20,7 @@ beforeEach(async () => {
 afterEach(() => Promise.all([vet.close(), nurse.close()]));
 afterAll(() => server.close());
 
-describe('synchronize', () => {
+describe('syncRecords', () => {
   it('returns a review to the phone that recorded', async () => {
     await vet.visits.reviewVisit(await vet.visits.getVisit(visitId), vet.user.id);
 
@@ -64,9 +64,9 @@ describe('synchronize', () => {
   it('stores a visit whose patient was created after the patients were pulled', async () => {
     const patient = await nurse.patients.createPatient(createPatientFixture());
     await saveTestRecording(nurse, patient.id);
-    vet.onResponse = ({ config }) => config.url === '/patients' && nurse.sync.synchronize();
+    vet.onResponse = ({ config }) => config.url === '/patients' && nurse.sync.syncRecords();
 
-    await vet.sync.synchronize();
+    await vet.sync.syncRecords();
 
     expect(await vet.visits.listVisits(patient.id)).toHaveLength(1);
   });
@@ -83,12 +83,12 @@ describe('synchronize', () => {
 
 describe('a started engine', () => {
   async function startEngine({ sync }) {
-    sync.start();
-    await sync.synchronize();
+    sync.startSyncing();
+    await sync.syncRecords();
   }
 
   async function pullNotes() {
-    await vet.sync.synchronize();
+    await vet.sync.syncRecords();
     return (await vet.visits.getVisit(visitId)).clinicianNotes;
   }
 
@@ -115,18 +115,18 @@ describe('a started engine', () => {
     [false, 0],
   ])('with isForeground %s polls %d times a minute', (isForeground, expectedCount) => {
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-    nurse.sync.start();
+    nurse.sync.startSyncing();
     nurse.sync.setForeground(isForeground);
-    const synchronize = vi.spyOn(nurse.sync, 'synchronize');
+    const syncRecords = vi.spyOn(nurse.sync, 'syncRecords');
 
     vi.advanceTimersByTime(60_000);
     vi.useRealTimers();
 
-    expect(synchronize).toHaveBeenCalledTimes(expectedCount);
+    expect(syncRecords).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('sends no further request when stopped during a run', async () => {
-    nurse.onResponse = vi.fn(() => void nurse.sync.stop());
+    nurse.onResponse = vi.fn(() => void nurse.sync.stopSyncing());
 
     await startEngine(nurse);
 
@@ -233,9 +233,9 @@ describe('a deletion', () => {
     ]);
   });
 
-  it('lets them be kept under a new patient after a restart', async () => {
+  it('restores orphaned recordings under a new patient after a restart', async () => {
     await orphanRecording();
-    await nurse.restart();
+    await nurse.restartApp();
 
     await nurse.sync.keepOrphanedRecordings(patientId);
 
@@ -245,7 +245,7 @@ describe('a deletion', () => {
     expect(await vet.sync.getRecordingAudio(visit.recordings[0].id)).toEqual(WAV_BYTES);
   });
 
-  it('lets them be kept under the same patient when only the visit was deleted', async () => {
+  it('restores orphaned recordings under the same patient when only the visit was deleted', async () => {
     await orphanRecording(() => vet.visits.deleteVisit(visitId));
 
     await nurse.sync.keepOrphanedRecordings(patientId);
@@ -253,7 +253,7 @@ describe('a deletion', () => {
     expect(await nurse.visits.listVisits(patientId)).toHaveLength(1);
   });
 
-  it('lets them be discarded', async () => {
+  it('discards orphaned recordings', async () => {
     await orphanRecording();
 
     await nurse.sync.discardOrphanedRecordings(patientId);

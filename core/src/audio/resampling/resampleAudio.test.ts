@@ -6,14 +6,14 @@ import {
   measureLevelDb,
   processInChunks,
 } from '../../testing/signals';
-import { createResampler, resample } from './resample';
+import { createResampler, resampleAudio } from './resampleAudio';
 
 const DOWNSAMPLED_RATES_HZ = [
   5512, 8000, 11_025, 16_000, 22_050, 32_000, 44_100, 44_101, 48_000, 96_000,
 ];
 const trimEdges = (samples) => samples.subarray(100, -100);
 
-describe('resample', () => {
+describe('resampleAudio', () => {
   it.each(DOWNSAMPLED_RATES_HZ)(
     'keeps aliases below 1800 Hz 60 dB down from %i Hz',
     (sampleRateHz) => {
@@ -23,7 +23,7 @@ describe('resample', () => {
         const aliasHz = Math.abs(frequencyHz - 4000 * Math.round(frequencyHz / 4000));
         if (aliasHz > 1800) continue;
         const tone = createTone(frequencyHz, { sampleRateHz, durationSec: 0.035 });
-        const settledOutput = resampler.process(tone).subarray(-80);
+        const settledOutput = resampler.processChunk(tone).subarray(-80);
         aliasLevelsDb.push(measureLevelDb(settledOutput, tone));
       }
 
@@ -35,7 +35,7 @@ describe('resample', () => {
     'keeps the level and timing of the passband from %i Hz',
     (sampleRateHz) => {
       for (const frequencyHz of [30, 600, 0.45 * Math.min(sampleRateHz, 4000)]) {
-        const output = resample(createTone(frequencyHz, { sampleRateHz }), sampleRateHz, 4000);
+        const output = resampleAudio(createTone(frequencyHz, { sampleRateHz }), sampleRateHz, 4000);
 
         expect(measureErrorDb(trimEdges(output), trimEdges(createTone(frequencyHz)))).toBeLessThan(
           -48,
@@ -45,7 +45,7 @@ describe('resample', () => {
   );
 
   it('adds no edge transient to a DC offset', () => {
-    const output = resample(new Float32Array(4410).fill(0.5), 44_100, 4000);
+    const output = resampleAudio(new Float32Array(4410).fill(0.5), 44_100, 4000);
 
     expect(Math.max(...output) - Math.min(...output)).toBeLessThan(1e-6);
   });
@@ -65,7 +65,7 @@ describe('resample', () => {
             chunkLengths,
           );
 
-          expect(output).toEqual(resample(samples, sampleRateHz, 4000));
+          expect(output).toEqual(resampleAudio(samples, sampleRateHz, 4000));
           expect(output.every(Number.isFinite)).toBe(true);
           expect([0, 1]).toContain(output.length - Math.ceil((sampleCount * 4000) / sampleRateHz));
         },

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { html } from '../../html';
 import { getStackHeight } from './blocks';
-import { paginate } from './paginate';
+import { paginateItems } from './paginateItems';
 
 const PAGE_HEIGHT_PX = 300;
 
@@ -14,12 +14,12 @@ function createSection(lineCount) {
 }
 
 function countEntriesPerPage(items) {
-  return paginate(items, PAGE_HEIGHT_PX).map(
+  return paginateItems(items, PAGE_HEIGHT_PX).map(
     (blocks) => blocks.flatMap(({ markup }) => String(markup).match(/entry/g) ?? []).length,
   );
 }
 
-describe('paginate', () => {
+describe('paginateItems', () => {
   it('fills the rest of a page with text and continues it on the next pages', () => {
     expect(countEntriesPerPage([createBlock(158), createSection(20)])).toEqual([5, 13, 2]);
   });
@@ -34,7 +34,7 @@ describe('paginate', () => {
       fc.nat(40).map(createSection),
     );
     const property = fc.property(fc.array(arbitraryItem), (items) =>
-      paginate(items, PAGE_HEIGHT_PX).every(
+      paginateItems(items, PAGE_HEIGHT_PX).every(
         (blocks) => blocks.length > 0 && getStackHeight(blocks) <= PAGE_HEIGHT_PX,
       ),
     );

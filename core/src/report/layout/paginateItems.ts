@@ -40,7 +40,7 @@ function splitTextSection(
  * Assigns items to pages of pageHeightPx. Pages are computed here because WebKit, which prints on
  * iOS, repeats neither fixed elements nor table footers, and every page needs the disclaimer.
  */
-export function paginate(items: FlowItem[], pageHeightPx: number): Block[][] {
+export function paginateItems(items: FlowItem[], pageHeightPx: number): Block[][] {
   const pages: Block[][] = [];
   let freeHeightPx = 0;
   for (const item of items) {

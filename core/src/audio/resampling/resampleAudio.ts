@@ -22,7 +22,7 @@ export function createResampler(inputRateHz: number, outputRateHz: number): Stre
 }
 
 /** Each stage rounds its length up, so the output can be one sample longer than the exact one. */
-export function resample(
+export function resampleAudio(
   samples: Float32Array,
   inputRateHz: number,
   outputRateHz: number,
@@ -30,7 +30,7 @@ export function resample(
   const resampler = createResampler(inputRateHz, outputRateHz);
   const chunks: Float32Array[] = [];
   for (let offset = 0; offset < samples.length; offset += CHUNK_SAMPLE_COUNT) {
-    chunks.push(resampler.process(samples.subarray(offset, offset + CHUNK_SAMPLE_COUNT)));
+    chunks.push(resampler.processChunk(samples.subarray(offset, offset + CHUNK_SAMPLE_COUNT)));
   }
   return concatenateSamples([...chunks, resampler.flush()]);
 }
