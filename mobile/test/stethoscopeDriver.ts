@@ -16,7 +16,7 @@ export async function resetSimulatedPhone() {
   bluetoothHardware.reset();
   setAndroidApiLevel(35);
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
-  await devicePermissions.request('bluetooth');
+  await devicePermissions.requestAccess('bluetooth');
 }
 
 /** Advances Jest's fake timers past every timeout of a stethoscope, and returns promise. */
@@ -29,13 +29,13 @@ export async function advanceUntilSettled<Result>(promise: Promise<Result>) {
 export function collectStream(stethoscope: Stethoscope) {
   const buffers: StethoscopeBuffer[] = [];
   const endReasons: StreamEndReason[] = [];
-  const stop = stethoscope.startStream({
+  const stopStream = stethoscope.startStream({
     onBuffer: (buffer) => buffers.push(buffer),
     onEnd: (reason) => endReasons.push(reason),
   });
   const getSamples = () => concatenateSamples(buffers.map(({ samples }) => samples));
   const getDurationSec = () => getSamples().length / (buffers[0]?.sampleRateHz ?? 1);
-  return { buffers, endReasons, stop, getSamples, getDurationSec };
+  return { buffers, endReasons, stopStream, getSamples, getDurationSec };
 }
 
 /** Starts a stream and advances Jest's fake timers until it has delivered durationSec. */

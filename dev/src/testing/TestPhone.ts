@@ -18,7 +18,7 @@ interface PhoneSession {
 /** The app's database and sync engine in Node, on a network whose faults a test controls. */
 export class TestPhone {
   database!: LocalDatabase;
-  /** Not started, so it syncs only when synchronize is called. */
+  /** Not started, so it syncs only when syncRecords is called. */
   sync!: SyncEngine;
   readonly files = new KeyValueFileStore();
   readonly network = new SimulatedNetwork();

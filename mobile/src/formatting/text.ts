@@ -25,7 +25,7 @@ export function getInitials(name: string, initialCount: 1 | 2): string {
     : `${initials[0]}${initials.at(-1)}`;
 }
 
-/** Returns the spoken form of a grade: "Grade 3 of 6, Moderate", or "No grade". */
+/** Returns the accessibility label of a grade: "Grade 3 of 6, Moderate", or "No grade". */
 export function describeGrade(grade: number | null): string {
   const word = getGradeWord(grade);
   return grade === null ? word : `Grade ${grade} of ${MAX_LEVINE_GRADE}, ${word}`;

@@ -129,7 +129,7 @@ describe('a graded result', () => {
     expect(queryButton('Mark reviewed')).toBeNull();
   });
 
-  it('leads from a superseded result to the newer one', async () => {
+  it('navigates from a superseded result to the newer one', async () => {
     await renderResult({
       recordings: [
         createRecordingFixture(),
@@ -259,7 +259,9 @@ describe('a recording without a grade', () => {
   it('offers Retry when the disk is too full to store the response', async () => {
     const { services } = await renderResult({ analyses: [] });
     services.server.onPost('/analysis').replyOnce(() => {
-      jest.spyOn(Connection.prototype, 'write').mockRejectedValueOnce(new StorageFullError(null));
+      jest
+        .spyOn(Connection.prototype, 'runTransaction')
+        .mockRejectedValueOnce(new StorageFullError(null));
       return [200, DONE_RESPONSE];
     });
     services.server.onPost('/analysis').reply(200, DONE_RESPONSE);
@@ -290,14 +292,14 @@ describe('a recording without a grade', () => {
       { analyses: [createUngradedAnalysisFixture()] },
       { preferences: { noiseCancel: false } },
     );
-    await act(() => services.stethoscope.connect('simulated'));
+    await act(() => services.stethoscope.connectInput('simulated'));
 
     await pressControl('Record again');
 
     expect(await screen.findByRole('switch', { name: /Noise cancellation/ })).toBeChecked();
   });
 
-  it('says so when it was deleted', async () => {
+  it('shows the deleted state for a deleted recording', async () => {
     await renderVisitScreens(['AnalysisResult'], { visit: { recordings: [], analyses: [] } });
 
     expect(await screen.findByText('This recording was deleted')).toBeOnTheScreen();

@@ -55,7 +55,7 @@ describe('EditVisitScreen', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('asks before discarding edits', async () => {
+  it('prompts before discarding edits', async () => {
     await renderEditor();
 
     await fillField('Notes', 'Unsaved');

@@ -27,7 +27,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   const isManager = canManageMembers(user);
 
   useEffect(() => {
-    void sync.synchronize();
+    void sync.syncRecords();
   }, [sync]);
 
   function renderMember(member: ClinicMember): ReactElement {

@@ -97,7 +97,7 @@ describe('PatientDetailScreen', () => {
     expect(screen.getAllByText('Draft')).toHaveLength(13);
   });
 
-  it('says when the patient was deleted', async () => {
+  it('shows the deleted state for a deleted patient', async () => {
     await renderApp({ routes: [{ name: 'PatientDetail', params: { patientId: 'deleted' } }] });
 
     expect(await screen.findByText('This patient was deleted')).toBeOnTheScreen();

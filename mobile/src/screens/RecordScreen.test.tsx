@@ -61,7 +61,7 @@ afterEach(() => {
 });
 
 describe('capture', () => {
-  it('stops by itself and opens Review with exactly 15 s on disk', async () => {
+  it('stops automatically and opens Review with exactly 15 s on disk', async () => {
     const { stethoscope, files, listRecordings } = await renderRecord();
 
     await recordAudio(stethoscope, 16);
@@ -168,7 +168,7 @@ describe('capture', () => {
     expect(wakeLockCount).toBe(0);
   });
 
-  it('vibrates only after the capture', async () => {
+  it('plays haptics only after the capture', async () => {
     const { stethoscope } = await renderRecord();
     jest.mocked(Haptics.impactAsync).mockClear();
     jest.mocked(Haptics.notificationAsync).mockClear();
@@ -239,7 +239,7 @@ describe('faults', () => {
     expect(await listRecordings()).toHaveLength(1);
   });
 
-  it('listens again on Reconnect after a phone call', async () => {
+  it('restarts the stream on Reconnect after a phone call', async () => {
     const { stethoscope } = await renderRecord();
     await waitForSignal(stethoscope);
     await act(() => stethoscope.endStream('interrupted'));
@@ -250,7 +250,7 @@ describe('faults', () => {
     await waitForSignal(stethoscope);
   });
 
-  it('reconnects by itself when the stethoscope is switched on again', async () => {
+  it('reconnects automatically when the stethoscope is switched on again', async () => {
     const { stethoscope } = await renderRecord();
     await act(() => stethoscope.setAvailable(false));
     await screen.findByText('Stethoscope disconnected');
@@ -301,7 +301,7 @@ describe('before a capture', () => {
 });
 
 describe('import', () => {
-  it('asks for the site and stores the file at 4000 Hz under its name', async () => {
+  it('prompts for the site and stores the file at 4000 Hz under its name', async () => {
     const { documentPicker, listRecordings } = await renderRecord();
     const bytes = encodeWav(
       synthesizeHeartbeat({ preset: 'normal', durationSec: 5, sampleRateHz: 8000 }),

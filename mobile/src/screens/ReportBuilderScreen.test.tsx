@@ -179,7 +179,7 @@ describe('Report builder', () => {
     expect(await screen.findByText('Use at most 10,000 characters')).toBeOnTheScreen();
   });
 
-  it('asks before leaving with a summary that was not shared', async () => {
+  it('prompts before leaving with a summary that was not shared', async () => {
     await renderBuilder();
     await typeSummary(TYPED_SUMMARY);
 
@@ -188,7 +188,7 @@ describe('Report builder', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('leaves without asking once the summary has been shared', async () => {
+  it('navigates back without a prompt once the summary has been shared', async () => {
     await renderBuilder();
     await typeSummary(TYPED_SUMMARY);
     await shareReport();
@@ -213,7 +213,7 @@ describe('Report builder', () => {
     expect(await repositories.reports.listReports('visit-1')).toHaveLength(1);
   });
 
-  it('says when the visit was deleted', async () => {
+  it('shows the deleted state for a deleted visit', async () => {
     await renderRoute(BUILDER_ROUTE, { visits: [] });
 
     expect(await screen.findByText('This visit was deleted')).toBeOnTheScreen();

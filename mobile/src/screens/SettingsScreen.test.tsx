@@ -65,7 +65,7 @@ describe('SettingsScreen', () => {
     expect(services.server.history.delete).toEqual([]);
   });
 
-  it('asks again when the user has become the last member', async () => {
+  it('prompts again when the user has become the last member', async () => {
     const { server } = (await renderRoute('Settings', { members: [VET, NURSE] })).services;
     await pressButton(/Delete account/);
     await screen.findByText(/stay with its other members/);

@@ -30,7 +30,7 @@ const AVATAR_SIZE = 48;
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const user = useUser();
   const members = useMembers();
-  const stethoscope = useStethoscopeState();
+  const stethoscopeState = useStethoscopeState();
   const showToast = useToast();
   const { data: preferences } = useGetPreferencesQuery();
   const [updatePreferences] = useUpdatePreferencesMutation();
@@ -77,7 +77,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <ListRow
             icon="bluetooth-outline"
             title="Stethoscope"
-            value={describeConnection(stethoscope)}
+            value={describeConnection(stethoscopeState)}
             onPress={() => navigation.navigate('Stethoscope')}
           />
           <ListRow

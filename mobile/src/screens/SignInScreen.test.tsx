@@ -24,7 +24,7 @@ async function openOnboarding() {
   return server;
 }
 
-async function describeNewClinic() {
+async function fillNewClinicFields() {
   await fireEvent.press(screen.getByRole('radio', { name: /Staff/ }));
   await fireEvent.changeText(screen.getByLabelText('Clinic name'), 'Hillside Vets');
 }
@@ -40,10 +40,10 @@ describe('SignInScreen', () => {
 });
 
 describe('OnboardingScreen', () => {
-  it('sends the profile and leads to Patients', async () => {
+  it('sends the profile and opens Patients', async () => {
     const server = await openOnboarding();
     server.onPut('/me').reply(200, createUserFixture({ role: 'staff' }));
-    await describeNewClinic();
+    await fillNewClinicFields();
     await fireEvent.press(screen.getByRole('checkbox'));
 
     await pressButton('Continue');
@@ -59,7 +59,7 @@ describe('OnboardingScreen', () => {
 
   it('requires the statement', async () => {
     const server = await openOnboarding();
-    await describeNewClinic();
+    await fillNewClinicFields();
 
     await pressButton('Continue');
 

@@ -35,7 +35,7 @@ beforeEach(() => {
 afterEach(() => audioHardware.reset());
 
 describe('StethoscopeScreen', () => {
-  it('connects the chosen input, shows its battery and remembers it', async () => {
+  it('connects the chosen input, shows its battery and stores its id', async () => {
     const { repositories } = await renderPairing();
 
     await pressControl(/Simulated stethoscope/, 'radio');
@@ -44,13 +44,13 @@ describe('StethoscopeScreen', () => {
     expect((await repositories.preferences.getPreferences()).lastInputId).toBe(FAKE_INPUT.id);
   });
 
-  it('reconnects the remembered input by itself', async () => {
+  it('reconnects the stored input automatically', async () => {
     await renderPairing({ lastInputId: FAKE_INPUT.id });
 
     expect(await screen.findByText('Connected')).toBeOnTheScreen();
   });
 
-  it('does not fall back to the phone’s microphone when the remembered input is missing', async () => {
+  it('does not fall back to the phone’s microphone when the stored input is missing', async () => {
     audioHardware.inputs = [BUILT_IN_INPUT];
     services.stethoscope = createDeviceStethoscope();
 
@@ -61,8 +61,8 @@ describe('StethoscopeScreen', () => {
     expect(screen.getByRole('radio', { name: /Phone microphone/ })).not.toBeChecked();
   });
 
-  it('says so when the chosen input does not connect', async () => {
-    jest.spyOn(services.stethoscope, 'connect').mockResolvedValue(false);
+  it('shows an error when the selected input fails to connect', async () => {
+    jest.spyOn(services.stethoscope, 'connectInput').mockResolvedValue(false);
     await renderPairing();
 
     await pressControl(/Simulated stethoscope/, 'radio');
@@ -70,7 +70,7 @@ describe('StethoscopeScreen', () => {
     expect(await screen.findByText(/Couldn’t connect to Simulated stethoscope/)).toBeOnTheScreen();
   });
 
-  it('says that Bluetooth is off and how to pair', async () => {
+  it('shows the Bluetooth-off notice and the pairing help', async () => {
     await renderPairing();
 
     await act(() => services.stethoscope.setBluetoothOff(true));
@@ -79,10 +79,10 @@ describe('StethoscopeScreen', () => {
     expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
   });
 
-  it('asks for the microphone, then for Bluetooth', async () => {
+  it('requests the microphone permission, then Bluetooth', async () => {
     services.permissions.setStatus('microphone', 'undetermined');
     services.permissions.setStatus('bluetooth', 'undetermined');
-    const requestPermission = jest.spyOn(services.permissions, 'request');
+    const requestPermission = jest.spyOn(services.permissions, 'requestAccess');
 
     await renderPairing();
 
@@ -92,7 +92,7 @@ describe('StethoscopeScreen', () => {
 
   it('still connects when the Bluetooth permission request fails', async () => {
     services.permissions.setStatus('bluetooth', 'undetermined');
-    jest.spyOn(services.permissions, 'request').mockRejectedValue(new Error('no activity'));
+    jest.spyOn(services.permissions, 'requestAccess').mockRejectedValue(new Error('no activity'));
 
     await renderPairing({ lastInputId: FAKE_INPUT.id });
 
@@ -117,13 +117,13 @@ describe('StethoscopeScreen', () => {
 });
 
 describe('after the built-in input was chosen', () => {
-  it('does not remember it for the next launch', async () => {
+  it('does not store it for the next launch', async () => {
     const { repositories } = await connectBuiltInInput();
 
     expect((await repositories.preferences.getPreferences()).lastInputId).toBeNull();
   });
 
-  it('listens to a stethoscope that was still connecting when Done was pressed', async () => {
+  it('streams from a stethoscope that was still connecting when Done was pressed', async () => {
     await connectBuiltInInput({ lastInputId: 'earlier-input' });
     audioHardware.routingDelayMs = null;
 

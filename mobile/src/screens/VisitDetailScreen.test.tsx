@@ -42,7 +42,7 @@ describe('VisitDetailScreen', () => {
     }
   });
 
-  it('says why a soft murmur in a large dog has no stage', async () => {
+  it('shows why a soft murmur in a large dog has no stage', async () => {
     const analysis = createAnalysisFixture({
       levineGrade: 2,
       acvimStage: 'indeterminate',
@@ -113,7 +113,7 @@ describe('VisitDetailScreen', () => {
     expect(await screen.findByRole('button', { name: 'New visit' })).toBeOnTheScreen();
   });
 
-  it('says so when the visit was deleted', async () => {
+  it('shows the deleted state for a deleted visit', async () => {
     await renderVisitScreens(['VisitDetail'], { visits: [] });
 
     expect(await screen.findByText('This visit was deleted')).toBeOnTheScreen();

@@ -45,7 +45,7 @@ describe.each([
   ['lightColors', lightColors],
   ['darkColors', darkColors],
 ])('%s', (_name, colors) => {
-  it('meets WCAG AA for every text colour on its fills', () => {
+  it('meets WCAG AA for every text color on its fills', () => {
     const failingPairs = COLOR_PAIRS.filter(
       ({ text, fill, backdrop }) =>
         getContrast(colors[text], colors[fill], colors[backdrop]) < MIN_TEXT_CONTRAST,

@@ -1,4 +1,4 @@
-/** Colours that are the same in both schemes. */
+/** Colors that are the same in both schemes. */
 const fixedColors = {
   brand: '#0A2540',
   brandHighlight: '#1E3F66',
@@ -80,11 +80,11 @@ export const darkColors: Colors = {
   gridMajor: '#4C8DFF33',
   illustrationFill: '#506892',
   illustrationShade: '#3A4D73',
-  // The light scrim is the colour of a dark surface, so it would hide a sheet's edge.
+  // The light scrim is the color of a dark surface, so it would hide a sheet's edge.
   scrim: '#02040AA6',
 };
 
-/** Colour stops from the lowest level to the highest. */
+/** Color stops from the lowest level to the highest. */
 export const SPECTROGRAM_GRADIENT = ['#0A2540', '#184287', '#2F6BD8', '#96BEFA', '#FFFFFF'];
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';

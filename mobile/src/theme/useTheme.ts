@@ -19,7 +19,7 @@ function getTheme(): Theme {
   return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
 }
 
-/** Returns the theme for the system colour scheme. */
+/** Returns the theme for the system color scheme. */
 export function useTheme(): Theme {
   return useSyncExternalStore(subscribeToAppearance, getTheme);
 }

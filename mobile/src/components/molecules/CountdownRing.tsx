@@ -16,7 +16,7 @@ const RING_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: sizes.count
 
 interface CountdownRingProps {
   lengthSec: number;
-  /** Whole seconds; the ring moves toward the next one by itself. */
+  /** Whole seconds; the ring animates toward the next second. */
   elapsedSec: number;
 }
 

@@ -6,7 +6,7 @@ import { IconButton } from '../atoms/IconButton';
 import { Pressable } from '../atoms/Pressable';
 import { Text } from '../atoms/Text';
 
-/** Both sides reserve the same width, which keeps a truncated title centred. */
+/** Both sides reserve the same width, which keeps a truncated title centered. */
 const WIDE_SIDE_WIDTH = 80;
 const COMPACT_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
 

@@ -17,7 +17,7 @@ interface StateViewProps {
   children?: ReactNode;
 }
 
-/** Explains an empty, blocked or failed state, centred in the free height of its parent. */
+/** Explains an empty, blocked or failed state, centered in the free height of its parent. */
 export function StateView({
   icon,
   illustration,

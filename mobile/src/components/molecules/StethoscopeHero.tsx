@@ -21,7 +21,7 @@ interface StethoscopeHeroProps {
   size: number;
 }
 
-/** Grey until connected. The rings pulse while searching. */
+/** Gray until connected. The rings pulse while searching. */
 export function StethoscopeHero({ status, size }: StethoscopeHeroProps): ReactElement {
   const { colors } = useTheme();
   const ringScale = useSharedValue(1);

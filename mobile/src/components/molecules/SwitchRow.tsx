@@ -13,7 +13,7 @@ interface SwitchRowProps extends Pick<RowContentProps, 'size'> {
   description?: string;
   value: boolean;
   onChange?: (value: boolean) => void;
-  /** Disables the switch and says why, such as "Always on". */
+  /** Disables the switch and shows the reason, such as "Always on". */
   lockedLabel?: string;
   disabled?: boolean;
 }

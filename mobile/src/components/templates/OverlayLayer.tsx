@@ -36,7 +36,7 @@ export function OverlayLayer({ entry, isActive, onExited }: OverlayLayerProps): 
     progress.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
   }, [hasLayout, isOpen, progress]);
 
-  // Touches are blocked during the entrance, so the double tap that opens a dialog cannot also answer it.
+  // Touches are blocked during the entrance, so the double tap that opens a dialog cannot confirm it.
   useEffect(() => {
     if (!hasLayout) return;
     const timeoutId = setTimeout(() => setHasEntered(true), DOUBLE_TAP_INTERVAL_MS);

@@ -5,7 +5,7 @@ import { formatCount } from '@/formatting/text';
 import { analysisApi } from './analysisApi';
 import { useAnalysisActions } from './useAnalysisActions';
 
-/** Offers to retry every failed analysis on this phone. It is hidden while offline. */
+/** Offers to retry every failed analysis on this phone. Renders nothing while offline. */
 export function FailedAnalysesNotice(): ReactElement | null {
   const { data: failedAnalyses = [] } = analysisApi.useListFailedAnalysesQuery();
   const { analyzeInSequence } = useAnalysisActions();

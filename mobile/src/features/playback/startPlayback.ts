@@ -38,7 +38,7 @@ export function startPlayback(options: PlaybackOptions): () => void {
     isStopped = true;
     interruptActivePlayback = null;
     cleanups.forEach((cleanup) => cleanup());
-    void rendering.then(() => files.deleteFile(renderPath));
+    void renderPromise.then(() => files.deleteFile(renderPath));
   }
 
   function endPlayback(outcome: PlaybackOutcome): void {
@@ -72,6 +72,6 @@ export function startPlayback(options: PlaybackOptions): () => void {
 
   interruptActivePlayback?.();
   interruptActivePlayback = () => endPlayback({ reason: 'interrupted' });
-  const rendering = renderAndPlay().catch((error) => endPlayback({ reason: 'failed', error }));
+  const renderPromise = renderAndPlay().catch((error) => endPlayback({ reason: 'failed', error }));
   return stopPlayback;
 }

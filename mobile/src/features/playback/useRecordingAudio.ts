@@ -21,13 +21,13 @@ const LOADING: LoadResult = { audio: null, errorMessage: null };
 export function useRecordingAudio({ id, filterMode, noiseCancel }: Recording): RecordingAudio {
   const { sync } = useAccount();
   const [retryCount, setRetryCount] = useState(0);
-  const [settled, setSettled] = useState({ requestKey: '', result: LOADING });
+  const [settledRequest, setSettledRequest] = useState({ requestKey: '', result: LOADING });
   const requestKey = `${id} ${retryCount}`;
 
   useEffect(() => {
     let isCurrent = true;
     const setResult = (result: LoadResult): void => {
-      if (isCurrent) setSettled({ requestKey, result });
+      if (isCurrent) setSettledRequest({ requestKey, result });
     };
     loadRecordingAudio(sync, { id, filterMode, noiseCancel }).then(
       (audio) => setResult({ audio, errorMessage: null }),
@@ -39,7 +39,7 @@ export function useRecordingAudio({ id, filterMode, noiseCancel }: Recording): R
   }, [sync, id, filterMode, noiseCancel, requestKey]);
 
   return {
-    ...(settled.requestKey === requestKey ? settled.result : LOADING),
+    ...(settledRequest.requestKey === requestKey ? settledRequest.result : LOADING),
     retryLoading: () => setRetryCount(retryCount + 1),
   };
 }

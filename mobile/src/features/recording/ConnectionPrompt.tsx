@@ -27,10 +27,10 @@ export function ConnectionPrompt({
   const pairingAction = { label: 'Choose input', onPress: onOpenPairing };
 
   useEffect(() => {
-    if (isFirstConnection) void stethoscope.search();
+    if (isFirstConnection) void stethoscope.searchInputs();
   }, [stethoscope, isFirstConnection]);
 
-  async function connectOrReport(inputId: string): Promise<void> {
+  async function connectInputWithFeedback(inputId: string): Promise<void> {
     if (await connectInput(inputId)) onConnected();
     else showToast('Couldn’t connect. Is the stethoscope switched on?', 'danger');
   }
@@ -46,7 +46,7 @@ export function ConnectionPrompt({
             ? 'Reconnect once the mic is free.'
             : 'Is it switched on and nearby?'
         }
-        action={{ label: 'Reconnect', onPress: () => connectOrReport(lastInputId) }}
+        action={{ label: 'Reconnect', onPress: () => connectInputWithFeedback(lastInputId) }}
         secondaryAction={pairingAction}
       />
     );
@@ -58,7 +58,7 @@ export function ConnectionPrompt({
         icon={INPUT_KINDS[suggestedInput.kind].icon}
         title={suggestedInput.name}
         message="Is this your stethoscope?"
-        action={{ label: 'Connect', onPress: () => connectOrReport(suggestedInput.id) }}
+        action={{ label: 'Connect', onPress: () => connectInputWithFeedback(suggestedInput.id) }}
         secondaryAction={pairingAction}
       />
     );

@@ -14,7 +14,7 @@ interface ImportSheetProps {
   editor: CaptureSettingsEditor;
 }
 
-/** Asks for the site of a picked file, or says why the file was refused. */
+/** Asks for the site of a picked file, or shows why the file was refused. */
 export function ImportSheet({ controls, editor }: ImportSheetProps): ReactElement | null {
   const { state, isPicking, pickFile, importFile, cancelImport } = controls;
   const { settings, changeSettings } = editor;

@@ -35,7 +35,7 @@ interface LiveCardProps {
   size: 'small' | 'large';
 }
 
-/** Keeps the screen awake while it is shown, since both hands are on the dog. */
+/** Keeps the screen awake while it is shown, because a capture has no touch input. */
 export function LiveCard({ recorder, title, inputName, size }: LiveCardProps): ReactElement {
   const quality = useSyncExternalStore(recorder.subscribe, () => recorder.getState().quality);
   const minHeight = useIsShortWindow() ? SHORT_TRACE_HEIGHT : traceHeights.ready;

@@ -7,7 +7,7 @@ const SETTINGS = { gain: 1, filterMode: 'wide', noiseCancel: false };
 async function startRecorder(settings = SETTINGS) {
   const stethoscope = new FakeStethoscope({ isRealTime: false });
   const startStream = vi.spyOn(stethoscope, 'startStream');
-  await stethoscope.connect(FAKE_INPUT.id);
+  await stethoscope.connectInput(FAKE_INPUT.id);
   const recorder = new Recorder(stethoscope, settings);
   recorder.startMonitoring();
   return { stethoscope, recorder, startStream };

@@ -17,15 +17,15 @@ export class SampleRingBuffer {
     this.storage.set(retained.subarray(capacity - offset));
   }
 
-  /** Returns the samples from startIndex to endIndex, with 0 for those not or no longer held. */
+  /** Returns the samples from startIndex to endIndex, with 0 outside the stored range. */
   readSamples(startIndex: number): Float32Array {
     const capacity = this.storage.length;
     const output = new Float32Array(this.endIndex - startIndex);
-    const heldCount = Math.min(output.length, capacity, this.endIndex);
-    const offset = (this.endIndex - heldCount) % capacity;
-    const head = this.storage.subarray(offset, offset + heldCount);
-    const tail = this.storage.subarray(0, heldCount - head.length);
-    output.set(head, output.length - heldCount);
+    const storedCount = Math.min(output.length, capacity, this.endIndex);
+    const offset = (this.endIndex - storedCount) % capacity;
+    const head = this.storage.subarray(offset, offset + storedCount);
+    const tail = this.storage.subarray(0, storedCount - head.length);
+    output.set(head, output.length - storedCount);
     output.set(tail, output.length - tail.length);
     return output;
   }

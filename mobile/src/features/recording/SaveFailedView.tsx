@@ -2,7 +2,7 @@ import { useState, useTransition, type ReactElement, type ReactNode } from 'reac
 import { Button } from '@/components/atoms/Button';
 import { StateView } from '@/components/molecules/StateView';
 import { Screen } from '@/components/templates/Screen';
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardRecordingDialog } from './DiscardRecordingDialog';
 
 interface SaveFailedViewProps {
   header: ReactNode;
@@ -39,7 +39,7 @@ export function SaveFailedView({
         title="Recording not saved yet"
         message={`${message} The recording is kept until you close Thrum.`}
       />
-      <DiscardDialog
+      <DiscardRecordingDialog
         isOpen={isDialogOpen}
         onConfirm={onDiscard}
         onCancel={() => setIsDialogOpen(false)}

@@ -62,18 +62,21 @@ export function useRecordingPhase(
 ): RecordingPhaseControls {
   const [saveRecording] = useSaveRecordingMutation();
   const [phase, setPhase] = useState<RecordingPhase>({ name: 'ready' });
-  const [saved, setSaved] = useState<{ recording: Recording; interruption?: Interruption }>();
+  const [saveResult, setSaveResult] = useState<{
+    recording: Recording;
+    interruption?: Interruption;
+  }>();
 
   useHapticsSuspension(phase.name === 'capturing');
-  useRemovalBlock(phase.name !== 'ready' && !saved);
+  useRemovalBlock(phase.name !== 'ready' && !saveResult);
 
   // These run as effects, after the haptics suspension and the removal block have ended.
   const notifySaved = useEffectEvent(onSaved);
   useEffect(() => {
-    if (!saved) return;
-    playHaptic(saved.interruption ? 'error' : 'success');
-    notifySaved(saved.recording, saved.interruption);
-  }, [saved]);
+    if (!saveResult) return;
+    playHaptic(saveResult.interruption ? 'error' : 'success');
+    notifySaved(saveResult.recording, saveResult.interruption);
+  }, [saveResult]);
   useEffect(() => {
     if (phase.name === 'saveFailed' || 'wasCaptureEmpty' in phase) playHaptic('error');
   }, [phase]);
@@ -83,13 +86,13 @@ export function useRecordingPhase(
       ...target,
       ...encodeRecording(audio),
     });
-    if (recording) setSaved({ recording, interruption: audio.interruption });
+    if (recording) setSaveResult({ recording, interruption: audio.interruption });
     else setPhase({ name: 'saveFailed', audio, message: describeSaveError(error) });
   }
 
   return {
     phase,
-    isSaved: saved !== undefined,
+    isSaved: saveResult !== undefined,
     async recordAudio(recorder, settings, inputName) {
       setPhase({ name: 'capturing' });
       const capture = await recorder.captureAudio(settings.lengthSec);

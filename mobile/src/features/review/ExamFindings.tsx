@@ -11,9 +11,9 @@ import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RadioList } from '@/components/molecules/RadioList';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { useSaveFeedback } from '@/features/visits/useSaveFeedback';
 import { useUpdateVisitMutation } from '@/features/visits/visitsApi';
 import { joinDetails } from '@/formatting/text';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { useRecordingUpdate } from './useRecordingUpdate';
 
 interface ExamFindingsProps {
@@ -24,7 +24,7 @@ interface ExamFindingsProps {
 /** The two findings that a microphone cannot sense. Each choice is stored at once. */
 export function ExamFindings({ visit, recording }: ExamFindingsProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const save = useSaveFeedback();
+  const awaitMutation = useMutationFeedback();
   const [updateVisit] = useUpdateVisitMutation();
   const updateRecording = useRecordingUpdate(recording);
   const summary = joinDetails([
@@ -61,7 +61,7 @@ export function ExamFindings({ visit, recording }: ExamFindingsProps): ReactElem
           optionLabels={HEART_FAILURE_LABELS}
           value={visit.heartFailure}
           onChange={(heartFailure) =>
-            save(updateVisit({ visitId: visit.id, changedFields: { heartFailure } }))
+            awaitMutation(updateVisit({ visitId: visit.id, changedFields: { heartFailure } }))
           }
         />
       </BottomSheet>

@@ -5,7 +5,7 @@ import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { useAnalysisActions } from '@/features/analysis/useAnalysisActions';
-import { DiscardDialog } from '@/features/recording/DiscardDialog';
+import { DiscardRecordingDialog } from '@/features/recording/DiscardRecordingDialog';
 import { useUser } from '@/features/session/sessionContext';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 import { useDiscardRecording } from './useDiscardRecording';
@@ -50,7 +50,7 @@ export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactEl
         />
       </ButtonRow>
       <Button label="Analyze" icon="pulse" disabled={isTooShort} onPress={analyzeRecording} />
-      <DiscardDialog
+      <DiscardRecordingDialog
         isOpen={isDialogOpen}
         hasAnalysis={getLatestAnalysis(visit, recording.id) !== null}
         onConfirm={discardRecording}

@@ -1,9 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
 import type { Recording } from '@thrum/core/records';
-import { useSaveFeedback } from '@/features/visits/useSaveFeedback';
 import { useDeleteRecordingMutation } from '@/features/visits/visitsApi';
 import type { RouteParams } from '@/navigation/routes';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 /** Returns a function that deletes the recording and opens Record at its site. */
 export function useDiscardRecording(
@@ -11,24 +11,24 @@ export function useDiscardRecording(
   { id, visitId, site }: Recording,
 ): () => Promise<void> {
   const navigation = useStackNavigation();
-  const save = useSaveFeedback();
+  const awaitMutation = useMutationFeedback();
   const [deleteRecording] = useDeleteRecordingMutation();
 
   return async () => {
     const deletion = deleteRecording({ visitId, recordingId: id });
-    if (!(await save(deletion))) return;
+    if (!(await awaitMutation(deletion))) return;
     const remainingVisit = await deletion.unwrap();
 
     // Screens that show a deleted record leave the stack too, so that Back cannot reach them.
     const deletedId = remainingVisit ? id : visitId;
     const params: RouteParams['Record'] = { patientId, visitId: remainingVisit?.id, site };
     navigation.dispatch((state) => {
-      const keptRoutes = state.routes.filter(
+      const remainingRoutes = state.routes.filter(
         (route) => !Object.values(route.params ?? {}).includes(deletedId),
       );
       return CommonActions.reset({
         routes: [
-          ...keptRoutes.map(({ key, name, params }) => ({ key, name, params })),
+          ...remainingRoutes.map(({ key, name, params }) => ({ key, name, params })),
           { name: 'Record', params },
         ],
       });

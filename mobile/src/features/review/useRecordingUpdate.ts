@@ -1,6 +1,6 @@
 import type { Recording } from '@thrum/core/records';
-import { useSaveFeedback } from '@/features/visits/useSaveFeedback';
 import { useUpdateRecordingMutation } from '@/features/visits/visitsApi';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 type EditableFields = Pick<Recording, 'site' | 'precordialThrill' | 'gain'>;
 
@@ -9,7 +9,8 @@ export function useRecordingUpdate({
   id,
   visitId,
 }: Recording): (changedFields: Partial<EditableFields>) => Promise<boolean> {
-  const save = useSaveFeedback();
+  const awaitMutation = useMutationFeedback();
   const [updateRecording] = useUpdateRecordingMutation();
-  return (changedFields) => save(updateRecording({ visitId, recordingId: id, changedFields }));
+  return (changedFields) =>
+    awaitMutation(updateRecording({ visitId, recordingId: id, changedFields }));
 }

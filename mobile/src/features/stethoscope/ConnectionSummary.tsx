@@ -16,7 +16,7 @@ const DOT_COLORS: Record<StethoscopeState['status'], ColorName> = {
   connected: 'success',
 };
 
-function getDetail({ status, deviceName, inputs }: StethoscopeState): string {
+function getStatusDetail({ status, deviceName, inputs }: StethoscopeState): string {
   if (status === 'connected') return deviceName;
   const hasExternalInput = inputs.some(({ kind }) => kind !== 'builtIn');
   return hasExternalInput ? 'Choose your stethoscope below' : 'Switch your stethoscope on';
@@ -41,7 +41,7 @@ export function ConnectionSummary({ state, isCompact }: ConnectionSummaryProps):
         </Text>
       </View>
       <Text color="textSecondary" align="center">
-        {getDetail(state)}
+        {getStatusDetail(state)}
       </Text>
       <View style={[styles.battery, !isCompact && styles.reservedBattery]}>
         {batteryPct !== null && (

@@ -36,7 +36,7 @@ export function useConnection(): Connection {
     state,
     lastInputId,
     async connectInput(inputId) {
-      const isConnected = await stethoscope.connect(inputId);
+      const isConnected = await stethoscope.connectInput(inputId);
       if (isConnected && !isBuiltInInput(stethoscope.getState(), inputId)) {
         await updatePreferences({ lastInputId: inputId });
       }
@@ -44,7 +44,7 @@ export function useConnection(): Connection {
     },
     async reconnectInput() {
       const inputId = stethoscope.getState().pendingInputId ?? lastInputId;
-      return !!inputId && stethoscope.connect(inputId);
+      return !!inputId && stethoscope.connectInput(inputId);
     },
   };
 }

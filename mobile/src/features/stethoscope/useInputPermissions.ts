@@ -26,7 +26,7 @@ export function useInputPermissions(): Record<PermissionName, PermissionState> {
       canPrompt: boolean,
     ): Promise<PermissionState> {
       let status = await permissions.getStatus(name);
-      if (status === 'undetermined' && canPrompt) status = await permissions.request(name);
+      if (status === 'undetermined' && canPrompt) status = await permissions.requestAccess(name);
       return status === 'granted' ? 'granted' : 'denied';
     }
 

@@ -31,7 +31,7 @@ export function usePairing(): Pairing {
   useAutoReconnect(microphone === 'granted');
 
   useEffect(() => {
-    if (shouldSearch) void stethoscope.search().then(() => setHasSearched(true));
+    if (shouldSearch) void stethoscope.searchInputs().then(() => setHasSearched(true));
   }, [stethoscope, shouldSearch]);
 
   async function selectInput(input: StethoscopeInput): Promise<void> {
@@ -52,6 +52,6 @@ export function usePairing(): Pairing {
     connectingInput,
     failedInput,
     selectInput,
-    searchInputs: () => stethoscope.search(),
+    searchInputs: () => stethoscope.searchInputs(),
   };
 }

@@ -4,7 +4,7 @@ import { Notice } from '@/components/molecules/Notice';
 import type { OrphanedRecordings } from '@/services/sync/SyncStatus';
 import { describeSaveError } from '@/store/describeSaveError';
 import { useAccount } from '../session/sessionContext';
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardUnsentDataDialog } from './DiscardUnsentDataDialog';
 import { describeDeletion, describeKeepOffer, describeOrphanedContent } from './syncLabels';
 
 interface OrphanedRecordingsNoticeProps {
@@ -39,7 +39,7 @@ export function OrphanedRecordingsNotice({
         secondaryAction={{ label: 'Discard', onPress: () => setIsDiscardDialogOpen(true) }}
       />
       {isDiscardDialogOpen && (
-        <DiscardDialog
+        <DiscardUnsentDataDialog
           title={`Discard ${contentLabel}?`}
           message="This phone has the only copy."
           onDiscard={() => sync.discardOrphanedRecordings(patientId)}

@@ -7,7 +7,7 @@ import { formatCount } from '@/formatting/text';
 import type { RejectedChange } from '@/services/sync/SyncStatus';
 import { describeSaveError } from '@/store/describeSaveError';
 import { useAccount } from '../session/sessionContext';
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardUnsentDataDialog } from './DiscardUnsentDataDialog';
 import { RejectedChangeCard } from './RejectedChangeCard';
 import { describeDiscardEffect } from './syncLabels';
 
@@ -54,7 +54,7 @@ export function RejectedChangesNotice({ changes }: RejectedChangesNoticeProps): 
         ))}
       </BottomSheet>
       {selectedChange && (
-        <DiscardDialog
+        <DiscardUnsentDataDialog
           title="Discard this change?"
           message={describeDiscardEffect(selectedChange)}
           onDiscard={() => sync.discardRejectedChange(selectedChange)}

@@ -6,7 +6,7 @@ import { pressControl } from '../../../test/visitScreens';
 const ACCEPTED = { outcome: 'accepted', revision: 2 };
 const REJECTED = { outcome: 'rejected', code: 'invalid_record', message: 'name is invalid' };
 
-function answerPushes(server, getResult) {
+function stubPushResponses(server, getResult) {
   server.onGet('/clinic/members').reply(200, { members: [] });
   for (const path of ['/patients', '/visits']) {
     server.onGet(path).reply(200, { rows: [], cursor: 0, hasMore: false });
@@ -26,7 +26,7 @@ function reconnectNetwork(services) {
 async function renderRejectedEdit() {
   const app = await renderApp({ patients: [createPatientFixture()] });
   await app.repositories.patients.updatePatient('patient-1', { name: 'Max' });
-  answerPushes(app.services.server, () => REJECTED);
+  stubPushResponses(app.services.server, () => REJECTED);
   await reconnectNetwork(app.services);
   await pressControl('View');
   return app;
@@ -39,7 +39,7 @@ async function renderOrphanedRecording() {
     fields: createRecordingFixture(),
     wavBytes: Uint8Array.of(1),
   });
-  answerPushes(app.services.server, (id) => ({
+  stubPushResponses(app.services.server, (id) => ({
     outcome: 'stale',
     current: { id, revision: 2, record: null },
   }));
@@ -64,7 +64,7 @@ describe('SyncStatusLine', () => {
   it('disappears after a successful sync', async () => {
     const { services } = await renderApp();
     await screen.findByText('Can’t reach the server');
-    answerPushes(services.server, () => ACCEPTED);
+    stubPushResponses(services.server, () => ACCEPTED);
 
     await reconnectNetwork(services);
 
@@ -81,7 +81,7 @@ describe('a rejected change', () => {
 
   it('is sent by Try again', async () => {
     const { services } = await renderRejectedEdit();
-    answerPushes(services.server, () => ACCEPTED);
+    stubPushResponses(services.server, () => ACCEPTED);
 
     await pressControl('Try again');
 
@@ -90,7 +90,7 @@ describe('a rejected change', () => {
 
   it('is reverted after Discard is confirmed', async () => {
     const { services, repositories } = await renderRejectedEdit();
-    answerPushes(services.server, () => ACCEPTED);
+    stubPushResponses(services.server, () => ACCEPTED);
 
     await pressControl('Discard');
     await screen.findByText('Discard this change?');
@@ -111,7 +111,7 @@ describe('an orphaned recording', () => {
     expect(await repositories.visits.listVisits('patient-1')).toHaveLength(1);
   });
 
-  it('stays on offer when Keep meets a full disk', async () => {
+  it('stays listed when Keep fails on a full disk', async () => {
     const { files } = await renderOrphanedRecording();
     jest.spyOn(files, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
 

@@ -23,7 +23,7 @@ const REJECTION_REASONS = new Map([
   ['unreadable_audio', 'Its audio file can’t be read on this phone.'],
 ]);
 
-/** Returns null while all is well, so that a routine sync never moves the screen. */
+/** Returns null during a routine sync, so that the layout does not shift. */
 export function describeSyncStatus({
   failure,
   isRestoring,

@@ -8,7 +8,7 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void
 
   function onRefresh(): void {
     setRefreshing(true);
-    void sync.synchronize().then(() => setRefreshing(false));
+    void sync.syncRecords().then(() => setRefreshing(false));
   }
 
   return { refreshing, onRefresh };

@@ -12,8 +12,8 @@ import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { useShareRecording } from '@/features/recording/useShareRecording';
 import { useUser } from '@/features/session/sessionContext';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { describeRecording } from './describeRecording';
-import { useSaveFeedback } from './useSaveFeedback';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 import type { PatientVisit } from './VisitLoader';
 import { useDeleteRecordingMutation, useUpdateRecordingMutation } from './visitsApi';
@@ -37,7 +37,7 @@ export function RecordingSheet({
 }: RecordingSheetProps): ReactElement {
   const navigation = useStackNavigation();
   const user = useUser();
-  const save = useSaveFeedback();
+  const awaitMutation = useMutationFeedback();
   const shareRecording = useShareRecording();
   const [updateRecording] = useUpdateRecordingMutation();
   const [deleteRecording] = useDeleteRecordingMutation();
@@ -49,12 +49,12 @@ export function RecordingSheet({
   const isChanged = site !== recording.site || precordialThrill !== recording.precordialThrill;
 
   async function saveChanges(): Promise<void> {
-    if (await save(updateRecording({ ...recordingKey, changedFields }))) onClose();
+    if (await awaitMutation(updateRecording({ ...recordingKey, changedFields }))) onClose();
   }
 
   async function confirmDeletion(): Promise<void> {
     const deletion = deleteRecording(recordingKey);
-    if (!(await save(deletion, 'Recording deleted'))) return;
+    if (!(await awaitMutation(deletion, 'Recording deleted'))) return;
     const remainingVisit = await deletion.unwrap();
     if (remainingVisit === null) navigation.popTo('PatientDetail', { patientId: patient.id });
     else onDeleted();

@@ -100,7 +100,7 @@ describe('completeAnalysis', () => {
     ]);
   });
 
-  it('says when another phone has not uploaded the audio', async () => {
+  it('stores an errorMessage when the audio has not been uploaded', async () => {
     await context.files.deleteAll();
     context.sync.getRecordingAudio.mockRejectedValue(
       new AudioUnavailableError('recording-1', 'not_uploaded'),

@@ -191,7 +191,7 @@ describe('SessionManager', () => {
   it('drops the previous clinic’s records when the profile names another clinic', async () => {
     await vet.pushRecord('patients', createPatientFixture());
     await signIn(vet);
-    await getSession().account.sync.synchronize();
+    await getSession().account.sync.syncRecords();
     const { clinicId } = (await createClinic(server.url)).user;
     await server.database.runQuery('update memberships set clinic_id = $1 where user_id = $2', [
       clinicId,
@@ -203,7 +203,7 @@ describe('SessionManager', () => {
     expect(await countPatients()).toBe(0);
   });
 
-  it('signs out offline for good', async () => {
+  it('stays signed out after an offline sign-out', async () => {
     await signIn(vet);
     services.network.setAirplaneMode(true);
 
@@ -229,7 +229,7 @@ describe('a database that fails to open', () => {
     vi.spyOn(services.databases, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
   }
 
-  it('leads to Sign-in at launch, and the next launch resumes the session', async () => {
+  it('opens Sign-in at launch, and the next launch resumes the session', async () => {
     await signIn(vet);
     await addPatientOffline();
     failNextOpen();

@@ -104,11 +104,10 @@ export class SessionManager {
 
   /** Never rejects: after a failure, the cached profile and pendingNames stay for the next call. */
   async refreshProfile(): Promise<void> {
-    if (this.credentials !== null)
-      await Promise.allSettled([this.exchangeProfile(this.credentials)]);
+    if (this.credentials !== null) await Promise.allSettled([this.syncProfile(this.credentials)]);
   }
 
-  private async exchangeProfile(credentials: Credentials): Promise<void> {
+  private async syncProfile(credentials: Credentials): Promise<void> {
     const { token, pendingNames: sentNames } = credentials;
     const http = this.createSessionClient(token);
     const user = getUser(credentials);
@@ -162,7 +161,7 @@ export class SessionManager {
   private async openSession(credentials: Credentials): Promise<Session> {
     const user = getUser(credentials);
     if (user === null) {
-      // A member who was removed while signed out learns of it here.
+      // A member who was removed while signed out still has the clinic's records on disk.
       await this.deleteLocalData(credentials.profile.id);
       return { status: 'onboarding' };
     }
@@ -173,7 +172,7 @@ export class SessionManager {
     await this.closeAccount();
     const http = this.createSessionClient(credentials.token);
     this.account = await openAccount(this.services, user, http);
-    this.account.sync.start();
+    this.account.sync.startSyncing();
     return { status: 'active', user, account: this.account };
   }
 
@@ -183,7 +182,7 @@ export class SessionManager {
       const userId = this.credentials.profile.id;
       this.credentials = null;
       this.setSession({ status: 'signedOut', reason });
-      await this.account?.sync.stop();
+      await this.account?.sync.stopSyncing();
       // The token is deleted last, so that the next launch repeats an interrupted deletion.
       if (reason === 'removed' || reason === 'deleted') await this.deleteLocalData(userId);
       await this.services.tokenStorage.deleteValue();

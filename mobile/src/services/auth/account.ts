@@ -40,7 +40,7 @@ export async function openAccount(
     sync,
     subscribeToChanges: (listener) => database.subscribe(listener),
     async close() {
-      await sync.stop();
+      await sync.stopSyncing();
       await database.close();
     },
   };

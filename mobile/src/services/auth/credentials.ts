@@ -9,7 +9,7 @@ export type NameChanges = z.infer<typeof nameChangesSchema>;
 
 const credentialsSchema = z.object({
   token: z.string(),
-  /** The server's last answer, which keeps the app usable offline. */
+  /** The server's last response, which keeps the app usable offline. */
   profile: profileSchema,
   /** Edits that the server has not acknowledged. */
   pendingNames: nameChangesSchema.nullable(),

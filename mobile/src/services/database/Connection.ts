@@ -52,11 +52,11 @@ export class Connection {
     }));
   }
 
-  read<TResult>(query: (orm: Orm) => Promise<TResult>): Promise<TResult> {
+  runQuery<TResult>(query: (orm: Orm) => Promise<TResult>): Promise<TResult> {
     return this.enqueueTask(() => query(this.orm));
   }
 
-  write<TResult>(
+  runTransaction<TResult>(
     work: (transaction: Transaction) => Promise<TResult>,
     origin: DatabaseChange['origin'] = 'local',
   ): Promise<TResult> {

@@ -73,8 +73,8 @@ describe('openLocalDatabase', () => {
 
     const { connection } = await phone.reopenDatabase({ clinicId: 'clinic-2' });
 
-    expect(await connection.read((orm) => orm.select().from(visits))).toEqual([]);
-    expect(await connection.read((orm) => orm.select().from(pendingChanges))).toEqual([]);
+    expect(await connection.runQuery((orm) => orm.select().from(visits))).toEqual([]);
+    expect(await connection.runQuery((orm) => orm.select().from(pendingChanges))).toEqual([]);
     expect(await phone.files.listFiles('audio')).toEqual([]);
   });
 

@@ -44,7 +44,7 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
   try {
     await driver.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
     await migrateDatabase(driver);
-    await connection.write(async (transaction) => {
+    await connection.runTransaction(async (transaction) => {
       await deleteOtherClinicRows(transaction.orm, clinicId);
       await failPendingAnalyses(transaction.orm);
       await deleteUnreferencedFiles(transaction);

@@ -24,7 +24,7 @@ async function renderPicker() {
 }
 
 /** Opens the picker and answers it through the current platform's native interface. */
-async function answerPicker({ androidAction, iosButton, localTime = '2020-06-01T12:00' }) {
+async function submitPicker({ androidAction, iosButton, localTime = '2020-06-01T12:00' }) {
   const nativeEvent = { timestamp: new Date(localTime).getTime(), utcOffset: 0 };
   if (Platform.OS === 'android') {
     androidDialog.open.mockResolvedValue({ action: androidAction, ...nativeEvent });
@@ -41,7 +41,7 @@ describe('SystemDatePicker', () => {
   it.each(['2017-03-14T00:00', '2017-03-14T23:59'])(
     'reports local time %s as its calendar date',
     async (localTime) => {
-      const { onPick } = await answerPicker({
+      const { onPick } = await submitPicker({
         androidAction: 'dateSetAction',
         iosButton: 'Done',
         localTime,
@@ -52,7 +52,7 @@ describe('SystemDatePicker', () => {
   );
 
   it('reports null for Clear', async () => {
-    const { onPick } = await answerPicker({
+    const { onPick } = await submitPicker({
       androidAction: 'neutralButtonAction',
       iosButton: 'Clear',
     });
@@ -61,7 +61,7 @@ describe('SystemDatePicker', () => {
   });
 
   it('picks nothing when dismissed', async () => {
-    const { onPick, onCancel } = await answerPicker({
+    const { onPick, onCancel } = await submitPicker({
       androidAction: 'dismissedAction',
       iosButton: 'Close',
     });

@@ -11,7 +11,7 @@ const ANDROID_PERMISSIONS = [
 
 export interface SystemPermission {
   getStatus(): Promise<PermissionStatus>;
-  request(): Promise<PermissionStatus>;
+  requestAccess(): Promise<PermissionStatus>;
 }
 
 /** Android's check cannot tell a denied permission from one that was never requested. */
@@ -27,14 +27,14 @@ function createAndroidPermission(): SystemPermission {
     return wasRequested ? 'denied' : 'undetermined';
   }
 
-  async function request(): Promise<PermissionStatus> {
+  async function requestAccess(): Promise<PermissionStatus> {
     if ((await getStatus()) === 'granted') return 'granted';
     await PermissionsAndroid.requestMultiple([...ANDROID_PERMISSIONS]);
     wasRequested = true;
     return getStatus();
   }
 
-  return { getStatus, request };
+  return { getStatus, requestAccess };
 }
 
 /** iOS prompts when the first BleManager is created; its state is Unknown until the answer. */
@@ -47,7 +47,7 @@ function createIosPermission(): SystemPermission {
     return state === State.Unauthorized ? 'denied' : 'granted';
   }
 
-  function request(): Promise<PermissionStatus> {
+  function requestAccess(): Promise<PermissionStatus> {
     return new Promise((resolve) => {
       manager ??= new BleManager();
       const subscription = manager.onStateChange((state) => {
@@ -58,7 +58,7 @@ function createIosPermission(): SystemPermission {
     });
   }
 
-  return { getStatus, request };
+  return { getStatus, requestAccess };
 }
 
 export function createBluetoothPermission(): SystemPermission {

@@ -18,7 +18,7 @@ describe('devicePermissions', () => {
       audioHardware.microphoneResponse = response;
 
       expect(await devicePermissions.getStatus('microphone')).toBe('undetermined');
-      expect(await devicePermissions.request('microphone')).toBe(response);
+      expect(await devicePermissions.requestAccess('microphone')).toBe(response);
     },
   );
 
@@ -54,7 +54,7 @@ if (Platform.OS === 'ios') {
       [State.Unauthorized, 'denied'],
     ])('waits for the prompt and maps %s to %s', async (state, expectedStatus) => {
       bluetoothHardware.state = State.Unknown;
-      const status = createBluetoothPermission().request();
+      const status = createBluetoothPermission().requestAccess();
 
       setTimeout(() => bluetoothHardware.setState(state));
 
@@ -70,7 +70,7 @@ if (Platform.OS === 'ios') {
     });
 
     it('requests only the scan and connect permissions', async () => {
-      await createBluetoothPermission().request();
+      await createBluetoothPermission().requestAccess();
 
       expect(PermissionsAndroid.requestMultiple).toHaveBeenCalledWith([
         'android.permission.BLUETOOTH_SCAN',
@@ -82,13 +82,13 @@ if (Platform.OS === 'ios') {
       const permission = createBluetoothPermission();
 
       expect(await permission.getStatus()).toBe('undetermined');
-      expect(await permission.request()).toBe('denied');
+      expect(await permission.requestAccess()).toBe('denied');
       expect(await permission.getStatus()).toBe('denied');
     });
 
     it('recovers when the permission is granted in the system settings', async () => {
       const permission = createBluetoothPermission();
-      await permission.request();
+      await permission.requestAccess();
 
       PermissionsAndroid.check.mockResolvedValue(true);
 
@@ -98,7 +98,7 @@ if (Platform.OS === 'ios') {
     it('needs no prompt before Android 12', async () => {
       setAndroidApiLevel(30);
 
-      expect(await createBluetoothPermission().request()).toBe('granted');
+      expect(await createBluetoothPermission().requestAccess()).toBe('granted');
       expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
     });
   });

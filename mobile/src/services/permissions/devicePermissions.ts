@@ -12,13 +12,13 @@ async function getMicrophoneStatus(): Promise<PermissionStatus> {
 const systemPermissions: Record<PermissionName, SystemPermission> = {
   microphone: {
     getStatus: getMicrophoneStatus,
-    request: async () => (await requestRecordingPermissionsAsync()).status,
+    requestAccess: async () => (await requestRecordingPermissionsAsync()).status,
   },
   bluetooth: createBluetoothPermission(),
 };
 
 export const devicePermissions: Permissions = {
   getStatus: (name) => systemPermissions[name].getStatus(),
-  request: (name) => systemPermissions[name].request(),
+  requestAccess: (name) => systemPermissions[name].requestAccess(),
   openSettings: () => Linking.openSettings(),
 };

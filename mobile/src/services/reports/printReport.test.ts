@@ -21,7 +21,7 @@ function createJob(fields) {
 }
 
 describe('printReport', () => {
-  it('replaces a report that has the same choices, and its PDF', async () => {
+  it('replaces a report that has the same options, and its PDF', async () => {
     const dependencies = await createDependencies();
     await printReport(dependencies, createJob({ summary: 'Earlier suggestion' }));
 

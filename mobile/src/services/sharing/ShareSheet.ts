@@ -10,5 +10,5 @@ export interface SharedFile {
 /** The system share sheet. */
 export interface ShareSheet {
   /** Resolves when the sheet closes. Neither platform reports whether the file was sent. */
-  open(file: SharedFile): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
 }

@@ -8,6 +8,6 @@ const TYPE_OPTIONS: Record<SharedFileType, SharingOptions> = {
 };
 
 export const expoShareSheet: ShareSheet = {
-  open: ({ uri, fileName, type }) =>
+  shareFile: ({ uri, fileName, type }) =>
     shareAsync(uri, { ...TYPE_OPTIONS[type], dialogTitle: fileName }),
 };

@@ -5,10 +5,10 @@ const PDF_BYTES = Uint8Array.of(1, 2, 3);
 
 async function shareWithTitle(title) {
   const files = new KeyValueFileStore();
-  const shareSheet = { open: vi.fn() };
+  const shareSheet = { shareFile: vi.fn() };
   await files.writeBytes('reports/report-1.pdf', PDF_BYTES);
   await shareStoredFile(files, shareSheet, { path: 'reports/report-1.pdf', title, type: 'pdf' });
-  return { files, sharedFile: shareSheet.open.mock.calls[0][0] };
+  return { files, sharedFile: shareSheet.shareFile.mock.calls[0][0] };
 }
 
 describe('shareStoredFile', () => {

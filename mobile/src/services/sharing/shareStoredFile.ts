@@ -27,5 +27,5 @@ export async function shareStoredFile(
   const fileName = createFileName(title, type);
   const copyPath = `${SHARED_COPY_DIRECTORY}/${fileName}`;
   await files.writeBytes(copyPath, await files.readBytes(path));
-  await shareSheet.open({ uri: await files.getUri(copyPath), fileName, type });
+  await shareSheet.shareFile({ uri: await files.getUri(copyPath), fileName, type });
 }

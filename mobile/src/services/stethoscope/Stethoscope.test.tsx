@@ -52,7 +52,7 @@ describe.each([
 ])('Stethoscope contract: %s', (_name, createSubject) => {
   let subject;
   let stethoscope;
-  const connectInput = () => advanceUntilSettled(stethoscope.connect(subject.input.id));
+  const connectInput = () => advanceUntilSettled(stethoscope.connectInput(subject.input.id));
 
   beforeEach(async () => {
     jest.useFakeTimers();
@@ -64,7 +64,7 @@ describe.each([
   afterEach(() => jest.useRealTimers());
 
   it('lists the input after a search, without connecting it', async () => {
-    const search = stethoscope.search();
+    const search = stethoscope.searchInputs();
     expect(stethoscope.getState().status).toBe('searching');
 
     await advanceUntilSettled(search);
@@ -83,14 +83,14 @@ describe.each([
     });
   });
 
-  it('resolves both of two overlapping connect calls', async () => {
-    const connections = [1, 2].map(() => stethoscope.connect(subject.input.id));
+  it('resolves both of two overlapping connectInput calls', async () => {
+    const connections = [1, 2].map(() => stethoscope.connectInput(subject.input.id));
 
     expect(await advanceUntilSettled(Promise.all(connections))).toEqual([true, true]);
   });
 
-  it('reports pendingInputId until connect settles', async () => {
-    const connection = stethoscope.connect(subject.input.id);
+  it('reports pendingInputId until connectInput settles', async () => {
+    const connection = stethoscope.connectInput(subject.input.id);
     expect(stethoscope.getState().pendingInputId).toBe(subject.input.id);
 
     await advanceUntilSettled(connection);
@@ -108,7 +108,7 @@ describe.each([
   it('stays connected during a search', async () => {
     await connectInput();
 
-    void stethoscope.search();
+    void stethoscope.searchInputs();
 
     expect(stethoscope.getState()).toMatchObject({ status: 'connected', isSearching: true });
   });
@@ -158,7 +158,7 @@ describe.each([
     await connectInput();
     const stream = await streamAudio(stethoscope, 1);
 
-    stream.stop();
+    stream.stopStream();
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(stream.getDurationSec()).toBe(1);
@@ -167,7 +167,7 @@ describe.each([
 
   it('delivers audio within a second when a stream directly follows another', async () => {
     await connectInput();
-    (await streamAudio(stethoscope, 1)).stop();
+    (await streamAudio(stethoscope, 1)).stopStream();
 
     const secondStream = collectStream(stethoscope);
     await jest.advanceTimersByTimeAsync(1000);
@@ -215,7 +215,7 @@ describe.each([
     subject.setAvailable(true);
     expect(stethoscope.getState().status).toBe('disconnected');
 
-    await advanceUntilSettled(stethoscope.connect(stethoscope.getState().inputId));
+    await advanceUntilSettled(stethoscope.connectInput(stethoscope.getState().inputId));
 
     expect((await streamAudio(stethoscope, 1)).getDurationSec()).toBe(1);
   });

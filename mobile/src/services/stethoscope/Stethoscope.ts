@@ -13,13 +13,13 @@ export interface StethoscopeState {
   status: 'disconnected' | 'searching' | 'connected';
   /** The last input that connected. It is kept after a disconnect, for reconnecting. */
   inputId: string | null;
-  /** The input that connect is verifying; null once it settles. */
+  /** The input that connectInput is verifying; null once it settles. */
   pendingInputId: string | null;
   /** Name of inputId; empty when inputId is null. */
   deviceName: string;
   batteryPct: number | null;
   inputs: readonly StethoscopeInput[];
-  /** True while search() runs, also when status stays connected. */
+  /** True while searchInputs() runs, also when status stays connected. */
   isSearching: boolean;
   isBluetoothOff: boolean;
   /** Bluetooth devices that the last search saw and that are not audio inputs. */
@@ -71,12 +71,12 @@ export interface Stethoscope {
    * Refreshes state.inputs first, then scans for nearby devices for a few seconds. It connects
    * nothing and never rejects.
    */
-  search(): Promise<void>;
+  searchInputs(): Promise<void>;
   /**
    * Resolves to whether inputId became the live audio route; never rejects. It needs the
    * microphone permission but no earlier search.
    */
-  connect(inputId: string): Promise<boolean>;
+  connectInput(inputId: string): Promise<boolean>;
   /**
    * Delivers audio from the connected input, and never from another one. A new stream ends the
    * previous one as interrupted. Returns the function that stops the stream.

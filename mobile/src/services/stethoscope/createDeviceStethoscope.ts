@@ -19,7 +19,7 @@ class DeviceStethoscope implements Stethoscope {
     this.store.updateState({ isBluetoothOff });
     this.refreshInputs();
   });
-  /** Aborts the latest capture, whether it serves connect or startStream. */
+  /** Aborts the latest capture, whether it serves connectInput or startStream. */
   private controller = new AbortController();
   private latestVerification = Promise.resolve(false);
 
@@ -30,7 +30,7 @@ class DeviceStethoscope implements Stethoscope {
     audioRoute.addListener('onRouteChange', () => this.refreshInputs());
   }
 
-  async search(): Promise<void> {
+  async searchInputs(): Promise<void> {
     this.store.updateState({ isSearching: true });
     // iOS can refuse to configure the session during a call; the list then stays as it was.
     this.refreshInputs(await audioRoute.listInputs().catch(() => undefined));
@@ -42,7 +42,7 @@ class DeviceStethoscope implements Stethoscope {
     this.store.updateState({ isSearching: false, nearbyDeviceNames });
   }
 
-  async connect(inputId: string): Promise<boolean> {
+  async connectInput(inputId: string): Promise<boolean> {
     if (inputId === this.store.getConnectedInputId()) return true;
     if (inputId !== this.getState().pendingInputId) {
       this.latestVerification = this.verifyInput(inputId);
@@ -52,7 +52,7 @@ class DeviceStethoscope implements Stethoscope {
 
   startStream(listener: StreamListener): () => void {
     const inputId = this.store.getConnectedInputId();
-    // Without a connection there is nothing to replace, and a pending connect must continue.
+    // Without a connection there is nothing to replace, and a pending connectInput must continue.
     const controller = inputId === null ? new AbortController() : this.replaceController();
     let isStoppedByCaller = false;
     void this.runStream(inputId, controller.signal, listener).then((reason) => {

@@ -64,16 +64,16 @@ export class SyncEngine {
   };
 
   /** Syncs now, after each local write, on reconnection, and periodically in the foreground. */
-  start(): void {
+  startSyncing(): void {
     const { database, network } = this.options;
     this.unsubscribeCallbacks = [
       database.subscribe(({ origin, patientIds }) => {
         if (origin !== 'local' || patientIds.size === 0) return;
         void this.refreshQueueStatus();
-        void this.synchronize();
+        void this.syncRecords();
       }),
       network.subscribe((isConnected) => {
-        if (isConnected) void this.synchronize();
+        if (isConnected) void this.syncRecords();
         else this.updateStatus({ failure: 'offline' });
       }),
     ];
@@ -84,12 +84,12 @@ export class SyncEngine {
   setForeground(isForeground: boolean): void {
     clearInterval(this.pollTimer);
     if (!isForeground || this.abortController.signal.aborted) return;
-    this.pollTimer = setInterval(() => void this.synchronize(), POLL_INTERVAL_MS);
-    void this.synchronize();
+    this.pollTimer = setInterval(() => void this.syncRecords(), POLL_INTERVAL_MS);
+    void this.syncRecords();
   }
 
   /** Aborts requests and waits until the database is no longer in use. It cannot be restarted. */
-  async stop(): Promise<void> {
+  async stopSyncing(): Promise<void> {
     this.abortController.abort();
     clearInterval(this.pollTimer);
     this.unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
@@ -97,7 +97,7 @@ export class SyncEngine {
   }
 
   /** Resolves after a run that starts after this call. A failure appears in the status. */
-  synchronize(): Promise<void> {
+  syncRecords(): Promise<void> {
     this.queuedRun ??= this.runMutex.runExclusive(() => {
       this.queuedRun = null;
       return this.runSync();
@@ -107,8 +107,8 @@ export class SyncEngine {
 
   /** Throws UnsentChangesError unless the server then holds every change and recording. */
   async sendPendingChanges(): Promise<void> {
-    await this.synchronize();
-    const { unsentCount } = await this.options.database.connection.read(readQueueStatus);
+    await this.syncRecords();
+    const { unsentCount } = await this.options.database.connection.runQuery(readQueueStatus);
     if (unsentCount > 0) throw new UnsentChangesError(unsentCount);
   }
 
@@ -127,8 +127,8 @@ export class SyncEngine {
   }
 
   async retryRejectedChanges(): Promise<void> {
-    await this.options.database.connection.write(clearRejections);
-    await this.synchronize();
+    await this.options.database.connection.runTransaction(clearRejections);
+    await this.syncRecords();
   }
 
   discardRejectedChange(change: RejectedChange): Promise<void> {
@@ -174,7 +174,7 @@ export class SyncEngine {
     const { members, lostRevisions } = await fetchMemberList(http, { signal });
     await database.repositories.members.replaceMembers(members);
     for (const range of lostRevisions) {
-      await database.connection.write(
+      await database.connection.runTransaction(
         (transaction) => requeueLostRecords(transaction, range, userId),
         'sync',
       );
@@ -182,13 +182,13 @@ export class SyncEngine {
   }
 
   private async updateQueue(work: (transaction: Transaction) => Promise<unknown>): Promise<void> {
-    await this.options.database.connection.write(work);
+    await this.options.database.connection.runTransaction(work);
     await this.refreshQueueStatus();
   }
 
   private async refreshQueueStatus(): Promise<void> {
     try {
-      this.updateStatus(await this.options.database.connection.read(readQueueStatus));
+      this.updateStatus(await this.options.database.connection.runQuery(readQueueStatus));
     } catch (error) {
       await this.reportFailure(error);
     }

@@ -61,12 +61,12 @@ async function uploadFile(
 export async function uploadAudio(context: SyncContext): Promise<boolean> {
   const { connection } = context.database;
   let settledCount = 0;
-  for (const recordingId of await connection.read(listUploadableIds)) {
+  for (const recordingId of await connection.runQuery(listUploadableIds)) {
     const outcome = await uploadFile(context, recordingId);
     // The next pull brings the deletion.
     if (outcome === 'deleted') continue;
     const values = outcome === 'uploaded' ? { isUnsent: false } : { rejection: outcome };
-    await connection.write(({ orm }) =>
+    await connection.runTransaction(({ orm }) =>
       orm.update(audioFiles).set(values).where(eq(audioFiles.recordingId, recordingId)),
     );
     settledCount++;
@@ -99,7 +99,7 @@ export async function readOrDownloadAudio(
   if (await files.hasFile(path)) return files.readBytes(path);
 
   const bytes = await downloadFile(context, recordingId);
-  await connection.write(async ({ orm, createFile }) => {
+  await connection.runTransaction(async ({ orm, createFile }) => {
     const rows = await orm.select().from(audioFiles).where(eq(audioFiles.recordingId, recordingId));
     if (rows.length === 0) throw new RecordNotFoundError('recording', recordingId);
     await createFile(path, bytes);

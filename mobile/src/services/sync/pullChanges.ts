@@ -53,10 +53,15 @@ async function pullResource<TRecord>(
 
   async function savePage(page: PullResponse<TRecord>): Promise<void> {
     await onPageReceived(page);
-    await connection.write((transaction) => storePage(transaction, resource, page), 'sync');
+    await connection.runTransaction(
+      (transaction) => storePage(transaction, resource, page),
+      'sync',
+    );
   }
 
-  let page = await fetchPage(await connection.read((orm) => readCursor(orm, resource.table.name)));
+  let page = await fetchPage(
+    await connection.runQuery((orm) => readCursor(orm, resource.table.name)),
+  );
   while (page.hasMore) {
     // The next page downloads during the write. Both settle first, so that none outlives the run.
     const tasks = [fetchPage(page.cursor), savePage(page)] as const;
@@ -78,7 +83,7 @@ export async function pullChanges(context: SyncContext, onMorePages: () => void)
     // A visit can belong to a patient that was created after the patients were pulled.
     const visits = page.rows.flatMap(({ record }) => record ?? []);
     const { connection } = context.database;
-    const missingIds = await connection.read((orm) => findMissingPatientIds(orm, visits));
+    const missingIds = await connection.runQuery((orm) => findMissingPatientIds(orm, visits));
     if (missingIds.size > 0) await pullResource(context, patientResource, reportProgress);
   });
 }

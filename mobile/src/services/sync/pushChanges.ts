@@ -84,10 +84,12 @@ export async function pushChanges<TRecord>(
 ): Promise<void> {
   const { connection } = context.database;
   while (true) {
-    const changes = await connection.write((transaction) => prepareBatch(transaction, resource));
+    const changes = await connection.runTransaction((transaction) =>
+      prepareBatch(transaction, resource),
+    );
     if (changes.length === 0) return;
     const results = await sendBatch(context, resource, changes);
-    await connection.write(async (transaction) => {
+    await connection.runTransaction(async (transaction) => {
       for (const result of results) await applyPushResult(transaction, resource, result);
     }, 'sync');
   }

@@ -15,19 +15,22 @@ import { visitTable } from '../database/tables/visitTable';
 import type { Visit } from '@thrum/core/records';
 import type { RejectedChange } from './SyncStatus';
 
-type Subject = Pick<RejectedChange, 'type' | 'patientName' | 'visitDate' | 'isNew'>;
+type ChangeDescription = Pick<RejectedChange, 'type' | 'patientName' | 'visitDate' | 'isNew'>;
 
 const isRejectedAudio = and(eq(audioFiles.isUnsent, true), isNotNull(audioFiles.rejection));
 
 async function describeVisit(
   orm: Orm,
   visit: Visit | null,
-): Promise<Pick<Subject, 'patientName' | 'visitDate'>> {
+): Promise<Pick<ChangeDescription, 'patientName' | 'visitDate'>> {
   const patient = visit && (await readPatient(orm, visit.patientId));
   return { patientName: patient?.name ?? '', visitDate: visit?.date ?? null };
 }
 
-async function describeChange(orm: Orm, row: typeof pendingChanges.$inferSelect): Promise<Subject> {
+async function describeChange(
+  orm: Orm,
+  row: typeof pendingChanges.$inferSelect,
+): Promise<ChangeDescription> {
   if (row.tableName === 'patients') {
     const { record, baseRecord } = patientTable.pendingChangeSchema.parse(row.change);
     const patientName = (record ?? baseRecord)?.name ?? '';
@@ -45,8 +48,8 @@ export async function listRejectedChanges(orm: Orm): Promise<RejectedChange[]> {
     .from(pendingChanges)
     .where(isNotNull(pendingChanges.rejection));
   for (const row of changeRows) {
-    const subject = await describeChange(orm, row);
-    rejectedChanges.push({ ...subject, id: row.recordId, code: row.rejection?.code ?? '' });
+    const description = await describeChange(orm, row);
+    rejectedChanges.push({ ...description, id: row.recordId, code: row.rejection?.code ?? '' });
   }
   for (const row of await orm.select().from(audioFiles).where(isRejectedAudio)) {
     const visit = await describeVisit(orm, await requireVisit(orm, row.visitId));

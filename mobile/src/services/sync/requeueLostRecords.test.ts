@@ -49,7 +49,7 @@ describe('after the server restores a backup', () => {
   it('a phone resends a later patient with its visit and audio', async () => {
     const patient = await nurse.patients.createPatient(createPatientFixture());
     const recording = await saveTestRecording(nurse, patient.id);
-    await nurse.sync.synchronize();
+    await nurse.sync.syncRecords();
 
     await restoreBackup();
     await synchronizeInOrder(nurse, vet);
@@ -59,7 +59,7 @@ describe('after the server restores a backup', () => {
 
   it('an unsent edit does not delete a recording that the backup lacks', async () => {
     await saveTestRecording(nurse, patientId, visitId);
-    await nurse.sync.synchronize();
+    await nurse.sync.syncRecords();
     const expectedVisit = await setVisitNotes(nurse, visitId, 'Cough');
 
     await restoreBackup();
@@ -84,22 +84,22 @@ describe('after the server restores a backup', () => {
 
   it('a phone shows a patient whose deletion the server lost', async () => {
     await vet.patients.deletePatient(patientId);
-    await vet.sync.synchronize();
+    await vet.sync.syncRecords();
 
     await restoreBackup();
-    await vet.sync.synchronize();
+    await vet.sync.syncRecords();
 
     expect(await vet.visits.listVisits(patientId)).toHaveLength(1);
   });
 
   it('a phone resends only once', async () => {
     await setVisitNotes(nurse, visitId, 'Cough');
-    await nurse.sync.synchronize();
+    await nurse.sync.syncRecords();
     await restoreBackup();
-    await nurse.sync.synchronize();
+    await nurse.sync.syncRecords();
     const put = vi.spyOn(nurse.http, 'put');
 
-    await nurse.sync.synchronize();
+    await nurse.sync.syncRecords();
 
     expect(put).not.toHaveBeenCalled();
   });

@@ -37,18 +37,25 @@ export async function requeueLostRecords(
   userId: string,
 ): Promise<void> {
   const { orm, files } = transaction;
-  const isLost = (revision: Column): SQL => between(revision, lostRange.first, lostRange.last);
+  const matchLostRange = (revision: Column): SQL =>
+    between(revision, lostRange.first, lostRange.last);
 
-  for (const { record } of await orm.select().from(patients).where(isLost(patients.revision))) {
+  for (const { record } of await orm
+    .select()
+    .from(patients)
+    .where(matchLostRange(patients.revision))) {
     await queueAsNewRecord(transaction, patientTable, record);
   }
-  for (const { record } of await orm.select().from(visits).where(isLost(visits.revision))) {
+  for (const { record } of await orm.select().from(visits).where(matchLostRange(visits.revision))) {
     await queueAsNewRecord(transaction, visitTable, clearForeignSignatures(record, userId));
     for (const recording of record.recordings) {
       const hasAudio = await files.hasFile(getRecordingFilePath(recording.id));
       if (hasAudio) await markAudioUnsent(orm, [recording]);
     }
   }
-  const lostCursors = await orm.select().from(syncCursors).where(isLost(syncCursors.cursor));
+  const lostCursors = await orm
+    .select()
+    .from(syncCursors)
+    .where(matchLostRange(syncCursors.cursor));
   if (lostCursors.length > 0) await orm.delete(syncCursors);
 }

@@ -49,7 +49,7 @@ export const visitResource: SyncResource<Visit> = {
   listVisitIds: (_orm, ids) => Promise.resolve(ids),
 };
 
-/** A tombstone overrules every local edit. Unsent recordings and visit notes are set aside. */
+/** A tombstone overrides local edits. Unsent recordings and notes move to orphanedVisits. */
 export async function applyTombstones<TRecord>(
   transaction: Transaction,
   resource: SyncResource<TRecord>,

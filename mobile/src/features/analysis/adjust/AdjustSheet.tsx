@@ -29,8 +29,8 @@ import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { useUser } from '@/features/session/sessionContext';
-import { useSaveFeedback } from '@/features/visits/useSaveFeedback';
 import { useOverrideResultMutation } from '@/features/visits/visitsApi';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 const STAGE_OPTIONS = acvimStageSchema.options.map((value) => ({
   value,
@@ -53,7 +53,7 @@ export function AdjustSheet({
   onClose,
 }: AdjustSheetProps): ReactElement {
   const user = useUser();
-  const save = useSaveFeedback();
+  const awaitMutation = useMutationFeedback();
   const [overrideResult] = useOverrideResultMutation();
   const storedFindings = getDisplayedResult(analysis);
   const modelFindings = getModelFindings(analysis);
@@ -75,7 +75,8 @@ export function AdjustSheet({
 
   async function saveAdjustment(): Promise<void> {
     if (findings === null) return;
-    if (await save(overrideResult({ visitId, analysis, findings, vetId: user.id }))) onClose();
+    if (await awaitMutation(overrideResult({ visitId, analysis, findings, vetId: user.id })))
+      onClose();
   }
 
   return (

@@ -12,21 +12,21 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { useMembers } from '@/features/clinic/useMembers';
 import { useUser } from '@/features/session/sessionContext';
-import { useSaveFeedback } from '@/features/visits/useSaveFeedback';
 import { useRemoveOverrideMutation } from '@/features/visits/visitsApi';
 import { formatDate, formatTime } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 interface AdjustmentCardProps {
   visitId: string;
   analysis: Analysis;
 }
 
-/** Says who overrode a result, when, and what the model gave. A vet can remove the override. */
+/** Shows who overrode a result, when, and what the model gave. A vet can remove the override. */
 export function AdjustmentCard({ visitId, analysis }: AdjustmentCardProps): ReactElement {
   const user = useUser();
   const members = useMembers();
-  const save = useSaveFeedback();
+  const awaitMutation = useMutationFeedback();
   const [removeOverride] = useRemoveOverrideMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { overriddenBy, overriddenAt } = analysis;
@@ -68,7 +68,10 @@ export function AdjustmentCard({ visitId, analysis }: AdjustmentCardProps): Reac
             }
             confirmLabel="Remove"
             onConfirm={() =>
-              save(removeOverride({ visitId, analysisId: analysis.id }), 'Adjustment removed')
+              awaitMutation(
+                removeOverride({ visitId, analysisId: analysis.id }),
+                'Adjustment removed',
+              )
             }
             onCancel={() => setIsConfirming(false)}
           />

@@ -5,8 +5,8 @@ import { useUser } from '@/features/session/sessionContext';
 import { MarkReviewedButton } from '@/features/visits/MarkReviewedButton';
 import { ReviewSheet } from '@/features/visits/ReviewSheet';
 import { useMarkReviewed } from '@/features/visits/useMarkReviewed';
-import { useSaveFeedback } from '@/features/visits/useSaveFeedback';
 import { useConfirmRetakeMutation } from '@/features/visits/visitsApi';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { AdjustButton } from '../adjust/AdjustButton';
 import type { VisitRecording } from '../RecordingLoader';
 import { useAnalysisActions } from '../useAnalysisActions';
@@ -23,7 +23,7 @@ export function ResultFooter(visitRecording: VisitRecording): ReactElement {
   const { recording, analysis, inputs } = state;
   const user = useUser();
   const navigation = useResultNavigation(visitRecording);
-  const save = useSaveFeedback();
+  const awaitMutation = useMutationFeedback();
   const markReviewed = useMarkReviewed(visit);
   const { startAnalysis } = useAnalysisActions();
   const [confirmRetake] = useConfirmRetakeMutation();
@@ -44,7 +44,8 @@ export function ResultFooter(visitRecording: VisitRecording): ReactElement {
       label: 'Use this result',
       icon: 'swap-horizontal-outline',
       onPress: () =>
-        analysis && save(confirmRetake({ visitId, analysisId: analysis.id, vetId: user.id })),
+        analysis &&
+        awaitMutation(confirmRetake({ visitId, analysisId: analysis.id, vetId: user.id })),
     },
     createReport: {
       label: 'Create report',

@@ -5,7 +5,7 @@ import type { VisitRecording } from '../RecordingLoader';
 import { describeChangedInputs } from './describeChangedInputs';
 import { useResultNavigation } from './useResultNavigation';
 
-/** Says why the displayed analysis is not, or not alone, the current result. */
+/** Explains why the displayed analysis is not, or not alone, the current result. */
 export function ResultNotice(visitRecording: VisitRecording): ReactElement | null {
   const { patient, visit, state } = visitRecording;
   const { recording, analysis, inputs, siteResult } = state;

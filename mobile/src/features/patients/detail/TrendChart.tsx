@@ -56,7 +56,7 @@ export function TrendChart({
   );
   const labelWidth = Math.max(...labelLengths) * LABEL_CHARACTER_WIDTH + spacing.sm;
   const labelIndices = selectLabelIndices(points.length, plotWidth, labelWidth);
-  const spokenValues = points.map(({ valueLabel }) => valueLabel).join(', ');
+  const valueListLabel = points.map(({ valueLabel }) => valueLabel).join(', ');
 
   function renderPoint({
     x,
@@ -107,7 +107,7 @@ export function TrendChart({
         ))}
       </View>
       <LineChart
-        accessibilityLabel={`${seriesName} by visit, oldest first: ${spokenValues}`}
+        accessibilityLabel={`${seriesName} by visit, oldest first: ${valueListLabel}`}
         data={points}
         xKey="id"
         series={[{ yKey: 'value', color: colors[lineColor], strokeWidth: 2, area: true }]}

@@ -6,7 +6,7 @@ import {
 } from './trendLayout';
 
 describe('getPointOffset', () => {
-  it('centres a single point', () => {
+  it('centers a single point', () => {
     expect(getPointOffset(0, 1, 240)).toBe(120);
   });
 });

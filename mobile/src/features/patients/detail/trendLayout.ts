@@ -5,7 +5,7 @@ import { formatDayAndMonth, formatMonth } from '@/formatting/dates';
 const MIN_WEIGHT_SPAN_FRACTION = 0.15;
 const MAX_DAY_LABEL_SPAN_DAYS = 180;
 
-/** Visits are evenly spaced, so same-day visits stay distinct. A single visit is centred. */
+/** Visits are evenly spaced, so same-day visits stay distinct. A single visit is centered. */
 export function getPointOffset(index: number, pointCount: number, plotWidth: number): number {
   return pointCount === 1 ? plotWidth / 2 : (index * plotWidth) / (pointCount - 1);
 }

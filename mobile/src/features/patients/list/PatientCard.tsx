@@ -38,7 +38,7 @@ export const PatientCard = memo(function PatientCard({
   const ageAndOwner = joinDetails([formatPatientAge(patient), patient.ownerLabel]);
   const visitDate = lastVisitDate === null ? null : formatRelativeDate(lastVisitDate);
   const warnings = describeGradeWarnings(row);
-  const spokenDetails = [
+  const accessibilityLabelParts = [
     patient.name,
     patient.breed,
     ageAndOwner,
@@ -50,7 +50,7 @@ export const PatientCard = memo(function PatientCard({
 
   return (
     <Card
-      aria-label={spokenDetails.filter(Boolean).join(', ')}
+      aria-label={accessibilityLabelParts.filter(Boolean).join(', ')}
       onPress={() => onOpen(patient.id)}
       style={styles.card}
     >

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { formatDate } from '@/formatting/dates';
 import { formatCount } from '@/formatting/text';
-import { useSaveFeedback } from '../useSaveFeedback';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 import type { PatientVisit } from '../VisitLoader';
 import { useDeleteVisitMutation } from '../visitsApi';
 
@@ -17,11 +17,11 @@ export function DeleteVisitDialog({
   onDeleted,
   onCancel,
 }: DeleteVisitDialogProps): ReactElement {
-  const save = useSaveFeedback();
+  const awaitMutation = useMutationFeedback();
   const [deleteVisit] = useDeleteVisitMutation();
 
   async function confirmDeletion(): Promise<void> {
-    if (await save(deleteVisit(visit.id), 'Visit deleted')) onDeleted();
+    if (await awaitMutation(deleteVisit(visit.id), 'Visit deleted')) onDeleted();
   }
 
   return (

@@ -10,7 +10,7 @@ import { mergeNotes } from '@thrum/core/sync';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { useSaveFeedback } from '../useSaveFeedback';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { useUpdateVisitMutation, type VisitFields } from '../visitsApi';
 
 type VisitFormValues = Omit<VisitFields, 'weightKg'> & { weightKg: string };
@@ -31,7 +31,7 @@ function createVisitFormSchema(storedNotes: string): z.ZodType<VisitFields, Visi
 
 /** Saves only the fields that the user changed, so that edits synced meanwhile survive. */
 export function useVisitForm(visit: Visit): VisitFormState {
-  const save = useSaveFeedback();
+  const awaitMutation = useMutationFeedback();
   const [updateVisit] = useUpdateVisitMutation();
   const [{ weightKg, heartFailure, clinicianNotes }] = useState(visit);
   const form = useForm({
@@ -57,7 +57,7 @@ export function useVisitForm(visit: Visit): VisitFormState {
     submitForm: async (onSaved) => {
       await form.handleSubmit(async (fields) => {
         const changedFields = pickChangedFields(fields);
-        if (await save(updateVisit({ visitId: visit.id, changedFields }))) onSaved();
+        if (await awaitMutation(updateVisit({ visitId: visit.id, changedFields }))) onSaved();
       })();
     },
   };

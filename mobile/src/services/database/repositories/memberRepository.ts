@@ -13,10 +13,10 @@ async function listMembers(orm: Orm): Promise<ClinicMember[]> {
 
 export function createMemberRepository(connection: Connection): MemberRepository {
   return {
-    listMembers: () => connection.read(listMembers),
+    listMembers: () => connection.runQuery(listMembers),
 
     replaceMembers: (records) =>
-      connection.write(async ({ orm, change }) => {
+      connection.runTransaction(async ({ orm, change }) => {
         if (isSameValue(await listMembers(orm), records)) return;
         await orm.delete(members);
         for (const record of records) await orm.insert(members).values({ id: record.id, record });

@@ -187,7 +187,7 @@ describe('deletePatient', () => {
     await repository.deletePatient('patient-1');
 
     for (const table of [visits, audioFiles, reports]) {
-      expect(await database.connection.read((orm) => orm.select().from(table))).toEqual([]);
+      expect(await database.connection.runQuery((orm) => orm.select().from(table))).toEqual([]);
     }
     expect(await database.files.listFiles('audio')).toEqual([]);
     expect(await database.files.listFiles('reports')).toEqual([]);

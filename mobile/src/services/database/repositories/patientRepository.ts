@@ -46,26 +46,31 @@ export async function updatePatient(
 
 export function createPatientRepository(connection: Connection): PatientRepository {
   return {
-    listPatients: (query) => connection.read((orm) => listPatients(orm, query)),
+    listPatients: (query) => connection.runQuery((orm) => listPatients(orm, query)),
 
-    countPatients: (searchText = '') => connection.read((orm) => countPatients(orm, searchText)),
+    countPatients: (searchText = '') =>
+      connection.runQuery((orm) => countPatients(orm, searchText)),
 
     findByNameAndOwner: (fields) =>
-      connection.read(async (orm) => {
+      connection.runQuery(async (orm) => {
         const key = getNameAndOwnerKey(fields);
         const rows = await orm.select().from(patients).where(eq(patients.nameAndOwner, key));
         return rows.map(({ record }) => record);
       }),
 
-    getPatient: (patientId) => connection.read((orm) => readPatient(orm, patientId)),
+    getPatient: (patientId) => connection.runQuery((orm) => readPatient(orm, patientId)),
 
     createPatient: (fields) =>
-      connection.write((transaction) => createPatient(transaction, fields)),
+      connection.runTransaction((transaction) => createPatient(transaction, fields)),
 
     updatePatient: (patientId, changedFields) =>
-      connection.write((transaction) => updatePatient(transaction, patientId, changedFields)),
+      connection.runTransaction((transaction) =>
+        updatePatient(transaction, patientId, changedFields),
+      ),
 
     deletePatient: (patientId) =>
-      connection.write((transaction) => deleteLocalRecord(transaction, patientTable, patientId)),
+      connection.runTransaction((transaction) =>
+        deleteLocalRecord(transaction, patientTable, patientId),
+      ),
   };
 }

@@ -10,10 +10,10 @@ async function readPreferences(orm: Orm): Promise<Preferences> {
 
 export function createPreferenceRepository(connection: Connection): PreferenceRepository {
   return {
-    getPreferences: () => connection.read(readPreferences),
+    getPreferences: () => connection.runQuery(readPreferences),
 
     updatePreferences: (changedFields) =>
-      connection.write(async ({ orm, change }) => {
+      connection.runTransaction(async ({ orm, change }) => {
         for (const [name, value] of Object.entries(changedFields)) {
           await orm
             .insert(preferences)

@@ -24,21 +24,24 @@ async function saveReport(transaction: Transaction, report: Report): Promise<Rep
 export function createReportRepository(connection: Connection): ReportRepository {
   return {
     getReport: (reportId) =>
-      connection.read(async (orm) => {
+      connection.runQuery(async (orm) => {
         const rows = await orm.select().from(reports).where(eq(reports.id, reportId));
         return rows.at(0)?.record ?? null;
       }),
 
     listReports: (visitId) =>
-      connection.read(async (orm) => {
+      connection.runQuery(async (orm) => {
         const rows = await orm.select().from(reports).where(eq(reports.visitId, visitId));
         const records = rows.map(({ record }) => record);
         return records.sort(compareByCreation).reverse();
       }),
 
-    saveReport: (report) => connection.write((transaction) => saveReport(transaction, report)),
+    saveReport: (report) =>
+      connection.runTransaction((transaction) => saveReport(transaction, report)),
 
     deleteReport: (reportId) =>
-      connection.write((transaction) => deleteReportRows(transaction, eq(reports.id, reportId))),
+      connection.runTransaction((transaction) =>
+        deleteReportRows(transaction, eq(reports.id, reportId)),
+      ),
   };
 }

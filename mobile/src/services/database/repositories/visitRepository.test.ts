@@ -120,7 +120,9 @@ describe('updateVisit', () => {
     );
 
     expect(visit).toMatchObject({ ...REVIEW, analyses: [{ status: 'done' }, { status }] });
-    expect(await database.connection.read((orm) => orm.select().from(pendingChanges))).toEqual([]);
+    expect(await database.connection.runQuery((orm) => orm.select().from(pendingChanges))).toEqual(
+      [],
+    );
   });
 
   it('replaces a pending analysis with its outcome', async () => {

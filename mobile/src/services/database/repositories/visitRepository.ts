@@ -8,25 +8,31 @@ import { listFailedAnalyses, listVisits, readVisit } from './visitQueries';
 
 export function createVisitRepository(connection: Connection): VisitRepository {
   return {
-    getVisit: (visitId) => connection.read((orm) => readVisit(orm, visitId)),
+    getVisit: (visitId) => connection.runQuery((orm) => readVisit(orm, visitId)),
 
-    listVisits: (patientId) => connection.read((orm) => listVisits(orm, patientId)),
+    listVisits: (patientId) => connection.runQuery((orm) => listVisits(orm, patientId)),
 
     saveRecording: (newRecording) =>
-      connection.write((transaction) => saveRecording(transaction, newRecording)),
+      connection.runTransaction((transaction) => saveRecording(transaction, newRecording)),
 
     updateVisit: (visitId, edit) =>
-      connection.write((transaction) => updateVisit(transaction, visitId, edit)),
+      connection.runTransaction((transaction) => updateVisit(transaction, visitId, edit)),
 
     reviewVisit: (displayedVisit, reviewerId) =>
-      connection.write((transaction) => reviewVisit(transaction, displayedVisit, reviewerId)),
+      connection.runTransaction((transaction) =>
+        reviewVisit(transaction, displayedVisit, reviewerId),
+      ),
 
     deleteRecording: (visitId, recordingId) =>
-      connection.write((transaction) => deleteRecording(transaction, visitId, recordingId)),
+      connection.runTransaction((transaction) =>
+        deleteRecording(transaction, visitId, recordingId),
+      ),
 
     deleteVisit: (visitId) =>
-      connection.write((transaction) => deleteLocalRecord(transaction, visitTable, visitId)),
+      connection.runTransaction((transaction) =>
+        deleteLocalRecord(transaction, visitTable, visitId),
+      ),
 
-    listFailedAnalyses: () => connection.read(listFailedAnalyses),
+    listFailedAnalyses: () => connection.runQuery(listFailedAnalyses),
   };
 }

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 
-interface DiscardDialogProps {
+interface DiscardRecordingDialogProps {
   isOpen: boolean;
   hasAnalysis?: boolean;
   onConfirm: () => unknown;
   onCancel: () => void;
 }
 
-export function DiscardDialog({
+export function DiscardRecordingDialog({
   hasAnalysis = false,
   ...dialogProps
-}: DiscardDialogProps): ReactElement {
+}: DiscardRecordingDialogProps): ReactElement {
   return (
     <ConfirmDialog
       {...dialogProps}

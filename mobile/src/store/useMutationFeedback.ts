@@ -1,10 +1,13 @@
 import { useToast } from '@/components/hooks/useToast';
-import { describeSaveError } from '@/store/describeSaveError';
+import { describeSaveError } from './describeSaveError';
 
-type Save = (mutation: { unwrap(): Promise<unknown> }, successMessage?: string) => Promise<boolean>;
+type AwaitMutation = (
+  mutation: { unwrap(): Promise<unknown> },
+  successMessage?: string,
+) => Promise<boolean>;
 
 /** Returns a function that awaits a mutation, shows its outcome, and resolves true on success. */
-export function useSaveFeedback(): Save {
+export function useMutationFeedback(): AwaitMutation {
   const showToast = useToast();
   return async (mutation, successMessage) => {
     try {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { describeSaveError } from '@/store/describeSaveError';
 
-interface DiscardDialogProps {
+interface DiscardUnsentDataDialogProps {
   title: string;
   message: string;
   onDiscard: () => Promise<void>;
@@ -10,12 +10,12 @@ interface DiscardDialogProps {
   onClose: () => void;
 }
 
-export function DiscardDialog({
+export function DiscardUnsentDataDialog({
   title,
   message,
   onDiscard,
   onClose,
-}: DiscardDialogProps): ReactElement {
+}: DiscardUnsentDataDialogProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function confirmDiscard(): Promise<void> {
