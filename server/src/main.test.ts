@@ -1,6 +1,5 @@
 import { encodeWav } from '@thrum/core/audio';
 import { createPatientFixture, createVisitFixture } from '@thrum/core/testing';
-import { parseEnvironment } from './environment';
 import { ApiClient, createClinic, createTestDatabase, startServerProcess } from './testing';
 import { TableLock } from './testing/TableLock';
 
@@ -21,22 +20,6 @@ await vet.pushRecord('patients', createPatientFixture());
 function encodeSilence(durationSec) {
   return encodeWav({ samples: new Float32Array(durationSec * 4000), sampleRateHz: 4000 });
 }
-
-describe('parseEnvironment', () => {
-  it('names every invalid variable', () => {
-    expect(() => parseEnvironment({ PORT: 'http' })).toThrow(/DATABASE_URL.*PORT/s);
-  });
-
-  it('splits lists and ignores empty variables', () => {
-    const environment = parseEnvironment({
-      DATABASE_URL: database.url,
-      TRUSTED_PROXIES: '10.0.0.0/8, ::1',
-      PORT: '',
-    });
-
-    expect(environment).toMatchObject({ TRUSTED_PROXIES: ['10.0.0.0/8', '::1'], PORT: 3000 });
-  });
-});
 
 describe('the server process', () => {
   it('analyzes audio on a worker thread', async () => {

@@ -1,7 +1,8 @@
 export { AudioInputError } from './AudioInputError';
 export { computeSpectrogram, SPECTROGRAM_MAX_HZ, type Spectrogram } from './computeSpectrogram';
-export { extractWaveformPeaks, findTypicalExcerpt } from './extractWaveformPeaks';
+export { extractWaveformPeaks } from './extractWaveformPeaks';
 export { filterRecording, type AudioSettings } from './filterRecording';
+export { findTypicalExcerpt } from './findTypicalExcerpt';
 export { LiveProcessor } from './LiveProcessor';
 export { cancelNoise } from './noise/cancelNoise';
 export { renderPlaybackWav } from './renderPlaybackWav';
@@ -15,7 +16,8 @@ export {
   type PcmAudio,
 } from './samples';
 export type { SignalQuality } from './SignalQualityMeter';
+export { assertImportSize } from './wav/audioLimits';
 export { decodeWav } from './wav/decodeWav';
 export { encodeWav } from './wav/encodeWav';
 export { importWav } from './wav/importWav';
-export { assertImportSize, readWavHeader } from './wav/readWavHeader';
+export { readWavHeader } from './wav/readWavHeader';

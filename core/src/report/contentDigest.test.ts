@@ -1,6 +1,6 @@
 import { createVisitFixture } from '../testing';
+import { createContentFixture } from '../testing/contentFixture';
 import { getContentDigest } from './contentDigest';
-import { createContentFixture } from './contentFixture';
 
 const ORIGINAL_DIGEST = getContentDigest(createContentFixture());
 const EARLIER_DATE = '2026-01-01T12:00:00.000Z';

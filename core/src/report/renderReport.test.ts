@@ -5,7 +5,7 @@ import {
   createUngradedAnalysisFixture,
   createVisitFixture,
 } from '../testing';
-import { createContentFixture } from './contentFixture';
+import { createContentFixture } from '../testing/contentFixture';
 import { DRAFT_LABEL } from './layout/pageFrame';
 import { renderReport } from './renderReport';
 

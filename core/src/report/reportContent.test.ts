@@ -1,5 +1,5 @@
 import { createAnalysisInputsFixture, createVisitFixture } from '../testing';
-import { createContentFixture } from './contentFixture';
+import { createContentFixture } from '../testing/contentFixture';
 
 const REVIEW = { status: 'reviewed', reviewedBy: 'user-1', reviewedAt: '2027-01-08T12:00:00.000Z' };
 const OUT_OF_DATE_ANALYSIS = { inputs: createAnalysisInputsFixture({ weightKg: 30 }) };

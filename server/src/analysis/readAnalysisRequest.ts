@@ -1,6 +1,6 @@
 import { analysisInputsSchema } from '@thrum/core/records';
 import type { FastifyRequest } from 'fastify';
-import { formatFirstIssue } from '../http/errorHandler';
+import { formatFirstIssue } from '../http/formatFirstIssue';
 import { HttpError } from '../http/HttpError';
 import { readUpload, throwBodyError } from '../http/uploads';
 import { analysisFieldsSchema } from './analysisFields';

@@ -1,30 +1,18 @@
-import { ACCOUNT_DELETED_CODE, MEMBERSHIP_REVOKED_CODE, type Profile } from '@thrum/core/api';
+import type { Profile } from '@thrum/core/api';
 import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { clinics, memberships, sessions, users } from '../database/accountTables';
 import type { Database } from '../database/connection';
-import { HttpError } from '../http/HttpError';
 import { buildProfile } from '../me/profile';
 import { hashSecret } from './secrets';
+import {
+  createAccountDeletedError,
+  createMembershipRevokedError,
+  createSessionExpiredError,
+} from './unauthorizedErrors';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
-
-function createUnauthorizedError(code: string, message: string): HttpError {
-  return new HttpError(401, code, message, { 'www-authenticate': 'Bearer' });
-}
-
-export function createAccountDeletedError(): HttpError {
-  return createUnauthorizedError(ACCOUNT_DELETED_CODE, 'This account was deleted.');
-}
-
-function createSessionExpiredError(): HttpError {
-  return createUnauthorizedError('unauthorized', 'Sign in to continue.');
-}
-
-export function createMembershipRevokedError(): HttpError {
-  return createUnauthorizedError(MEMBERSHIP_REVOKED_CODE, 'You were removed from this clinic.');
-}
 
 export function getBearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

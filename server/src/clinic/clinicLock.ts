@@ -1,6 +1,9 @@
 import type { User } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
-import { createMembershipRevokedError, createAccountDeletedError } from '../auth/sessions';
+import {
+  createAccountDeletedError,
+  createMembershipRevokedError,
+} from '../auth/unauthorizedErrors';
 import { clinics } from '../database/accountTables';
 import { runTransaction, type Database, type Queryable } from '../database/connection';
 import { findProfile } from '../me/profile';

@@ -1,6 +1,5 @@
 import type { ErrorResponse } from '@thrum/core/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import type { ZodError } from 'zod';
 import { getRootCause } from './getRootCause';
 import { HttpError } from './HttpError';
 
@@ -50,10 +49,4 @@ export function handleError(
   }
   reply.code(statusCode).headers(headers);
   return { code, message };
-}
-
-/** Returns the first issue as "path: message". */
-export function formatFirstIssue(error: ZodError): string {
-  const [{ path, message }] = error.issues;
-  return path.length > 0 ? `${path.join('/')}: ${message}` : message;
 }

@@ -1,6 +1,6 @@
 import type { Profile, ProfileUpdate } from '@thrum/core/api';
 import { hashTypedCode } from '../auth/secrets';
-import { createAccountDeletedError } from '../auth/sessions';
+import { createAccountDeletedError } from '../auth/unauthorizedErrors';
 import { redeemInvite } from '../clinic/invites';
 import { clinics, memberships } from '../database/accountTables';
 import { runTransaction, type Database, type Queryable } from '../database/connection';

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PushResult, SyncChange } from '@thrum/core/api';
 import type { StoredRow } from '../database/recordTables';
-import { RejectedChangeError, type ParsedChange } from './parseChanges';
+import type { ParsedChange } from './parseChanges';
+import { RejectedChangeError } from './RejectedChangeError';
 
 /** Per row. The replay of an older change is stale, which the phone resolves by merging. */
 const MAX_ACCEPTED_CHANGE_COUNT = 200;

@@ -14,8 +14,9 @@ import { runClinicTransaction } from '../clinic/clinicLock';
 import type { Queryable } from '../database/connection';
 import { requireMember } from '../me/profile';
 import { parseChanges, type ParsedChange } from './parseChanges';
+import { pullPageJson } from './pullPageJson';
 import { registerPushBodyParser } from './registerPushBodyParser';
-import { assertLoadableSize, pullPageJson, type SyncTable } from './syncQueries';
+import { assertLoadableSize, type SyncTable } from './syncQueries';
 
 interface SyncResource<TInput, TRecord> {
   name: string;

@@ -1,21 +1,7 @@
 import type { SyncChange } from '@thrum/core/api';
 import type { ZodType } from 'zod';
-import { formatFirstIssue } from '../http/errorHandler';
-
-/** Rejects one change of a push. The other changes still apply. */
-export class RejectedChangeError extends Error {
-  constructor(
-    readonly code:
-      | 'invalid_record'
-      | 'vet_only'
-      | 'invalid_signature'
-      | 'unknown_patient'
-      | 'recording_conflict',
-    message: string,
-  ) {
-    super(message);
-  }
-}
+import { formatFirstIssue } from '../http/formatFirstIssue';
+import { RejectedChangeError } from './RejectedChangeError';
 
 export type ParsedChange<TInput> =
   SyncChange<TInput> | { id: string; rejection: RejectedChangeError };

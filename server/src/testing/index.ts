@@ -1,6 +1,7 @@
+export { ADMIN_DATABASE_URL, runQuery } from './adminDatabase';
 export { ApiClient, createAnalysisForm } from './ApiClient';
 export { AuthorizationFlow } from './AuthorizationFlow';
-export { ADMIN_DATABASE_URL, runQuery, createTestDatabase } from './createTestDatabase';
+export { createTestDatabase } from './createTestDatabase';
 export { startServerProcess } from './startServerProcess';
 export { startTestServer } from './startTestServer';
 export {

@@ -1,6 +1,6 @@
 import { canReviewVisits } from '@thrum/core/clinical';
 import type { User } from '@thrum/core/records';
-import { RejectedChangeError } from '../sync/parseChanges';
+import { RejectedChangeError } from '../sync/RejectedChangeError';
 
 export function assertIsVet(user: User, message: string): void {
   if (!canReviewVisits(user)) throw new RejectedChangeError('vet_only', message);

@@ -1,6 +1,6 @@
 import { clearReview } from '@thrum/core/clinical';
 import type { Analysis, User, Visit } from '@thrum/core/records';
-import { RejectedChangeError } from '../sync/parseChanges';
+import { RejectedChangeError } from '../sync/RejectedChangeError';
 import { resolveAnalyses } from './overrideRules';
 import { resolveReview } from './reviewRules';
 import type { VisitInput } from './visitInput';

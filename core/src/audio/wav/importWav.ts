@@ -10,7 +10,7 @@ import {
   rescaleInPlace,
   STORED_SAMPLE_RATE_HZ,
 } from '../samples';
-import { findLoudestChannel, readChannel } from './decodeWav';
+import { findLoudestChannel, readChannel } from './channels';
 import { readWavHeader, type WavHeader } from './readWavHeader';
 
 /** Audio converted between two onProgress calls. */

@@ -1,10 +1,5 @@
-import {
-  MAX_AUDIO_SEC,
-  MAX_IMPORT_BYTES,
-  MAX_SAMPLE_RATE_HZ,
-  MIN_SAMPLE_RATE_HZ,
-} from '../../records/limits';
 import { AudioInputError } from '../AudioInputError';
+import { assertAudioLimits, assertImportSize } from './audioLimits';
 import { assertWavSignature, readText } from './fileSignatures';
 import { getSampleReader, type SampleReader } from './sampleReaders';
 
@@ -16,7 +11,6 @@ const EXTENSIBLE_FORMAT_CHUNK_BYTES = 40;
 const MAX_CHANNEL_COUNT = 32;
 /** Bounds the scan of a file that consists of empty chunks. */
 const MAX_CHUNK_COUNT = 10_000;
-const BYTES_PER_MIB = 1024 * 1024;
 
 interface Chunk {
   offset: number;
@@ -40,19 +34,6 @@ export interface WavHeader extends WavFormat {
 
 function createCorruptFileError(cause: string): AudioInputError {
   return new AudioInputError('corrupt_file', `This WAV file is damaged: ${cause}.`);
-}
-
-/** Rounds up, so that a value past a limit never prints as the limit. */
-function roundUpToTenth(value: number): number {
-  return Math.ceil(value * 10) / 10;
-}
-
-export function assertImportSize(byteCount: number): void {
-  if (byteCount <= MAX_IMPORT_BYTES) return;
-  throw new AudioInputError(
-    'file_too_large',
-    `This file is ${roundUpToTenth(byteCount / BYTES_PER_MIB)} MB. The limit is ${MAX_IMPORT_BYTES / BYTES_PER_MIB} MB.`,
-  );
 }
 
 function createView(bytes: Uint8Array, { offset, byteCount }: Chunk): DataView {
@@ -110,22 +91,6 @@ function parseFormat(view: DataView, isLittleEndian: boolean): WavFormat {
     bytesPerSample,
     readSample,
   };
-}
-
-function assertAudioLimits({ sampleRateHz, frameCount, durationSec }: WavHeader): void {
-  if (sampleRateHz < MIN_SAMPLE_RATE_HZ || sampleRateHz > MAX_SAMPLE_RATE_HZ) {
-    throw new AudioInputError(
-      'sample_rate_out_of_range',
-      `This recording’s sample rate is ${sampleRateHz} Hz. It must be between ${MIN_SAMPLE_RATE_HZ} and ${MAX_SAMPLE_RATE_HZ} Hz.`,
-    );
-  }
-  if (frameCount === 0) throw new AudioInputError('empty_audio', 'This WAV file holds no audio.');
-  if (durationSec > MAX_AUDIO_SEC) {
-    throw new AudioInputError(
-      'audio_too_long',
-      `This recording is ${roundUpToTenth(durationSec)} seconds long. The limit is ${MAX_AUDIO_SEC} seconds.`,
-    );
-  }
 }
 
 /** Validates the format and every limit without copying audio. Throws only AudioInputError. */

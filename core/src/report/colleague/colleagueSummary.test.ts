@@ -1,4 +1,4 @@
-import { createContentFixture } from '../contentFixture';
+import { createContentFixture } from '../../testing/contentFixture';
 import { suggestColleagueSummary } from './colleagueSummary';
 
 describe('suggestColleagueSummary', () => {

@@ -1,5 +1,6 @@
 import type { VisitResult } from '../../clinical';
-import { hasUngradedThrill, type ReportContent } from '../reportContent';
+import { hasUngradedThrill } from '../contentSelectors';
+import type { ReportContent } from '../reportContent';
 
 function describeMurmur({ loudest, sites }: VisitResult): string {
   const { murmurTiming } = loudest.analysis;

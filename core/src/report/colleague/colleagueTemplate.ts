@@ -1,5 +1,6 @@
 import { VALIDATION_NOTE } from '../../clinical';
 import { html } from '../../html';
+import { formatInputNames, listGraphedSites } from '../contentSelectors';
 import type { ReportAudio } from '../graphs/audioExcerpt';
 import { createHalfTrendBlock, createTrendBlock } from '../graphs/trendBlocks';
 import {
@@ -17,12 +18,7 @@ import {
   renderBlocks,
 } from '../layout/elements';
 import { wrapText } from '../layout/wrapText';
-import {
-  formatInputNames,
-  listGraphedSites,
-  type ReportContent,
-  type TrendPoint,
-} from '../reportContent';
+import type { ReportContent, TrendPoint } from '../reportContent';
 import type { ReportOptions } from '../reportOptions';
 import { createPhonocardiograms } from './phonocardiograms';
 import { createResultBlock } from './resultBlock';

@@ -8,6 +8,7 @@ import {
 } from '../../clinical';
 import { html, type Html, type HtmlValue } from '../../html';
 import { MAX_LEVINE_GRADE } from '../../records';
+import { isCauseLowConfidence } from '../contentSelectors';
 import { CHIP_HEIGHT_PX, type Block } from '../layout/blocks';
 import {
   ADJUSTED_CHIP,
@@ -17,7 +18,7 @@ import {
   MISSING_VALUE,
   MITRAL_NOT_ASSESSED_CHIP,
 } from '../layout/elements';
-import { isCauseLowConfidence, type ReportContent } from '../reportContent';
+import type { ReportContent } from '../reportContent';
 
 const TILE_HEIGHT_PX = 58;
 const REASONS_GAP_PX = 5;

@@ -8,10 +8,11 @@ import {
 } from '../../clinical';
 import { html } from '../../html';
 import { SITES } from '../../records';
+import { listRecordedSites } from '../contentSelectors';
 import type { Block } from '../layout/blocks';
 import { MISSING_VALUE, renderLines } from '../layout/elements';
 import { wrapText } from '../layout/wrapText';
-import { listRecordedSites, type ReportContent } from '../reportContent';
+import type { ReportContent } from '../reportContent';
 
 const COLUMN_WIDTHS_PX = [110, 206, 134, 132, 58];
 const LABEL_HEIGHT_PX = 16;

@@ -1,4 +1,4 @@
-import { createContentFixture } from '../contentFixture';
+import { createContentFixture } from '../../testing/contentFixture';
 import { createSiteTrace } from './traceSource';
 
 describe('createSiteTrace', () => {

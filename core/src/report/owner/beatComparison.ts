@@ -8,7 +8,7 @@ import type { Block } from '../layout/blocks';
 import { renderSvg } from '../layout/elements';
 import { PALETTE } from '../layout/palette';
 import type { RecordedSite } from '../reportContent';
-import { getInlineName, insertName } from './ownerWording';
+import { getInlineName, insertName } from './patientName';
 
 const TRACE_SIZE = { width: 312, height: 88 };
 const LABEL_HEIGHT_PX = 22;

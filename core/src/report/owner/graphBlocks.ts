@@ -1,10 +1,11 @@
 import { html } from '../../html';
+import { listGraphedSites } from '../contentSelectors';
 import type { ReportAudio } from '../graphs/audioExcerpt';
 import { renderGrid, renderTrace } from '../graphs/traceShapes';
 import { createSiteTrace, getGraphDurationSec } from '../graphs/traceSource';
 import { CONTENT_WIDTH_PX, HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
 import { renderHeading, renderSvg } from '../layout/elements';
-import { listGraphedSites, type RecordedSite, type ReportContent } from '../reportContent';
+import type { RecordedSite, ReportContent } from '../reportContent';
 import { createBeatComparison } from './beatComparison';
 
 const BORDERS_PX = 2;

@@ -1,6 +1,7 @@
 import { getGradeWord, type VisitResult } from '../../clinical';
 import { html, type Html } from '../../html';
 import { MAX_LEVINE_GRADE } from '../../records';
+import { isCauseLowConfidence } from '../contentSelectors';
 import { CHIP_HEIGHT_PX, type Block } from '../layout/blocks';
 import {
   ADJUSTED_CHIP,
@@ -11,8 +12,9 @@ import {
   renderLines,
 } from '../layout/elements';
 import { countLines, wrapText } from '../layout/wrapText';
-import { isCauseLowConfidence, type ReportContent } from '../reportContent';
-import { getHeadline, insertName, isResultIncomplete, PLAIN_CAUSE_LABELS } from './ownerWording';
+import type { ReportContent } from '../reportContent';
+import { getHeadline, isResultIncomplete, PLAIN_CAUSE_LABELS } from './ownerWording';
+import { insertName } from './patientName';
 
 const HEADLINE_BOX = { widthPx: 545, fontSizePx: 28, isBold: true };
 const LEAD_BOX = { widthPx: 530, fontSizePx: 14.5 };

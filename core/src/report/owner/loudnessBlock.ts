@@ -3,7 +3,7 @@ import { html } from '../../html';
 import { HEADING_HEIGHT_PX, type Block } from '../layout/blocks';
 import { renderHeading } from '../layout/elements';
 import { GRADE_FILLS } from '../layout/palette';
-import { getInlineName } from './ownerWording';
+import { getInlineName } from './patientName';
 
 const SCALE_HEIGHT_PX = 60;
 

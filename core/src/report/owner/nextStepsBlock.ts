@@ -3,7 +3,8 @@ import type { Block } from '../layout/blocks';
 import { renderHeading } from '../layout/elements';
 import { MOON_ICON } from '../layout/icons';
 import type { ReportContent } from '../reportContent';
-import { getInlineName, getOwnerAdvice, insertName } from './ownerWording';
+import { getOwnerAdvice } from './ownerWording';
+import { getInlineName, insertName } from './patientName';
 
 const BLOCK_HEIGHT_PX = 162;
 

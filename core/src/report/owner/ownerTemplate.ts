@@ -1,11 +1,12 @@
+import { formatInputNames } from '../contentSelectors';
 import type { ReportAudio } from '../graphs/audioExcerpt';
 import { createTrendBlock } from '../graphs/trendBlocks';
 import type { FlowItem } from '../layout/blocks';
 import { createCaptionBlock } from '../layout/elements';
-import { formatInputNames, type ReportContent } from '../reportContent';
+import type { ReportContent } from '../reportContent';
 import type { ReportOptions } from '../reportOptions';
 import { createGraphBlocks } from './graphBlocks';
-import { createHeadlineBlock, canFitUnderHeadline } from './headlineBlock';
+import { canFitUnderHeadline, createHeadlineBlock } from './headlineBlock';
 import { createLoudnessBlock } from './loudnessBlock';
 import { createNextStepsBlock } from './nextStepsBlock';
 

@@ -1,5 +1,5 @@
 import { createRecordingFixture } from '../../testing';
-import { createContentFixture } from '../contentFixture';
+import { createContentFixture } from '../../testing/contentFixture';
 import { estimateWidthEm } from '../layout/wrapText';
 import { OWNER_ADVICE } from './ownerAdvice';
 import { getHeadline, getOwnerAdvice } from './ownerWording';

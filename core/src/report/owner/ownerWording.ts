@@ -1,11 +1,9 @@
 import { getGradeWord, isYoungDog, type VisitResult } from '../../clinical';
-import { html, type Html } from '../../html';
 import type { Etiology } from '../../records';
-import { estimateWidthEm } from '../layout/wrapText';
-import { hasUngradedThrill, type ReportContent } from '../reportContent';
+import { hasUngradedThrill } from '../contentSelectors';
+import type { ReportContent } from '../reportContent';
 import { OWNER_ADVICE, type OwnerAdvice } from './ownerAdvice';
 
-const MAX_INLINE_NAME_WIDTH_EM = 7.5;
 const MIN_MODERATE_GRADE = 3;
 const MIN_THRILL_GRADE = 5;
 /** A puppy's flow murmur is expected to have faded by this age. */
@@ -87,15 +85,4 @@ export function getHeadline(content: ReportContent): string {
   if (!result.murmurPresent) return 'No murmur heard for {name}';
   const loudness = result.grade >= MIN_THRILL_GRADE ? 'very loud' : getGradeWord(result.grade);
   return `{name} has a ${loudness.toLowerCase()} murmur`;
-}
-
-/** Returns name when it fits the report's one-line labels, and otherwise fallback. */
-export function getInlineName(name: string, fallback: string): string {
-  return estimateWidthEm(name) <= MAX_INLINE_NAME_WIDTH_EM ? name : fallback;
-}
-
-/** Replaces {name}, isolated so that a right-to-left name cannot reorder the sentence. */
-export function insertName(template: string, name: string): Html {
-  const [firstPart, ...otherParts] = template.split('{name}');
-  return html`${firstPart}${otherParts.map((part) => html`<bdi>${name}</bdi>${part}`)}`;
 }

@@ -1,12 +1,12 @@
 import type { Analysis, Patient, Recording, User, Visit } from '../records';
+import { getReportContent, type ReportContent } from '../report';
 import {
   createAnalysisFixture,
   createPatientFixture,
   createRecordingFixture,
   createUserFixture,
   createVisitFixture,
-} from '../testing';
-import { getReportContent, type ReportContent } from './reportContent';
+} from './recordFixtures';
 
 interface ContentOverrides {
   patient?: Partial<Patient>;
