@@ -3,7 +3,7 @@ import { toProbability, type Calibration } from './calibration';
 import type { HeartMeasurement } from './measurement';
 
 /** From this level S1 and S2 no longer stand out; a murmur that buries them measures near 0 dB. */
-const GRADE_4_LEVEL_DB = -1.5;
+const GRADE_4_LEVEL_DB = -1;
 const THRILL_GRADES = { palpable: 5, audible_off_chest: 6 };
 
 export interface Grading {

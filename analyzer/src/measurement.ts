@@ -1,17 +1,30 @@
-import { AudioInputError, decodeWav, getPeak, resample } from '@thrum/core/audio';
+import {
+  AudioInputError,
+  cancelNoise,
+  concatenateSamples,
+  decodeWav,
+  getPeak,
+  resampleAudio,
+} from '@thrum/core/audio';
 import { MIN_ANALYSIS_SEC, type Beat, type UnreadableReason } from '@thrum/core/records';
+import type { TimeSpan } from '@thrum/core/waveform';
 import type { InferenceSession } from 'onnxruntime-node';
 import { measureMurmurLevelDb } from './murmurLevel';
 import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type MurmurLogits } from './network';
 import { findUnreadableReason } from './readability';
-import { decodeRhythm, getHeartRateBpm } from './rhythm';
+import { decodeRhythm, getHeartRateBpm, sumDurationsSec } from './rhythm';
+
+/** Noise reduction turns steady noise into bursts, some runs of which pass for beats. */
+const MIN_DENOISED_CLEAN_FRACTION = 0.8;
 
 export interface HeartMeasurement {
   status: 'done';
   beats: Beat[];
+  intervals: TimeSpan[];
   heartRateBpm: number;
   logits: MurmurLogits;
   murmurLevelDb: number;
+  isDenoised: boolean;
 }
 
 /** What the audio alone says, before calibration and the exam findings. */
@@ -29,10 +42,10 @@ export function decodeSamples(wavBytes: Uint8Array): Float32Array {
       `This recording is ${displayedSec} seconds long. Record at least ${MIN_ANALYSIS_SEC} seconds.`,
     );
   }
-  return resample(samples, sampleRateHz, NETWORK_SAMPLE_RATE_HZ);
+  return resampleAudio(samples, sampleRateHz, NETWORK_SAMPLE_RATE_HZ);
 }
 
-export async function measureSamples(
+async function measureOnce(
   networks: InferenceSession[],
   samples: Float32Array,
 ): Promise<Measurement> {
@@ -53,8 +66,34 @@ export async function measureSamples(
   return {
     status: 'done',
     beats: rhythm.beats,
-    heartRateBpm: Math.round(getHeartRateBpm(rhythm.intervalsSec)),
+    intervals: rhythm.intervals,
+    heartRateBpm: Math.round(getHeartRateBpm(rhythm.intervals)),
     logits,
     murmurLevelDb: measureMurmurLevelDb(framePowers, rhythm.beats),
+    isDenoised: false,
   };
+}
+
+/** Runs the first second through twice, so that the canceller has adapted when the audio starts. */
+function denoiseSamples(samples: Float32Array): Float32Array {
+  const leadIn = samples.subarray(0, NETWORK_SAMPLE_RATE_HZ);
+  const output = cancelNoise(concatenateSamples([leadIn, samples]), NETWORK_SAMPLE_RATE_HZ);
+  return output.subarray(leadIn.length);
+}
+
+/** With noiseCancel, unreadable samples get a second, stricter attempt after noise reduction. */
+export async function measureSamples(
+  networks: InferenceSession[],
+  samples: Float32Array,
+  { noiseCancel }: { noiseCancel: boolean },
+): Promise<Measurement> {
+  const measurement = await measureOnce(networks, samples);
+  if (measurement.status === 'done' || !noiseCancel) {
+    return measurement;
+  }
+  const denoised = await measureOnce(networks, denoiseSamples(samples));
+  const minCleanSec = (MIN_DENOISED_CLEAN_FRACTION * samples.length) / NETWORK_SAMPLE_RATE_HZ;
+  return denoised.status === 'done' && sumDurationsSec(denoised.intervals) >= minCleanSec
+    ? { ...denoised, isDenoised: true }
+    : measurement;
 }

@@ -6,7 +6,7 @@ import type { Calibration } from './calibration';
 /** Stored with every analysis. Change it whenever the model files change. */
 export const MODEL_VERSION = 'm1';
 export const MODEL_CALIBRATION: Calibration = calibration;
-export const FOLDS = [0];
+export const FOLDS = [0, 1, 2, 3, 4];
 
 export function getModelFilePath(fileName: string): string {
   return fileURLToPath(new URL(`../model/${fileName}`, import.meta.url));
@@ -14,10 +14,10 @@ export function getModelFilePath(fileName: string): string {
 
 /**
  * Element k was trained without fold k. Inference is single-threaded, because the server runs one
- * analyzer per worker.
+ * analyzer per worker. An arena would keep the memory of each network's longest input.
  */
 export function loadNetworks(): Promise<InferenceSession[]> {
-  const options = { intraOpNumThreads: 1, interOpNumThreads: 1 };
+  const options = { intraOpNumThreads: 1, interOpNumThreads: 1, enableCpuMemArena: false };
   return Promise.all(
     FOLDS.map((fold) => InferenceSession.create(getModelFilePath(`fold-${fold}.onnx`), options)),
   );

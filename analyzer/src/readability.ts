@@ -1,6 +1,5 @@
 import type { UnreadableReason } from '@thrum/core/records';
-import { sum } from 'simple-statistics';
-import { getHeartRateBpm, type Rhythm } from './rhythm';
+import { getHeartRateBpm, sumDurationsSec, type Rhythm } from './rhythm';
 
 const MIN_HEARTBEAT_SEC = 4;
 /** Keeps chance resemblances in a long stretch of noise from adding up to a heartbeat. */
@@ -13,22 +12,22 @@ const MAX_HEART_RATE_BPM = 273;
 
 /** Returns null when rhythm supports a grade. Irregularity is normal in dogs and is no reason. */
 export function findUnreadableReason(
-  { intervalsSec, heartbeatSec }: Rhythm,
+  { intervals, heartbeatSec }: Rhythm,
   durationSec: number,
 ): UnreadableReason | null {
-  if (intervalsSec.length === 0) {
+  if (intervals.length === 0) {
     return 'no_heartbeat';
   }
-  if (heartbeatSec < MIN_HEARTBEAT_SEC || intervalsSec.length < MIN_INTERVAL_COUNT) {
+  if (heartbeatSec < MIN_HEARTBEAT_SEC || intervals.length < MIN_INTERVAL_COUNT) {
     return 'too_few_beats';
   }
   if (
     heartbeatSec < MIN_HEARTBEAT_FRACTION * durationSec ||
-    sum(intervalsSec) < MIN_CLEAN_FRACTION * heartbeatSec
+    sumDurationsSec(intervals) < MIN_CLEAN_FRACTION * heartbeatSec
   ) {
     return 'too_noisy';
   }
-  const heartRateBpm = getHeartRateBpm(intervalsSec);
+  const heartRateBpm = getHeartRateBpm(intervals);
   if (heartRateBpm < MIN_HEART_RATE_BPM || heartRateBpm > MAX_HEART_RATE_BPM) {
     return 'heart_rate_out_of_range';
   }

@@ -5,16 +5,14 @@ import { gradeMurmur } from './grading';
 import type { Measurement } from './measurement';
 import { MODEL_CALIBRATION, MODEL_VERSION } from './model';
 
+/** Always gives low confidence: calibration covers only unprocessed audio. */
+const DENOISED_CONFIDENCE_FACTOR = 0.59;
+
 function roundProbability(probability: number): number {
   return Number(probability.toFixed(5));
 }
 
-/** confidenceFactor, from 0 to 1, scales the calibrated confidence. */
-export function createResponse(
-  measurement: Measurement,
-  inputs: AnalysisInputs,
-  confidenceFactor = 1,
-): AnalysisResponse {
+export function createResponse(measurement: Measurement, inputs: AnalysisInputs): AnalysisResponse {
   if (measurement.status === 'unreadable') {
     return measurement;
   }
@@ -24,6 +22,7 @@ export function createResponse(
   }
   const { etiology, etiologyReason } = estimateEtiology(grading, inputs);
   const { acvimStage, stageReason } = estimateStage(grading.grade, etiology, inputs);
+  const confidenceFactor = measurement.isDenoised ? DENOISED_CONFIDENCE_FACTOR : 1;
   return {
     status: 'done',
     murmurPresent: grading.grade > 0,

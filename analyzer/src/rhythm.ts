@@ -1,4 +1,5 @@
 import type { Beat } from '@thrum/core/records';
+import type { TimeSpan } from '@thrum/core/waveform';
 import { sum } from 'simple-statistics';
 import { FRAME_DURATION_MS, State, STATE_COUNT } from './network';
 import { decodeSegments, type Segment } from './segmentation';
@@ -9,8 +10,8 @@ const MIN_BEAT_PROBABILITY = 0.5;
 export interface Rhythm {
   /** Clean beats only. */
   beats: Beat[];
-  /** S1-to-S1 times between clean beats that follow each other with no interruption. */
-  intervalsSec: number[];
+  /** From S1 to S1, between clean beats that follow each other with no interruption. */
+  intervals: TimeSpan[];
   /** Time in which the heart cycle could be followed, cleanly or not. */
   heartbeatSec: number;
 }
@@ -38,7 +39,7 @@ export function decodeRhythm(stateProbabilities: Float32Array): Rhythm {
     isCleanBeat(segments.slice(index, index + 3), stateProbabilities),
   );
   const beats: Beat[] = [];
-  const intervalsSec: number[] = [];
+  const intervals: TimeSpan[] = [];
 
   for (let index = 0; index < segments.length; index++) {
     if (!startsCleanBeat[index]) {
@@ -52,17 +53,21 @@ export function decodeRhythm(stateProbabilities: Float32Array): Rhythm {
       s2EndSec: toSeconds(s2.endFrame),
     });
     if (startsCleanBeat[index + 4] && diastole.state === State.diastole) {
-      intervalsSec.push(toSeconds(diastole.endFrame - s1.startFrame));
+      intervals.push({ startSec: toSeconds(s1.startFrame), endSec: toSeconds(diastole.endFrame) });
     }
   }
 
   const heartbeatFrameCounts = segments
     .filter(({ state }) => state !== State.noHeartbeat)
     .map(({ startFrame, endFrame }) => endFrame - startFrame);
-  return { beats, intervalsSec, heartbeatSec: toSeconds(sum(heartbeatFrameCounts)) };
+  return { beats, intervals, heartbeatSec: toSeconds(sum(heartbeatFrameCounts)) };
+}
+
+export function sumDurationsSec(intervals: TimeSpan[]): number {
+  return sum(intervals.map(({ startSec, endSec }) => endSec - startSec));
 }
 
 /** Returns beats over time, which unlike a typical interval is right in sinus arrhythmia. */
-export function getHeartRateBpm(intervalsSec: number[]): number {
-  return (60 * intervalsSec.length) / sum(intervalsSec);
+export function getHeartRateBpm(intervals: TimeSpan[]): number {
+  return (60 * intervals.length) / sumDurationsSec(intervals);
 }

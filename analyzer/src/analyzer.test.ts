@@ -1,0 +1,209 @@
+import { analysisResponseSchema } from '@thrum/core/api';
+import { encodeWav, getPeak } from '@thrum/core/audio';
+import { analysisInputsSchema } from '@thrum/core/records';
+import { createSeededRandom } from '@thrum/core/testing';
+import { createTone } from '../../core/src/testing/signals';
+import { listHeartbeatBeats, synthesizeHeartbeat } from '../../dev/src/heartbeat';
+import { createBandNoise } from '../../dev/src/heartbeat/bandNoise';
+import { loadAnalyzer } from './analyzer';
+
+const SAMPLE_RATE_HZ = 4000;
+const DURATION_SEC = 10;
+
+const analyzer = await loadAnalyzer();
+
+function createSamples(preset, options = {}) {
+  return synthesizeHeartbeat({ preset, durationSec: DURATION_SEC, ...options }).samples;
+}
+
+function analyzeSamples(samples, { sampleRateHz = SAMPLE_RATE_HZ, ...inputs } = {}) {
+  return analyzer.analyzeAudio(
+    encodeWav({ samples, sampleRateHz }),
+    analysisInputsSchema.parse({ site: 'mitral', ...inputs }),
+  );
+}
+
+/** Adds 100–300 Hz noise whose peak amplitude is getAmplitude(timeSec). S1 peaks at 0.065. */
+function addNoise(samples, getAmplitude) {
+  const getNoise = createBandNoise(createSeededRandom(7), 100, 300);
+  return samples.map((sample, index) => sample + getNoise() * getAmplitude(index / SAMPLE_RATE_HZ));
+}
+
+/** Adds a murmur of getAmplitude(timeSec, beat) to the normal preset, for the nearest beat. */
+function createMurmur(getAmplitude) {
+  const beats = listHeartbeatBeats({ preset: 'normal', durationSec: DURATION_SEC + 1 });
+  return addNoise(createSamples('normal'), (timeSec) =>
+    getAmplitude(
+      timeSec,
+      beats.find((beat) => timeSec < beat.s2StartSec + 0.28),
+    ),
+  );
+}
+
+describe('grades', () => {
+  it.each([
+    ['normal', [0]],
+    ['soft', [1, 2]],
+    ['moderate', [3]],
+    ['loud', [4]],
+  ])('grades the %s preset as one of %j', async (preset, expectedGrades) => {
+    const response = analysisResponseSchema.parse(await analyzeSamples(createSamples(preset)));
+
+    expect(expectedGrades).toContain(response.levineGrade);
+  });
+
+  it('never lowers the grade as a murmur rises until it buries S1 and S2', async () => {
+    const grades = [];
+    for (const amplitude of [0, 0.004, 0.008, 0.016, 0.03, 0.06, 0.2, 0.6]) {
+      const samples = createMurmur((timeSec, beat) =>
+        timeSec > beat.s1StartSec + 0.02 && timeSec < beat.s2EndSec ? amplitude : 0,
+      );
+      grades.push((await analyzeSamples(samples)).levineGrade);
+    }
+
+    expect(grades.join()).toMatch(/^(0,)+(1,)*(2,)*(3,)*(4,)+4$/);
+  });
+
+  it('detects a continuous murmur that peaks at S2', async () => {
+    const samples = createMurmur(
+      (timeSec, beat) => 0.05 * (1 - 2.6 * Math.abs(timeSec - beat.s2StartSec)),
+    );
+
+    expect(await analyzeSamples(samples)).toMatchObject({ murmurTiming: 'continuous' });
+  });
+
+  it('does not call panting a murmur', async () => {
+    const samples = addNoise(
+      createSamples('normal'),
+      (timeSec) => 0.015 * Math.sin(Math.PI * 5.8 * timeSec) ** 2,
+    );
+
+    expect(await analyzeSamples(samples)).toMatchObject({ levineGrade: 0 });
+  });
+
+  it('leaves a stretch of loud noise out of the grade and the rate', async () => {
+    const samples = addNoise(createSamples('normal'), (timeSec) =>
+      timeSec > 4 && timeSec < 6.5 ? 0.6 : 0,
+    );
+
+    expect(await analyzeSamples(samples)).toMatchObject({
+      levineGrade: 0,
+      heartRateBpm: expect.closeTo(110, -1),
+    });
+  });
+});
+
+describe.each(['normal', 'soft', 'loud'])('the grade of the %s preset', (preset) => {
+  const samples = createSamples(preset);
+  let expected;
+  beforeAll(async () => {
+    expected = { levineGrade: (await analyzeSamples(samples)).levineGrade };
+  });
+
+  it.each([0.02, 1])('is the same at a peak of %d', async (peak) => {
+    const gain = peak / getPeak(samples);
+
+    expect(await analyzeSamples(samples.map((sample) => sample * gain))).toMatchObject(expected);
+  });
+
+  it('is the same with a DC offset', async () => {
+    expect(await analyzeSamples(samples.map((sample) => sample + 0.4))).toMatchObject(expected);
+  });
+
+  it.each([2000, 44_100, 96_000])('is the same at %i Hz', async (sampleRateHz) => {
+    const resampled = createSamples(preset, { sampleRateHz });
+
+    expect(await analyzeSamples(resampled, { sampleRateHz })).toMatchObject(expected);
+  });
+});
+
+describe('beats', () => {
+  it.each([42, 70, 160, 220, 255])('measures %i bpm within 5 percent', async (heartRateBpm) => {
+    const response = await analyzeSamples(createSamples('normal', { heartRateBpm }));
+
+    expect(Math.abs(response.heartRateBpm / heartRateBpm - 1)).toBeLessThan(0.05);
+  });
+
+  it('locates every S1 and S2 within 50 ms', async () => {
+    const expectedBeats = listHeartbeatBeats({ preset: 'soft', durationSec: DURATION_SEC });
+
+    const { beats } = await analyzeSamples(createSamples('soft'));
+
+    expect(beats.slice(0, expectedBeats.length)).toMatchObject(
+      expectedBeats.map(({ s1StartSec, s2StartSec }) => ({
+        s1StartSec: expect.closeTo(s1StartSec, 1),
+        s2StartSec: expect.closeTo(s2StartSec, 1),
+      })),
+    );
+  });
+});
+
+describe('unreadable audio', () => {
+  const silence = createSamples('silence');
+
+  it.each([
+    ['silence', silence],
+    ['noise', createSamples('noise')],
+    ['mains hum', createTone(50, { durationSec: DURATION_SEC })],
+    ['panting', addNoise(silence, (timeSec) => 0.2 * Math.sin(Math.PI * 5.5 * timeSec) ** 2)],
+    [
+      '3 s of beats and 12 s of zeros',
+      createSamples('loud', { durationSec: 15 }).fill(0, 3 * SAMPLE_RATE_HZ),
+    ],
+  ])('reports %s as unreadable, also after noise reduction', async (_, samples) => {
+    const response = await analyzeSamples(samples, { noiseCancel: true });
+
+    expect(response.status).toBe('unreadable');
+  });
+});
+
+describe('the second attempt after noise reduction', () => {
+  const harmonics = [50, 100, 150, 200].map((frequencyHz) =>
+    createTone(frequencyHz, { durationSec: DURATION_SEC, amplitude: 0.2 }),
+  );
+  const samplesWithHum = createSamples('loud').map((sample, index) =>
+    harmonics.reduce((total, harmonic) => total + harmonic[index], sample),
+  );
+
+  it('is not made without noiseCancel', async () => {
+    expect(await analyzeSamples(samplesWithHum)).toMatchObject({ status: 'unreadable' });
+  });
+
+  it('grades a murmur under loud hum, with low confidence', async () => {
+    const response = await analyzeSamples(samplesWithHum, { noiseCancel: true });
+
+    expect(response).toMatchObject({ murmurPresent: true, heartRateBpm: expect.closeTo(110, -1) });
+    expect(response.confidence).toBeLessThan(0.6);
+  });
+
+  it('does not change the result of a readable recording', async () => {
+    const samples = createSamples('soft');
+
+    expect(await analyzeSamples(samples, { noiseCancel: true })).toEqual(
+      await analyzeSamples(samples),
+    );
+  });
+
+  it.each([2, 3, 4, 5, 6, 7])('finds no beats in steady noise with seed %i', async (seed) => {
+    const response = await analyzeSamples(createSamples('noise', { seed }), { noiseCancel: true });
+
+    expect(response.status).toBe('unreadable');
+  });
+});
+
+describe('limits', () => {
+  it.each([5, 120])('analyzes %i s', async (durationSec) => {
+    const response = await analyzeSamples(createSamples('loud', { durationSec }));
+
+    expect(analysisResponseSchema.parse(response)).toMatchObject({ levineGrade: 4 });
+  });
+
+  it('rejects audio under 5 s, naming its duration', async () => {
+    await expect(
+      analyzeSamples(createSamples('loud', { durationSec: 4.99 })),
+    ).rejects.toMatchObject({
+      name: 'AudioInputError',
+      message: expect.stringContaining('4.9 seconds'),
+    });
+  });
+});

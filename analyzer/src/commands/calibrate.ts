@@ -1,0 +1,16 @@
+import { writeFile } from 'node:fs/promises';
+import { fitCalibration } from '../evaluation/fitCalibration';
+import { listCircorRecordings } from '../evaluation/publicData';
+import { measureOutOfFold } from '../evaluation/scoring';
+import { getModelFilePath, loadNetworks } from '../model';
+import { parsePathArgument, runCommand } from './commandLine';
+
+await runCommand(async () => {
+  const dataDirectory = parsePathArgument('Usage: npm run calibrate -- DATA_DIRECTORY');
+  const recordings = await measureOutOfFold(
+    listCircorRecordings(dataDirectory),
+    await loadNetworks(),
+  );
+  const calibrationJson = JSON.stringify(fitCalibration(recordings), null, 2);
+  await writeFile(getModelFilePath('calibration.json'), `${calibrationJson}\n`);
+});

@@ -1,0 +1,58 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { encodeWav } from '@thrum/core/audio';
+import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
+
+const directory = mkdtempSync(join(tmpdir(), 'thrum-analyzer-'));
+
+/** Runs a command as npm does when it is called from directory. */
+function runScript(name, ...commandArguments) {
+  const scriptPath = join(import.meta.dirname, `${name}.ts`);
+  return spawnSync(process.execPath, ['--import', 'tsx', scriptPath, ...commandArguments], {
+    encoding: 'utf8',
+    env: { ...process.env, INIT_CWD: directory },
+  });
+}
+
+beforeAll(() => {
+  for (const preset of ['normal', 'loud']) {
+    const wavBytes = encodeWav(synthesizeHeartbeat({ preset, durationSec: 8 }));
+    writeFileSync(join(directory, `${preset}.wav`), wavBytes);
+  }
+  writeFileSync(join(directory, 'grades.csv'), 'normal.wav,mitral,0\nloud.wav,mitral,5\n');
+});
+
+afterAll(() => rmSync(directory, { recursive: true }));
+
+describe('npm run analyze', () => {
+  it('prints one JSON line per file and continues after a bad file', () => {
+    const { stdout } = runScript(
+      'analyze',
+      '--json',
+      '--site',
+      'tricuspid',
+      'grades.csv',
+      'loud.wav',
+    );
+
+    expect(stdout.trim().split('\n').map(JSON.parse)).toMatchObject([
+      { filePath: 'grades.csv', status: 'error', message: expect.stringContaining('WAV') },
+      { filePath: 'loud.wav', status: 'done', etiology: 'tricuspid_regurgitation' },
+    ]);
+  });
+
+  it('rejects an unknown site, naming it', () => {
+    expect(runScript('analyze', '--site', 'apex', 'loud.wav')).toMatchObject({
+      status: 2,
+      stderr: expect.stringContaining('received apex'),
+    });
+  });
+});
+
+describe('npm run evaluate', () => {
+  it('scores the recordings that a CSV lists', () => {
+    expect(runScript('evaluate', 'grades.csv').stdout).toMatch(/Grade within one step +\| 1\.000/);
+  });
+});

@@ -1,0 +1,58 @@
+import { getRecordingFigures, getSubjectFigures } from './figures';
+
+/** calledGrade is null for an unreadable recording. */
+function createScoredRecording(subjectId, grade, calledGrade) {
+  const result = {
+    grade: calledGrade,
+    logits: { atLeastGrade1: 0 },
+    confidence: 0.9,
+    heartRateBpm: 104,
+  };
+  return {
+    subjectId,
+    grade,
+    subjectGrade: grade,
+    hasMurmur: grade > 0,
+    heartRateBpm: 100,
+    result: calledGrade === null ? null : result,
+  };
+}
+
+describe('getRecordingFigures', () => {
+  const recordings = [createScoredRecording('a', 3, 3), createScoredRecording('b', 3, null)];
+
+  it('counts an unreadable murmur as missed', () => {
+    expect(getRecordingFigures(recordings).Sensitivity.value).toBe(0.5);
+  });
+
+  it('counts an unreadable recording as a wrong heart rate', () => {
+    expect(getRecordingFigures(recordings)['Heart rate within 5%, whole recording'].value).toBe(
+      0.5,
+    );
+  });
+
+  it('leaves out a recording with no murmur label', () => {
+    const unlabelled = { ...createScoredRecording('c', null, null), hasMurmur: null };
+
+    expect(getRecordingFigures([...recordings, unlabelled])['Called unreadable'].count).toBe(2);
+  });
+});
+
+describe('getSubjectFigures', () => {
+  it('takes the highest grade among the recordings of a subject', () => {
+    const recordings = [createScoredRecording('a', 0, 0), createScoredRecording('a', 0, 1)];
+
+    expect(getSubjectFigures(recordings).Specificity).toMatchObject({ value: 0, count: 1 });
+  });
+
+  it('weights absent, soft and loud equally in the mean recall', () => {
+    const figures = getSubjectFigures([
+      createScoredRecording('a', 0, 0),
+      createScoredRecording('b', 0, 0),
+      createScoredRecording('c', 1, 2),
+      createScoredRecording('d', 4, 2),
+    ]);
+
+    expect(figures['Mean recall of absent, soft and loud'].value).toBeCloseTo(2 / 3);
+  });
+});

@@ -1,0 +1,37 @@
+import { createSeededRandom } from '@thrum/core/testing';
+import { toProbability } from '../calibration';
+import { fitCalibration } from './fitCalibration';
+
+const TRUE_SCALING = { slope: 2, intercept: -1 };
+
+const getRandom = createSeededRandom(1);
+const recordings = Array.from({ length: 4000 }, () => {
+  const logit = 6 * getRandom() - 3;
+  const hasMurmur = getRandom() < toProbability(logit, TRUE_SCALING);
+  const grade = hasMurmur ? 1 + Math.floor(3 * getRandom()) : 0;
+  const loudness = grade + 2 * getRandom() - 1;
+  const logits = { atLeastGrade1: logit, atLeastGrade2: loudness, atLeastGrade3: loudness };
+  return { hasMurmur, grade, measurement: { status: 'done', logits } };
+});
+
+describe('fitCalibration', () => {
+  const { murmurScaling, thresholds } = fitCalibration(recordings);
+
+  it('recovers the scaling that generated the labels', () => {
+    expect(toProbability(1, murmurScaling)).toBeCloseTo(toProbability(1, TRUE_SCALING), 1);
+  });
+
+  it('sets the murmur threshold above 97% of normal recordings', () => {
+    const normals = recordings.filter(({ hasMurmur }) => !hasMurmur);
+
+    const negatives = normals.filter(
+      ({ measurement }) => measurement.logits.atLeastGrade1 < thresholds.atLeastGrade1,
+    );
+
+    expect(negatives.length / normals.length).toBeCloseTo(0.97);
+  });
+
+  it('sets each grade threshold midway between its two grades', () => {
+    expect(thresholds.atLeastGrade2).toBeCloseTo(1.5, 1);
+  });
+});

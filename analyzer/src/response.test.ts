@@ -1,0 +1,87 @@
+import { analysisInputsSchema } from '@thrum/core/records';
+import { createResponse } from './response';
+
+/** Returns a measurement that leaves no doubt about audibleGrade, from 0 to 4. */
+function createMeasurement(audibleGrade, isContinuous = false) {
+  const toLogit = (isTrue) => (isTrue ? 10 : -10);
+  return {
+    status: 'done',
+    beats: [],
+    heartRateBpm: 110,
+    murmurLevelDb: audibleGrade === 4 ? 3 : -5,
+    logits: {
+      atLeastGrade1: toLogit(audibleGrade >= 1),
+      atLeastGrade2: toLogit(audibleGrade >= 2),
+      atLeastGrade3: toLogit(audibleGrade >= 3),
+      continuous: toLogit(isContinuous),
+    },
+  };
+}
+
+function createInputs(overrides = {}) {
+  return analysisInputsSchema.parse({ site: 'mitral', ...overrides });
+}
+
+describe('createResponse', () => {
+  it.each([0, 1, 2, 3, 4])('reaches grade %i from the audio', (levineGrade) => {
+    const response = createResponse(createMeasurement(levineGrade), createInputs());
+
+    expect(response).toMatchObject({ levineGrade, murmurPresent: levineGrade > 0 });
+  });
+
+  it.each([
+    ['palpable', 5],
+    ['audible_off_chest', 6],
+  ])('grades a murmur with a %s thrill as %i', (precordialThrill, expectedGrade) => {
+    const response = createResponse(createMeasurement(3), createInputs({ precordialThrill }));
+
+    expect(response.levineGrade).toBe(expectedGrade);
+  });
+
+  it('returns unreadable, not grade 0, for a thrill with no murmur', () => {
+    const inputs = createInputs({ precordialThrill: 'palpable' });
+
+    expect(createResponse(createMeasurement(0), inputs)).toEqual({
+      status: 'unreadable',
+      unreadableReason: 'thrill_without_murmur',
+    });
+  });
+
+  it.each([
+    ['unknown', 'indeterminate', 0, {}],
+    ['mitral_regurgitation', 'B1', 2, {}],
+    ['mitral_regurgitation', 'B2', 3, {}],
+    ['mitral_regurgitation', 'C', 4, { heartFailure: 'current_or_past' }],
+    ['mitral_regurgitation', 'D', 4, { heartFailure: 'refractory' }],
+    ['tricuspid_regurgitation', 'indeterminate', 2, { site: 'tricuspid' }],
+    ['flow_innocent', 'indeterminate', 1, { site: 'pulmonic', ageYears: 0.3 }],
+    ['other', 'indeterminate', 3, { site: 'aortic' }],
+  ])('reaches etiology %s with stage %s', (etiology, acvimStage, grade, inputs) => {
+    const response = createResponse(createMeasurement(grade), createInputs(inputs));
+
+    expect(response).toMatchObject({ etiology, acvimStage });
+  });
+
+  it('attributes a continuous murmur to a congenital shunt', () => {
+    const response = createResponse(createMeasurement(3, true), createInputs());
+
+    expect(response).toMatchObject({ murmurTiming: 'continuous', etiology: 'congenital_shunt' });
+  });
+
+  it('reports no timing when there is no murmur', () => {
+    expect(createResponse(createMeasurement(0, true), createInputs()).murmurTiming).toBeUndefined();
+  });
+
+  it.each([0, 2, 4])('is confident in an unambiguous grade %i', (grade) => {
+    expect(createResponse(createMeasurement(grade), createInputs()).confidence).toBeGreaterThan(
+      0.9,
+    );
+  });
+
+  it('lowers confidence when a certain murmur lies between soft and loud', () => {
+    const measurement = createMeasurement(2);
+    measurement.logits.atLeastGrade3 = 0;
+
+    expect(createResponse(measurement, createInputs()).confidence).toBeLessThan(0.8);
+  });
+});
