@@ -38,7 +38,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
         size="input"
         title={member.displayName}
         subtitle={joinDetails([ROLE_LABELS[member.role], isCurrentUser ? 'You' : null])}
-        leading={<Avatar name={member.displayName} size={sizes.iconTile} initialCount={2} />}
+        leading={<Avatar name={member.displayName} size={sizes.iconTile} />}
         trailing={
           isManager &&
           !isCurrentUser && (

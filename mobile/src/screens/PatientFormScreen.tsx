@@ -16,7 +16,7 @@ export function PatientFormScreen({ navigation, route }: ScreenProps<'PatientFor
   const { patientId } = route.params;
   const { data, isError, isLoading, refetch } = useGetPatientQuery(patientId ?? skipToken);
 
-  // The form keeps the first version that loads, so a synced change or deletion never clears typed text.
+  // The form keeps the first loaded version, so a synced change never clears typed text.
   const [patient, setPatient] = useState<Patient | null>(null);
   if (data && patient === null) setPatient(data);
 

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/atoms/Avatar';
 import { Text } from '@/components/atoms/Text';
-import { useToast } from '@/components/hooks/useToast';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
@@ -22,7 +21,7 @@ import { SignOutDialog } from '@/features/settings/SignOutDialog';
 import { describeConnection } from '@/features/stethoscope/describeConnection';
 import { useStethoscopeState } from '@/features/stethoscope/useStethoscopeState';
 import type { ScreenProps } from '@/navigation/routes';
-import { describeSaveError } from '@/store/describeSaveError';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { spacing } from '@/theme/layout';
 
 const AVATAR_SIZE = 48;
@@ -31,15 +30,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const user = useUser();
   const members = useMembers();
   const stethoscopeState = useStethoscopeState();
-  const showToast = useToast();
+  const awaitMutation = useMutationFeedback();
   const { data: preferences } = useGetPreferencesQuery();
   const [updatePreferences] = useUpdatePreferencesMutation();
   const [overlay, setOverlay] = useState<'length' | 'signOut' | 'deleteAccount' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
-  async function saveRecordingLength(recordingLengthSec: number): Promise<void> {
-    const { error } = await updatePreferences({ recordingLengthSec });
-    if (error) showToast(describeSaveError(error), 'danger');
+  function saveRecordingLength(recordingLengthSec: number): Promise<boolean> {
+    return awaitMutation(updatePreferences({ recordingLengthSec }));
   }
 
   return (
@@ -52,7 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           size="input"
           title={user.displayName}
           subtitle={ROLE_LABELS[user.role]}
-          leading={<Avatar name={user.displayName} size={AVATAR_SIZE} initialCount={2} />}
+          leading={<Avatar name={user.displayName} size={AVATAR_SIZE} />}
           onPress={() => navigation.navigate('Profile')}
         />
       </ListCard>

@@ -56,6 +56,4 @@ export const traceHeights = {
   scrubber: 48,
   ready: 96,
   result: 124,
-  review: 232,
-  recording: 252,
 };

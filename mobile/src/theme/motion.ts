@@ -12,6 +12,9 @@ export const durationsMs = {
 /** The longest delay between the two halves of a double tap. */
 export const DOUBLE_TAP_INTERVAL_MS = 350;
 
+/** In points. It is below a scroll view's touch slop, so that a horizontal drag activates first. */
+export const DRAG_ACTIVATION_DISTANCE = 4;
+
 export const PRESSED_SCALE = 0.96;
 export const PRESSED_OPACITY = 0.55;
 export const DISABLED_OPACITY = 0.4;

@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { playHaptic } from '@/theme/haptics';
 import { radii, sizes } from '@/theme/layout';
-
-/** Below a scroll view's touch slop, so that the slider claims a horizontal drag first. */
-const ACTIVATION_DISTANCE = 4;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+import { DRAG_ACTIVATION_DISTANCE } from '@/theme/motion';
+import { getAdjustableProps } from './getAdjustableProps';
 
 export interface SliderProps {
   /** The accessible name. */
@@ -20,8 +19,7 @@ export interface SliderProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
-  /** Called only when the stepped value changes. */
+  /** Called only when the integer value changes. */
   onChange: (value: number) => void;
   /** Called once at the end of a drag, a tap or a screen reader adjustment. */
   onChangeEnd?: (value: number) => void;
@@ -33,7 +31,6 @@ export function Slider({
   value,
   min,
   max,
-  step = 1,
   onChange,
   onChangeEnd,
   formatValue = String,
@@ -43,13 +40,13 @@ export function Slider({
   const thumbTravel = width - sizes.sliderThumb;
   const fraction = (value - min) / (max - min);
 
-  function roundToStep(rawValue: number): number {
-    return Math.min(max, Math.max(min, min + Math.round((rawValue - min) / step) * step));
+  function roundToRange(rawValue: number): number {
+    return clamp(Math.round(rawValue), min, max);
   }
 
   function getValueAt(x: number): number {
     if (thumbTravel <= 0) return value;
-    return roundToStep(min + ((x - sizes.sliderThumb / 2) / thumbTravel) * (max - min));
+    return roundToRange(min + ((x - sizes.sliderThumb / 2) / thumbTravel) * (max - min));
   }
 
   function changeValue(nextValue: number): void {
@@ -62,19 +59,15 @@ export function Slider({
     onChangeEnd?.(nextValue);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    commitValue(roundToStep(value + (nativeEvent.actionName === 'increment' ? step : -step)));
-  }
-
   const panGesture = usePanGesture({
     disableReanimated: true,
-    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    activeOffsetX: [-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE],
     onUpdate: ({ x }) => changeValue(getValueAt(x)),
     onDeactivate: ({ x }) => commitValue(getValueAt(x)),
   });
   const tapGesture = useTapGesture({
     disableReanimated: true,
-    maxDistance: 2 * ACTIVATION_DISTANCE,
+    maxDistance: 2 * DRAG_ACTIVATION_DISTANCE,
     onActivate: ({ x }) => commitValue(getValueAt(x)),
   });
   const gesture = useCompetingGestures(panGesture, tapGesture);
@@ -82,16 +75,12 @@ export function Slider({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        // iOS derives the adjustable trait from accessibilityRole, not from role="slider".
-        accessibilityRole="adjustable"
+        {...getAdjustableProps((direction) => commitValue(roundToRange(value + direction)))}
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={formatValue(value)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.slider}
       >

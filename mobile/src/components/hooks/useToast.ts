@@ -1,7 +1,7 @@
 import { ShowToastContext, type ShowToast } from '../templates/overlayContexts';
-import { useOverlayContext } from './useOverlayContext';
+import { useRequiredContext } from './useRequiredContext';
 
 /** Returns a stable function that shows a brief message, which stays up across navigation. */
 export function useToast(): ShowToast {
-  return useOverlayContext(ShowToastContext);
+  return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 import { TextLink } from '../atoms/TextLink';
 
-/** A single action with a label up to this length sits beside the text; otherwise actions go below. */
+/** A single action whose label is at most this long is placed beside the text, not below it. */
 const MAX_INLINE_LABEL_LENGTH = 10;
 const ICON_SIZE = 18;
 

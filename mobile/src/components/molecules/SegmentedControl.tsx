@@ -12,7 +12,8 @@ const INLINE_INSET = (sizes.touchTarget - sizes.inlineSegmentedControl) / 2;
 interface SegmentedControlProps<TValue extends string> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: TValue; label: string }[];
+  options: readonly TValue[];
+  optionLabels: Record<TValue, string>;
   value: TValue | null;
   onChange: (value: TValue) => void;
   /** An inline control sits at the end of a row and is as wide as its content. */
@@ -22,6 +23,7 @@ interface SegmentedControlProps<TValue extends string> {
 export function SegmentedControl<TValue extends string>({
   label,
   options,
+  optionLabels,
   value,
   onChange,
   size = 'regular',
@@ -34,14 +36,14 @@ export function SegmentedControl<TValue extends string>({
     <View role="radiogroup" aria-label={label} style={styles.control}>
       <View style={[styles.track, isInline && styles.inlineTrack]} />
       {options.map((option) => {
-        const isSelected = option.value === value;
+        const isSelected = option === value;
         return (
           <Pressable
-            key={option.value}
+            key={option}
             role="radio"
             aria-checked={isSelected}
             haptic="selection"
-            onPress={() => onChange(option.value)}
+            onPress={() => onChange(option)}
             style={[
               styles.target,
               isInline && styles.inlineTarget,
@@ -61,7 +63,7 @@ export function SegmentedControl<TValue extends string>({
                 align="center"
                 maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
-                {option.label}
+                {optionLabels[option]}
               </Text>
             </View>
           </Pressable>

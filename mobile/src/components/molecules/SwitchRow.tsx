@@ -10,41 +10,38 @@ import { RowContent, type RowContentProps } from './RowContent';
 
 interface SwitchRowProps extends Pick<RowContentProps, 'size'> {
   label: string;
-  description?: string;
   value: boolean;
   onChange?: (value: boolean) => void;
   /** Disables the switch and shows the reason, such as "Always on". */
   lockedLabel?: string;
-  disabled?: boolean;
 }
 
 export function SwitchRow({
   label,
-  description,
   value,
   onChange,
   lockedLabel,
-  disabled = lockedLabel !== undefined,
   size = 'compact',
 }: SwitchRowProps): ReactElement {
+  const isLocked = lockedLabel !== undefined;
+
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      accessibilityHint={lockedLabel ?? description}
-      disabled={disabled}
+      accessibilityHint={lockedLabel}
+      disabled={isLocked}
       haptic="selection"
       feedback="opacity"
       onPress={() => onChange?.(!value)}
     >
       <RowContent
         title={label}
-        subtitle={description}
         size={size}
         trailing={
           <>
-            {lockedLabel !== undefined && (
+            {isLocked && (
               <View style={styles.lock}>
                 <Icon name="lock-closed" size={14} color="textSecondary" />
                 <Text
@@ -56,7 +53,7 @@ export function SwitchRow({
                 </Text>
               </View>
             )}
-            <SwitchIndicator isOn={value} disabled={disabled} />
+            <SwitchIndicator isOn={value} disabled={isLocked} />
           </>
         }
       />

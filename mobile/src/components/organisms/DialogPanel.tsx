@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths, radii, spacing } from '@/theme/layout';
-import { useOverlayContext } from '../hooks/useOverlayContext';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { OverlayProgressContext } from '../templates/overlayContexts';
 
 interface DialogPanelProps {
@@ -15,7 +15,7 @@ interface DialogPanelProps {
 
 export function DialogPanel({ label, actions, children }: DialogPanelProps): ReactElement {
   const styles = useStyles();
-  const progress = useOverlayContext(OverlayProgressContext);
+  const progress = useRequiredContext(OverlayProgressContext, 'OverlayProgressContext');
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: interpolate(progress.get(), [0, 1], [0.94, 1]) }],

@@ -8,10 +8,7 @@ import { Text } from '../atoms/Text';
 import { SegmentedControl } from '../molecules/SegmentedControl';
 import { BottomSheet } from './BottomSheet';
 
-const PRESET_OPTIONS = [5, 10, 15, 20, 30].map((lengthSec) => ({
-  value: String(lengthSec),
-  label: `${lengthSec} s`,
-}));
+const PRESET_LABELS = { 5: '5 s', 10: '10 s', 15: '15 s', 20: '20 s', 30: '30 s' };
 
 interface RecordingLengthSheetProps {
   isOpen: boolean;
@@ -66,7 +63,8 @@ export function RecordingLengthSheet({
       />
       <SegmentedControl
         label="Common lengths"
-        options={PRESET_OPTIONS}
+        options={Object.keys(PRESET_LABELS)}
+        optionLabels={PRESET_LABELS}
         value={String(selectedLengthSec)}
         onChange={(value) => setDraftLengthSec(Number(value))}
       />

@@ -13,7 +13,7 @@ import { radii, spacing } from '@/theme/layout';
 import { durationsMs } from '@/theme/motion';
 import { IconButton } from '../atoms/IconButton';
 import { Text } from '../atoms/Text';
-import { useOverlayContext } from '../hooks/useOverlayContext';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { Footer } from '../molecules/Footer';
 import { OverlayProgressContext } from '../templates/overlayContexts';
@@ -41,7 +41,7 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
-  const progress = useOverlayContext(OverlayProgressContext);
+  const progress = useRequiredContext(OverlayProgressContext, 'OverlayProgressContext');
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const dragOffset = useSharedValue(0);
   const { isOverflowing, measurementProps } = useScrollOverflow();

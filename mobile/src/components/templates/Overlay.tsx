@@ -1,6 +1,6 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useOverlayContext } from '../hooks/useOverlayContext';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { SetOverlayEntryContext } from './overlayContexts';
 
 interface OverlayProps {
@@ -14,7 +14,7 @@ interface OverlayProps {
  */
 export function Overlay({ onDismiss, children }: OverlayProps): null {
   const id = useId();
-  const setEntry = useOverlayContext(SetOverlayEntryContext);
+  const setEntry = useRequiredContext(SetOverlayEntryContext, 'SetOverlayEntryContext');
 
   // Runs before children mount, so an input of theirs can still take the focus.
   useLayoutEffect(() => {

@@ -1,11 +1,6 @@
-import {
-  decodeWav,
-  filterRecording,
-  resampleAudio,
-  STORED_SAMPLE_RATE_HZ,
-  type PcmAudio,
-} from '@thrum/core/audio';
+import { filterRecording, STORED_SAMPLE_RATE_HZ, type PcmAudio } from '@thrum/core/audio';
 import type { Recording } from '@thrum/core/records';
+import { loadStoredSamples } from '@/services/sync/loadStoredSamples';
 import type { SyncEngine } from '@/services/sync/SyncEngine';
 
 /** One visit's four sites. */
@@ -23,8 +18,7 @@ export async function loadRecordingAudio(
   const cachedAudio = caches.get(sync)?.get(key);
   if (cachedAudio) return cachedAudio;
 
-  const { samples, sampleRateHz } = decodeWav(await sync.getRecordingAudio(id));
-  const storedSamples = resampleAudio(samples, sampleRateHz, STORED_SAMPLE_RATE_HZ);
+  const storedSamples = await loadStoredSamples(sync, id);
   const audio = {
     samples: filterRecording(storedSamples, { filterMode, noiseCancel }),
     sampleRateHz: STORED_SAMPLE_RATE_HZ,

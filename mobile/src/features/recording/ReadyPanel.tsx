@@ -10,11 +10,6 @@ import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { SiteGuide } from '@/components/organisms/SiteGuide';
 import type { CaptureSettingsEditor } from './useCaptureSettings';
 
-const FILTER_OPTIONS = filterModeSchema.options.map((value) => ({
-  value,
-  label: FILTER_MODE_LABELS[value],
-}));
-
 interface ReadyPanelProps {
   editor: CaptureSettingsEditor;
   recordedSites: readonly Site[];
@@ -45,7 +40,8 @@ export function ReadyPanel({ editor, recordedSites, children }: ReadyPanelProps)
             <SegmentedControl
               label="Filter"
               size="inline"
-              options={FILTER_OPTIONS}
+              options={filterModeSchema.options}
+              optionLabels={FILTER_MODE_LABELS}
               value={settings.filterMode}
               onChange={(filterMode) => storeSettings({ filterMode })}
             />

@@ -6,9 +6,9 @@ import { Text } from '@/components/atoms/Text';
 import { CaptionedButton } from '@/components/molecules/CaptionedButton';
 import { RecordButton } from '@/components/molecules/RecordButton';
 import { RecordingLengthSheet } from '@/components/organisms/RecordingLengthSheet';
+import { formatLength } from '@/formatting/formatLength';
 import { spacing } from '@/theme/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
-import { formatLength } from './formatLength';
 import type { CaptureSettingsEditor } from './useCaptureSettings';
 import type { ImportControls } from './useImport';
 

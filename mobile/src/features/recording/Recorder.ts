@@ -5,6 +5,8 @@ import {
   type AudioSettings,
   type SignalQuality,
 } from '@thrum/core/audio';
+import { isSameValue } from '@thrum/core/sync';
+import { ListenerSet } from '@/services/ListenerSet';
 import type {
   Stethoscope,
   StethoscopeBuffer,
@@ -42,7 +44,7 @@ export class Recorder {
   /** The processed samples, for the live trace. */
   readonly traceBuffer = new SampleRingBuffer(TRACE_CAPACITY_SEC * STORED_SAMPLE_RATE_HZ);
   private readonly stethoscope: Stethoscope;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet();
   private settings: AudioSettings;
   private state: RecorderState = { quality: null, streamEndReason: null, elapsedSec: 0 };
   private isMonitoring = false;
@@ -59,10 +61,7 @@ export class Recorder {
   readonly getState = (): RecorderState => this.state;
 
   /** Calls listener after every buffer and state change. Returns the function that removes it. */
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   setSettings(settings: AudioSettings): void {
     this.settings = settings;
@@ -140,7 +139,7 @@ export class Recorder {
 
   private updateState(changes: Partial<RecorderState>): void {
     const nextState = { ...this.state, ...changes };
-    if (JSON.stringify(nextState) !== JSON.stringify(this.state)) this.state = nextState;
-    this.listeners.forEach((listener) => listener());
+    if (!isSameValue(nextState, this.state)) this.state = nextState;
+    this.listeners.notifyAll();
   }
 }

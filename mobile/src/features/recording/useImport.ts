@@ -2,6 +2,7 @@ import { assertImportSize, AudioInputError, importWav, readWavHeader } from '@th
 import { useState } from 'react';
 import { useServices } from '@/features/session/sessionContext';
 import type { PickedFile } from '@/services/documentPicker/DocumentPicker';
+import { waitForMs } from '@/services/waitForMs';
 import type { CaptureSettings } from './useCaptureSettings';
 import type { UnsavedAudio } from './useRecordingPhase';
 
@@ -54,7 +55,7 @@ export function useImport(saveAudio: (audio: UnsavedAudio) => Promise<void>): Im
       const { samples, gain } = await importWav(state.file.bytes, async (progress) => {
         if (progress < 1 && performance.now() - lastYieldMs < YIELD_INTERVAL_MS) return;
         setState({ ...state, progress });
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await waitForMs(0);
         lastYieldMs = performance.now();
       });
       const inputName = `Imported: ${state.file.name}`;

@@ -1,8 +1,8 @@
 import type { Recording } from '@thrum/core/records';
-import { format } from 'date-fns/format';
 import { useToast } from '@/components/hooks/useToast';
 import { describeAudioError } from '@/features/playback/describeAudioError';
 import { useAccount, useServices } from '@/features/session/sessionContext';
+import { formatCalendarDate } from '@/formatting/dates';
 import { shareStoredFile } from '@/services/sharing/shareStoredFile';
 
 /** Returns the function that shares a recording's unprocessed WAV file. It never rejects. */
@@ -15,7 +15,7 @@ export function useShareRecording(): (recording: Recording, patientName: string)
     try {
       // Downloads the file when another phone made the recording.
       await sync.getRecordingAudio(id);
-      const title = `${patientName} ${site} ${format(createdAt, 'yyyy-MM-dd')}`;
+      const title = `${patientName} ${site} ${formatCalendarDate(new Date(createdAt))}`;
       await shareStoredFile(files, shareSheet, { path: filePath, title, type: 'wav' });
     } catch (error) {
       showToast(describeAudioError(error), 'danger');

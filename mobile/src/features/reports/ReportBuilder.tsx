@@ -26,11 +26,6 @@ import { useReportHtml } from './useReportHtml';
 import { useReportSharing } from './useReportSharing';
 import type { VisitReports } from './useVisitReports';
 
-const TEMPLATE_OPTIONS = reportTemplateSchema.options.map((value) => ({
-  value,
-  label: TEMPLATE_LABELS[value],
-}));
-
 interface ReportBuilderProps {
   visitReports: VisitReports;
   isFetching: boolean;
@@ -101,7 +96,8 @@ export function ReportBuilder({
     <Screen header={header} footer={footer}>
       <SegmentedControl
         label="Template"
-        options={TEMPLATE_OPTIONS}
+        options={reportTemplateSchema.options}
+        optionLabels={TEMPLATE_LABELS}
         value={draft.template}
         onChange={editor.setTemplate}
       />

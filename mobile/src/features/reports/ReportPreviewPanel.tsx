@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useOverlayContext } from '@/components/hooks/useOverlayContext';
+import { useRequiredContext } from '@/components/hooks/useRequiredContext';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { OverlayProgressContext } from '@/components/templates/overlayContexts';
 import { Screen } from '@/components/templates/Screen';
@@ -22,7 +22,7 @@ export function ReportPreviewPanel({
 }: ReportPreviewPanelProps): ReactElement {
   const { colors } = useTheme();
   const { HtmlPreview } = useServices();
-  const progress = useOverlayContext(OverlayProgressContext);
+  const progress = useRequiredContext(OverlayProgressContext, 'OverlayProgressContext');
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (

@@ -1,4 +1,3 @@
-import { decodeWav, resampleAudio, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
 import type { ReportTemplate } from '@thrum/core/records';
 import {
   extractAudioExcerpt,
@@ -6,6 +5,7 @@ import {
   type ReportAudio,
   type ReportContent,
 } from '@thrum/core/report';
+import { loadStoredSamples } from '@/services/sync/loadStoredSamples';
 import type { SyncEngine } from '@/services/sync/SyncEngine';
 
 /** A stalled download must not block a report that can be drawn from the stored peaks. */
@@ -19,8 +19,7 @@ export function loadReportAudio(
 ): Promise<ReportAudio> {
   const audio: ReportAudio = {};
   const loads = listGraphedSites(content, template).map(async (site) => {
-    const { samples, sampleRateHz } = decodeWav(await sync.getRecordingAudio(site.recording.id));
-    const storedSamples = resampleAudio(samples, sampleRateHz, STORED_SAMPLE_RATE_HZ);
+    const storedSamples = await loadStoredSamples(sync, site.recording.id);
     audio[site.recording.id] = extractAudioExcerpt(storedSamples, site);
   });
   return new Promise((resolve) => {

@@ -11,10 +11,10 @@ import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RadioList } from '@/components/molecules/RadioList';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
+import { useRecordingUpdate } from '@/features/visits/useRecordingUpdate';
 import { useUpdateVisitMutation } from '@/features/visits/visitsApi';
 import { joinDetails } from '@/formatting/text';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
-import { useRecordingUpdate } from './useRecordingUpdate';
 
 interface ExamFindingsProps {
   visit: Visit;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/molecules/Notice';
-import { formatLength } from '@/features/recording/formatLength';
 import { INTERRUPTION_TITLES, type Interruption } from '@/features/recording/interruptions';
 import { useConnection } from '@/features/stethoscope/useConnection';
+import { formatLength } from '@/formatting/formatLength';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 interface InterruptionNoticeProps {

@@ -7,11 +7,12 @@ import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Screen } from '@/components/templates/Screen';
 import { usePlayback } from '@/features/playback/usePlayback';
 import { useRecordingAudio } from '@/features/playback/useRecordingAudio';
-import { formatLength } from '@/features/recording/formatLength';
 import type { Interruption } from '@/features/recording/interruptions';
 import { useShareRecording } from '@/features/recording/useShareRecording';
+import { useRecordingUpdate } from '@/features/visits/useRecordingUpdate';
 import type { PatientVisit } from '@/features/visits/VisitLoader';
 import { abbreviateName } from '@/formatting/abbreviateName';
+import { formatLength } from '@/formatting/formatLength';
 import { joinDetails } from '@/formatting/text';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 import { ExamFindings } from './ExamFindings';
@@ -19,7 +20,6 @@ import { InterruptionNotice } from './InterruptionNotice';
 import { PhonocardiogramCard } from './PhonocardiogramCard';
 import { ReviewActions } from './ReviewActions';
 import { Transport } from './Transport';
-import { useRecordingUpdate } from './useRecordingUpdate';
 
 export const REVIEW_TITLE = 'Review recording';
 

@@ -7,8 +7,8 @@ import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
 import { SiteTiles } from '@/components/molecules/SiteTiles';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
+import { useRecordingUpdate } from '@/features/visits/useRecordingUpdate';
 import { sizes, spacing } from '@/theme/layout';
-import { useRecordingUpdate } from './useRecordingUpdate';
 
 /** Shows the recording's site and corrects it. */
 export function SitePicker({ recording }: { recording: Recording }): ReactElement {

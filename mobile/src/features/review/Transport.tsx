@@ -1,7 +1,8 @@
 import type { PcmAudio } from '@thrum/core/audio';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
+import { getAdjustableProps } from '@/components/atoms/getAdjustableProps';
 import { MeasuredView } from '@/components/atoms/MeasuredView';
 import { PlayButton } from '@/components/atoms/PlayButton';
 import { Text } from '@/components/atoms/Text';
@@ -10,8 +11,6 @@ import { usePlayheadStep } from '@/features/playback/usePlayheadStep';
 import { formatDuration } from '@/formatting/dates';
 import { spacing, traceHeights } from '@/theme/layout';
 import { Scrubber } from './Scrubber';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TransportProps {
   /** Null while loading. */
@@ -24,10 +23,8 @@ export function Transport({ audio, playback }: TransportProps): ReactElement {
     playback;
   const wholeSec = usePlayheadStep(playheadSec, 1) ?? 0;
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    seekToPosition(
-      clamp(wholeSec + (nativeEvent.actionName === 'increment' ? 1 : -1), 0, durationSec),
-    );
+  function seekByOffset(offsetSec: number): void {
+    seekToPosition(clamp(wholeSec + offsetSec, 0, durationSec));
   }
 
   return (
@@ -40,15 +37,12 @@ export function Transport({ audio, playback }: TransportProps): ReactElement {
       />
       <View style={styles.timeline}>
         <MeasuredView
-          accessible
-          accessibilityRole="adjustable"
+          {...getAdjustableProps(seekByOffset)}
           aria-label="Waveform position"
           aria-valuemin={0}
           aria-valuemax={Math.floor(durationSec)}
           aria-valuenow={wholeSec}
           aria-valuetext={`${wholeSec} of ${Math.floor(durationSec)} seconds`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
           style={styles.scrubber}
         >
           {(size) => audio && <Scrubber audio={audio} playback={playback} {...size} />}

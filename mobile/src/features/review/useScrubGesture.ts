@@ -2,9 +2,7 @@ import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Playback } from '@/features/playback/usePlayback';
-
-/** Below a scroll view's touch slop, so that a horizontal drag is claimed first. */
-const ACTIVATION_DISTANCE = 4;
+import { DRAG_ACTIVATION_DISTANCE } from '@/theme/motion';
 
 /**
  * Returns a drag that moves the playhead on the UI thread and seeks on release. getPositionSec
@@ -15,7 +13,7 @@ export function useScrubGesture(
   getPositionSec: (event: { x: number; changeX: number }) => number,
 ): PanGesture {
   return usePanGesture({
-    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    activeOffsetX: [-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE],
     onActivate: () => {
       scheduleOnRN(suspendPlayback);
     },

@@ -1,5 +1,6 @@
 import type { User } from '@thrum/core/records';
-import { createContext, use, type Context } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '@/components/hooks/useRequiredContext';
 import type { Account } from '@/services/auth/account';
 import type { SessionManager } from '@/services/auth/SessionManager';
 import type { Services } from '@/services/Services';
@@ -8,12 +9,6 @@ export const ServicesContext = createContext<Services | null>(null);
 export const SessionManagerContext = createContext<SessionManager | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 export const UserContext = createContext<User | null>(null);
-
-function useRequiredContext<TValue>(context: Context<TValue | null>, contextName: string): TValue {
-  const value = use(context);
-  if (value === null) throw new Error(`${contextName} has no provider above this component`);
-  return value;
-}
 
 export function useServices(): Services {
   return useRequiredContext(ServicesContext, 'ServicesContext');

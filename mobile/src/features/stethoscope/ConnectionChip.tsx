@@ -5,7 +5,8 @@ import { Pressable } from '@/components/atoms/Pressable';
 import type { StethoscopeState } from '@/services/stethoscope/Stethoscope';
 import { sizes } from '@/theme/layout';
 import { describeConnection } from './describeConnection';
-import { INPUT_KINDS, LOW_BATTERY_PCT } from './inputKinds';
+import { hasLowBattery } from './hasLowBattery';
+import { INPUT_KINDS } from './inputKinds';
 import { useStethoscopeState } from './useStethoscopeState';
 
 function getChipProps(state: StethoscopeState): ComponentProps<typeof Chip> {
@@ -14,7 +15,7 @@ function getChipProps(state: StethoscopeState): ComponentProps<typeof Chip> {
   if (status !== 'connected' || !input) return { icon: 'unlink', label: 'None' };
 
   const { icon, shortLabel } = INPUT_KINDS[input.kind];
-  const isBatteryLow = batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
+  const isBatteryLow = hasLowBattery(state);
   return {
     icon,
     label: batteryPct === null ? shortLabel : `${batteryPct}%`,

@@ -8,7 +8,7 @@ import type { StethoscopeState } from '@/services/stethoscope/Stethoscope';
 import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/layout';
 import { CONNECTION_LABELS } from './describeConnection';
-import { LOW_BATTERY_PCT } from './inputKinds';
+import { hasLowBattery } from './hasLowBattery';
 
 const DOT_COLORS: Record<StethoscopeState['status'], ColorName> = {
   disconnected: 'iconMuted',
@@ -29,7 +29,7 @@ interface ConnectionSummaryProps {
 
 export function ConnectionSummary({ state, isCompact }: ConnectionSummaryProps): ReactElement {
   const { status, batteryPct } = state;
-  const isBatteryLow = batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
+  const isBatteryLow = hasLowBattery(state);
 
   return (
     <View style={styles.summary}>

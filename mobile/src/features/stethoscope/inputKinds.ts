@@ -14,5 +14,3 @@ export const INPUT_KINDS: Record<StethoscopeInput['kind'], InputKindDisplay> = {
   usb: { icon: 'git-commit-outline', description: 'USB', shortLabel: 'USB' },
   builtIn: { icon: 'mic', description: 'Built in; not a stethoscope', shortLabel: 'Phone' },
 };
-
-export const LOW_BATTERY_PCT = 20;

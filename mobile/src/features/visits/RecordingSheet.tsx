@@ -1,6 +1,5 @@
 import { canDeleteRecording, SITE_LABELS, THRILL_LABELS } from '@thrum/core/clinical';
 import { precordialThrillSchema, SITES, type Recording } from '@thrum/core/records';
-import { isEmptyVisit } from '@thrum/core/sync';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ListCard } from '@/components/molecules/ListCard';
@@ -9,16 +8,13 @@ import { RadioList } from '@/components/molecules/RadioList';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { useShareRecording } from '@/features/recording/useShareRecording';
 import { useUser } from '@/features/session/sessionContext';
-import { useMutationFeedback } from '@/store/useMutationFeedback';
+import { DeleteRecordingDialog } from './DeleteRecordingDialog';
 import { describeRecording } from './describeRecording';
-import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { useRecordingUpdate } from './useRecordingUpdate';
 import type { PatientVisit } from './VisitLoader';
-import { useDeleteRecordingMutation, useUpdateRecordingMutation } from './visitsApi';
-
-const SITE_OPTIONS = SITES.map((value) => ({ value, label: SITE_LABELS[value] }));
+import type { RecordingFields } from './visitsApi';
 
 interface RecordingSheetProps extends PatientVisit {
   recording: Recording;
@@ -35,44 +31,25 @@ export function RecordingSheet({
   onClose,
   onDeleted,
 }: RecordingSheetProps): ReactElement {
-  const navigation = useStackNavigation();
   const user = useUser();
-  const awaitMutation = useMutationFeedback();
   const shareRecording = useShareRecording();
-  const [updateRecording] = useUpdateRecordingMutation();
-  const [deleteRecording] = useDeleteRecordingMutation();
-  const [changedFields, setChangedFields] = useState<Partial<Recording>>({});
+  const updateRecording = useRecordingUpdate(recording);
+  const [changedFields, setChangedFields] = useState<Partial<RecordingFields>>({});
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  const recordingKey = { visitId: visit.id, recordingId: recording.id };
   const { site, precordialThrill } = { ...recording, ...changedFields };
   const isChanged = site !== recording.site || precordialThrill !== recording.precordialThrill;
 
   async function saveChanges(): Promise<void> {
-    if (await awaitMutation(updateRecording({ ...recordingKey, changedFields }))) onClose();
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const deletion = deleteRecording(recordingKey);
-    if (!(await awaitMutation(deletion, 'Recording deleted'))) return;
-    const remainingVisit = await deletion.unwrap();
-    if (remainingVisit === null) navigation.popTo('PatientDetail', { patientId: patient.id });
-    else onDeleted();
+    if (await updateRecording(changedFields)) onClose();
   }
 
   if (isConfirmingDeletion) {
-    const recordings = visit.recordings.filter(({ id }) => id !== recording.id);
-    const deletedContent = isEmptyVisit({ ...visit, recordings })
-      ? 'its audio, its result and this visit'
-      : 'its audio and result';
     return (
-      <ConfirmDialog
-        isOpen
-        isDestructive
-        title={`Delete the ${recording.site} recording?`}
-        message={`This permanently removes ${deletedContent}, for everyone at your clinic.`}
-        confirmLabel="Delete"
-        onConfirm={confirmDeletion}
+      <DeleteRecordingDialog
+        visit={visit}
+        recording={recording}
+        onDeleted={onDeleted}
         onCancel={() => setIsConfirmingDeletion(false)}
       />
     );
@@ -88,7 +65,8 @@ export function RecordingSheet({
       <Section label="Site">
         <SegmentedControl
           label="Site"
-          options={SITE_OPTIONS}
+          options={SITES}
+          optionLabels={SITE_LABELS}
           value={site}
           onChange={(value) => setChangedFields({ ...changedFields, site: value })}
         />

@@ -1,7 +1,6 @@
 import {
   getNextSite,
   getVisitResult,
-  listOutOfDateSites,
   listRecordingStates,
   SITE_LABELS,
   type RecordingState,
@@ -23,6 +22,7 @@ import { SavedReports } from '@/features/reports/SavedReports';
 import { abbreviateName } from '@/formatting/abbreviateName';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
+import { isVisitOutOfDate } from './isVisitOutOfDate';
 import { RecordingCard } from './RecordingCard';
 import { ReviewStatus } from './ReviewStatus';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -36,8 +36,7 @@ export function VisitDetailView({ patient, visit }: PatientVisit): ReactElement 
   const visitId = visit.id;
   const states = listRecordingStates(patient, visit);
   const supersededStates = states.filter(({ isSuperseded }) => isSuperseded);
-  const currentResult =
-    listOutOfDateSites(patient, visit).length > 0 ? null : getVisitResult(visit);
+  const currentResult = isVisitOutOfDate(patient, visit) ? null : getVisitResult(visit);
   const nextSite = getNextSite(visit);
 
   function openEditor(): void {

@@ -3,18 +3,18 @@ import {
   formatWeight,
   getVisitResult,
   HEART_FAILURE_LABELS,
-  listOutOfDateSites,
 } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { joinDetails } from '@/formatting/text';
+import { isVisitOutOfDate } from './isVisitOutOfDate';
 import type { PatientVisit } from './VisitLoader';
 
 /** The visit's likely cause, weight, heart failure history and audio inputs. */
 export function VisitFacts({ patient, visit }: PatientVisit): ReactElement {
   const result = getVisitResult(visit);
-  const isCurrent = listOutOfDateSites(patient, visit).length === 0;
+  const isCurrent = !isVisitOutOfDate(patient, visit);
   const inputNames = joinDetails([...new Set(visit.recordings.map(({ inputName }) => inputName))]);
 
   return (

@@ -2,7 +2,6 @@ import {
   ADJUSTED_LABEL,
   describeStageReason,
   getVisitResult,
-  listOutOfDateSites,
   LOW_CONFIDENCE_LABEL,
   MITRAL_NOT_ASSESSED_LABEL,
   type VisitResult,
@@ -17,12 +16,13 @@ import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 import { describeVisitResult } from './describeVisitResult';
+import { isVisitOutOfDate } from './isVisitOutOfDate';
 import type { PatientVisit } from './VisitLoader';
 
 export function VisitResultSummary({ patient, visit }: PatientVisit): ReactElement {
   const isLargeText = useIsLargeText();
   const result = getVisitResult(visit);
-  const isOutOfDate = listOutOfDateSites(patient, visit).length > 0;
+  const isOutOfDate = isVisitOutOfDate(patient, visit);
   const { grade, title, details } = describeVisitResult(result, isOutOfDate);
   const chips = result === null || isOutOfDate ? [] : listChips(result);
   const isUnstaged = !isOutOfDate && result?.murmurPresent && result.stage === 'indeterminate';

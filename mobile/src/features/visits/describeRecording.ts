@@ -1,6 +1,6 @@
 import type { Recording } from '@thrum/core/records';
-import { formatLength } from '@/features/recording/formatLength';
 import { formatTime } from '@/formatting/dates';
+import { formatLength } from '@/formatting/formatLength';
 import { joinDetails } from '@/formatting/text';
 
 /** Returns the time, duration and input of a recording, such as "9:30 · 15 s · Room 2". */

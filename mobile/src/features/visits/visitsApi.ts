@@ -5,10 +5,7 @@ import type { NewRecording } from '@/services/database/Repositories';
 import { api, createQueryFn } from '@/store/api';
 
 export type VisitFields = Pick<Visit, 'weightKg' | 'clinicianNotes' | 'heartFailure'>;
-type RecordingFields = Pick<
-  Recording,
-  'site' | 'precordialThrill' | 'gain' | 'filterMode' | 'noiseCancel'
->;
+export type RecordingFields = Pick<Recording, 'site' | 'precordialThrill' | 'gain'>;
 
 interface VisitKey {
   visitId: string;

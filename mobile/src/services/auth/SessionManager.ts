@@ -3,6 +3,7 @@ import type { User } from '@thrum/core/records';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 import { getErrorResponse, getErrorStatus } from '../http/httpErrors';
+import { ListenerSet } from '../ListenerSet';
 import type { Services } from '../Services';
 import { deleteAccountData, openAccount, type Account } from './account';
 import {
@@ -34,7 +35,7 @@ export class SessionManager {
   private credentials: Credentials | null = null;
   /** Stays open after a sign-out, so that a capture or an analysis in progress is still stored. */
   private account: Account | null = null;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet();
   /** Serializes state transitions. It is never held during a request. */
   private readonly mutex = new Mutex();
 
@@ -42,10 +43,7 @@ export class SessionManager {
 
   readonly getSession = (): Session => this.session;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   /** Resumes the stored session without a request. */
   restoreSession(): Promise<void> {
@@ -206,6 +204,6 @@ export class SessionManager {
 
   private setSession(session: Session): void {
     this.session = session;
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notifyAll();
   }
 }

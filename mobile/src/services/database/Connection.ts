@@ -2,7 +2,8 @@ import { Mutex } from 'async-mutex';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { FileStore } from '../files/FileStore';
-import type { DatabaseChange, DatabaseChangeListener } from './DatabaseChange';
+import { ListenerSet } from '../ListenerSet';
+import type { DatabaseChange } from './DatabaseChange';
 import { isStorageFull, StorageFullError } from './errors';
 import type { SqliteDriver } from './SqliteDriver';
 
@@ -42,7 +43,7 @@ function isEmptyChange(change: DatabaseChange): boolean {
  */
 export class Connection {
   private readonly orm: Orm;
-  private readonly listeners = new Set<DatabaseChangeListener>();
+  private readonly listeners = new ListenerSet<DatabaseChange>();
   private readonly mutex = new Mutex();
   private isClosed = false;
 
@@ -67,21 +68,18 @@ export class Connection {
 
       const { change, obsoletePaths } = transaction;
       await this.deleteFiles([...obsoletePaths]);
-      if (!isEmptyChange(change)) this.listeners.forEach((listener) => listener(change));
+      if (!isEmptyChange(change)) this.listeners.notifyAll(change);
       return result;
     });
   }
 
-  subscribe(listener: DatabaseChangeListener): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
+  readonly subscribe = this.listeners.subscribe;
 
   /** Waits for queued tasks. Later reads and writes are rejected. */
   async close(): Promise<void> {
     if (this.isClosed) return;
     this.isClosed = true;
-    this.listeners.clear();
+    this.listeners.removeAll();
     await this.mutex.runExclusive(() => this.options.driver.close());
   }
 

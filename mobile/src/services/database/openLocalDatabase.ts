@@ -64,7 +64,7 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
     },
     connection,
     files,
-    subscribe: (listener) => connection.subscribe(listener),
+    subscribe: connection.subscribe,
     close: () => connection.close(),
   };
 }

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { AudioModule } from 'expo-audio';
 import { audioRoute } from '../../../modules/audio-route';
+import { waitForMs } from '../waitForMs';
 import { monitorStream, type CaptureEndReason, type CaptureRequest } from './monitorStream';
-import { waitForMs } from './waitForMs';
 
 /** The rate of wideband Bluetooth audio. The system may deliver another one. */
 const STREAM_OPTIONS = { sampleRate: 16_000, channels: 1, encoding: 'float32' };

@@ -1,25 +1,20 @@
+import { isSameValue } from '@thrum/core/sync';
+import { ListenerSet } from '../ListenerSet';
 import {
   INITIAL_STETHOSCOPE_STATE,
   type StethoscopeInput,
   type StethoscopeState,
 } from './Stethoscope';
 
-type StateListener = (state: StethoscopeState) => void;
-
 /** Holds a StethoscopeState and derives its status, so that every implementation agrees on it. */
 export class StethoscopeStateStore {
   private state = INITIAL_STETHOSCOPE_STATE;
   private isVerified = false;
-  private readonly listeners = new Set<StateListener>();
+  private readonly listeners = new ListenerSet<StethoscopeState>();
 
   readonly getState = (): StethoscopeState => this.state;
 
-  readonly subscribe = (listener: StateListener): (() => void) => {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   getConnectedInputId(): string | null {
     return this.isVerified ? this.state.inputId : null;
@@ -43,9 +38,9 @@ export class StethoscopeStateStore {
   updateState(changes: Partial<Omit<StethoscopeState, 'status'>>): void {
     const fields = { ...this.state, ...changes };
     const nextState = { ...fields, status: this.deriveStatus(fields) };
-    if (JSON.stringify(nextState) === JSON.stringify(this.state)) return;
+    if (isSameValue(nextState, this.state)) return;
     this.state = nextState;
-    for (const listener of this.listeners) listener(this.state);
+    this.listeners.notifyAll(this.state);
   }
 
   private deriveStatus({

@@ -4,6 +4,7 @@ import type { AxiosInstance } from 'axios';
 import { fetchMemberList } from '../auth/accountRequests';
 import type { Transaction } from '../database/Connection';
 import type { LocalDatabase } from '../database/openLocalDatabase';
+import { ListenerSet } from '../ListenerSet';
 import type { NetworkMonitor } from '../network/NetworkMonitor';
 import { readOrDownloadAudio, uploadAudio } from './audioTransfer';
 import { classifyFailure } from './classifyFailure';
@@ -44,7 +45,7 @@ export class SyncEngine {
   private readonly context: SyncContext;
   private readonly abortController = new AbortController();
   private readonly runMutex = new Mutex();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet();
   private readonly audioRequests = new Map<string, Promise<Uint8Array>>();
   private unsubscribeCallbacks: (() => void)[] = [];
   private pollTimer: ReturnType<typeof setInterval> | undefined;
@@ -58,10 +59,7 @@ export class SyncEngine {
 
   readonly getStatus = (): SyncStatus => this.status;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   /** Syncs now, after each local write, on reconnection, and periodically in the foreground. */
   startSyncing(): void {
@@ -206,6 +204,6 @@ export class SyncEngine {
     const status = { ...this.status, ...changedFields };
     if (isSameValue(status, this.status)) return;
     this.status = status;
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notifyAll();
   }
 }

@@ -10,7 +10,7 @@ export interface RejectedChange {
   isNew: boolean;
 }
 
-/** Unsent recordings and visit notes of one dog whose visit or patient was deleted on another phone. */
+/** One patient's unsent recordings and notes, whose visit was deleted on another phone. */
 export interface OrphanedRecordings {
   patientId: string;
   patientName: string;

@@ -6,7 +6,8 @@ import {
   readPendingChanges,
   writePendingChange,
 } from '../database/tables/pendingChanges';
-import { applyTombstones, type SyncResource } from './syncResources';
+import { applyTombstones } from './applyTombstones';
+import type { SyncResource } from './syncResources';
 
 export const TOO_LARGE_REJECTION: ErrorResponse = {
   code: 'record_too_large',

@@ -8,9 +8,9 @@ import {
   readPatient,
   requirePatient,
 } from '../database/repositories/patientRepository';
-import { markAudioUnsent } from '../database/repositories/saveRecording';
 import { requireVisit } from '../database/repositories/visitQueries';
 import { audioFiles, orphanedVisits } from '../database/schema';
+import { markAudioUnsent } from '../database/tables/markAudioUnsent';
 import { readPendingChanges, saveLocalRecord } from '../database/tables/pendingChanges';
 import { omitUnfinishedAnalyses } from '../database/tables/unfinishedAnalyses';
 import { visitTable } from '../database/tables/visitTable';

@@ -4,8 +4,8 @@ import type { Orm, Transaction } from '../database/Connection';
 import { syncCursors, type SyncedTableName } from '../database/schema';
 import { readPendingChanges } from '../database/tables/pendingChanges';
 import { findMissingPatientIds } from '../database/tables/visitTable';
+import { applyTombstones } from './applyTombstones';
 import {
-  applyTombstones,
   patientResource,
   visitResource,
   type SyncContext,

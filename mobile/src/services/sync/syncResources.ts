@@ -2,13 +2,11 @@ import { patientSyncSchemas, visitSyncSchemas, type SyncSchemas } from '@thrum/c
 import type { Patient, Visit } from '@thrum/core/records';
 import { isEmptyVisit, mergePatient, mergeVisit, type Versions } from '@thrum/core/sync';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
-import type { Orm, Transaction } from '../database/Connection';
+import type { Orm } from '../database/Connection';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import { patientTable } from '../database/tables/patientTable';
-import { deletePendingChanges } from '../database/tables/pendingChanges';
 import type { SyncedTable } from '../database/tables/SyncedTable';
 import { listVisitIds, visitTable } from '../database/tables/visitTable';
-import { storeOrphanedRecordings } from './orphanedRecordings';
 
 export interface SyncContext {
   database: LocalDatabase;
@@ -48,17 +46,3 @@ export const visitResource: SyncResource<Visit> = {
   isEmpty: isEmptyVisit,
   listVisitIds: (_orm, ids) => Promise.resolve(ids),
 };
-
-/** A tombstone overrides local edits. Unsent recordings and notes move to orphanedVisits. */
-export async function applyTombstones<TRecord>(
-  transaction: Transaction,
-  resource: SyncResource<TRecord>,
-  ids: string[],
-): Promise<void> {
-  if (ids.length === 0) return;
-  const { orm, obsoletePaths } = transaction;
-  const retainedPaths = await storeOrphanedRecordings(orm, await resource.listVisitIds(orm, ids));
-  await resource.table.deleteRows(transaction, ids);
-  await deletePendingChanges(orm, resource.table, ids);
-  retainedPaths.forEach((path) => obsoletePaths.delete(path));
-}

@@ -32,10 +32,6 @@ import { useUser } from '@/features/session/sessionContext';
 import { useOverrideResultMutation } from '@/features/visits/visitsApi';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 
-const STAGE_OPTIONS = acvimStageSchema.options.map((value) => ({
-  value,
-  label: STAGE_LABELS[value],
-}));
 const MODEL_VALUE_LABEL = 'AI estimate';
 
 interface AdjustSheetProps {
@@ -109,7 +105,8 @@ export function AdjustSheet({
           <Section label="ACVIM stage">
             <SegmentedControl
               label="ACVIM stage"
-              options={STAGE_OPTIONS}
+              options={acvimStageSchema.options}
+              optionLabels={STAGE_LABELS}
               value={findings.stage}
               onChange={(stage) => setFindings({ ...findings, stage })}
             />

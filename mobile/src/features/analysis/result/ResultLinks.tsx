@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { listEarlierResults, listOutOfDateSites } from '@thrum/core/clinical';
+import { listEarlierResults } from '@thrum/core/clinical';
 import { MAX_LEVINE_GRADE } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
+import { isVisitOutOfDate } from '@/features/visits/isVisitOutOfDate';
 import { RecordingSheet } from '@/features/visits/RecordingSheet';
 import { useListVisitsQuery } from '@/features/visits/visitsApi';
 import { formatDate } from '@/formatting/dates';
@@ -20,8 +21,7 @@ export function ResultLinks(visitRecording: VisitRecording): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const isGraded = state.status === 'graded';
-  const isCurrent =
-    isGraded && !state.isOutOfDate && listOutOfDateSites(patient, visit).length === 0;
+  const isCurrent = isGraded && !state.isOutOfDate && !isVisitOutOfDate(patient, visit);
   const previous = listEarlierResults(visits, visit, recording.site).at(0);
 
   return (

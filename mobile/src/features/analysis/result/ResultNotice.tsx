@@ -1,6 +1,7 @@
-import { getVisitResult, listOutOfDateSites, OUT_OF_DATE_LABEL } from '@thrum/core/clinical';
+import { getVisitResult, OUT_OF_DATE_LABEL } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/molecules/Notice';
+import { isVisitOutOfDate } from '@/features/visits/isVisitOutOfDate';
 import type { VisitRecording } from '../RecordingLoader';
 import { describeChangedInputs } from './describeChangedInputs';
 import { useResultNavigation } from './useResultNavigation';
@@ -48,7 +49,7 @@ export function ResultNotice(visitRecording: VisitRecording): ReactElement | nul
       />
     );
   }
-  if (listOutOfDateSites(patient, visit).length > 0) {
+  if (isVisitOutOfDate(patient, visit)) {
     return (
       <Notice
         tone="warning"

@@ -8,7 +8,7 @@ import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { RecordingTrace } from '@/components/molecules/RecordingTrace';
 import { SpeakerHint } from '@/features/playback/SpeakerHint';
 import { usePlayback } from '@/features/playback/usePlayback';
-import { formatLength } from '@/features/recording/formatLength';
+import { formatLength } from '@/formatting/formatLength';
 import { joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 

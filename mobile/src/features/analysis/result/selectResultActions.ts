@@ -1,5 +1,6 @@
-import { canReviewVisits, getNextSite, listOutOfDateSites } from '@thrum/core/clinical';
+import { canReviewVisits, getNextSite } from '@thrum/core/clinical';
 import type { User } from '@thrum/core/records';
+import { isVisitOutOfDate } from '@/features/visits/isVisitOutOfDate';
 import type { VisitRecording } from '../RecordingLoader';
 
 export type ResultAction =
@@ -33,7 +34,7 @@ function selectPrimaryAction(
   if (state.isOutOfDate) return 'analyzeAgain';
   if (status !== 'graded') return 'recordAgain';
   if (isVet && state.isUnconfirmedRetake) return 'confirmRetake';
-  if (listOutOfDateSites(patient, visit).length > 0) return 'viewVisit';
+  if (isVisitOutOfDate(patient, visit)) return 'viewVisit';
   if (visit.status === 'reviewed') return 'createReport';
   if (isVet) return 'markReviewed';
   return getNextSite(visit) === null ? 'viewVisit' : 'nextSite';

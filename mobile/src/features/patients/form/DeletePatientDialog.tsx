@@ -1,9 +1,8 @@
 import type { Patient } from '@thrum/core/records';
 import type { ReactElement } from 'react';
-import { useToast } from '@/components/hooks/useToast';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { formatCount } from '@/formatting/text';
-import { describeSaveError } from '@/store/describeSaveError';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { formatNameWithOwner } from '../patientLabels';
 import { useDeletePatientMutation, useGetVisitHistoryQuery } from '../patientsApi';
 
@@ -26,18 +25,12 @@ export function DeletePatientDialog({
   onDeleted,
   onCancel,
 }: DeletePatientDialogProps): ReactElement {
-  const showToast = useToast();
+  const awaitMutation = useMutationFeedback();
   const historyQuery = useGetVisitHistoryQuery(patient.id);
   const [deletePatient, { isLoading }] = useDeletePatientMutation();
 
   async function confirmDeletion(): Promise<void> {
-    const { error } = await deletePatient(patient.id);
-    if (error) {
-      showToast(describeSaveError(error), 'danger');
-      return;
-    }
-    showToast('Patient deleted');
-    onDeleted();
+    if (await awaitMutation(deletePatient(patient.id), 'Patient deleted')) onDeleted();
   }
 
   return (

@@ -9,8 +9,6 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { spacing } from '@/theme/layout';
 import type { PatientFormControl } from './patientFormSchema';
 
-const SEX_OPTIONS = sexSchema.options.map((sex) => ({ value: sex, label: SEX_LABELS[sex] }));
-
 export function SexFields({ control }: { control: PatientFormControl }): ReactElement {
   const { field: sex } = useController({ control, name: 'sex' });
   const { field: neutered } = useController({ control, name: 'neutered' });
@@ -21,7 +19,8 @@ export function SexFields({ control }: { control: PatientFormControl }): ReactEl
         <Field label="Sex">
           <SegmentedControl
             label="Sex"
-            options={SEX_OPTIONS}
+            options={sexSchema.options}
+            optionLabels={SEX_LABELS}
             value={sex.value}
             onChange={sex.onChange}
           />

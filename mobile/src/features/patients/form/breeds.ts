@@ -26,7 +26,7 @@ const BREEDS = `
 const MIN_SEARCH_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 6;
 
-/** Returns breeds that have a word starting with text, first-word matches first; none once text is a breed. */
+/** Returns the breeds with a word prefixed by text, by match index; none for an exact match. */
 export function suggestBreeds(text: string): string[] {
   const searchText = normalizeSearchText(text);
   if (searchText.length < MIN_SEARCH_LENGTH || BREEDS.includes(text.trim())) return [];

@@ -22,11 +22,6 @@ import { DeleteVisitDialog } from './DeleteVisitDialog';
 import { useVisitForm } from './useVisitForm';
 import { VisitRecordingList } from './VisitRecordingList';
 
-const HEART_FAILURE_OPTIONS = heartFailureSchema.options.map((value) => ({
-  value,
-  label: HEART_FAILURE_LABELS[value],
-}));
-
 export function VisitForm({ patient, visit }: PatientVisit): ReactElement {
   const navigation = useStackNavigation();
   const { form, submitForm } = useVisitForm(visit);
@@ -91,7 +86,8 @@ export function VisitForm({ patient, visit }: PatientVisit): ReactElement {
           render={({ field }) => (
             <SegmentedControl
               label="Heart failure"
-              options={HEART_FAILURE_OPTIONS}
+              options={heartFailureSchema.options}
+              optionLabels={HEART_FAILURE_LABELS}
               value={field.value}
               onChange={field.onChange}
             />

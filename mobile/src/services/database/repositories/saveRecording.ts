@@ -6,10 +6,9 @@ import {
   type Recording,
   type Visit,
 } from '@thrum/core/records';
-import { inArray } from 'drizzle-orm';
-import type { Orm, Transaction } from '../Connection';
+import type { Transaction } from '../Connection';
 import type { NewRecording } from '../Repositories';
-import { audioFiles } from '../schema';
+import { markAudioUnsent } from '../tables/markAudioUnsent';
 import { saveLocalRecord } from '../tables/pendingChanges';
 import { visitTable } from '../tables/visitTable';
 import { getTimestampAfter } from './getTimestampAfter';
@@ -32,11 +31,6 @@ async function createEmptyVisit(transaction: Transaction, patientId: string): Pr
     recordings: [],
     analyses: [],
   };
-}
-
-export async function markAudioUnsent(orm: Orm, recordings: Recording[]): Promise<void> {
-  const ids = recordings.map(({ id }) => id);
-  await orm.update(audioFiles).set({ isUnsent: true }).where(inArray(audioFiles.recordingId, ids));
 }
 
 export async function saveRecording(

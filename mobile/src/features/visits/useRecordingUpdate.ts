@@ -1,14 +1,12 @@
 import type { Recording } from '@thrum/core/records';
-import { useUpdateRecordingMutation } from '@/features/visits/visitsApi';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
-
-type EditableFields = Pick<Recording, 'site' | 'precordialThrill' | 'gain'>;
+import { useUpdateRecordingMutation, type RecordingFields } from './visitsApi';
 
 /** Returns a function that stores changedFields, shows a failure, and resolves true on success. */
 export function useRecordingUpdate({
   id,
   visitId,
-}: Recording): (changedFields: Partial<EditableFields>) => Promise<boolean> {
+}: Recording): (changedFields: Partial<RecordingFields>) => Promise<boolean> {
   const awaitMutation = useMutationFeedback();
   const [updateRecording] = useUpdateRecordingMutation();
   return (changedFields) =>
