@@ -1,12 +1,12 @@
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
+import { resolveOutputDirectory } from './support/resolveOutputDirectory';
 
-const [outputDirectory, ...playwrightArguments] = process.argv.slice(2);
-if (outputDirectory === undefined) {
-  console.error('usage: npm run capture-screenshots -- OUTPUT_DIRECTORY [PLAYWRIGHT_ARGUMENT...]');
-  process.exit(2);
-}
+const outputDirectory = resolveOutputDirectory(
+  'npm run capture-screenshots -- OUTPUT_DIRECTORY [PLAYWRIGHT_ARGUMENT...]',
+);
+const playwrightArguments = process.argv.slice(3);
 
 const { status } = spawnSync(
   process.execPath,
@@ -17,6 +17,6 @@ const { status } = spawnSync(
     '--project=screenshots',
     ...playwrightArguments,
   ],
-  { stdio: 'inherit', env: { ...process.env, SCREENSHOT_DIRECTORY: resolve(outputDirectory) } },
+  { stdio: 'inherit', env: { ...process.env, SCREENSHOT_DIRECTORY: outputDirectory } },
 );
 process.exitCode = status ?? 1;
