@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
+import { ensureDatabase } from '@thrum/server/testing';
 import { API_PORT, METRO_PORT } from './ports';
-import { createDevelopmentDatabase } from './server/createDevelopmentDatabase';
 import { createDevelopmentServer } from './server/createDevelopmentServer';
 import { seedClinic } from './server/seedClinic';
 import { TEST_LOGINS } from './server/testLogins';
 import { runExpo } from './tooling/runExpo';
 
+const DATABASE_NAME = 'thrum_dev';
 const PREVIEW_URLS = [`http://localhost:${METRO_PORT}`, `http://127.0.0.1:${METRO_PORT}`];
 
 function exitWithMessage(error: Error): never {
@@ -21,7 +22,7 @@ function getLanAddress(): string {
   );
 }
 
-const databaseUrl = await createDevelopmentDatabase().catch(exitWithMessage);
+const databaseUrl = await ensureDatabase(DATABASE_NAME).catch(exitWithMessage);
 const server = await createDevelopmentServer(databaseUrl, PREVIEW_URLS);
 // All interfaces, so that a phone on the same network can connect.
 await server.listen({ host: '0.0.0.0', port: API_PORT }).catch(exitWithMessage);

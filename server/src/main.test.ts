@@ -1,5 +1,4 @@
-import { encodeWav } from '@thrum/core/audio';
-import { createPatientFixture, createVisitFixture } from '@thrum/core/testing';
+import { createPatientFixture, createVisitFixture, encodeSilence } from '@thrum/core/testing';
 import { ApiClient, createClinic, createTestDatabase, startServerProcess } from './testing';
 import { TableLock } from './testing/TableLock';
 
@@ -16,10 +15,6 @@ afterAll(async () => {
 
 const vet = await createClinic(instance.url);
 await vet.pushRecord('patients', createPatientFixture());
-
-function encodeSilence(durationSec) {
-  return encodeWav({ samples: new Float32Array(durationSec * 4000), sampleRateHz: 4000 });
-}
 
 describe('the server process', () => {
   it('analyzes audio on a worker thread', async () => {

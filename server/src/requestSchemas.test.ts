@@ -1,11 +1,11 @@
 import { patientSyncSchemas, visitSyncSchemas } from '@thrum/core/api';
-import { createPatientFixture, createVisitFixture } from '@thrum/core/testing';
+import { createPatientFixture, createVisitFixture, WAV_FIXTURE } from '@thrum/core/testing';
 import fc from 'fast-check';
 import { analysisFieldsSchema } from './analysis/analysisFields';
 import { authorizationRequestSchema, tokenRequestSchema } from './auth/AuthorizationServer';
 import { createClinic, signUp, startTestServer } from './testing';
 import { AuthorizationFlow } from './testing/AuthorizationFlow';
-import { seedVisit, WAV_FIXTURE } from './testing/seedVisit';
+import { seedVisit } from './testing/seedVisit';
 
 const rateLimits = {
   failuresPerAccountAndAddress: 1e6,

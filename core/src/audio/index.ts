@@ -1,5 +1,5 @@
 export { AudioInputError } from './AudioInputError';
-export { computeSpectrogram, SPECTROGRAM_MAX_HZ, type Spectrogram } from './computeSpectrogram';
+export { computeSpectrogram, SPECTROGRAM_MAX_HZ } from './computeSpectrogram';
 export { extractWaveformPeaks } from './extractWaveformPeaks';
 export { filterRecording, type AudioSettings } from './filterRecording';
 export { findTypicalExcerpt } from './findTypicalExcerpt';

@@ -1,3 +1,5 @@
+import { compareDesc } from 'date-fns/compareDesc';
+import { isBefore } from 'date-fns/isBefore';
 import type { Site, Visit } from '../records';
 import { getSiteResult, type SiteResult } from './siteResult';
 
@@ -12,8 +14,8 @@ export function listEarlierResults(
   site: Site,
 ): EarlierResult[] {
   return visits
-    .filter((visit) => Date.parse(visit.date) < Date.parse(currentVisit.date))
-    .sort((first, second) => Date.parse(second.date) - Date.parse(first.date))
+    .filter((visit) => isBefore(visit.date, currentVisit.date))
+    .sort((first, second) => compareDesc(first.date, second.date))
     .flatMap((visit) => {
       const siteResult = getSiteResult(visit, site);
       return siteResult === null ? [] : [{ ...siteResult, visit }];

@@ -1,3 +1,4 @@
+import { compareDesc } from 'date-fns/compareDesc';
 import stringify from 'fast-json-stable-stringify';
 import type { HeartFailure, Visit } from '../records';
 import { compareByCreation } from './siteResult';
@@ -38,7 +39,7 @@ export function markVisitReviewed(visit: Visit, reviewerId: string, reviewedAt: 
 export function getInitialHeartFailure(previousVisits: Visit[]): HeartFailure {
   const lastStage = previousVisits
     .filter((visit) => visit.status === 'reviewed')
-    .sort((first, second) => Date.parse(second.date) - Date.parse(first.date))
+    .sort((first, second) => compareDesc(first.date, second.date))
     .map((visit) => getVisitResult(visit)?.stage ?? 'indeterminate')
     .find((stage) => stage !== 'indeterminate');
 

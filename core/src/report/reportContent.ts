@@ -1,3 +1,5 @@
+import { compareAsc } from 'date-fns/compareAsc';
+import { isBefore } from 'date-fns/isBefore';
 import {
   compareByCreation,
   getAgeYears,
@@ -103,8 +105,8 @@ function getTrend(
   result: VisitResult | null,
 ): TrendPoint[] {
   const earlierPoints = visits
-    .filter(({ id, date }) => id !== visit.id && Date.parse(date) < Date.parse(visit.date))
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+    .filter(({ id, date }) => id !== visit.id && isBefore(date, visit.date))
+    .sort((first, second) => compareAsc(first.date, second.date))
     .slice(1 - MAX_TREND_POINT_COUNT)
     .map((earlierVisit) => getTrendPoint(patient, earlierVisit, getVisitResult(earlierVisit)));
   return [...earlierPoints, getTrendPoint(patient, visit, result)];

@@ -1,2 +1,3 @@
 export * from './recordFixtures';
 export * from './seededRandom';
+export * from './wavFixtures';

@@ -39,8 +39,10 @@ export function processInChunks(
   chunkLengths: number[],
 ): Float32Array {
   let offset = 0;
-  const outputs = [...chunkLengths, samples.length].map((chunkLength) =>
-    processor.processChunk(samples.subarray(offset, (offset += chunkLength))),
-  );
+  const outputs = [...chunkLengths, samples.length].map((chunkLength) => {
+    const chunk = samples.subarray(offset, offset + chunkLength);
+    offset += chunkLength;
+    return processor.processChunk(chunk);
+  });
   return concatenateSamples([...outputs, processor.flush()]);
 }

@@ -1,4 +1,4 @@
-export { computeColumns, createColumnsPath, type Columns } from './columns';
+export { computeColumns, createColumnsPath } from './columns';
 export { selectBeatWindow } from './selectBeatWindow';
 export { getTimeTicks, type Size, type TimeSpan } from './timeAxis';
 export { createPeaksTrace, createTrace, type Trace } from './trace';

@@ -1,4 +1,5 @@
 import { AxiosError, type AxiosInstance } from 'axios';
+import { ListenerSet } from '@/services/ListenerSet';
 import type { NetworkMonitor } from '@/services/network/NetworkMonitor';
 
 /** Adds an airplane mode, and selects the analysis stand-in's fixture. */
@@ -6,7 +7,7 @@ export class SimulatedNetwork implements NetworkMonitor {
   /** Null selects the real analyzer. */
   analysisFixture: string | null = null;
   private isAirplaneMode = false;
-  private readonly listeners = new Set<(isConnected: boolean) => void>();
+  private readonly listeners = new ListenerSet<boolean>();
 
   constructor(private readonly deviceNetwork?: NetworkMonitor) {}
 
@@ -16,16 +17,16 @@ export class SimulatedNetwork implements NetworkMonitor {
 
   subscribe(listener: (isConnected: boolean) => void): () => void {
     const unsubscribeFromDevice = this.deviceNetwork?.subscribe(listener);
-    this.listeners.add(listener);
+    const unsubscribeFromAirplaneMode = this.listeners.subscribe(listener);
     return () => {
       unsubscribeFromDevice?.();
-      this.listeners.delete(listener);
+      unsubscribeFromAirplaneMode();
     };
   }
 
   setAirplaneMode(isAirplaneMode: boolean): void {
     this.isAirplaneMode = isAirplaneMode;
-    this.listeners.forEach((listener) => listener(!isAirplaneMode));
+    this.listeners.notifyAll(!isAirplaneMode);
   }
 
   interceptRequests(http: AxiosInstance): AxiosInstance {

@@ -1,6 +1,6 @@
 import { HEARTBEAT_PRESETS } from '../heartbeat';
 import type { FakePermissions } from '../standIns/FakePermissions';
-import type { FakeStethoscope } from '../stethoscope/FakeStethoscope';
+import { INITIAL_PRESET, type FakeStethoscope } from '../stethoscope/FakeStethoscope';
 import type { SimulatedNetwork } from './SimulatedNetwork';
 
 /** A development setting. Its first option is the initial value. */
@@ -25,7 +25,7 @@ export function createSimulationControls(
   return [
     createControl(
       'Heartbeat',
-      [...new Set(['moderate' as const, ...HEARTBEAT_PRESETS])],
+      [INITIAL_PRESET, ...HEARTBEAT_PRESETS.filter((preset) => preset !== INITIAL_PRESET)],
       (preset) => stethoscope.setPreset(preset),
     ),
     createControl('Stethoscope', ['available', 'disconnected'], (option) =>

@@ -5,6 +5,7 @@ import { PRESET_LEVELS, type HeartbeatPreset, type SoundLevels } from './presets
 import { createRhythm, type SyntheticBeat } from './rhythm';
 
 export const DEFAULT_HEART_RATE_BPM = 110;
+export const DEFAULT_SEED = 1;
 
 const S1_CYCLE_COUNT = 6;
 const S2_CYCLE_COUNT = 7;
@@ -18,7 +19,7 @@ export class HeartbeatSynthesizer {
   private beat: SyntheticBeat;
   private sampleIndex = 0;
 
-  constructor(heartRateBpm = DEFAULT_HEART_RATE_BPM, seed = 1) {
+  constructor(heartRateBpm = DEFAULT_HEART_RATE_BPM, seed = DEFAULT_SEED) {
     const getRandom = createSeededRandom(~seed);
     this.noise = {
       valve: createBandNoise(getRandom, 50, 170),

@@ -1,6 +1,6 @@
 import { resampleAudio, STORED_SAMPLE_RATE_HZ, type PcmAudio } from '@thrum/core/audio';
 import type { Beat } from '@thrum/core/records';
-import { DEFAULT_HEART_RATE_BPM, HeartbeatSynthesizer } from './HeartbeatSynthesizer';
+import { DEFAULT_HEART_RATE_BPM, DEFAULT_SEED, HeartbeatSynthesizer } from './HeartbeatSynthesizer';
 import type { HeartbeatPreset } from './presets';
 import { createRhythm } from './rhythm';
 
@@ -30,7 +30,7 @@ export function listHeartbeatBeats({
   preset,
   durationSec,
   heartRateBpm = DEFAULT_HEART_RATE_BPM,
-  seed = 1,
+  seed = DEFAULT_SEED,
 }: HeartbeatOptions): Beat[] {
   if (preset === 'noise' || preset === 'silence') return [];
   const getNextBeat = createRhythm(heartRateBpm, seed);

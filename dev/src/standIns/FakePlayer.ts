@@ -1,3 +1,4 @@
+import { ListenerSet } from '@/services/ListenerSet';
 import type { AudioPlayer, PlayerListener } from '@/services/player/AudioPlayer';
 
 interface FakePlayback {
@@ -10,7 +11,7 @@ interface FakePlayback {
 export class FakePlayer implements AudioPlayer {
   activePlayback: FakePlayback | null = null;
   private hasHeadphones = false;
-  private readonly routeListeners = new Set<() => void>();
+  private readonly routeListeners = new ListenerSet();
 
   async prepareOutput(): Promise<void> {}
 
@@ -19,8 +20,7 @@ export class FakePlayer implements AudioPlayer {
   }
 
   subscribeToRoute(listener: () => void): () => void {
-    this.routeListeners.add(listener);
-    return () => this.routeListeners.delete(listener);
+    return this.routeListeners.subscribe(listener);
   }
 
   playFile(uri: string, startSec: number, listener: PlayerListener): () => void {
@@ -33,6 +33,6 @@ export class FakePlayer implements AudioPlayer {
 
   setHeadphonesConnected(hasHeadphones: boolean): void {
     this.hasHeadphones = hasHeadphones;
-    this.routeListeners.forEach((listener) => listener());
+    this.routeListeners.notifyAll();
   }
 }

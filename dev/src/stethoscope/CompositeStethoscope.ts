@@ -1,3 +1,4 @@
+import { ListenerSet } from '@/services/ListenerSet';
 import type {
   Stethoscope,
   StethoscopeState,
@@ -5,13 +6,11 @@ import type {
 } from '@/services/stethoscope/Stethoscope';
 import { FAKE_INPUT } from './FakeStethoscope';
 
-type StateListener = (state: StethoscopeState) => void;
-
 /** Adds the fake's input to a real stethoscope's list, and delegates to the one last chosen. */
 export class CompositeStethoscope implements Stethoscope {
   private readonly real: Stethoscope;
   private readonly fake: Stethoscope;
-  private readonly listeners = new Set<StateListener>();
+  private readonly listeners = new ListenerSet<StethoscopeState>();
   private selected: Stethoscope;
   private state: StethoscopeState;
 
@@ -26,12 +25,7 @@ export class CompositeStethoscope implements Stethoscope {
 
   readonly getState = (): StethoscopeState => this.state;
 
-  readonly subscribe = (listener: StateListener): (() => void) => {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   async searchInputs(): Promise<void> {
     await Promise.all([this.real.searchInputs(), this.fake.searchInputs()]);
@@ -61,6 +55,6 @@ export class CompositeStethoscope implements Stethoscope {
 
   private publishState(): void {
     this.state = this.mergeStates();
-    for (const listener of this.listeners) listener(this.state);
+    this.listeners.notifyAll(this.state);
   }
 }

@@ -15,6 +15,8 @@ export const FAKE_INPUT: StethoscopeInput = {
   kind: 'bluetooth',
 };
 
+export const INITIAL_PRESET: HeartbeatPreset = 'moderate';
+
 const BUFFER_MS = 100;
 const BUFFER_LENGTH = (STORED_SAMPLE_RATE_HZ * BUFFER_MS) / 1000;
 const SEARCH_MS = 600;
@@ -31,7 +33,7 @@ export class FakeStethoscope implements Stethoscope {
   private readonly store = new StethoscopeStateStore();
   private readonly synthesizer = new HeartbeatSynthesizer();
   private readonly isRealTime: boolean;
-  private preset: HeartbeatPreset = 'moderate';
+  private preset = INITIAL_PRESET;
   private isAvailable = true;
   private stream: FakeStream | null = null;
 

@@ -1,17 +1,12 @@
-import { encodeWav } from '@thrum/core/audio';
 import type { Recording, Visit } from '@thrum/core/records';
 import {
   createAnalysisFixture,
   createPatientFixture,
   createRecordingFixture,
+  WAV_FIXTURE,
 } from '@thrum/core/testing';
 import { addMember, createClinic } from '@thrum/server/testing';
 import { TestPhone } from './TestPhone';
-
-export const WAV_BYTES = encodeWav({
-  samples: Float32Array.of(0, 0.5, -0.5, 0),
-  sampleRateHz: 4000,
-});
 
 interface ClinicPhones {
   vet: TestPhone;
@@ -30,7 +25,7 @@ export function saveTestRecording(
     patientId,
     visitId,
     fields: createRecordingFixture(),
-    wavBytes: WAV_BYTES,
+    wavBytes: WAV_FIXTURE,
   });
 }
 

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
+import { WAV_FIXTURE } from '@thrum/core/testing';
 import { AdmissionControl } from '../http/AdmissionControl';
 import { signUp, startTestServer } from '../testing';
-import { WAV_FIXTURE } from '../testing/seedVisit';
 import { TableLock } from '../testing/TableLock';
 
 const POLL_OPTIONS = { timeout: 10_000 };

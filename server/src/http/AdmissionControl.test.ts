@@ -3,7 +3,7 @@ import { AdmissionControl } from './AdmissionControl';
 
 describe('AdmissionControl', () => {
   it('refuses a fourth upload of the maximum size', async () => {
-    const admissionControl = new AdmissionControl();
+    const admissionControl = new AdmissionControl(Infinity);
 
     const results = await Promise.allSettled(
       Array.from({ length: 4 }, () => admissionControl.runTask(MAX_UPLOAD_BYTES, vi.fn())),

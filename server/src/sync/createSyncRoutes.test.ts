@@ -1,7 +1,7 @@
 import { MAX_SYNC_PAGE_BYTES } from '@thrum/core/api';
-import { createPatientFixture, createVisitFixture } from '@thrum/core/testing';
+import { createPatientFixture, createVisitFixture, WAV_FIXTURE } from '@thrum/core/testing';
 import { ApiClient, createClinic, startTestServer } from '../testing';
-import { seedVisit, WAV_FIXTURE } from '../testing/seedVisit';
+import { seedVisit } from '../testing/seedVisit';
 
 const server = await startTestServer();
 afterAll(() => server.close());

@@ -27,6 +27,7 @@ export class DatabaseProxy {
   }
 
   private forwardConnection(socket: Socket): void {
+    // An unconnected Client resolves the address with pg's own defaults.
     const { host, port } = new Client(this.databaseUrl);
     const upstream = host.startsWith('/')
       ? connect(`${host}/.s.PGSQL.${port}`)

@@ -21,3 +21,19 @@ export async function runQuery(
     await client.end();
   }
 }
+
+/** Creates the database unless it exists on the server at DATABASE_URL, and returns its URL. */
+export async function ensureDatabase(name: string): Promise<string> {
+  const rows = await runQuery(ADMIN_DATABASE_URL, 'select from pg_database where datname = $1', [
+    name,
+  ]);
+  if (rows.length === 0) {
+    await runQuery(
+      ADMIN_DATABASE_URL,
+      `create database ${name} template template0 encoding 'UTF8'`,
+    );
+  }
+  const url = new URL(ADMIN_DATABASE_URL);
+  url.pathname = name;
+  return url.href;
+}

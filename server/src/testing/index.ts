@@ -1,4 +1,4 @@
-export { ADMIN_DATABASE_URL, runQuery } from './adminDatabase';
+export { ensureDatabase } from './adminDatabase';
 export { ApiClient, createAnalysisForm } from './ApiClient';
 export { AuthorizationFlow } from './AuthorizationFlow';
 export { createTestDatabase } from './createTestDatabase';

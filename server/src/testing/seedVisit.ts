@@ -1,11 +1,5 @@
-import { encodeWav } from '@thrum/core/audio';
-import { createPatientFixture, createVisitFixture } from '@thrum/core/testing';
+import { createPatientFixture, createVisitFixture, WAV_FIXTURE } from '@thrum/core/testing';
 import type { ApiClient } from './ApiClient';
-
-export const WAV_FIXTURE = encodeWav({
-  samples: new Float32Array([0, 0.5, -0.5, 0]),
-  sampleRateHz: 4000,
-});
 
 /** Stores the patient fixture, visit and its audio. Returns the revision of visit. */
 export async function seedVisit(client: ApiClient, visit = createVisitFixture()): Promise<number> {

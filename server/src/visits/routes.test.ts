@@ -2,9 +2,10 @@ import {
   createAnalysisFixture,
   createPatientFixture,
   createVisitFixture,
+  WAV_FIXTURE,
 } from '@thrum/core/testing';
 import { addMember, createClinic, startTestServer } from '../testing';
-import { seedVisit, WAV_FIXTURE } from '../testing/seedVisit';
+import { seedVisit } from '../testing/seedVisit';
 
 const server = await startTestServer();
 afterAll(() => server.close());

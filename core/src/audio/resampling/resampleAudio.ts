@@ -16,7 +16,10 @@ export function createResampler(inputRateHz: number, outputRateHz: number): Stre
   // The sinc stage's cost is proportional to its input rate, so cheap stages lower it first.
   const stages: StreamProcessor[] = [];
   let rateHz = inputRateHz;
-  for (; rateHz >= 4 * outputRateHz; rateHz /= 2) stages.push(createHalfRateDecimator());
+  while (rateHz >= 4 * outputRateHz) {
+    stages.push(createHalfRateDecimator());
+    rateHz /= 2;
+  }
   if (rateHz !== outputRateHz) stages.push(createSincResampler(rateHz, outputRateHz));
   return chainProcessors(stages);
 }

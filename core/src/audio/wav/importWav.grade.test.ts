@@ -1,7 +1,7 @@
-import wavefile from 'wavefile';
 import { loadAnalyzer } from '../../../../analyzer/src';
 import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
 import { createAnalysisInputsFixture } from '../../testing';
+import { createWaveFile } from '../../testing/createWaveFile';
 import { getPeak, STORED_SAMPLE_RATE_HZ } from '../samples';
 import { encodeWav } from './encodeWav';
 import { importWav } from './importWav';
@@ -11,9 +11,7 @@ const SAMPLE_RATE_HZ = 8000;
 const analyzer = await loadAnalyzer();
 
 function createWavBytes(channels, bitDepth) {
-  const file = new wavefile.WaveFile();
-  file.fromScratch(channels.length, SAMPLE_RATE_HZ, '32f', channels);
-  file.toBitDepth(bitDepth === 'µ-law' ? '16' : bitDepth);
+  const file = createWaveFile(channels, bitDepth === 'µ-law' ? '16' : bitDepth, SAMPLE_RATE_HZ);
   if (bitDepth === 'µ-law') file.toMuLaw();
   return file.toBuffer();
 }

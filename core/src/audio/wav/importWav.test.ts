@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import wavefile from 'wavefile';
+import { createWaveFile } from '../../testing/createWaveFile';
 import { createNoise, createTone, measureErrorDb } from '../../testing/signals';
 import { AudioInputError } from '../AudioInputError';
 import { getPeak, getRms } from '../samples';
@@ -10,9 +10,7 @@ import { importWav } from './importWav';
 const ignoreProgress = () => {};
 
 function encodeFloatWav(samples, sampleRateHz) {
-  const file = new wavefile.WaveFile();
-  file.fromScratch(1, sampleRateHz, '32f', samples);
-  return file.toBuffer();
+  return createWaveFile([samples], '32f', sampleRateHz).toBuffer();
 }
 
 describe('importWav', () => {

@@ -1,4 +1,8 @@
-import { createPatientFixture, createUngradedAnalysisFixture } from '@thrum/core/testing';
+import {
+  createPatientFixture,
+  createUngradedAnalysisFixture,
+  WAV_FIXTURE,
+} from '@thrum/core/testing';
 import { startTestServer } from '@thrum/server/testing';
 import {
   openClinicPhones,
@@ -6,7 +10,6 @@ import {
   saveTestRecording,
   setVisitNotes,
   synchronizeInOrder,
-  WAV_BYTES,
 } from '../../../../dev/src/testing/clinicPhones';
 
 let server, vet, nurse, patientId, visitId, recordingId;
@@ -144,7 +147,7 @@ describe('getRecordingAudio', () => {
       vet.sync.getRecordingAudio(recordingId),
     ]);
 
-    expect(await vet.sync.getRecordingAudio(recordingId)).toEqual(WAV_BYTES);
+    expect(await vet.sync.getRecordingAudio(recordingId)).toEqual(WAV_FIXTURE);
     expect(vet.onResponse).toHaveBeenCalledOnce();
   });
 
@@ -242,7 +245,7 @@ describe('a deletion', () => {
     await synchronizeInOrder(nurse, vet);
     const [patient] = await vet.patients.findByNameAndOwner(createPatientFixture());
     const [visit] = await vet.visits.listVisits(patient.id);
-    expect(await vet.sync.getRecordingAudio(visit.recordings[0].id)).toEqual(WAV_BYTES);
+    expect(await vet.sync.getRecordingAudio(visit.recordings[0].id)).toEqual(WAV_FIXTURE);
   });
 
   it('restores orphaned recordings under the same patient when only the visit was deleted', async () => {

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createPatientFixture } from '@thrum/core/testing';
+import { createPatientFixture, WAV_FIXTURE } from '@thrum/core/testing';
 import { startTestServer } from '@thrum/server/testing';
 import {
   openClinicPhones,
@@ -7,7 +7,6 @@ import {
   saveTestRecording,
   setVisitNotes,
   synchronizeInOrder,
-  WAV_BYTES,
 } from '../../../../dev/src/testing/clinicPhones';
 
 const RESTORE_SCRIPT_URL = new URL('../../../../server/afterRestore.sql', import.meta.url);
@@ -54,7 +53,7 @@ describe('after the server restores a backup', () => {
     await restoreBackup();
     await synchronizeInOrder(nurse, vet);
 
-    expect(await vet.sync.getRecordingAudio(recording.id)).toEqual(WAV_BYTES);
+    expect(await vet.sync.getRecordingAudio(recording.id)).toEqual(WAV_FIXTURE);
   });
 
   it('an unsent edit does not delete a recording that the backup lacks', async () => {
