@@ -1,6 +1,5 @@
 import { expect, test } from '../support/fixtures';
 import { seedClinicRecords, seedPatient, seedVisit } from '../support/seedRecords';
-import { selectOption } from '../support/visitSteps';
 
 test('adding a patient', async ({ phone, vet }) => {
   await phone.launchApp(vet);
@@ -15,7 +14,7 @@ test('adding a patient', async ({ phone, vet }) => {
 
   await phone.fillField('Name', 'Rex');
   await phone.tapButton('Cavalier King Charles Spaniel');
-  await selectOption(phone, 'Male');
+  await phone.selectOption('Male');
   await phone.page.getByRole('switch').click();
   await phone.fillField('Weight', '9.0');
   await phone.fillField('Owner label', 'Patel');
@@ -34,7 +33,7 @@ test('adding a patient', async ({ phone, vet }) => {
   await phone.captureScreenshots('patient-detail-empty');
 
   await phone.tapButton('Back');
-  await selectOption(phone, 'Needs review');
+  await phone.selectOption('Needs review');
   await phone.captureScreenshots('patients-nothing-to-review');
 
   await phone.tapButton('Add patient');
@@ -183,10 +182,10 @@ test('a failing or blocked database', async ({ phone, vet }) => {
   await expect(phone.getText('2 dogs')).toBeVisible();
 
   await setDatabaseFault('error');
-  await selectOption(phone, 'Needs review');
+  await phone.selectOption('Needs review');
   await expect(phone.getButton('Try again')).toBeVisible();
   await phone.captureScreenshots('patients-error');
-  await selectOption(phone, 'All');
+  await phone.selectOption('All');
   await phone.tapButton(/^Rex,/);
   await phone.captureScreenshots('patient-detail-error');
   await phone.tapButton('Back');

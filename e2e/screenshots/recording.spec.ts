@@ -7,7 +7,6 @@ import {
   waitForReview,
 } from '../support/recordingSteps';
 import { seedPatient } from '../support/seedRecords';
-import { selectOption } from '../support/visitSteps';
 
 /** Time for the live trace to fill its card. */
 const TRACE_FILL_MS = 3000;
@@ -23,7 +22,7 @@ test('pairing', async ({ phone }) => {
   await expect(phone.getText('Not connected')).toBeVisible();
   await phone.captureScreenshots('pairing-disconnected');
 
-  await selectOption(phone, /Simulated stethoscope/);
+  await phone.selectOption(/Simulated stethoscope/);
   await expect(phone.getText('Connected')).toBeVisible();
   await phone.captureScreenshots('pairing');
 
@@ -94,7 +93,7 @@ test('import and review', async ({ phone }) => {
 
 test('full storage', async ({ phone }) => {
   await phone.setControl('Stethoscope', 'disconnected');
-  await selectOption(phone, 'Tricuspid');
+  await phone.selectOption('Tricuspid');
   await phone.captureScreenshots('record-no-stethoscope');
 
   await pickFile(phone, createHeartbeatFile({ preset: 'normal', durationSec: 5 }));

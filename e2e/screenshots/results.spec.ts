@@ -1,7 +1,7 @@
 import { applyOverride, updateAnalysis } from '@thrum/core/clinical';
 import { expect, test } from '../support/fixtures';
 import { seedPatient, seedVisit } from '../support/seedRecords';
-import { openResult, openVisit, selectOption } from '../support/visitSteps';
+import { openResult, openVisit } from '../support/visitSteps';
 
 async function launchAtResult(phone, member, patientName?: string) {
   await phone.launchApp(member);
@@ -26,7 +26,7 @@ test('result, adjusted and reviewed', async ({ phone, vet }) => {
   await openResult(phone);
 
   await phone.tapButton('Adjust');
-  await selectOption(phone, /With a palpable thrill/);
+  await phone.selectOption(/With a palpable thrill/);
   await phone.captureScreenshots('adjust');
   await phone.getText('Other cause').scrollIntoViewIfNeeded();
   await phone.captureScreenshots('adjust-cause');
@@ -110,7 +110,7 @@ test('unreadable result', async ({ phone, vet }) => {
 
   await phone.tapButton('Grade by ear');
   await phone.captureScreenshots('grade-by-ear');
-  await selectOption(phone, /Quieter than/);
+  await phone.selectOption(/Quieter than/);
   await phone.tapButton('Save adjustment');
   await expect(phone.getText('Graded by ear')).toBeVisible();
   await phone.captureScreenshots('result-graded-by-ear');
@@ -144,7 +144,7 @@ test('out-of-date result', async ({ phone, vet }) => {
   await seedVisit(vet, await seedPatient(vet));
   await launchAtResult(phone, vet);
   await phone.tapButton(/^Edit recording/);
-  await selectOption(phone, 'Palpable');
+  await phone.selectOption('Palpable');
   await phone.captureScreenshots('edit-recording');
 
   await phone.tapButton('Save recording');

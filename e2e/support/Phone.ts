@@ -60,6 +60,10 @@ export class Phone {
     return this.getButton(name).click();
   }
 
+  selectOption(name: string | RegExp): Promise<void> {
+    return this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
   fillField(label: string, text: string): Promise<void> {
     return this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
   }

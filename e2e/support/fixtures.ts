@@ -1,8 +1,6 @@
 import { expect, test as baseTest, type Page } from '@playwright/test';
-import { addMember, createClinic } from '@thrum/server/testing';
+import { addMember, createClinic, type TestMember } from '@thrum/server/testing';
 import { Phone } from './Phone';
-
-type TestMember = Awaited<ReturnType<typeof createClinic>>;
 
 interface Fixtures {
   serverUrl: string;

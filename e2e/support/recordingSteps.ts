@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 import { encodeWav } from '@thrum/core/audio';
 import { synthesizeHeartbeat } from '../../dev/src/heartbeat';
 import type { Phone } from './Phone';
-import { selectOption } from './visitSteps';
 
 /** The longest recording, plus time to save it. */
 const RECORDING_TIMEOUT_MS = 50_000;
@@ -30,7 +29,7 @@ export async function setRecordingLength(
   lengthSec: 5 | 10 | 15 | 20 | 30,
 ): Promise<void> {
   await phone.tapButton(/^Length/);
-  await selectOption(phone, `${lengthSec} s`);
+  await phone.selectOption(`${lengthSec} s`);
   await phone.tapButton('Save');
 }
 

@@ -1,5 +1,4 @@
 import type { Phone } from './Phone';
-import { selectOption } from './visitSteps';
 
 /** Share PDF ignores a tap until the report has been built. */
 export function waitForPreview(
@@ -10,6 +9,6 @@ export function waitForPreview(
 }
 
 export async function selectColleagueTemplate(phone: Phone): Promise<void> {
-  await selectOption(phone, 'Colleague');
+  await phone.selectOption('Colleague');
   await waitForPreview(phone, 'Cardiac auscultation report');
 }

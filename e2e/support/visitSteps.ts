@@ -18,13 +18,9 @@ export function openResult(phone: Phone, siteLabel = 'Mitral'): Promise<void> {
     .click();
 }
 
-export function selectOption(phone: Phone, name: string | RegExp): Promise<void> {
-  return phone.page.getByRole('radio', { name, exact: true }).click();
-}
-
 /** Overrides the displayed result with the grade whose row matches gradeDescription. */
 export async function adjustGrade(phone: Phone, gradeDescription: RegExp): Promise<void> {
   await phone.tapButton('Adjust');
-  await selectOption(phone, gradeDescription);
+  await phone.selectOption(gradeDescription);
   await phone.tapButton('Save adjustment');
 }

@@ -10,7 +10,6 @@ import {
   waitForReview,
 } from '../support/recordingSteps';
 import { seedPatient } from '../support/seedRecords';
-import { selectOption } from '../support/visitSteps';
 
 test.beforeEach(async ({ phone, vet }) => {
   await seedPatient(vet);
@@ -87,7 +86,7 @@ test('an imported 44.1 kHz file is scrubbed, played and graded at the chosen sit
     createHeartbeatFile({ preset: 'loud', durationSec: 21, sampleRateHz: 44_100 }),
   );
   await expect(phone.getText('Which site is this?')).toBeVisible();
-  await selectOption(phone, 'Tricuspid');
+  await phone.selectOption('Tricuspid');
   await phone.tapButton('Import as tricuspid');
   await waitForReview(phone);
   await expect(phone.getText('Imported: rex.wav')).toBeVisible();

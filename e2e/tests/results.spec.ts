@@ -6,7 +6,7 @@ import {
   waitForReview,
 } from '../support/recordingSteps';
 import { seedPatient, seedVisit } from '../support/seedRecords';
-import { openResult, openVisit, selectOption } from '../support/visitSteps';
+import { openResult, openVisit } from '../support/visitSteps';
 
 async function importRecording(phone, site, preset) {
   await pickFile(phone, createHeartbeatFile({ preset, durationSec: 10 }));
@@ -103,7 +103,7 @@ test('a corrected thrill gives grade 5 after Analyze again', async ({ phone, vet
   await expect(phone.getText('Murmur detected')).toBeVisible();
 
   await phone.tapButton(/^Edit recording/);
-  await selectOption(phone, 'Palpable');
+  await phone.selectOption('Palpable');
   await phone.tapButton('Save recording');
   await phone.tapButton('Analyze again');
 
