@@ -108,8 +108,9 @@ describe('the log', () => {
     await vet.sendRequest('GET', '/unknown?state=private-state');
 
     expect(logText).toContain('"route":"/auth/authorize"');
-    for (const secret of [vet.token, ...Object.values(vet.credentials), 'private-state'])
+    for (const secret of [vet.token, ...Object.values(vet.credentials), 'private-state']) {
       expect(logText).not.toContain(secret);
+    }
   });
 
   it('holds no patient data from a failed query', async () => {

@@ -44,8 +44,9 @@ export function getCurrentAnalysis(
 }
 
 function getRecordingStatus(recording: Recording, analysis: Analysis | null): RecordingStatus {
-  if (analysis === null)
+  if (analysis === null) {
     return recording.durationSec < MIN_ANALYSIS_SEC ? 'too_short' : 'not_analyzed';
+  }
   return analysis.status === 'done' || analysis.overrideGrade !== null ? 'graded' : analysis.status;
 }
 

@@ -34,8 +34,9 @@ function listGradedAnalyses(visit: VisitContents, recording: Recording): GradedR
   const analyses = visit.analyses.filter((analysis) => analysis.recordingId === recording.id);
   let graded: GradedRecording[] = [];
   for (const analysis of analyses.sort(compareByCreation)) {
-    if (analysis.status === 'unreadable')
+    if (analysis.status === 'unreadable') {
       graded = graded.filter((entry) => hasOverride(entry.analysis));
+    }
     const result = getDisplayedResult(analysis);
     if (result !== null) graded.push({ recording, analysis, result });
   }

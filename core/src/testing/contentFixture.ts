@@ -27,8 +27,9 @@ export function createContentFixture(overrides: ContentOverrides = {}): ReportCo
     const { analysis, ...fields } = overrides.secondRecording;
     const recordingId = 'recording-2';
     recordings.push(createRecordingFixture({ id: recordingId, site: 'tricuspid', ...fields }));
-    if (analysis)
+    if (analysis) {
       analyses.push(createAnalysisFixture({ id: 'analysis-2', recordingId, ...analysis }));
+    }
   }
   return getReportContent({
     patient: createPatientFixture(overrides.patient),

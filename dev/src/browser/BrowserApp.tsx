@@ -43,8 +43,9 @@ window.thrum = {
   services,
   setControl(label, option) {
     const control = controls.find((candidate) => candidate.label === label);
-    if (!control?.options.includes(option))
+    if (!control?.options.includes(option)) {
       throw new Error(`no control "${label}" with option "${option}"`);
+    }
     control.selectOption(option);
   },
 } satisfies PreviewApi;

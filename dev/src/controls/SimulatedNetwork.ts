@@ -31,10 +31,12 @@ export class SimulatedNetwork implements NetworkMonitor {
 
   interceptRequests(http: AxiosInstance): AxiosInstance {
     http.interceptors.request.use((config) => {
-      if (this.isAirplaneMode)
+      if (this.isAirplaneMode) {
         throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-      if (this.analysisFixture !== null)
+      }
+      if (this.analysisFixture !== null) {
         config.headers.set('x-analysis-fixture', this.analysisFixture);
+      }
       return config;
     });
     return http;

@@ -45,8 +45,9 @@ async function analyzeRecording(
     value === null ? [] : [[name, String(value)]],
   );
   const response = await client.requestAnalysis(wavBytes, Object.fromEntries(fields));
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`POST /analysis returned ${response.status}: ${await response.text()}`);
+  }
   const { id: recordingId, createdAt } = recording;
   return {
     ...createPendingAnalysis({ id: randomUUID(), recordingId, createdAt, inputs }),
@@ -123,8 +124,9 @@ export async function uploadVisit(
   { visit, wavBytesByRecordingId }: SimulatedVisit,
 ): Promise<void> {
   const result = await client.pushRecord('visits', visit);
-  if (result.outcome === 'rejected')
+  if (result.outcome === 'rejected') {
     throw new Error(`visit was rejected: ${JSON.stringify(result)}`);
+  }
   await Promise.all(
     [...wavBytesByRecordingId].map(([id, wavBytes]) => client.uploadAudio(id, wavBytes)),
   );

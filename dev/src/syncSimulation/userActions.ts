@@ -74,8 +74,9 @@ const addAnalysis: Action<Visit> = async ({ phone, history, random }, visit) => 
     ...visit,
     analyses: [...visit.analyses, analysis],
   }));
-  if (status === 'done' || status === 'unreadable')
+  if (status === 'done' || status === 'unreadable') {
     history.recordingIdByAnalysisId.set(ids.id, ids.recordingId);
+  }
 };
 
 const addVisitNote: Action<Visit> = async ({ phone, history, random }, visit) => {

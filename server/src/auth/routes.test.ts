@@ -248,7 +248,8 @@ describe('a session', () => {
     );
 
     expect(storedText).toContain(account.email);
-    for (const secret of [token, account.password, account.recoveryCode])
+    for (const secret of [token, account.password, account.recoveryCode]) {
       expect(storedText).not.toContain(secret);
+    }
   });
 });

@@ -65,8 +65,9 @@ export async function saveAudio(
     .where(and(eq(recordings.clinicId, clinicId), eq(recordings.id, recordingId)))
     .returning({ isSameAudio: sql<boolean>`${recordings.audio} = ${audio}` });
   if (row === undefined) throw createNotFoundError();
-  if (!row.isSameAudio)
+  if (!row.isSameAudio) {
     throw new HttpError(409, 'audio_conflict', 'This recording already has different audio.');
+  }
 }
 
 export async function getAudio(

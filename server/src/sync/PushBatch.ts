@@ -51,8 +51,9 @@ export class PushBatch<TInput, TRecord, TContent extends { record: TRecord | nul
   }: SyncChange<TInput>): PushResult<TRecord> {
     const current = this.rows.get(id);
     if (current?.record === null) return { id, outcome: 'accepted', revision: current.revision };
-    if (current && isConditional && current.revision !== baseRevision)
+    if (current && isConditional && current.revision !== baseRevision) {
       return this.createStaleResult(current);
+    }
     return { id, outcome: 'accepted', revision: this.storeTombstone(id).revision };
   }
 
@@ -68,8 +69,9 @@ export class PushBatch<TInput, TRecord, TContent extends { record: TRecord | nul
       const original = acceptedChanges.find((accepted) => accepted.changeId === changeId);
       if (original?.revision === null) return { id, outcome: 'accepted', revision, record };
       if (original) return { id, outcome: 'accepted', revision: original.revision };
-      if (revision !== baseRevision && !isDeepStrictEqual(input, record))
+      if (revision !== baseRevision && !isDeepStrictEqual(input, record)) {
         return this.createStaleResult(current);
+      }
     }
 
     const content = this.rules.buildContent(input, current);
@@ -80,8 +82,9 @@ export class PushBatch<TInput, TRecord, TContent extends { record: TRecord | nul
       current && isDeepStrictEqual(record, current.record) ? current.revision : this.nextRevision++;
     const isCorrected = !isDeepStrictEqual(record, input);
     const acceptedChanges = current?.acceptedChanges.slice(1 - MAX_ACCEPTED_CHANGE_COUNT) ?? [];
-    if (changeId !== undefined)
+    if (changeId !== undefined) {
       acceptedChanges.push({ changeId, revision: isCorrected ? null : revision });
+    }
 
     this.storeRow({ ...content, id, revision, acceptedChanges });
     return { id, outcome: 'accepted', revision, ...(isCorrected && { record }) };

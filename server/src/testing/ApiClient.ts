@@ -15,8 +15,9 @@ type Resource = keyof RecordsByResource;
 
 function encodeBody(body: unknown): { body?: BodyInit; headers?: Record<string, string> } {
   if (body === undefined || body instanceof FormData) return { body };
-  if (body instanceof Uint8Array)
+  if (body instanceof Uint8Array) {
     return { body: new Uint8Array(body), headers: { 'content-type': 'audio/wav' } };
+  }
   return { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
 }
 
@@ -54,8 +55,9 @@ export class ApiClient {
   /** Throws unless the status is 2xx. */
   async fetchJson<TBody>(method: string, path: string, payload?: unknown): Promise<TBody> {
     const response = await this.sendRequest(method, path, payload);
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
+    }
     return response.json();
   }
 

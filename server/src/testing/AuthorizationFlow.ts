@@ -10,8 +10,9 @@ export async function readAuthorizationCode(response: Response): Promise<string>
   const code = /\?code=(\w+)/.exec(
     response.headers.get('location') ?? (await response.text()),
   )?.[1];
-  if (code === undefined)
+  if (code === undefined) {
     throw new Error(`the ${response.status} response has no authorization code`);
+  }
   return code;
 }
 

@@ -5,8 +5,9 @@ import type { ApiClient } from './ApiClient';
 export async function seedVisit(client: ApiClient, visit = createVisitFixture()): Promise<number> {
   await client.pushRecord('patients', createPatientFixture());
   const result = await client.pushRecord('visits', visit);
-  if (result.outcome !== 'accepted')
+  if (result.outcome !== 'accepted') {
     throw new Error(`visit ${visit.id} was not accepted: ${JSON.stringify(result)}`);
+  }
   for (const recording of visit.recordings) await client.uploadAudio(recording.id, WAV_FIXTURE);
   return result.revision;
 }

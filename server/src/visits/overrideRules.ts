@@ -16,8 +16,9 @@ function resolveAnalysis(user: User, pushed: Analysis, stored?: Analysis): Analy
   if (!isProtected || isDeepStrictEqual(pushed, stored)) return pushed;
   assertIsVet(user, VET_ONLY_MESSAGE);
 
-  if (pushed.retakeConfirmedBy !== stored?.retakeConfirmedBy)
+  if (pushed.retakeConfirmedBy !== stored?.retakeConfirmedBy) {
     assertIsSigner(user, pushed.retakeConfirmedBy);
+  }
   if (OVERRIDE_FIELDS.every((field) => pushed[field] === stored?.[field])) return pushed;
 
   assertIsSigner(user, pushed.overriddenBy);

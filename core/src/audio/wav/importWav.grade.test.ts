@@ -49,7 +49,8 @@ describe.each(['normal', 'moderate'])('the grade of the %s preset', (preset) => 
   ])('with %s is within %i of the clean file', async (_case, tolerance, channels, bitDepth) => {
     const grades = await analyzeBothPaths(createWavBytes(channels, bitDepth));
 
-    for (const grade of grades)
+    for (const grade of grades) {
       expect(Math.abs(grade - expectedGrade)).toBeLessThanOrEqual(tolerance);
+    }
   });
 });

@@ -26,8 +26,9 @@ export function listOwnerItems(
   ];
   if (sections.includes('graph')) items.push(...createGraphBlocks(content, audio));
   if (inputNames) items.push(createCaptionBlock(`Sound source: ${inputNames}`));
-  if (sections.includes('loudness') && result)
+  if (sections.includes('loudness') && result) {
     items.push(createLoudnessBlock(patient.name, result));
+  }
   if (sections.includes('nextSteps')) items.push(createNextStepsBlock(content));
   if (sections.includes('trend')) items.push(createTrendBlock(trend));
   if (!isSummaryShort) items.push({ title: 'Summary', text: summary });

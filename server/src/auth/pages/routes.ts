@@ -52,8 +52,9 @@ export const pageRoutes: FastifyPluginAsync<{ authorizationServer: Authorization
       { secretType: 'password', account: credentials.email, ipAddress },
       () => verifyCredentials(database, credentials),
     );
-    if (userId === null)
+    if (userId === null) {
       throw new HttpError(422, 'wrong_credentials', 'That email and password don’t match.');
+    }
     return { userId };
   });
 
@@ -63,12 +64,13 @@ export const pageRoutes: FastifyPluginAsync<{ authorizationServer: Authorization
       { secretType: 'password', account: credentials.email, ipAddress },
       () => createAccount(database, credentials),
     );
-    if (account === null)
+    if (account === null) {
       throw new HttpError(
         409,
         'email_taken',
         'That email already has an account. Sign in instead.',
       );
+    }
     return {
       userId: account.userId,
       notice: { ...SIGN_UP_NOTICE, recoveryCode: account.recoveryCode },
@@ -84,12 +86,13 @@ export const pageRoutes: FastifyPluginAsync<{ authorizationServer: Authorization
         { secretType: 'recovery_code', account: credentials.email, ipAddress },
         () => recoverAccount(database, credentials, recoveryCode),
       );
-      if (account === null)
+      if (account === null) {
         throw new HttpError(
           422,
           'wrong_recovery_code',
           'That email and recovery code don’t match.',
         );
+      }
       return {
         userId: account.userId,
         notice: { ...RECOVERY_NOTICE, recoveryCode: account.recoveryCode },
