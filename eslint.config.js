@@ -1,12 +1,13 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { builtinModules } from 'node:module';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', 'mobile/test/**'];
 
 /** Forbids source files under a directory to import the given workspaces and other modules. */
 function restrictImports(directory, workspaces, modulePatterns = []) {
-  const workspacePatterns = workspaces.flatMap((name) => [`@thrum/${name}`, `**/${name}/src/**`]);
+  const workspacePatterns = workspaces.flatMap((name) => [`@thrum/${name}`, `../**/${name}`]);
   const group = [...workspacePatterns, ...modulePatterns];
   const message = 'See the import directions in docs/architecture.md.';
   return {
@@ -22,7 +23,7 @@ function restrictAppImports(directory, layers, modulePatterns = []) {
   return restrictImports(
     directory,
     ['analyzer', 'server', 'dev'],
-    [...layerPatterns, ...modulePatterns],
+    [...layerPatterns, '**/test', '**/testing', ...modulePatterns],
   );
 }
 
@@ -32,6 +33,7 @@ export default defineConfig(
     '**/.expo',
     '**/.cache',
     '**/test-results',
+    'dev/public/vendor',
     '{mobile,dev}/{ios,android}',
   ]),
   expoConfig,
@@ -64,7 +66,7 @@ export default defineConfig(
   restrictImports(
     'core',
     ['analyzer', 'server', 'mobile', 'dev'],
-    ['@/**', 'node:*', 'react*', 'expo*'],
+    ['@/**', 'node:*', ...builtinModules.map((name) => `/${name}`), 'react*', 'expo*'],
   ),
   restrictImports('analyzer', ['server', 'mobile', 'dev'], ['@/**']),
   restrictImports('server', ['mobile', 'dev'], ['@/**']),
@@ -73,7 +75,7 @@ export default defineConfig(
   restrictAppImports('mobile/src/services', ['screens', 'features', 'navigation', 'store']),
   restrictAppImports('mobile/src/screens', ['services']),
   restrictAppImports(
-    'mobile/src/components',
+    'mobile/src/{components,formatting,theme}',
     ['screens', 'features', 'services', 'navigation', 'store'],
     ['react-redux', '@react-navigation/*'],
   ),

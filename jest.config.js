@@ -37,4 +37,8 @@ function createProject(platform) {
   };
 }
 
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

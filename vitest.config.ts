@@ -8,6 +8,7 @@ export default defineConfig({
     // Test files share one import of Fastify and drizzle, which costs more than most tests.
     isolate: false,
     include: ['{core,analyzer,server,mobile,dev}/**/*.test.ts'],
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -7,6 +7,7 @@ import { createHash } from 'node:crypto';
 import { AppRegistry } from 'react-native';
 import FormData from 'react-native/Libraries/Network/FormData';
 import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
+import { pressControl } from './test/pressControl';
 import { simulatedServer } from './test/native/networking';
 
 jest.mock('react-native/Libraries/Network/RCTNetworking', () =>
@@ -55,29 +56,25 @@ beforeEach(async () => {
     'POST /analysis': { status: 'unreadable' },
   };
   await render(<RootComponent />);
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   await screen.findByRole('button', { name: 'Add patient' });
 });
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 function findRequest(route) {
   return simulatedServer.requests.find((request) => request.route === route);
 }
 
 async function recordAndAnalyze() {
-  await pressButton('Add patient');
+  await pressControl('Add patient');
   await fireEvent.changeText(await screen.findByLabelText('Name'), 'Rex');
   await fireEvent.changeText(screen.getByLabelText('Weight'), '9');
-  for (const name of ['Save patient', 'New visit', 'Connect', /^Length/]) await pressButton(name);
+  for (const name of ['Save patient', 'New visit', 'Connect', /^Length/]) await pressControl(name);
   await fireEvent.press(await screen.findByRole('radio', { name: '5 s' }));
-  await pressButton('Save');
+  await pressControl('Save');
   await screen.findByRole('button', { name: /^Length\D*5 / });
-  await pressButton('Record');
+  await pressControl('Record');
   await act(() => jest.advanceTimersByTimeAsync(6_000));
-  await pressButton('Analyze');
+  await pressControl('Analyze');
   await screen.findByText('Couldn’t read this recording');
 }
 

@@ -55,10 +55,6 @@ export async function renderVisitScreens(
   return { ...app, readVisit: () => app.repositories.visits.getVisit('visit-1') };
 }
 
-export async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 export async function pressMarkReviewed() {
   const button = await screen.findByRole('button', { name: 'Mark reviewed' });
   await waitFor(() => expect(button.parent).toHaveStyle({ pointerEvents: 'auto' }));

@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { BackHandler, Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useHapticsSuspension } from '@/theme/haptics';
+import { pressControl } from '../../test/pressControl';
 import { Button } from './atoms/Button';
 import { Slider } from './atoms/Slider';
 import { useToast } from './hooks/useToast';
@@ -25,7 +26,6 @@ function Providers({ children }) {
 }
 
 const renderInHost = (element) => render(element, { wrapper: Providers });
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 afterEach(() => {
   jest.useRealTimers();
@@ -38,8 +38,8 @@ describe('Button', () => {
     const onPress = jest.fn(() => new Promise(() => {}));
     await renderInHost(<Button label="Save" onPress={onPress} />);
 
-    await pressButton('Save');
-    await pressButton('Save');
+    await pressControl('Save');
+    await pressControl('Save');
 
     expect(onPress).toHaveBeenCalledTimes(1);
   });
@@ -48,8 +48,8 @@ describe('Button', () => {
     const onPress = jest.fn(async () => {});
     await renderInHost(<Button label="Save" onPress={onPress} />);
 
-    await pressButton('Save');
-    await pressButton('Save');
+    await pressControl('Save');
+    await pressControl('Save');
 
     expect(onPress).toHaveBeenCalledTimes(2);
   });
@@ -66,7 +66,7 @@ describe('Button', () => {
       }
       await renderInHost(<StopButton />);
 
-      await pressButton('Stop');
+      await pressControl('Stop');
 
       expect(Haptics.impactAsync).toHaveBeenCalledTimes(expectedCount);
     },
@@ -139,7 +139,7 @@ describe('ConfirmDialog', () => {
   it('exposes the screen again after Cancel', async () => {
     await renderInHost(<ScreenWithDialog />);
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByRole('button', { name: 'Add patient' })).toBeOnTheScreen();
   });
@@ -148,7 +148,7 @@ describe('ConfirmDialog', () => {
     jest.useFakeTimers();
     await renderInHost(<ScreenWithDialog />);
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
     await act(() => jest.advanceTimersByTime(300));
 
     expect(screen.getByText('Delete Rex?', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -172,7 +172,7 @@ describe('RecordingLengthSheet', () => {
     );
 
     await fireEvent.press(screen.getByRole('radio', { name: '30 s' }));
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(onSave).toHaveBeenCalledWith(30);
   });
@@ -187,7 +187,7 @@ describe('useToast', () => {
     jest.useFakeTimers();
     await renderInHost(<SaveButton />);
 
-    await pressButton('Save');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent('Saved');
 
     await act(() => jest.advanceTimersByTime(2500));
@@ -208,7 +208,7 @@ describe('RenderErrorView', () => {
       </ErrorBoundary>,
     );
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(onReset).toHaveBeenCalledTimes(1);
   });

@@ -6,10 +6,10 @@ import {
 } from '@thrum/core/testing';
 import { Connection } from '@/services/database/Connection';
 import { StorageFullError } from '@/services/database/errors';
+import { pressControl } from '../../test/pressControl';
 import { DONE_RESPONSE } from '../../../dev/src/server/analysisStandIn';
 import {
   createCurrentAnalysis,
-  pressControl,
   pressMarkReviewed,
   renderVisitScreens,
   STAFF_USER,

@@ -4,7 +4,8 @@ import {
   createRecordingFixture,
   createVisitFixture,
 } from '@thrum/core/testing';
-import { pressControl, renderVisitScreens } from '../../test/visitScreens';
+import { pressControl } from '../../test/pressControl';
+import { renderVisitScreens } from '../../test/visitScreens';
 
 function createEarlierVisit(year, levineGrade) {
   const id = String(year);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../test/pressControl';
 import {
   createCurrentAnalysis,
-  pressControl,
   renderVisitScreens,
   REVIEW_FIELDS,
   STAFF_USER,

@@ -7,12 +7,12 @@ import {
 } from '@thrum/core/testing';
 import { Button } from '@/components/atoms/Button';
 import { ExpoFileStore } from '@/services/files/ExpoFileStore';
+import { pressControl } from '../../test/pressControl';
 import { createTestServices } from '../../../dev/src/testing/createTestServices';
 import { renderApp } from '../../test/renderApp';
 
 const rex = createPatientFixture();
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const waitForDetailScreen = () => screen.findByText('New visit');
 
 async function fillFields(textByLabel) {
@@ -49,12 +49,12 @@ describe('adding a patient', () => {
       'Owner label': 'Patel',
       Notes: 'Shy',
     });
-    await pressButton('Cavalier King Charles Spaniel');
+    await pressControl('Cavalier King Charles Spaniel');
     await fireEvent.press(screen.getByRole('radio', { name: 'Male' }));
     await fireEvent.press(screen.getByRole('switch', { name: 'Neutered' }));
-    await pressButton(/^Date of birth/);
-    await pressButton('Pick');
-    await pressButton('Save patient');
+    await pressControl(/^Date of birth/);
+    await pressControl('Pick');
+    await pressControl('Save patient');
     await waitForDetailScreen();
 
     expect(await repositories.patients.findByNameAndOwner(rex)).toMatchObject([
@@ -73,7 +73,7 @@ describe('adding a patient', () => {
   it('shows an error under each missing required field', async () => {
     await renderAddForm();
 
-    await pressButton('Save patient');
+    await pressControl('Save patient');
 
     expect(await screen.findByText('Enter the dog’s name')).toBeOnTheScreen();
     expect(screen.getByText('Enter a weight from 0.5 to 100 kg')).toBeOnTheScreen();
@@ -83,11 +83,11 @@ describe('adding a patient', () => {
     const { repositories } = await renderAddForm({ patients: [rex] });
     await fillFields({ Name: 'rex', Weight: '30', 'Owner label': 'PATEL' });
 
-    await pressButton('Save patient');
+    await pressControl('Save patient');
     await screen.findByText(/Rex \(Patel\) is already on your list/);
     expect(await repositories.patients.countPatients()).toMatchObject({ totalCount: 1 });
 
-    await pressButton('Save anyway');
+    await pressControl('Save anyway');
     await waitForDetailScreen();
     expect(await repositories.patients.countPatients()).toMatchObject({ totalCount: 2 });
   });
@@ -96,8 +96,8 @@ describe('adding a patient', () => {
     await renderAddForm();
     await fillFields({ Name: 'Rex' });
 
-    await pressButton('Back');
-    await pressButton('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rex');
   });
@@ -106,8 +106,8 @@ describe('adding a patient', () => {
     await renderAddForm();
     await fillFields({ Name: 'Rex' });
 
-    await pressButton('Back');
-    await pressButton('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     expect(await screen.findByText('No patients yet')).toBeOnTheScreen();
   });
@@ -118,7 +118,7 @@ describe('editing a patient', () => {
     await renderEditForm();
 
     await fillFields({ Weight: '9.8' });
-    await pressButton('Save patient');
+    await pressControl('Save patient');
 
     expect(await screen.findByText('9.8 kg')).toBeOnTheScreen();
   });
@@ -128,7 +128,7 @@ describe('editing a patient', () => {
     await fillFields({ Weight: '9.8' });
     await repositories.patients.updatePatient(rex.id, { notes: 'Muzzle needed' });
 
-    await pressButton('Save patient');
+    await pressControl('Save patient');
     await waitForDetailScreen();
 
     expect(await repositories.patients.getPatient(rex.id)).toMatchObject({
@@ -142,7 +142,7 @@ describe('editing a patient', () => {
     await fillFields({ Notes: 'Coughs at night' });
     await repositories.patients.deletePatient(rex.id);
 
-    await pressButton('Save patient');
+    await pressControl('Save patient');
 
     expect(await screen.findByText('This record was deleted on another phone.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Coughs at night');
@@ -153,7 +153,7 @@ describe('deleting a patient', () => {
   it('names the dog and counts its visits in the confirmation', async () => {
     await renderEditForm({ visits: [createVisitFixture()] });
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(await screen.findByText('Delete Rex (Patel)?')).toBeOnTheScreen();
     expect(screen.getByText(/removes 1 visit with its recordings and reports/)).toBeOnTheScreen();
@@ -169,10 +169,10 @@ describe('deleting a patient', () => {
     await repositories.reports.saveReport(report);
     const checkFilesExist = () => Promise.all(filePaths.map((filePath) => files.hasFile(filePath)));
 
-    await pressButton('Delete');
+    await pressControl('Delete');
     await screen.findByText('Delete Rex (Patel)?');
     expect(await checkFilesExist()).toEqual([true, true]);
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(await screen.findByText('No patients yet')).toBeOnTheScreen();
     expect(await repositories.visits.getVisit(visit.id)).toBeNull();

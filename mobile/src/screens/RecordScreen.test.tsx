@@ -6,13 +6,14 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { BackHandler, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { devicePermissions } from '@/services/permissions/devicePermissions';
+import { pressControl } from '../../test/pressControl';
 import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
 import { FAKE_INPUT } from '../../../dev/src/stethoscope/FakeStethoscope';
 import { createTestServices } from '../../../dev/src/testing/createTestServices';
 import { audioHardware } from '../../test/native/audioHardware';
 import { renderApp } from '../../test/renderApp';
 import { setAppState } from '../../test/setAppState';
-import { pressControl } from '../../test/visitScreens';
+import {} from '../../test/visitScreens';
 
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');

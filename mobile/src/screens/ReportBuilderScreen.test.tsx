@@ -16,6 +16,7 @@ import { ExpoFileStore } from '@/services/files/ExpoFileStore';
 import { WebViewPreview } from '@/services/htmlPreview/WebViewPreview';
 import { expoPdfPrinter } from '@/services/printing/expoPdfPrinter';
 import { expoShareSheet } from '@/services/sharing/expoShareSheet';
+import { pressControl } from '../../test/pressControl';
 import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
 import { createTestServices } from '../../../dev/src/testing/createTestServices';
 import { renderApp } from '../../test/renderApp';
@@ -70,10 +71,6 @@ async function renderBuilder(records) {
   const app = await renderRoute(BUILDER_ROUTE, records);
   await screen.findByRole('button', { name: 'Preview' });
   return app;
-}
-
-async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 async function typeSummary(text) {

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createRecordingFixture, createUserFixture } from '@thrum/core/testing';
 import { ExpoFileStore } from '@/services/files/ExpoFileStore';
+import { pressControl } from '../../test/pressControl';
 import { DONE_RESPONSE } from '../../../dev/src/server/analysisStandIn';
 import { createTestServices } from '../../../dev/src/testing/createTestServices';
 import {
   createCurrentAnalysis,
-  pressControl,
   renderVisitScreens,
   REVIEW_FIELDS,
   STAFF_USER,

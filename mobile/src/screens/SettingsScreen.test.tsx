@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPatientFixture, createUserFixture } from '@thrum/core/testing';
+import { pressControl } from '../../test/pressControl';
 import { renderApp } from '../../test/renderApp';
 
 const VET = createUserFixture();
@@ -14,17 +15,13 @@ function renderRoute(name, options) {
   return renderApp({ routes: [{ name }], ...options });
 }
 
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('SettingsScreen', () => {
   it('stores the default recording length', async () => {
     const { repositories } = await renderRoute('Settings');
 
-    await pressButton(/Default length/);
+    await pressControl(/Default length/);
     await fireEvent.press(await screen.findByRole('radio', { name: '20 s' }));
-    await pressButton('Save');
+    await pressControl('Save');
 
     await screen.findByRole('button', { name: /20 s/ });
     expect((await repositories.preferences.getPreferences()).recordingLengthSec).toBe(20);
@@ -33,9 +30,9 @@ describe('SettingsScreen', () => {
   it('signs out offline', async () => {
     await renderRoute('Settings');
 
-    await pressButton(/Sign out/);
+    await pressControl(/Sign out/);
     await screen.findByText('Sign out?');
-    await pressButton('Sign out');
+    await pressControl('Sign out');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
@@ -45,9 +42,9 @@ describe('SettingsScreen', () => {
     server.onGet('/clinic/members').reply(200, { members: [VET] });
     server.onDelete('/me').reply(204);
 
-    await pressButton(/Delete account/);
+    await pressControl(/Delete account/);
     await screen.findByText(/Every patient, visit, recording and report/);
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
   });
@@ -57,9 +54,9 @@ describe('SettingsScreen', () => {
     services.server.onGet('/clinic/members').reply(200, { members: [VET, NURSE] });
     await repositories.patients.createPatient(createPatientFixture());
 
-    await pressButton(/Delete account/);
+    await pressControl(/Delete account/);
     await screen.findByText(/stay with its other members/);
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     await screen.findByText(/have not reached the clinic/);
     expect(services.server.history.delete).toEqual([]);
@@ -67,11 +64,11 @@ describe('SettingsScreen', () => {
 
   it('prompts again when the user has become the last member', async () => {
     const { server } = (await renderRoute('Settings', { members: [VET, NURSE] })).services;
-    await pressButton(/Delete account/);
+    await pressControl(/Delete account/);
     await screen.findByText(/stay with its other members/);
     server.onGet('/clinic/members').reply(200, { members: [VET] });
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     await screen.findByText('Delete your account and clinic?');
     expect(server.history.delete).toEqual([]);
@@ -83,7 +80,7 @@ describe('ProfileScreen', () => {
     await renderApp({ routes: [{ name: 'Settings' }, { name: 'Profile' }] });
 
     await fireEvent.changeText(screen.getByLabelText('Clinic name'), 'Hillside Vets');
-    await pressButton('Save profile');
+    await pressControl('Save profile');
 
     expect(await screen.findByRole('button', { name: /Hillside Vets/ })).toBeOnTheScreen();
   });
@@ -101,19 +98,19 @@ describe('MembersScreen', () => {
     const invite = { code: 'K7M4-92QD', role: 'staff', expiresAt: '2027-01-15T09:30:00.000Z' };
     server.onPost('/clinic/invites', { role: 'staff' }).reply(201, invite);
 
-    await pressButton('Invite a colleague');
-    await pressButton('Create invite code');
+    await pressControl('Invite a colleague');
+    await pressControl('Create invite code');
 
     expect(await screen.findByText('K7M4-92QD')).toBeOnTheScreen();
   });
 
   it('removes a member after confirmation', async () => {
     const { services, repositories } = await renderRoute('Members', { members: [VET, NURSE] });
-    await pressButton('Remove Sam Ortiz');
+    await pressControl('Remove Sam Ortiz');
     services.server.onDelete('/clinic/members/user-2').reply(204);
     services.server.onGet('/clinic/members').reply(200, { members: [VET] });
 
-    await pressButton('Remove');
+    await pressControl('Remove');
 
     await screen.findByRole('button', { name: 'Invite a colleague' });
     expect(await repositories.members.listMembers()).toHaveLength(1);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { INVALID_INVITE_CODE } from '@thrum/core/api';
 import { createUserFixture } from '@thrum/core/testing';
+import { pressControl } from '../../test/pressControl';
 import { renderApp } from '../../test/renderApp';
 
 const NEW_USER = createUserFixture({
@@ -11,15 +12,11 @@ const NEW_USER = createUserFixture({
   clinicId: null,
 });
 
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function openOnboarding() {
   const { server } = (await renderApp({ user: null })).services;
   server.onPost('/auth/session').reply(200, { access_token: 'token', token_type: 'Bearer' });
   server.onGet('/me').replyOnce(200, NEW_USER);
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   await fireEvent.changeText(await screen.findByLabelText('Your name'), ' Sam Ortiz ');
   return server;
 }
@@ -33,7 +30,7 @@ describe('SignInScreen', () => {
   it('explains that the server is unreachable', async () => {
     await renderApp({ user: null });
 
-    await pressButton('Sign in');
+    await pressControl('Sign in');
 
     expect(await screen.findByText(/Couldn’t reach the server/)).toBeOnTheScreen();
   });
@@ -46,7 +43,7 @@ describe('OnboardingScreen', () => {
     await fillNewClinicFields();
     await fireEvent.press(screen.getByRole('checkbox'));
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     await screen.findByRole('button', { name: 'Add patient' });
     expect(JSON.parse(server.history.put[0].data)).toEqual({
@@ -61,7 +58,7 @@ describe('OnboardingScreen', () => {
     const server = await openOnboarding();
     await fillNewClinicFields();
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     await screen.findByText('Accept the statement to continue');
     expect(server.history.put).toEqual([]);
@@ -70,7 +67,7 @@ describe('OnboardingScreen', () => {
   it('requires a role', async () => {
     await openOnboarding();
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByText('Choose your role')).toBeOnTheScreen();
   });
@@ -78,11 +75,11 @@ describe('OnboardingScreen', () => {
   it('shows a refused invite code beside its field', async () => {
     const server = await openOnboarding();
     server.onPut('/me').reply(422, { code: INVALID_INVITE_CODE, message: '' });
-    await pressButton('Have an invite code?');
+    await pressControl('Have an invite code?');
     await fireEvent.changeText(screen.getByLabelText('Invite code'), 'K7M4-92QD');
     await fireEvent.press(screen.getByRole('checkbox'));
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByText(/wrong, used or expired/)).toBeOnTheScreen();
   });

@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { createPatientFixture, createUserFixture } from '@thrum/core/testing';
 import { createDeviceStethoscope } from '@/services/stethoscope/createDeviceStethoscope';
+import { pressControl } from '../../test/pressControl';
 import { FAKE_INPUT } from '../../../dev/src/stethoscope/FakeStethoscope';
 import { createTestServices } from '../../../dev/src/testing/createTestServices';
 import { audioHardware, BLUETOOTH_INPUT, BUILT_IN_INPUT } from '../../test/native/audioHardware';
 import { renderApp } from '../../test/renderApp';
 import { setAppState } from '../../test/setAppState';
-import { pressControl } from '../../test/visitScreens';
+import {} from '../../test/visitScreens';
 
 let services;
 

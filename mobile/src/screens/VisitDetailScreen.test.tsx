@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createAnalysisFixture, createRecordingFixture } from '@thrum/core/testing';
+import { pressControl } from '../../test/pressControl';
 import { DONE_RESPONSE } from '../../../dev/src/server/analysisStandIn';
 import {
   createCurrentAnalysis,
-  pressControl,
   pressMarkReviewed,
   renderVisitScreens,
   REVIEW_FIELDS,

@@ -7,7 +7,7 @@ import {
   type OverlayEntry,
   type ShowToast,
 } from './overlayContexts';
-import { OverlayLayer } from './OverlayLayer';
+import { OverlayContainer } from './OverlayContainer';
 
 /** Draws sheets, dialogs and toasts above children, in the same native window. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
@@ -42,7 +42,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
             {children}
           </View>
           {entries.map((entry) => (
-            <OverlayLayer
+            <OverlayContainer
               key={entry.id}
               entry={entry}
               isActive={entry === activeEntry}

@@ -2,7 +2,7 @@ import { FILTER_MODE_LABELS, SITE_LABELS } from '@thrum/core/clinical';
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/atoms/Text';
-import { CountdownRing } from '@/components/molecules/CountdownRing';
+import { RecordingCountdown } from '@/components/molecules/RecordingCountdown';
 import { formatGain } from '@/components/molecules/GainRow';
 import { RecordButton } from '@/components/molecules/RecordButton';
 import { Screen } from '@/components/templates/Screen';
@@ -45,7 +45,7 @@ export function CaptureView({
   return (
     <Screen header={header} footer={stopButton} contentStyle={styles.content}>
       <View style={styles.countdown}>
-        <CountdownRing lengthSec={settings.lengthSec} elapsedSec={elapsedSec} />
+        <RecordingCountdown lengthSec={settings.lengthSec} elapsedSec={elapsedSec} />
         <Text variant="subtitle">Hold still</Text>
       </View>
       <LiveCard

@@ -12,14 +12,18 @@ import { DOUBLE_TAP_INTERVAL_MS, durationsMs } from '@/theme/motion';
 import { useKeyboardOffset } from '../hooks/useKeyboardOffset';
 import { OverlayProgressContext, type OverlayEntry } from './overlayContexts';
 
-interface OverlayLayerProps {
+interface OverlayContainerProps {
   entry: OverlayEntry;
   /** True for the topmost open layer, which alone receives input. */
   isActive: boolean;
   onExited: (id: string) => void;
 }
 
-export function OverlayLayer({ entry, isActive, onExited }: OverlayLayerProps): ReactElement {
+export function OverlayContainer({
+  entry,
+  isActive,
+  onExited,
+}: OverlayContainerProps): ReactElement {
   const { id, content, isOpen, onDismiss } = entry;
   const styles = useStyles();
   const insets = useSafeAreaInsets();

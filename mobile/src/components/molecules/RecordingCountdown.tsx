@@ -14,13 +14,16 @@ const RADIUS = CENTER - sizes.countdownStroke / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: sizes.countdownStroke };
 
-interface CountdownRingProps {
+interface RecordingCountdownProps {
   lengthSec: number;
   /** Whole seconds; the ring animates toward the next second. */
   elapsedSec: number;
 }
 
-export function CountdownRing({ lengthSec, elapsedSec }: CountdownRingProps): ReactElement {
+export function RecordingCountdown({
+  lengthSec,
+  elapsedSec,
+}: RecordingCountdownProps): ReactElement {
   const { colors } = useTheme();
   const remainingSec = lengthSec - elapsedSec;
   const elapsedFraction = useSharedValue(0);
