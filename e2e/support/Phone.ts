@@ -7,6 +7,18 @@ const REPAINT_DELAY_MS = 400;
 
 const LAUNCH_TIMEOUT_MS = 60_000;
 
+/** Chromium drops a query's change event when a script reads its value before the next frame. */
+function resendMediaQueryChanges(): void {
+  const createQueryList = window.matchMedia;
+  window.matchMedia = (query) => {
+    const list = createQueryList(query);
+    addEventListener('mediaemulation', () =>
+      list.dispatchEvent(new MediaQueryListEvent('change', list)),
+    );
+    return list;
+  };
+}
+
 /** Drives the app in one browser context. */
 export class Phone {
   constructor(
@@ -29,6 +41,7 @@ export class Phone {
       },
       { apiUrl: this.serverUrl, session },
     );
+    await this.page.addInitScript(resendMediaQueryChanges);
     await this.page.goto('/');
     await this.page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
@@ -81,6 +94,7 @@ export class Phone {
     const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? 'test-results/screenshots';
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
+      await page.evaluate(() => dispatchEvent(new Event('mediaemulation')));
       await page.waitForTimeout(REPAINT_DELAY_MS);
       await page.screenshot({ path: join(outputDirectory, `${name}-${colorScheme}.png`) });
     }
