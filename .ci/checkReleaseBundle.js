@@ -4,8 +4,10 @@ import { readFileSync } from 'node:fs';
 const DEVELOPMENT_SOURCE = /(^|\/)(dev|test|testing)\/|\.test\./;
 
 const [sourceMapPath] = process.argv.slice(2);
-const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-const projectSources = sources.filter((source) => !source.includes('node_modules/'));
+const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+const projectSources = sections
+  .flatMap((section) => section.map.sources)
+  .filter((source) => !source.includes('node_modules/'));
 
 assert(
   projectSources.some((source) => source.endsWith('src/ThrumApp.tsx')),
