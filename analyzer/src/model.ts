@@ -17,7 +17,12 @@ export function getModelFilePath(fileName: string): string {
  * analyzer per worker. An arena would keep the memory of each network's longest input.
  */
 export function loadNetworks(): Promise<InferenceSession[]> {
-  const options = { intraOpNumThreads: 1, interOpNumThreads: 1, enableCpuMemArena: false };
+  const options = {
+    intraOpNumThreads: 1,
+    interOpNumThreads: 1,
+    enableCpuMemArena: false,
+    enableMemPattern: false,
+  };
   return Promise.all(
     FOLDS.map((fold) => InferenceSession.create(getModelFilePath(`fold-${fold}.onnx`), options)),
   );

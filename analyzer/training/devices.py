@@ -3,11 +3,12 @@
 import numpy as np
 from numpy.random import Generator
 from numpy.typing import NDArray
-from scipy import fft
+from scipy import fft, ndimage, signal
 
 from signals import (
     Signal,
     apply_response,
+    draw_band_noise,
     draw_gain,
     draw_log_uniform,
     get_frequencies_hz,
@@ -33,13 +34,14 @@ def draw_device_response(rng: Generator, sample_count: int) -> Response:
     """Returns a random tilt, ripple, resonance and pass band; sample_count must be even."""
     frequencies_hz = get_frequencies_hz(sample_count)
     octaves = np.log2(np.maximum(frequencies_hz, 15) / 125)
-    gains_db = rng.normal(0, 3) * octaves + np.interp(octaves, range(-3, 4), rng.normal(0, 3, 7))
+    gains_db: Signal = rng.normal(0, 3) * octaves
+    gains_db += np.interp(octaves, range(-3, 4), rng.normal(0, 3, 7))
     if rng.random() < 0.3:
         distances = (octaves - rng.uniform(-1.5, 2.3)) / rng.uniform(0.1, 0.4)
         gains_db += rng.uniform(4, 16) / (1 + distances**2)
     if rng.random() < 0.5:
         # Phone microphones and speech codecs cut everything below 80-300 Hz.
-        ratios = draw_log_uniform(rng, 30, 300) / np.maximum(frequencies_hz, 10)
+        ratios: Signal = draw_log_uniform(rng, 30, 300) / np.maximum(frequencies_hz, 10)
         gains_db -= 10 * np.log10(1 + ratios ** (2 * rng.integers(1, 5)))
     if rng.random() < 0.25:
         ratios = frequencies_hz / draw_log_uniform(rng, 200, 800)
@@ -52,6 +54,14 @@ def clip_peaks(rng: Generator, samples: Signal) -> Signal:
     if rng.random() < 0.4:
         return np.asarray(limit * np.tanh(samples / limit))
     return np.clip(samples, -limit, limit)
+
+
+def add_rattle(rng: Generator, samples: Signal) -> Signal:
+    """Adds a click wherever a peak begins or ends, as an overdriven sensor does."""
+    threshold = np.quantile(np.abs(samples[::4]), 1 - draw_log_uniform(rng, 0.01, 0.1))
+    edges = np.diff(np.sign(samples) * (np.abs(samples) > threshold), prepend=0)
+    clicks = signal.lfilter([1], [1, -rng.uniform(0.3, 0.9)], edges)
+    return np.asarray(samples + clicks * threshold * draw_gain(rng, -10, 12))
 
 
 def add_reverberation(rng: Generator, samples: Signal) -> Signal:
@@ -77,10 +87,21 @@ def change_dynamics(rng: Generator, samples: Signal) -> Signal:
     return np.asarray(samples * np.clip(levels, 0.05, 2) ** rng.uniform(-0.5, 1))
 
 
+def suppress_noise(rng: Generator, samples: Signal) -> Signal:
+    """Applies spectral subtraction, whose residue of short tones can resemble heart sounds."""
+    _, _, spectra = signal.stft(samples, nperseg=rng.choice([64, 128]))
+    powers = ndimage.uniform_filter(np.abs(spectra) ** 2, rng.integers(1, 4)).clip(min=1e-20)
+    noise_powers = np.median(powers, axis=1, keepdims=True) * rng.uniform(1, 3.5)
+    gains = np.maximum(1 - noise_powers / powers, draw_gain(rng, -30, -10))
+    return np.asarray(signal.istft(spectra * gains)[1][: len(samples)])
+
+
 def distort_signal(rng: Generator, samples: Signal) -> Signal:
     """Applies each distortion with its own probability."""
     for probability, distort in [
-        (0.2, change_dynamics),
+        (0.12, suppress_noise),
+        (0.15, change_dynamics),
+        (0.12, add_rattle),
         (0.3, clip_peaks),
         (0.25, add_codec_noise),
         (0.3, add_reverberation),

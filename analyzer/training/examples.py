@@ -7,7 +7,7 @@ import numpy as np
 from numpy.random import Generator
 
 from devices import distort_signal, draw_device_response
-from murmurs import draw_murmur, get_level_targets, scale_murmur
+from murmurs import draw_extra_sound, draw_murmur, get_level_targets, scale_murmur
 from noises import draw_noise, draw_steady_noise
 from recordings import (
     UNKNOWN_TARGETS,
@@ -15,9 +15,9 @@ from recordings import (
     Targets,
     load_cinc,
     load_circor,
-    load_noise_clips,
+    load_environment_clips,
 )
-from reshaping import Clip, draw_canine_clip, draw_human_clip
+from reshaping import Clip, draw_canine_clip, draw_human_clip, isolate_heart_sounds
 from signals import (
     Signal,
     apply_response,
@@ -27,6 +27,7 @@ from signals import (
     smooth_signal,
     to_sample_count,
 )
+from speech import synthesize_speech_clips
 
 NO_HEARTBEAT_PHASE = 5
 MIN_CYCLE_COUNT = 4
@@ -38,7 +39,12 @@ class Sources:
     circor_normals: list[Recording]
     cinc_normals: list[Recording]
     unlabelled: list[Recording]
-    noise_clips: list[Signal]
+    environment_clips: list[Signal]
+    speech_clips: list[Signal]
+
+    @property
+    def noise_clips(self) -> list[Signal]:
+        return self.environment_clips + self.speech_clips
 
 
 def load_sources(data_directory: Path, fold: int) -> Sources:
@@ -49,7 +55,8 @@ def load_sources(data_directory: Path, fold: int) -> Sources:
         circor_normals=[recording for recording in circor if recording.targets[0] == 0],
         cinc_normals=[recording for recording in cinc if recording.targets[0] == 0],
         unlabelled=[recording for recording in circor + cinc if np.isnan(recording.targets[0])],
-        noise_clips=load_noise_clips(data_directory, fold),
+        environment_clips=load_environment_clips(data_directory, fold),
+        speech_clips=synthesize_speech_clips(fold),
     )
 
 
@@ -82,7 +89,7 @@ def draw_heart_example(
     has_cycles = len(recording.cycles) >= MIN_CYCLE_COUNT
     is_editable = has_cycles and recording.targets[0] == 0
     is_isolated = is_editable and rng.random() < 0.2
-    has_constructed_murmur = is_editable and rng.random() < (0.35 if is_isolated else 0.19)
+    has_constructed_murmur = is_editable and rng.random() < (0.4 if is_isolated else 0.21)
     if has_cycles and rng.random() < 0.5:
         clip = draw_canine_clip(rng, recording, sample_count, draw_log_uniform(rng, 42, 265))
     else:
@@ -96,8 +103,11 @@ def draw_heart_example(
     noise = draw_background(rng, sources, sample_count)
     if is_isolated:
         noise += normalize_rms(draw_steady_noise(rng, sample_count)) * draw_gain(rng, -40, -15)
-        noise *= draw_gain(rng, -15, 0)
-    samples, targets = clip.samples + noise, recording.targets
+        noise *= draw_gain(rng, -15, 0) if rng.random() < 0.75 else draw_gain(rng, -70, -15)
+    if is_editable and rng.random() < 0.06:
+        noise += draw_extra_sound(rng, clip.phases)
+    samples: Signal = clip.samples + noise
+    targets = recording.targets
     if has_constructed_murmur:
         is_continuous = rng.random() < 0.3
         murmur = apply_response(draw_murmur(rng, clip.phases, is_continuous), response)
@@ -122,5 +132,5 @@ def draw_example(rng: Generator, sources: Sources, sample_count: int) -> tuple[C
     if rng.random() < 0.1:
         return draw_noise_example(rng, sources, sample_count)
     groups = [sources.murmurs, sources.circor_normals, sources.cinc_normals, sources.unlabelled]
-    group = groups[rng.choice(len(groups), p=[0.29, 0.55, 0.12, 0.04])]
+    group = groups[rng.choice(len(groups), p=[0.28, 0.53, 0.16, 0.03])]
     return draw_heart_example(rng, sources, group[rng.integers(len(group))], sample_count)

@@ -26,11 +26,12 @@ MIN_MURMUR_TO_BACKGROUND_DB = 6
 SYSTOLIC_SHAPES = [
     ([0.6, 1.0, 1.9, 2.2], [0, 1, 1, 0]),  # Holosystolic plateau
     ([0.3, 0.7, 2.0, 2.3], [0, 1, 1, 0]),  # Plateau that begins inside S1
-    ([0.1, 0.5, 2.5, 3.0], [0, 1, 1, 0]),  # Pansystolic: covers S1 and S2
+    ([0.1, 0.35, 2.7, 3.0], [0, 1, 1, 0]),  # Pansystolic: covers S1 and S2
     ([0.8, 1.4, 1.6, 2.1], [0, 1, 1, 0]),  # Crescendo-decrescendo
     ([0.6, 1.0, 1.3, 2.0], [0, 1, 1, 0]),  # Decrescendo
     ([0.9, 1.6, 2.0, 2.3], [0, 1, 1, 0]),  # Late systolic crescendo
 ]
+SYSTOLIC_SHAPE_PROBABILITIES = [0.2, 0.2, 0.25, 0.15, 0.1, 0.1]
 
 
 def draw_murmur(rng: Generator, phases: Signal, is_continuous: bool) -> Signal:
@@ -42,7 +43,8 @@ def draw_murmur(rng: Generator, phases: Signal, is_continuous: bool) -> Signal:
         gains = [trough, trough**0.6, 1, trough**0.15, trough ** rng.uniform(0.3, 0.6), trough]
         envelope = np.interp(phases, knots, gains)
     else:
-        shape_knots, shape_gains = SYSTOLIC_SHAPES[rng.integers(len(SYSTOLIC_SHAPES))]
+        shape_index = rng.choice(len(SYSTOLIC_SHAPES), p=SYSTOLIC_SHAPE_PROBABILITIES)
+        shape_knots, shape_gains = SYSTOLIC_SHAPES[shape_index]
         envelope = np.interp(phases, rng.uniform(-0.1, 0.1, 4) + shape_knots, shape_gains)
     low_hz = draw_log_uniform(rng, 50, 250)
     carrier = draw_band_noise(rng, sample_count, low_hz, low_hz * rng.uniform(1.5, 5))
@@ -52,6 +54,16 @@ def draw_murmur(rng: Generator, phases: Signal, is_continuous: bool) -> Signal:
         carrier = carrier + 3 * np.sin(2 * np.pi * np.cumsum(pitches_hz) / SAMPLE_RATE_HZ)
     variation = np.exp(rng.uniform(0, 0.25) * draw_curve(rng, sample_count, 2))
     return np.asarray(carrier * smooth_signal(np.nan_to_num(envelope), 0.015) * variation)
+
+
+def draw_extra_sound(rng: Generator, phases: Signal) -> Signal:
+    """Returns a systolic click or a diastolic gallop, which follow the beat but are no murmurs."""
+    is_click = rng.random() < 0.5
+    phase = rng.uniform(1.2, 1.8) if is_click else rng.uniform(3.1, 3.9)
+    impulses = np.diff(1.0 * (phases > phase), prepend=1).clip(min=0)
+    envelope = smooth_signal(impulses, 0.015 if is_click else 0.06)
+    carrier = draw_band_noise(rng, len(phases), *((80, 400) if is_click else (25, 70)))
+    return np.asarray(carrier * envelope / (envelope.max() + 1e-9) * draw_gain(rng, -8, 6))
 
 
 def measure_systolic_rms(samples: Signal, phases: Signal) -> float:
@@ -90,6 +102,6 @@ def scale_murmur(rng: Generator, murmur: Signal, clip: Clip, noise: Signal) -> t
     """Returns murmur at a random level that is audible over clip and noise, and that level."""
     level_db = measure_level_db(murmur, clip)
     audibility_db = measure_audibility_db(murmur, clip.samples + noise, clip.phases)
-    drawn_level_db = rng.uniform(-24, 2) if rng.random() < 0.65 else rng.uniform(2, 24)
+    drawn_level_db = rng.uniform(-24, 2) if rng.random() < 0.58 else rng.uniform(2, 24)
     gain_db = max(drawn_level_db - level_db, MIN_MURMUR_TO_BACKGROUND_DB - audibility_db)
     return murmur * to_gain(gain_db), level_db + gain_db

@@ -11,7 +11,12 @@ PHASE_COUNT = 8
 TARGET_COUNT = 4
 COARSE_BAND_COUNT = 8
 CHANNEL_COUNTS = (32, 48, 64, 64)
-DYNAMIC_RANGE = 1e-6
+POWER_FLOOR = 1e-6
+LOG_POWER_SCALE = 3
+"""Natural log powers are divided by this, so one unit of level is 13 dB."""
+MASKING_LOG_POWER = -3.2
+"""14 dB below the heart sounds."""
+CONTRAST_NOISE_LEVEL = 0.07
 
 
 def average_locally(values: Tensor) -> Tensor:
@@ -24,6 +29,19 @@ def average_locally(values: Tensor) -> Tensor:
 def upsample_frames(values: Tensor, factor: int, reference: Tensor) -> Tensor:
     upsampled: Tensor = functional.interpolate(values, scale_factor=(1, factor))
     return upsampled[..., : reference.shape[3]]
+
+
+def get_phase_contrasts(beat_spectra: Tensor) -> Tensor:
+    """Returns [batch, phase, band] levels over late diastole, which keeps its own spectrum.
+
+    Each band is first floored below its heart sounds. Otherwise a very quiet stethoscope reveals
+    the normal ringing after S1, which resembles an early systolic murmur.
+    """
+    log_powers = beat_spectra * LOG_POWER_SCALE
+    floors = torch.maximum(log_powers[:, :1], log_powers[:, 5:6]) + MASKING_LOG_POWER
+    levels = (floors + functional.softplus(log_powers - floors)) / LOG_POWER_SCALE
+    late_diastole = levels[:, -1:]
+    return torch.cat([levels[:, :-1] - late_diastole, late_diastole / 3], 1)
 
 
 def create_convolution(
@@ -80,15 +98,19 @@ class HeartNetwork(nn.Module):
             create_convolution(BAND_COUNT + COARSE_BAND_COUNT, width), ResidualBlock(width)
         )
         self.u_net = UNetLevel(CHANNEL_COUNTS)
-        self.frame_head = nn.Linear(width, PHASE_COUNT + 2)
-        self.feature_head = nn.Sequential(
+        self.state_head = nn.Linear(width, PHASE_COUNT + 1)
+        self.frame_gate = nn.Linear(width, 1)
+        self.band_gate = nn.Linear(width, BAND_COUNT)
+        self.dense_head = nn.Sequential(
             nn.Flatten(),
+            nn.Linear(PHASE_COUNT * BAND_COUNT, 96),
+            nn.ReLU(),
             nn.Dropout(0.2),
-            nn.Linear(PHASE_COUNT * width, 48),
+            nn.Linear(96, 48),
             nn.ReLU(),
             nn.Linear(48, TARGET_COUNT),
         )
-        self.spectrum_head = nn.Sequential(
+        self.convolutional_head = nn.Sequential(
             create_convolution(PHASE_COUNT, 32),
             create_convolution(32, 32, stride=2),
             create_convolution(32, 32, stride=2),
@@ -100,7 +122,8 @@ class HeartNetwork(nn.Module):
     def forward(self, log_powers: Tensor) -> tuple[Tensor, Tensor]:
         """Returns [batch, frame, state] and [batch, head, target] logits."""
         powers = log_powers[:, :, None].contiguous(memory_format=torch.channels_last).exp()
-        levels = (powers + DYNAMIC_RANGE * average_locally(powers.mean(1, keepdim=True))).log() / 3
+        floors = POWER_FLOOR * average_locally(powers.mean(1, keepdim=True))
+        levels = (powers + floors).log() / LOG_POWER_SCALE
         # Subtracting each band's local mean removes the device's frequency response.
         band_means = average_locally(levels)
         spectra = levels - band_means.mean(1, keepdim=True)
@@ -108,16 +131,15 @@ class HeartNetwork(nn.Module):
         inputs = torch.cat([levels - band_means, coarse_spectra], 1)
         features = self.u_net(self.stem(inputs)).squeeze(2).transpose(1, 2)
 
-        state_logits, cleanness_logits = self.frame_head(features).split(PHASE_COUNT + 1, 2)
-        phase_probabilities = state_logits.detach().transpose(1, 2).softmax(1)[:, :PHASE_COUNT]
-        weights = phase_probabilities.square() * cleanness_logits.transpose(1, 2).sigmoid()
-        weights = weights / (weights.sum(2, keepdim=True) + 1e-3)
+        state_logits = self.state_head(features)
 
-        beat_spectra = weights @ spectra.squeeze(2).transpose(1, 2)
-        late_diastole = beat_spectra[:, -1:]
-        contrasts = torch.cat([beat_spectra[:, :-1] - late_diastole, late_diastole / 3], 1)
-        head_logits = [
-            self.feature_head(weights @ features),
-            self.spectrum_head(contrasts[:, :, None]),
-        ]
+        # The average beat weights each frame by its phase, and by learned gates that drop noise.
+        phase_weights = state_logits.detach().transpose(1, 2).softmax(1)[:, :PHASE_COUNT].square()
+        gates = (self.frame_gate(features) + self.band_gate(features)).sigmoid()
+        gated_spectra = gates * spectra.squeeze(2).transpose(1, 2)
+        beat_spectra = (phase_weights @ gated_spectra) / (phase_weights @ gates + 1e-3)
+        contrasts = get_phase_contrasts(beat_spectra)[:, :, None]
+        if self.training:
+            contrasts = contrasts + CONTRAST_NOISE_LEVEL * torch.randn_like(contrasts)
+        head_logits = [self.dense_head(contrasts), self.convolutional_head(contrasts)]
         return state_logits, torch.stack(head_logits, 1)

@@ -28,12 +28,12 @@ def draw_steady_noise(rng: Generator, sample_count: int) -> Signal:
     return draw_band_noise(rng, sample_count, low_hz, low_hz * draw_log_uniform(rng, 2, 20))
 
 
-def draw_airflow(rng: Generator, sample_count: int, rate_hz: float) -> Signal:
-    """Returns alternating inspiration and expiration at about rate_hz breaths a second."""
+def draw_oscillating_noise(rng: Generator, sample_count: int, rate_hz: float) -> Signal:
+    """Returns the noise of a movement that goes back and forth about rate_hz times a second."""
     rates_hz = rate_hz * np.exp(rng.uniform(0, 0.12) * draw_curve(rng, sample_count, 1))
     flow = np.sin(2 * np.pi * (np.cumsum(rates_hz) / SAMPLE_RATE_HZ + rng.random()))
-    expiration_gain = rng.choice([0, rng.random()])
-    two_phase = np.maximum(flow, -expiration_gain * flow)
+    return_gain = rng.choice([0, rng.random()])
+    two_phase = np.maximum(flow, -return_gain * flow)
     envelope = (two_phase if rng.random() < 0.7 else (1 + flow) / 2) ** rng.uniform(0.8, 3)
     low_hz = draw_log_uniform(rng, 40, 350)
     noise = draw_band_noise(rng, sample_count, low_hz, low_hz * rng.uniform(2, 7))
@@ -41,25 +41,29 @@ def draw_airflow(rng: Generator, sample_count: int, rate_hz: float) -> Signal:
 
 
 def draw_panting(rng: Generator, sample_count: int) -> Signal:
-    return draw_airflow(rng, sample_count, rng.uniform(3.2, 7.5))
+    return draw_oscillating_noise(rng, sample_count, rng.uniform(3.5, 7.5))
 
 
 def draw_breathing(rng: Generator, sample_count: int) -> Signal:
-    return draw_airflow(rng, sample_count, draw_log_uniform(rng, 0.2, 1))
+    return draw_oscillating_noise(rng, sample_count, draw_log_uniform(rng, 0.2, 1))
 
 
 def draw_bursts(rng: Generator, sample_count: int, burst_sec: float, gap_sec: float) -> Signal:
     """Returns an on-off envelope whose durations vary widely around burst_sec and gap_sec."""
     envelope = np.zeros(sample_count)
     start = to_sample_count(rng.random() * gap_sec)
+    spread = rng.uniform(0.3, 1)
     while start < sample_count:
-        end = start + to_sample_count(burst_sec * draw_log_uniform(rng, 0.35, 2.8))
-        envelope[start:end] = draw_gain(rng, -12, 0)
+        end = start + to_sample_count(burst_sec * draw_log_uniform(rng, 0.35, 2.8) ** spread)
+        envelope[start:end] = draw_gain(rng, -12 * spread, 0)
         start = end + to_sample_count(rng.exponential(gap_sec))
     return smooth_signal(envelope, burst_sec * rng.uniform(0.1, 0.8))
 
 
 def draw_rubbing(rng: Generator, sample_count: int) -> Signal:
+    """Returns irregular strokes on fur, or even ones at a rate that a heart could have."""
+    if rng.random() < 0.3:
+        return draw_oscillating_noise(rng, sample_count, draw_log_uniform(rng, 0.6, 3.5))
     strokes = draw_bursts(rng, sample_count, rng.uniform(0.1, 0.6), rng.uniform(0.1, 0.9))
     roughness = np.exp(rng.random() * draw_curve(rng, sample_count, draw_log_uniform(rng, 8, 200)))
     return np.asarray(draw_steady_noise(rng, sample_count) * strokes * roughness)
@@ -114,13 +118,13 @@ NOISE_GENERATORS: dict[str, Callable[[Generator, int], Signal]] = {
     "voice": draw_voice,
     "hum": draw_hum,
 }
-NOISE_PROBABILITIES = [0.17, 0.22, 0.14, 0.17, 0.08, 0.05, 0.11, 0.06]
+NOISE_PROBABILITIES = [0.16, 0.21, 0.12, 0.21, 0.08, 0.05, 0.11, 0.06]
 
 
 def draw_noise(rng: Generator, sample_count: int, noise_clips: list[Signal]) -> Signal:
     """Returns a generated noise or one of noise_clips at a random speed, at unit RMS."""
     if rng.random() < 0.75:
-        name = rng.choice(list(NOISE_GENERATORS), p=NOISE_PROBABILITIES)
+        name = str(rng.choice(list(NOISE_GENERATORS), p=NOISE_PROBABILITIES))
         return normalize_rms(NOISE_GENERATORS[name](rng, sample_count))
     clip = noise_clips[rng.integers(len(noise_clips))]
     source_length = fft.next_fast_len(int(sample_count * draw_log_uniform(rng, 0.6, 1.5)))

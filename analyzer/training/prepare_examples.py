@@ -27,7 +27,7 @@ def main() -> None:
     parser.add_argument("data_directory", type=Path)
     parser.add_argument("output_directory", type=Path)
     parser.add_argument("--fold", type=int, required=True)
-    parser.add_argument("--example-count", type=int, default=24_000)
+    parser.add_argument("--example-count", type=int, default=20_000)
     arguments = parser.parse_args()
 
     rng = np.random.default_rng(arguments.fold)

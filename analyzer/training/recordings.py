@@ -110,7 +110,7 @@ def load_cinc(data_directory: Path, fold: int) -> list[Recording]:
     ]
 
 
-def load_noise_clips(data_directory: Path, fold: int) -> list[Signal]:
+def load_environment_clips(data_directory: Path, fold: int) -> list[Signal]:
     """Classes (the file name up to its first hyphen) take folds in alphabetical order."""
     paths = sorted(data_directory.glob("noise/environment/*.wav"))
     classes = sorted({path.name.split("-")[0] for path in paths})[fold::FOLD_COUNT]

@@ -11,8 +11,10 @@ from signals import (
     SAMPLE_RATE_HZ,
     Indices,
     Signal,
+    apply_response,
     draw_gain,
     draw_log_uniform,
+    get_frequencies_hz,
     measure_envelope,
     smooth_signal,
     to_sample_count,
@@ -108,7 +110,12 @@ def isolate_heart_sounds(rng: Generator, clip: Clip) -> Clip:
     gains = smooth_signal(np.where(is_sound, 1, draw_gain(rng, -24, 0)), 0.05)
     envelope = measure_envelope(clip.samples * gains, 0.05)
     peaks = smooth_signal(ndimage.maximum_filter1d(envelope, to_sample_count(0.16)), 0.04)
-    return Clip(clip.samples * gains * (envelope / peaks) ** rng.uniform(0, 1.2), clip.phases)
+    samples: Signal = clip.samples * gains * (envelope / peaks) ** rng.uniform(0, 1.2)
+    if rng.random() < 0.25:
+        # A noise gate followed by a bell filter leaves two nearly pure tones.
+        ratios = get_frequencies_hz(len(samples)) / rng.uniform(90, 220)
+        samples = apply_response(samples * (envelope / peaks) ** 1.5 * gains, 1 / (1 + ratios**8))
+    return Clip(samples, clip.phases)
 
 
 def crop_clip(rng: Generator, clip: Clip, length: int) -> Clip:

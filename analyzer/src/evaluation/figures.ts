@@ -9,6 +9,7 @@ import {
   getAuc,
   getCalibrationError,
   getProportion,
+  getSpecificityAtSensitivity,
   type Estimate,
   type Prediction,
 } from './statistics';
@@ -88,8 +89,12 @@ function isHeartRateCorrect({
 }
 
 export function getRecordingFigures(recordings: Scored[]): Figures {
+  const murmurPredictions = collectValues(recordings, getMurmurPrediction);
   return {
-    AUC: estimateByBootstrap(collectValues(recordings, getMurmurPrediction), getAuc),
+    AUC: estimateByBootstrap(murmurPredictions, getAuc),
+    'ROC specificity at sensitivity 0.88': estimateByBootstrap(murmurPredictions, (predictions) =>
+      getSpecificityAtSensitivity(predictions, 0.88),
+    ),
     Sensitivity: estimateRate(recordings, (recording) =>
       recording.hasMurmur === true ? getCalledGrade(recording) > 0 : null,
     ),

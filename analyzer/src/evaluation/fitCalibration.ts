@@ -2,10 +2,10 @@ import { quantile } from 'simple-statistics';
 import { toProbability, type Calibration, type LogitScaling } from '../calibration';
 import type { MurmurLogits } from '../network';
 import type { Labels, Measured } from './recordings';
-import { getProportion, type Prediction } from './statistics';
+import type { Prediction } from './statistics';
 
 /** Four sites at this specificity leave about nine in ten healthy patients with no false murmur. */
-const TARGET_SPECIFICITY = 0.97;
+const TARGET_SPECIFICITY = 0.965;
 const NEWTON_STEP_COUNT = 25;
 /** Keeps the slope finite when the classes are separable. */
 const SLOPE_PENALTY = 0.1;
@@ -35,11 +35,9 @@ function fitLogitScaling(predictions: Prediction[]): LogitScaling {
   return scaling;
 }
 
-/** Returns the score at which both classes are equally likely if they are equally common. */
-function fitBalancedThreshold(predictions: Prediction[]): number {
-  const { slope, intercept } = fitLogitScaling(predictions);
-  const prevalence = getProportion(predictions.map(({ isPositive }) => isPositive));
-  return (Math.log(prevalence / (1 - prevalence)) - intercept) / slope;
+/** Returns the logit at which both classes are equally probable. */
+function getEvenOddsLogit({ slope, intercept }: LogitScaling): number {
+  return -intercept / slope;
 }
 
 /** The measurements must come from networks that were not trained on recordings. */
@@ -63,14 +61,15 @@ export function fitCalibration(recordings: Measured<Labels>[]): Calibration {
   const grade3 = listPredictions('atLeastGrade3', ({ grade }) =>
     grade !== null && grade > 0 ? grade >= 3 : null,
   );
+  const loudScaling = fitLogitScaling(grade3);
   const normalScores = grade1.filter(({ isPositive }) => !isPositive).map(({ score }) => score);
   return {
     thresholds: {
       atLeastGrade1: quantile(normalScores, TARGET_SPECIFICITY),
-      atLeastGrade2: fitBalancedThreshold(grade2),
-      atLeastGrade3: fitBalancedThreshold(grade3),
+      atLeastGrade2: getEvenOddsLogit(fitLogitScaling(grade2)),
+      atLeastGrade3: getEvenOddsLogit(loudScaling),
     },
     murmurScaling: fitLogitScaling(grade1),
-    loudScaling: fitLogitScaling(grade3),
+    loudScaling,
   };
 }

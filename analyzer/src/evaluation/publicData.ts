@@ -52,9 +52,11 @@ function getCircorMurmurLabels(
   }
   // A murmur that is only diastolic has no systolic grade, and counts as soft.
   const subjectGrade = CIRCOR_GRADES[patient['Systolic murmur grading']] ?? 1;
+  // The annotators also gave I/VI to any murmur of a patient with missing sites.
+  const isGradeKnown = subjectGrade > 1 || new Set(patient.Locations.split('+')).size >= 4;
   return {
     hasMurmur: patient['Murmur locations'].split('+').includes(site) ? true : null,
-    grade: patient['Most audible location'] === site ? subjectGrade : null,
+    grade: isGradeKnown && patient['Most audible location'] === site ? subjectGrade : null,
     subjectGrade,
   };
 }

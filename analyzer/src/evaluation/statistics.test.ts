@@ -3,6 +3,7 @@ import {
   estimateProportion,
   getAuc,
   getCalibrationError,
+  getSpecificityAtSensitivity,
 } from './statistics';
 
 function createPredictions(positiveScores, negativeScores) {
@@ -23,6 +24,14 @@ describe('getAuc', () => {
 
   it('returns NaN when one class is missing', () => {
     expect(getAuc(createPredictions([1], []))).toBeNaN();
+  });
+});
+
+describe('getSpecificityAtSensitivity', () => {
+  it('uses the highest threshold that reaches the sensitivity', () => {
+    const predictions = createPredictions([1, 3, 5, 7], [0, 2, 3, 4]);
+
+    expect(getSpecificityAtSensitivity(predictions, 0.7)).toBe(0.5);
   });
 });
 

@@ -73,6 +73,21 @@ export function getAuc(predictions: Prediction[]): number {
   return winCount / (positives.length * negatives.length);
 }
 
+/** Returns a point of the ROC curve: its threshold comes from predictions themselves. */
+export function getSpecificityAtSensitivity(
+  predictions: Prediction[],
+  sensitivity: number,
+): number {
+  const positives = predictions.filter(({ isPositive }) => isPositive);
+  const negatives = predictions.filter(({ isPositive }) => !isPositive);
+  if (positives.length === 0) {
+    return NaN;
+  }
+  const positiveScores = Float64Array.from(positives, ({ score }) => score).sort();
+  const threshold = positiveScores[positives.length - Math.ceil(sensitivity * positives.length)];
+  return getProportion(negatives.map(({ score }) => score < threshold));
+}
+
 /** Returns the expected calibration error over equal-width bins; scores are probabilities. */
 export function getCalibrationError(predictions: Prediction[]): number {
   const binErrors = new Array<number>(CALIBRATION_BIN_COUNT).fill(0);
