@@ -9,7 +9,7 @@ import {
 import { MIN_ANALYSIS_SEC, type Beat, type UnreadableReason } from '@thrum/core/records';
 import type { TimeSpan } from '@thrum/core/waveform';
 import type { InferenceSession } from 'onnxruntime-node';
-import { measureMurmurLevelDb } from './murmurLevel';
+import { measureSystolicLevels, type SystolicLevels } from './murmurLevel';
 import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type MurmurLogits } from './network';
 import { findUnreadableReason } from './readability';
 import { decodeRhythm, getHeartRateBpm, sumDurationsSec } from './rhythm';
@@ -17,13 +17,12 @@ import { decodeRhythm, getHeartRateBpm, sumDurationsSec } from './rhythm';
 /** Noise reduction turns steady noise into bursts, some runs of which pass for beats. */
 const MIN_DENOISED_CLEAN_FRACTION = 0.8;
 
-export interface HeartMeasurement {
+export interface HeartMeasurement extends SystolicLevels {
   status: 'done';
   beats: Beat[];
   intervals: TimeSpan[];
   heartRateBpm: number;
   logits: MurmurLogits;
-  murmurLevelDb: number;
   isDenoised: boolean;
 }
 
@@ -45,7 +44,7 @@ export function decodeSamples(wavBytes: Uint8Array): Float32Array {
   return resampleAudio(samples, sampleRateHz, NETWORK_SAMPLE_RATE_HZ);
 }
 
-async function measureOnce(
+async function measureHeartSounds(
   networks: InferenceSession[],
   samples: Float32Array,
 ): Promise<Measurement> {
@@ -69,7 +68,7 @@ async function measureOnce(
     intervals: rhythm.intervals,
     heartRateBpm: Math.round(getHeartRateBpm(rhythm.intervals)),
     logits,
-    murmurLevelDb: measureMurmurLevelDb(framePowers, rhythm.beats),
+    ...measureSystolicLevels(framePowers, rhythm.beats),
     isDenoised: false,
   };
 }
@@ -87,11 +86,11 @@ export async function measureSamples(
   samples: Float32Array,
   { noiseCancel }: { noiseCancel: boolean },
 ): Promise<Measurement> {
-  const measurement = await measureOnce(networks, samples);
+  const measurement = await measureHeartSounds(networks, samples);
   if (measurement.status === 'done' || !noiseCancel) {
     return measurement;
   }
-  const denoised = await measureOnce(networks, denoiseSamples(samples));
+  const denoised = await measureHeartSounds(networks, denoiseSamples(samples));
   const minCleanSec = (MIN_DENOISED_CLEAN_FRACTION * samples.length) / NETWORK_SAMPLE_RATE_HZ;
   return denoised.status === 'done' && sumDurationsSec(denoised.intervals) >= minCleanSec
     ? { ...denoised, isDenoised: true }

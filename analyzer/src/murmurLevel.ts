@@ -1,20 +1,31 @@
 import type { Beat } from '@thrum/core/records';
-import { median } from 'simple-statistics';
+import { max, median } from 'simple-statistics';
 import { FRAME_DURATION_MS } from './network';
 
-/** Returns the median over beats of the peak level in systole, relative to the peaks of S1 and S2. */
-export function measureMurmurLevelDb(framePowers: Float32Array, beats: Beat[]): number {
-  function getPeakPower(startSec: number, endSec: number): number {
+/** Levels in systole relative to the mean peak of S1 and S2, each a median over beats. */
+export interface SystolicLevels {
+  /** The peak of systole. */
+  murmurLevelDb: number;
+  /** The median of systole. With no murmur, this is the noise that would mask one. */
+  systolicFloorDb: number;
+}
+
+export function measureSystolicLevels(framePowers: Float32Array, beats: Beat[]): SystolicLevels {
+  function getPowers(startSec: number, endSec: number): number[] {
     const [startFrame, endFrame] = [startSec, endSec].map((timeSec) =>
       Math.round((timeSec * 1000) / FRAME_DURATION_MS),
     );
-    return Math.max(...framePowers.subarray(startFrame, endFrame));
+    return [...framePowers.subarray(startFrame, endFrame)];
   }
 
-  const ratios = beats.map(({ s1StartSec, s1EndSec, s2StartSec, s2EndSec }) => {
-    const soundPower =
-      (getPeakPower(s1StartSec, s1EndSec) + getPeakPower(s2StartSec, s2EndSec)) / 2;
-    return getPeakPower(s1EndSec, s2StartSec) / soundPower;
-  });
-  return 10 * Math.log10(median(ratios));
+  function measureLevelDb(getStatistic: (powers: number[]) => number): number {
+    const ratios = beats.map(({ s1StartSec, s1EndSec, s2StartSec, s2EndSec }) => {
+      const s1Power = max(getPowers(s1StartSec, s1EndSec));
+      const s2Power = max(getPowers(s2StartSec, s2EndSec));
+      return getStatistic(getPowers(s1EndSec, s2StartSec)) / ((s1Power + s2Power) / 2);
+    });
+    return 10 * Math.log10(median(ratios));
+  }
+
+  return { murmurLevelDb: measureLevelDb(max), systolicFloorDb: measureLevelDb(median) };
 }

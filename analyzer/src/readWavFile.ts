@@ -1,8 +1,13 @@
-import { readFile, stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { assertImportSize } from '@thrum/core/audio';
 
 /** Refuses a file over the import limit before reading it. */
 export async function readWavFile(filePath: string): Promise<Uint8Array> {
-  assertImportSize((await stat(filePath)).size);
+  const stats = statSync(filePath, { throwIfNoEntry: false });
+  if (!stats?.isFile()) {
+    throw new Error(stats ? 'This is not a regular file.' : 'This file does not exist.');
+  }
+  assertImportSize(stats.size);
   return readFile(filePath);
 }

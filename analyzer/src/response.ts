@@ -1,12 +1,9 @@
 import type { AnalysisResponse } from '@thrum/core/api';
 import { estimateEtiology, estimateStage } from '@thrum/core/clinical';
 import type { AnalysisInputs } from '@thrum/core/records';
-import { gradeMurmur } from './grading';
+import { gradeMurmur, MAX_LOW_CONFIDENCE } from './grading';
 import type { Measurement } from './measurement';
 import { MODEL_CALIBRATION, MODEL_VERSION } from './model';
-
-/** Always gives low confidence: calibration covers only unprocessed audio. */
-const DENOISED_CONFIDENCE_FACTOR = 0.59;
 
 function roundProbability(probability: number): number {
   return Number(probability.toFixed(5));
@@ -17,12 +14,16 @@ export function createResponse(measurement: Measurement, inputs: AnalysisInputs)
     return measurement;
   }
   const grading = gradeMurmur(measurement, MODEL_CALIBRATION, inputs.precordialThrill);
+  if (grading === null) {
+    return { status: 'unreadable', unreadableReason: 'too_noisy' };
+  }
   if (grading.grade === 0 && inputs.precordialThrill !== 'none') {
     return { status: 'unreadable', unreadableReason: 'thrill_without_murmur' };
   }
   const { etiology, etiologyReason } = estimateEtiology(grading, inputs);
   const { acvimStage, stageReason } = estimateStage(grading.grade, etiology, inputs);
-  const confidenceFactor = measurement.isDenoised ? DENOISED_CONFIDENCE_FACTOR : 1;
+  // Calibration covers only unprocessed audio.
+  const confidenceFactor = measurement.isDenoised ? MAX_LOW_CONFIDENCE : 1;
   return {
     status: 'done',
     murmurPresent: grading.grade > 0,

@@ -8,13 +8,13 @@ from scipy import fft, ndimage, signal
 from signals import (
     Signal,
     apply_response,
-    draw_band_noise,
-    draw_gain,
-    draw_log_uniform,
+    generate_band_noise,
     get_frequencies_hz,
     get_times_sec,
     measure_envelope,
     measure_rms,
+    sample_gain,
+    sample_log_uniform,
     to_sample_count,
 )
 
@@ -30,7 +30,7 @@ def to_minimum_phase(gains_db: Signal) -> Response:
     return np.asarray(np.exp(fft.rfft(cepstrum)))
 
 
-def draw_device_response(rng: Generator, sample_count: int) -> Response:
+def generate_device_response(rng: Generator, sample_count: int) -> Response:
     """Returns a random tilt, ripple, resonance and pass band; sample_count must be even."""
     frequencies_hz = get_frequencies_hz(sample_count)
     octaves = np.log2(np.maximum(frequencies_hz, 15) / 125)
@@ -41,16 +41,18 @@ def draw_device_response(rng: Generator, sample_count: int) -> Response:
         gains_db += rng.uniform(4, 16) / (1 + distances**2)
     if rng.random() < 0.5:
         # Phone microphones and speech codecs cut everything below 80-300 Hz.
-        ratios: Signal = draw_log_uniform(rng, 30, 300) / np.maximum(frequencies_hz, 10)
+        ratios: Signal = sample_log_uniform(rng, 30, 300) / np.maximum(frequencies_hz, 10)
         gains_db -= 10 * np.log10(1 + ratios ** (2 * rng.integers(1, 5)))
     if rng.random() < 0.25:
-        ratios = frequencies_hz / draw_log_uniform(rng, 200, 800)
+        ratios = frequencies_hz / sample_log_uniform(rng, 200, 800)
         gains_db -= 10 * np.log10(1 + ratios ** (2 * rng.integers(1, 7)))
     return to_minimum_phase(gains_db)
 
 
 def clip_peaks(rng: Generator, samples: Signal) -> Signal:
-    limit = float(np.quantile(np.abs(samples[::4]), 1 - draw_log_uniform(rng, 0.003, 0.15))) + 1e-9
+    limit = (
+        float(np.quantile(np.abs(samples[::4]), 1 - sample_log_uniform(rng, 0.003, 0.15))) + 1e-9
+    )
     if rng.random() < 0.4:
         return np.asarray(limit * np.tanh(samples / limit))
     return np.clip(samples, -limit, limit)
@@ -58,27 +60,27 @@ def clip_peaks(rng: Generator, samples: Signal) -> Signal:
 
 def add_rattle(rng: Generator, samples: Signal) -> Signal:
     """Adds a click wherever a peak begins or ends, as an overdriven sensor does."""
-    threshold = np.quantile(np.abs(samples[::4]), 1 - draw_log_uniform(rng, 0.01, 0.1))
+    threshold = np.quantile(np.abs(samples[::4]), 1 - sample_log_uniform(rng, 0.01, 0.1))
     edges = np.diff(np.sign(samples) * (np.abs(samples) > threshold), prepend=0)
     clicks = signal.lfilter([1], [1, -rng.uniform(0.3, 0.9)], edges)
-    return np.asarray(samples + clicks * threshold * draw_gain(rng, -10, 12))
+    return np.asarray(samples + clicks * threshold * sample_gain(rng, -10, 12))
 
 
 def add_reverberation(rng: Generator, samples: Signal) -> Signal:
     """Adds the decaying tail of a stethoscope's tube and chest piece."""
     times_sec = get_times_sec(to_sample_count(0.25))
-    decay_sec = draw_log_uniform(rng, 0.006, 0.06)
-    tail = draw_band_noise(rng, len(times_sec), 20, draw_log_uniform(rng, 120, 1500))
+    decay_sec = sample_log_uniform(rng, 0.006, 0.06)
+    tail = generate_band_noise(rng, len(times_sec), 20, sample_log_uniform(rng, 120, 1500))
     tail *= np.exp(-times_sec / decay_sec)
     # Longer tails are quieter, so that systole is never filled.
-    tail *= draw_gain(rng, -10, 0) * min(0.025 / decay_sec, 2) / np.abs(fft.rfft(tail)).max()
+    tail *= sample_gain(rng, -10, 0) * min(0.025 / decay_sec, 2) / np.abs(fft.rfft(tail)).max()
     return apply_response(samples, 1 + fft.rfft(tail, len(samples)))
 
 
 def add_codec_noise(rng: Generator, samples: Signal) -> Signal:
     """Adds quantization noise that follows the level, as CVSD, mSBC and mu-law coding do."""
-    envelope = measure_envelope(samples, draw_log_uniform(rng, 0.005, 0.06))
-    return samples + envelope * draw_gain(rng, -40, -14) * rng.standard_normal(len(samples))
+    envelope = measure_envelope(samples, sample_log_uniform(rng, 0.005, 0.06))
+    return samples + envelope * sample_gain(rng, -40, -14) * rng.standard_normal(len(samples))
 
 
 def change_dynamics(rng: Generator, samples: Signal) -> Signal:
@@ -92,7 +94,7 @@ def suppress_noise(rng: Generator, samples: Signal) -> Signal:
     _, _, spectra = signal.stft(samples, nperseg=rng.choice([64, 128]))
     powers = ndimage.uniform_filter(np.abs(spectra) ** 2, rng.integers(1, 4)).clip(min=1e-20)
     noise_powers = np.median(powers, axis=1, keepdims=True) * rng.uniform(1, 3.5)
-    gains = np.maximum(1 - noise_powers / powers, draw_gain(rng, -30, -10))
+    gains = np.maximum(1 - noise_powers / powers, sample_gain(rng, -30, -10))
     return np.asarray(signal.istft(spectra * gains)[1][: len(samples)])
 
 

@@ -1,4 +1,4 @@
-"""Draws augmented training examples from the recordings of one fold."""
+"""Generates augmented training examples from the recordings of one fold."""
 
 from dataclasses import dataclass
 from pathlib import Path
@@ -6,9 +6,9 @@ from pathlib import Path
 import numpy as np
 from numpy.random import Generator
 
-from devices import distort_signal, draw_device_response
-from murmurs import draw_extra_sound, draw_murmur, get_level_targets, scale_murmur
-from noises import draw_noise, draw_steady_noise
+from devices import distort_signal, generate_device_response
+from murmurs import generate_extra_sound, generate_murmur, get_level_targets, scale_murmur
+from noises import generate_noise, generate_steady_noise
 from recordings import (
     UNKNOWN_TARGETS,
     Recording,
@@ -17,13 +17,13 @@ from recordings import (
     load_circor,
     load_environment_clips,
 )
-from reshaping import Clip, draw_canine_clip, draw_human_clip, isolate_heart_sounds
+from reshaping import Clip, generate_canine_clip, generate_human_clip, isolate_heart_sounds
 from signals import (
     Signal,
     apply_response,
-    draw_gain,
-    draw_log_uniform,
     normalize_rms,
+    sample_gain,
+    sample_log_uniform,
     smooth_signal,
     to_sample_count,
 )
@@ -39,12 +39,12 @@ class Sources:
     circor_normals: list[Recording]
     cinc_normals: list[Recording]
     unlabelled: list[Recording]
-    environment_clips: list[Signal]
+    environment_clips: dict[str, Signal]
     speech_clips: list[Signal]
 
     @property
     def noise_clips(self) -> list[Signal]:
-        return self.environment_clips + self.speech_clips
+        return [*self.environment_clips.values(), *self.speech_clips]
 
 
 def load_sources(data_directory: Path, fold: int) -> Sources:
@@ -60,11 +60,13 @@ def load_sources(data_directory: Path, fold: int) -> Sources:
     )
 
 
-def draw_background(rng: Generator, sources: Sources, sample_count: int) -> Signal:
+def generate_background(rng: Generator, sources: Sources, sample_count: int) -> Signal:
     """Returns zero to two noises, at levels that leave a unit-RMS heartbeat audible."""
     background = np.zeros(sample_count)
     for _ in range(rng.choice(3, p=[0.45, 0.4, 0.15])):
-        background += draw_noise(rng, sample_count, sources.noise_clips) * draw_gain(rng, -32, -2)
+        background += generate_noise(rng, sample_count, sources.noise_clips) * sample_gain(
+            rng, -32, -2
+        )
     return background
 
 
@@ -76,14 +78,14 @@ def interrupt_heartbeat(rng: Generator, sources: Sources, clip: Clip) -> Clip:
     duration_sec = rng.uniform(2, 2.8) if is_silent else rng.uniform(0.6, 2.8)
     is_interrupted = distances < to_sample_count(duration_sec / 2)
     weights = smooth_signal(1.0 * is_interrupted, 0.04)
-    noise = draw_noise(rng, sample_count, sources.noise_clips)
-    noise += normalize_rms(draw_steady_noise(rng, sample_count)) * draw_gain(rng, -20, 0)
-    noise *= draw_gain(rng, -120, -30) if is_silent else draw_gain(rng, -6, 22)
+    noise = generate_noise(rng, sample_count, sources.noise_clips)
+    noise += normalize_rms(generate_steady_noise(rng, sample_count)) * sample_gain(rng, -20, 0)
+    noise *= sample_gain(rng, -120, -30) if is_silent else sample_gain(rng, -6, 22)
     samples = clip.samples + weights * (noise - clip.samples)
     return Clip(samples, np.where(is_interrupted, NO_HEARTBEAT_PHASE, clip.phases))
 
 
-def draw_heart_example(
+def generate_heart_example(
     rng: Generator, sources: Sources, recording: Recording, sample_count: int
 ) -> tuple[Clip, Targets]:
     has_cycles = len(recording.cycles) >= MIN_CYCLE_COUNT
@@ -91,26 +93,30 @@ def draw_heart_example(
     is_isolated = is_editable and rng.random() < 0.2
     has_constructed_murmur = is_editable and rng.random() < (0.4 if is_isolated else 0.21)
     if has_cycles and rng.random() < 0.5:
-        clip = draw_canine_clip(rng, recording, sample_count, draw_log_uniform(rng, 42, 265))
+        clip = generate_canine_clip(rng, recording, sample_count, sample_log_uniform(rng, 42, 265))
     else:
-        clip = draw_human_clip(rng, recording, sample_count, is_isolated or has_constructed_murmur)
+        clip = generate_human_clip(
+            rng, recording, sample_count, is_isolated or has_constructed_murmur
+        )
     if is_isolated:
         clip = isolate_heart_sounds(rng, clip)
 
     is_other_device = rng.random() < 0.65
-    response = draw_device_response(rng, sample_count) if is_other_device else np.ones(1)
+    response = generate_device_response(rng, sample_count) if is_other_device else np.ones(1)
     clip = Clip(normalize_rms(apply_response(clip.samples, response)), clip.phases)
-    noise = draw_background(rng, sources, sample_count)
+    noise = generate_background(rng, sources, sample_count)
     if is_isolated:
-        noise += normalize_rms(draw_steady_noise(rng, sample_count)) * draw_gain(rng, -40, -15)
-        noise *= draw_gain(rng, -15, 0) if rng.random() < 0.75 else draw_gain(rng, -70, -15)
+        noise += normalize_rms(generate_steady_noise(rng, sample_count)) * sample_gain(
+            rng, -40, -15
+        )
+        noise *= sample_gain(rng, -15, 0) if rng.random() < 0.75 else sample_gain(rng, -70, -15)
     if is_editable and rng.random() < 0.06:
-        noise += draw_extra_sound(rng, clip.phases)
+        noise += generate_extra_sound(rng, clip.phases)
     samples: Signal = clip.samples + noise
     targets = recording.targets
     if has_constructed_murmur:
         is_continuous = rng.random() < 0.3
-        murmur = apply_response(draw_murmur(rng, clip.phases, is_continuous), response)
+        murmur = apply_response(generate_murmur(rng, clip.phases, is_continuous), response)
         murmur, level_db = scale_murmur(rng, murmur, clip, noise)
         samples, targets = samples + murmur, get_level_targets(level_db, is_continuous)
     if is_other_device:
@@ -120,17 +126,21 @@ def draw_heart_example(
     return (interrupt_heartbeat(rng, sources, clip) if rng.random() < 0.12 else clip), targets
 
 
-def draw_noise_example(rng: Generator, sources: Sources, sample_count: int) -> tuple[Clip, Targets]:
-    samples = draw_noise(rng, sample_count, sources.noise_clips)
+def generate_noise_example(
+    rng: Generator, sources: Sources, sample_count: int
+) -> tuple[Clip, Targets]:
+    samples = generate_noise(rng, sample_count, sources.noise_clips)
     if rng.random() < 0.6:
-        samples = normalize_rms(apply_response(samples, draw_device_response(rng, sample_count)))
-    samples = distort_signal(rng, samples + draw_background(rng, sources, sample_count))
+        samples = normalize_rms(
+            apply_response(samples, generate_device_response(rng, sample_count))
+        )
+    samples = distort_signal(rng, samples + generate_background(rng, sources, sample_count))
     return Clip(samples, np.full(sample_count, float(NO_HEARTBEAT_PHASE))), UNKNOWN_TARGETS
 
 
-def draw_example(rng: Generator, sources: Sources, sample_count: int) -> tuple[Clip, Targets]:
+def generate_example(rng: Generator, sources: Sources, sample_count: int) -> tuple[Clip, Targets]:
     if rng.random() < 0.1:
-        return draw_noise_example(rng, sources, sample_count)
+        return generate_noise_example(rng, sources, sample_count)
     groups = [sources.murmurs, sources.circor_normals, sources.cinc_normals, sources.unlabelled]
     group = groups[rng.choice(len(groups), p=[0.28, 0.53, 0.16, 0.03])]
-    return draw_heart_example(rng, sources, group[rng.integers(len(group))], sample_count)
+    return generate_heart_example(rng, sources, group[rng.integers(len(group))], sample_count)

@@ -10,11 +10,11 @@ from signals import (
     SAMPLE_RATE_HZ,
     Signal,
     apply_response,
-    draw_band_noise,
-    draw_curve,
-    draw_gain,
-    draw_log_uniform,
+    generate_band_noise,
+    generate_curve,
     measure_rms,
+    sample_gain,
+    sample_log_uniform,
     smooth_signal,
     to_gain,
 )
@@ -34,36 +34,43 @@ SYSTOLIC_SHAPES = [
 SYSTOLIC_SHAPE_PROBABILITIES = [0.2, 0.2, 0.25, 0.15, 0.1, 0.1]
 
 
-def draw_murmur(rng: Generator, phases: Signal, is_continuous: bool) -> Signal:
+def generate_murmur(rng: Generator, phases: Signal, is_continuous: bool) -> Signal:
     """Returns turbulent noise that follows phases; a continuous murmur peaks around S2."""
     sample_count = len(phases)
     if is_continuous:
-        trough = draw_gain(rng, -18, -5)
+        minimum_gain = sample_gain(rng, -18, -5)
         knots = [0, 1, rng.uniform(1.7, 2.4), 3, 3.4, 4]
-        gains = [trough, trough**0.6, 1, trough**0.15, trough ** rng.uniform(0.3, 0.6), trough]
+        gains = [
+            minimum_gain,
+            minimum_gain**0.6,
+            1,
+            minimum_gain**0.15,
+            minimum_gain ** rng.uniform(0.3, 0.6),
+            minimum_gain,
+        ]
         envelope = np.interp(phases, knots, gains)
     else:
         shape_index = rng.choice(len(SYSTOLIC_SHAPES), p=SYSTOLIC_SHAPE_PROBABILITIES)
         shape_knots, shape_gains = SYSTOLIC_SHAPES[shape_index]
         envelope = np.interp(phases, rng.uniform(-0.1, 0.1, 4) + shape_knots, shape_gains)
-    low_hz = draw_log_uniform(rng, 50, 250)
-    carrier = draw_band_noise(rng, sample_count, low_hz, low_hz * rng.uniform(1.5, 5))
+    low_hz = sample_log_uniform(rng, 50, 250)
+    carrier = generate_band_noise(rng, sample_count, low_hz, low_hz * rng.uniform(1.5, 5))
     if rng.random() < 0.08:
         # A musical murmur has a dominant, wavering pitch.
-        pitches_hz = rng.uniform(120, 450) * np.exp(0.06 * draw_curve(rng, sample_count, 20))
+        pitches_hz = rng.uniform(120, 450) * np.exp(0.06 * generate_curve(rng, sample_count, 20))
         carrier = carrier + 3 * np.sin(2 * np.pi * np.cumsum(pitches_hz) / SAMPLE_RATE_HZ)
-    variation = np.exp(rng.uniform(0, 0.25) * draw_curve(rng, sample_count, 2))
+    variation = np.exp(rng.uniform(0, 0.25) * generate_curve(rng, sample_count, 2))
     return np.asarray(carrier * smooth_signal(np.nan_to_num(envelope), 0.015) * variation)
 
 
-def draw_extra_sound(rng: Generator, phases: Signal) -> Signal:
+def generate_extra_sound(rng: Generator, phases: Signal) -> Signal:
     """Returns a systolic click or a diastolic gallop, which follow the beat but are no murmurs."""
     is_click = rng.random() < 0.5
     phase = rng.uniform(1.2, 1.8) if is_click else rng.uniform(3.1, 3.9)
     impulses = np.diff(1.0 * (phases > phase), prepend=1).clip(min=0)
     envelope = smooth_signal(impulses, 0.015 if is_click else 0.06)
-    carrier = draw_band_noise(rng, len(phases), *((80, 400) if is_click else (25, 70)))
-    return np.asarray(carrier * envelope / (envelope.max() + 1e-9) * draw_gain(rng, -8, 6))
+    carrier = generate_band_noise(rng, len(phases), *((80, 400) if is_click else (25, 70)))
+    return np.asarray(carrier * envelope / (envelope.max() + 1e-9) * sample_gain(rng, -8, 6))
 
 
 def measure_systolic_rms(samples: Signal, phases: Signal) -> float:
@@ -102,6 +109,6 @@ def scale_murmur(rng: Generator, murmur: Signal, clip: Clip, noise: Signal) -> t
     """Returns murmur at a random level that is audible over clip and noise, and that level."""
     level_db = measure_level_db(murmur, clip)
     audibility_db = measure_audibility_db(murmur, clip.samples + noise, clip.phases)
-    drawn_level_db = rng.uniform(-24, 2) if rng.random() < 0.58 else rng.uniform(2, 24)
-    gain_db = max(drawn_level_db - level_db, MIN_MURMUR_TO_BACKGROUND_DB - audibility_db)
+    random_level_db = rng.uniform(-24, 2) if rng.random() < 0.58 else rng.uniform(2, 24)
+    gain_db = max(random_level_db - level_db, MIN_MURMUR_TO_BACKGROUND_DB - audibility_db)
     return murmur * to_gain(gain_db), level_db + gain_db

@@ -9,124 +9,128 @@ from scipy import fft, signal
 from signals import (
     SAMPLE_RATE_HZ,
     Signal,
-    draw_band_noise,
-    draw_curve,
-    draw_gain,
-    draw_log_uniform,
+    generate_band_noise,
+    generate_curve,
     get_times_sec,
     normalize_rms,
+    sample_gain,
+    sample_log_uniform,
     smooth_signal,
     to_sample_count,
 )
 
 
-def draw_steady_noise(rng: Generator, sample_count: int) -> Signal:
+def generate_steady_noise(rng: Generator, sample_count: int) -> Signal:
     if rng.random() < 0.5:
         pole = rng.choice([0, 0.7, 0.9, 0.98])
         return np.asarray(signal.lfilter([1], [1, -pole], rng.standard_normal(sample_count)))
-    low_hz = draw_log_uniform(rng, 8, 300)
-    return draw_band_noise(rng, sample_count, low_hz, low_hz * draw_log_uniform(rng, 2, 20))
+    low_hz = sample_log_uniform(rng, 8, 300)
+    return generate_band_noise(rng, sample_count, low_hz, low_hz * sample_log_uniform(rng, 2, 20))
 
 
-def draw_oscillating_noise(rng: Generator, sample_count: int, rate_hz: float) -> Signal:
+def generate_oscillating_noise(rng: Generator, sample_count: int, rate_hz: float) -> Signal:
     """Returns the noise of a movement that goes back and forth about rate_hz times a second."""
-    rates_hz = rate_hz * np.exp(rng.uniform(0, 0.12) * draw_curve(rng, sample_count, 1))
+    rates_hz = rate_hz * np.exp(rng.uniform(0, 0.12) * generate_curve(rng, sample_count, 1))
     flow = np.sin(2 * np.pi * (np.cumsum(rates_hz) / SAMPLE_RATE_HZ + rng.random()))
     return_gain = rng.choice([0, rng.random()])
     two_phase = np.maximum(flow, -return_gain * flow)
     envelope = (two_phase if rng.random() < 0.7 else (1 + flow) / 2) ** rng.uniform(0.8, 3)
-    low_hz = draw_log_uniform(rng, 40, 350)
-    noise = draw_band_noise(rng, sample_count, low_hz, low_hz * rng.uniform(2, 7))
-    return np.asarray(noise * (envelope + draw_gain(rng, -50, -10)))
+    low_hz = sample_log_uniform(rng, 40, 350)
+    noise = generate_band_noise(rng, sample_count, low_hz, low_hz * rng.uniform(2, 7))
+    return np.asarray(noise * (envelope + sample_gain(rng, -50, -10)))
 
 
-def draw_panting(rng: Generator, sample_count: int) -> Signal:
-    return draw_oscillating_noise(rng, sample_count, rng.uniform(3.5, 7.5))
+def generate_panting(rng: Generator, sample_count: int) -> Signal:
+    return generate_oscillating_noise(rng, sample_count, rng.uniform(3.5, 7.5))
 
 
-def draw_breathing(rng: Generator, sample_count: int) -> Signal:
-    return draw_oscillating_noise(rng, sample_count, draw_log_uniform(rng, 0.2, 1))
+def generate_breathing(rng: Generator, sample_count: int) -> Signal:
+    return generate_oscillating_noise(rng, sample_count, sample_log_uniform(rng, 0.2, 1))
 
 
-def draw_bursts(rng: Generator, sample_count: int, burst_sec: float, gap_sec: float) -> Signal:
+def generate_bursts(rng: Generator, sample_count: int, burst_sec: float, gap_sec: float) -> Signal:
     """Returns an on-off envelope whose durations vary widely around burst_sec and gap_sec."""
     envelope = np.zeros(sample_count)
     start = to_sample_count(rng.random() * gap_sec)
     spread = rng.uniform(0.3, 1)
     while start < sample_count:
-        end = start + to_sample_count(burst_sec * draw_log_uniform(rng, 0.35, 2.8) ** spread)
-        envelope[start:end] = draw_gain(rng, -12 * spread, 0)
+        end = start + to_sample_count(burst_sec * sample_log_uniform(rng, 0.35, 2.8) ** spread)
+        envelope[start:end] = sample_gain(rng, -12 * spread, 0)
         start = end + to_sample_count(rng.exponential(gap_sec))
     return smooth_signal(envelope, burst_sec * rng.uniform(0.1, 0.8))
 
 
-def draw_rubbing(rng: Generator, sample_count: int) -> Signal:
+def generate_rubbing(rng: Generator, sample_count: int) -> Signal:
     """Returns irregular strokes on fur, or even ones at a rate that a heart could have."""
     if rng.random() < 0.3:
-        return draw_oscillating_noise(rng, sample_count, draw_log_uniform(rng, 0.6, 3.5))
-    strokes = draw_bursts(rng, sample_count, rng.uniform(0.1, 0.6), rng.uniform(0.1, 0.9))
-    roughness = np.exp(rng.random() * draw_curve(rng, sample_count, draw_log_uniform(rng, 8, 200)))
-    return np.asarray(draw_steady_noise(rng, sample_count) * strokes * roughness)
+        return generate_oscillating_noise(rng, sample_count, sample_log_uniform(rng, 0.6, 3.5))
+    strokes = generate_bursts(rng, sample_count, rng.uniform(0.1, 0.6), rng.uniform(0.1, 0.9))
+    roughness = np.exp(
+        rng.random() * generate_curve(rng, sample_count, sample_log_uniform(rng, 8, 200))
+    )
+    return np.asarray(generate_steady_noise(rng, sample_count) * strokes * roughness)
 
 
-def draw_knocks(rng: Generator, sample_count: int) -> Signal:
+def generate_knocks(rng: Generator, sample_count: int) -> Signal:
     """Returns handling noise: as short and low as heart sounds, but with no rhythm."""
-    knocks = draw_bursts(rng, sample_count, rng.uniform(0.01, 0.06), rng.uniform(0.15, 1.2))
-    return draw_band_noise(rng, sample_count, 20, draw_log_uniform(rng, 60, 900)) * knocks
+    knocks = generate_bursts(rng, sample_count, rng.uniform(0.01, 0.06), rng.uniform(0.15, 1.2))
+    return generate_band_noise(rng, sample_count, 20, sample_log_uniform(rng, 60, 900)) * knocks
 
 
-def draw_ticks(rng: Generator, sample_count: int) -> Signal:
+def generate_ticks(rng: Generator, sample_count: int) -> Signal:
     """Returns periodic clicks or beeps: as regular as a heart, but shorter or higher."""
     times_sec = get_times_sec(sample_count)
-    elapsed_sec = (times_sec + rng.random()) % draw_log_uniform(rng, 0.18, 1.2)
+    elapsed_sec = (times_sec + rng.random()) % sample_log_uniform(rng, 0.18, 1.2)
     if rng.random() < 0.3:
         gate = smooth_signal(1.0 * (elapsed_sec < rng.uniform(0.04, 0.16)), 0.01)
         return np.asarray(gate * np.sin(2 * np.pi * rng.uniform(300, 950) * times_sec))
-    noise = draw_band_noise(rng, sample_count, draw_log_uniform(rng, 100, 700), 2000)
-    return np.asarray(noise * np.exp(-elapsed_sec / draw_log_uniform(rng, 0.003, 0.04)))
+    noise = generate_band_noise(rng, sample_count, sample_log_uniform(rng, 100, 700), 2000)
+    return np.asarray(noise * np.exp(-elapsed_sec / sample_log_uniform(rng, 0.003, 0.04)))
 
 
-def draw_harmonics(rng: Generator, pitches_hz: Signal, timbre_rate_hz: float) -> Signal:
+def generate_harmonics(rng: Generator, pitches_hz: Signal, timbre_rate_hz: float) -> Signal:
     angles = (2 * np.pi * np.cumsum(pitches_hz) / SAMPLE_RATE_HZ % (2 * np.pi)).astype(np.float32)
     rolloff = rng.uniform(0, 2.5)
     samples = np.zeros(len(angles))
     for harmonic in range(1, min(int(SAMPLE_RATE_HZ / 2 / pitches_hz.mean()), 7) + 1):
-        gains = np.exp(0.8 * draw_curve(rng, len(angles), timbre_rate_hz)) / harmonic**rolloff
+        gains = np.exp(0.8 * generate_curve(rng, len(angles), timbre_rate_hz)) / harmonic**rolloff
         samples += gains * np.sin(harmonic * angles) * (harmonic * pitches_hz < SAMPLE_RATE_HZ / 2)
     return samples
 
 
-def draw_voice(rng: Generator, sample_count: int) -> Signal:
+def generate_voice(rng: Generator, sample_count: int) -> Signal:
     """Returns voiced syllables, from the pitch of a man's speech to that of a dog's whine."""
-    pitches_hz = draw_log_uniform(rng, 75, 450) * np.exp(0.12 * draw_curve(rng, sample_count, 4))
-    syllables = draw_bursts(rng, sample_count, rng.uniform(0.1, 0.35), rng.uniform(0.04, 0.4))
-    return draw_harmonics(rng, pitches_hz, 8) * syllables
+    pitches_hz = sample_log_uniform(rng, 75, 450) * np.exp(
+        0.12 * generate_curve(rng, sample_count, 4)
+    )
+    syllables = generate_bursts(rng, sample_count, rng.uniform(0.1, 0.35), rng.uniform(0.04, 0.4))
+    return generate_harmonics(rng, pitches_hz, 8) * syllables
 
 
-def draw_hum(rng: Generator, sample_count: int) -> Signal:
-    pitch_hz = rng.choice([50, 60, draw_log_uniform(rng, 25, 600)])
-    return draw_harmonics(rng, np.full(sample_count, pitch_hz), 0.01)
+def generate_hum(rng: Generator, sample_count: int) -> Signal:
+    pitch_hz = rng.choice([50, 60, sample_log_uniform(rng, 25, 600)])
+    return generate_harmonics(rng, np.full(sample_count, pitch_hz), 0.01)
 
 
 NOISE_GENERATORS: dict[str, Callable[[Generator, int], Signal]] = {
-    "steady": draw_steady_noise,
-    "panting": draw_panting,
-    "breathing": draw_breathing,
-    "rubbing": draw_rubbing,
-    "knocks": draw_knocks,
-    "ticks": draw_ticks,
-    "voice": draw_voice,
-    "hum": draw_hum,
+    "steady": generate_steady_noise,
+    "panting": generate_panting,
+    "breathing": generate_breathing,
+    "rubbing": generate_rubbing,
+    "knocks": generate_knocks,
+    "ticks": generate_ticks,
+    "voice": generate_voice,
+    "hum": generate_hum,
 }
 NOISE_PROBABILITIES = [0.16, 0.21, 0.12, 0.21, 0.08, 0.05, 0.11, 0.06]
 
 
-def draw_noise(rng: Generator, sample_count: int, noise_clips: list[Signal]) -> Signal:
+def generate_noise(rng: Generator, sample_count: int, noise_clips: list[Signal]) -> Signal:
     """Returns a generated noise or one of noise_clips at a random speed, at unit RMS."""
     if rng.random() < 0.75:
         name = str(rng.choice(list(NOISE_GENERATORS), p=NOISE_PROBABILITIES))
         return normalize_rms(NOISE_GENERATORS[name](rng, sample_count))
     clip = noise_clips[rng.integers(len(noise_clips))]
-    source_length = fft.next_fast_len(int(sample_count * draw_log_uniform(rng, 0.6, 1.5)))
-    looped = clip.take(rng.integers(len(clip)) + np.arange(source_length), mode="wrap")
-    return normalize_rms(signal.resample(looped, sample_count))
+    source_length = fft.next_fast_len(int(sample_count * sample_log_uniform(rng, 0.6, 1.5)))
+    looped_samples = clip.take(rng.integers(len(clip)) + np.arange(source_length), mode="wrap")
+    return normalize_rms(signal.resample(looped_samples, sample_count))

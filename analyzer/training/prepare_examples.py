@@ -6,7 +6,7 @@ from pathlib import Path
 import numpy as np
 import torch
 
-from examples import NO_HEARTBEAT_PHASE, draw_example, load_sources
+from examples import NO_HEARTBEAT_PHASE, generate_example, load_sources
 from signals import Indices, Signal
 from spectrogram import BAND_COUNT, HOP_LENGTH, Spectrogram
 
@@ -37,7 +37,7 @@ def main() -> None:
     states = torch.empty(arguments.example_count, FRAME_COUNT, dtype=torch.int8)
     targets = torch.empty(arguments.example_count, 4)
     for index in range(arguments.example_count):
-        clip, clip_targets = draw_example(rng, sources, FRAME_COUNT * HOP_LENGTH)
+        clip, clip_targets = generate_example(rng, sources, FRAME_COUNT * HOP_LENGTH)
         log_powers[index] = spectrogram(torch.tensor(clip.samples[None], dtype=torch.float32))[0]
         states[index] = torch.tensor(get_frame_states(clip.phases))
         targets[index] = torch.tensor(clip_targets)

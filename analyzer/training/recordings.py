@@ -110,8 +110,8 @@ def load_cinc(data_directory: Path, fold: int) -> list[Recording]:
     ]
 
 
-def load_environment_clips(data_directory: Path, fold: int) -> list[Signal]:
+def load_environment_clips(data_directory: Path, fold: int) -> dict[str, Signal]:
     """Classes (the file name up to its first hyphen) take folds in alphabetical order."""
     paths = sorted(data_directory.glob("noise/environment/*.wav"))
     classes = sorted({path.name.split("-")[0] for path in paths})[fold::FOLD_COUNT]
-    return [read_samples(path) for path in paths if path.name.split("-")[0] in classes]
+    return {path.name: read_samples(path) for path in paths if path.name.split("-")[0] in classes}

@@ -12,10 +12,10 @@ from signals import (
     Indices,
     Signal,
     apply_response,
-    draw_gain,
-    draw_log_uniform,
     get_frequencies_hz,
     measure_envelope,
+    sample_gain,
+    sample_log_uniform,
     smooth_signal,
     to_sample_count,
 )
@@ -66,7 +66,7 @@ def interpolate_phases(clip: Clip) -> Clip:
     return Clip(clip.samples, states + run_positions % 1)
 
 
-def draw_background_pieces(rng: Generator, recording: Recording, length: int) -> list[Piece]:
+def generate_background_pieces(rng: Generator, recording: Recording, length: int) -> list[Piece]:
     """Returns pieces of mid-diastole that total length samples."""
     pieces = []
     while length > 0:
@@ -82,11 +82,11 @@ def resize_diastole(rng: Generator, recording: Recording, piece: Piece, length: 
     start, end = piece
     kept_length = min(length, end - start)
     head_length = kept_length * 3 // 5
-    filler = draw_background_pieces(rng, recording, length - kept_length)
+    filler = generate_background_pieces(rng, recording, length - kept_length)
     return [(start, start + head_length), *filler, (end - kept_length + head_length, end)]
 
 
-def draw_beat_intervals_sec(rng: Generator, rate_bpm: float, beat_count: int) -> Signal:
+def generate_beat_intervals_sec(rng: Generator, rate_bpm: float, beat_count: int) -> Signal:
     """Sinus arrhythmia deepens as rate_bpm falls; one rhythm in ten is irregular at random."""
     depth = rng.random() * np.interp(rate_bpm, [45, 70, 110, 170], [0.3, 0.65, 0.5, 0.05])
     breath_angles = 2 * np.pi * (rng.random() + np.arange(beat_count) / rng.uniform(2.5, 7))
@@ -97,17 +97,17 @@ def draw_beat_intervals_sec(rng: Generator, rate_bpm: float, beat_count: int) ->
 
 def weaken_s2(rng: Generator, recording: Recording, clip: Clip) -> Clip:
     """Fades S2 into the recording's own background, so that it leaves no gap in the noise."""
-    pieces = draw_background_pieces(rng, recording, len(clip.samples))
+    pieces = generate_background_pieces(rng, recording, len(clip.samples))
     background = splice_pieces(recording, pieces).samples
     is_s2 = (clip.phases >= 1.95) & (clip.phases < 3)
-    gains = smooth_signal(np.where(is_s2, draw_gain(rng, -24, -5), 1), 0.03)
+    gains = smooth_signal(np.where(is_s2, sample_gain(rng, -24, -5), 1), 0.03)
     return Clip(background + gains * (clip.samples - background), clip.phases)
 
 
 def isolate_heart_sounds(rng: Generator, clip: Clip) -> Clip:
     """Shortens S1 and S2 and quietens the rest, as on a thin chest with a low-noise sensor."""
     is_sound = np.floor(clip.phases) % 2 == 0
-    gains = smooth_signal(np.where(is_sound, 1, draw_gain(rng, -24, 0)), 0.05)
+    gains = smooth_signal(np.where(is_sound, 1, sample_gain(rng, -24, 0)), 0.05)
     envelope = measure_envelope(clip.samples * gains, 0.05)
     peaks = smooth_signal(ndimage.maximum_filter1d(envelope, to_sample_count(0.16)), 0.04)
     samples: Signal = clip.samples * gains * (envelope / peaks) ** rng.uniform(0, 1.2)
@@ -129,11 +129,11 @@ def resample_clip(clip: Clip, sample_count: int) -> Clip:
     return Clip(signal.resample(clip.samples, sample_count), clip.phases[indices])
 
 
-def draw_human_clip(
+def generate_human_clip(
     rng: Generator, recording: Recording, sample_count: int, is_annotated_only: bool
 ) -> Clip:
     """Returns a crop with the recording's own rhythm, at 0.85 to 1.3 times its speed."""
-    source_length = fft.next_fast_len(int(sample_count * draw_log_uniform(rng, 0.85, 1.3)))
+    source_length = fft.next_fast_len(int(sample_count * sample_log_uniform(rng, 0.85, 1.3)))
     if is_annotated_only:
         pieces = [(cycle[0], cycle[4]) for cycle in recording.cycles.tolist()]
     else:
@@ -143,7 +143,7 @@ def draw_human_clip(
     return resample_clip(clip, sample_count)
 
 
-def draw_canine_clip(
+def generate_canine_clip(
     rng: Generator, recording: Recording, sample_count: int, rate_bpm: float
 ) -> Clip:
     """Resplices the annotated beats to a dog's systole, rate_bpm and sinus arrhythmia.
@@ -159,7 +159,7 @@ def draw_canine_clip(
     first_index = rng.integers(len(cycles))
 
     pieces: list[Piece] = []
-    for index, interval_sec in enumerate(draw_beat_intervals_sec(rng, rate_bpm, beat_count)):
+    for index, interval_sec in enumerate(generate_beat_intervals_sec(rng, rate_bpm, beat_count)):
         s1, systole, s2, diastole, end = cycles[(first_index + index) % len(cycles)].tolist()
         cut_length = int(np.clip((s2 - s1) * (1 - speed / compression), 0, (s2 - systole) / 2))
         cut_start = systole + int(rng.uniform(0.3, 0.7) * (s2 - systole - cut_length))

@@ -54,22 +54,22 @@ def apply_response(samples: Signal, response: NDArray[Any]) -> Signal:
     return np.asarray(fft.irfft(fft.rfft(samples) * response, len(samples)))
 
 
-def draw_log_uniform(rng: Generator, low: float, high: float) -> float:
+def sample_log_uniform(rng: Generator, low: float, high: float) -> float:
     return float(np.exp(rng.uniform(np.log(low), np.log(high))))
 
 
-def draw_gain(rng: Generator, low_db: float, high_db: float) -> float:
+def sample_gain(rng: Generator, low_db: float, high_db: float) -> float:
     return to_gain(rng.uniform(low_db, high_db))
 
 
-def draw_curve(rng: Generator, sample_count: int, rate_hz: float) -> Signal:
+def generate_curve(rng: Generator, sample_count: int, rate_hz: float) -> Signal:
     """Returns standard normal values drawn rate_hz times a second and interpolated linearly."""
     positions = get_times_sec(sample_count) * rate_hz + rng.random()
     values = rng.standard_normal(int(positions[-1]) + 2)
     return np.asarray(np.interp(positions, np.arange(len(values)), values))
 
 
-def draw_band_noise(rng: Generator, sample_count: int, low_hz: float, high_hz: float) -> Signal:
+def generate_band_noise(rng: Generator, sample_count: int, low_hz: float, high_hz: float) -> Signal:
     """Returns unit-RMS Gaussian noise from low_hz to high_hz, with random edge slopes."""
     frequencies_hz = get_frequencies_hz(sample_count)
     low_order, high_order = rng.uniform(1.5, 5, 2)

@@ -22,7 +22,7 @@ type Examples = tuple[Tensor, ...]
 """Log powers, frame states and targets, as prepare_examples.py writes them."""
 
 
-def draw_batch(folds: list[Examples]) -> Examples:
+def sample_batch(folds: list[Examples]) -> Examples:
     parts = []
     for examples in folds:
         indices = torch.randint(len(examples[0]), (EXAMPLES_PER_FOLD_AND_STEP,))
@@ -62,7 +62,7 @@ def train_network(folds: list[Examples], step_count: int) -> HeartNetwork:
     adam = torch.optim.AdamW(other_parameters, weight_decay=0.05, fused=True)
 
     for step in range(step_count):
-        loss = compute_loss(network, draw_batch(folds))
+        loss = compute_loss(network, sample_batch(folds))
         network.zero_grad()
         torch.autograd.backward(loss)
         nn.utils.clip_grad_norm_(parameters, 2, foreach=True)

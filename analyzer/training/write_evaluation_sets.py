@@ -11,19 +11,19 @@ import numpy as np
 from numpy.random import Generator
 from scipy.io import wavfile
 
-from devices import distort_signal, draw_device_response
+from devices import distort_signal, generate_device_response
 from examples import MIN_CYCLE_COUNT, Sources, load_sources
-from murmurs import draw_murmur, measure_level_db
-from noises import NOISE_GENERATORS, draw_panting, draw_rubbing
+from murmurs import generate_murmur, measure_level_db
+from noises import NOISE_GENERATORS, generate_panting, generate_rubbing
 from recordings import FOLD_COUNT, Recording
-from reshaping import Clip, draw_canine_clip
+from reshaping import Clip, generate_canine_clip
 from signals import (
     SAMPLE_RATE_HZ,
     Signal,
     apply_response,
-    draw_gain,
-    draw_log_uniform,
     normalize_rms,
+    sample_gain,
+    sample_log_uniform,
     to_gain,
     to_sample_count,
 )
@@ -52,19 +52,21 @@ def measure_heart_rate_bpm(clip: Clip) -> float:
 
 
 def apply_device(rng: Generator, samples: Signal) -> Signal:
-    return distort_signal(rng, apply_response(samples, draw_device_response(rng, SAMPLE_COUNT)))
+    return distort_signal(rng, apply_response(samples, generate_device_response(rng, SAMPLE_COUNT)))
 
 
 def generate_canine_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
     """All get canine timing; 30% get panting, 20% rubbing and 50% another device."""
     for recording in select_annotated(sources.murmurs + sources.circor_normals):
-        clip = draw_canine_clip(rng, recording, SAMPLE_COUNT, draw_log_uniform(rng, 50, 240))
+        clip = generate_canine_clip(rng, recording, SAMPLE_COUNT, sample_log_uniform(rng, 50, 240))
         is_other_device = rng.random() < 0.5
-        response = draw_device_response(rng, SAMPLE_COUNT) if is_other_device else np.ones(1)
+        response = generate_device_response(rng, SAMPLE_COUNT) if is_other_device else np.ones(1)
         samples = normalize_rms(apply_response(clip.samples, response))
-        for probability, draw in [(0.3, draw_panting), (0.2, draw_rubbing)]:
+        for probability, generate_samples in [(0.3, generate_panting), (0.2, generate_rubbing)]:
             if rng.random() < probability:
-                samples += normalize_rms(draw(rng, SAMPLE_COUNT)) * draw_gain(rng, -25, -8)
+                samples += normalize_rms(generate_samples(rng, SAMPLE_COUNT)) * sample_gain(
+                    rng, -25, -8
+                )
         if is_other_device:
             samples = distort_signal(rng, samples)
         yield Entry("canine", recording.name, samples, measure_heart_rate_bpm(clip))
@@ -74,8 +76,8 @@ def generate_sweep_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
     """Adds one murmur to a reshaped normal recording at each of SWEEP_LEVELS_DB."""
     for index, recording in enumerate(select_annotated(sources.circor_normals)[::10]):
         kind = "continuous" if index % 3 == 0 else "systolic"
-        clip = draw_canine_clip(rng, recording, SAMPLE_COUNT, draw_log_uniform(rng, 50, 240))
-        murmur = draw_murmur(rng, clip.phases, kind == "continuous")
+        clip = generate_canine_clip(rng, recording, SAMPLE_COUNT, sample_log_uniform(rng, 50, 240))
+        murmur = generate_murmur(rng, clip.phases, kind == "continuous")
         murmur /= to_gain(measure_level_db(murmur, clip))
         for level_db in SWEEP_LEVELS_DB:
             samples = clip.samples + murmur * to_gain(level_db)
@@ -83,14 +85,14 @@ def generate_sweep_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
 
 
 def generate_noise_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
-    for clip in sources.environment_clips:
-        yield Entry("noise", "environment", np.resize(clip, SAMPLE_COUNT))
+    for file_name, clip in sources.environment_clips.items():
+        yield Entry("noise", f"recorded {file_name.split('-')[0]}", np.resize(clip, SAMPLE_COUNT))
     for clip in sources.speech_clips:
         yield Entry("noise", "speech", apply_device(rng, np.resize(clip, SAMPLE_COUNT)))
     yield Entry("noise", "silence", np.zeros(SAMPLE_COUNT))
     for _ in range(10):
-        for name, draw in NOISE_GENERATORS.items():
-            samples = draw(rng, SAMPLE_COUNT)
+        for name, generate_samples in NOISE_GENERATORS.items():
+            samples = generate_samples(rng, SAMPLE_COUNT)
             yield Entry(
                 "noise", name, apply_device(rng, samples) if rng.random() < 0.5 else samples
             )
@@ -116,8 +118,10 @@ def main() -> None:
             )
             for index, entry in enumerate(entries):
                 name = f"{fold}-{index}.wav"
-                scaled = entry.samples * 32_000 / (np.abs(entry.samples).max() + 1e-12)
-                wavfile.write(output_directory / name, SAMPLE_RATE_HZ, scaled.astype(np.int16))
+                scaled_samples = entry.samples * 32_000 / (np.abs(entry.samples).max() + 1e-12)
+                wavfile.write(
+                    output_directory / name, SAMPLE_RATE_HZ, scaled_samples.astype(np.int16)
+                )
                 manifest.writerow(
                     [name, fold, entry.kind, entry.source, entry.heart_rate_bpm, entry.level_db]
                 )

@@ -44,6 +44,7 @@ await runCommand(async () => {
   }
   const { data: inputs } = analysisInputsSchema.safeParse({
     site: values.site.trim().toLowerCase(),
+    noiseCancel: true,
   });
   if (inputs === undefined) {
     throw new Error(

@@ -8,7 +8,7 @@ import {
   getSubjectFigures,
   type Figures,
 } from '../evaluation/figures';
-import { fitCalibration } from '../evaluation/fitCalibration';
+import { fitFoldCalibrations } from '../evaluation/fitCalibration';
 import {
   listCircorRecordings,
   listConstructedRecordings,
@@ -23,9 +23,10 @@ import {
   isUnreadable,
 } from '../evaluation/robustnessFigures';
 import { measureOutOfFold, measureRecordings, scoreRecording } from '../evaluation/scoring';
-import { FOLDS, loadNetworks, MODEL_CALIBRATION } from '../model';
+import { loadNetworks, MODEL_CALIBRATION } from '../model';
 import { parsePathArgument, runCommand } from './commandLine';
 
+const USAGE = 'Usage: npm run evaluate -- GRADES.csv | DATA_DIRECTORY';
 /** Grades 5 and 6 depend on a thrill, which no recording holds. */
 const MAX_AUDIBLE_GRADE = 4;
 
@@ -56,15 +57,16 @@ async function evaluatePublicData(dataDirectory: string): Promise<void> {
   const networks = await loadNetworks();
   const circorRecordings = listCircorRecordings(dataDirectory);
   const circor = await measureOutOfFold(circorRecordings, networks);
-  const calibrations = FOLDS.map((scoredFold) =>
-    fitCalibration(circor.filter(({ fold }) => fold !== scoredFold)),
-  );
+  const calibrations = fitFoldCalibrations(circor);
   function scoreOutOfFold<Recording extends FoldRecording>(
     recordings: Measured<Recording>[],
   ): Scored<Recording>[] {
     return recordings.map((recording) => scoreRecording(recording, calibrations[recording.fold]));
   }
 
+  console.log(
+    'Figures are for one held-out network per recording, not the shipped mean of five.\n',
+  );
   printFigures('CirCor, per recording', getRecordingFigures(scoreOutOfFold(circor)));
   printFigures('CirCor, per patient, highest site', getSubjectFigures(scoreOutOfFold(circor)));
   const cinc = scoreOutOfFold(
@@ -87,6 +89,12 @@ async function evaluatePublicData(dataDirectory: string): Promise<void> {
 }
 
 await runCommand(async () => {
-  const path = parsePathArgument('Usage: npm run evaluate -- GRADES.csv | DATA_DIRECTORY');
-  await (statSync(path).isDirectory() ? evaluatePublicData(path) : evaluateClinicData(path));
+  const path = parsePathArgument(USAGE);
+  if (statSync(path, { throwIfNoEntry: false })?.isFile()) {
+    await evaluateClinicData(path);
+  } else if (existsSync(join(path, 'circor'))) {
+    await evaluatePublicData(path);
+  } else {
+    throw new Error(`${path} is neither a CSV file nor a directory that holds circor/\n${USAGE}`);
+  }
 });

@@ -3,6 +3,8 @@ import { parseClinicCsv } from './clinicData';
 describe('parseClinicCsv', () => {
   it.each([
     ['a header', 'file,site,grade\nrex.wav,mitral,3\n'],
+    ['columns in another order', "Vet's grade,File name,Site\n3.0,rex.wav,mitral"],
+    ['a sep line and mixed line ends', 'sep=;\r\n;;\nfile;site;grade\r\nrex.wav;mitral;3,0\n'],
     ['no header', 'rex.wav,mitral,3'],
     [
       'a byte order mark, semicolons and CRLF',
@@ -16,8 +18,21 @@ describe('parseClinicCsv', () => {
     ]);
   });
 
+  it('keeps a comma in a file name when the delimiter is a semicolon', () => {
+    const [{ filePath }] = parseClinicCsv('Rex, left.wav;mitral;3', '/clinic');
+
+    expect(filePath).toBe('/clinic/Rex, left.wav');
+  });
+
+  it('does not group recordings by a column other than dog', () => {
+    const csvText = 'file,site,grade,vet\na.wav,mitral,4,Kim\nb.wav,mitral,0,Kim';
+
+    expect(parseClinicCsv(csvText, '/clinic')[1].subjectGrade).toBe(0);
+  });
+
   it('gives each recording of a dog the highest grade of that dog', () => {
-    const csvText = 'a.wav,mitral,4,Rex\nb.wav,aortic,0,rex\nc.wav,mitral,1,Bo';
+    const csvText =
+      'file,site,grade,dog\na.wav,mitral,4,Rex\nb.wav,aortic,0,rex\nc.wav,mitral,1,Bo';
 
     const recordings = parseClinicCsv(csvText, '/clinic');
 
@@ -29,7 +44,11 @@ describe('parseClinicCsv', () => {
     ['a.wav,mitral,', /Row 1: grade .* received ""/],
     ['a.wav,mitral,2-3', /Row 1: grade .* received "2-3"/],
     ['a.wav,apex,1', /Row 1: site .* received "apex"/],
+    ['a.wav,MV,2-3', /Row 1: site .* received "MV"/],
+    ['a.wav,mitral,1\n./a.wav,mitral,1', /Row 2: file .* unique/],
+    ['file,site\na.wav,mitral', /one grade column/],
     ['file,site,grade', /no rows/],
+    ['', /no rows/],
   ])('rejects %j', (csvText, expectedMessage) => {
     expect(() => parseClinicCsv(csvText, '/clinic')).toThrow(expectedMessage);
   });

@@ -64,9 +64,9 @@ function getConfidencePrediction({
   return { score: result.confidence, isPositive };
 }
 
-function isCentredIn(interval: TimeSpan, span: TimeSpan): boolean {
-  const centreSec = (interval.startSec + interval.endSec) / 2;
-  return centreSec > span.startSec && centreSec < span.endSec;
+function isIntervalCenteredIn(interval: TimeSpan, span: TimeSpan): boolean {
+  const centerSec = (interval.startSec + interval.endSec) / 2;
+  return centerSec > span.startSec && centerSec < span.endSec;
 }
 
 /** With an annotatedSpan, only the beats inside it count, because the rate drifts outside it. */
@@ -83,7 +83,9 @@ function isHeartRateCorrect({
     return false;
   }
   const measuredBpm = annotatedSpan
-    ? getHeartRateBpm(result.intervals.filter((interval) => isCentredIn(interval, annotatedSpan)))
+    ? getHeartRateBpm(
+        result.intervals.filter((interval) => isIntervalCenteredIn(interval, annotatedSpan)),
+      )
     : result.heartRateBpm;
   return Math.abs(measuredBpm / heartRateBpm - 1) <= HEART_RATE_TOLERANCE;
 }
@@ -158,7 +160,7 @@ export function formatFigures(title: string, figures: Figures): string {
     .map(([name, { value, low, high, count }]) => [
       name,
       value.toFixed(3),
-      `${low.toFixed(3)}–${high.toFixed(3)}`,
+      low === high ? 'too few' : `${low.toFixed(3)}–${high.toFixed(3)}`,
       String(count),
     ]);
   const header = [title, 'Value', '95% interval', 'Count'];

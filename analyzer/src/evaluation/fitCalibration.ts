@@ -1,7 +1,8 @@
 import { quantile } from 'simple-statistics';
 import { toProbability, type Calibration, type LogitScaling } from '../calibration';
+import { FOLDS } from '../model';
 import type { MurmurLogits } from '../network';
-import type { Labels, Measured } from './recordings';
+import type { FoldRecording, Labels, Measured } from './recordings';
 import type { Prediction } from './statistics';
 
 /** Four sites at this specificity leave about nine in ten healthy patients with no false murmur. */
@@ -54,22 +55,27 @@ export function fitCalibration(recordings: Measured<Labels>[]): Calibration {
     });
   }
 
-  const grade1 = listPredictions('atLeastGrade1', ({ hasMurmur }) => hasMurmur);
-  const grade2 = listPredictions('atLeastGrade2', ({ grade }) =>
-    grade === 1 || grade === 2 ? grade === 2 : null,
-  );
-  const grade3 = listPredictions('atLeastGrade3', ({ grade }) =>
+  const grade1Predictions = listPredictions('atLeastGrade1', ({ hasMurmur }) => hasMurmur);
+  const grade3Predictions = listPredictions('atLeastGrade3', ({ grade }) =>
     grade !== null && grade > 0 ? grade >= 3 : null,
   );
-  const loudScaling = fitLogitScaling(grade3);
-  const normalScores = grade1.filter(({ isPositive }) => !isPositive).map(({ score }) => score);
+  const loudScaling = fitLogitScaling(grade3Predictions);
+  const normalScores = grade1Predictions
+    .filter(({ isPositive }) => !isPositive)
+    .map(({ score }) => score);
   return {
     thresholds: {
       atLeastGrade1: quantile(normalScores, TARGET_SPECIFICITY),
-      atLeastGrade2: getEvenOddsLogit(fitLogitScaling(grade2)),
       atLeastGrade3: getEvenOddsLogit(loudScaling),
     },
-    murmurScaling: fitLogitScaling(grade1),
+    murmurScaling: fitLogitScaling(grade1Predictions),
     loudScaling,
   };
+}
+
+/** Element k is fitted without the recordings of fold k. */
+export function fitFoldCalibrations(recordings: Measured<FoldRecording>[]): Calibration[] {
+  return FOLDS.map((scoredFold) =>
+    fitCalibration(recordings.filter(({ fold }) => fold !== scoredFold)),
+  );
 }

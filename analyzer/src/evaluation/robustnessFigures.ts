@@ -27,8 +27,11 @@ export function estimateBySource(
 
 export function getNoiseFigures(recordings: Scored<ConstructedRecording>[]): Figures {
   const noises = recordings.filter(({ kind }) => kind === 'noise');
+  const unseenNoises = noises.filter(({ source }) => source.startsWith('recorded '));
+  const generatedNoises = noises.filter((noise) => !unseenNoises.includes(noise));
   return {
-    all: estimateProportion(noises.map(isUnreadable)),
+    'Recorded sounds of unseen classes': estimateRate(unseenNoises, isUnreadable),
+    'Generators also used in training': estimateRate(generatedNoises, isUnreadable),
     ...estimateBySource(noises, isUnreadable),
   };
 }

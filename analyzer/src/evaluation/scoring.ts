@@ -45,5 +45,5 @@ export function scoreRecording<Recording>(
     return { ...recording, result: null };
   }
   const grading = gradeMurmur(measurement, calibration, 'none');
-  return { ...recording, result: { ...grading, ...measurement } };
+  return { ...recording, result: grading && { ...grading, ...measurement } };
 }
