@@ -1,4 +1,5 @@
-import { VET_ONLY_ANALYSIS_FIELDS, type Analysis } from '@thrum/core/records';
+import type { PushResult, SyncChange } from '@thrum/core/api';
+import { VET_ONLY_ANALYSIS_FIELDS, type Analysis, type Visit } from '@thrum/core/records';
 import type { AxiosResponse } from 'axios';
 
 export interface RecordingEvent {
@@ -43,13 +44,27 @@ export class History {
   /** Recordings that a user was asked to keep or discard. */
   readonly orphanedRecordingIds = new Set<string>();
   readonly uploadedRecordingIds = new Set<string>();
+  /** The analyses that users saw on the recordings that they deleted. */
+  readonly deletedAnalysisIds: string[] = [];
+  /** The analyses in pushes that the server accepted. */
+  readonly acceptedAnalysisIds = new Set<string>();
 
-  recordResponse({ config }: AxiosResponse): void {
+  recordResponse({ config, data }: AxiosResponse): void {
+    if (config.method === 'put' && config.url === '/visits') {
+      this.recordVisitPush(JSON.parse(config.data).changes, data.results);
+    }
     const recordingId = config.url?.match(/^\/recordings\/(.+)\/audio$/)?.[1];
     if (config.method === 'put' && recordingId) this.uploadedRecordingIds.add(recordingId);
   }
 
   isDeleted(id: string): boolean {
     return this.deletions.some((deletion) => deletion.id === id);
+  }
+
+  private recordVisitPush(changes: SyncChange<Visit>[], results: PushResult<Visit>[]): void {
+    changes
+      .filter((_change, index) => results[index].outcome === 'accepted')
+      .flatMap(({ record }) => record?.analyses ?? [])
+      .forEach(({ id }) => this.acceptedAnalysisIds.add(id));
   }
 }

@@ -67,6 +67,8 @@ export function assertOnlyDeletionsAreAbsent(
     assert.ok(ids.has(id) || isRemovalJustified(id, event, history), `recording ${id} was lost`);
   }
   for (const [id, recordingId] of history.recordingIdByAnalysisId) {
+    // An overruled deletion restores only the analyses that had reached the server.
+    if (history.deletedAnalysisIds.includes(id) && !history.acceptedAnalysisIds.has(id)) continue;
     assert.equal(ids.has(id), ids.has(recordingId), `analysis ${id} was lost or has no recording`);
   }
 }

@@ -126,6 +126,7 @@ const deleteRecording: Action<Visit> = async ({ phone, history, random }, visit)
   await phone.visits.deleteRecording(visit.id, id);
   history.deletions.push({ id, userId: phone.user.id });
   const analyses = visit.analyses.filter(({ recordingId }) => recordingId === id);
+  history.deletedAnalysisIds.push(...analyses.map((analysis) => analysis.id));
   history.deletedOverrides.push(...analyses.map(serializeOverride));
 };
 
