@@ -75,6 +75,24 @@ describe('cancelNoise', () => {
     });
   });
 
+  it.each([50, 60])(
+    'adds no echo of S1 and S2 under %i Hz hum that is louder than them',
+    (frequencyHz) => {
+      const clean = synthesizeHeartbeat({ preset: 'normal', durationSec: DURATION_SEC }).samples;
+      const hum = createTone(frequencyHz, { durationSec: DURATION_SEC, amplitude: 0.2 });
+      const adaptedSpans = [[4, DURATION_SEC]];
+
+      const output = cancelNoise(
+        clean.map((sample, index) => sample + hum[index]),
+        4000,
+      );
+
+      expect(
+        measureErrorDb(sliceSpans(output, adaptedSpans), sliceSpans(clean, adaptedSpans)),
+      ).toBeLessThan(-13);
+    },
+  );
+
   it.each([2000, 4000])('reconstructs noise-free sounds at %i Hz', (sampleRateHz) => {
     const burst = createTone(200, { durationSec: 0.2, sampleRateHz });
     const pause = new Float32Array(0.3 * sampleRateHz);
