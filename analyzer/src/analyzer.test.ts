@@ -40,6 +40,21 @@ function createMurmur(getAmplitude) {
   );
 }
 
+/** Returns exactly periodic pairs of damped tones: one at 60 Hz, then a quieter one. */
+function createTonePairs({ periodSec, secondDelaySec, secondPitchHz }) {
+  const getTone = (elapsedSec, pitchHz) =>
+    elapsedSec < 0
+      ? 0
+      : Math.sin(2 * Math.PI * pitchHz * elapsedSec) * Math.exp(-elapsedSec / 0.02);
+  const samples = createSamples('silence').map((_, index) => {
+    const elapsedSec = (index / SAMPLE_RATE_HZ) % periodSec;
+    return (
+      0.5 * getTone(elapsedSec, 60) + 0.3 * getTone(elapsedSec - secondDelaySec, secondPitchHz)
+    );
+  });
+  return addNoise(samples, () => 0.004);
+}
+
 describe('grades', () => {
   it.each([
     ['normal', [0]],
@@ -125,6 +140,12 @@ describe('beats', () => {
     expect(Math.abs(response.heartRateBpm / heartRateBpm - 1)).toBeLessThan(0.05);
   });
 
+  it('measures a heart with an exactly fixed rate', async () => {
+    const samples = createTonePairs({ periodSec: 0.6, secondDelaySec: 0.2, secondPitchHz: 90 });
+
+    expect(await analyzeSamples(samples)).toMatchObject({ levineGrade: 0, heartRateBpm: 100 });
+  });
+
   it('locates every S1 and S2 within 50 ms', async () => {
     const expectedBeats = listHeartbeatBeats({ preset: 'soft', durationSec: DURATION_SEC });
 
@@ -147,6 +168,18 @@ describe('unreadable audio', () => {
     ['noise', createSamples('noise')],
     ['mains hum', createTone(50, { durationSec: DURATION_SEC })],
     ['panting', addNoise(silence, (timeSec) => 0.2 * Math.sin(Math.PI * 5.5 * timeSec) ** 2)],
+    [
+      'a low tick-tock',
+      createTonePairs({ periodSec: 0.7, secondDelaySec: 0.2, secondPitchHz: 60 }),
+    ],
+    [
+      'an accented metronome',
+      createTonePairs({ periodSec: 0.5, secondDelaySec: 0.25, secondPitchHz: 90 }),
+    ],
+    [
+      'evenly spaced noise bursts',
+      addNoise(silence, (timeSec) => (timeSec % 0.6 < 0.3 ? 0.3 : 0.003)),
+    ],
     [
       '3 s of beats and 12 s of zeros',
       createSamples('loud', { durationSec: 15 }).fill(0, 3 * SAMPLE_RATE_HZ),

@@ -1,19 +1,26 @@
-/** Platt scaling of one logit. */
-export interface LogitScaling {
-  slope: number;
+export interface LogisticModel {
+  /** One per feature. */
+  weights: number[];
   intercept: number;
 }
 
-/** Fitted to out-of-fold logits by `npm run calibrate`. */
+/** Fitted to out-of-fold measurements by `npm run calibrate`. */
 export interface Calibration {
-  /** The logit at which each decision turns positive. */
-  thresholds: { atLeastGrade1: number; atLeastGrade3: number };
-  /** Maps atLeastGrade1 to the probability of a murmur. */
-  murmurScaling: LogitScaling;
-  /** Maps atLeastGrade3 to the probability that a murmur, if there is one, is grade 3 or louder. */
-  loudScaling: LogitScaling;
+  /** The atLeastGrade1 logit from which a murmur is reported. */
+  murmurThreshold: number;
+  /** Maps getMurmurFeatures to the probability of a murmur. */
+  murmurModel: LogisticModel;
+  /** Maps getLoudnessFeatures to the probability that a murmur, if any, is grade 3 or louder. */
+  loudnessModel: LogisticModel;
 }
 
-export function toProbability(logit: number, { slope, intercept }: LogitScaling): number {
-  return 1 / (1 + Math.exp(-(slope * logit + intercept)));
+export function predictProbability(
+  { weights, intercept }: LogisticModel,
+  features: number[],
+): number {
+  const logit = weights.reduce(
+    (total, weight, index) => total + weight * features[index],
+    intercept,
+  );
+  return 1 / (1 + Math.exp(-logit));
 }

@@ -7,12 +7,12 @@ import {
   resampleAudio,
 } from '@thrum/core/audio';
 import { MIN_ANALYSIS_SEC, type Beat, type UnreadableReason } from '@thrum/core/records';
-import type { TimeSpan } from '@thrum/core/waveform';
 import type { InferenceSession } from 'onnxruntime-node';
 import { measureSystolicLevels, type SystolicLevels } from './murmurLevel';
 import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type MurmurLogits } from './network';
 import { findUnreadableReason } from './readability';
-import { decodeRhythm, getHeartRateBpm, sumDurationsSec } from './rhythm';
+import { decodeRhythm, getHeartRateBpm, sumDurationsSec, type BeatInterval } from './rhythm';
+import { isHeartbeatCertain, isHeartbeatPlausible } from './verification';
 
 /** Noise reduction turns steady noise into bursts, some runs of which pass for beats. */
 const MIN_DENOISED_CLEAN_FRACTION = 0.8;
@@ -20,9 +20,10 @@ const MIN_DENOISED_CLEAN_FRACTION = 0.8;
 export interface HeartMeasurement extends SystolicLevels {
   status: 'done';
   beats: Beat[];
-  intervals: TimeSpan[];
+  intervals: BeatInterval[];
   heartRateBpm: number;
   logits: MurmurLogits;
+  heartbeatLogit: number;
   isDenoised: boolean;
 }
 
@@ -53,14 +54,17 @@ async function measureHeartSounds(
     return { status: 'unreadable', unreadableReason: 'silence' };
   }
   const normalizedSamples = samples.map((sample) => sample / peak);
-  const { stateProbabilities, framePowers, logits } = await runNetworks(
+  const { logits, heartbeatLogit, ...frameOutputs } = await runNetworks(
     networks,
     normalizedSamples,
   );
-  const rhythm = decodeRhythm(stateProbabilities);
+  const rhythm = decodeRhythm(frameOutputs.stateProbabilities);
   const unreadableReason = findUnreadableReason(rhythm, samples.length / NETWORK_SAMPLE_RATE_HZ);
   if (unreadableReason !== null) {
     return { status: 'unreadable', unreadableReason };
+  }
+  if (!isHeartbeatPlausible({ heartbeatLogit, logits, intervals: rhythm.intervals })) {
+    return { status: 'unreadable', unreadableReason: 'no_heartbeat' };
   }
   return {
     status: 'done',
@@ -68,7 +72,8 @@ async function measureHeartSounds(
     intervals: rhythm.intervals,
     heartRateBpm: Math.round(getHeartRateBpm(rhythm.intervals)),
     logits,
-    ...measureSystolicLevels(framePowers, rhythm.beats),
+    heartbeatLogit,
+    ...measureSystolicLevels(frameOutputs, rhythm.beats),
     isDenoised: false,
   };
 }
@@ -92,7 +97,9 @@ export async function measureSamples(
   }
   const denoised = await measureHeartSounds(networks, denoiseSamples(samples));
   const minCleanSec = (MIN_DENOISED_CLEAN_FRACTION * samples.length) / NETWORK_SAMPLE_RATE_HZ;
-  return denoised.status === 'done' && sumDurationsSec(denoised.intervals) >= minCleanSec
+  return denoised.status === 'done' &&
+    sumDurationsSec(denoised.intervals) >= minCleanSec &&
+    isHeartbeatCertain(denoised)
     ? { ...denoised, isDenoised: true }
     : measurement;
 }

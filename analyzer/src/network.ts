@@ -15,12 +15,17 @@ export interface MurmurLogits {
   continuous: number;
 }
 
-interface NetworkOutput {
+export interface FrameOutputs {
   /** One row of STATE_COUNT probabilities per frame. */
   stateProbabilities: Float32Array;
   /** Power above 60 Hz in each frame, on an arbitrary linear scale. */
   framePowers: Float32Array;
+}
+
+interface NetworkOutput extends FrameOutputs {
   logits: MurmurLogits;
+  /** The verifier's log-odds that the average beat is a heartbeat, not another periodic sound. */
+  heartbeatLogit: number;
 }
 
 function averageTensors(tensors: Tensor[]): Float32Array {
@@ -47,5 +52,6 @@ export async function runNetworks(
     stateProbabilities: averageTensors(outputs.map((output) => output.stateProbabilities)),
     framePowers: outputs[0].framePowers.data as Float32Array,
     logits: { atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous },
+    heartbeatLogit: averageTensors(outputs.map((output) => output.heartbeatLogit))[0],
   };
 }

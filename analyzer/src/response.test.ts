@@ -8,8 +8,10 @@ function createMeasurement(audibleGrade, isContinuous = false) {
     status: 'done',
     beats: [],
     heartRateBpm: 110,
-    murmurLevelDb: audibleGrade === 4 ? 3 : -5,
+    murmurLevelDb: [-20, -16, -12, -5, 3][audibleGrade],
+    systolicContrastDb: [0, 3, 6, 15, 20][audibleGrade],
     systolicFloorDb: -20,
+    heartbeatLogit: 10,
     logits: {
       atLeastGrade1: toLogit(audibleGrade >= 1),
       atLeastGrade2: toLogit(audibleGrade >= 2),
@@ -17,6 +19,13 @@ function createMeasurement(audibleGrade, isContinuous = false) {
       continuous: toLogit(isContinuous),
     },
   };
+}
+
+/** Returns a certain murmur between grades 2 and 3. */
+function createBorderlineMeasurement() {
+  const measurement = createMeasurement(2);
+  const logits = { ...measurement.logits, atLeastGrade3: 0 };
+  return { ...measurement, logits, murmurLevelDb: -7, systolicContrastDb: 11 };
 }
 
 function createInputs(overrides = {}) {
@@ -69,6 +78,12 @@ describe('createResponse', () => {
     expect(createResponse(measurement, createInputs()).confidence).toBeLessThan(0.6);
   });
 
+  it.each([0, 4])('gives grade %i low confidence when the heartbeat is doubtful', (grade) => {
+    const measurement = { ...createMeasurement(grade), heartbeatLogit: 1 };
+
+    expect(createResponse(measurement, createInputs()).confidence).toBeLessThan(0.6);
+  });
+
   it('returns unreadable, not grade 0, when noise could mask a loud murmur', () => {
     const measurement = { ...createMeasurement(0), systolicFloorDb: -5 };
 
@@ -95,9 +110,25 @@ describe('createResponse', () => {
   });
 
   it('lowers confidence when a certain murmur lies between soft and loud', () => {
-    const measurement = createMeasurement(2);
-    measurement.logits.atLeastGrade3 = 0;
+    expect(createResponse(createBorderlineMeasurement(), createInputs()).confidence).toBeLessThan(
+      0.8,
+    );
+  });
 
-    expect(createResponse(measurement, createInputs()).confidence).toBeLessThan(0.8);
+  it.each([
+    [2, { murmurLevelDb: -15 }],
+    [3, { murmurLevelDb: -2 }],
+    [2, { systolicContrastDb: 3 }],
+    [3, { systolicContrastDb: 15 }],
+  ])('grades a borderline murmur as %i with %j', (expectedGrade, levels) => {
+    const measurement = { ...createBorderlineMeasurement(), ...levels };
+
+    expect(createResponse(measurement, createInputs()).levineGrade).toBe(expectedGrade);
+  });
+
+  it('keeps a soft murmur soft when a noise gate silences diastole', () => {
+    const measurement = { ...createMeasurement(2), systolicContrastDb: 60 };
+
+    expect(createResponse(measurement, createInputs()).levineGrade).toBe(2);
   });
 });

@@ -1,7 +1,7 @@
 import type { AnalysisResponse } from '@thrum/core/api';
 import { estimateEtiology, estimateStage } from '@thrum/core/clinical';
 import type { AnalysisInputs } from '@thrum/core/records';
-import { gradeMurmur, MAX_LOW_CONFIDENCE } from './grading';
+import { gradeMurmur } from './grading';
 import type { Measurement } from './measurement';
 import { MODEL_CALIBRATION, MODEL_VERSION } from './model';
 
@@ -22,13 +22,11 @@ export function createResponse(measurement: Measurement, inputs: AnalysisInputs)
   }
   const { etiology, etiologyReason } = estimateEtiology(grading, inputs);
   const { acvimStage, stageReason } = estimateStage(grading.grade, etiology, inputs);
-  // Calibration covers only unprocessed audio.
-  const confidenceFactor = measurement.isDenoised ? MAX_LOW_CONFIDENCE : 1;
   return {
     status: 'done',
     murmurPresent: grading.grade > 0,
     levineGrade: grading.grade,
-    confidence: roundProbability(grading.confidence * confidenceFactor),
+    confidence: roundProbability(grading.confidence),
     etiology,
     acvimStage,
     heartRateBpm: measurement.heartRateBpm,

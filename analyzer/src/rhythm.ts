@@ -1,17 +1,25 @@
 import type { Beat } from '@thrum/core/records';
 import type { TimeSpan } from '@thrum/core/waveform';
-import { sum } from 'simple-statistics';
+import { mean, standardDeviation, sum } from 'simple-statistics';
 import { FRAME_DURATION_MS, State, STATE_COUNT } from './network';
 import { decodeSegments, type Segment } from './segmentation';
 
 /** A beat is clean when the network's mean probability for its S1, systole and S2 reaches this. */
 const MIN_BEAT_PROBABILITY = 0.5;
+const BEAT_WEIGHT_EXPONENT = 3;
+/** This close to S2 or the next S1, the network is unsure of diastole even in a clean beat. */
+const BOUNDARY_FRAME_COUNT = 3;
+
+export interface BeatInterval extends TimeSpan {
+  /** From 0 to 1; low when the interval may hold more or less than one beat. */
+  weight: number;
+}
 
 export interface Rhythm {
   /** Clean beats only. */
   beats: Beat[];
   /** From S1 to S1, between clean beats that follow each other with no interruption. */
-  intervals: TimeSpan[];
+  intervals: BeatInterval[];
   /** Time in which the heart cycle could be followed, cleanly or not. */
   heartbeatSec: number;
 }
@@ -20,26 +28,43 @@ function toSeconds(frame: number): number {
   return (frame * FRAME_DURATION_MS) / 1000;
 }
 
-function isCleanBeat(segments: Segment[], stateProbabilities: Float32Array): boolean {
+function listFrameProbabilities(
+  { state, startFrame, endFrame }: Segment,
+  stateProbabilities: Float32Array,
+): number[] {
+  return Array.from(
+    { length: endFrame - startFrame },
+    (_, offset) => stateProbabilities[(startFrame + offset) * STATE_COUNT + state],
+  );
+}
+
+/** Returns the mean probability of the frames of segments, or 0 unless they are S1, systole, S2. */
+function getBeatProbability(segments: Segment[], stateProbabilities: Float32Array): number {
   if (segments.length < 3 || segments.some(({ state }, index) => state !== State.s1 + index)) {
-    return false;
+    return 0;
   }
-  let total = 0;
-  for (const { state, startFrame, endFrame } of segments) {
-    for (let frame = startFrame; frame < endFrame; frame++) {
-      total += stateProbabilities[frame * STATE_COUNT + state];
-    }
-  }
-  return total / (segments[2].endFrame - segments[0].startFrame) >= MIN_BEAT_PROBABILITY;
+  return mean(segments.flatMap((segment) => listFrameProbabilities(segment, stateProbabilities)));
+}
+
+/** A false beat lowers beatProbability, and a missed beat lowers diastoleProbabilities. */
+function getIntervalWeight(beatProbability: number, diastoleProbabilities: number[]): number {
+  const innerProbabilities = diastoleProbabilities.slice(
+    BOUNDARY_FRAME_COUNT,
+    -BOUNDARY_FRAME_COUNT,
+  );
+  return beatProbability ** BEAT_WEIGHT_EXPONENT * Math.min(1, ...innerProbabilities);
 }
 
 export function decodeRhythm(stateProbabilities: Float32Array): Rhythm {
   const segments = decodeSegments(stateProbabilities);
-  const startsCleanBeat = segments.map((_, index) =>
-    isCleanBeat(segments.slice(index, index + 3), stateProbabilities),
+  const beatProbabilities = segments.map((_, index) =>
+    getBeatProbability(segments.slice(index, index + 3), stateProbabilities),
+  );
+  const startsCleanBeat = beatProbabilities.map(
+    (probability) => probability >= MIN_BEAT_PROBABILITY,
   );
   const beats: Beat[] = [];
-  const intervals: TimeSpan[] = [];
+  const intervals: BeatInterval[] = [];
 
   for (let index = 0; index < segments.length; index++) {
     if (!startsCleanBeat[index]) {
@@ -53,7 +78,14 @@ export function decodeRhythm(stateProbabilities: Float32Array): Rhythm {
       s2EndSec: toSeconds(s2.endFrame),
     });
     if (startsCleanBeat[index + 4] && diastole.state === State.diastole) {
-      intervals.push({ startSec: toSeconds(s1.startFrame), endSec: toSeconds(diastole.endFrame) });
+      intervals.push({
+        startSec: toSeconds(s1.startFrame),
+        endSec: toSeconds(diastole.endFrame),
+        weight: getIntervalWeight(
+          Math.min(beatProbabilities[index], beatProbabilities[index + 4]),
+          listFrameProbabilities(diastole, stateProbabilities),
+        ),
+      });
     }
   }
 
@@ -67,7 +99,23 @@ export function sumDurationsSec(intervals: TimeSpan[]): number {
   return sum(intervals.map(({ startSec, endSec }) => endSec - startSec));
 }
 
-/** Returns beats over time, which unlike a typical interval is right in sinus arrhythmia. */
-export function getHeartRateBpm(intervals: TimeSpan[]): number {
-  return (60 * intervals.length) / sumDurationsSec(intervals);
+/** Returns weighted beats over time, which unlike a median is right in sinus arrhythmia. */
+export function getHeartRateBpm(intervals: BeatInterval[]): number {
+  const beatCount = sum(intervals.map(({ weight }) => weight));
+  const durationSec = sum(
+    intervals.map(({ startSec, endSec, weight }) => weight * (endSec - startSec)),
+  );
+  return (60 * beatCount) / durationSec;
+}
+
+/** Returns the standard deviation of the beats' times from those of an exactly periodic rhythm. */
+export function getTimingJitterSec(intervals: TimeSpan[]): number {
+  const periodSec = sumDurationsSec(intervals) / intervals.length;
+  const offsetsSec: number[] = [];
+  let offsetSec = 0;
+  for (const { startSec, endSec } of intervals) {
+    offsetSec += endSec - startSec - periodSec;
+    offsetsSec.push(offsetSec);
+  }
+  return standardDeviation(offsetsSec);
 }

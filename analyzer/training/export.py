@@ -1,4 +1,4 @@
-"""Exports a trained network, with its spectrogram, as the ONNX file that the analyzer loads."""
+"""Exports a trained network, with its spectrogram and verifier, as one ONNX file."""
 
 import argparse
 from pathlib import Path
@@ -10,6 +10,7 @@ from torch.nn import functional
 from network import HeartNetwork
 from signals import to_sample_count
 from spectrogram import Spectrogram
+from verifier import create_verifier
 
 # Maps the network's states to S1, systole, S2, diastole and no heartbeat.
 EXPORTED_STATES = [0, 1, 1, 1, 1, 2, 3, 3, 4]
@@ -18,33 +19,38 @@ FIRST_AUDIBLE_BAND = 3
 
 
 class ExportedNetwork(nn.Module):
-    def __init__(self, network: HeartNetwork) -> None:
+    def __init__(self, network: HeartNetwork, verifier: nn.Module) -> None:
         super().__init__()
         self.spectrogram = Spectrogram()
         self.network = network
+        self.verifier = verifier
         self.state_merger = nn.Buffer(functional.one_hot(torch.tensor(EXPORTED_STATES)).float())
 
-    def forward(self, samples: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+    def forward(self, samples: Tensor) -> tuple[Tensor, Tensor, Tensor, Tensor]:
         log_powers = self.spectrogram(samples)
-        state_logits, head_logits = self.network(log_powers)
+        state_logits, head_logits, beat_summary = self.network(log_powers)
         audible_powers = log_powers[:, FIRST_AUDIBLE_BAND:].exp().sum(1)
-        return state_logits.softmax(2) @ self.state_merger, head_logits.mean(1), audible_powers
+        state_probabilities = state_logits.softmax(2) @ self.state_merger
+        return state_probabilities, head_logits.mean(1), audible_powers, self.verifier(beat_summary)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("weights_path", type=Path)
+    parser.add_argument("network_weights_path", type=Path)
+    parser.add_argument("verifier_weights_path", type=Path)
     parser.add_argument("output_path", type=Path)
     arguments = parser.parse_args()
 
     network = HeartNetwork()
-    network.load_state_dict(torch.load(arguments.weights_path))
+    network.load_state_dict(torch.load(arguments.network_weights_path))
+    verifier = create_verifier()
+    verifier.load_state_dict(torch.load(arguments.verifier_weights_path))
     torch.onnx.export(
-        ExportedNetwork(network).eval(),
+        ExportedNetwork(network, verifier).eval(),
         (torch.randn(1, to_sample_count(15)),),
         arguments.output_path,
         input_names=["samples"],
-        output_names=["stateProbabilities", "murmurLogits", "framePowers"],
+        output_names=["stateProbabilities", "murmurLogits", "framePowers", "heartbeatLogit"],
         dynamic_axes={
             "samples": {1: "sampleCount"},
             "stateProbabilities": {1: "frameCount"},

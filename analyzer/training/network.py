@@ -11,6 +11,7 @@ PHASE_COUNT = 8
 TARGET_COUNT = 4
 COARSE_BAND_COUNT = 8
 CHANNEL_COUNTS = (32, 48, 64, 64)
+BEAT_SUMMARY_SIZE = PHASE_COUNT * (BAND_COUNT + CHANNEL_COUNTS[0] + 1)
 POWER_FLOOR = 1e-6
 LOG_POWER_SCALE = 3
 """Natural log powers are divided by this, so one unit of level is 13 dB."""
@@ -42,6 +43,16 @@ def get_phase_contrasts(beat_spectra: Tensor) -> Tensor:
     levels = (floors + functional.softplus(log_powers - floors)) / LOG_POWER_SCALE
     late_diastole = levels[:, -1:]
     return torch.cat([levels[:, :-1] - late_diastole, late_diastole / 3], 1)
+
+
+def summarize_beat(phase_weights: Tensor, features: Tensor, beat_spectra: Tensor) -> Tensor:
+    """Returns the verifier's input: each phase's spectrum, mean features and share of the time."""
+    weight_sums = phase_weights.sum(2, keepdim=True) + 1e-3
+    shares = weight_sums / weight_sums.sum(1, keepdim=True)
+    relative_spectra = beat_spectra - beat_spectra.amax((1, 2), keepdim=True)
+    return torch.cat([relative_spectra, phase_weights @ features / weight_sums, shares], 2).flatten(
+        1
+    )
 
 
 def create_convolution(
@@ -119,8 +130,8 @@ class HeartNetwork(nn.Module):
             nn.Linear(32 * BAND_COUNT // 4, TARGET_COUNT),
         )
 
-    def forward(self, log_powers: Tensor) -> tuple[Tensor, Tensor]:
-        """Returns [batch, frame, state] and [batch, head, target] logits."""
+    def forward(self, log_powers: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+        """Returns [batch, frame, state] and [batch, head, target] logits, and the beat summary."""
         powers = log_powers[:, :, None].contiguous(memory_format=torch.channels_last).exp()
         floors = POWER_FLOOR * average_locally(powers.mean(1, keepdim=True))
         levels = (powers + floors).log() / LOG_POWER_SCALE
@@ -142,4 +153,5 @@ class HeartNetwork(nn.Module):
         if self.training:
             contrasts = contrasts + CONTRAST_NOISE_LEVEL * torch.randn_like(contrasts)
         head_logits = [self.dense_head(contrasts), self.convolutional_head(contrasts)]
-        return state_logits, torch.stack(head_logits, 1)
+        beat_summary = summarize_beat(phase_weights, features, beat_spectra)
+        return state_logits, torch.stack(head_logits, 1), beat_summary

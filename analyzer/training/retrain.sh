@@ -12,6 +12,9 @@ run_for_each_fold() {
 
 run_for_each_fold prepare_examples.py "$data_directory" "$work_directory" --fold FOLD
 run_for_each_fold train.py "$work_directory" "$work_directory/network-FOLD.pt" --held-out-fold FOLD
-run_for_each_fold export.py "$work_directory/network-FOLD.pt" ../model/fold-FOLD.onnx
+run_for_each_fold prepare_verifier_examples.py "$data_directory" "$work_directory" --fold FOLD
+run_for_each_fold train_verifier.py "$work_directory" "$work_directory"/{network,verifier}-FOLD.pt \
+  --held-out-fold FOLD
+run_for_each_fold export.py "$work_directory"/{network,verifier}-FOLD.pt ../model/fold-FOLD.onnx
 python write_evaluation_sets.py "$data_directory"
 npm run --prefix ../.. calibrate -- "$data_directory"

@@ -33,7 +33,7 @@ def sample_batch(folds: list[Examples]) -> Examples:
 def compute_loss(network: HeartNetwork, batch: Examples) -> Tensor:
     """Each murmur head has its own loss. Unannotated frames and unknown targets add none."""
     log_powers, states, targets = batch
-    state_logits, head_logits = network(log_powers.float())
+    state_logits, head_logits, _ = network(log_powers.float())
     state_loss = functional.cross_entropy(
         state_logits.transpose(1, 2), states.long(), ignore_index=UNANNOTATED_STATE
     )

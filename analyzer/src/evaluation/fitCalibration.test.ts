@@ -1,38 +1,51 @@
 import { createSeededRandom } from '@thrum/core/testing';
-import { toProbability } from '../calibration';
+import { predictProbability } from '../calibration';
+import { getLoudnessFeatures, getMurmurFeatures } from '../grading';
 import { fitCalibration, fitFoldCalibrations } from './fitCalibration';
 
-const TRUE_SCALING = { slope: 2, intercept: -1 };
+const TRUE_MURMUR_MODEL = { weights: [2], intercept: -1 };
+const TRUE_LOUDNESS_MODEL = { weights: [0.5, 0.3, 0.2], intercept: 0 };
 
 const getRandom = createSeededRandom(1);
 const recordings = Array.from({ length: 4000 }, (_, index) => {
-  const logit = 6 * getRandom() - 3;
-  const hasMurmur = getRandom() < toProbability(logit, TRUE_SCALING);
-  const grade = hasMurmur ? 1 + Math.floor(3 * getRandom()) : 0;
-  const loudness = grade + 2 * getRandom() - 1;
-  const logits = { atLeastGrade1: logit, atLeastGrade3: loudness };
-  return { fold: index % 5, hasMurmur, grade, measurement: { status: 'done', logits } };
+  const measurement = {
+    status: 'done',
+    logits: { atLeastGrade1: 6 * getRandom() - 3, atLeastGrade3: 10 * getRandom() - 5 },
+    murmurLevelDb: -15 * getRandom(),
+    systolicContrastDb: 15 * getRandom(),
+  };
+  const hasMurmur =
+    getRandom() < predictProbability(TRUE_MURMUR_MODEL, getMurmurFeatures(measurement));
+  const isLoud =
+    getRandom() < predictProbability(TRUE_LOUDNESS_MODEL, getLoudnessFeatures(measurement));
+  const murmurGrade = isLoud ? 3 : 2;
+  return { fold: index % 5, hasMurmur, grade: hasMurmur ? murmurGrade : 0, measurement };
 });
 
 describe('fitCalibration', () => {
-  const { murmurScaling, thresholds } = fitCalibration(recordings);
+  const { murmurThreshold, murmurModel, loudnessModel } = fitCalibration(recordings);
 
-  it('recovers the scaling that generated the labels', () => {
-    expect(toProbability(1, murmurScaling)).toBeCloseTo(toProbability(1, TRUE_SCALING), 1);
+  it('recovers the model that generated the murmur labels', () => {
+    expect(predictProbability(murmurModel, [1])).toBeCloseTo(
+      predictProbability(TRUE_MURMUR_MODEL, [1]),
+      1,
+    );
   });
 
   it('sets the murmur threshold above 96.5% of normal recordings', () => {
     const normals = recordings.filter(({ hasMurmur }) => !hasMurmur);
 
     const negatives = normals.filter(
-      ({ measurement }) => measurement.logits.atLeastGrade1 < thresholds.atLeastGrade1,
+      ({ measurement }) => measurement.logits.atLeastGrade1 < murmurThreshold,
     );
 
     expect(negatives.length / normals.length).toBeCloseTo(0.965);
   });
 
-  it('sets the grade 3 threshold midway between grades 2 and 3', () => {
-    expect(thresholds.atLeastGrade3).toBeCloseTo(2.5, 1);
+  it('recovers the weight of each loudness feature', () => {
+    expect(loudnessModel.weights).toEqual(
+      TRUE_LOUDNESS_MODEL.weights.map((weight) => expect.closeTo(weight, 1)),
+    );
   });
 });
 

@@ -1,75 +1,81 @@
 import { quantile } from 'simple-statistics';
-import { toProbability, type Calibration, type LogitScaling } from '../calibration';
+import { predictProbability, type Calibration, type LogisticModel } from '../calibration';
+import { getLoudnessFeatures, getMurmurFeatures } from '../grading';
+import type { HeartMeasurement } from '../measurement';
 import { FOLDS } from '../model';
-import type { MurmurLogits } from '../network';
 import type { FoldRecording, Labels, Measured } from './recordings';
-import type { Prediction } from './statistics';
 
 /** Four sites at this specificity leave about nine in ten healthy patients with no false murmur. */
 const TARGET_SPECIFICITY = 0.965;
-const NEWTON_STEP_COUNT = 25;
-/** Keeps the slope finite when the classes are separable. */
-const SLOPE_PENALTY = 0.1;
+const MAX_ITERATION_COUNT = 5000;
+const CONVERGENCE_TOLERANCE = 1e-8;
+/** L2 penalty. The loudness features are correlated, and about 100 recordings have a grade. */
+const WEIGHT_PENALTY = 3;
 
-/** Fits a logistic regression of isPositive on score by Newton's method. */
-function fitLogitScaling(predictions: Prediction[]): LogitScaling {
-  const scaling = { slope: 0, intercept: 0 };
-  for (let step = 0; step < NEWTON_STEP_COUNT; step++) {
-    const gradient = { slope: SLOPE_PENALTY * scaling.slope, intercept: 0 };
-    const hessian = { slope: SLOPE_PENALTY, mixed: 0, intercept: 0 };
-    for (const { score, isPositive } of predictions) {
-      const probability = toProbability(score, scaling);
-      const error = probability - Number(isPositive);
-      const variance = probability * (1 - probability);
-      gradient.slope += error * score;
-      gradient.intercept += error;
-      hessian.slope += variance * score ** 2;
-      hessian.mixed += variance * score;
-      hessian.intercept += variance;
-    }
-    const determinant = hessian.slope * hessian.intercept - hessian.mixed ** 2;
-    scaling.slope -=
-      (hessian.intercept * gradient.slope - hessian.mixed * gradient.intercept) / determinant;
-    scaling.intercept -=
-      (hessian.slope * gradient.intercept - hessian.mixed * gradient.slope) / determinant;
-  }
-  return scaling;
+interface Example {
+  features: number[];
+  isPositive: boolean;
 }
 
-/** Returns the logit at which both classes are equally probable. */
-function getEvenOddsLogit({ slope, intercept }: LogitScaling): number {
-  return -intercept / slope;
+/** Fits a logistic regression by coordinate descent, with one Newton step per coefficient. */
+function fitLogisticModel(examples: Example[]): LogisticModel {
+  const model = { weights: examples[0].features.map(() => 0), intercept: 0 };
+
+  function getNewtonStep(
+    getInput: (features: number[]) => number,
+    coefficient: number,
+    penalty: number,
+  ): number {
+    let gradient = penalty * coefficient;
+    let curvature = penalty;
+    for (const { features, isPositive } of examples) {
+      const probability = predictProbability(model, features);
+      gradient += (probability - Number(isPositive)) * getInput(features);
+      curvature += probability * (1 - probability) * getInput(features) ** 2;
+    }
+    return -gradient / curvature;
+  }
+
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
+    model.intercept += getNewtonStep(() => 1, model.intercept, 0);
+    let maxStep = 0;
+    for (const [index, weight] of model.weights.entries()) {
+      const step = getNewtonStep((features) => features[index], weight, WEIGHT_PENALTY);
+      model.weights[index] += step;
+      maxStep = Math.max(maxStep, Math.abs(step));
+    }
+    if (maxStep < CONVERGENCE_TOLERANCE) {
+      break;
+    }
+  }
+  return model;
 }
 
 /** The measurements must come from networks that were not trained on recordings. */
 export function fitCalibration(recordings: Measured<Labels>[]): Calibration {
-  function listPredictions(
-    logitName: keyof MurmurLogits,
+  function listExamples(
+    getFeatures: (measurement: HeartMeasurement) => number[],
     getLabel: (labels: Labels) => boolean | null,
-  ): Prediction[] {
+  ): Example[] {
     return recordings.flatMap(({ measurement, ...labels }) => {
       const isPositive = getLabel(labels);
       return measurement.status === 'done' && isPositive !== null
-        ? [{ score: measurement.logits[logitName], isPositive }]
+        ? [{ features: getFeatures(measurement), isPositive }]
         : [];
     });
   }
 
-  const grade1Predictions = listPredictions('atLeastGrade1', ({ hasMurmur }) => hasMurmur);
-  const grade3Predictions = listPredictions('atLeastGrade3', ({ grade }) =>
+  const murmurExamples = listExamples(getMurmurFeatures, ({ hasMurmur }) => hasMurmur);
+  const loudnessExamples = listExamples(getLoudnessFeatures, ({ grade }) =>
     grade !== null && grade > 0 ? grade >= 3 : null,
   );
-  const loudScaling = fitLogitScaling(grade3Predictions);
-  const normalScores = grade1Predictions
-    .filter(({ isPositive }) => !isPositive)
-    .map(({ score }) => score);
+  const normalLogits = recordings.flatMap(({ measurement, hasMurmur }) =>
+    measurement.status === 'done' && hasMurmur === false ? [measurement.logits.atLeastGrade1] : [],
+  );
   return {
-    thresholds: {
-      atLeastGrade1: quantile(normalScores, TARGET_SPECIFICITY),
-      atLeastGrade3: getEvenOddsLogit(loudScaling),
-    },
-    murmurScaling: fitLogitScaling(grade1Predictions),
-    loudScaling,
+    murmurThreshold: quantile(normalLogits, TARGET_SPECIFICITY),
+    murmurModel: fitLogisticModel(murmurExamples),
+    loudnessModel: fitLogisticModel(loudnessExamples),
   };
 }
 

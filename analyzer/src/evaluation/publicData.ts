@@ -32,11 +32,18 @@ function readHeartRateLabels(
   const intervals = rows
     .map((_, index) => rows.slice(index, index + 4))
     .filter((beatRows) => beatRows.map(([, , state]) => Number(state)).join() === '1,2,3,4')
-    .map((beatRows) => ({ startSec: Number(beatRows[0][0]), endSec: Number(beatRows[3][1]) }));
+    .map((beatRows) => ({
+      startSec: Number(beatRows[0][0]),
+      endSec: Number(beatRows[3][1]),
+      weight: 1,
+    }));
   if (intervals.length === 0) {
     return { heartRateBpm: null };
   }
-  const annotatedSpan = { ...intervals[0], endSec: intervals[intervals.length - 1].endSec };
+  const annotatedSpan = {
+    startSec: intervals[0].startSec,
+    endSec: intervals[intervals.length - 1].endSec,
+  };
   return { heartRateBpm: getHeartRateBpm(intervals), annotatedSpan };
 }
 
