@@ -51,7 +51,7 @@ export const ABOUT_ANALYSIS_SECTIONS: AboutSection[] = [
       { title: 'PhysioNet/CinC Challenge 2016', text: 'Liu et al., ODC Attribution License.' },
       {
         title: 'Background sounds',
-        text: 'The CC0 clips of ESC-10 (Piczak 2015, CC BY 3.0) and lung sounds from HLS-CMDS (Torabi et al., MIT License).',
+        text: 'The CC0 clips of ESC-10 (Piczak 2015, CC BY 3.0).',
       },
     ],
   },
