@@ -31,7 +31,6 @@ export class Phone {
     const session = member && {
       token: member.token,
       profile: await member.fetchJson('GET', '/me'),
-      pendingNames: null,
     };
     await this.page.addInitScript(
       ({ apiUrl, session }) => {

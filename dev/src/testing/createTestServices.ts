@@ -27,7 +27,7 @@ export interface TestServices extends Services {
 }
 
 function createTokenStorage(user: User | null): TokenStorage {
-  let storedValue = user && JSON.stringify({ token: 'token-1', profile: user, pendingNames: null });
+  let storedValue = user && JSON.stringify({ token: 'token-1', profile: user });
   return {
     readValue: async () => storedValue,
     async writeValue(value) {

@@ -85,6 +85,20 @@ describe('ProfileScreen', () => {
     expect(await screen.findByRole('button', { name: /Hillside Vets/ })).toBeOnTheScreen();
   });
 
+  it('queues only the edited name', async () => {
+    const { repositories } = await renderApp({
+      routes: [{ name: 'Settings' }, { name: 'Profile' }],
+    });
+
+    await fireEvent.changeText(screen.getByLabelText('Clinic name'), 'Hillside Vets');
+    await pressControl('Save profile');
+    await screen.findByRole('button', { name: /Hillside Vets/ });
+
+    expect(await repositories.pendingNames.getPendingNames()).toEqual({
+      clinicName: 'Hillside Vets',
+    });
+  });
+
   it('offers the roles to a sole member', async () => {
     await renderRoute('Profile');
 

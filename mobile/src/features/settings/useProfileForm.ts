@@ -32,9 +32,10 @@ export function useProfileForm(): ProfileForm {
 
   async function sendChanges({ displayName, role, clinicName }: ProfileValues): Promise<void> {
     if (dirtyFields.role) await sessionManager.updateProfile({ displayName, role });
-    await sessionManager.changeNames(
-      dirtyFields.clinicName ? { displayName, clinicName } : { displayName },
-    );
+    await sessionManager.changeNames({
+      ...(dirtyFields.displayName && { displayName }),
+      ...(dirtyFields.clinicName && { clinicName }),
+    });
   }
 
   return {

@@ -223,6 +223,143 @@ describe('SessionManager', () => {
   });
 });
 
+describe('names changed offline', () => {
+  const NAMES = { displayName: 'Dr Okafor', clinicName: 'Hillside Vets' };
+
+  async function changeNamesOffline() {
+    await signIn(vet);
+    services.network.setAirplaneMode(true);
+    await sessionManager.changeNames(NAMES);
+    await sessionManager.refreshProfile();
+  }
+
+  async function signOutAndReconnect() {
+    await sessionManager.signOut();
+    services.network.setAirplaneMode(false);
+  }
+
+  async function signInAndRefresh(user) {
+    await signIn(user);
+    await sessionManager.refreshProfile();
+  }
+
+  async function writeVersion1Credentials(pendingNames) {
+    const { token, profile } = JSON.parse(await services.tokenStorage.readValue());
+    await services.tokenStorage.writeValue(JSON.stringify({ token, profile, pendingNames }));
+  }
+
+  it('are shown after a sign-out and a sign-in', async () => {
+    await changeNamesOffline();
+    await signOutAndReconnect();
+
+    await signIn(vet);
+
+    expect(getSession().user).toMatchObject(NAMES);
+  });
+
+  it('are sent after a sign-out, a restart and a sign-in', async () => {
+    await changeNamesOffline();
+    await signOutAndReconnect();
+    await launchApp();
+
+    await signInAndRefresh(vet);
+
+    expect(await vet.fetchJson('GET', '/me')).toMatchObject(NAMES);
+  });
+
+  it('are sent after a 401 and a sign-in', async () => {
+    await changeNamesOffline();
+    await server.database.runQuery('delete from sessions where user_id = $1', [vet.user.id]);
+    services.network.setAirplaneMode(false);
+    await sessionManager.refreshProfile();
+    await expect.poll(services.tokenStorage.readValue, { timeout: 20_000 }).toBeNull();
+
+    await signInAndRefresh(vet);
+
+    expect((await getSession().account.http.get('/me')).data).toMatchObject(NAMES);
+  });
+
+  it('are not applied to another account', async () => {
+    const nurse = await addMember(vet);
+    await changeNamesOffline();
+    await signOutAndReconnect();
+
+    await signInAndRefresh(nurse);
+
+    expect(getSession().user).toEqual(nurse.user);
+  });
+
+  it('are not applied to another clinic', async () => {
+    await changeNamesOffline();
+    await signOutAndReconnect();
+    const { clinicId, clinicName } = (await createClinic(server.url)).user;
+    await server.database.runQuery('update memberships set clinic_id = $1 where user_id = $2', [
+      clinicId,
+      vet.user.id,
+    ]);
+
+    await signInAndRefresh(vet);
+
+    expect(getSession().user.clinicName).toBe(clinicName);
+  });
+
+  it('are not sent again once acknowledged', async () => {
+    await changeNamesOffline();
+    services.network.setAirplaneMode(false);
+    await sessionManager.refreshProfile();
+    await sessionManager.signOut();
+    await vet.fetchJson('PUT', '/me', { displayName: 'Dr Novak' });
+
+    await signInAndRefresh(vet);
+
+    expect(getSession().user.displayName).toBe('Dr Novak');
+  });
+
+  it('are sent before the account is deleted', async () => {
+    const nurse = await addMember(vet);
+    await changeNamesOffline();
+    services.network.setAirplaneMode(false);
+
+    await sessionManager.deleteAccount();
+
+    expect(await nurse.fetchJson('GET', '/me')).toMatchObject({ clinicName: NAMES.clinicName });
+  });
+
+  it('are migrated from the credentials of version 1.0.0', async () => {
+    await signIn(vet);
+    await writeVersion1Credentials(NAMES);
+    await restartApp();
+    await sessionManager.signOut();
+
+    await signInAndRefresh(vet);
+
+    expect(await vet.fetchJson('GET', '/me')).toMatchObject(NAMES);
+  });
+
+  it('are not overwritten by a repeated migration', async () => {
+    await signIn(vet);
+    await writeVersion1Credentials(NAMES);
+    services.network.setAirplaneMode(true);
+    await restartApp();
+    await getSession().account.repositories.pendingNames.addPendingNames({
+      displayName: 'Dr Novak',
+    });
+
+    await restartApp();
+
+    expect(getSession().user.displayName).toBe('Dr Novak');
+  });
+
+  it('may be null in the credentials of version 1.0.0', async () => {
+    await signIn(vet);
+    await writeVersion1Credentials(null);
+
+    await restartApp();
+
+    expect(getSession()).toMatchObject({ status: 'active', user: vet.user });
+  });
+});
+
 describe('a database that fails to open', () => {
   function failNextOpen() {
     vi.spyOn(console, 'warn').mockImplementationOnce(() => undefined);

@@ -2,6 +2,7 @@ import { ACCOUNT_DELETED_CODE, MEMBERSHIP_REVOKED_CODE, type ProfileUpdate } fro
 import type { User } from '@thrum/core/records';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
+import type { NameChanges } from '../database/nameChanges';
 import { getErrorResponse, getErrorStatus } from '../http/httpErrors';
 import { ListenerSet } from '../ListenerSet';
 import type { Services } from '../Services';
@@ -13,7 +14,7 @@ import {
   putProfile,
   revokeSession,
 } from './accountRequests';
-import { getUser, parseCredentials, type Credentials, type NameChanges } from './credentials';
+import { parseCredentials, type Credentials } from './credentials';
 
 export type SignOutReason = 'expired' | 'removed' | 'deleted' | 'storageFailure';
 
@@ -64,7 +65,7 @@ export class SessionManager {
     const token = await createSession(anonymousHttp, grant);
     const profile = await fetchProfile(this.services.createHttpClient(token));
     await this.mutex.runExclusive(async () => {
-      await this.storeCredentials({ token, profile, pendingNames: null });
+      await this.storeCredentials({ token, profile });
       // Otherwise the next launch of a shared phone would resume a sign-in that visibly failed.
       if (this.session.status === 'signedOut') await this.services.tokenStorage.deleteValue();
     });
@@ -80,6 +81,8 @@ export class SessionManager {
   /** After a lost response or a kill, the 401 of the next request completes the local deletion. */
   async deleteAccount(): Promise<void> {
     const { token } = this.getCredentials();
+    // A pending clinicName belongs to the remaining members.
+    await this.refreshProfile();
     await deleteProfile(this.createSessionClient(token));
     await this.endSession(token, 'deleted');
   }
@@ -88,15 +91,16 @@ export class SessionManager {
   async updateProfile(update: ProfileUpdate): Promise<void> {
     const { token } = this.getCredentials();
     const profile = await putProfile(this.createSessionClient(token), update);
-    await this.updateCredentials(token, (current) => ({ ...current, profile }));
+    await this.updateCredentials(token, async () => ({ token, profile }));
   }
 
   /** Applies the names at once and sends them when the server is reachable. */
   async changeNames(changes: NameChanges): Promise<void> {
-    await this.updateCredentials(this.getCredentials().token, (current) => ({
-      ...current,
-      pendingNames: { ...current.pendingNames, ...changes },
-    }));
+    await this.updateCredentials(this.getCredentials().token, async (current) => {
+      await this.account?.repositories.pendingNames.addPendingNames(changes);
+      // A new object makes syncProfile discard the response of a request in progress.
+      return { ...current };
+    });
     void this.refreshProfile();
   }
 
@@ -106,17 +110,20 @@ export class SessionManager {
   }
 
   private async syncProfile(credentials: Credentials): Promise<void> {
-    const { token, pendingNames: sentNames } = credentials;
+    const { token } = credentials;
     const http = this.createSessionClient(token);
-    const user = getUser(credentials);
+    const session = this.session.status === 'active' ? this.session : null;
+    const sentNames = await session?.account.repositories.pendingNames.getPendingNames();
     const profile =
-      user && sentNames
-        ? await putProfile(http, { ...sentNames, displayName: user.displayName })
+      session && sentNames
+        ? await putProfile(http, { displayName: session.user.displayName, ...sentNames })
         : await fetchProfile(http);
-    // If the credentials changed during the request, the response is older than they are.
-    await this.updateCredentials(token, (current) =>
-      current === credentials ? { token, profile, pendingNames: null } : current,
-    );
+    await this.updateCredentials(token, async (current) => {
+      // If the credentials changed during the request, the response is older than they are.
+      if (current !== credentials) return current;
+      if (sentNames) await session?.account.repositories.pendingNames.clearPendingNames();
+      return { token, profile };
+    });
   }
 
   private createSessionClient(token: string): AxiosInstance {
@@ -132,17 +139,22 @@ export class SessionManager {
 
   private updateCredentials(
     token: string,
-    update: (current: Credentials) => Credentials,
+    update: (current: Credentials) => Promise<Credentials>,
   ): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      if (this.credentials?.token === token) await this.storeCredentials(update(this.credentials));
+      if (this.credentials?.token !== token) return;
+      await this.storeCredentials(await update(this.credentials));
     });
   }
 
   private async storeCredentials(credentials: Credentials): Promise<void> {
+    await this.writeCredentials(credentials);
+    await this.activateSession(credentials);
+  }
+
+  private async writeCredentials(credentials: Credentials): Promise<void> {
     await this.services.tokenStorage.writeValue(JSON.stringify(credentials));
     this.credentials = credentials;
-    await this.activateSession(credentials);
   }
 
   /** After a failure the stored token remains, so that the next launch can try again offline. */
@@ -153,25 +165,35 @@ export class SessionManager {
       console.warn(`opening local storage failed: ${String(error)}`);
       this.credentials = null;
       this.setSession({ status: 'signedOut', reason: 'storageFailure' });
+      await this.account?.sync.stopSyncing();
     }
   }
 
-  private async openSession(credentials: Credentials): Promise<Session> {
-    const user = getUser(credentials);
-    if (user === null) {
+  private async openSession({ token, profile, pendingNames }: Credentials): Promise<Session> {
+    if (profile.clinicId === null) {
       // A member who was removed while signed out still has the clinic's records on disk.
-      await this.deleteLocalData(credentials.profile.id);
+      await this.deleteLocalData(profile.id);
       return { status: 'onboarding' };
     }
+
+    const account = await this.ensureAccountOpen(token, profile);
+    if (pendingNames) {
+      await account.repositories.pendingNames.addPendingNames(pendingNames);
+      await this.writeCredentials({ token, profile });
+    }
+    const user = { ...profile, ...(await account.repositories.pendingNames.getPendingNames()) };
+    return { status: 'active', user, account };
+  }
+
+  private async ensureAccountOpen(token: string, user: User): Promise<Account> {
     if (this.session.status === 'active' && this.session.user.clinicId === user.clinicId) {
-      return { ...this.session, user };
+      return this.session.account;
     }
 
     await this.closeAccount();
-    const http = this.createSessionClient(credentials.token);
-    this.account = await openAccount(this.services, user, http);
+    this.account = await openAccount(this.services, user, this.createSessionClient(token));
     this.account.sync.startSyncing();
-    return { status: 'active', user, account: this.account };
+    return this.account;
   }
 
   private endSession(token: string, reason: SignOutReason | null): Promise<void> {

@@ -1,18 +1,13 @@
-import { profileSchema, profileUpdateSchema } from '@thrum/core/api';
-import type { User } from '@thrum/core/records';
+import { profileSchema } from '@thrum/core/api';
 import { z } from 'zod';
-
-const nameChangesSchema = profileUpdateSchema
-  .pick({ displayName: true, clinicName: true })
-  .partial();
-export type NameChanges = z.infer<typeof nameChangesSchema>;
+import { nameChangesSchema } from '../database/nameChanges';
 
 const credentialsSchema = z.object({
   token: z.string(),
   /** The server's last response, which keeps the app usable offline. */
   profile: profileSchema,
-  /** Edits that the server has not acknowledged. */
-  pendingNames: nameChangesSchema.nullable(),
+  /** Written only by version 1.0.0. Opening the account moves them into its database. */
+  pendingNames: nameChangesSchema.nullish(),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
@@ -23,9 +18,4 @@ export function parseCredentials(storedValue: string | null): Credentials | null
   } catch {
     return null;
   }
-}
-
-/** Returns the profile with pendingNames applied, or null before onboarding. */
-export function getUser({ profile, pendingNames }: Credentials): User | null {
-  return profile.clinicId === null ? null : { ...profile, ...pendingNames };
 }

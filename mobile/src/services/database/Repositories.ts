@@ -1,4 +1,5 @@
 import type { ClinicMember, Patient, Recording, Report, Visit } from '@thrum/core/records';
+import type { NameChanges } from './nameChanges';
 import type { Preferences } from './preferences';
 import type { VisitSummary } from './visitSummary';
 
@@ -103,6 +104,14 @@ export interface MemberRepository {
   replaceMembers(members: ClinicMember[]): Promise<void>;
 }
 
+/** Name edits that the server has not acknowledged. */
+export interface PendingNameRepository {
+  getPendingNames(): Promise<NameChanges | null>;
+  /** Merges changes into the stored names. */
+  addPendingNames(changes: NameChanges): Promise<void>;
+  clearPendingNames(): Promise<void>;
+}
+
 export interface PreferenceRepository {
   getPreferences(): Promise<Preferences>;
   updatePreferences(changedFields: Partial<Preferences>): Promise<Preferences>;
@@ -117,5 +126,6 @@ export interface Repositories {
   visits: VisitRepository;
   reports: ReportRepository;
   members: MemberRepository;
+  pendingNames: PendingNameRepository;
   preferences: PreferenceRepository;
 }

@@ -74,6 +74,9 @@ const MIGRATIONS = [
   CREATE INDEX patients_by_revision ON patients (revision);
   CREATE INDEX visits_by_revision ON visits (revision);
   `,
+  `
+  ALTER TABLE clinic ADD COLUMN pending_names TEXT;
+  `,
 ];
 
 /** A failed script leaves its transaction open; closing the connection rolls it back. */

@@ -78,6 +78,21 @@ describe('openLocalDatabase', () => {
     expect(await phone.files.listFiles('audio')).toEqual([]);
   });
 
+  it('keeps the rows, queue and files of a version 2 database', async () => {
+    const phone = await createPhone();
+    const { filePath } = await phone.repositories.visits.saveRecording(NEW_RECORDING);
+    const expectedVisits = await phone.repositories.visits.listVisits('patient-1');
+    await phone.driver.executeScript(
+      'ALTER TABLE clinic DROP COLUMN pending_names; PRAGMA user_version = 2',
+    );
+
+    const { repositories, connection } = await phone.reopenDatabase();
+
+    expect(await repositories.visits.listVisits('patient-1')).toEqual(expectedVisits);
+    expect(await connection.runQuery((orm) => orm.select().from(pendingChanges))).toHaveLength(1);
+    expect(await phone.files.hasFile(filePath)).toBe(true);
+  });
+
   it('refuses a database that a newer version migrated', async () => {
     const { driver, reopenDatabase } = await createPhone();
     await driver.executeScript('PRAGMA user_version = 99');

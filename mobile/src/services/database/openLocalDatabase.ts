@@ -6,6 +6,7 @@ import { migrateDatabase } from './migrations';
 import type { Repositories } from './Repositories';
 import { createMemberRepository } from './repositories/memberRepository';
 import { createPatientRepository } from './repositories/patientRepository';
+import { createPendingNameRepository } from './repositories/pendingNameRepository';
 import { createPreferenceRepository } from './repositories/preferenceRepository';
 import { createReportRepository } from './repositories/reportRepository';
 import { createVisitRepository } from './repositories/visitRepository';
@@ -60,6 +61,7 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
       visits: createVisitRepository(connection),
       reports: createReportRepository(connection),
       members: createMemberRepository(connection),
+      pendingNames: createPendingNameRepository(connection),
       preferences: createPreferenceRepository(connection),
     },
     connection,

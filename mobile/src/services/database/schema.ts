@@ -9,6 +9,7 @@ import {
 } from '@thrum/core/records';
 import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { z } from 'zod';
+import { nameChangesSchema } from './nameChanges';
 import { visitSummarySchema } from './visitSummary';
 
 // These declarations type the queries. Keys, indexes and cascades are defined in migrations.ts.
@@ -32,10 +33,15 @@ const visitSummaryJson = createJsonType(visitSummarySchema);
 const analysisJson = createJsonType(analysisSchema);
 const reportJson = createJsonType(reportSchema);
 const memberJson = createJsonType(clinicMemberSchema);
+const nameChangesJson = createJsonType(nameChangesSchema);
 const rejectionJson = createJsonType(errorResponseSchema);
 
 /** One row: the clinic that every other row belongs to. */
-export const clinic = sqliteTable('clinic', { id: text('id').primaryKey() });
+export const clinic = sqliteTable('clinic', {
+  id: text('id').primaryKey(),
+  /** Stored in this row so that a change of clinic discards them. */
+  pendingNames: nameChangesJson('pending_names'),
+});
 
 export const members = sqliteTable('members', {
   id: text('id').primaryKey(),
