@@ -1,6 +1,6 @@
 import helmet from '@fastify/helmet';
 import { APP_REDIRECT_URI, type Profile } from '@thrum/core/api';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { AudioAnalyzer } from './analysis/analyzerPool';
 import { analysisRoutes } from './analysis/routes';
@@ -23,6 +23,8 @@ import { visitRoutes } from './visits/routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
+/** Under the 64 KiB of one socket read, so that an unread body buffers one read instead of two. */
+const STREAM_HIGH_WATER_MARK_BYTES = 16 * 1024;
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -61,6 +63,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     trustProxy: options.trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    http: { highWaterMark: STREAM_HIGH_WATER_MARK_BYTES },
   });
   const database = connectDatabase(databaseUrl, server.log);
   server.decorate('database', database);
@@ -90,16 +93,18 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   await registerOpenApi(server, options.publicUrl);
   await options.registerPlugins?.(server);
 
+  const authenticateToken = createTokenAuthenticator(database);
+  async function authenticateRequest(request: FastifyRequest): Promise<void> {
+    request.profile = await authenticateToken(getBearerToken(request));
+  }
+
   server.register(healthRoutes);
   server.register(authRoutes, { redirectUris });
+  server.register(analysisRoutes, { analyzer, authenticateRequest, maxPendingAnalyses });
   server.register(async (authenticated) => {
-    const authenticateToken = createTokenAuthenticator(database);
-    authenticated.addHook('onRequest', async (request) => {
-      request.profile = await authenticateToken(getBearerToken(request));
-    });
+    authenticated.addHook('onRequest', authenticateRequest);
     await authenticated.register(meRoutes);
     await authenticated.register(clinicRoutes);
-    await authenticated.register(analysisRoutes, { analyzer, maxPendingAnalyses });
     await authenticated.register(patientRoutes);
     await authenticated.register(visitRoutes);
     await authenticated.register(recordingRoutes);

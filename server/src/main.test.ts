@@ -23,6 +23,12 @@ describe('the server process', () => {
     expect(await response.json()).toEqual({ status: 'unreadable', unreadableReason: 'silence' });
   });
 
+  it('analyzes large audio on a worker thread', async () => {
+    const response = await vet.requestAnalysis(encodeSilence(6, 96_000));
+
+    expect(await response.json()).toEqual({ status: 'unreadable', unreadableReason: 'silence' });
+  });
+
   it('returns the input error of a worker thread as 422', async () => {
     const response = await vet.requestAnalysis(encodeSilence(3));
 

@@ -4,8 +4,11 @@ import { AudioInputError } from '@thrum/core/audio';
 import type { AnalysisInputs } from '@thrum/core/records';
 import { Piscina } from 'piscina';
 import type { AnalysisTask, AnalysisTaskResult } from './analysisWorker';
+import { isLargeAudio } from './isLargeAudio';
 
 const MAX_DEFAULT_WORKER_COUNT = 2;
+/** A worker uses about 40 MB. V8 collects sooner under a low limit than under the default. */
+const MAX_WORKER_HEAP_MB = 128;
 
 export interface AudioAnalyzer {
   /** May detach the buffer of wavBytes. Throws AudioInputError for audio outside the limits. */
@@ -25,11 +28,27 @@ export function createAnalyzerPool(
     filename: new URL('analysisWorkerEntry.js', import.meta.url).href,
     minThreads: workerCount,
     maxThreads: workerCount,
+    // By default an idle worker blocks in Atomics.wait, which would postpone collectGarbage.
+    atomics: 'disabled',
+    resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
   });
+  let largeTaskQueue: Promise<unknown> = Promise.resolve();
+
+  function runTask(task: AnalysisTask): Promise<AnalysisTaskResult> {
+    return pool.run(task, { transferList: [task.wavBytes.buffer] });
+  }
+
+  /** Runs one task at a time, which bounds memory and leaves the other workers available. */
+  function runLargeTask(task: AnalysisTask): Promise<AnalysisTaskResult> {
+    const result = largeTaskQueue.then(() => runTask(task));
+    largeTaskQueue = Promise.allSettled([result]);
+    return result;
+  }
 
   return {
     async analyzeAudio(wavBytes, inputs) {
-      const result = await pool.run({ wavBytes, inputs }, { transferList: [wavBytes.buffer] });
+      const task = { wavBytes, inputs };
+      const result = await (isLargeAudio(wavBytes) ? runLargeTask(task) : runTask(task));
       if (result.status === 'invalid') throw new AudioInputError(result.code, result.message);
       return result;
     },

@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import { ANALYSIS_AUDIO_FIELD, analysisResponseSchema } from '@thrum/core/api';
 import { AudioInputError } from '@thrum/core/audio';
+import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { AdmissionControl } from '../http/AdmissionControl';
@@ -15,14 +16,21 @@ const DEFAULT_MAX_PENDING_ANALYSES = 64;
 
 interface AnalysisRouteOptions {
   analyzer: AudioAnalyzer;
+  authenticateRequest(request: FastifyRequest): Promise<void>;
   maxPendingAnalyses?: number;
 }
 
 export const analysisRoutes: FastifyPluginAsyncZod<AnalysisRouteOptions> = async (
   server,
-  { analyzer, maxPendingAnalyses = DEFAULT_MAX_PENDING_ANALYSES },
+  { analyzer, authenticateRequest, maxPendingAnalyses = DEFAULT_MAX_PENDING_ANALYSES },
 ) => {
   const admissionControl = new AdmissionControl(maxPendingAnalyses);
+  // Node buffers up to 64 KiB of each body while its token is looked up. This bound is separate,
+  // so that a request with an invalid token reserves nothing in admissionControl.
+  const authenticationControl = new AdmissionControl(maxPendingAnalyses);
+  server.addHook('onRequest', (request) =>
+    authenticationControl.runTask(0, () => authenticateRequest(request)),
+  );
   server.removeAllContentTypeParsers();
   await server.register(multipart);
 
@@ -36,7 +44,7 @@ export const analysisRoutes: FastifyPluginAsyncZod<AnalysisRouteOptions> = async
       },
       config: { documentedBody: analysisFieldsSchema.extend({ [ANALYSIS_AUDIO_FIELD]: z.file() }) },
     },
-    // The body is read only after admission, so a refused request allocates no memory.
+    // The body is read only after admission, so a refused request allocates no buffer for it.
     async (request) =>
       admissionControl.runTask(getUploadByteCount(request), async () => {
         const { wavBytes, inputs } = await readAnalysisRequest(request);

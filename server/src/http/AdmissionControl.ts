@@ -1,7 +1,7 @@
 import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import { HttpError } from './HttpError';
 
-const MAX_PENDING_BYTES = 3 * MAX_UPLOAD_BYTES;
+const MAX_PENDING_BYTES = 2 * MAX_UPLOAD_BYTES;
 
 /** Bounds the number and the total size of the uploads that are held in memory. */
 export class AdmissionControl {
