@@ -2,9 +2,9 @@ import {
   AudioInputError,
   cancelNoise,
   concatenateSamples,
-  decodeWav,
+  decodeWavAtRate,
   getPeak,
-  resampleAudio,
+  readWavHeader,
 } from '@thrum/core/audio';
 import { MIN_ANALYSIS_SEC, type Beat, type UnreadableReason } from '@thrum/core/records';
 import type { InferenceSession } from 'onnxruntime-node';
@@ -33,8 +33,8 @@ export type Measurement =
 
 /** Returns samples at NETWORK_SAMPLE_RATE_HZ. Throws AudioInputError for unusable wavBytes. */
 export function decodeSamples(wavBytes: Uint8Array): Float32Array {
-  const { samples, sampleRateHz } = decodeWav(wavBytes);
-  const durationSec = samples.length / sampleRateHz;
+  const header = readWavHeader(wavBytes);
+  const { durationSec } = header;
   if (durationSec < MIN_ANALYSIS_SEC) {
     const displayedSec = Math.floor(durationSec * 10) / 10;
     throw new AudioInputError(
@@ -42,7 +42,7 @@ export function decodeSamples(wavBytes: Uint8Array): Float32Array {
       `This recording is ${displayedSec} seconds long. Record at least ${MIN_ANALYSIS_SEC} seconds.`,
     );
   }
-  return resampleAudio(samples, sampleRateHz, NETWORK_SAMPLE_RATE_HZ);
+  return decodeWavAtRate(header, NETWORK_SAMPLE_RATE_HZ);
 }
 
 async function measureHeartSounds(

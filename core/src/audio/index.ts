@@ -18,6 +18,7 @@ export {
 export type { SignalQuality } from './SignalQualityMeter';
 export { assertImportSize } from './wav/audioLimits';
 export { decodeWav } from './wav/decodeWav';
+export { decodeWavAtRate } from './wav/decodeWavAtRate';
 export { encodeWav } from './wav/encodeWav';
 export { importWav } from './wav/importWav';
 export { readWavHeader } from './wav/readWavHeader';

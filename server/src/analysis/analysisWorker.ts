@@ -2,8 +2,6 @@ import { loadAnalyzer } from '@thrum/analyzer';
 import type { AnalysisResponse } from '@thrum/core/api';
 import { AudioInputError } from '@thrum/core/audio';
 import type { AnalysisInputs } from '@thrum/core/records';
-import { collectGarbage } from './collectGarbage';
-import { isLargeAudio } from './isLargeAudio';
 
 export interface AnalysisTask {
   wavBytes: Uint8Array<ArrayBuffer>;
@@ -25,8 +23,5 @@ export async function runAnalysisTask({
   } catch (error) {
     if (!(error instanceof AudioInputError)) throw error;
     return { status: 'invalid', code: error.code, message: error.message };
-  } finally {
-    // An idle thread never collects. Deferred, so that wavBytes is unreachable too.
-    if (isLargeAudio(wavBytes)) setImmediate(collectGarbage);
   }
 }

@@ -4,11 +4,12 @@ import { AudioInputError } from '@thrum/core/audio';
 import type { AnalysisInputs } from '@thrum/core/records';
 import { Piscina } from 'piscina';
 import type { AnalysisTask, AnalysisTaskResult } from './analysisWorker';
-import { isLargeAudio } from './isLargeAudio';
 
 const MAX_DEFAULT_WORKER_COUNT = 2;
 /** A worker uses about 40 MB. V8 collects sooner under a low limit than under the default. */
 const MAX_WORKER_HEAP_MB = 128;
+/** Holds 120 s at 4 kHz, which is the largest recording that the app sends. */
+const MAX_SMALL_AUDIO_BYTES = 1024 * 1024;
 
 export interface AudioAnalyzer {
   /** May detach the buffer of wavBytes. Throws AudioInputError for audio outside the limits. */
@@ -28,8 +29,6 @@ export function createAnalyzerPool(
     filename: new URL('analysisWorkerEntry.js', import.meta.url).href,
     minThreads: workerCount,
     maxThreads: workerCount,
-    // By default an idle worker blocks in Atomics.wait, which would postpone collectGarbage.
-    atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
   });
   let largeTaskQueue: Promise<unknown> = Promise.resolve();
@@ -48,7 +47,8 @@ export function createAnalyzerPool(
   return {
     async analyzeAudio(wavBytes, inputs) {
       const task = { wavBytes, inputs };
-      const result = await (isLargeAudio(wavBytes) ? runLargeTask(task) : runTask(task));
+      const isLarge = wavBytes.length > MAX_SMALL_AUDIO_BYTES;
+      const result = await (isLarge ? runLargeTask(task) : runTask(task));
       if (result.status === 'invalid') throw new AudioInputError(result.code, result.message);
       return result;
     },

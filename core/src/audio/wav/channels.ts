@@ -21,6 +21,17 @@ export function readChannel(
   return samples;
 }
 
+export function* readChannelChunks(
+  header: WavHeader,
+  channelIndex: number,
+  chunkFrameCount: number,
+): Generator<Float32Array> {
+  for (let frameIndex = 0; frameIndex < header.frameCount; frameIndex += chunkFrameCount) {
+    const frameCount = Math.min(chunkFrameCount, header.frameCount - frameIndex);
+    yield readChannel(header, channelIndex, frameIndex, frameCount);
+  }
+}
+
 /** One channel is selected because a mix would cancel an inverted channel and halve a lone one. */
 export function findLoudestChannel(header: WavHeader): number {
   const { channelCount, frameCount } = header;

@@ -10,7 +10,7 @@ import {
   rescaleInPlace,
   STORED_SAMPLE_RATE_HZ,
 } from '../samples';
-import { findLoudestChannel, readChannel } from './channels';
+import { findLoudestChannel, readChannelChunks } from './channels';
 import { readWavHeader, type WavHeader } from './readWavHeader';
 
 /** Audio converted between two onProgress calls. */
@@ -40,10 +40,10 @@ async function resampleInSteps(
   const resampler = createResampler(header.sampleRateHz, STORED_SAMPLE_RATE_HZ);
   const stepFrameCount = Math.round(STEP_SEC * header.sampleRateHz);
   const chunks: Float32Array[] = [];
-  for (let frameIndex = 0; frameIndex < header.frameCount; frameIndex += stepFrameCount) {
+  for (const chunk of readChannelChunks(header, channelIndex, stepFrameCount)) {
+    const frameIndex = chunks.length * stepFrameCount;
     await onProgress((RESAMPLING_PROGRESS_SHARE * frameIndex) / header.frameCount);
-    const frameCount = Math.min(stepFrameCount, header.frameCount - frameIndex);
-    chunks.push(resampler.processChunk(readChannel(header, channelIndex, frameIndex, frameCount)));
+    chunks.push(resampler.processChunk(chunk));
   }
   return concatenateSamples([...chunks, resampler.flush()]);
 }
