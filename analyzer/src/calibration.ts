@@ -1,6 +1,5 @@
 export interface LogisticModel {
-  /** One per feature. */
-  weights: number[];
+  slope: number;
   intercept: number;
 }
 
@@ -8,19 +7,18 @@ export interface LogisticModel {
 export interface Calibration {
   /** The atLeastGrade1 logit from which a murmur is reported. */
   murmurThreshold: number;
-  /** Maps getMurmurFeatures to the probability of a murmur. */
+  /** Maps the atLeastGrade1 logit to the probability of a murmur. */
   murmurModel: LogisticModel;
-  /** Maps getLoudnessFeatures to the probability that a murmur, if any, is grade 3 or louder. */
+  /** The systolicContrastDb from which a murmur is grade 3 or louder. */
+  loudThresholdDb: number;
+  /** Maps systolicContrastDb to the probability that a murmur, if any, is grade 3 or louder. */
   loudnessModel: LogisticModel;
 }
 
-export function predictProbability(
-  { weights, intercept }: LogisticModel,
-  features: number[],
-): number {
-  const logit = weights.reduce(
-    (total, weight, index) => total + weight * features[index],
-    intercept,
-  );
+export function toProbability(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
+}
+
+export function predictProbability({ slope, intercept }: LogisticModel, input: number): number {
+  return toProbability(slope * input + intercept);
 }

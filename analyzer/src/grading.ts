@@ -1,19 +1,19 @@
 import type { MurmurTiming, PrecordialThrill } from '@thrum/core/records';
-import { predictProbability, type Calibration } from './calibration';
+import { predictProbability, toProbability, type Calibration } from './calibration';
 import type { HeartMeasurement } from './measurement';
 import { CONFIDENT_HEARTBEAT_LOGIT } from './verification';
 
 /** From this level S1 and S2 no longer stand out; a murmur that buries them measures near 0 dB. */
 const GRADE_4_LEVEL_DB = -1;
-/** The median for loud murmurs. With no cap, a noise-gated diastole would make any murmur loud. */
-const MAX_CONTRAST_DB = 15;
-/** Scales levels to about the range of a logit, so that one weight penalty suits all features. */
-const LEVEL_UNIT_DB = 3;
+/** From this level a murmur is about equal to S1 and S2. */
+const GRADE_3_LEVEL_DB = -6;
+/** Under this atLeastGrade3 logit, the network is confident that a murmur is soft. */
+const SOFT_MURMUR_LOGIT = -2;
 /** Noise at these systolicFloorDb values can mask a soft murmur and a grade 3 one. */
 const SOFT_MASKING_LEVEL_DB = -12;
 const LOUD_MASKING_LEVEL_DB = -7;
 /** The highest confidence that the app labels as low. */
-const MAX_LOW_CONFIDENCE = 0.59;
+export const MAX_LOW_CONFIDENCE = 0.59;
 const THRILL_GRADES = { palpable: 5, audible_off_chest: 6 };
 
 export interface Grading {
@@ -24,25 +24,28 @@ export interface Grading {
   confidence: number;
 }
 
-export function getMurmurFeatures({ logits }: HeartMeasurement): number[] {
-  return [logits.atLeastGrade1];
+/**
+ * The contrast is the more exact measure, but a noise gate inflates it, so the network can veto it.
+ * It also misses a murmur that is continuous, high-pitched or in noise, so the network can replace
+ * it when the murmur's level is near that of S1 and S2.
+ */
+function estimateLoudness(
+  { logits, murmurLevelDb, systolicContrastDb }: HeartMeasurement,
+  { loudThresholdDb, loudnessModel }: Calibration,
+): { isLoud: boolean; loudProbability: number } {
+  const networkProbability = toProbability(logits.atLeastGrade3);
+  if (logits.atLeastGrade3 < SOFT_MURMUR_LOGIT) {
+    return { isLoud: false, loudProbability: networkProbability };
+  }
+  if (systolicContrastDb >= loudThresholdDb) {
+    return { isLoud: true, loudProbability: predictProbability(loudnessModel, systolicContrastDb) };
+  }
+  const isLoud = networkProbability >= 0.5 && murmurLevelDb >= GRADE_3_LEVEL_DB;
+  return { isLoud, loudProbability: networkProbability };
 }
 
-/** Both levels are ratios within the recording, so its gain does not affect them. */
-export function getLoudnessFeatures({
-  logits,
-  murmurLevelDb,
-  systolicContrastDb,
-}: HeartMeasurement): number[] {
-  const contrastDb = Math.min(systolicContrastDb, MAX_CONTRAST_DB);
-  return [logits.atLeastGrade3, murmurLevelDb / LEVEL_UNIT_DB, contrastDb / LEVEL_UNIT_DB];
-}
-
-function getAudibleGrade(
-  { logits, murmurLevelDb }: HeartMeasurement,
-  loudProbability: number,
-): number {
-  if (loudProbability >= 0.5) {
+function getAudibleGrade({ logits, murmurLevelDb }: HeartMeasurement, isLoud: boolean): number {
+  if (isLoud) {
     return murmurLevelDb >= GRADE_4_LEVEL_DB ? 4 : 3;
   }
   return logits.atLeastGrade2 >= 0 ? 2 : 1;
@@ -60,10 +63,7 @@ export function gradeMurmur(
   precordialThrill: PrecordialThrill,
 ): Grading | null {
   const { logits, systolicFloorDb } = measurement;
-  const murmurProbability = predictProbability(
-    calibration.murmurModel,
-    getMurmurFeatures(measurement),
-  );
+  const murmurProbability = predictProbability(calibration.murmurModel, logits.atLeastGrade1);
   const confidenceFactor = getConfidenceFactor(measurement);
   if (logits.atLeastGrade1 < calibration.murmurThreshold) {
     if (systolicFloorDb > LOUD_MASKING_LEVEL_DB) {
@@ -80,11 +80,8 @@ export function gradeMurmur(
     const thrillGrade = THRILL_GRADES[precordialThrill];
     return { grade: thrillGrade, timing, murmurProbability, confidence: murmurConfidence };
   }
-  const loudProbability = predictProbability(
-    calibration.loudnessModel,
-    getLoudnessFeatures(measurement),
-  );
-  const grade = getAudibleGrade(measurement, loudProbability);
-  const confidence = murmurConfidence * (grade >= 3 ? loudProbability : 1 - loudProbability);
+  const { isLoud, loudProbability } = estimateLoudness(measurement, calibration);
+  const grade = getAudibleGrade(measurement, isLoud);
+  const confidence = murmurConfidence * (isLoud ? loudProbability : 1 - loudProbability);
   return { grade, timing, murmurProbability, confidence };
 }

@@ -24,6 +24,7 @@ export interface HeartMeasurement extends SystolicLevels {
   heartRateBpm: number;
   logits: MurmurLogits;
   heartbeatLogit: number;
+  systolicContrastDb: number;
   isDenoised: boolean;
 }
 
@@ -54,11 +55,9 @@ async function measureHeartSounds(
     return { status: 'unreadable', unreadableReason: 'silence' };
   }
   const normalizedSamples = samples.map((sample) => sample / peak);
-  const { logits, heartbeatLogit, ...frameOutputs } = await runNetworks(
-    networks,
-    normalizedSamples,
-  );
-  const rhythm = decodeRhythm(frameOutputs.stateProbabilities);
+  const { stateProbabilities, framePowers, systolicContrastDb, logits, heartbeatLogit } =
+    await runNetworks(networks, normalizedSamples);
+  const rhythm = decodeRhythm(stateProbabilities);
   const unreadableReason = findUnreadableReason(rhythm, samples.length / NETWORK_SAMPLE_RATE_HZ);
   if (unreadableReason !== null) {
     return { status: 'unreadable', unreadableReason };
@@ -73,7 +72,8 @@ async function measureHeartSounds(
     heartRateBpm: Math.round(getHeartRateBpm(rhythm.intervals)),
     logits,
     heartbeatLogit,
-    ...measureSystolicLevels(frameOutputs, rhythm.beats),
+    systolicContrastDb,
+    ...measureSystolicLevels(framePowers, rhythm.beats),
     isDenoised: false,
   };
 }

@@ -15,14 +15,13 @@ export interface MurmurLogits {
   continuous: number;
 }
 
-export interface FrameOutputs {
+interface NetworkOutput {
   /** One row of STATE_COUNT probabilities per frame. */
   stateProbabilities: Float32Array;
   /** Power above 60 Hz in each frame, on an arbitrary linear scale. */
   framePowers: Float32Array;
-}
-
-interface NetworkOutput extends FrameOutputs {
+  /** The level of systole over late diastole in the average beat, at about 70–190 Hz. */
+  systolicContrastDb: number;
   logits: MurmurLogits;
   /** The verifier's log-odds that the average beat is a heartbeat, not another periodic sound. */
   heartbeatLogit: number;
@@ -51,6 +50,7 @@ export async function runNetworks(
   return {
     stateProbabilities: averageTensors(outputs.map((output) => output.stateProbabilities)),
     framePowers: outputs[0].framePowers.data as Float32Array,
+    systolicContrastDb: averageTensors(outputs.map((output) => output.systolicContrastDb))[0],
     logits: { atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous },
     heartbeatLogit: averageTensors(outputs.map((output) => output.heartbeatLogit))[0],
   };

@@ -24,8 +24,8 @@ function createMeasurement(audibleGrade, isContinuous = false) {
 /** Returns a certain murmur between grades 2 and 3. */
 function createBorderlineMeasurement() {
   const measurement = createMeasurement(2);
-  const logits = { ...measurement.logits, atLeastGrade3: 0 };
-  return { ...measurement, logits, murmurLevelDb: -7, systolicContrastDb: 11 };
+  const logits = { ...measurement.logits, atLeastGrade3: 1 };
+  return { ...measurement, logits, murmurLevelDb: -7, systolicContrastDb: 6 };
 }
 
 function createInputs(overrides = {}) {
@@ -116,9 +116,8 @@ describe('createResponse', () => {
   });
 
   it.each([
-    [2, { murmurLevelDb: -15 }],
-    [3, { murmurLevelDb: -2 }],
-    [2, { systolicContrastDb: 3 }],
+    [2, {}],
+    [3, { murmurLevelDb: -2, systolicContrastDb: 3 }],
     [3, { systolicContrastDb: 15 }],
   ])('grades a borderline murmur as %i with %j', (expectedGrade, levels) => {
     const measurement = { ...createBorderlineMeasurement(), ...levels };
@@ -128,6 +127,12 @@ describe('createResponse', () => {
 
   it('keeps a soft murmur soft when a noise gate silences diastole', () => {
     const measurement = { ...createMeasurement(2), systolicContrastDb: 60 };
+
+    expect(createResponse(measurement, createInputs()).levineGrade).toBe(2);
+  });
+
+  it('keeps a murmur soft when its level is high but the network hears no loud murmur', () => {
+    const measurement = { ...createMeasurement(2), murmurLevelDb: -2 };
 
     expect(createResponse(measurement, createInputs()).levineGrade).toBe(2);
   });

@@ -4,8 +4,11 @@ import { mean, standardDeviation, sum } from 'simple-statistics';
 import { FRAME_DURATION_MS, State, STATE_COUNT } from './network';
 import { decodeSegments, type Segment } from './segmentation';
 
-/** A beat is clean when the network's mean probability for its S1, systole and S2 reaches this. */
-const MIN_BEAT_PROBABILITY = 0.5;
+/**
+ * A beat is clean when the network's mean probability for its S1, systole and S2 reaches this. It
+ * is under 0.5, because in an even rhythm the network may find both sounds but not their order.
+ */
+const MIN_BEAT_PROBABILITY = 0.4;
 const BEAT_WEIGHT_EXPONENT = 3;
 /** This close to S2 or the next S1, the network is unsure of diastole even in a clean beat. */
 const BOUNDARY_FRAME_COUNT = 3;

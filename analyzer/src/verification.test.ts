@@ -5,38 +5,40 @@ const INTERVALS_SEC = {
   varying: [0.47, 0.47, 0.5, 0.53, 0.53, 0.5],
 };
 
-function createEvidence(heartbeatLogit, rateKind, hasLoudMurmur = false) {
+function createEvidence(heartbeatLogit, { rate = 'varying', murmur = 'absent', weight = 0.9 }) {
   return {
     heartbeatLogit,
-    logits: { atLeastGrade3: hasLoudMurmur ? 5 : -5 },
-    intervals: INTERVALS_SEC[rateKind].map((endSec) => ({ startSec: 0, endSec })),
+    logits: {
+      atLeastGrade1: murmur === 'absent' ? -5 : 5,
+      atLeastGrade3: murmur === 'loud' ? 5 : -5,
+    },
+    intervals: INTERVALS_SEC[rate].map((endSec) => ({ startSec: 0, endSec, weight })),
   };
 }
 
 describe('isHeartbeatPlausible', () => {
   it.each([
-    [true, 1, 'fixed'],
-    [false, -1, 'fixed'],
-    [true, -1, 'varying'],
-    [false, -3, 'varying'],
-  ])('returns %s for a logit of %i at a %s rate', (expected, heartbeatLogit, rateKind) => {
-    expect(isHeartbeatPlausible(createEvidence(heartbeatLogit, rateKind))).toBe(expected);
-  });
-
-  it.each([
-    [true, 'varying'],
-    [false, 'fixed'],
-  ])('returns %s for a loud murmur with no audible S1 or S2 at a %s rate', (expected, rateKind) => {
-    expect(isHeartbeatPlausible(createEvidence(-5, rateKind, true))).toBe(expected);
+    [true, 3, { rate: 'fixed' }],
+    [false, 1, {}],
+    [false, 3, { weight: 0.1 }],
+    [true, 5, { weight: 0.1 }],
+    [true, 1, { murmur: 'soft' }],
+    [false, -1, { murmur: 'soft' }],
+    [true, -1, { murmur: 'loud' }],
+    [false, -1, { murmur: 'loud', rate: 'fixed' }],
+    [false, -5, { murmur: 'loud' }],
+  ])('returns %s for a logit of %i with %j', (expected, heartbeatLogit, options) => {
+    expect(isHeartbeatPlausible(createEvidence(heartbeatLogit, options))).toBe(expected);
   });
 });
 
 describe('isHeartbeatCertain', () => {
   it.each([
-    [true, 3, 'varying'],
-    [false, 1, 'varying'],
-    [false, 3, 'fixed'],
-  ])('returns %s for a logit of %i at a %s rate', (expected, heartbeatLogit, rateKind) => {
-    expect(isHeartbeatCertain(createEvidence(heartbeatLogit, rateKind))).toBe(expected);
+    [true, 3, {}],
+    [false, 1, {}],
+    [false, 5, { rate: 'fixed' }],
+    [false, 5, { weight: 0.1 }],
+  ])('returns %s for a logit of %i with %j', (expected, heartbeatLogit, options) => {
+    expect(isHeartbeatCertain(createEvidence(heartbeatLogit, options))).toBe(expected);
   });
 });

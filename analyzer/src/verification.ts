@@ -1,36 +1,50 @@
-import type { TimeSpan } from '@thrum/core/waveform';
+import { mean } from 'simple-statistics';
 import type { MurmurLogits } from './network';
-import { getTimingJitterSec } from './rhythm';
+import { getTimingJitterSec, type BeatInterval } from './rhythm';
 
-/** The verifier is confident, for or against a heartbeat, from this magnitude of its logit. */
+/** The verifier is confident of a heartbeat from this logit, and certain from the next. */
 export const CONFIDENT_HEARTBEAT_LOGIT = 2;
+const CERTAIN_HEARTBEAT_LOGIT = 4;
+/** The verifier can mistake a loud murmur that buries S1 and S2 for noise bursts. */
+const MIN_BURIED_HEARTBEAT_LOGIT = -3;
 /** A machine's timing varies only by the decoder's error, which is under one frame. */
 const MAX_MECHANICAL_JITTER_SEC = 0.012;
+/** From this mean interval weight, the network leaves little doubt about where the beats are. */
+const MIN_DISTINCT_WEIGHT = 0.55;
 
 interface HeartbeatEvidence {
   heartbeatLogit: number;
   logits: MurmurLogits;
-  intervals: TimeSpan[];
+  intervals: BeatInterval[];
 }
 
-function hasMechanicalTiming(intervals: TimeSpan[]): boolean {
+function hasMechanicalTiming(intervals: BeatInterval[]): boolean {
   return getTimingJitterSec(intervals) <= MAX_MECHANICAL_JITTER_SEC;
 }
 
-/** Returns false when the decoded beats are probably ticks or noise bursts. */
-export function isHeartbeatPlausible({
-  heartbeatLogit,
-  logits,
-  intervals,
-}: HeartbeatEvidence): boolean {
-  if (hasMechanicalTiming(intervals)) {
-    return heartbeatLogit >= 0;
-  }
-  // The verifier can mistake a loud murmur that buries S1 and S2 for noise bursts.
-  return heartbeatLogit > -CONFIDENT_HEARTBEAT_LOGIT || logits.atLeastGrade3 > 0;
+function hasDistinctBeats(intervals: BeatInterval[]): boolean {
+  return mean(intervals.map(({ weight }) => weight)) >= MIN_DISTINCT_WEIGHT;
 }
 
-/** A stricter test for denoised audio, in which the spectral gate has softened any ticks. */
+/** A murmur blurs S1 and S2, so it explains some doubt. "No murmur" needs the most evidence. */
+function getMinHeartbeatLogit({ logits, intervals }: HeartbeatEvidence): number {
+  if (logits.atLeastGrade1 <= 0) {
+    return hasDistinctBeats(intervals) ? CONFIDENT_HEARTBEAT_LOGIT : CERTAIN_HEARTBEAT_LOGIT;
+  }
+  const mayBeBuried = logits.atLeastGrade3 > 0 && !hasMechanicalTiming(intervals);
+  return mayBeBuried ? MIN_BURIED_HEARTBEAT_LOGIT : 0;
+}
+
+/** Returns false when the decoded beats may be ticks or noise bursts. */
+export function isHeartbeatPlausible(evidence: HeartbeatEvidence): boolean {
+  return evidence.heartbeatLogit >= getMinHeartbeatLogit(evidence);
+}
+
+/** A stricter test for denoised audio, in which the spectral gate turns noise into soft bursts. */
 export function isHeartbeatCertain({ heartbeatLogit, intervals }: HeartbeatEvidence): boolean {
-  return heartbeatLogit >= CONFIDENT_HEARTBEAT_LOGIT && !hasMechanicalTiming(intervals);
+  return (
+    heartbeatLogit >= CONFIDENT_HEARTBEAT_LOGIT &&
+    hasDistinctBeats(intervals) &&
+    !hasMechanicalTiming(intervals)
+  );
 }

@@ -10,7 +10,6 @@ from devices import distort_signal, generate_device_response
 from murmurs import generate_extra_sound, generate_murmur, get_level_targets, scale_murmur
 from noises import generate_noise, generate_steady_noise
 from recordings import (
-    UNKNOWN_TARGETS,
     Recording,
     Targets,
     load_cinc,
@@ -29,6 +28,7 @@ from signals import (
 )
 from speech import synthesize_speech_clips
 
+FRAME_COUNT = 640
 NO_HEARTBEAT_PHASE = 5
 MIN_CYCLE_COUNT = 4
 
@@ -58,6 +58,12 @@ def load_sources(data_directory: Path, fold: int) -> Sources:
         environment_clips=load_environment_clips(data_directory, fold),
         speech_clips=synthesize_speech_clips(fold),
     )
+
+
+def sample_recording(rng: Generator, sources: Sources) -> Recording:
+    groups = [sources.murmurs, sources.circor_normals, sources.cinc_normals, sources.unlabelled]
+    group = groups[rng.choice(len(groups), p=[0.28, 0.53, 0.16, 0.03])]
+    return group[int(rng.integers(len(group)))]
 
 
 def generate_background(rng: Generator, sources: Sources, sample_count: int) -> Signal:
@@ -126,21 +132,11 @@ def generate_heart_example(
     return (interrupt_heartbeat(rng, sources, clip) if rng.random() < 0.12 else clip), targets
 
 
-def generate_noise_example(
-    rng: Generator, sources: Sources, sample_count: int
-) -> tuple[Clip, Targets]:
+def generate_noise_example(rng: Generator, sources: Sources, sample_count: int) -> Clip:
     samples = generate_noise(rng, sample_count, sources.noise_clips)
     if rng.random() < 0.6:
         samples = normalize_rms(
             apply_response(samples, generate_device_response(rng, sample_count))
         )
     samples = distort_signal(rng, samples + generate_background(rng, sources, sample_count))
-    return Clip(samples, np.full(sample_count, float(NO_HEARTBEAT_PHASE))), UNKNOWN_TARGETS
-
-
-def generate_example(rng: Generator, sources: Sources, sample_count: int) -> tuple[Clip, Targets]:
-    if rng.random() < 0.1:
-        return generate_noise_example(rng, sources, sample_count)
-    groups = [sources.murmurs, sources.circor_normals, sources.cinc_normals, sources.unlabelled]
-    group = groups[rng.choice(len(groups), p=[0.28, 0.53, 0.16, 0.03])]
-    return generate_heart_example(rng, sources, group[rng.integers(len(group))], sample_count)
+    return Clip(samples, np.full(sample_count, float(NO_HEARTBEAT_PHASE)))

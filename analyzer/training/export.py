@@ -1,56 +1,84 @@
-"""Exports a trained network, with its spectrogram and verifier, as one ONNX file."""
+"""Exports one fold's spectrogram, segmenter and classifiers as a single ONNX file."""
 
 import argparse
 from pathlib import Path
 
+import numpy as np
+import onnx
 import torch
+from onnx import helper, numpy_helper
 from torch import Tensor, nn
 from torch.nn import functional
 
-from network import HeartNetwork
+from average_beat import align_frames, measure_systolic_contrast_db
+from classifiers import Classifiers
+from recordings import FOLD_COUNT
+from segmenter import Segmenter
 from signals import to_sample_count
-from spectrogram import Spectrogram
-from verifier import create_verifier
+from spectrogram import FIRST_AUDIBLE_BAND, Spectrogram
 
-# Maps the network's states to S1, systole, S2, diastole and no heartbeat.
+# Maps the segmenter's states to S1, systole, S2, diastole and no heartbeat.
 EXPORTED_STATES = [0, 1, 1, 1, 1, 2, 3, 3, 4]
-# The ear is insensitive to the bands below this one, which lie under 60 Hz.
-FIRST_AUDIBLE_BAND = 3
+OUTPUT_NAMES = [
+    "stateProbabilities",
+    "framePowers",
+    "systolicContrastDb",
+    "murmurLogits",
+    "heartbeatLogit",
+]
 
 
 class ExportedNetwork(nn.Module):
-    def __init__(self, network: HeartNetwork, verifier: nn.Module) -> None:
+    def __init__(self) -> None:
         super().__init__()
         self.spectrogram = Spectrogram()
-        self.network = network
-        self.verifier = verifier
+        self.segmenter = Segmenter()
+        self.classifiers = Classifiers()
         self.state_merger = nn.Buffer(functional.one_hot(torch.tensor(EXPORTED_STATES)).float())
 
-    def forward(self, samples: Tensor) -> tuple[Tensor, Tensor, Tensor, Tensor]:
+    def forward(self, samples: Tensor) -> tuple[Tensor, ...]:
+        """Returns one tensor for each of OUTPUT_NAMES."""
         log_powers = self.spectrogram(samples)
-        state_logits, head_logits, beat_summary = self.network(log_powers)
-        audible_powers = log_powers[:, FIRST_AUDIBLE_BAND:].exp().sum(1)
-        state_probabilities = state_logits.softmax(2) @ self.state_merger
-        return state_probabilities, head_logits.mean(1), audible_powers, self.verifier(beat_summary)
+        _, state_logits = self.segmenter(log_powers)
+        state_probabilities = state_logits.softmax(2)
+        frames = align_frames(log_powers, state_probabilities)
+        return (
+            state_probabilities @ self.state_merger,
+            log_powers[:, FIRST_AUDIBLE_BAND:].exp().sum(1),
+            measure_systolic_contrast_db(frames),
+            *self.classifiers(frames),
+        )
+
+
+def store_weights_as_float16(graph: onnx.GraphProto) -> None:
+    """Halves the file. The runtime casts the weights back to float32 once, when it loads them."""
+    for weights in graph.initializer:
+        name = weights.name
+        if weights.data_type == onnx.TensorProto.FLOAT and not name.startswith("spectrogram."):
+            values = numpy_helper.to_array(weights).astype(np.float16)
+            weights.CopyFrom(numpy_helper.from_array(values, f"{name}.float16"))
+            cast = helper.make_node("Cast", [weights.name], [name], to=onnx.TensorProto.FLOAT)
+            graph.node.insert(0, cast)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("network_weights_path", type=Path)
-    parser.add_argument("verifier_weights_path", type=Path)
-    parser.add_argument("output_path", type=Path)
+    parser.add_argument("work_directory", type=Path)
+    parser.add_argument("model_directory", type=Path)
+    parser.add_argument("--held-out-fold", type=int, choices=range(FOLD_COUNT), required=True)
     arguments = parser.parse_args()
+    fold, work_directory = arguments.held_out_fold, arguments.work_directory
 
-    network = HeartNetwork()
-    network.load_state_dict(torch.load(arguments.network_weights_path))
-    verifier = create_verifier()
-    verifier.load_state_dict(torch.load(arguments.verifier_weights_path))
+    model_path = arguments.model_directory / f"fold-{fold}.onnx"
+    network = ExportedNetwork()
+    network.segmenter.load_state_dict(torch.load(work_directory / f"segmenter-{fold}.pt"))
+    network.classifiers.load_state_dict(torch.load(work_directory / f"classifiers-{fold}.pt"))
     torch.onnx.export(
-        ExportedNetwork(network, verifier).eval(),
+        network.eval(),
         (torch.randn(1, to_sample_count(15)),),
-        arguments.output_path,
+        model_path,
         input_names=["samples"],
-        output_names=["stateProbabilities", "murmurLogits", "framePowers", "heartbeatLogit"],
+        output_names=OUTPUT_NAMES,
         dynamic_axes={
             "samples": {1: "sampleCount"},
             "stateProbabilities": {1: "frameCount"},
@@ -58,6 +86,9 @@ def main() -> None:
         },
         dynamo=False,
     )
+    model = onnx.load(model_path)
+    store_weights_as_float16(model.graph)
+    onnx.save(model, model_path)
 
 
 if __name__ == "__main__":

@@ -4,7 +4,7 @@ import numpy as np
 from numpy.random import Generator
 from scipy import fft, signal, special
 
-from recordings import Targets
+from recordings import UNKNOWN, Targets
 from reshaping import Clip
 from signals import (
     SAMPLE_RATE_HZ,
@@ -99,9 +99,12 @@ def measure_audibility_db(murmur: Signal, background: Signal, phases: Signal) ->
 
 
 def get_level_targets(level_db: float, is_continuous: bool) -> Targets:
-    """CirCor's median levels are -10 dB for grade II/VI and 0 dB for III/VI or louder."""
+    """CirCor's median levels are -10 dB for grade II/VI and 0 dB for III/VI or louder.
+
+    Between them the level predicts grade 3 poorly, so real murmurs alone set that boundary.
+    """
     grade_2 = float(special.expit((level_db + 12) / 2.5))
-    grade_3 = float(special.expit((level_db + 5) / 1.5))
+    grade_3 = UNKNOWN if -10 < level_db < -1 else float(level_db >= -1)
     return (1, grade_2, grade_3, float(is_continuous))
 
 

@@ -126,11 +126,11 @@ NOISE_PROBABILITIES = [0.16, 0.21, 0.12, 0.21, 0.08, 0.05, 0.11, 0.06]
 
 
 def generate_noise(rng: Generator, sample_count: int, noise_clips: list[Signal]) -> Signal:
-    """Returns a generated noise or one of noise_clips at a random speed, at unit RMS."""
+    """Returns unit-RMS noise: generated, or one of noise_clips at a random speed and direction."""
     if rng.random() < 0.75:
         name = str(rng.choice(list(NOISE_GENERATORS), p=NOISE_PROBABILITIES))
         return normalize_rms(NOISE_GENERATORS[name](rng, sample_count))
-    clip = noise_clips[rng.integers(len(noise_clips))]
-    source_length = fft.next_fast_len(int(sample_count * sample_log_uniform(rng, 0.6, 1.5)))
+    clip = noise_clips[rng.integers(len(noise_clips))][:: 1 if rng.random() < 0.75 else -1]
+    source_length = fft.next_fast_len(int(sample_count * sample_log_uniform(rng, 0.3, 1.7)))
     looped_samples = clip.take(rng.integers(len(clip)) + np.arange(source_length), mode="wrap")
     return normalize_rms(signal.resample(looped_samples, sample_count))

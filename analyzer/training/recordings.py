@@ -64,7 +64,10 @@ def read_rows(path: Path) -> list[dict[str, str]]:
 
 
 def get_circor_targets(patient: dict[str, str], site: str) -> Targets:
-    """The patient's grade is exact at the most audible site and an upper bound at the others."""
+    """The patient's grade is exact at the most audible site and an upper bound at the others.
+
+    A murmur's target for grade >= 3 is set later, by label_loudness.
+    """
     if patient["Murmur"] == "Absent":
         return ABSENT_TARGETS
     if site not in patient["Murmur locations"].split("+"):
@@ -74,13 +77,14 @@ def get_circor_targets(patient: dict[str, str], site: str) -> Targets:
     match patient["Systolic murmur grading"]:
         # The annotators also gave I/VI to any murmur of a patient with missing sites.
         case "I/VI" if has_every_site:
-            return (1, 0, 0, 0)
-        case "II/VI":
-            return (1, 1, 0, 0) if is_most_audible else (1, UNKNOWN, 0, 0)
+            grade_2 = 0.0
+        case "II/VI" | "III/VI" if is_most_audible:
+            grade_2 = 1.0
         case "III/VI":
-            return (1, 1, 1, 0) if is_most_audible else (1, 0.9, UNKNOWN, 0)
+            grade_2 = 0.9
         case _:
-            return (1, UNKNOWN, UNKNOWN, 0)
+            grade_2 = UNKNOWN
+    return (1, grade_2, UNKNOWN, 0)
 
 
 def load_circor(data_directory: Path, fold: int) -> list[Recording]:

@@ -10,11 +10,10 @@ run_for_each_fold() {
   seq 0 4 | xargs -P 5 -I FOLD python "$@"
 }
 
-run_for_each_fold prepare_examples.py "$data_directory" "$work_directory" --fold FOLD
-run_for_each_fold train.py "$work_directory" "$work_directory/network-FOLD.pt" --held-out-fold FOLD
-run_for_each_fold prepare_verifier_examples.py "$data_directory" "$work_directory" --fold FOLD
-run_for_each_fold train_verifier.py "$work_directory" "$work_directory"/{network,verifier}-FOLD.pt \
-  --held-out-fold FOLD
-run_for_each_fold export.py "$work_directory"/{network,verifier}-FOLD.pt ../model/fold-FOLD.onnx
+run_for_each_fold prepare_segmenter_examples.py "$data_directory" "$work_directory" --fold FOLD
+run_for_each_fold train_segmenter.py "$work_directory" --held-out-fold FOLD
+run_for_each_fold prepare_classifier_examples.py "$data_directory" "$work_directory" --fold FOLD
+run_for_each_fold train_classifiers.py "$work_directory" --held-out-fold FOLD
+run_for_each_fold export.py "$work_directory" ../model --held-out-fold FOLD
 python write_evaluation_sets.py "$data_directory"
 npm run --prefix ../.. calibrate -- "$data_directory"

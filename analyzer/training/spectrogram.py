@@ -11,6 +11,8 @@ WINDOW_LENGTH = 80
 BIN_COUNT = 56
 BIN_WIDTH_HZ = 15.625
 BAND_COUNT = 24
+FIRST_AUDIBLE_BAND = 3
+"""The ear is insensitive to the bands below this one, which lie under 60 Hz."""
 
 
 def create_fourier_kernels() -> Tensor:

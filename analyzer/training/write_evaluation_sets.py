@@ -14,9 +14,10 @@ from scipy.io import wavfile
 from devices import distort_signal, generate_device_response
 from examples import MIN_CYCLE_COUNT, Sources, load_sources
 from murmurs import generate_murmur, measure_level_db
-from noises import NOISE_GENERATORS, generate_panting, generate_rubbing
+from noises import NOISE_GENERATORS, generate_panting, generate_rubbing, generate_steady_noise
 from recordings import FOLD_COUNT, Recording
 from reshaping import Clip, generate_canine_clip
+from rhythmic_sounds import generate_rhythmic_sound
 from signals import (
     SAMPLE_RATE_HZ,
     Signal,
@@ -30,7 +31,9 @@ from signals import (
 
 SAMPLE_COUNT = to_sample_count(15)
 SEED = 1000
+RHYTHMIC_ENTRY_COUNT = 90
 SWEEP_LEVELS_DB = range(-24, 25, 6)
+MASKING_LEVELS_DB = range(-18, 7, 6)
 
 
 @dataclass(frozen=True)
@@ -84,6 +87,17 @@ def generate_sweep_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
             yield Entry(kind, recording.name, samples, level_db=level_db)
 
 
+def generate_masked_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
+    """Adds steady noise to each murmur of grade II or more, at each of MASKING_LEVELS_DB."""
+    for recording in sources.murmurs:
+        if recording.targets[1] == 1:
+            samples = normalize_rms(recording.samples[:SAMPLE_COUNT])
+            noise = normalize_rms(generate_steady_noise(rng, SAMPLE_COUNT))[: len(samples)]
+            for level_db in MASKING_LEVELS_DB:
+                masked_samples = samples + noise * to_gain(level_db)
+                yield Entry("masked", recording.name, masked_samples, level_db=level_db)
+
+
 def generate_noise_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
     for file_name, clip in sources.environment_clips.items():
         yield Entry("noise", f"recorded {file_name.split('-')[0]}", np.resize(clip, SAMPLE_COUNT))
@@ -96,6 +110,13 @@ def generate_noise_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
             yield Entry(
                 "noise", name, apply_device(rng, samples) if rng.random() < 0.5 else samples
             )
+
+
+def generate_rhythmic_entries(rng: Generator) -> Iterator[Entry]:
+    for _ in range(RHYTHMIC_ENTRY_COUNT):
+        samples, has_heartbeat = generate_rhythmic_sound(rng, SAMPLE_COUNT)
+        source = "synthetic heart" if has_heartbeat else "ticks or bursts"
+        yield Entry("rhythmic", source, samples)
 
 
 def main() -> None:
@@ -114,7 +135,9 @@ def main() -> None:
             entries = chain(
                 generate_canine_entries(rng, sources),
                 generate_sweep_entries(rng, sources),
+                generate_masked_entries(rng, sources),
                 generate_noise_entries(rng, sources),
+                generate_rhythmic_entries(rng),
             )
             for index, entry in enumerate(entries):
                 name = f"{fold}-{index}.wav"

@@ -14,9 +14,15 @@ import {
   listConstructedRecordings,
   listNormalCincRecordings,
 } from '../evaluation/publicData';
-import type { FoldRecording, Measured, Scored } from '../evaluation/recordings';
+import {
+  groupBySubject,
+  type FoldRecording,
+  type Measured,
+  type Scored,
+} from '../evaluation/recordings';
 import {
   estimateBySource,
+  getMaskingFigures,
   getNoiseFigures,
   getSweepFigures,
   isCalledMurmur,
@@ -69,6 +75,13 @@ async function evaluatePublicData(dataDirectory: string): Promise<void> {
   );
   printFigures('CirCor, per recording', getRecordingFigures(scoreOutOfFold(circor)));
   printFigures('CirCor, per patient, highest site', getSubjectFigures(scoreOutOfFold(circor)));
+  const gradedSubjects = groupBySubject(circor).filter((recordings) =>
+    recordings.some(({ grade }) => grade !== null),
+  );
+  printFigures(
+    'The same, without grade I for missing sites',
+    getSubjectFigures(scoreOutOfFold(gradedSubjects.flat())),
+  );
   const cinc = scoreOutOfFold(
     await measureOutOfFold(listNormalCincRecordings(dataDirectory), networks),
   );
@@ -85,7 +98,10 @@ async function evaluatePublicData(dataDirectory: string): Promise<void> {
   const canine = constructed.filter(({ kind }) => kind === 'canine');
   printFigures('CirCor reshaped to canine timing', getRecordingFigures(canine));
   printFigures('Constructed murmurs', getSweepFigures(constructed));
+  printFigures('Real murmurs under steady noise', getMaskingFigures(constructed));
   printFigures('No heartbeat, called unreadable', getNoiseFigures(constructed));
+  const rhythmic = constructed.filter(({ kind }) => kind === 'rhythmic');
+  printFigures('Synthetic rhythms, called unreadable', estimateBySource(rhythmic, isUnreadable));
 }
 
 await runCommand(async () => {

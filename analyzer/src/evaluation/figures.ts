@@ -42,10 +42,13 @@ export function estimateRate(
 }
 
 /** The logit ranks recordings as murmurProbability does, and needs no calibration. */
-function getMurmurPrediction({ hasMurmur, result }: Scored): Prediction | null {
-  return hasMurmur === null
-    ? null
-    : { score: result?.logits.atLeastGrade1 ?? -Infinity, isPositive: hasMurmur };
+function getMurmurScore({ result }: Scored): number {
+  return result?.logits.atLeastGrade1 ?? -Infinity;
+}
+
+function getMurmurPrediction(recording: Scored): Prediction | null {
+  const { hasMurmur } = recording;
+  return hasMurmur === null ? null : { score: getMurmurScore(recording), isPositive: hasMurmur };
 }
 
 /** A subject's soft murmur is soft wherever it is heard; a loud one is known only at its site. */
@@ -125,7 +128,8 @@ export function getSubjectFigures(recordings: Scored[]): Figures {
   const subjects = groupBySubject(recordings).flatMap((subjectRecordings) => {
     const { subjectGrade } = subjectRecordings[0];
     const called = getMurmurClass(Math.max(...subjectRecordings.map(getCalledGrade)));
-    return subjectGrade === null ? [] : [{ expected: getMurmurClass(subjectGrade), called }];
+    const score = Math.max(...subjectRecordings.map(getMurmurScore));
+    return subjectGrade === null ? [] : [{ expected: getMurmurClass(subjectGrade), called, score }];
   });
   const listRecalls = (murmurClass: string, sample = subjects): boolean[] =>
     sample
@@ -139,6 +143,10 @@ export function getSubjectFigures(recordings: Scored[]): Figures {
         .map(({ called }) => called !== 'absent'),
     ),
     Specificity: estimateProportion(listRecalls('absent')),
+    'ROC specificity at sensitivity 0.94': estimateByBootstrap(
+      subjects.map(({ score, expected }) => [{ score, isPositive: expected !== 'absent' }]),
+      (predictions) => getSpecificityAtSensitivity(predictions, 0.94),
+    ),
     'Recall of soft': estimateProportion(listRecalls('soft')),
     'Recall of loud': estimateProportion(listRecalls('loud')),
     'Mean recall of absent, soft and loud': estimateByBootstrap(

@@ -1,33 +1,33 @@
 import { createSeededRandom } from '@thrum/core/testing';
 import { predictProbability } from '../calibration';
-import { getLoudnessFeatures, getMurmurFeatures } from '../grading';
 import { fitCalibration, fitFoldCalibrations } from './fitCalibration';
 
-const TRUE_MURMUR_MODEL = { weights: [2], intercept: -1 };
-const TRUE_LOUDNESS_MODEL = { weights: [0.5, 0.3, 0.2], intercept: 0 };
+const TRUE_MURMUR_MODEL = { slope: 2, intercept: -1 };
+const TRUE_LOUDNESS_MODEL = { slope: 0.5, intercept: -7 };
 
 const getRandom = createSeededRandom(1);
 const recordings = Array.from({ length: 4000 }, (_, index) => {
-  const measurement = {
-    status: 'done',
-    logits: { atLeastGrade1: 6 * getRandom() - 3, atLeastGrade3: 10 * getRandom() - 5 },
-    murmurLevelDb: -15 * getRandom(),
-    systolicContrastDb: 15 * getRandom(),
-  };
-  const hasMurmur =
-    getRandom() < predictProbability(TRUE_MURMUR_MODEL, getMurmurFeatures(measurement));
-  const isLoud =
-    getRandom() < predictProbability(TRUE_LOUDNESS_MODEL, getLoudnessFeatures(measurement));
+  const atLeastGrade1 = 6 * getRandom() - 3;
+  const systolicContrastDb = 20 * getRandom();
+  const hasMurmur = getRandom() < predictProbability(TRUE_MURMUR_MODEL, atLeastGrade1);
+  const isLoud = getRandom() < predictProbability(TRUE_LOUDNESS_MODEL, systolicContrastDb);
   const murmurGrade = isLoud ? 3 : 2;
-  return { fold: index % 5, hasMurmur, grade: hasMurmur ? murmurGrade : 0, measurement };
+  return {
+    subjectId: String(index),
+    fold: index % 5,
+    hasMurmur,
+    grade: hasMurmur ? murmurGrade : 0,
+    measurement: { status: 'done', logits: { atLeastGrade1 }, systolicContrastDb },
+  };
 });
 
 describe('fitCalibration', () => {
-  const { murmurThreshold, murmurModel, loudnessModel } = fitCalibration(recordings);
+  const { murmurThreshold, murmurModel, loudThresholdDb, loudnessModel } =
+    fitCalibration(recordings);
 
   it('recovers the model that generated the murmur labels', () => {
-    expect(predictProbability(murmurModel, [1])).toBeCloseTo(
-      predictProbability(TRUE_MURMUR_MODEL, [1]),
+    expect(predictProbability(murmurModel, 1)).toBeCloseTo(
+      predictProbability(TRUE_MURMUR_MODEL, 1),
       1,
     );
   });
@@ -42,10 +42,32 @@ describe('fitCalibration', () => {
     expect(negatives.length / normals.length).toBeCloseTo(0.965);
   });
 
-  it('recovers the weight of each loudness feature', () => {
-    expect(loudnessModel.weights).toEqual(
-      TRUE_LOUDNESS_MODEL.weights.map((weight) => expect.closeTo(weight, 1)),
+  it('recovers the model that generated the loudness labels', () => {
+    expect(predictProbability(loudnessModel, 16)).toBeCloseTo(
+      predictProbability(TRUE_LOUDNESS_MODEL, 16),
+      1,
     );
+  });
+
+  it('sets the loud threshold below 95% of loud murmurs', () => {
+    const loudMurmurs = recordings.filter(({ grade }) => grade === 3);
+
+    const positives = loudMurmurs.filter(
+      ({ measurement }) => measurement.systolicContrastDb >= loudThresholdDb,
+    );
+
+    expect(positives.length / loudMurmurs.length).toBeCloseTo(0.95, 1);
+  });
+
+  it('fits loudness to the highest contrast of each subject', () => {
+    const quieterSites = recordings.map((recording) => ({
+      ...recording,
+      hasMurmur: null,
+      grade: null,
+      measurement: { ...recording.measurement, systolicContrastDb: 0 },
+    }));
+
+    expect(fitCalibration([...quieterSites, ...recordings]).loudnessModel).toEqual(loudnessModel);
   });
 });
 

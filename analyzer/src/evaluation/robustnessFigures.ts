@@ -1,3 +1,4 @@
+import { MAX_LOW_CONFIDENCE } from '../grading';
 import { estimateRate, getCalledGrade, type Figures } from './figures';
 import type { CincRecording, ConstructedRecording } from './publicData';
 import { groupBySubject, groupItems, type Scored } from './recordings';
@@ -36,6 +37,18 @@ export function getNoiseFigures(recordings: Scored<ConstructedRecording>[]): Fig
   };
 }
 
+/** The murmurs are real ones of grade 2 or more, under steady noise. */
+export function getMaskingFigures(recordings: Scored<ConstructedRecording>[]): Figures {
+  const murmurs = recordings.filter(({ kind }) => kind === 'masked');
+  return {
+    Detected: estimateRate(murmurs, isCalledMurmur),
+    'Called absent with no warning': estimateRate(
+      murmurs,
+      ({ result }) => result?.grade === 0 && result.confidence > MAX_LOW_CONFIDENCE,
+    ),
+  };
+}
+
 /** A sweep is one source with one constructed murmur, listed by rising level. */
 export function getSweepFigures(recordings: Scored<ConstructedRecording>[]): Figures {
   const murmurs = recordings.filter(({ kind }) => kind === 'systolic' || kind === 'continuous');
@@ -51,6 +64,10 @@ export function getSweepFigures(recordings: Scored<ConstructedRecording>[]): Fig
     'Murmurs that bury S1 and S2 detected': estimateRate(
       murmurs.filter(({ levelDb }) => levelDb >= BURYING_LEVEL_DB),
       isCalledMurmur,
+    ),
+    'Murmurs at or over S1 and S2 graded 3 or more': estimateRate(
+      murmurs.filter(({ levelDb }) => levelDb >= 0),
+      (recording) => getCalledGrade(recording) >= 3,
     ),
     'Continuous murmurs detected': estimateRate(continuousMurmurs, isCalledMurmur),
     'Continuous murmurs called continuous': estimateRate(continuousMurmurs, isCalledContinuous),

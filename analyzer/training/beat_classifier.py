@@ -1,0 +1,65 @@
+"""A small network that reads an average beat, and its inputs for murmurs and for heartbeats."""
+
+import torch
+from torch import Tensor, nn
+from torch.nn import functional
+
+from average_beat import AverageBeat, get_heart_sound_spectrum
+from layers import create_convolution
+from segmenter import LOG_POWER_SCALE, PHASE_COUNT
+from spectrogram import BAND_COUNT
+
+CHANNEL_COUNT = 32
+MURMUR_TARGET_COUNT = 4
+VERIFIER_INPUT_COUNT = 4 * PHASE_COUNT
+INPUT_NOISE_LEVEL = 0.05
+FLOOR_LOG_POWER = -3.2
+"""14 dB below the heart sounds."""
+
+
+def apply_floor(levels: Tensor, floors: Tensor) -> Tensor:
+    """Adds the power of floors to that of levels. Both are natural log powers."""
+    return floors + functional.softplus(levels - floors)
+
+
+def get_phase_contrasts(spectra: Tensor) -> Tensor:
+    """Returns each phase's level over late diastole, which keeps its own spectrum.
+
+    Differences within one recording cancel the device's response. The floor hides the normal
+    ringing after S1, which a very quiet stethoscope reveals and which resembles a murmur.
+    """
+    levels = apply_floor(spectra, get_heart_sound_spectrum(spectra) + FLOOR_LOG_POWER)
+    late_diastole = levels[:, -1:]
+    diastolic_spectrum = (late_diastole - late_diastole.mean(2, keepdim=True)) / 3
+    return torch.cat([levels[:, :-1] - late_diastole, diastolic_spectrum], 1) / LOG_POWER_SCALE
+
+
+def get_verifier_inputs(beat: AverageBeat) -> Tensor:
+    """Returns every field of beat, scaled to a similar range."""
+    band_means = beat.spectra.mean(1, keepdim=True)
+    levels = (beat.spectra - 0.7 * band_means) / LOG_POWER_SCALE
+    phase_values = torch.cat([beat.shares.sqrt(), beat.certainties], 1) * 3 - 1
+    return torch.cat(
+        [levels, beat.deviations.sqrt() - 1, phase_values[..., None].expand(-1, -1, BAND_COUNT)], 1
+    )
+
+
+class BeatClassifier(nn.Module):
+    """Convolves along frequency, so that what it learns at one pitch holds at the others."""
+
+    def __init__(self, input_count: int, target_count: int) -> None:
+        super().__init__()
+        self.convolutions = nn.Sequential(
+            create_convolution(input_count, CHANNEL_COUNT, stride=2),
+            create_convolution(CHANNEL_COUNT, CHANNEL_COUNT),
+            create_convolution(CHANNEL_COUNT, CHANNEL_COUNT, stride=2),
+        )
+        self.output = nn.Linear(2 * CHANNEL_COUNT, target_count)
+
+    def forward(self, inputs: Tensor) -> Tensor:
+        """Maps [batch, input, band] inputs to [batch, target] logits."""
+        if self.training:
+            inputs = inputs + INPUT_NOISE_LEVEL * torch.randn_like(inputs)
+        features = self.convolutions(inputs[:, :, None]).squeeze(2)
+        logits: Tensor = self.output(torch.cat([features.mean(2), features.amax(2)], 1))
+        return logits

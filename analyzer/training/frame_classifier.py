@@ -1,0 +1,58 @@
+"""A murmur classifier that reads each frame before it averages them by phase."""
+
+import torch
+from torch import Tensor, nn
+
+from average_beat import AlignedFrames, average_by_phase, average_spectra, get_heart_sound_spectrum
+from beat_classifier import (
+    FLOOR_LOG_POWER,
+    MURMUR_TARGET_COUNT,
+    BeatClassifier,
+    apply_floor,
+    get_phase_contrasts,
+)
+from layers import ResidualBlock, create_convolution, to_image, to_sequence, upsample_frames
+from segmenter import PHASE_COUNT
+from spectrogram import BAND_COUNT
+
+CHANNEL_COUNT = 32
+FRAME_STRIDE = 2
+
+
+def get_frame_inputs(frames: AlignedFrames) -> Tensor:
+    """Returns [batch, frame, input] levels over late diastole, residuals and phases."""
+    floors = get_heart_sound_spectrum(frames.mean_spectra) + FLOOR_LOG_POWER
+    late_diastole = apply_floor(frames.mean_spectra[:, -1:], floors)
+    contrasts = apply_floor(frames.levels, floors) - late_diastole
+    return torch.cat([contrasts / 2, frames.residuals / 2, frames.phase_probabilities * 2], 2)
+
+
+class FrameClassifier(nn.Module):
+    """One head reads a beat averaged under learned weights, and one the mean features per phase."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.convolutions = nn.Sequential(
+            create_convolution(2 * BAND_COUNT + PHASE_COUNT, CHANNEL_COUNT, FRAME_STRIDE),
+            ResidualBlock(CHANNEL_COUNT),
+            ResidualBlock(CHANNEL_COUNT, dilation=3),
+        )
+        self.gate = nn.Linear(CHANNEL_COUNT, BAND_COUNT)
+        self.beat_head = BeatClassifier(PHASE_COUNT, MURMUR_TARGET_COUNT)
+        self.feature_head = nn.Sequential(
+            nn.Flatten(),
+            nn.Dropout(0.2),
+            nn.Linear(PHASE_COUNT * CHANNEL_COUNT, MURMUR_TARGET_COUNT),
+        )
+
+    def forward(self, frames: AlignedFrames) -> Tensor:
+        """Returns [head, batch, target] logits."""
+        inputs = to_image(get_frame_inputs(frames))
+        features = to_sequence(upsample_frames(self.convolutions(inputs), FRAME_STRIDE, inputs))
+        spectra = average_spectra(frames, (self.gate(features) - frames.residuals).sigmoid())
+        return torch.stack(
+            [
+                self.beat_head(get_phase_contrasts(spectra)),
+                self.feature_head(average_by_phase(frames.phase_weights, features)),
+            ]
+        )

@@ -1,0 +1,67 @@
+"""Writes the augmented spectrograms of one fold, which the other folds' segmenters train on."""
+
+import argparse
+from pathlib import Path
+
+import numpy as np
+import torch
+from numpy.random import Generator
+
+from examples import (
+    FRAME_COUNT,
+    NO_HEARTBEAT_PHASE,
+    Sources,
+    generate_heart_example,
+    generate_noise_example,
+    load_sources,
+    sample_recording,
+)
+from recordings import FOLD_COUNT
+from reshaping import Clip
+from signals import Indices, Signal
+from spectrogram import BAND_COUNT, HOP_LENGTH, Spectrogram
+
+EXAMPLE_COUNT = 20_000
+SAMPLE_COUNT = FRAME_COUNT * HOP_LENGTH
+UNANNOTATED_STATE = -1
+# S1, four quarters of systole, S2, early and late diastole, no heartbeat.
+STATE_BOUNDARIES = [1, 1.25, 1.5, 1.75, 2, 3, 3.35, NO_HEARTBEAT_PHASE]
+
+
+def generate_clip(rng: Generator, sources: Sources) -> Clip:
+    if rng.random() < 0.1:
+        return generate_noise_example(rng, sources, SAMPLE_COUNT)
+    clip, _ = generate_heart_example(rng, sources, sample_recording(rng, sources), SAMPLE_COUNT)
+    return clip
+
+
+def get_frame_states(phases: Signal) -> Indices:
+    frame_phases = phases[HOP_LENGTH // 2 :: HOP_LENGTH]
+    states = np.digitize(frame_phases, STATE_BOUNDARIES)
+    return np.where(np.isnan(frame_phases), UNANNOTATED_STATE, states)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("data_directory", type=Path)
+    parser.add_argument("work_directory", type=Path)
+    parser.add_argument("--fold", type=int, choices=range(FOLD_COUNT), required=True)
+    arguments = parser.parse_args()
+
+    rng = np.random.default_rng(arguments.fold)
+    sources = load_sources(arguments.data_directory, arguments.fold)
+    spectrogram = Spectrogram()
+    log_powers = torch.empty(EXAMPLE_COUNT, BAND_COUNT, FRAME_COUNT, dtype=torch.float16)
+    states = torch.empty(EXAMPLE_COUNT, FRAME_COUNT, dtype=torch.int8)
+    for index in range(EXAMPLE_COUNT):
+        clip = generate_clip(rng, sources)
+        log_powers[index] = spectrogram(torch.tensor(clip.samples[None], dtype=torch.float32))[0]
+        states[index] = torch.tensor(get_frame_states(clip.phases))
+
+    arguments.work_directory.mkdir(parents=True, exist_ok=True)
+    output_path = arguments.work_directory / f"segmenter-examples-{arguments.fold}.pt"
+    torch.save((log_powers, states), output_path)
+
+
+if __name__ == "__main__":
+    main()
