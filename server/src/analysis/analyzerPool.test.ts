@@ -3,31 +3,31 @@ import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import { Piscina } from 'piscina';
 import { createAnalyzerPool } from './analyzerPool';
 
-vi.mock('piscina', () => ({
-  Piscina: class {
-    run() {}
-  },
-}));
-
 const RESULT = { status: 'unreadable' };
 const LARGE_AUDIO = new Uint8Array(MAX_UPLOAD_BYTES);
 const SMALL_AUDIO = new Uint8Array(120_000);
 
-const runOnWorker = vi.spyOn(Piscina.prototype, 'run');
+let runOnWorker;
+let pool;
+
 beforeEach(() => {
-  runOnWorker.mockReset().mockResolvedValue(RESULT);
+  runOnWorker = vi.spyOn(Piscina.prototype, 'run').mockResolvedValue(RESULT);
+  pool = createAnalyzerPool(1);
 });
 
-function createPoolWithPendingLargeTask() {
-  const pool = createAnalyzerPool(2);
+afterEach(async () => {
+  runOnWorker.mockRestore();
+  await pool.close();
+});
+
+function startPendingLargeTask() {
   runOnWorker.mockReturnValueOnce(new Promise(vi.fn()));
   pool.analyzeAudio(LARGE_AUDIO, {});
-  return pool;
 }
 
 describe('createAnalyzerPool', () => {
   it('queues large audio while other large audio is analyzed', async () => {
-    const pool = createPoolWithPendingLargeTask();
+    startPendingLargeTask();
 
     pool.analyzeAudio(LARGE_AUDIO, {});
     await setImmediate();
@@ -36,14 +36,13 @@ describe('createAnalyzerPool', () => {
   });
 
   it('analyzes small audio while large audio is analyzed', async () => {
-    const pool = createPoolWithPendingLargeTask();
+    startPendingLargeTask();
     await setImmediate();
 
     expect(await pool.analyzeAudio(SMALL_AUDIO, {})).toEqual(RESULT);
   });
 
   it('analyzes queued large audio after a worker fails', async () => {
-    const pool = createAnalyzerPool(2);
     runOnWorker.mockRejectedValueOnce(new Error('the worker exited'));
 
     const results = await Promise.allSettled([
