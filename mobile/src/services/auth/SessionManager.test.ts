@@ -145,6 +145,18 @@ describe('SessionManager', () => {
     expect(await vet.fetchJson('GET', '/me')).toMatchObject({ clinicName: 'Hillside Vets' });
   });
 
+  it('keeps a display name from another phone when it sends a clinic name', async () => {
+    await signIn(vet);
+    services.network.setAirplaneMode(true);
+    await sessionManager.changeNames({ clinicName: 'Hillside Vets' });
+    await vet.fetchJson('PUT', '/me', { displayName: 'Dr Novak' });
+
+    services.network.setAirplaneMode(false);
+    await sessionManager.refreshProfile();
+
+    expect(await vet.fetchJson('GET', '/me')).toMatchObject({ displayName: 'Dr Novak' });
+  });
+
   it('deletes the local copy of a removed member', async () => {
     const nurse = await addMember(vet);
     await signIn(nurse);

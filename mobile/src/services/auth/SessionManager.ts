@@ -114,10 +114,13 @@ export class SessionManager {
     const http = this.createSessionClient(token);
     const session = this.session.status === 'active' ? this.session : null;
     const sentNames = await session?.account.repositories.pendingNames.getPendingNames();
+    // A PUT needs displayName, and the cached one may predate a change on another phone.
+    const serverProfile = await fetchProfile(http);
+    const { displayName } = serverProfile;
     const profile =
-      session && sentNames
-        ? await putProfile(http, { displayName: session.user.displayName, ...sentNames })
-        : await fetchProfile(http);
+      sentNames && displayName !== null
+        ? await putProfile(http, { displayName, ...sentNames })
+        : serverProfile;
     await this.updateCredentials(token, async (current) => {
       // If the credentials changed during the request, the response is older than they are.
       if (current !== credentials) return current;
