@@ -24,24 +24,29 @@ export interface Grading {
   confidence: number;
 }
 
-/**
- * The contrast is the more exact measure, but a noise gate inflates it, so the network can veto it.
- * It also misses a murmur that is continuous, high-pitched or in noise, so the network can replace
- * it when the murmur's level is near that of S1 and S2.
- */
+/** systolicContrastDb is the more exact measure, and the network covers the cases that it misses. */
 function estimateLoudness(
   { logits, murmurLevelDb, systolicContrastDb }: HeartMeasurement,
   { loudThresholdDb, loudnessModel }: Calibration,
 ): { isLoud: boolean; loudProbability: number } {
   const networkProbability = toProbability(logits.atLeastGrade3);
+  const contrastProbability = predictProbability(loudnessModel, systolicContrastDb);
+  const hasLoudContrast = systolicContrastDb >= loudThresholdDb;
   if (logits.atLeastGrade3 < SOFT_MURMUR_LOGIT) {
+    // A noise gate can inflate the contrast of a soft murmur.
     return { isLoud: false, loudProbability: networkProbability };
   }
-  if (systolicContrastDb >= loudThresholdDb) {
-    return { isLoud: true, loudProbability: predictProbability(loudnessModel, systolicContrastDb) };
+  if (murmurLevelDb < GRADE_3_LEVEL_DB) {
+    return {
+      isLoud: hasLoudContrast,
+      loudProbability: (contrastProbability + networkProbability) / 2,
+    };
   }
-  const isLoud = networkProbability >= 0.5 && murmurLevelDb >= GRADE_3_LEVEL_DB;
-  return { isLoud, loudProbability: networkProbability };
+  // A loud murmur has little contrast when it is continuous, high-pitched or in noise.
+  return {
+    isLoud: hasLoudContrast || networkProbability >= 0.5,
+    loudProbability: Math.max(contrastProbability, networkProbability),
+  };
 }
 
 function getAudibleGrade({ logits, murmurLevelDb }: HeartMeasurement, isLoud: boolean): number {

@@ -12,7 +12,7 @@ import { measureSystolicLevels, type SystolicLevels } from './murmurLevel';
 import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type MurmurLogits } from './network';
 import { findUnreadableReason } from './readability';
 import { decodeRhythm, getHeartRateBpm, sumDurationsSec, type BeatInterval } from './rhythm';
-import { isHeartbeatCertain, isHeartbeatPlausible } from './verification';
+import { isDenoisedHeartbeatPlausible, isHeartbeatPlausible } from './verification';
 
 /** Noise reduction turns steady noise into bursts, some runs of which pass for beats. */
 const MIN_DENOISED_CLEAN_FRACTION = 0.8;
@@ -99,7 +99,7 @@ export async function measureSamples(
   const minCleanSec = (MIN_DENOISED_CLEAN_FRACTION * samples.length) / NETWORK_SAMPLE_RATE_HZ;
   return denoised.status === 'done' &&
     sumDurationsSec(denoised.intervals) >= minCleanSec &&
-    isHeartbeatCertain(denoised)
+    isDenoisedHeartbeatPlausible(denoised)
     ? { ...denoised, isDenoised: true }
     : measurement;
 }

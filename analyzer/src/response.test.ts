@@ -125,13 +125,31 @@ describe('createResponse', () => {
     expect(createResponse(measurement, createInputs()).levineGrade).toBe(expectedGrade);
   });
 
+  it('never lowers the confidence of a loud murmur as its contrast rises', () => {
+    const confidences = [5, 7, 8, 9, 12].map(
+      (systolicContrastDb) =>
+        createResponse({ ...createMeasurement(3), systolicContrastDb }, createInputs()).confidence,
+    );
+
+    expect(confidences).toEqual(confidences.toSorted((first, second) => first - second));
+  });
+
+  it('gives grade 2 low confidence when only the network predicts a loud murmur', () => {
+    const measurement = { ...createMeasurement(3), murmurLevelDb: -9, systolicContrastDb: 5 };
+
+    expect(createResponse(measurement, createInputs())).toMatchObject({
+      levineGrade: 2,
+      confidence: expect.closeTo(0.5, 1),
+    });
+  });
+
   it('keeps a soft murmur soft when a noise gate silences diastole', () => {
     const measurement = { ...createMeasurement(2), systolicContrastDb: 60 };
 
     expect(createResponse(measurement, createInputs()).levineGrade).toBe(2);
   });
 
-  it('keeps a murmur soft when its level is high but the network hears no loud murmur', () => {
+  it('keeps a murmur soft when its level is high but the network predicts no loud murmur', () => {
     const measurement = { ...createMeasurement(2), murmurLevelDb: -2 };
 
     expect(createResponse(measurement, createInputs()).levineGrade).toBe(2);

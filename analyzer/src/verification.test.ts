@@ -1,4 +1,4 @@
-import { isHeartbeatCertain, isHeartbeatPlausible } from './verification';
+import { isDenoisedHeartbeatPlausible, isHeartbeatPlausible } from './verification';
 
 const INTERVALS_SEC = {
   fixed: [0.496, 0.512, 0.496, 0.496, 0.512, 0.496],
@@ -32,13 +32,13 @@ describe('isHeartbeatPlausible', () => {
   });
 });
 
-describe('isHeartbeatCertain', () => {
+describe('isDenoisedHeartbeatPlausible', () => {
   it.each([
     [true, 3, {}],
     [false, 1, {}],
     [false, 5, { rate: 'fixed' }],
     [false, 5, { weight: 0.1 }],
   ])('returns %s for a logit of %i with %j', (expected, heartbeatLogit, options) => {
-    expect(isHeartbeatCertain(createEvidence(heartbeatLogit, options))).toBe(expected);
+    expect(isDenoisedHeartbeatPlausible(createEvidence(heartbeatLogit, options))).toBe(expected);
   });
 });

@@ -2,8 +2,9 @@ import { mean } from 'simple-statistics';
 import type { MurmurLogits } from './network';
 import { getTimingJitterSec, type BeatInterval } from './rhythm';
 
-/** The verifier is confident of a heartbeat from this logit, and certain from the next. */
+/** A heartbeat probability of 0.88. */
 export const CONFIDENT_HEARTBEAT_LOGIT = 2;
+/** A heartbeat probability of 0.98. */
 const CERTAIN_HEARTBEAT_LOGIT = 4;
 /** The verifier can mistake a loud murmur that buries S1 and S2 for noise bursts. */
 const MIN_BURIED_HEARTBEAT_LOGIT = -3;
@@ -41,7 +42,10 @@ export function isHeartbeatPlausible(evidence: HeartbeatEvidence): boolean {
 }
 
 /** A stricter test for denoised audio, in which the spectral gate turns noise into soft bursts. */
-export function isHeartbeatCertain({ heartbeatLogit, intervals }: HeartbeatEvidence): boolean {
+export function isDenoisedHeartbeatPlausible({
+  heartbeatLogit,
+  intervals,
+}: HeartbeatEvidence): boolean {
   return (
     heartbeatLogit >= CONFIDENT_HEARTBEAT_LOGIT &&
     hasDistinctBeats(intervals) &&

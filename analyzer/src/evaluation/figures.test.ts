@@ -45,6 +45,20 @@ describe('getSubjectFigures', () => {
     expect(getSubjectFigures(recordings).Specificity).toMatchObject({ value: 0, count: 1 });
   });
 
+  it('ranks each subject by its highest logit', () => {
+    const recordings = [
+      ['a', 0, 1],
+      ['b', 0, 3],
+      ['c', 2, 0],
+      ['c', 2, 2],
+    ].map(([subjectId, grade, atLeastGrade1]) => ({
+      ...createScoredRecording(subjectId, grade, grade),
+      result: { grade, logits: { atLeastGrade1 } },
+    }));
+
+    expect(getSubjectFigures(recordings)['ROC specificity at sensitivity 0.94'].value).toBe(0.5);
+  });
+
   it('weights absent, soft and loud equally in the mean recall', () => {
     const figures = getSubjectFigures([
       createScoredRecording('a', 0, 0),

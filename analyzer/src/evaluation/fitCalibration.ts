@@ -40,7 +40,7 @@ function listScores(examples: Prediction[], isPositive: boolean): number[] {
   return examples.filter((example) => example.isPositive === isPositive).map(({ score }) => score);
 }
 
-/** The measurements must come from networks that were not trained on recordings. */
+/** The measurements must come from networks that were not trained on these recordings. */
 export function fitCalibration(recordings: Measured<Labels>[]): Calibration {
   const murmurExamples = listMurmurExamples(recordings);
   const murmurThreshold = quantile(listScores(murmurExamples, false), TARGET_SPECIFICITY);
