@@ -1,6 +1,5 @@
 """Exports one fold's spectrogram, segmenter and classifiers as a single ONNX file."""
 
-import argparse
 from pathlib import Path
 
 import numpy as np
@@ -12,11 +11,12 @@ from torch.nn import functional
 
 from average_beat import align_frames, measure_systolic_contrast_db
 from classifiers import Classifiers
-from recordings import FOLD_COUNT
+from fold_stage import parse_fold_stage
 from segmenter import Segmenter
 from signals import to_sample_count
 from spectrogram import FIRST_AUDIBLE_BAND, Spectrogram
 
+MODEL_DIRECTORY = Path(__file__).resolve().parents[1] / "model"
 # Maps the segmenter's states to S1, systole, S2, diastole and no heartbeat.
 EXPORTED_STATES = [0, 1, 1, 1, 1, 2, 3, 3, 4]
 OUTPUT_NAMES = [
@@ -62,17 +62,11 @@ def store_weights_as_float16(graph: onnx.GraphProto) -> None:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("work_directory", type=Path)
-    parser.add_argument("model_directory", type=Path)
-    parser.add_argument("--held-out-fold", type=int, choices=range(FOLD_COUNT), required=True)
-    arguments = parser.parse_args()
-    fold, work_directory = arguments.held_out_fold, arguments.work_directory
-
-    model_path = arguments.model_directory / f"fold-{fold}.onnx"
+    stage = parse_fold_stage(__doc__)
+    model_path = MODEL_DIRECTORY / f"fold-{stage.fold}.onnx"
     network = ExportedNetwork()
-    network.segmenter.load_state_dict(torch.load(work_directory / f"segmenter-{fold}.pt"))
-    network.classifiers.load_state_dict(torch.load(work_directory / f"classifiers-{fold}.pt"))
+    network.segmenter.load_state_dict(torch.load(stage.get_path("segmenter")))
+    network.classifiers.load_state_dict(torch.load(stage.get_path("classifiers")))
     torch.onnx.export(
         network.eval(),
         (torch.randn(1, to_sample_count(15)),),

@@ -3,11 +3,9 @@
 The fold's own segmenter finds the phases, so they hold the errors that it makes on unseen audio.
 """
 
-import argparse
 from collections.abc import Iterator
 from dataclasses import replace
 from itertools import batched
-from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
@@ -29,6 +27,7 @@ from examples import (
     load_sources,
     sample_recording,
 )
+from fold_stage import parse_fold_stage
 from recordings import FOLD_COUNT, UNKNOWN_TARGETS, Recording, Targets
 from reshaping import generate_human_clip
 from rhythmic_sounds import generate_rhythmic_sound
@@ -105,24 +104,18 @@ def segment_examples(segmenter: Segmenter, examples: tuple[Example, ...]) -> dic
 
 @torch.no_grad()
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("data_directory", type=Path)
-    parser.add_argument("work_directory", type=Path)
-    parser.add_argument("--fold", type=int, choices=range(FOLD_COUNT), required=True)
-    arguments = parser.parse_args()
-    fold, work_directory = arguments.fold, arguments.work_directory
-
+    stage = parse_fold_stage(__doc__)
     torch.set_flush_denormal(True)
     segmenter = Segmenter().eval()
-    segmenter.load_state_dict(torch.load(work_directory / f"segmenter-{fold}.pt"))
-    sources = load_sources(arguments.data_directory, fold)
+    segmenter.load_state_dict(torch.load(stage.get_path("segmenter")))
+    sources = load_sources(stage.data_directory, stage.fold)
     murmurs = [label_loudness(segmenter, murmur) for murmur in sources.murmurs]
-    rng = np.random.default_rng(FOLD_COUNT + fold)
+    rng = np.random.default_rng(FOLD_COUNT + stage.fold)
     examples = generate_examples(rng, replace(sources, murmurs=murmurs))
     batches = [segment_examples(segmenter, batch) for batch in batched(examples, BATCH_SIZE)]
     torch.save(
         {name: torch.cat([batch[name] for batch in batches]) for name in batches[0]},
-        work_directory / f"classifier-examples-{fold}.pt",
+        stage.get_path("classifier-examples"),
     )
 
 

@@ -1,8 +1,5 @@
 """Writes the augmented spectrograms of one fold, which the other folds' segmenters train on."""
 
-import argparse
-from pathlib import Path
-
 import numpy as np
 import torch
 from numpy.random import Generator
@@ -16,7 +13,7 @@ from examples import (
     load_sources,
     sample_recording,
 )
-from recordings import FOLD_COUNT
+from fold_stage import parse_fold_stage
 from reshaping import Clip
 from signals import Indices, Signal
 from spectrogram import BAND_COUNT, HOP_LENGTH, Spectrogram
@@ -42,14 +39,9 @@ def get_frame_states(phases: Signal) -> Indices:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("data_directory", type=Path)
-    parser.add_argument("work_directory", type=Path)
-    parser.add_argument("--fold", type=int, choices=range(FOLD_COUNT), required=True)
-    arguments = parser.parse_args()
-
-    rng = np.random.default_rng(arguments.fold)
-    sources = load_sources(arguments.data_directory, arguments.fold)
+    stage = parse_fold_stage(__doc__)
+    rng = np.random.default_rng(stage.fold)
+    sources = load_sources(stage.data_directory, stage.fold)
     spectrogram = Spectrogram()
     log_powers = torch.empty(EXAMPLE_COUNT, BAND_COUNT, FRAME_COUNT, dtype=torch.float16)
     states = torch.empty(EXAMPLE_COUNT, FRAME_COUNT, dtype=torch.int8)
@@ -58,8 +50,8 @@ def main() -> None:
         log_powers[index] = spectrogram(torch.tensor(clip.samples[None], dtype=torch.float32))[0]
         states[index] = torch.tensor(get_frame_states(clip.phases))
 
-    arguments.work_directory.mkdir(parents=True, exist_ok=True)
-    output_path = arguments.work_directory / f"segmenter-examples-{arguments.fold}.pt"
+    output_path = stage.get_path("segmenter-examples")
+    output_path.parent.mkdir(exist_ok=True)
     torch.save((log_powers, states), output_path)
 
 

@@ -1,8 +1,5 @@
 """Trains the murmur classifiers and the verifier on the examples of every fold but one."""
 
-import argparse
-from pathlib import Path
-
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
@@ -11,8 +8,8 @@ from average_beat import AverageBeat, align_frames
 from beat_classifier import get_phase_contrasts, get_verifier_inputs
 from classifiers import Classifiers
 from examples import FRAME_COUNT
+from fold_stage import parse_fold_stage
 from optimization import optimize_network
-from recordings import FOLD_COUNT
 
 BEAT_BATCH_SIZE = 128
 BEAT_STEP_COUNT = 1000
@@ -97,24 +94,15 @@ def train_verifier(verifier: nn.Module, folds: list[Examples]) -> None:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("work_directory", type=Path)
-    parser.add_argument("--held-out-fold", type=int, choices=range(FOLD_COUNT), required=True)
-    arguments = parser.parse_args()
-
-    torch.manual_seed(arguments.held_out_fold)
-    folds = [
-        torch.load(arguments.work_directory / f"classifier-examples-{fold}.pt", mmap=True)
-        for fold in range(FOLD_COUNT)
-        if fold != arguments.held_out_fold
-    ]
+    stage = parse_fold_stage(__doc__)
+    torch.manual_seed(stage.fold)
+    folds = stage.load_other_folds("classifier-examples")
     classifiers = Classifiers()
     for classifier in classifiers.beat_classifiers:
         train_beat_classifier(classifier, folds)
     train_frame_classifier(classifiers.frame_classifier, folds)
     train_verifier(classifiers.verifier, folds)
-    output_path = arguments.work_directory / f"classifiers-{arguments.held_out_fold}.pt"
-    torch.save(classifiers.state_dict(), output_path)
+    torch.save(classifiers.state_dict(), stage.get_path("classifiers"))
 
 
 if __name__ == "__main__":

@@ -1,16 +1,13 @@
 """Trains one segmenter on the prepared examples of every fold but one."""
 
-import argparse
-from pathlib import Path
-
 import torch
 from torch import Tensor
 from torch.nn import functional
 
 from examples import FRAME_COUNT
+from fold_stage import parse_fold_stage
 from optimization import optimize_network
 from prepare_segmenter_examples import UNANNOTATED_STATE
-from recordings import FOLD_COUNT
 from segmenter import Segmenter
 
 STEP_COUNT = 14_000
@@ -42,21 +39,12 @@ def compute_loss(segmenter: Segmenter, log_powers: Tensor, states: Tensor) -> Te
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("work_directory", type=Path)
-    parser.add_argument("--held-out-fold", type=int, choices=range(FOLD_COUNT), required=True)
-    arguments = parser.parse_args()
-
-    torch.manual_seed(arguments.held_out_fold)
-    folds = [
-        torch.load(arguments.work_directory / f"segmenter-examples-{fold}.pt", mmap=True)
-        for fold in range(FOLD_COUNT)
-        if fold != arguments.held_out_fold
-    ]
+    stage = parse_fold_stage(__doc__)
+    torch.manual_seed(stage.fold)
+    folds = stage.load_other_folds("segmenter-examples")
     segmenter = Segmenter()
     optimize_network(segmenter, lambda: compute_loss(segmenter, *sample_batch(folds)), STEP_COUNT)
-    output_path = arguments.work_directory / f"segmenter-{arguments.held_out_fold}.pt"
-    torch.save(segmenter.state_dict(), output_path)
+    torch.save(segmenter.state_dict(), stage.get_path("segmenter"))
 
 
 if __name__ == "__main__":
