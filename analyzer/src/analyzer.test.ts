@@ -67,6 +67,12 @@ describe('grades', () => {
     expect(expectedGrades).toContain(response.levineGrade);
   });
 
+  it.each([50, 180, 250])('grades the moderate preset as 3 at %i bpm', async (heartRateBpm) => {
+    const response = await analyzeSamples(createSamples('moderate', { heartRateBpm }));
+
+    expect(response.levineGrade).toBe(3);
+  });
+
   it('never lowers the grade as a murmur rises until it buries S1 and S2', async () => {
     const grades = [];
     for (const amplitude of [0, 0.003, 0.005, 0.012, 0.03, 0.06, 0.2, 0.6]) {

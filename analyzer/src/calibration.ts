@@ -9,9 +9,9 @@ export interface Calibration {
   murmurThreshold: number;
   /** Maps the atLeastGrade1 logit to the probability of a murmur. */
   murmurModel: LogisticModel;
-  /** The systolicContrastDb from which a murmur is grade 3 or louder. */
+  /** The loudnessDb from which a murmur is grade 3 or louder. */
   loudThresholdDb: number;
-  /** Maps systolicContrastDb to the probability that a murmur, if any, is grade 3 or louder. */
+  /** Maps loudnessDb to the probability that a murmur, if any, is grade 3 or louder. */
   loudnessModel: LogisticModel;
 }
 

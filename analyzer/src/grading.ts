@@ -1,14 +1,10 @@
 import type { MurmurTiming, PrecordialThrill } from '@thrum/core/records';
-import { predictProbability, toProbability, type Calibration } from './calibration';
+import { predictProbability, type Calibration } from './calibration';
 import type { HeartMeasurement } from './measurement';
-import { CONFIDENT_HEARTBEAT_LOGIT } from './verification';
+import { CERTAIN_HEARTBEAT_LOGIT } from './verification';
 
 /** From this level S1 and S2 no longer stand out; a murmur that buries them measures near 0 dB. */
 const GRADE_4_LEVEL_DB = -1;
-/** From this level a murmur is about equal to S1 and S2. */
-const GRADE_3_LEVEL_DB = -6;
-/** Under this atLeastGrade3 logit, the network is confident that a murmur is soft. */
-const SOFT_MURMUR_LOGIT = -2;
 /** Noise at these systolicFloorDb values can mask a soft murmur and a grade 3 one. */
 const SOFT_MASKING_LEVEL_DB = -12;
 const LOUD_MASKING_LEVEL_DB = -7;
@@ -24,31 +20,6 @@ export interface Grading {
   confidence: number;
 }
 
-/** systolicContrastDb is the more exact measure, and the network covers the cases that it misses. */
-function estimateLoudness(
-  { logits, murmurLevelDb, systolicContrastDb }: HeartMeasurement,
-  { loudThresholdDb, loudnessModel }: Calibration,
-): { isLoud: boolean; loudProbability: number } {
-  const networkProbability = toProbability(logits.atLeastGrade3);
-  const contrastProbability = predictProbability(loudnessModel, systolicContrastDb);
-  const hasLoudContrast = systolicContrastDb >= loudThresholdDb;
-  if (logits.atLeastGrade3 < SOFT_MURMUR_LOGIT) {
-    // A noise gate can inflate the contrast of a soft murmur.
-    return { isLoud: false, loudProbability: networkProbability };
-  }
-  if (murmurLevelDb < GRADE_3_LEVEL_DB) {
-    return {
-      isLoud: hasLoudContrast,
-      loudProbability: (contrastProbability + networkProbability) / 2,
-    };
-  }
-  // A loud murmur has little contrast when it is continuous, high-pitched or in noise.
-  return {
-    isLoud: hasLoudContrast || networkProbability >= 0.5,
-    loudProbability: Math.max(contrastProbability, networkProbability),
-  };
-}
-
 function getAudibleGrade({ logits, murmurLevelDb }: HeartMeasurement, isLoud: boolean): number {
   if (isLoud) {
     return murmurLevelDb >= GRADE_4_LEVEL_DB ? 4 : 3;
@@ -58,7 +29,7 @@ function getAudibleGrade({ logits, murmurLevelDb }: HeartMeasurement, isLoud: bo
 
 /** Calibration covers only unprocessed audio that clearly holds a heartbeat. */
 function getConfidenceFactor({ isDenoised, heartbeatLogit }: HeartMeasurement): number {
-  return isDenoised || heartbeatLogit < CONFIDENT_HEARTBEAT_LOGIT ? MAX_LOW_CONFIDENCE : 1;
+  return isDenoised || heartbeatLogit < CERTAIN_HEARTBEAT_LOGIT ? MAX_LOW_CONFIDENCE : 1;
 }
 
 /** Returns null when no murmur is found but the noise is too loud to rule one out. */
@@ -67,7 +38,7 @@ export function gradeMurmur(
   calibration: Calibration,
   precordialThrill: PrecordialThrill,
 ): Grading | null {
-  const { logits, systolicFloorDb } = measurement;
+  const { logits, loudnessDb, systolicFloorDb } = measurement;
   const murmurProbability = predictProbability(calibration.murmurModel, logits.atLeastGrade1);
   const confidenceFactor = getConfidenceFactor(measurement);
   if (logits.atLeastGrade1 < calibration.murmurThreshold) {
@@ -85,7 +56,8 @@ export function gradeMurmur(
     const thrillGrade = THRILL_GRADES[precordialThrill];
     return { grade: thrillGrade, timing, murmurProbability, confidence: murmurConfidence };
   }
-  const { isLoud, loudProbability } = estimateLoudness(measurement, calibration);
+  const isLoud = loudnessDb >= calibration.loudThresholdDb;
+  const loudProbability = predictProbability(calibration.loudnessModel, loudnessDb);
   const grade = getAudibleGrade(measurement, isLoud);
   const confidence = murmurConfidence * (isLoud ? loudProbability : 1 - loudProbability);
   return { grade, timing, murmurProbability, confidence };

@@ -8,6 +8,7 @@ import {
 } from '@thrum/core/audio';
 import { MIN_ANALYSIS_SEC, type Beat, type UnreadableReason } from '@thrum/core/records';
 import type { InferenceSession } from 'onnxruntime-node';
+import { combineLoudnessDb } from './loudness';
 import { measureSystolicLevels, type SystolicLevels } from './murmurLevel';
 import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type MurmurLogits } from './network';
 import { findUnreadableReason } from './readability';
@@ -24,7 +25,8 @@ export interface HeartMeasurement extends SystolicLevels {
   heartRateBpm: number;
   logits: MurmurLogits;
   heartbeatLogit: number;
-  systolicContrastDb: number;
+  /** How far the murmur, if any, stands out from diastole. It decides grade 3 or louder. */
+  loudnessDb: number;
   isDenoised: boolean;
 }
 
@@ -55,8 +57,8 @@ async function measureHeartSounds(
     return { status: 'unreadable', unreadableReason: 'silence' };
   }
   const normalizedSamples = samples.map((sample) => sample / peak);
-  const { stateProbabilities, framePowers, systolicContrastDb, logits, heartbeatLogit } =
-    await runNetworks(networks, normalizedSamples);
+  const output = await runNetworks(networks, normalizedSamples);
+  const { stateProbabilities, framePowers, logits, heartbeatLogit } = output;
   const rhythm = decodeRhythm(stateProbabilities);
   const unreadableReason = findUnreadableReason(rhythm, samples.length / NETWORK_SAMPLE_RATE_HZ);
   if (unreadableReason !== null) {
@@ -72,7 +74,7 @@ async function measureHeartSounds(
     heartRateBpm: Math.round(getHeartRateBpm(rhythm.intervals)),
     logits,
     heartbeatLogit,
-    systolicContrastDb,
+    loudnessDb: combineLoudnessDb(output.measuredLoudnessDb, output.estimatedLoudnessDb),
     ...measureSystolicLevels(framePowers, rhythm.beats),
     isDenoised: false,
   };

@@ -4,7 +4,7 @@ import calibration from '../model/calibration.json' with { type: 'json' };
 import type { Calibration } from './calibration';
 
 /** Stored with every analysis. Change it whenever the model files change. */
-export const MODEL_VERSION = 'm2';
+export const MODEL_VERSION = 'm3';
 export const MODEL_CALIBRATION: Calibration = calibration;
 export const FOLDS = [0, 1, 2, 3, 4];
 

@@ -20,8 +20,10 @@ interface NetworkOutput {
   stateProbabilities: Float32Array;
   /** Power above 60 Hz in each frame, on an arbitrary linear scale. */
   framePowers: Float32Array;
-  /** The level of systole over late diastole in the average beat, at about 70–190 Hz. */
-  systolicContrastDb: number;
+  /** A weighted sum of the average beat's levels over late diastole, mainly systole's. */
+  measuredLoudnessDb: number;
+  /** An estimate of the same that allows for noise, the device and the heart's rate. */
+  estimatedLoudnessDb: number;
   logits: MurmurLogits;
   /** The verifier's log-odds that the average beat is a heartbeat, not another periodic sound. */
   heartbeatLogit: number;
@@ -44,14 +46,15 @@ export async function runNetworks(
 ): Promise<NetworkOutput> {
   const feeds = { samples: new Tensor(samples, [1, samples.length]) };
   const outputs = await Promise.all(networks.map((network) => network.run(feeds)));
-  const [atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous] = averageTensors(
-    outputs.map((output) => output.murmurLogits),
-  );
+  const averageOutput = (name: string): Float32Array =>
+    averageTensors(outputs.map((output) => output[name]));
+  const [atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous] = averageOutput('murmurLogits');
   return {
-    stateProbabilities: averageTensors(outputs.map((output) => output.stateProbabilities)),
+    stateProbabilities: averageOutput('stateProbabilities'),
     framePowers: outputs[0].framePowers.data as Float32Array,
-    systolicContrastDb: averageTensors(outputs.map((output) => output.systolicContrastDb))[0],
+    measuredLoudnessDb: averageOutput('measuredLoudnessDb')[0],
+    estimatedLoudnessDb: averageOutput('estimatedLoudnessDb')[0],
     logits: { atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous },
-    heartbeatLogit: averageTensors(outputs.map((output) => output.heartbeatLogit))[0],
+    heartbeatLogit: averageOutput('heartbeatLogit')[0],
   };
 }

@@ -4,12 +4,13 @@ const INTERVALS_SEC = {
   fixed: [0.496, 0.512, 0.496, 0.496, 0.512, 0.496],
   varying: [0.47, 0.47, 0.5, 0.53, 0.53, 0.5],
 };
+const MURMUR_LOGITS = { absent: -5, faint: 1, soft: 5, loud: 5 };
 
 function createEvidence(heartbeatLogit, { rate = 'varying', murmur = 'absent', weight = 0.9 }) {
   return {
     heartbeatLogit,
     logits: {
-      atLeastGrade1: murmur === 'absent' ? -5 : 5,
+      atLeastGrade1: MURMUR_LOGITS[murmur],
       atLeastGrade3: murmur === 'loud' ? 5 : -5,
     },
     intervals: INTERVALS_SEC[rate].map((endSec) => ({ startSec: 0, endSec, weight })),
@@ -22,6 +23,7 @@ describe('isHeartbeatPlausible', () => {
     [false, 1, {}],
     [false, 3, { weight: 0.1 }],
     [true, 5, { weight: 0.1 }],
+    [false, 1, { murmur: 'faint' }],
     [true, 1, { murmur: 'soft' }],
     [false, -1, { murmur: 'soft' }],
     [true, -1, { murmur: 'loud' }],

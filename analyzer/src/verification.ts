@@ -3,11 +3,13 @@ import type { MurmurLogits } from './network';
 import { getTimingJitterSec, type BeatInterval } from './rhythm';
 
 /** A heartbeat probability of 0.88. */
-export const CONFIDENT_HEARTBEAT_LOGIT = 2;
+const PROBABLE_HEARTBEAT_LOGIT = 2;
 /** A heartbeat probability of 0.98. */
-const CERTAIN_HEARTBEAT_LOGIT = 4;
+export const CERTAIN_HEARTBEAT_LOGIT = 4;
 /** The verifier can mistake a loud murmur that buries S1 and S2 for noise bursts. */
-const MIN_BURIED_HEARTBEAT_LOGIT = -3;
+const MIN_BURIED_HEARTBEAT_LOGIT = -4;
+/** Under this atLeastGrade1 logit, a murmur is too faint to blur S1 and S2. */
+const CLEAR_MURMUR_LOGIT = 1.5;
 /** A machine's timing varies only by the decoder's error, which is under one frame. */
 const MAX_MECHANICAL_JITTER_SEC = 0.012;
 /** From this mean interval weight, the network leaves little doubt about where the beats are. */
@@ -27,10 +29,10 @@ function hasDistinctBeats(intervals: BeatInterval[]): boolean {
   return mean(intervals.map(({ weight }) => weight)) >= MIN_DISTINCT_WEIGHT;
 }
 
-/** A murmur blurs S1 and S2, so it explains some doubt. "No murmur" needs the most evidence. */
+/** A clear murmur blurs S1 and S2, so it explains some doubt. */
 function getMinHeartbeatLogit({ logits, intervals }: HeartbeatEvidence): number {
-  if (logits.atLeastGrade1 <= 0) {
-    return hasDistinctBeats(intervals) ? CONFIDENT_HEARTBEAT_LOGIT : CERTAIN_HEARTBEAT_LOGIT;
+  if (logits.atLeastGrade1 < CLEAR_MURMUR_LOGIT) {
+    return hasDistinctBeats(intervals) ? PROBABLE_HEARTBEAT_LOGIT : CERTAIN_HEARTBEAT_LOGIT;
   }
   const mayBeBuried = logits.atLeastGrade3 > 0 && !hasMechanicalTiming(intervals);
   return mayBeBuried ? MIN_BURIED_HEARTBEAT_LOGIT : 0;
@@ -47,7 +49,7 @@ export function isDenoisedHeartbeatPlausible({
   intervals,
 }: HeartbeatEvidence): boolean {
   return (
-    heartbeatLogit >= CONFIDENT_HEARTBEAT_LOGIT &&
+    heartbeatLogit >= PROBABLE_HEARTBEAT_LOGIT &&
     hasDistinctBeats(intervals) &&
     !hasMechanicalTiming(intervals)
   );

@@ -1,6 +1,5 @@
 """Averages a recording's frames by phase into one beat, from which noise is largely absent."""
 
-import math
 from typing import NamedTuple
 
 import torch
@@ -13,14 +12,8 @@ from spectrogram import FIRST_AUDIBLE_BAND
 S1_PHASE = 0
 SYSTOLIC_PHASES = slice(1, 5)
 S2_PHASE = 5
-LATE_DIASTOLIC_PHASE = 7
-DB_PER_LOG_POWER = 10 / math.log(10)
 NEIGHBOURHOOD_FRAME_COUNT = 31
 MIN_WEIGHT = 1e-3
-CONTRAST_BANDS = slice(3, 9)
-"""About 70-190 Hz."""
-CONTRAST_FLOOR_DB = -20
-"""Relative to S1 and S2. With no floor, a noise-gated diastole would make any murmur loud."""
 
 
 class AlignedFrames(NamedTuple):
@@ -39,6 +32,8 @@ class AlignedFrames(NamedTuple):
 class AverageBeat(NamedTuple):
     spectra: Tensor
     """[batch, phase, band] natural log powers, with noisy frames weighted down."""
+    loud_spectra: Tensor
+    """The same with louder cells weighted up, as a listener grades by the loudest beats."""
     deviations: Tensor
     """[batch, phase, band] mean absolute residuals."""
     shares: Tensor
@@ -92,6 +87,7 @@ def get_noise_weights(residuals: Tensor) -> Tensor:
 def compute_average_beat(frames: AlignedFrames) -> AverageBeat:
     return AverageBeat(
         spectra=average_spectra(frames, get_noise_weights(frames.residuals)),
+        loud_spectra=average_spectra(frames, frames.residuals.sigmoid()),
         deviations=average_by_phase(frames.phase_weights, frames.residuals.abs()),
         shares=frames.phase_probabilities.mean(1),
         certainties=frames.phase_weights.sum(2) / (frames.phase_probabilities.sum(1) + 1),
@@ -101,15 +97,3 @@ def compute_average_beat(frames: AlignedFrames) -> AverageBeat:
 def get_heart_sound_spectrum(spectra: Tensor) -> Tensor:
     """Returns the [batch, 1, band] levels of the louder of S1 and S2."""
     return torch.maximum(spectra[:, S1_PHASE], spectra[:, S2_PHASE])[:, None]
-
-
-def measure_systolic_contrast_db(frames: AlignedFrames) -> Tensor:
-    """Returns the [batch] level of systole over late diastole, in CONTRAST_BANDS.
-
-    Louder cells weigh more, because a listener grades a murmur by its loudest beats.
-    """
-    spectra = average_spectra(frames, frames.residuals.sigmoid())
-    floors = get_heart_sound_spectrum(spectra)[:, 0] + CONTRAST_FLOOR_DB / DB_PER_LOG_POWER
-    diastole = torch.maximum(spectra[:, LATE_DIASTOLIC_PHASE], floors)
-    contrasts = spectra[:, SYSTOLIC_PHASES].mean(1) - diastole
-    return DB_PER_LOG_POWER * contrasts[:, CONTRAST_BANDS].mean(1)

@@ -11,10 +11,12 @@ from spectrogram import BAND_COUNT
 
 CHANNEL_COUNT = 32
 MURMUR_TARGET_COUNT = 4
+MURMUR_INPUT_COUNT = 2 * PHASE_COUNT
 VERIFIER_INPUT_COUNT = 4 * PHASE_COUNT
 INPUT_NOISE_LEVEL = 0.05
 FLOOR_LOG_POWER = -3.2
-"""14 dB below the heart sounds."""
+"""14 dB below the heart sounds. It hides the normal ringing after S1, which a very quiet
+stethoscope reveals and which resembles a murmur."""
 
 
 def apply_floor(levels: Tensor, floors: Tensor) -> Tensor:
@@ -22,25 +24,34 @@ def apply_floor(levels: Tensor, floors: Tensor) -> Tensor:
     return floors + functional.softplus(levels - floors)
 
 
-def get_phase_contrasts(spectra: Tensor) -> Tensor:
+def get_phase_contrasts(spectra: Tensor, floor_log_power: float) -> Tensor:
     """Returns each phase's level over late diastole, which keeps its own spectrum.
 
-    Differences within one recording cancel the device's response. The floor hides the normal
-    ringing after S1, which a very quiet stethoscope reveals and which resembles a murmur.
+    Differences within one recording cancel the device's response. floor_log_power is relative to
+    the heart sounds.
     """
-    levels = apply_floor(spectra, get_heart_sound_spectrum(spectra) + FLOOR_LOG_POWER)
+    levels = apply_floor(spectra, get_heart_sound_spectrum(spectra) + floor_log_power)
     late_diastole = levels[:, -1:]
     diastolic_spectrum = (late_diastole - late_diastole.mean(2, keepdim=True)) / 3
     return torch.cat([levels[:, :-1] - late_diastole, diastolic_spectrum], 1) / LOG_POWER_SCALE
 
 
+def get_share_inputs(shares: Tensor) -> Tensor:
+    """Repeats the [batch, phase] shares in every band. They tell the network the heart's rate."""
+    return (shares.sqrt() * 3 - 1)[..., None].expand(-1, -1, BAND_COUNT)
+
+
+def get_murmur_inputs(spectra: Tensor, shares: Tensor) -> Tensor:
+    return torch.cat([get_phase_contrasts(spectra, FLOOR_LOG_POWER), get_share_inputs(shares)], 1)
+
+
 def get_verifier_inputs(beat: AverageBeat) -> Tensor:
-    """Returns every field of beat, scaled to a similar range."""
+    """Returns the fields of beat, scaled to a similar range."""
     band_means = beat.spectra.mean(1, keepdim=True)
     levels = (beat.spectra - 0.7 * band_means) / LOG_POWER_SCALE
-    phase_values = torch.cat([beat.shares.sqrt(), beat.certainties], 1) * 3 - 1
+    certainties = (beat.certainties * 3 - 1)[..., None].expand(-1, -1, BAND_COUNT)
     return torch.cat(
-        [levels, beat.deviations.sqrt() - 1, phase_values[..., None].expand(-1, -1, BAND_COUNT)], 1
+        [levels, beat.deviations.sqrt() - 1, get_share_inputs(beat.shares), certainties], 1
     )
 
 

@@ -97,9 +97,13 @@ def generate_heart_example(
     has_cycles = len(recording.cycles) >= MIN_CYCLE_COUNT
     is_editable = has_cycles and recording.targets[0] == 0
     is_isolated = is_editable and rng.random() < 0.2
-    has_constructed_murmur = is_editable and rng.random() < (0.4 if is_isolated else 0.21)
-    if has_cycles and rng.random() < 0.5:
-        clip = generate_canine_clip(rng, recording, sample_count, sample_log_uniform(rng, 42, 265))
+    # At a fast rate a murmur is as short as a heart sound, which takes more examples to learn.
+    is_fast = has_cycles and rng.random() < 0.18
+    murmur_probability = 0.45 if is_isolated or is_fast else 0.21
+    has_constructed_murmur = is_editable and rng.random() < murmur_probability
+    if is_fast or (has_cycles and rng.random() < 0.5):
+        rate_bpm = sample_log_uniform(rng, 170 if is_fast else 42, 265)
+        clip = generate_canine_clip(rng, recording, sample_count, rate_bpm)
     else:
         clip = generate_human_clip(
             rng, recording, sample_count, is_isolated or has_constructed_murmur

@@ -9,7 +9,7 @@ from onnx import helper, numpy_helper
 from torch import Tensor, nn
 from torch.nn import functional
 
-from average_beat import align_frames, measure_systolic_contrast_db
+from average_beat import align_frames
 from classifiers import Classifiers
 from fold_stage import parse_fold_stage
 from segmenter import Segmenter
@@ -22,7 +22,8 @@ EXPORTED_STATES = [0, 1, 1, 1, 1, 2, 3, 3, 4]
 OUTPUT_NAMES = [
     "stateProbabilities",
     "framePowers",
-    "systolicContrastDb",
+    "measuredLoudnessDb",
+    "estimatedLoudnessDb",
     "murmurLogits",
     "heartbeatLogit",
 ]
@@ -41,12 +42,10 @@ class ExportedNetwork(nn.Module):
         log_powers = self.spectrogram(samples)
         _, state_logits = self.segmenter(log_powers)
         state_probabilities = state_logits.softmax(2)
-        frames = align_frames(log_powers, state_probabilities)
         return (
             state_probabilities @ self.state_merger,
             log_powers[:, FIRST_AUDIBLE_BAND:].exp().sum(1),
-            measure_systolic_contrast_db(frames),
-            *self.classifiers(frames),
+            *self.classifiers(align_frames(log_powers, state_probabilities)),
         )
 
 

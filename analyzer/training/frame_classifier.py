@@ -6,10 +6,11 @@ from torch import Tensor, nn
 from average_beat import AlignedFrames, average_by_phase, average_spectra, get_heart_sound_spectrum
 from beat_classifier import (
     FLOOR_LOG_POWER,
+    MURMUR_INPUT_COUNT,
     MURMUR_TARGET_COUNT,
     BeatClassifier,
     apply_floor,
-    get_phase_contrasts,
+    get_murmur_inputs,
 )
 from layers import ResidualBlock, create_convolution, to_image, to_sequence, upsample_frames
 from segmenter import PHASE_COUNT
@@ -38,7 +39,7 @@ class FrameClassifier(nn.Module):
             ResidualBlock(CHANNEL_COUNT, dilation=3),
         )
         self.gate = nn.Linear(CHANNEL_COUNT, BAND_COUNT)
-        self.beat_head = BeatClassifier(PHASE_COUNT, MURMUR_TARGET_COUNT)
+        self.beat_head = BeatClassifier(MURMUR_INPUT_COUNT, MURMUR_TARGET_COUNT)
         self.feature_head = nn.Sequential(
             nn.Flatten(),
             nn.Dropout(0.2),
@@ -52,7 +53,7 @@ class FrameClassifier(nn.Module):
         spectra = average_spectra(frames, (self.gate(features) - frames.residuals).sigmoid())
         return torch.stack(
             [
-                self.beat_head(get_phase_contrasts(spectra)),
+                self.beat_head(get_murmur_inputs(spectra, frames.phase_probabilities.mean(1))),
                 self.feature_head(average_by_phase(frames.phase_weights, features)),
             ]
         )

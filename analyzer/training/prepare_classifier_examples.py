@@ -4,21 +4,16 @@ The fold's own segmenter finds the phases, so they hold the errors that it makes
 """
 
 from collections.abc import Iterator
-from dataclasses import replace
 from itertools import batched
+from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
 import torch
 from numpy.random import Generator
-from scipy import special
 from torch import Tensor
 
-from average_beat import (
-    align_frames,
-    compute_average_beat,
-    measure_systolic_contrast_db,
-)
+from average_beat import align_frames, compute_average_beat
 from examples import (
     FRAME_COUNT,
     Sources,
@@ -27,8 +22,17 @@ from examples import (
     load_sources,
     sample_recording,
 )
+from fit_loudness_scale import NO_SITE, MurmurSites
 from fold_stage import parse_fold_stage
-from recordings import FOLD_COUNT, UNKNOWN_TARGETS, Recording, Targets
+from loudness import get_group_contrasts_db
+from recordings import (
+    FOLD_COUNT,
+    UNKNOWN_TARGETS,
+    Targets,
+    get_patient_grade,
+    load_circor,
+    read_patients,
+)
 from reshaping import generate_human_clip
 from rhythmic_sounds import generate_rhythmic_sound
 from segmenter import Segmenter
@@ -37,12 +41,11 @@ from spectrogram import HOP_LENGTH, Spectrogram
 
 BATCH_SIZE = 8
 SAMPLE_COUNT = FRAME_COUNT * HOP_LENGTH
-AUGMENTED_EXAMPLE_COUNT = 14_000
+AUGMENTED_EXAMPLE_COUNT = 20_000
 PLAIN_EXAMPLE_COUNT = 3200
-NOISE_EXAMPLE_COUNT = 4000
+NOISE_EXAMPLE_COUNT = 20_000
 RHYTHMIC_EXAMPLE_COUNT = 4800
-LOUD_CONTRAST_DB = 8.5
-LOUD_CONTRAST_SCALE_DB = 1.2
+MIN_HEARTBEAT_SHARE = 0.05
 SPECTROGRAM = Spectrogram()
 
 
@@ -50,6 +53,8 @@ class Example(NamedTuple):
     samples: Signal
     targets: Targets
     has_heartbeat: bool
+    site_index: int = NO_SITE
+    """The row of MurmurSites that holds the unchanged recording, if that is a real murmur."""
 
 
 def segment_clips(segmenter: Segmenter, clips: list[Signal]) -> tuple[Tensor, Tensor]:
@@ -59,28 +64,39 @@ def segment_clips(segmenter: Segmenter, clips: list[Signal]) -> tuple[Tensor, Te
     return log_powers, state_logits.softmax(2)
 
 
-def label_loudness(segmenter: Segmenter, murmur: Recording) -> Recording:
-    """Model-labels grade >= 3 from the systolic contrast of the unchanged recording.
+def measure_murmur_sites(
+    segmenter: Segmenter, data_directory: Path, fold: int
+) -> tuple[MurmurSites, dict[str, int]]:
+    """Returns the sites, and the index of each by the name of its recording."""
+    patients = read_patients(data_directory)
+    rows = {}
+    for recording in load_circor(data_directory, fold):
+        patient_id, site = recording.name.split("_")[:2]
+        patient = patients[patient_id]
+        if patient["Murmur"] == "Present":
+            frames = align_frames(*segment_clips(segmenter, [recording.samples]))
+            rows[recording.name] = (
+                get_group_contrasts_db(compute_average_beat(frames))[0].tolist(),
+                int(patient_id),
+                site == patient["Most audible location"],
+                float(get_patient_grade(patient)),
+            )
+    sites = MurmurSites(*(torch.tensor(column) for column in zip(*rows.values(), strict=True)))
+    return sites, {name: index for index, name in enumerate(rows)}
 
-    Few recordings have a known grade. From these labels the classifiers learn to estimate the
-    contrast that noise or a device has altered.
-    """
-    frames = align_frames(*segment_clips(segmenter, [murmur.samples]))
-    contrast_db = measure_systolic_contrast_db(frames).item()
-    grade_3 = float(special.expit((contrast_db - LOUD_CONTRAST_DB) / LOUD_CONTRAST_SCALE_DB))
-    grade_1, grade_2, _, continuous = murmur.targets
-    return replace(murmur, targets=(grade_1, grade_2, grade_3, continuous))
 
-
-def generate_examples(rng: Generator, sources: Sources) -> Iterator[Example]:
-    for _ in range(AUGMENTED_EXAMPLE_COUNT):
+def generate_examples(
+    rng: Generator, sources: Sources, site_indices: dict[str, int]
+) -> Iterator[Example]:
+    for index in range(AUGMENTED_EXAMPLE_COUNT + PLAIN_EXAMPLE_COUNT):
         recording = sample_recording(rng, sources)
-        clip, targets = generate_heart_example(rng, sources, recording, SAMPLE_COUNT)
-        yield Example(clip.samples, targets, has_heartbeat=True)
-    for _ in range(PLAIN_EXAMPLE_COUNT):
-        recording = sample_recording(rng, sources)
-        clip = generate_human_clip(rng, recording, SAMPLE_COUNT, is_annotated_only=False)
-        yield Example(clip.samples, recording.targets, has_heartbeat=True)
+        if index < AUGMENTED_EXAMPLE_COUNT:
+            clip, targets = generate_heart_example(rng, sources, recording, SAMPLE_COUNT)
+        else:
+            clip = generate_human_clip(rng, recording, SAMPLE_COUNT, is_annotated_only=False)
+            targets = recording.targets
+        site_index = site_indices[recording.name] if recording.targets[0] == 1 else NO_SITE
+        yield Example(clip.samples, targets, has_heartbeat=True, site_index=site_index)
     for _ in range(NOISE_EXAMPLE_COUNT):
         clip = generate_noise_example(rng, sources, SAMPLE_COUNT)
         yield Example(clip.samples, UNKNOWN_TARGETS, has_heartbeat=False)
@@ -90,16 +106,20 @@ def generate_examples(rng: Generator, sources: Sources) -> Iterator[Example]:
 
 
 def segment_examples(segmenter: Segmenter, examples: tuple[Example, ...]) -> dict[str, Tensor]:
+    """Drops the noise that the segmenter rejects, because the verifier never sees such noise."""
     log_powers, state_probabilities = segment_clips(
         segmenter, [example.samples for example in examples]
     )
-    return {
+    fields = {
         "log_powers": log_powers.half(),
         "state_probabilities": state_probabilities.half(),
         "targets": torch.tensor([example.targets for example in examples], dtype=torch.float32),
         "has_heartbeat": torch.tensor([example.has_heartbeat for example in examples]),
+        "site_indices": torch.tensor([example.site_index for example in examples]),
         **compute_average_beat(align_frames(log_powers, state_probabilities))._asdict(),
     }
+    is_kept = fields["has_heartbeat"] | (fields["shares"].sum(1) >= MIN_HEARTBEAT_SHARE)
+    return {name: values[is_kept] for name, values in fields.items()}
 
 
 @torch.no_grad()
@@ -108,10 +128,12 @@ def main() -> None:
     torch.set_flush_denormal(True)
     segmenter = Segmenter().eval()
     segmenter.load_state_dict(torch.load(stage.get_path("segmenter")))
+    sites, site_indices = measure_murmur_sites(segmenter, stage.data_directory, stage.fold)
+    torch.save(sites._asdict(), stage.get_path("murmur-sites"))
+
     sources = load_sources(stage.data_directory, stage.fold)
-    murmurs = [label_loudness(segmenter, murmur) for murmur in sources.murmurs]
     rng = np.random.default_rng(FOLD_COUNT + stage.fold)
-    examples = generate_examples(rng, replace(sources, murmurs=murmurs))
+    examples = generate_examples(rng, sources, site_indices)
     batches = [segment_examples(segmenter, batch) for batch in batched(examples, BATCH_SIZE)]
     torch.save(
         {name: torch.cat([batch[name] for batch in batches]) for name in batches[0]},

@@ -18,7 +18,7 @@ from reshaping import Clip
 from signals import Indices, Signal
 from spectrogram import BAND_COUNT, HOP_LENGTH, Spectrogram
 
-EXAMPLE_COUNT = 20_000
+EXAMPLE_COUNT = 40_000
 SAMPLE_COUNT = FRAME_COUNT * HOP_LENGTH
 UNANNOTATED_STATE = -1
 # S1, four quarters of systole, S2, early and late diastole, no heartbeat.

@@ -12,6 +12,7 @@ from signals import SAMPLE_RATE_HZ, Indices, Signal, normalize_rms
 
 FOLD_COUNT = 5
 UNKNOWN = float("nan")
+CIRCOR_GRADES = {"I/VI": 1, "II/VI": 2, "III/VI": 3}
 RUMBLE_FILTER = signal.butter(2, 15, "highpass", fs=SAMPLE_RATE_HZ, output="sos")
 
 type Targets = tuple[float, float, float, float]
@@ -63,34 +64,45 @@ def read_rows(path: Path) -> list[dict[str, str]]:
         return list(csv.DictReader(file))
 
 
+def get_patient_grade(patient: dict[str, str]) -> float:
+    """Returns the systolic grade of a patient who has a murmur, or UNKNOWN."""
+    grade = CIRCOR_GRADES.get(patient["Systolic murmur grading"], UNKNOWN)
+    has_every_site = len(set(patient["Locations"].split("+"))) >= 4
+    # The annotators also gave I/VI to any murmur of a patient with missing sites.
+    return grade if grade > 1 or has_every_site else UNKNOWN
+
+
 def get_circor_targets(patient: dict[str, str], site: str) -> Targets:
     """The patient's grade is exact at the most audible site and an upper bound at the others.
 
-    A murmur's target for grade >= 3 is set later, by label_loudness.
+    A murmur's target for grade >= 3 is set later, by label_loud_murmurs.
     """
     if patient["Murmur"] == "Absent":
         return ABSENT_TARGETS
     if site not in patient["Murmur locations"].split("+"):
         return UNKNOWN_TARGETS
     is_most_audible = site == patient["Most audible location"]
-    has_every_site = len(set(patient["Locations"].split("+"))) >= 4
-    match patient["Systolic murmur grading"]:
-        # The annotators also gave I/VI to any murmur of a patient with missing sites.
-        case "I/VI" if has_every_site:
+    match get_patient_grade(patient):
+        case 1:
             grade_2 = 0.0
-        case "II/VI" | "III/VI" if is_most_audible:
+        case 2 | 3 if is_most_audible:
             grade_2 = 1.0
-        case "III/VI":
+        case 3:
             grade_2 = 0.9
         case _:
             grade_2 = UNKNOWN
     return (1, grade_2, UNKNOWN, 0)
 
 
+def read_patients(data_directory: Path) -> dict[str, dict[str, str]]:
+    rows = read_rows(data_directory / "circor" / "training_data.csv")
+    return {row["Patient ID"]: row for row in rows}
+
+
 def load_circor(data_directory: Path, fold: int) -> list[Recording]:
     directory = data_directory / "circor"
     folds = {row["Patient ID"]: int(row["Fold"]) for row in read_rows(directory / "folds.csv")}
-    patients = {row["Patient ID"]: row for row in read_rows(directory / "training_data.csv")}
+    patients = read_patients(data_directory)
     recordings = []
     for path in sorted(directory.glob("training_data/*.wav")):
         patient_id, site = path.stem.split("_")[:2]

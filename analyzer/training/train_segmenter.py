@@ -10,7 +10,7 @@ from optimization import optimize_network
 from prepare_segmenter_examples import UNANNOTATED_STATE
 from segmenter import Segmenter
 
-STEP_COUNT = 14_000
+STEP_COUNT = 30_000
 EXAMPLES_PER_FOLD_AND_STEP = 6
 CROP_FRAME_COUNT = 448
 FIRST_PASS_WEIGHT = 0.3

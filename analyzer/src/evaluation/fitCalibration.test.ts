@@ -8,16 +8,16 @@ const TRUE_LOUDNESS_MODEL = { slope: 0.5, intercept: -7 };
 const getRandom = createSeededRandom(1);
 const recordings = Array.from({ length: 4000 }, (_, index) => {
   const atLeastGrade1 = 6 * getRandom() - 3;
-  const systolicContrastDb = 20 * getRandom();
+  const loudnessDb = 20 * getRandom();
   const hasMurmur = getRandom() < predictProbability(TRUE_MURMUR_MODEL, atLeastGrade1);
-  const isLoud = getRandom() < predictProbability(TRUE_LOUDNESS_MODEL, systolicContrastDb);
+  const isLoud = getRandom() < predictProbability(TRUE_LOUDNESS_MODEL, loudnessDb);
   const murmurGrade = isLoud ? 3 : 2;
   return {
     subjectId: String(index),
     fold: index % 5,
     hasMurmur,
     grade: hasMurmur ? murmurGrade : 0,
-    measurement: { status: 'done', logits: { atLeastGrade1 }, systolicContrastDb },
+    measurement: { status: 'done', logits: { atLeastGrade1 }, loudnessDb },
   };
 });
 
@@ -49,22 +49,20 @@ describe('fitCalibration', () => {
     );
   });
 
-  it('sets the loud threshold below 95% of loud murmurs', () => {
-    const loudMurmurs = recordings.filter(({ grade }) => grade === 3);
+  it('sets the loud threshold where the probability equals the share of loud murmurs', () => {
+    const murmurs = recordings.filter(({ hasMurmur }) => hasMurmur);
 
-    const positives = loudMurmurs.filter(
-      ({ measurement }) => measurement.systolicContrastDb >= loudThresholdDb,
-    );
+    const loudShare = murmurs.filter(({ grade }) => grade === 3).length / murmurs.length;
 
-    expect(positives.length / loudMurmurs.length).toBeCloseTo(0.95, 1);
+    expect(predictProbability(TRUE_LOUDNESS_MODEL, loudThresholdDb)).toBeCloseTo(loudShare, 1);
   });
 
-  it('fits loudness to the highest contrast of each subject', () => {
+  it('fits loudness to the highest loudness of each subject', () => {
     const quieterSites = recordings.map((recording) => ({
       ...recording,
       hasMurmur: null,
       grade: null,
-      measurement: { ...recording.measurement, systolicContrastDb: 0 },
+      measurement: { ...recording.measurement, loudnessDb: 0 },
     }));
 
     expect(fitCalibration([...quieterSites, ...recordings]).loudnessModel).toEqual(loudnessModel);

@@ -1,5 +1,5 @@
 import { quantile } from 'simple-statistics';
-import type { Calibration } from '../calibration';
+import type { Calibration, LogisticModel } from '../calibration';
 import { FOLDS } from '../model';
 import { fitLogisticModel } from './logisticRegression';
 import { groupBySubject, type FoldRecording, type Labels, type Measured } from './recordings';
@@ -7,8 +7,6 @@ import type { Prediction } from './statistics';
 
 /** Four sites at this specificity leave about nine in ten healthy patients with no false murmur. */
 const TARGET_SPECIFICITY = 0.965;
-/** A missed loud murmur delays treatment, whereas a false one leads to imaging. */
-const TARGET_LOUD_RECALL = 0.95;
 
 function listMurmurExamples(recordings: Measured<Labels>[]): Prediction[] {
   return recordings.flatMap(({ measurement, hasMurmur }) =>
@@ -18,20 +16,20 @@ function listMurmurExamples(recordings: Measured<Labels>[]): Prediction[] {
   );
 }
 
-/** A visit takes its highest grade, so each graded subject gives its highest detected contrast. */
+/** A visit takes its highest grade, so each graded subject gives its highest detected loudness. */
 function listLoudnessExamples(
   recordings: Measured<Labels>[],
   murmurThreshold: number,
 ): Prediction[] {
   return groupBySubject(recordings).flatMap((subjectRecordings) => {
     const highestGrade = Math.max(...subjectRecordings.map(({ grade }) => grade ?? 0));
-    const contrastsDb = subjectRecordings.flatMap(({ measurement }) =>
+    const loudnessesDb = subjectRecordings.flatMap(({ measurement }) =>
       measurement.status === 'done' && measurement.logits.atLeastGrade1 >= murmurThreshold
-        ? [measurement.systolicContrastDb]
+        ? [measurement.loudnessDb]
         : [],
     );
-    return highestGrade > 0 && contrastsDb.length > 0
-      ? [{ score: Math.max(...contrastsDb), isPositive: highestGrade >= 3 }]
+    return highestGrade > 0 && loudnessesDb.length > 0
+      ? [{ score: Math.max(...loudnessesDb), isPositive: highestGrade >= 3 }]
       : [];
   });
 }
@@ -40,16 +38,26 @@ function listScores(examples: Prediction[], isPositive: boolean): number[] {
   return examples.filter((example) => example.isPositive === isPositive).map(({ score }) => score);
 }
 
+/** Returns the score that is equally likely in both classes, which maximizes their mean recall. */
+function findBalancedThreshold(
+  examples: Prediction[],
+  { slope, intercept }: LogisticModel,
+): number {
+  const priorOdds = listScores(examples, true).length / listScores(examples, false).length;
+  return (Math.log(priorOdds) - intercept) / slope;
+}
+
 /** The measurements must come from networks that were not trained on these recordings. */
 export function fitCalibration(recordings: Measured<Labels>[]): Calibration {
   const murmurExamples = listMurmurExamples(recordings);
   const murmurThreshold = quantile(listScores(murmurExamples, false), TARGET_SPECIFICITY);
   const loudnessExamples = listLoudnessExamples(recordings, murmurThreshold);
+  const loudnessModel = fitLogisticModel(loudnessExamples);
   return {
     murmurThreshold,
     murmurModel: fitLogisticModel(murmurExamples),
-    loudThresholdDb: quantile(listScores(loudnessExamples, true), 1 - TARGET_LOUD_RECALL),
-    loudnessModel: fitLogisticModel(loudnessExamples),
+    loudThresholdDb: findBalancedThreshold(loudnessExamples, loudnessModel),
+    loudnessModel,
   };
 }
 
