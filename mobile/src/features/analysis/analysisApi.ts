@@ -1,4 +1,4 @@
-import { completeAnalysis, type RecordingKey } from '@/services/analysis/analysisLifecycle';
+import { completeAnalysis, type QueuedRecording } from '@/services/analysis/analysisLifecycle';
 import type { FailedAnalysis } from '@/services/database/Repositories';
 import { api, createQueryFn } from '@/store/api';
 
@@ -9,9 +9,9 @@ export const analysisApi = api.injectEndpoints({
       providesTags: ['VisitList'],
     }),
     /** Its fixedCacheKey is the recording id, so every screen sees the request's state. */
-    completeAnalysis: build.mutation<null, RecordingKey>({
-      queryFn: createQueryFn(async (context, recordingKey) => {
-        await completeAnalysis(context, recordingKey);
+    completeAnalysis: build.mutation<null, QueuedRecording>({
+      queryFn: createQueryFn(async (context, queuedRecording) => {
+        await completeAnalysis(context, queuedRecording);
         return null;
       }),
     }),

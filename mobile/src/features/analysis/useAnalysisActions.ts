@@ -1,6 +1,10 @@
 import { useDispatch } from 'react-redux';
 import { useToast } from '@/components/hooks/useToast';
-import { queueAnalysis, type RecordingKey } from '@/services/analysis/analysisLifecycle';
+import {
+  queueAnalysis,
+  type QueuedRecording,
+  type RecordingKey,
+} from '@/services/analysis/analysisLifecycle';
 import type { AppDispatch } from '@/store/createStore';
 import { describeSaveError } from '@/store/describeSaveError';
 import { analysisApi } from './analysisApi';
@@ -19,34 +23,36 @@ export function useAnalysisActions(): AnalysisActions {
   const dispatch = useDispatch<AppDispatch>();
   const showToast = useToast();
 
-  async function storePendingAnalysis(recordingKey: RecordingKey): Promise<boolean> {
+  async function storePendingAnalysis(recordingKey: RecordingKey): Promise<QueuedRecording | null> {
     try {
-      await dispatch((_dispatch, _getState, context) => queueAnalysis(context, recordingKey));
-      return true;
+      return await dispatch((_dispatch, _getState, context) =>
+        queueAnalysis(context, recordingKey),
+      );
     } catch (error) {
       showToast(describeSaveError(error), 'danger');
-      return false;
+      return null;
     }
   }
 
-  function sendRequest(recordingKey: RecordingKey): Promise<void> {
+  function sendRequest(queuedRecording: QueuedRecording): Promise<void> {
     const { initiate, select } = analysisApi.endpoints.completeAnalysis;
-    const fixedCacheKey = recordingKey.recordingId;
+    const fixedCacheKey = queuedRecording.recordingId;
     return dispatch(async (_dispatch, getState) => {
       const { isLoading } = select({ fixedCacheKey, requestId: undefined })(getState());
-      if (!isLoading) await dispatch(initiate(recordingKey, { fixedCacheKey }));
+      if (!isLoading) await dispatch(initiate(queuedRecording, { fixedCacheKey }));
     });
   }
 
   return {
     async startAnalysis(recordingKey) {
-      const isStored = await storePendingAnalysis(recordingKey);
-      if (isStored) void sendRequest(recordingKey);
-      return isStored;
+      const queuedRecording = await storePendingAnalysis(recordingKey);
+      if (queuedRecording) void sendRequest(queuedRecording);
+      return queuedRecording !== null;
     },
     async analyzeInSequence(recordingKeys) {
       for (const recordingKey of recordingKeys) {
-        if (await storePendingAnalysis(recordingKey)) await sendRequest(recordingKey);
+        const queuedRecording = await storePendingAnalysis(recordingKey);
+        if (queuedRecording) await sendRequest(queuedRecording);
       }
     },
   };

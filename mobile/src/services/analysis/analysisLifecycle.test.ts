@@ -35,8 +35,7 @@ async function listAnalyses() {
 }
 
 async function analyzeRecording() {
-  await queueAnalysis(context, recordingKey);
-  await completeAnalysis(context, recordingKey);
+  await completeAnalysis(context, await queueAnalysis(context, recordingKey));
   return listAnalyses();
 }
 

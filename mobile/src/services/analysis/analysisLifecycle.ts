@@ -5,7 +5,7 @@ import {
   updateAnalysis,
   type AnalysisOutcome,
 } from '@thrum/core/clinical';
-import type { AnalysisInputs, Recording } from '@thrum/core/records';
+import type { AnalysisInputs, Recording, Visit } from '@thrum/core/records';
 import type { Account } from '../auth/account';
 import { RecordNotFoundError } from '../database/errors';
 import type { Services } from '../Services';
@@ -14,6 +14,12 @@ import { requestAnalysis } from './requestAnalysis';
 
 export interface RecordingKey {
   visitId: string;
+  recordingId: string;
+}
+
+export interface QueuedRecording {
+  /** The visit as queueAnalysis stored it. A second read would wait behind every list's refetch. */
+  visit: Visit;
   recordingId: string;
 }
 
@@ -26,12 +32,12 @@ interface AnalysisContext extends Pick<Account, 'repositories' | 'files' | 'http
 export async function queueAnalysis(
   { repositories: { patients, visits }, services }: AnalysisContext,
   { visitId, recordingId }: RecordingKey,
-): Promise<void> {
+): Promise<QueuedRecording> {
   const storedVisit = await visits.getVisit(visitId);
   const patient = storedVisit && (await patients.getPatient(storedVisit.patientId));
   if (patient === null) throw new RecordNotFoundError('visit', visitId);
 
-  await visits.updateVisit(visitId, (visit) => {
+  const updatedVisit = await visits.updateVisit(visitId, (visit) => {
     const recording = visit.recordings.find(({ id }) => id === recordingId);
     if (recording === undefined) throw new RecordNotFoundError('recording', recordingId);
     return addPendingAnalysis(visit, {
@@ -41,6 +47,7 @@ export async function queueAnalysis(
       createdAt: new Date().toISOString(),
     });
   });
+  return { visit: updatedVisit, recordingId };
 }
 
 async function fetchOutcome(
@@ -63,16 +70,14 @@ async function fetchOutcome(
  */
 export async function completeAnalysis(
   context: AnalysisContext,
-  { visitId, recordingId }: RecordingKey,
+  { visit, recordingId }: QueuedRecording,
 ): Promise<void> {
-  const { visits } = context.repositories;
-  const visit = await visits.getVisit(visitId);
-  const recording = visit?.recordings.find(({ id }) => id === recordingId);
-  const analysis = visit && getPendingAnalysis(visit, recordingId);
+  const recording = visit.recordings.find(({ id }) => id === recordingId);
+  const analysis = getPendingAnalysis(visit, recordingId);
   if (!recording || !analysis?.inputs) return;
 
   const outcome = await fetchOutcome(context, recording, analysis.inputs);
-  await visits.updateVisit(visitId, (storedVisit) =>
+  await context.repositories.visits.updateVisit(visit.id, (storedVisit) =>
     updateAnalysis(storedVisit, analysis.id, outcome),
   );
 }
