@@ -93,6 +93,17 @@ describe('grades', () => {
     expect(await analyzeSamples(samples)).toMatchObject({ murmurTiming: 'continuous' });
   });
 
+  it('keeps a soft murmur soft when a noise gate attenuates diastole', async () => {
+    const beats = listHeartbeatBeats({ preset: 'soft', durationSec: DURATION_SEC + 1 });
+    const isDiastole = (timeSec) =>
+      !beats.some(({ s1StartSec, s2EndSec }) => timeSec >= s1StartSec && timeSec <= s2EndSec);
+    const samples = createSamples('soft').map((sample, index) =>
+      isDiastole(index / SAMPLE_RATE_HZ) ? 0.1 * sample : sample,
+    );
+
+    expect(await analyzeSamples(samples)).toMatchObject({ levineGrade: 2 });
+  });
+
   it('does not call panting a murmur', async () => {
     const samples = addNoise(
       createSamples('normal'),

@@ -8,6 +8,8 @@ const GRADE_4_LEVEL_DB = -1;
 /** Noise at these systolicFloorDb values can mask a soft murmur and a grade 3 one. */
 const SOFT_MASKING_LEVEL_DB = -12;
 const LOUD_MASKING_LEVEL_DB = -7;
+/** Under this systolicFloorDb, a noise gate has silenced systole and any soft murmur in it. */
+const GATED_LEVEL_DB = -40;
 /** The highest confidence that the app labels as low. */
 export const MAX_LOW_CONFIDENCE = 0.59;
 const THRILL_GRADES = { palpable: 5, audible_off_chest: 6 };
@@ -45,7 +47,9 @@ export function gradeMurmur(
     if (systolicFloorDb > LOUD_MASKING_LEVEL_DB) {
       return null;
     }
-    const maxConfidence = systolicFloorDb > SOFT_MASKING_LEVEL_DB ? MAX_LOW_CONFIDENCE : 1;
+    const mayHideMurmur =
+      systolicFloorDb > SOFT_MASKING_LEVEL_DB || systolicFloorDb < GATED_LEVEL_DB;
+    const maxConfidence = mayHideMurmur ? MAX_LOW_CONFIDENCE : 1;
     const confidence = Math.min(confidenceFactor * (1 - murmurProbability), maxConfidence);
     return { grade: 0, timing: null, murmurProbability, confidence };
   }

@@ -77,6 +77,12 @@ describe('createResponse', () => {
     expect(createResponse(measurement, createInputs()).confidence).toBeLessThan(0.6);
   });
 
+  it('gives grade 0 low confidence when a noise gate could have removed a soft murmur', () => {
+    const measurement = { ...createMeasurement(0), systolicFloorDb: -50 };
+
+    expect(createResponse(measurement, createInputs()).confidence).toBeLessThan(0.6);
+  });
+
   it.each([0, 4])('gives grade %i low confidence when the heartbeat is doubtful', (grade) => {
     const measurement = { ...createMeasurement(grade), heartbeatLogit: 3 };
 

@@ -8,7 +8,7 @@ const PROBABLE_HEARTBEAT_LOGIT = 2;
 export const CERTAIN_HEARTBEAT_LOGIT = 4;
 /** The verifier can mistake a loud murmur that buries S1 and S2 for noise bursts. */
 const MIN_BURIED_HEARTBEAT_LOGIT = -4;
-/** Under this atLeastGrade1 logit, a murmur is too faint to blur S1 and S2. */
+/** Under this atLeastGrade1 logit, a murmur is too faint to lower heartbeatLogit. */
 const CLEAR_MURMUR_LOGIT = 1.5;
 /** A machine's timing varies only by the decoder's error, which is under one frame. */
 const MAX_MECHANICAL_JITTER_SEC = 0.012;
@@ -29,7 +29,7 @@ function hasDistinctBeats(intervals: BeatInterval[]): boolean {
   return mean(intervals.map(({ weight }) => weight)) >= MIN_DISTINCT_WEIGHT;
 }
 
-/** A clear murmur blurs S1 and S2, so it explains some doubt. */
+/** A murmur that overlaps S1 and S2 lowers heartbeatLogit, so it also lowers the minimum. */
 function getMinHeartbeatLogit({ logits, intervals }: HeartbeatEvidence): number {
   if (logits.atLeastGrade1 < CLEAR_MURMUR_LOGIT) {
     return hasDistinctBeats(intervals) ? PROBABLE_HEARTBEAT_LOGIT : CERTAIN_HEARTBEAT_LOGIT;

@@ -32,7 +32,7 @@ class AlignedFrames(NamedTuple):
 class AverageBeat(NamedTuple):
     spectra: Tensor
     """[batch, phase, band] natural log powers, with noisy frames weighted down."""
-    loud_spectra: Tensor
+    peak_weighted_spectra: Tensor
     """The same with louder cells weighted up, as a listener grades by the loudest beats."""
     deviations: Tensor
     """[batch, phase, band] mean absolute residuals."""
@@ -87,7 +87,7 @@ def get_noise_weights(residuals: Tensor) -> Tensor:
 def compute_average_beat(frames: AlignedFrames) -> AverageBeat:
     return AverageBeat(
         spectra=average_spectra(frames, get_noise_weights(frames.residuals)),
-        loud_spectra=average_spectra(frames, frames.residuals.sigmoid()),
+        peak_weighted_spectra=average_spectra(frames, frames.residuals.sigmoid()),
         deviations=average_by_phase(frames.phase_weights, frames.residuals.abs()),
         shares=frames.phase_probabilities.mean(1),
         certainties=frames.phase_weights.sum(2) / (frames.phase_probabilities.sum(1) + 1),

@@ -11,7 +11,8 @@ from loudness import LoudnessScale, create_systolic_weights
 STEP_COUNT = 300
 WEIGHT_PENALTY = 300
 """Multiplies the squared distance from the systolic weights, because there are few patients."""
-DB_PER_UNIT = 3
+DB_PER_SCORE_UNIT = 3
+"""Scales the loudness so that the slopes and thresholds of the loss are near 1."""
 NO_SITE = -1
 
 
@@ -42,6 +43,7 @@ def compute_grade_loss(logits: Tensor, sites: MurmurSites, min_grade: int) -> Te
 
 
 def fit_loudness_scale(scale: LoudnessScale, sites: MurmurSites) -> None:
+    """Updates scale in place. The slopes and thresholds are fitted with it, then discarded."""
     scale.mean_contrasts_db.copy_(sites.contrasts_db.mean(0))
     slopes = torch.tensor([1.0, 1.0, 2.0], requires_grad=True)
     thresholds = torch.tensor([1.5, 2.5], requires_grad=True)
@@ -49,7 +51,7 @@ def fit_loudness_scale(scale: LoudnessScale, sites: MurmurSites) -> None:
         [{"params": [scale.weights], "lr": 0.002}, {"params": [slopes, thresholds], "lr": 0.05}]
     )
     for _ in range(STEP_COUNT):
-        scores = scale(sites.contrasts_db) / DB_PER_UNIT
+        scores = scale(sites.contrasts_db) / DB_PER_SCORE_UNIT
         ranking_slope, grade_2_slope, grade_3_slope = slopes
         grade_2_threshold, grade_3_threshold = thresholds
         loss = (

@@ -23,13 +23,13 @@ function listLoudnessExamples(
 ): Prediction[] {
   return groupBySubject(recordings).flatMap((subjectRecordings) => {
     const highestGrade = Math.max(...subjectRecordings.map(({ grade }) => grade ?? 0));
-    const loudnessesDb = subjectRecordings.flatMap(({ measurement }) =>
+    const loudnessValuesDb = subjectRecordings.flatMap(({ measurement }) =>
       measurement.status === 'done' && measurement.logits.atLeastGrade1 >= murmurThreshold
         ? [measurement.loudnessDb]
         : [],
     );
-    return highestGrade > 0 && loudnessesDb.length > 0
-      ? [{ score: Math.max(...loudnessesDb), isPositive: highestGrade >= 3 }]
+    return highestGrade > 0 && loudnessValuesDb.length > 0
+      ? [{ score: Math.max(...loudnessValuesDb), isPositive: highestGrade >= 3 }]
       : [];
   });
 }
