@@ -22,6 +22,16 @@ interface VisitLoaderProps {
   children: (patientVisit: PatientVisit) => ReactElement;
 }
 
+interface QueryState<TData> {
+  currentData?: TData;
+  isError: boolean;
+}
+
+/** Omits the fetching flags, so that a refetch with unchanged data renders nothing. */
+function selectDataAndError<TData>({ currentData, isError }: QueryState<TData>): QueryState<TData> {
+  return { currentData, isError };
+}
+
 /** Renders the loading, error or deleted screen until a visit and its patient are available. */
 export function VisitLoader({
   visitId,
@@ -30,9 +40,11 @@ export function VisitLoader({
   children,
 }: VisitLoaderProps): ReactElement {
   const navigation = useNavigation();
-  const visitQuery = useGetVisitQuery(visitId);
+  const visitQuery = useGetVisitQuery(visitId, { selectFromResult: selectDataAndError });
   const visit = visitQuery.currentData;
-  const patientQuery = useGetPatientQuery(visit?.patientId ?? skipToken);
+  const patientQuery = useGetPatientQuery(visit?.patientId ?? skipToken, {
+    selectFromResult: selectDataAndError,
+  });
   const patient = patientQuery.currentData;
 
   if (visit === null || patient === null) return <DeletedView title={title} recordType="visit" />;
