@@ -15,7 +15,7 @@ export interface Calibration {
   loudnessModel: LogisticModel;
 }
 
-export function toProbability(logit: number): number {
+function toProbability(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
 }
 
