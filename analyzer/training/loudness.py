@@ -15,7 +15,7 @@ DB_PER_LOG_POWER = 10 / math.log(10)
 BANDS_PER_GROUP = 3
 SYSTOLIC_GROUPS = slice(1, 3)
 """About 70-190 Hz."""
-FLOOR_LOG_POWER = -20 / DB_PER_LOG_POWER
+LOUDNESS_FLOOR_LOG_POWER = -20 / DB_PER_LOG_POWER
 """Relative to S1 and S2. With no floor, a noise-gated diastole would make any murmur loud."""
 LOUD_LABEL_THRESHOLD_DB = 8.5
 """The loudness at which the model label for grade >= 3 has a probability of 0.5."""
@@ -24,7 +24,7 @@ DB_PER_LOGIT = 1.2
 
 def get_group_contrasts_db(beat: AverageBeat) -> Tensor:
     """Returns the [batch, phase, band group] levels over late diastole of the other phases."""
-    floors = get_heart_sound_spectrum(beat.peak_weighted_spectra) + FLOOR_LOG_POWER
+    floors = get_heart_sound_spectrum(beat.peak_weighted_spectra) + LOUDNESS_FLOOR_LOG_POWER
     levels = torch.maximum(beat.peak_weighted_spectra, floors)
     contrasts_db = DB_PER_LOG_POWER * (levels[:, :-1] - levels[:, -1:])
     return functional.avg_pool1d(contrasts_db, BANDS_PER_GROUP)
@@ -65,7 +65,7 @@ class LoudnessNetwork(nn.Module):
 
     def forward(self, beat: AverageBeat, measured_db: Tensor) -> Tensor:
         """Corrects the [batch] measured_db that a LoudnessScale gives for beat."""
-        contrasts = get_phase_contrasts(beat.peak_weighted_spectra, FLOOR_LOG_POWER)
+        contrasts = get_phase_contrasts(beat.peak_weighted_spectra, LOUDNESS_FLOOR_LOG_POWER)
         inputs = torch.cat(
             [contrasts, beat.deviations.sqrt() - 1, get_share_inputs(beat.shares)], 1
         )
