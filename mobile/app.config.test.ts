@@ -63,22 +63,40 @@ describe('generated native configuration', () => {
   });
 });
 
-describe('Bluetooth capture on iOS', () => {
-  const streamPath = join(resolveModule('expo-audio/package.json'), '../ios/AudioStream.swift');
-  const routePath = join(import.meta.dirname, 'modules/audio-route/ios/AudioRouteModule.swift');
-  const readCategoryCalls = (path) => readFileSync(path, 'utf8').match(/setCategory\(.*/g);
+describe('the expo-audio patch', () => {
+  const readSource = (path) => readFileSync(join(import.meta.dirname, path), 'utf8');
+  const patchedLines = readSource('../patches/expo-audio+58.0.12.patch')
+    .match(/^\+.*/gm)
+    .join('\n');
 
-  it('is allowed by the patched expo-audio', () => {
-    expect(readCategoryCalls(streamPath)[0]).toContain('options: [.allowBluetoothHFP]');
+  it('has the same iOS session options as audio-route', () => {
+    const listCategoryCalls = (source) => source.match(/setCategory\(.*/g);
+    const routeSource = readSource('modules/audio-route/ios/AudioRouteModule.swift');
+
+    expect(listCategoryCalls(patchedLines)).toEqual(listCategoryCalls(routeSource));
+    expect(patchedLines).toContain('options: [.allowBluetoothHFP]');
   });
 
-  it('has the same session options in audio-route', () => {
-    expect(readCategoryCalls(routePath)).toEqual(readCategoryCalls(streamPath));
+  it('captures from the Android sources that audio-route reports', () => {
+    const listAudioSources = (source) => source.match(/(?<=\.AudioSource\.)\w+/g);
+    const routeSource = readSource(
+      'modules/audio-route/android/src/main/java/vet/thrum/audioroute/AudioRouteModule.kt',
+    );
+
+    expect(listAudioSources(patchedLines)).toEqual(['UNPROCESSED', 'VOICE_RECOGNITION']);
+    expect(listAudioSources(routeSource)).toEqual(['UNPROCESSED', 'VOICE_RECOGNITION']);
   });
 
-  it.each(['./package.json', '../dev/package.json'])('is compiled from source by %s', (path) => {
-    const { expo } = JSON.parse(readFileSync(resolveModule(path), 'utf8'));
+  it('is written for the installed version', () => {
+    const { version } = JSON.parse(readFileSync(resolveModule('expo-audio/package.json'), 'utf8'));
 
-    expect(expo.autolinking.apple.buildFromSource).toContain('expo-audio');
+    expect(version).toBe('58.0.12');
+  });
+
+  it.each(['package.json', '../dev/package.json'])('is compiled from source by %s', (path) => {
+    const { apple, android } = JSON.parse(readSource(path)).expo.autolinking;
+
+    expect(apple.buildFromSource).toContain('expo-audio');
+    expect(android.buildFromSource).toContain('expo-audio');
   });
 });

@@ -21,7 +21,7 @@ export async function resetSimulatedPhone() {
 
 /** Advances Jest's fake timers past every timeout of a stethoscope, and returns promise. */
 export async function advanceUntilSettled<Result>(promise: Promise<Result>) {
-  await jest.advanceTimersByTimeAsync(10_000);
+  await jest.advanceTimersByTimeAsync(25_000);
   return promise;
 }
 

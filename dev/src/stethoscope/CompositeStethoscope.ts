@@ -42,6 +42,10 @@ export class CompositeStethoscope implements Stethoscope {
     return this.selected.startStream(listener);
   }
 
+  waitUntilInactive(): Promise<void> {
+    return this.selected.waitUntilInactive();
+  }
+
   private mergeStates(): StethoscopeState {
     const states = [this.real.getState(), this.fake.getState()];
     return {

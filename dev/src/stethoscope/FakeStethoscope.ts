@@ -76,6 +76,8 @@ export class FakeStethoscope implements Stethoscope {
     return () => this.closeStream(stream);
   }
 
+  async waitUntilInactive(): Promise<void> {}
+
   setPreset(preset: HeartbeatPreset): void {
     this.preset = preset;
   }

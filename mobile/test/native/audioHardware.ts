@@ -13,8 +13,22 @@ function createDefaults() {
     inputs: [BUILT_IN_INPUT, BLUETOOTH_INPUT],
     /** Capture falls back to BUILT_IN_INPUT while this is null or unavailable. */
     routedInputId: null as string | null,
+    /** The input whose link is opening or open. */
+    selectedInputId: null as string | null,
     /** How long a selection takes to become the route; null means that it never does. */
     routingDelayMs: 0 as number | null,
+    /** How Android answers a request for a Bluetooth communication device. */
+    communicationDeviceResponse: 'accepts' as 'accepts' | 'refuses' | 'throws',
+    /** How many times an input's link was opened. */
+    linkCount: 0,
+    /** How many more iOS streams meet a stale input format as they start. */
+    staleFormatCount: 0,
+    /** The iOS session, which mutes vibration while it is active. */
+    isSessionActive: false,
+    /** The stream drops every buffer whose number is a multiple of this. */
+    lostBufferInterval: null as number | null,
+    /** While true, buffers queue up as they do behind a busy JavaScript thread. */
+    isDeliveryDelayed: false,
     sampleRateHz: 16_000,
     runningStreamCount: 0,
     isStalled: false,

@@ -1,7 +1,20 @@
 import type { AudioRouteModule } from '../../modules/audio-route';
-import { audioHardware } from './audioHardware';
+import { audioHardware, BLUETOOTH_INPUT } from './audioHardware';
 
 let routingTimer: ReturnType<typeof setTimeout> | undefined;
+
+function openLink(inputId: string) {
+  if (!audioHardware.inputs.some(({ id }) => id === inputId)) return false;
+  if (audioHardware.selectedInputId === inputId) return true;
+  audioHardware.selectedInputId = inputId;
+  audioHardware.linkCount++;
+  if (audioHardware.routingDelayMs === null) return true;
+  routingTimer = setTimeout(() => {
+    audioHardware.routedInputId = inputId;
+    audioHardware.events.emit('onRouteChange');
+  }, audioHardware.routingDelayMs);
+  return true;
+}
 
 export const audioRoute: AudioRouteModule = {
   getRoute() {
@@ -25,18 +38,25 @@ export const audioRoute: AudioRouteModule = {
   },
 
   async selectInput(inputId) {
-    const inputs = await audioRoute.listInputs();
-    if (!inputs.some(({ id }) => id === inputId)) return false;
-    if (audioHardware.routingDelayMs === null) return true;
-    routingTimer = setTimeout(() => {
-      audioHardware.routedInputId = inputId;
-      audioHardware.events.emit('onRouteChange');
-    }, audioHardware.routingDelayMs);
-    return true;
+    await audioRoute.listInputs();
+    if (process.env.EXPO_OS === 'ios') {
+      audioHardware.isSessionActive = true;
+    } else if (inputId === BLUETOOTH_INPUT.id) {
+      const response = audioHardware.communicationDeviceResponse;
+      if (response === 'throws') throw new Error('invalid portID 12');
+      if (response === 'refuses') return false;
+    }
+    return openLink(inputId);
+  },
+
+  async selectScoInput(inputId) {
+    if (process.env.EXPO_OS === 'ios') throw new TypeError('selectScoInput is not a function');
+    return inputId === BLUETOOTH_INPUT.id && openLink(inputId);
   },
 
   async releaseInput() {
     clearTimeout(routingTimer);
+    audioHardware.selectedInputId = null;
     audioHardware.routedInputId = null;
   },
 

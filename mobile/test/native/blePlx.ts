@@ -9,6 +9,8 @@ interface Peripheral {
   name: string | null;
   /** Absent when the peripheral has no battery service. */
   batteryPct?: number;
+  /** The system holds a connection to it, so it does not advertise. */
+  isConnected?: boolean;
 }
 
 const stateListeners = new Set<(state: string) => void>();
@@ -39,15 +41,17 @@ export const bluetoothHardware = {
   },
 };
 
-function createDevice({ name, batteryPct }: Peripheral, index: number) {
+function createDevice(peripheral: Peripheral) {
+  const { name } = peripheral;
   return {
-    id: `peripheral-${index}`,
+    id: `peripheral-${bluetoothHardware.peripherals.indexOf(peripheral)}`,
     name,
     localName: null,
     connect: async () => bluetoothHardware.openConnectionCount++,
     cancelConnection: async () => bluetoothHardware.openConnectionCount--,
     discoverAllServicesAndCharacteristics: async () => {},
     async readCharacteristicForService(serviceUuid: string, characteristicUuid: string) {
+      const { batteryPct } = peripheral;
       const isBatteryLevel =
         serviceUuid.startsWith('0000180f') && characteristicUuid.startsWith('00002a19');
       if (!isBatteryLevel || batteryPct === undefined) {
@@ -73,8 +77,10 @@ export class BleManager {
     return { remove: () => stateListeners.delete(listener) };
   }
 
+  /** On Android the library does not know the system's connections. */
   async connectedDevices() {
-    return [];
+    if (process.env.EXPO_OS !== 'ios') return [];
+    return bluetoothHardware.peripherals.filter(({ isConnected }) => isConnected).map(createDevice);
   }
 
   async startDeviceScan(
@@ -84,7 +90,9 @@ export class BleManager {
   ) {
     bluetoothHardware.scanCount++;
     bluetoothHardware.isScanning = true;
-    for (const device of bluetoothHardware.peripherals.map(createDevice)) listener(null, device);
+    for (const peripheral of bluetoothHardware.peripherals) {
+      if (!peripheral.isConnected) listener(null, createDevice(peripheral));
+    }
   }
 
   async stopDeviceScan() {

@@ -22,6 +22,7 @@ function getBeatSamples(sampleRateHz: number) {
 /** Like the native stream, it reports neither its input nor an interruption. */
 class AudioStream {
   private readonly listeners = new Set<(buffer: object) => void>();
+  private readonly queuedBuffers: object[] = [];
   private timer: ReturnType<typeof setInterval> | null = null;
   private bufferIndex = 0;
   private isSessionActive = true;
@@ -36,6 +37,12 @@ class AudioStream {
     if (audioHardware.microphoneStatus !== 'granted') {
       throw new Error('Recording permission has not been granted');
     }
+    if (process.env.EXPO_OS === 'ios') {
+      const { selectedInputId, routedInputId } = audioHardware;
+      if (selectedInputId !== routedInputId || audioHardware.staleFormatCount-- > 0) {
+        throw new Error('Failed to create tap due to format mismatch');
+      }
+    }
     audioHardware.runningStreamCount++;
     audioHardware.events.on('sessionDeactivation', this.handleSessionDeactivation);
     this.timer = setInterval(() => this.emitBuffer(), BUFFER_MS);
@@ -48,10 +55,10 @@ class AudioStream {
     audioHardware.runningStreamCount--;
     audioHardware.events.off('sessionDeactivation', this.handleSessionDeactivation);
     if (process.env.EXPO_OS !== 'ios') return;
-    setTimeout(
-      () => audioHardware.events.emit('sessionDeactivation'),
-      SESSION_DEACTIVATION_DELAY_MS,
-    );
+    setTimeout(() => {
+      audioHardware.isSessionActive = false;
+      audioHardware.events.emit('sessionDeactivation');
+    }, SESSION_DEACTIVATION_DELAY_MS);
   }
 
   release() {
@@ -63,7 +70,7 @@ class AudioStream {
   };
 
   private emitBuffer() {
-    const { sampleRateHz, isStalled, isInCall } = audioHardware;
+    const { sampleRateHz, isStalled, isInCall, lostBufferInterval } = audioHardware;
     if (isStalled || !this.isSessionActive) return;
     const beatSamples = getBeatSamples(sampleRateHz);
     const bufferLength = (sampleRateHz * BUFFER_MS) / 1000;
@@ -75,8 +82,11 @@ class AudioStream {
     if (input === BUILT_IN_INPUT) samples.fill(BUILT_IN_SAMPLE_VALUE);
     this.previousInput = input;
     if (isInCall) samples.fill(0);
-    for (const listener of this.listeners) {
-      listener({ data: samples.buffer, sampleRate: sampleRateHz, channels: 1, timestamp: 0 });
+    if (lostBufferInterval !== null && this.bufferIndex % lostBufferInterval === 0) return;
+    this.queuedBuffers.push({ data: samples.buffer, sampleRate: sampleRateHz, channels: 1 });
+    if (audioHardware.isDeliveryDelayed) return;
+    for (const buffer of this.queuedBuffers.splice(0)) {
+      for (const listener of this.listeners) listener(buffer);
     }
   }
 }

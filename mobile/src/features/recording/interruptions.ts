@@ -8,6 +8,7 @@ export const INTERRUPTION_TITLES: Record<Interruption, string> = {
   routeChanged: 'The audio input changed',
   interrupted: 'Interrupted by a call or another app',
   stalled: 'The sound stopped arriving',
+  samplesLost: 'Part of the sound was lost',
   failed: 'Couldn’t start listening',
   background: 'Stopped when you left Thrum',
 };

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { BleManager, State, type Device } from 'react-native-ble-plx';
+import { logError } from '../diagnostics/log';
 import { ANDROID_12_API_LEVEL } from '../permissions/bluetoothPermission';
 import type { Permissions } from '../permissions/Permissions';
 import { waitForMs } from '../waitForMs';
@@ -30,12 +31,14 @@ async function readBatteryLevel(device: Device): Promise<number | null> {
 
 /**
  * Reads adapter state, nearby names and battery levels over Bluetooth Low Energy. Audio does not
- * depend on any of them, so a failure gives an empty result.
+ * depend on any of them, so a failure is logged and gives an empty result.
  */
 export class BluetoothScanner {
   private readonly permissions: Permissions;
   private readonly onPowerChange: (isOff: boolean) => void;
   private manager: BleManager | null = null;
+  /** A device stops advertising while it is connected, but stays reachable by its id. */
+  private readonly lastSeenDevices = new Map<string, Device>();
   private runningScan: Promise<Device[]> | null = null;
 
   constructor(permissions: Permissions, onPowerChange: (isOff: boolean) => void) {
@@ -52,13 +55,22 @@ export class BluetoothScanner {
   async readBatteryPct(deviceName: string): Promise<number | null> {
     const devices = await this.findDevices();
     const matches = devices.filter((device) => getDeviceName(device) === deviceName);
-    return matches.length === 1 ? readBatteryLevel(matches[0]).catch(() => null) : null;
+    if (matches.length > 1) this.lastSeenDevices.delete(deviceName);
+    const device = this.lastSeenDevices.get(deviceName);
+    if (!device) return null;
+    return readBatteryLevel(device).catch((error) => {
+      logError('read battery level', error);
+      return null;
+    });
   }
 
   /** The library runs one scan at a time, so concurrent callers share it. */
   private findDevices(): Promise<Device[]> {
     this.runningScan ??= this.scanDevices()
-      .catch(() => [])
+      .catch((error) => {
+        logError('scan Bluetooth devices', error);
+        return [];
+      })
       .finally(() => (this.runningScan = null));
     return this.runningScan;
   }
@@ -68,18 +80,22 @@ export class BluetoothScanner {
     // Before Android 12, a scan needs the location permission.
     const canScan = Platform.OS !== 'android' || Platform.Version >= ANDROID_12_API_LEVEL;
     if (!manager || !canScan || (await manager.state()) !== State.PoweredOn) return [];
-    // A device that is already connected does not advertise.
-    const connectedDevices = await manager.connectedDevices([BATTERY_SERVICE_UUID]);
+    // On Android the library lists only its own connections, and not those of the system.
+    const connectedDevices =
+      Platform.OS === 'ios' ? await manager.connectedDevices([BATTERY_SERVICE_UUID]) : [];
     const devicesById = new Map(connectedDevices.map((device) => [device.id, device]));
     try {
-      await manager.startDeviceScan(null, null, (_error, device) => {
+      await manager.startDeviceScan(null, null, (error, device) => {
+        if (error) logError('scan Bluetooth devices', error);
         if (device) devicesById.set(device.id, device);
       });
       await waitForMs(SCAN_DURATION_MS);
     } finally {
       await manager.stopDeviceScan();
     }
-    return [...devicesById.values()];
+    const devices = [...devicesById.values()];
+    for (const device of devices) this.lastSeenDevices.set(getDeviceName(device), device);
+    return devices;
   }
 
   /** Waits for the permission, because creating a manager shows the iOS prompt. */

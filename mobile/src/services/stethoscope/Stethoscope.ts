@@ -53,8 +53,12 @@ export type StreamEndReason =
   | 'interrupted'
   /** Buffers stopped arriving. */
   | 'stalled'
+  /** Fewer samples arrived than time passed. The last SAMPLE_LOSS_DELAY_SEC can have gaps. */
+  | 'samplesLost'
   /** Capture could not start. */
   | 'failed';
+
+export const SAMPLE_LOSS_DELAY_SEC = 2;
 
 export interface StreamListener {
   onBuffer(buffer: StethoscopeBuffer): void;
@@ -82,4 +86,6 @@ export interface Stethoscope {
    * previous one as interrupted. Returns the function that stops the stream.
    */
   startStream(listener: StreamListener): () => void;
+  /** Resolves once every stream started so far has ended. Until then iOS mutes vibration. */
+  waitUntilInactive(): Promise<void>;
 }

@@ -13,6 +13,7 @@ import {
   resetSimulatedPhone,
   streamAudio,
 } from '../../../test/stethoscopeDriver';
+import { getLogLines } from '../diagnostics/log';
 import { createDeviceStethoscope } from './createDeviceStethoscope';
 
 let stethoscope;
@@ -155,16 +156,105 @@ describe('capture', () => {
     expect((await streamAudio(stethoscope, 1)).endReasons).toEqual(['failed']);
   });
 
+  it('logs the native error of a stream that cannot start', async () => {
+    audioHardware.microphoneStatus = 'denied';
+
+    await connectInput();
+
+    expect(getLogLines().at(-2)).toMatch(/start capture: .*permission has not been granted/);
+  });
+
   it.each([0, 50, 1000])('releases the input when stopped after %i ms', async (delayMs) => {
     await connectInput();
     const stream = collectStream(stethoscope);
     if (delayMs > 0) await jest.advanceTimersByTimeAsync(delayMs);
 
     stream.stopStream();
-    await jest.advanceTimersByTimeAsync(100);
+    await jest.advanceTimersByTimeAsync(2000);
 
     expect(audioHardware).toMatchObject({ runningStreamCount: 0, routedInputId: null });
   });
+
+  it('resolves waitUntilInactive only after the session is inactive', async () => {
+    await connectInput();
+    (await streamAudio(stethoscope, 1)).stopStream();
+
+    const sessionState = stethoscope.waitUntilInactive().then(() => ({ ...audioHardware }));
+
+    expect(await advanceUntilSettled(sessionState)).toMatchObject({
+      isSessionActive: false,
+      runningStreamCount: 0,
+    });
+  });
+});
+
+describe('lost buffers', () => {
+  it.each([
+    [5, 3],
+    [20, 7],
+  ])('ends the stream when 1 buffer in %i is lost, within %i s', async (interval, limitSec) => {
+    await connectInput();
+    const stream = await streamAudio(stethoscope, 2);
+
+    audioHardware.lostBufferInterval = interval;
+    await jest.advanceTimersByTimeAsync(1000 * limitSec);
+
+    expect(stream.endReasons).toEqual(['samplesLost']);
+  });
+
+  it('continues when buffers arrive late but complete', async () => {
+    await connectInput();
+    const stream = await streamAudio(stethoscope, 2);
+
+    for (const isDelayed of [true, false, true, false, true, false]) {
+      audioHardware.isDeliveryDelayed = isDelayed;
+      await jest.advanceTimersByTimeAsync(isDelayed ? 800 : 100);
+    }
+
+    expect(stream.endReasons).toEqual([]);
+    expect(stream.getDurationSec()).toBe(4.7);
+  });
+});
+
+describe('opening the link', () => {
+  it('connects when the link takes 9 s to open', async () => {
+    audioHardware.routingDelayMs = 9000;
+
+    expect(await connectInput()).toBe(true);
+    expect(audioHardware.linkCount).toBe(1);
+  });
+
+  if (Platform.OS === 'android') {
+    it('keeps the link from verification to streaming', async () => {
+      void stethoscope.connectInput(BLUETOOTH_INPUT.id);
+      await jest.advanceTimersByTimeAsync(5000);
+
+      const stream = await streamAudio(stethoscope, 1);
+
+      expect(stream.getDurationSec()).toBe(1);
+      expect(audioHardware.linkCount).toBe(1);
+    });
+
+    it('closes a kept link before it verifies another input', async () => {
+      void stethoscope.connectInput(BLUETOOTH_INPUT.id);
+      await jest.advanceTimersByTimeAsync(1000);
+      audioHardware.routingDelayMs = null;
+
+      expect(await connectInput(BUILT_IN_INPUT)).toBe(true);
+    });
+
+    it.each(['refuses', 'throws'])('falls back to SCO when the system %s', async (response) => {
+      audioHardware.communicationDeviceResponse = response;
+
+      expect(await connectInput()).toBe(true);
+    });
+  } else {
+    it('starts the stream again after a stale input format', async () => {
+      audioHardware.staleFormatCount = 1;
+
+      expect(await connectInput()).toBe(true);
+    });
+  }
 });
 
 describe('Bluetooth Low Energy', () => {
@@ -192,6 +282,16 @@ describe('Bluetooth Low Energy', () => {
     await advanceUntilSettled(stethoscope.searchInputs());
 
     expect(stethoscope.getState().batteryPct).toBe(0);
+  });
+
+  it('reads the battery level of a device that stopped advertising once connected', async () => {
+    bluetoothHardware.peripherals = [{ name, batteryPct: 80 }];
+    await advanceUntilSettled(stethoscope.searchInputs());
+    bluetoothHardware.peripherals[0].isConnected = true;
+
+    await connectInput();
+
+    expect(stethoscope.getState().batteryPct).toBe(80);
   });
 
   it('lists the named nearby devices that are not audio inputs', async () => {

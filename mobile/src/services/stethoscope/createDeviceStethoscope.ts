@@ -1,4 +1,5 @@
 import { audioRoute, type AudioInput } from '../../../modules/audio-route';
+import { logError } from '../diagnostics/log';
 import { devicePermissions } from '../permissions/devicePermissions';
 import { BluetoothScanner } from './BluetoothScanner';
 import { InputCapture } from './InputCapture';
@@ -11,6 +12,11 @@ const FIXED_INPUT_NAMES: Partial<Record<AudioInput['kind'], string>> = {
   builtIn: 'Phone microphone',
   wired: 'Wired input',
 };
+
+/** Long enough to go from the Stethoscope screen to a live trace. */
+const VERIFICATION_LINK_HOLD_MS = 10_000;
+/** Long enough for the pause between two sites, and over before the user starts playback. */
+const STREAM_LINK_HOLD_MS = 1500;
 
 class DeviceStethoscope implements Stethoscope {
   private readonly store = new StethoscopeStateStore();
@@ -33,7 +39,10 @@ class DeviceStethoscope implements Stethoscope {
   async searchInputs(): Promise<void> {
     this.store.updateState({ isSearching: true });
     // iOS can refuse to configure the session during a call; the list then stays as it was.
-    this.refreshInputs(await audioRoute.listInputs().catch(() => undefined));
+    await audioRoute.listInputs().then(
+      (inputs) => this.refreshInputs(inputs),
+      (error) => logError('list inputs', error),
+    );
     void this.refreshBattery();
     const nearbyNames = await this.scanner.listNearbyNames();
     this.refreshInputs();
@@ -64,6 +73,10 @@ class DeviceStethoscope implements Stethoscope {
     };
   }
 
+  waitUntilInactive(): Promise<void> {
+    return this.capture.waitUntilInactive();
+  }
+
   private async runStream(
     inputId: string | null,
     signal: AbortSignal,
@@ -73,6 +86,7 @@ class DeviceStethoscope implements Stethoscope {
     const reason = await this.capture.captureAudio({
       inputId,
       signal,
+      linkHoldMs: STREAM_LINK_HOLD_MS,
       onBuffer: (buffer) => listener.onBuffer(buffer),
     });
     const isRouteLost = reason === 'disconnected' || reason === 'routeChanged';
@@ -88,6 +102,7 @@ class DeviceStethoscope implements Stethoscope {
     await this.capture.captureAudio({
       inputId,
       signal: controller.signal,
+      linkHoldMs: VERIFICATION_LINK_HOLD_MS,
       onBuffer: () => {
         isVerified = true;
         controller.abort();

@@ -1,9 +1,12 @@
 import { getPeak } from '@thrum/core/audio';
 import type { AudioStream, AudioStreamBuffer } from 'expo-audio';
 import { audioRoute } from '../../../modules/audio-route';
+import { SampleLossDetector } from './SampleLossDetector';
 import type { StethoscopeBuffer, StreamEndReason } from './Stethoscope';
 
-/** Includes the time that the system takes to open a Bluetooth audio link. */
+/** How long the system may take to open a Bluetooth audio link. */
+export const ROUTE_TIMEOUT_MS = 10_000;
+/** How long the first buffer may take once the input is live. */
 const START_TIMEOUT_MS = 3000;
 const STALL_TIMEOUT_MS = 1000;
 /** Buffers that arrive this soon after the route switches can hold audio of the previous input. */
@@ -12,12 +15,14 @@ const ROUTE_SETTLING_MS = 150;
 export interface CaptureRequest {
   inputId: string;
   signal: AbortSignal;
+  /** How long Android keeps the Bluetooth link after an abort, for the next capture. */
+  linkHoldMs: number;
   onBuffer(buffer: StethoscopeBuffer): void;
 }
 
 export type CaptureEndReason = StreamEndReason | 'aborted';
 
-function findRouteFault(inputId: string): StreamEndReason | null {
+export function findRouteFault(inputId: string): StreamEndReason | null {
   const { inputs, liveInputId, isInputSilenced } = audioRoute.getRoute();
   if (isInputSilenced || inputs === undefined) return 'interrupted';
   if (!inputs.some(({ id }) => id === inputId)) return 'disconnected';
@@ -37,7 +42,8 @@ export function monitorStream(
     let liveSinceMs: number | null = null;
     /** Null until the first buffer is forwarded. */
     let sampleRateHz: number | null = null;
-    let timer = setTimeout(handleTimeout, START_TIMEOUT_MS);
+    const lossDetector = new SampleLossDetector();
+    let timer = setTimeout(handleTimeout, ROUTE_TIMEOUT_MS);
     const subscriptions = [
       stream.addListener('audioStreamBuffer', handleBuffer),
       audioRoute.addListener('onRouteChange', verifyRoute),
@@ -45,6 +51,7 @@ export function monitorStream(
     ];
     signal.addEventListener('abort', () => endMonitoring('aborted'));
     if (signal.aborted) endMonitoring('aborted');
+    else if (findRouteFault(inputId) === null) restartTimer(START_TIMEOUT_MS);
 
     function endMonitoring(reason: CaptureEndReason): void {
       clearTimeout(timer);
@@ -56,8 +63,14 @@ export function monitorStream(
       endMonitoring(findRouteFault(inputId) ?? 'stalled');
     }
 
+    function restartTimer(timeoutMs: number): void {
+      clearTimeout(timer);
+      timer = setTimeout(handleTimeout, timeoutMs);
+    }
+
     function verifyRoute(): void {
       const fault = findRouteFault(inputId);
+      if (fault === null && liveSinceMs === null) restartTimer(START_TIMEOUT_MS);
       liveSinceMs = fault === null ? (liveSinceMs ?? Date.now()) : null;
       const isStillSwitching = fault === 'routeChanged' && sampleRateHz === null;
       if (fault !== null && !isStillSwitching) endMonitoring(fault);
@@ -69,9 +82,9 @@ export function monitorStream(
       if (sampleRateHz === null && Date.now() - liveSinceMs < ROUTE_SETTLING_MS) return;
       sampleRateHz ??= sampleRate;
       if (sampleRate !== sampleRateHz) return endMonitoring('routeChanged');
-      clearTimeout(timer);
-      timer = setTimeout(handleTimeout, STALL_TIMEOUT_MS);
+      restartTimer(STALL_TIMEOUT_MS);
       const samples = new Float32Array(data);
+      if (lossDetector.detectLoss(samples.length / sampleRate)) return endMonitoring('samplesLost');
       onBuffer({ samples, sampleRateHz, level: getPeak(samples) });
     }
   });
