@@ -1,9 +1,31 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { readdirSync } from 'node:fs';
 import { builtinModules } from 'node:module';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', 'mobile/test/**'];
+
+/** The directories of mobile/src/features. Each may import only those listed before it. */
+const FEATURE_ORDER = [
+  'diagnostics',
+  'session',
+  'sync',
+  'clinic',
+  'settings',
+  'stethoscope',
+  'playback',
+  'patients',
+  'patientImport',
+  'cardiacRecord',
+  'visits',
+  'analysis',
+  'recording',
+  'audioImport',
+  'exam',
+  'reports',
+  'sharing',
+];
 
 /** Forbids source files under a directory to import the given workspaces and other modules. */
 function restrictImports(directory, workspaces, modulePatterns = []) {
@@ -24,6 +46,18 @@ function restrictAppImports(directory, layers, modulePatterns = []) {
     directory,
     ['analyzer', 'server', 'dev'],
     [...layerPatterns, '**/test', '**/testing', ...modulePatterns],
+  );
+}
+
+/** Forbids a feature to import the features that follow it in FEATURE_ORDER. */
+function restrictFeatureImports(feature) {
+  const index = FEATURE_ORDER.indexOf(feature);
+  if (index === -1) throw new Error(`FEATURE_ORDER must list mobile/src/features/${feature}`);
+  const laterFeatures = FEATURE_ORDER.slice(index + 1);
+  return restrictAppImports(
+    `mobile/src/features/${feature}`,
+    ['screens'],
+    laterFeatures.flatMap((name) => [`@/features/${name}/**`, `../**/${name}/**`]),
   );
 }
 
@@ -71,9 +105,10 @@ export default defineConfig(
   restrictImports('analyzer', ['server', 'mobile', 'dev'], ['@/**']),
   restrictImports('server', ['mobile', 'dev'], ['@/**']),
   restrictAppImports('mobile', []),
-  restrictAppImports('mobile/src/features', ['screens']),
+  readdirSync(new URL('mobile/src/features', import.meta.url)).map(restrictFeatureImports),
   restrictAppImports('mobile/src/services', ['screens', 'features', 'navigation', 'store']),
-  restrictAppImports('mobile/src/screens', ['services']),
+  // A screen's directory is private: another screen shares its parts through a feature.
+  restrictAppImports('mobile/src/screens', ['services', 'screens'], ['../**']),
   restrictAppImports(
     'mobile/src/{components,formatting,theme}',
     ['screens', 'features', 'services', 'navigation', 'store'],

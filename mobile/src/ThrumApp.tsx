@@ -3,12 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { RenderErrorView } from '@/components/organisms/RenderErrorView';
-import { ServicesContext, SessionManagerContext } from '@/features/session/sessionContext';
+import { RenderErrorView } from '@/navigation/RenderErrorView';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { SessionGate } from '@/navigation/SessionGate';
 import { SessionManager } from '@/services/auth/SessionManager';
 import type { Services } from '@/services/Services';
+import { ServicesContext, SessionManagerContext } from '@/store/contexts';
 
 interface ThrumAppProps {
   services: Services;

@@ -1,19 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { BackHandler, Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { RenderErrorView } from '@/navigation/RenderErrorView';
 import { useHapticsSuspension } from '@/theme/haptics';
 import { pressControl } from '../../test/pressControl';
 import { Button } from './atoms/Button';
 import { Slider } from './atoms/Slider';
-import { useToast } from './hooks/useToast';
 import { ListRow } from './molecules/ListRow';
+import { useToast } from './molecules/Toast';
 import { ConfirmDialog } from './organisms/ConfirmDialog';
 import { RecordingLengthSheet } from './organisms/RecordingLengthSheet';
-import { RenderErrorView } from './organisms/RenderErrorView';
 import { OverlayHost } from './templates/OverlayHost';
+import * as Haptics from 'expo-haptics';
 
 jest.mock('expo-haptics');
 

@@ -1,4 +1,4 @@
-import { formatCount, getInitials, joinDetails } from './text';
+import { formatCount, formatLength, getInitials, joinDetails } from './text';
 
 describe('formatCount', () => {
   it.each([
@@ -24,5 +24,15 @@ describe('getInitials', () => {
     ['🐶 Rex', 1, '🐶'],
   ])('abbreviates %s with initialCount %d to %s', (name, initialCount, expectedInitials) => {
     expect(getInitials(name, initialCount)).toBe(expectedInitials);
+  });
+});
+
+describe('formatLength', () => {
+  it.each([
+    [15, '15 s'],
+    [4.1, '4.1 s'],
+    [4.99975, '4.9 s'],
+  ])('formats %d as %s', (durationSec, expectedText) => {
+    expect(formatLength(durationSec)).toBe(expectedText);
   });
 });

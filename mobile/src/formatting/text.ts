@@ -30,3 +30,20 @@ export function describeGrade(grade: number | null): string {
   const word = getGradeWord(grade);
   return grade === null ? word : `Grade ${grade} of ${MAX_LEVINE_GRADE}, ${word}`;
 }
+
+const MAX_CHARACTER_COUNT = 14;
+
+/** Shortens a name, so that the site or date after it still fits in a navigation bar. */
+export function abbreviateName(name: string): string {
+  const characters = [...name];
+  if (characters.length <= MAX_CHARACTER_COUNT) return name;
+  return `${characters
+    .slice(0, MAX_CHARACTER_COUNT - 1)
+    .join('')
+    .trimEnd()}…`;
+}
+
+/** Rounds down to a tenth, so that a recording too short to analyze never reads as "5 s". */
+export function formatLength(durationSec: number): string {
+  return `${Math.floor(Math.round(durationSec * 10_000) / 1000) / 10} s`;
+}

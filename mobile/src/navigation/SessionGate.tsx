@@ -1,12 +1,15 @@
-import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { OverlayHost } from '@/components/templates/OverlayHost';
-import { StatusLineContext } from '@/components/templates/StatusLineContext';
+import { StatusLineContext } from '@/components/templates/Screen';
 import { AccountProvider } from '@/features/session/AccountProvider';
-import { useSession } from '@/features/session/useSession';
 import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
-import { OnboardingScreen } from '@/screens/OnboardingScreen';
-import { SignInScreen } from '@/screens/SignInScreen';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { SignInScreen } from '@/screens/signIn/SignInScreen';
+import type { Session } from '@/services/auth/SessionManager';
+import { useSessionManager } from '@/store/contexts';
+
+import * as SplashScreen from 'expo-splash-screen';
 
 const STATUS_LINE = <SyncStatusLine />;
 
@@ -40,4 +43,16 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
         </AccountProvider>
       );
   }
+}
+
+/** Restores the stored session. A failure to read the token goes to the recovery screen. */
+function useSession(): Session {
+  const sessionManager = useSessionManager();
+  const { showBoundary } = useErrorBoundary();
+
+  useEffect(() => {
+    sessionManager.restoreSession().catch(showBoundary);
+  }, [sessionManager, showBoundary]);
+
+  return useSyncExternalStore(sessionManager.subscribe, sessionManager.getSession);
 }

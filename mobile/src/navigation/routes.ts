@@ -1,4 +1,8 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { Site } from '@thrum/core/records';
 import type { Interruption } from '@/features/recording/interruptions';
 
@@ -27,3 +31,7 @@ export type ScreenProps<TRoute extends keyof RouteParams> = NativeStackScreenPro
   RouteParams,
   TRoute
 >;
+
+export function useStackNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation<NativeStackNavigationProp<RouteParams>>();
+}

@@ -14,7 +14,7 @@ export interface QueryContext extends Account {
  */
 export const api = createApi({
   baseQuery: fakeBaseQuery<SerializedError>(),
-  tagTypes: ['Patient', 'PatientList', 'Visit', 'VisitList', 'Report', 'Members', 'Preferences'],
+  tagTypes: ['Patient', 'PatientList', 'Visit', 'VisitList', 'Members', 'Preferences'],
   // The default delays invalidation until every mutation has settled, and an analysis takes seconds.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
@@ -36,4 +36,18 @@ export function createQueryFn<TResult, TArgument>(
       return { error: miniSerializeError(error) };
     }
   };
+}
+
+/** Returns the text for users after a repository write failed. */
+export function describeSaveError(error: unknown): string {
+  switch (miniSerializeError(error).name) {
+    case 'StorageFullError':
+      return 'This phone’s storage is full. Free some space, then try again.';
+    case 'RecordNotFoundError':
+      return 'This record was deleted on another phone.';
+    case 'VisitChangedError':
+      return 'This visit has just changed. Check it, then try again.';
+    default:
+      return 'Couldn’t save. Nothing was changed; please try again.';
+  }
 }

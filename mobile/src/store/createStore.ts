@@ -5,8 +5,22 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type { DatabaseChange } from '@/services/database/DatabaseChange';
 import { api, type QueryContext } from './api';
-import { getChangedTags } from './getChangedTags';
+
+type Tags = Parameters<typeof api.util.invalidateTags>[0];
+
+/** Queries refetch one at a time in this order, so an open visit precedes the slower lists. */
+function getChangedTags(change: DatabaseChange): Tags {
+  const tags: Tags = [];
+  change.visitIds.forEach((id) => tags.push({ type: 'Visit', id }));
+  change.patientIds.forEach((id) => tags.push({ type: 'Patient', id }));
+  if (change.patientIds.size > 0) tags.push('PatientList');
+  if (change.visitIds.size > 0) tags.push('VisitList');
+  if (change.hasMemberChange) tags.push('Members');
+  if (change.hasPreferenceChange) tags.push('Preferences');
+  return tags;
+}
 
 const rootReducer = combineSlices(api);
 

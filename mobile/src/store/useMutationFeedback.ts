@@ -1,5 +1,5 @@
-import { useToast } from '@/components/hooks/useToast';
-import { describeSaveError } from './describeSaveError';
+import { useToast } from '@/components/molecules/Toast';
+import { describeSaveError } from './api';
 
 type AwaitMutation = (
   mutation: { unwrap(): Promise<unknown> },

@@ -1,3 +1,5 @@
+import { Easing, ReduceMotion, withTiming } from 'react-native-reanimated';
+
 /** Reanimated skips these animations when the system requests reduced motion. */
 export const durationsMs = {
   press: 90,
@@ -21,3 +23,15 @@ export const DISABLED_OPACITY = 0.4;
 
 /** Vertical travel of an entrance, in points. */
 export const ENTRANCE_OFFSET = 10;
+
+/**
+ * Returns a linear animation for a value that tracks audio time. It ignores the reduced motion
+ * setting, because the movement is the information.
+ */
+export function animateClock(targetValue: number, durationSec: number): number {
+  return withTiming(targetValue, {
+    duration: 1000 * durationSec,
+    easing: Easing.linear,
+    reduceMotion: ReduceMotion.Never,
+  });
+}

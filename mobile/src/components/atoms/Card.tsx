@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths, radii, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { Pressable } from './Pressable';
 
 interface CardProps extends Omit<ViewProps, 'style'> {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 
 export function Divider(): ReactElement {
   const styles = useStyles();

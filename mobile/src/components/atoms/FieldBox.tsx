@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths, radii, sizes } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 
 interface FieldBoxProps {
   isFocused?: boolean;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getGradeColors } from '@/theme/gradeColors';
+import { getGradeColors } from '@/theme/colors';
 import { radii, sizes } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import { MAX_LEVINE_GRADE } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getGradeColors } from '@/theme/gradeColors';
+import { getGradeColors } from '@/theme/colors';
 import { Text } from './Text';
 
 interface GradeNumberProps {

@@ -1,6 +1,6 @@
 import { getGradeWord } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
-import { getGradeColors } from '@/theme/gradeColors';
+import { getGradeColors } from '@/theme/colors';
 import { COMPACT_MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ColorName } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths, radii, sizes } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 

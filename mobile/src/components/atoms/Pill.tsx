@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths, radii, sizes, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 

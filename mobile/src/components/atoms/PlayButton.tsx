@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, sizes } from '@/theme/layout';
 import { DISABLED_OPACITY } from '@/theme/motion';
+import { createThemedStyles } from '@/theme/useTheme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Spinner } from './Spinner';

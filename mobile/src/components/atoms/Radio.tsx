@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, sizes } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 
 /** The drawing of a radio button; the enclosing pressable has the role and state. */
 export function Radio({ isSelected }: { isSelected: boolean }): ReactElement {

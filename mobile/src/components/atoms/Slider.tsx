@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -7,11 +7,10 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { playHaptic } from '@/theme/haptics';
 import { radii, sizes } from '@/theme/layout';
 import { DRAG_ACTIVATION_DISTANCE } from '@/theme/motion';
-import { getAdjustableProps } from './getAdjustableProps';
+import { createThemedStyles } from '@/theme/useTheme';
 
 export interface SliderProps {
   /** The accessible name. */
@@ -90,6 +89,22 @@ export function Slider({
       </View>
     </GestureDetector>
   );
+}
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Returns the props that let a screen reader increment and decrement a view's value. */
+export function getAdjustableProps(
+  onAdjust: (direction: 1 | -1) => void,
+): Omit<ViewProps, 'children'> {
+  return {
+    accessible: true,
+    // iOS derives the adjustable trait from accessibilityRole, not from role="slider".
+    accessibilityRole: 'adjustable',
+    accessibilityActions: ACCESSIBILITY_ACTIONS,
+    onAccessibilityAction: ({ nativeEvent }) =>
+      onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, sizes } from '@/theme/layout';
 import { DISABLED_OPACITY, durationsMs } from '@/theme/motion';
+import { createThemedStyles } from '@/theme/useTheme';
 
 const THUMB_INSET = 2;
 const THUMB_SIZE = sizes.switchHeight - 2 * THUMB_INSET;

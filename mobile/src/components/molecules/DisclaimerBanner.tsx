@@ -1,8 +1,8 @@
 import { DISCLAIMER } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { sizes, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 

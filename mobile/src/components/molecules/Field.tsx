@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/layout';
-import { FieldLabel } from '../atoms/FieldLabel';
 import { Text } from '../atoms/Text';
 
 export interface FieldProps {
@@ -33,6 +32,15 @@ export function Field({
         </Text>
       )}
     </View>
+  );
+}
+
+/** Hidden from screen readers: the control below it has the same text as its accessible name. */
+function FieldLabel({ children }: { children: string }): ReactElement {
+  return (
+    <Text aria-hidden variant="overline" color="textSecondary">
+      {children}
+    </Text>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { DisclaimerBanner } from './DisclaimerBanner';
 
 export const MIN_FOOTER_BOTTOM_PADDING = spacing.lg;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '@/theme/layout';
 import { Card } from '../atoms/Card';
-import { SectionLabel } from '../atoms/SectionLabel';
+import { SectionLabel } from './Section';
 
 interface LabeledCardProps {
   label: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths, radii, sizes, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import type { IconName } from '../atoms/Icon';
 import { IconTile } from '../atoms/IconTile';
 import { Pressable } from '../atoms/Pressable';

@@ -4,7 +4,7 @@ import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/layout';
 import type { TextVariant } from '@/theme/typography';
 import { Text } from '../atoms/Text';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/windowSize';
 
 export interface RowContentProps {
   title: string;

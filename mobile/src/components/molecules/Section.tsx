@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/layout';
-import { SectionLabel } from '../atoms/SectionLabel';
+import { Text } from '../atoms/Text';
 
 interface SectionProps {
   label: string;
@@ -14,6 +14,14 @@ export function Section({ label, children }: SectionProps): ReactElement {
       <SectionLabel>{label}</SectionLabel>
       {children}
     </View>
+  );
+}
+
+export function SectionLabel({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Text role="heading" variant="overline" color="textSecondary">
+      {children}
+    </Text>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, sizes, spacing } from '@/theme/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
+import { createThemedStyles } from '@/theme/useTheme';
 import { Pressable } from '../atoms/Pressable';
 import { Text } from '../atoms/Text';
 

@@ -1,12 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
+import { createContext, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { playHaptic } from '@/theme/haptics';
 import { radii, sizes, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { Entrance } from '../atoms/Entrance';
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 
 const TONES = {
   success: { icon: 'checkmark-circle', color: 'onPrimary', haptic: 'success', durationMs: 2500 },
@@ -49,6 +50,15 @@ export function Toast({ content, onExpired }: ToastProps): ReactElement {
       </Text>
     </Entrance>
   );
+}
+
+export type ShowToast = (message: string, tone?: ToastContent['tone']) => void;
+
+export const ShowToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a stable function that shows a brief message, which stays up across navigation. */
+export function useToast(): ShowToast {
+  return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

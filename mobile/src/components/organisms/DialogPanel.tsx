@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths, radii, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { OverlayProgressContext } from '../templates/overlayContexts';
 

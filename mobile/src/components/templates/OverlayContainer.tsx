@@ -7,8 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { DOUBLE_TAP_INTERVAL_MS, durationsMs } from '@/theme/motion';
+import { createThemedStyles } from '@/theme/useTheme';
 import { useKeyboardOffset } from '../hooks/useKeyboardOffset';
 import { OverlayProgressContext, type OverlayEntry } from './overlayContexts';
 

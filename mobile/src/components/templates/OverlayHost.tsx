@@ -1,13 +1,8 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Toast, type ToastContent } from '../molecules/Toast';
-import {
-  SetOverlayEntryContext,
-  ShowToastContext,
-  type OverlayEntry,
-  type ShowToast,
-} from './overlayContexts';
+import { ShowToastContext, Toast, type ShowToast, type ToastContent } from '../molecules/Toast';
 import { OverlayContainer } from './OverlayContainer';
+import { SetOverlayEntryContext, type OverlayEntry } from './overlayContexts';
 
 /** Draws sheets, dialogs and toasts above children, in the same native window. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {

@@ -1,19 +1,21 @@
-import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   View,
-  Keyboard,
   type ScrollViewInstance,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { Footer, MIN_FOOTER_BOTTOM_PADDING } from '../molecules/Footer';
-import { StatusLineContext } from './StatusLineContext';
+
+/** An element that every Screen draws under the status bar, such as the offline line. */
+export const StatusLineContext = createContext<ReactNode>(null);
 
 interface ScreenProps {
   /** Usually a NavigationBar. */
@@ -24,7 +26,7 @@ interface ScreenProps {
   /** Drawn behind everything, including the status bar. */
   backdrop?: ReactNode;
   /** A fullBleed body has no padding and is meant for a list that scrolls itself. */
-  body?: 'scroll' | 'fixed' | 'fullBleed';
+  body?: 'scroll' | 'fullBleed';
   /** A scroll body decides this itself, from whether its content overflows. */
   hasFooterBorder?: boolean;
   /** Receives a scroll body's vertical offset in points. */
@@ -54,7 +56,6 @@ export function Screen({
 
   const hasFooter = !!footer || hasDisclaimer;
   const paddingBottom = hasFooter ? spacing.md : insets.bottom + spacing.lg;
-  const paddedStyle = [styles.content, { paddingBottom }, contentStyle];
 
   return (
     <KeyboardAvoidingView
@@ -77,13 +78,13 @@ export function Screen({
           scrollEventThrottle={16}
           onScrollBeginDrag={Keyboard.dismiss}
           style={styles.body}
-          contentContainerStyle={paddedStyle}
+          contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
           {...measurementProps}
         >
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.body, body === 'fixed' ? paddedStyle : contentStyle]}>{children}</View>
+        <View style={[styles.body, contentStyle]}>{children}</View>
       )}
       {hasFooter && (
         <Footer

@@ -1,6 +1,5 @@
 import { createContext, type ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
-import type { ToastContent } from '../molecules/Toast';
 
 export interface OverlayEntry {
   id: string;
@@ -16,7 +15,3 @@ export const SetOverlayEntryContext = createContext<((entry: OverlayEntry) => vo
 
 /** Runs from 0 (hidden) to 1 (open) for the enclosing overlay. */
 export const OverlayProgressContext = createContext<SharedValue<number> | null>(null);
-
-export type ShowToast = (message: string, tone?: ToastContent['tone']) => void;
-
-export const ShowToastContext = createContext<ShowToast | null>(null);

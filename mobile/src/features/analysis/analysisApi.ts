@@ -1,6 +1,7 @@
+import type { RecordingState } from '@thrum/core/clinical';
 import { completeAnalysis, type QueuedRecording } from '@/services/analysis/analysisLifecycle';
 import type { FailedAnalysis } from '@/services/database/Repositories';
-import { api, createQueryFn } from '@/store/api';
+import { api, createQueryFn, describeSaveError } from '@/store/api';
 
 export const analysisApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -17,3 +18,16 @@ export const analysisApi = api.injectEndpoints({
     }),
   }),
 });
+
+/**
+ * Returns state as failed when the outcome of its request could not be stored, as on a full disk.
+ * The stored analysis is then still pending, and Retry sends it again.
+ */
+export function useUnsavedFailure(state: RecordingState): RecordingState {
+  const [, { error }] = analysisApi.useCompleteAnalysisMutation({
+    fixedCacheKey: state.recording.id,
+  });
+  if (error === undefined || state.analysis?.status !== 'pending') return state;
+  const analysis = { ...state.analysis, errorMessage: describeSaveError(error) };
+  return { ...state, status: 'failed', analysis };
+}

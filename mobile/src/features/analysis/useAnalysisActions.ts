@@ -1,12 +1,12 @@
 import { useDispatch } from 'react-redux';
-import { useToast } from '@/components/hooks/useToast';
+import { useToast } from '@/components/molecules/Toast';
 import {
   queueAnalysis,
   type QueuedRecording,
   type RecordingKey,
 } from '@/services/analysis/analysisLifecycle';
+import { describeSaveError } from '@/store/api';
 import type { AppDispatch } from '@/store/createStore';
-import { describeSaveError } from '@/store/describeSaveError';
 import { analysisApi } from './analysisApi';
 
 interface AnalysisActions {

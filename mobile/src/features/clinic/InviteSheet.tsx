@@ -10,8 +10,8 @@ import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { RoleSelector } from '@/components/organisms/RoleSelector';
 import { useRequest } from '@/features/session/useRequest';
 import { formatDate } from '@/formatting/dates';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { useClinicRequests } from './useClinicRequests';
 
 interface InviteSheetProps {

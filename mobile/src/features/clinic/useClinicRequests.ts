@@ -1,8 +1,8 @@
 import type { Invite } from '@thrum/core/api';
 import type { ClinicMember, Role } from '@thrum/core/records';
 import { useMemo } from 'react';
-import { useAccount } from '@/features/session/sessionContext';
 import { createInvite, fetchMemberList, removeMember } from '@/services/auth/accountRequests';
+import { useAccount } from '@/store/contexts';
 
 interface ClinicRequests {
   /** Updates the cached member list. */

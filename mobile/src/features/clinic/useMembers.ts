@@ -1,7 +1,17 @@
 import type { ClinicMember } from '@thrum/core/records';
 import { useMemo } from 'react';
-import { useUser } from '@/features/session/sessionContext';
-import { useListMembersQuery } from './membersApi';
+import { api, createQueryFn } from '@/store/api';
+import { useUser } from '@/store/contexts';
+
+const { useListMembersQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    listMembers: build.query<ClinicMember[], void>({
+      queryFn: createQueryFn(({ repositories }) => repositories.members.listMembers()),
+      providesTags: ['Members'],
+      keepUnusedDataFor: Infinity,
+    }),
+  }),
+});
 
 /** Returns the cached members, the signed-in user first, or undefined while they load. */
 export function useMembers(): ClinicMember[] | undefined {

@@ -1,7 +1,10 @@
 import { filterRecording, STORED_SAMPLE_RATE_HZ, type PcmAudio } from '@thrum/core/audio';
 import type { Recording } from '@thrum/core/records';
+import { isStorageFull } from '@/services/database/errors';
+import { AudioUnavailableError } from '@/services/sync/errors';
 import { loadStoredSamples } from '@/services/sync/loadStoredSamples';
 import type { SyncEngine } from '@/services/sync/SyncEngine';
+import { describeSaveError } from '@/store/api';
 
 /** One visit's four sites. */
 const MAX_CACHED_COUNT = 4;
@@ -26,4 +29,15 @@ export async function loadRecordingAudio(
   const newestEntries = [...(caches.get(sync) ?? [])].slice(1 - MAX_CACHED_COUNT);
   caches.set(sync, new Map(newestEntries).set(key, audio));
   return audio;
+}
+
+/** Returns the text for users after a recording failed to load, play or share. */
+export function describeAudioError(error: unknown): string {
+  if (error instanceof AudioUnavailableError) {
+    return error.reason === 'offline'
+      ? 'This recording isn’t on this phone yet. Go online to download it.'
+      : 'The phone that made this recording hasn’t uploaded it yet.';
+  }
+  if (isStorageFull(error)) return describeSaveError({ name: 'StorageFullError' });
+  return 'Couldn’t open this recording. Please try again.';
 }

@@ -1,12 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { Recording } from '@thrum/core/records';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { cancelAnimation, useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { useToast } from '@/components/hooks/useToast';
-import { useAccount, useServices } from '@/features/session/sessionContext';
-import { animateClock } from '@/theme/animateClock';
-import { describeAudioError } from './describeAudioError';
-import { loadRecordingAudio } from './loadRecordingAudio';
+import {
+  cancelAnimation,
+  useAnimatedReaction,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useToast } from '@/components/molecules/Toast';
+import { useAccount, useServices } from '@/store/contexts';
+import { animateClock } from '@/theme/motion';
+import { describeAudioError, loadRecordingAudio } from './loadRecordingAudio';
 import { startPlayback, type PlaybackOutcome } from './startPlayback';
 
 /** The playhead aims this far past each reported position, which absorbs late reports. */
@@ -108,4 +113,19 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
     suspendPlayback,
     seekToPosition,
   };
+}
+
+/**
+ * Returns the index of the interval of stepSec that contains the playhead, or null at the start.
+ * The caller renders once per interval, not once per frame.
+ */
+export function usePlayheadStep(playheadSec: SharedValue<number>, stepSec: number): number | null {
+  const [stepIndex, setStepIndex] = useState<number | null>(null);
+  useAnimatedReaction(
+    () => (playheadSec.get() > 0 ? Math.floor(playheadSec.get() / stepSec) : null),
+    (currentIndex, previousIndex) => {
+      if (currentIndex !== previousIndex) scheduleOnRN(setStepIndex, currentIndex);
+    },
+  );
+  return stepIndex;
 }

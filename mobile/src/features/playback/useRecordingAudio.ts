@@ -1,9 +1,8 @@
 import type { PcmAudio } from '@thrum/core/audio';
 import type { Recording } from '@thrum/core/records';
 import { useEffect, useState } from 'react';
-import { useAccount } from '@/features/session/sessionContext';
-import { describeAudioError } from './describeAudioError';
-import { loadRecordingAudio } from './loadRecordingAudio';
+import { useAccount } from '@/store/contexts';
+import { describeAudioError, loadRecordingAudio } from './loadRecordingAudio';
 
 /** Both fields are null while loading. */
 interface LoadResult {

@@ -2,14 +2,14 @@ import { FILTER_MODE_LABELS, SITE_LABELS } from '@thrum/core/clinical';
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/atoms/Text';
-import { RecordingCountdown } from '@/components/molecules/RecordingCountdown';
 import { formatGain } from '@/components/molecules/GainRow';
-import { RecordButton } from '@/components/molecules/RecordButton';
 import { Screen } from '@/components/templates/Screen';
 import { joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 import { LiveCard } from './LiveCard';
+import { RecordButton } from './RecordButton';
 import type { Recorder } from './Recorder';
+import { RecordingCountdown } from './RecordingCountdown';
 import type { CaptureSettings } from './useCaptureSettings';
 
 interface CaptureViewProps {

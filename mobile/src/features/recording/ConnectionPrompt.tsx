@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { useToast } from '@/components/hooks/useToast';
-import { useServices } from '@/features/session/sessionContext';
-import { INPUT_KINDS } from '@/features/stethoscope/inputKinds';
+import { useToast } from '@/components/molecules/Toast';
+import { INPUT_KINDS } from '@/features/stethoscope/stethoscopeLabels';
 import { useConnection } from '@/features/stethoscope/useConnection';
 import type { StreamEndReason } from '@/services/stethoscope/Stethoscope';
+import { useServices } from '@/store/contexts';
 import { INTERRUPTION_TITLES } from './interruptions';
 import { PromptCard } from './PromptCard';
 

@@ -4,8 +4,7 @@ import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import { SiteTiles } from '@/components/molecules/SiteTiles';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { formatLength } from '@/formatting/formatLength';
-import { joinDetails } from '@/formatting/text';
+import { formatLength, joinDetails } from '@/formatting/text';
 import type { CaptureSettingsEditor } from './useCaptureSettings';
 import type { ImportControls } from './useImport';
 

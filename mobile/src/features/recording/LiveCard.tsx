@@ -8,7 +8,7 @@ import { Divider } from '@/components/atoms/Divider';
 import { Dot } from '@/components/atoms/Dot';
 import { MeasuredView } from '@/components/atoms/MeasuredView';
 import { Text } from '@/components/atoms/Text';
-import { useIsShortWindow } from '@/components/hooks/useIsShortWindow';
+import { useIsShortWindow } from '@/components/hooks/windowSize';
 import { spacing, traceHeights } from '@/theme/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 import { LiveTrace } from './LiveTrace';

@@ -4,8 +4,8 @@ import { createTrace, type Size } from '@thrum/core/waveform';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { TraceGrid } from '@/components/atoms/TraceGrid';
-import { animateClock } from '@/theme/animateClock';
 import { sizes, spacing } from '@/theme/layout';
+import { animateClock } from '@/theme/motion';
 import { useTheme } from '@/theme/useTheme';
 import type { Recorder } from './Recorder';
 

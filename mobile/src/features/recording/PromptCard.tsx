@@ -5,8 +5,8 @@ import type { IconName } from '@/components/atoms/Icon';
 import { IconTile } from '@/components/atoms/IconTile';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { RowContent } from '@/components/molecules/RowContent';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { SMALL_LIVE_CARD_HEIGHT } from './LiveCard';
 
 interface PromptAction {

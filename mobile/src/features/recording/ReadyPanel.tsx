@@ -7,7 +7,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SiteTiles } from '@/components/molecules/SiteTiles';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
-import { SiteGuide } from '@/components/organisms/SiteGuide';
+import { SiteGuide } from './SiteGuide';
 import type { CaptureSettingsEditor } from './useCaptureSettings';
 
 interface ReadyPanelProps {

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/atoms/Icon';
 import { Spinner } from '@/components/atoms/Spinner';
 import { Text } from '@/components/atoms/Text';
-import { CaptionedButton } from '@/components/molecules/CaptionedButton';
-import { RecordButton } from '@/components/molecules/RecordButton';
 import { RecordingLengthSheet } from '@/components/organisms/RecordingLengthSheet';
-import { formatLength } from '@/formatting/formatLength';
+import { formatLength } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
+import { CaptionedButton } from './CaptionedButton';
+import { RecordButton } from './RecordButton';
 import type { CaptureSettingsEditor } from './useCaptureSettings';
 import type { ImportControls } from './useImport';
 

@@ -1,8 +1,8 @@
 import { assertImportSize, AudioInputError, importWav, readWavHeader } from '@thrum/core/audio';
 import { useState } from 'react';
-import { useServices } from '@/features/session/sessionContext';
 import type { PickedFile } from '@/services/documentPicker/DocumentPicker';
 import { waitForMs } from '@/services/waitForMs';
+import { useServices } from '@/store/contexts';
 import type { CaptureSettings } from './useCaptureSettings';
 import type { UnsavedAudio } from './useRecordingPhase';
 

@@ -1,8 +1,8 @@
 import type { AudioSettings } from '@thrum/core/audio';
 import { useEffect, useState } from 'react';
-import { useServices } from '@/features/session/sessionContext';
-import { useStethoscopeState } from '@/features/stethoscope/useStethoscopeState';
+import { useStethoscopeState } from '@/features/stethoscope/useConnection';
 import { useIsScreenActive } from '@/navigation/useIsScreenActive';
+import { useServices } from '@/store/contexts';
 import { Recorder } from './Recorder';
 
 /** Returns a recorder that monitors while it is enabled, connected and on an active screen. */

@@ -1,14 +1,21 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { encodeWav, extractWaveformPeaks, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
 import { MAX_INPUT_NAME_LENGTH, type Recording } from '@thrum/core/records';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSaveRecordingMutation } from '@/features/visits/visitsApi';
 import type { NewRecording } from '@/services/database/Repositories';
-import { describeSaveError } from '@/store/describeSaveError';
+import { describeSaveError } from '@/store/api';
 import { playHaptic, useHapticsSuspension } from '@/theme/haptics';
 import type { Interruption } from './interruptions';
 import type { Recorder } from './Recorder';
 import type { CaptureSettings } from './useCaptureSettings';
-import { useRemovalBlock } from './useRemovalBlock';
+
+/** Disables the swipe back of iOS and ignores Android's Back while isBlocked is true. */
+function useRemovalBlock(isBlocked: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(isBlocked, () => {});
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isBlocked }), [navigation, isBlocked]);
+}
 
 export interface UnsavedAudio {
   /** Unprocessed, at STORED_SAMPLE_RATE_HZ. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
-import { describeSaveError } from '@/store/describeSaveError';
+import { describeSaveError } from '@/store/api';
 import { useDeleteReportMutation } from './reportsApi';
 
 interface DeleteReportDialogProps {

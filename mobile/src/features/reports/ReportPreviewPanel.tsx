@@ -5,7 +5,7 @@ import { useRequiredContext } from '@/components/hooks/useRequiredContext';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { OverlayProgressContext } from '@/components/templates/overlayContexts';
 import { Screen } from '@/components/templates/Screen';
-import { useServices } from '@/features/session/sessionContext';
+import { useServices } from '@/store/contexts';
 import { useTheme } from '@/theme/useTheme';
 
 interface ReportPreviewPanelProps {

@@ -4,9 +4,9 @@ import { Icon } from '@/components/atoms/Icon';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Skeleton } from '@/components/atoms/Skeleton';
 import { Text } from '@/components/atoms/Text';
-import { useServices } from '@/features/session/sessionContext';
-import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useServices } from '@/store/contexts';
 import { radii, spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 
 const MIN_HEIGHT = 220;
 const DRAFT_BADGE_LABEL = 'Draft: not reviewed';

@@ -1,7 +1,7 @@
 import type { ReportTemplate } from '@thrum/core/records';
 import { listGraphedSites, type ReportAudio } from '@thrum/core/report';
 import { useEffect, useMemo, useState } from 'react';
-import { useAccount, useUser } from '@/features/session/sessionContext';
+import { useAccount, useUser } from '@/store/contexts';
 import { loadReportAudio } from './loadReportAudio';
 import { renderDraft, type ReportDraft } from './reportDraft';
 import type { VisitReports } from './useVisitReports';

@@ -1,7 +1,7 @@
 import type { Report } from '@thrum/core/records';
 import { getReportTitle } from '@thrum/core/report';
-import { useAccount, useServices, useUser } from '@/features/session/sessionContext';
 import { shareStoredFile } from '@/services/sharing/shareStoredFile';
+import { useAccount, useServices, useUser } from '@/store/contexts';
 import { loadReportAudio } from './loadReportAudio';
 import { getDraftOptions, renderDraft, restoreDraft, type ReportDraft } from './reportDraft';
 import { usePrintReportMutation } from './reportsApi';

@@ -2,7 +2,7 @@ import type { Report } from '@thrum/core/records';
 import { getContentDigest, getReportContent, type ReportContent } from '@thrum/core/report';
 import { useMemo } from 'react';
 import { useMembers } from '@/features/clinic/useMembers';
-import { useUser } from '@/features/session/sessionContext';
+import { useUser } from '@/store/contexts';
 import { useGetReportRecordsQuery } from './reportsApi';
 
 export interface VisitReports {

@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import type { Account } from '@/services/auth/account';
 import { api } from '@/store/api';
+import { AccountContext, UserContext, useServices, useSessionManager } from '@/store/contexts';
 import { createStore } from '@/store/createStore';
-import { AccountContext, UserContext, useServices, useSessionManager } from './sessionContext';
 
 interface AccountProviderProps {
   user: User;

@@ -4,7 +4,7 @@ import { clinicNameSchema, displayNameSchema, roleSchema } from '@thrum/core/rec
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { getErrorResponse } from '@/services/http/httpErrors';
-import { useSessionManager } from './sessionContext';
+import { useSessionManager } from '@/store/contexts';
 import { useRequest } from './useRequest';
 
 const commonSchema = z.object({

@@ -1,5 +1,5 @@
 import type { SignOutReason } from '@/services/auth/SessionManager';
-import { useSessionManager } from './sessionContext';
+import { useSessionManager } from '@/store/contexts';
 import { useRequest } from './useRequest';
 
 export type { SignOutReason };

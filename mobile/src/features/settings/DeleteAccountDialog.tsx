@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { useClinicRequests } from '@/features/clinic/useClinicRequests';
-import { useAccount, useSessionManager, useUser } from '@/features/session/sessionContext';
 import { useRequest } from '@/features/session/useRequest';
+import { useAccount, useSessionManager, useUser } from '@/store/contexts';
 
 interface DeleteAccountDialogProps {
   isLastMember: boolean;

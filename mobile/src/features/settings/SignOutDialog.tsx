@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
-import { useAccount, useSessionManager } from '@/features/session/sessionContext';
 import { formatCount } from '@/formatting/text';
+import { useAccount, useSessionManager } from '@/store/contexts';
 
 interface SignOutDialogProps {
   onClose: () => void;

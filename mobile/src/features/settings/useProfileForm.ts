@@ -4,8 +4,8 @@ import { userSchema } from '@thrum/core/records';
 import { useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { useMembers } from '@/features/clinic/useMembers';
-import { useSessionManager, useUser } from '@/features/session/sessionContext';
 import { useRequest } from '@/features/session/useRequest';
+import { useSessionManager, useUser } from '@/store/contexts';
 
 const profileFormSchema = userSchema.pick({ displayName: true, role: true, clinicName: true });
 type ProfileValues = z.infer<typeof profileFormSchema>;

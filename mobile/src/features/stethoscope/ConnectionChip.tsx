@@ -4,10 +4,8 @@ import { Chip } from '@/components/atoms/Chip';
 import { Pressable } from '@/components/atoms/Pressable';
 import type { StethoscopeState } from '@/services/stethoscope/Stethoscope';
 import { sizes } from '@/theme/layout';
-import { describeConnection } from './describeConnection';
-import { hasLowBattery } from './hasLowBattery';
-import { INPUT_KINDS } from './inputKinds';
-import { useStethoscopeState } from './useStethoscopeState';
+import { describeConnection, hasLowBattery, INPUT_KINDS } from './stethoscopeLabels';
+import { useStethoscopeState } from './useConnection';
 
 function getChipProps(state: StethoscopeState): ComponentProps<typeof Chip> {
   const { status, inputs, inputId, batteryPct } = state;

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/atoms/Chip';
 import { Dot } from '@/components/atoms/Dot';
 import { Text } from '@/components/atoms/Text';
-import { StethoscopeHero } from '@/components/molecules/StethoscopeHero';
 import type { StethoscopeState } from '@/services/stethoscope/Stethoscope';
 import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/layout';
-import { CONNECTION_LABELS } from './describeConnection';
-import { hasLowBattery } from './hasLowBattery';
+import { StethoscopeHero } from './StethoscopeHero';
+import { CONNECTION_LABELS, hasLowBattery } from './stethoscopeLabels';
 
 const DOT_COLORS: Record<StethoscopeState['status'], ColorName> = {
   disconnected: 'iconMuted',

@@ -1,10 +1,10 @@
-import { useServices } from '@/features/session/sessionContext';
+import { useSyncExternalStore } from 'react';
 import {
   useGetPreferencesQuery,
   useUpdatePreferencesMutation,
 } from '@/features/settings/preferencesApi';
 import type { StethoscopeState } from '@/services/stethoscope/Stethoscope';
-import { useStethoscopeState } from './useStethoscopeState';
+import { useServices } from '@/store/contexts';
 
 interface Connection {
   state: StethoscopeState;
@@ -47,4 +47,9 @@ export function useConnection(): Connection {
       return !!inputId && stethoscope.connectInput(inputId);
     },
   };
+}
+
+export function useStethoscopeState(): StethoscopeState {
+  const { stethoscope } = useServices();
+  return useSyncExternalStore(stethoscope.subscribe, stethoscope.getState);
 }

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '@/features/session/sessionContext';
 import type { PermissionName } from '@/services/permissions/Permissions';
+import { useServices } from '@/store/contexts';
 
 type PermissionState = 'checking' | 'granted' | 'denied';
 

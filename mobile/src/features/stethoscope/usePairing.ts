@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '@/features/session/sessionContext';
 import { useIsScreenActive } from '@/navigation/useIsScreenActive';
 import type { StethoscopeInput, StethoscopeState } from '@/services/stethoscope/Stethoscope';
+import { useServices } from '@/store/contexts';
 import { playHaptic } from '@/theme/haptics';
 import { useAutoReconnect } from './useAutoReconnect';
 import { useConnection } from './useConnection';

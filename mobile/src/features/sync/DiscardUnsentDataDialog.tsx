@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
-import { describeSaveError } from '@/store/describeSaveError';
+import { describeSaveError } from '@/store/api';
 
 interface DiscardUnsentDataDialogProps {
   title: string;

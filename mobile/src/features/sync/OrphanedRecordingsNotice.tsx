@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useToast } from '@/components/hooks/useToast';
 import { Notice } from '@/components/molecules/Notice';
+import { useToast } from '@/components/molecules/Toast';
 import type { OrphanedRecordings } from '@/services/sync/SyncStatus';
-import { describeSaveError } from '@/store/describeSaveError';
-import { useAccount } from '../session/sessionContext';
+import { describeSaveError } from '@/store/api';
+import { useAccount } from '@/store/contexts';
 import { DiscardUnsentDataDialog } from './DiscardUnsentDataDialog';
 import { describeDeletion, describeKeepOffer, describeOrphanedContent } from './syncLabels';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
-import { useToast } from '@/components/hooks/useToast';
 import { Notice } from '@/components/molecules/Notice';
+import { useToast } from '@/components/molecules/Toast';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { formatCount } from '@/formatting/text';
 import type { RejectedChange } from '@/services/sync/SyncStatus';
-import { describeSaveError } from '@/store/describeSaveError';
-import { useAccount } from '../session/sessionContext';
+import { describeSaveError } from '@/store/api';
+import { useAccount } from '@/store/contexts';
 import { DiscardUnsentDataDialog } from './DiscardUnsentDataDialog';
 import { RejectedChangeCard } from './RejectedChangeCard';
 import { describeDiscardEffect } from './syncLabels';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/atoms/Icon';
 import { Text } from '@/components/atoms/Text';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
+import { createThemedStyles } from '@/theme/useTheme';
 import { describeSyncStatus } from './syncLabels';
 import { useSyncStatus } from './useSyncStatus';
 

@@ -1,9 +1,22 @@
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import type { SyncStatus } from '@/services/sync/SyncStatus';
-import { useAccount } from '../session/sessionContext';
+import { useAccount } from '@/store/contexts';
 
 /** selectValue must return a primitive or a part of status, never a new object. */
 export function useSyncStatus<TValue>(selectValue: (status: SyncStatus) => TValue): TValue {
   const { sync } = useAccount();
   return useSyncExternalStore(sync.subscribe, () => selectValue(sync.getStatus()));
+}
+
+/** Returns props for a list or a RefreshControl. The status line reports a failure. */
+export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
+  const { sync } = useAccount();
+  const [refreshing, setRefreshing] = useState(false);
+
+  function onRefresh(): void {
+    setRefreshing(true);
+    void sync.syncRecords().then(() => setRefreshing(false));
+  }
+
+  return { refreshing, onRefresh };
 }

@@ -2,7 +2,7 @@ import type { Recording, Visit } from '@thrum/core/records';
 import { isEmptyVisit } from '@thrum/core/sync';
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
-import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { useStackNavigation } from '@/navigation/routes';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { useDeleteRecordingMutation } from './visitsApi';
 

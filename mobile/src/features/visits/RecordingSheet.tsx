@@ -8,13 +8,12 @@ import { RadioList } from '@/components/molecules/RadioList';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { useShareRecording } from '@/features/recording/useShareRecording';
-import { useUser } from '@/features/session/sessionContext';
+import { useShareRecording } from '@/features/playback/useShareRecording';
+import { useUser } from '@/store/contexts';
 import { DeleteRecordingDialog } from './DeleteRecordingDialog';
 import { describeRecording } from './describeRecording';
-import { useRecordingUpdate } from './useRecordingUpdate';
 import type { PatientVisit } from './VisitLoader';
-import type { RecordingFields } from './visitsApi';
+import { useRecordingUpdate, type RecordingFields } from './visitsApi';
 
 interface RecordingSheetProps extends PatientVisit {
   recording: Recording;

@@ -5,7 +5,7 @@ import { Text } from '@/components/atoms/Text';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { RecordingTrace } from '@/components/molecules/RecordingTrace';
 import { spacing } from '@/theme/layout';
-import { describeRecordingState } from './describeRecordingState';
+import { describeRecordingState } from './describeRecording';
 
 const TRACE_DURATION_SEC = 2.4;
 

@@ -6,10 +6,10 @@ import { LabeledCard } from '@/components/molecules/LabeledCard';
 import { ListCard } from '@/components/molecules/ListCard';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { RecordingSummary } from './RecordingSummary';
-import { useMarkReviewed } from './useMarkReviewed';
 import { VisitFacts } from './VisitFacts';
 import type { PatientVisit } from './VisitLoader';
 import { VisitResultSummary } from './VisitResultSummary';
+import { useMarkReviewed } from './visitsApi';
 
 /** Shows everything that a review covers before the vet signs it. */
 export function ReviewSheet({

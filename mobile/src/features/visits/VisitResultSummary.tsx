@@ -12,7 +12,7 @@ import { Chip } from '@/components/atoms/Chip';
 import { GradeNumber } from '@/components/atoms/GradeNumber';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
-import { useIsLargeText } from '@/components/hooks/useIsLargeText';
+import { useIsLargeText } from '@/components/hooks/windowSize';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 import { describeVisitResult } from './describeVisitResult';

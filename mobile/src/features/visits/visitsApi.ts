@@ -3,6 +3,8 @@ import type { Analysis, Recording, Visit } from '@thrum/core/records';
 import type { RecordingKey } from '@/services/analysis/analysisLifecycle';
 import type { NewRecording } from '@/services/database/Repositories';
 import { api, createQueryFn } from '@/store/api';
+import { useUser } from '@/store/contexts';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 export type VisitFields = Pick<Visit, 'weightKg' | 'clinicianNotes' | 'heartFailure'>;
 export type RecordingFields = Pick<Recording, 'site' | 'precordialThrill' | 'gain'>;
@@ -106,3 +108,22 @@ export const {
     }),
   }),
 });
+
+/** Returns a function that signs displayedVisit. It fails when the stored visit has since changed. */
+export function useMarkReviewed(displayedVisit: Visit): () => Promise<boolean> {
+  const user = useUser();
+  const awaitMutation = useMutationFeedback();
+  const [reviewVisit] = useReviewVisitMutation();
+  return () => awaitMutation(reviewVisit({ displayedVisit, vetId: user.id }), 'Visit reviewed');
+}
+
+/** Returns a function that stores changedFields, shows a failure, and resolves true on success. */
+export function useRecordingUpdate({
+  id,
+  visitId,
+}: Recording): (changedFields: Partial<RecordingFields>) => Promise<boolean> {
+  const awaitMutation = useMutationFeedback();
+  const [updateRecording] = useUpdateRecordingMutation();
+  return (changedFields) =>
+    awaitMutation(updateRecording({ visitId, recordingId: id, changedFields }));
+}

@@ -28,8 +28,8 @@ import { RadioRow } from '@/components/molecules/RadioRow';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { useUser } from '@/features/session/sessionContext';
 import { useOverrideResultMutation } from '@/features/visits/visitsApi';
+import { useUser } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 const MODEL_VALUE_LABEL = 'AI estimate';

@@ -11,10 +11,10 @@ import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { useMembers } from '@/features/clinic/useMembers';
-import { useUser } from '@/features/session/sessionContext';
 import { useRemoveOverrideMutation } from '@/features/visits/visitsApi';
 import { formatDate, formatTime } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
+import { useUser } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 interface AdjustmentCardProps {

@@ -2,7 +2,7 @@ import { STAGE_LABELS, type GradedRecording } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
-import { useIsShortWindow } from '@/components/hooks/useIsShortWindow';
+import { useIsShortWindow } from '@/components/hooks/windowSize';
 import { spacing, traceHeights } from '@/theme/layout';
 import { TracePlayer } from '../trace/TracePlayer';
 import { ResultCard } from './ResultCard';

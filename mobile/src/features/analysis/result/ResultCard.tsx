@@ -13,9 +13,9 @@ import { Divider } from '@/components/atoms/Divider';
 import { GradeNumber } from '@/components/atoms/GradeNumber';
 import { GradeWord } from '@/components/atoms/GradeWord';
 import { Text } from '@/components/atoms/Text';
-import { GradeScale } from '@/components/molecules/GradeScale';
 import { joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
+import { GradeScale } from './GradeScale';
 
 interface ResultCardProps {
   result: DisplayedResult;

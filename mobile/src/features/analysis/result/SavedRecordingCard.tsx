@@ -8,8 +8,7 @@ import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { RecordingTrace } from '@/components/molecules/RecordingTrace';
 import { SpeakerHint } from '@/features/playback/SpeakerHint';
 import { usePlayback } from '@/features/playback/usePlayback';
-import { formatLength } from '@/formatting/formatLength';
-import { joinDetails } from '@/formatting/text';
+import { formatLength, joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 
 const TRACE_HEIGHT = 56;

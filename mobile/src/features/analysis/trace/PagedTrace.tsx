@@ -4,10 +4,10 @@ import { createTrace, selectBeatWindow, type Size } from '@thrum/core/waveform';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { AnnotatedTrace, SOUND_LABEL_HEIGHT } from '@/components/molecules/AnnotatedTrace';
-import { usePlayheadStep } from '@/features/playback/usePlayheadStep';
-import { createThemedStyles } from '@/theme/createThemedStyles';
+import { usePlayheadStep } from '@/features/playback/usePlayback';
 import { borderWidths } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
+import { AnnotatedTrace, SOUND_LABEL_HEIGHT } from './AnnotatedTrace';
 
 const BEAT_COUNT = 3;
 
@@ -31,7 +31,7 @@ export function PagedTrace({
   playheadSec,
 }: PagedTraceProps): ReactElement {
   const styles = useStyles();
-  const restingWindow = useMemo(
+  const initialWindow = useMemo(
     () =>
       selectBeatWindow(
         audio,
@@ -40,20 +40,20 @@ export function PagedTrace({
       ),
     [audio, beats, pageDurationSec],
   );
-  const durationSec = restingWindow.endSec - restingWindow.startSec;
+  const durationSec = initialWindow.endSec - initialWindow.startSec;
   const pageIndex = usePlayheadStep(playheadSec, durationSec);
 
   const trace = useMemo(() => {
     const { samples, sampleRateHz } = audio;
-    const { startSec, endSec } = restingWindow;
+    const { startSec, endSec } = initialWindow;
     // Every page has the resting window's scale, so that a quiet page is not magnified.
     const fullScale = getPeak(samples.subarray(startSec * sampleRateHz, endSec * sampleRateHz));
     const window =
       pageIndex === null
-        ? restingWindow
+        ? initialWindow
         : { startSec: pageIndex * durationSec, endSec: (pageIndex + 1) * durationSec };
     return createTrace({ audio, window, size, beats, murmurTiming, fullScale });
-  }, [audio, beats, murmurTiming, size, restingWindow, pageIndex, durationSec]);
+  }, [audio, beats, murmurTiming, size, initialWindow, pageIndex, durationSec]);
 
   const playheadStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${100 * ((playheadSec.get() / durationSec) % 1)}%` }],

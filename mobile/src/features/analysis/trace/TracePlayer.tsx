@@ -6,16 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '@/components/atoms/PlayButton';
 import { Skeleton } from '@/components/atoms/Skeleton';
 import { Text } from '@/components/atoms/Text';
-import { AnnotatedTrace, SOUND_LABEL_HEIGHT } from '@/components/molecules/AnnotatedTrace';
 import { Notice } from '@/components/molecules/Notice';
-import { TraceLegend } from '@/components/molecules/TraceLegend';
 import { SpeakerHint } from '@/features/playback/SpeakerHint';
-import { usePlayback } from '@/features/playback/usePlayback';
-import { usePlayheadStep } from '@/features/playback/usePlayheadStep';
+import { usePlayback, usePlayheadStep } from '@/features/playback/usePlayback';
 import { useRecordingAudio } from '@/features/playback/useRecordingAudio';
 import { formatDuration } from '@/formatting/dates';
 import { spacing } from '@/theme/layout';
+import { AnnotatedTrace, SOUND_LABEL_HEIGHT } from './AnnotatedTrace';
 import { PagedTrace } from './PagedTrace';
+import { TraceLegend } from './TraceLegend';
 
 const VIEW_BOX_WIDTH = 320;
 /** How much of the stored envelope is drawn when the audio is unavailable. */

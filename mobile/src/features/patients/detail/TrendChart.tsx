@@ -4,10 +4,9 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle, G, Text as SvgText } from 'react-native-svg';
 import { Text } from '@/components/atoms/Text';
 import type { ColorName } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { borderWidths, spacing } from '@/theme/layout';
 import { textStyles } from '@/theme/typography';
-import { useTheme } from '@/theme/useTheme';
+import { createThemedStyles, useTheme } from '@/theme/useTheme';
 import { selectLabelIndices } from './trendLayout';
 
 /** LineChart's padding around its plot, given Y_AXIS_LABEL_WIDTH and hidden x labels. */

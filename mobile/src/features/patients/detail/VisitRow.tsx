@@ -5,7 +5,7 @@ import { Chevron } from '@/components/atoms/Chevron';
 import { PeaksTrace } from '@/components/atoms/PeaksTrace';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
-import { useIsLargeText } from '@/components/hooks/useIsLargeText';
+import { useIsLargeText } from '@/components/hooks/windowSize';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { formatRelativeDate } from '@/formatting/dates';
 import { describeGrade } from '@/formatting/text';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { PickerField } from '@/components/molecules/PickerField';
-import { useServices } from '@/features/session/sessionContext';
 import { formatDate } from '@/formatting/dates';
+import { useServices } from '@/store/contexts';
 import { getBirthDateRange, type PatientFormControl } from './patientFormSchema';
 
 const LABEL = 'Date of birth';

@@ -3,11 +3,11 @@ import { sexSchema } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from '@/components/atoms/Switch';
 import { Field } from '@/components/molecules/Field';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { spacing } from '@/theme/layout';
 import type { PatientFormControl } from './patientFormSchema';
+import { Switch } from './Switch';
 
 export function SexFields({ control }: { control: PatientFormControl }): ReactElement {
   const { field: sex } = useController({ control, name: 'sex' });

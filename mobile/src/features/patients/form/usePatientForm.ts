@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Patient } from '@thrum/core/records';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useToast } from '@/components/hooks/useToast';
+import { useToast } from '@/components/molecules/Toast';
 import type { PatientFields } from '@/services/database/Repositories';
-import { describeSaveError } from '@/store/describeSaveError';
+import { describeSaveError } from '@/store/api';
 import { playHaptic } from '@/theme/haptics';
 import {
   useCreatePatientMutation,

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Text } from '@/components/atoms/Text';
-import { useUser } from '@/features/session/sessionContext';
 import { formatCount } from '@/formatting/text';
+import { useUser } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
 
 interface PatientListTitleProps {

@@ -1,0 +1,124 @@
+import type { Patient } from '@thrum/core/records';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/atoms/Button';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
+import { Screen } from '@/components/templates/Screen';
+import { AgeAndWeightFields } from '@/features/patients/form/AgeAndWeightFields';
+import { BreedField } from '@/features/patients/form/BreedField';
+import { DeletePatientDialog } from '@/features/patients/form/DeletePatientDialog';
+import { SexFields } from '@/features/patients/form/SexFields';
+import { usePatientForm } from '@/features/patients/form/usePatientForm';
+import { formatNameWithOwner } from '@/features/patients/patientLabels';
+import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
+import { spacing } from '@/theme/layout';
+
+interface PatientFormProps {
+  /** Null adds a patient. */
+  patient: Patient | null;
+  onBack: () => void;
+  onSaved: (patientId: string) => void;
+  onDeleted: () => void;
+}
+
+export function PatientForm({
+  patient,
+  onBack,
+  onSaved,
+  onDeleted,
+}: PatientFormProps): ReactElement {
+  const { form, duplicate, dismissDuplicate, submitForm } = usePatientForm(patient);
+  const { control, formState } = form;
+  const guard = useUnsavedChangesGuard(formState.isDirty);
+  const [isDeleteRequested, setIsDeleteRequested] = useState(false);
+  const deleteAction = {
+    label: 'Delete',
+    isDestructive: true,
+    onPress: () => setIsDeleteRequested(true),
+  };
+
+  function savePatient(): Promise<void> {
+    return submitForm(({ id }) => {
+      guard.allowNavigation();
+      onSaved(id);
+    });
+  }
+
+  function handleDeleted(): void {
+    guard.allowNavigation();
+    onDeleted();
+  }
+
+  return (
+    <Screen
+      header={
+        <NavigationBar
+          onBack={onBack}
+          title={patient ? 'Edit patient' : 'Add patient'}
+          action={patient ? deleteAction : undefined}
+        />
+      }
+      footer={
+        <Button label="Save patient" isLoading={formState.isSubmitting} onPress={savePatient} />
+      }
+      contentStyle={styles.content}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus={patient === null}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('breed')}
+      />
+      <BreedField control={control} />
+      <SexFields control={control} />
+      <AgeAndWeightFields control={control} />
+      <FormTextField
+        control={control}
+        name="ownerLabel"
+        label="Owner label"
+        placeholder="Surname or client number"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Optional"
+        multiline
+      />
+
+      {duplicate && (
+        <ConfirmDialog
+          isOpen
+          icon="copy-outline"
+          title="Already a patient?"
+          message={`${formatNameWithOwner(duplicate)} is already on your list. Save only if this is a different dog.`}
+          confirmLabel="Save anyway"
+          onConfirm={savePatient}
+          onCancel={dismissDuplicate}
+        />
+      )}
+      {patient && isDeleteRequested && (
+        <DeletePatientDialog
+          patient={patient}
+          onDeleted={handleDeleted}
+          onCancel={() => setIsDeleteRequested(false)}
+        />
+      )}
+      <UnsavedChangesDialog {...guard.dialogProps} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingTop: spacing.sm },
+});

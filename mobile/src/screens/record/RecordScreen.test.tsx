@@ -1,0 +1,333 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { decodeWav, encodeWav } from '@thrum/core/audio';
+import { createPatientFixture, createUserFixture, createVisitFixture } from '@thrum/core/testing';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { BackHandler, Linking, PermissionsAndroid, Platform } from 'react-native';
+import { devicePermissions } from '@/services/permissions/devicePermissions';
+import { FAKE_INPUT } from '../../../../dev/src/stethoscope/FakeStethoscope';
+import { createTestServices } from '../../../../dev/src/testing/createTestServices';
+import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
+import { audioHardware } from '../../../test/native/audioHardware';
+import { pressControl } from '../../../test/pressControl';
+import { renderApp } from '../../../test/renderApp';
+import { setAppState } from '../../../test/setAppState';
+import * as Haptics from 'expo-haptics';
+
+jest.mock('expo-haptics');
+jest.mock('expo-keep-awake');
+
+let wakeLockCount = 0;
+
+jest.mocked(useKeepAwake).mockImplementation(function useWakeLockCount() {
+  useEffect(() => {
+    wakeLockCount++;
+    return () => void wakeLockCount--;
+  }, []);
+});
+
+async function renderRecord({ params, ...options } = {}) {
+  const app = await renderApp({
+    patients: [createPatientFixture()],
+    preferences: { lastInputId: FAKE_INPUT.id, noiseCancel: false },
+    routes: [{ name: 'Record', params: { patientId: 'patient-1', ...params } }],
+    ...options,
+  });
+  const listVisits = () => app.repositories.visits.listVisits('patient-1');
+  const listRecordings = async () => (await listVisits()).flatMap(({ recordings }) => recordings);
+  return { ...app, ...app.services, listVisits, listRecordings };
+}
+
+async function waitForSignal(stethoscope, chipLabel = 'Good signal') {
+  await waitFor(() => {
+    stethoscope.emitAudio(0.6);
+    expect(screen.getByText(chipLabel)).toBeOnTheScreen();
+  });
+}
+
+async function recordAudio(stethoscope, durationSec) {
+  await waitForSignal(stethoscope);
+  await pressControl('Record');
+  await act(() => stethoscope.emitAudio(durationSec));
+}
+
+function getNativeScreenProps() {
+  return screen.container.queryAll(({ type }) => type === 'RNSScreen').at(-1).props;
+}
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  audioHardware.reset();
+});
+
+describe('capture', () => {
+  it('stops automatically and opens Review with exactly 15 s on disk', async () => {
+    const { stethoscope, files, listRecordings } = await renderRecord();
+
+    await recordAudio(stethoscope, 16);
+
+    await screen.findByText('Rex · Mitral · 15 s');
+    const [recording] = await listRecordings();
+    expect(decodeWav(await files.readBytes(recording.filePath)).samples).toHaveLength(60_000);
+  });
+
+  it('stores the site, the settings and the input name', async () => {
+    const { stethoscope, listRecordings } = await renderRecord();
+    await pressControl('Aortic', 'radio');
+    await pressControl('Wide', 'radio');
+    await pressControl('Noise cancellation', 'switch');
+    await fireEvent(screen.getByLabelText('Gain'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    await recordAudio(stethoscope, 2);
+    await pressControl('Stop');
+
+    await screen.findByText('Rex · Aortic · 2 s');
+    expect(await listRecordings()).toMatchObject([
+      {
+        site: 'aortic',
+        filterMode: 'wide',
+        noiseCancel: true,
+        gain: 13,
+        inputName: FAKE_INPUT.name,
+      },
+    ]);
+  });
+
+  it('adds a second recording to the same visit, at the next site', async () => {
+    const { stethoscope, listVisits } = await renderRecord({
+      visits: [createVisitFixture()],
+      params: { visitId: 'visit-1' },
+    });
+
+    await recordAudio(stethoscope, 2);
+    await pressControl('Stop');
+
+    await screen.findByText('Rex · Tricuspid · 2 s');
+    expect(await listVisits()).toMatchObject([
+      { recordings: [{ site: 'mitral' }, { site: 'tricuspid' }] },
+    ]);
+  });
+
+  it('captures audio again after a discard', async () => {
+    const { stethoscope, files, listRecordings } = await renderRecord();
+    await recordAudio(stethoscope, 1);
+    await pressControl('Stop');
+    await pressControl('Discard');
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+
+    await recordAudio(stethoscope, 2);
+    await pressControl('Stop');
+
+    await screen.findByText('Rex · Mitral · 2 s');
+    const [recording] = await listRecordings();
+    expect(decodeWav(await files.readBytes(recording.filePath)).samples).toHaveLength(8_000);
+  });
+
+  it('ignores Stop in the first second, so a double tap keeps recording', async () => {
+    const { stethoscope } = await renderRecord();
+
+    await recordAudio(stethoscope, 0.3);
+
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeDisabled();
+  });
+
+  it('ignores the hardware Back button', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { stethoscope } = await renderRecord();
+    await recordAudio(stethoscope, 2);
+
+    await act(() => addBackListener.mock.calls.forEach(([, listener]) => listener()));
+
+    expect(addBackListener).toHaveBeenCalled();
+    expect(screen.getByLabelText('13 seconds left')).toBeOnTheScreen();
+  });
+
+  it('disables the swipe back during the capture', async () => {
+    const { stethoscope } = await renderRecord();
+    await waitForSignal(stethoscope);
+    expect(getNativeScreenProps()).toMatchObject({ gestureEnabled: Platform.OS === 'ios' });
+
+    await pressControl('Record');
+
+    expect(getNativeScreenProps()).toMatchObject({
+      gestureEnabled: false,
+      preventNativeDismiss: true,
+    });
+  });
+
+  it('keeps the screen awake until Review opens', async () => {
+    const { stethoscope } = await renderRecord();
+    await recordAudio(stethoscope, 1);
+    expect(wakeLockCount).toBe(1);
+
+    await pressControl('Stop');
+
+    await screen.findByText('Rex · Mitral · 1 s');
+    expect(wakeLockCount).toBe(0);
+  });
+
+  it('plays haptics only after the capture', async () => {
+    const { stethoscope } = await renderRecord();
+    jest.mocked(Haptics.impactAsync).mockClear();
+    jest.mocked(Haptics.notificationAsync).mockClear();
+    await recordAudio(stethoscope, 1);
+    expect(Haptics.notificationAsync).not.toHaveBeenCalled();
+
+    await pressControl('Stop');
+
+    await screen.findByText('Rex · Mitral · 1 s');
+    expect(Haptics.impactAsync).not.toHaveBeenCalled();
+    expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('faults', () => {
+  it('keeps the audio after a disconnect and offers Reconnect', async () => {
+    const { stethoscope } = await renderRecord();
+    await recordAudio(stethoscope, 2);
+
+    await act(() => stethoscope.setAvailable(false));
+
+    await screen.findByText('The first 2 s were kept.');
+    await act(() => stethoscope.setAvailable(true));
+    await pressControl('Reconnect');
+    expect(await screen.findByText('Stethoscope reconnected')).toBeOnTheScreen();
+  });
+
+  it('keeps the audio when the app moves to the background', async () => {
+    const { stethoscope, listRecordings } = await renderRecord();
+    await recordAudio(stethoscope, 2);
+
+    await setAppState('background');
+    await setAppState('active');
+
+    await screen.findByText('Stopped when you left Thrum');
+    expect(await listRecordings()).toMatchObject([{ durationSec: 2 }]);
+  });
+
+  it('keeps the audio when the screen unmounts', async () => {
+    const { stethoscope, listRecordings } = await renderRecord();
+    await recordAudio(stethoscope, 2);
+
+    await screen.unmount();
+
+    await waitFor(async () => expect(await listRecordings()).toMatchObject([{ durationSec: 2 }]));
+  });
+
+  it('shows an error and stores nothing for an empty capture', async () => {
+    const { stethoscope, listVisits } = await renderRecord();
+    await recordAudio(stethoscope, 0);
+
+    await act(() => stethoscope.endStream('stalled'));
+
+    await screen.findByText('Nothing was recorded');
+    expect(await listVisits()).toEqual([]);
+  });
+
+  it('keeps the audio after a failed save and saves it again', async () => {
+    const { stethoscope, files, listRecordings } = await renderRecord();
+    jest.spyOn(files, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+    await recordAudio(stethoscope, 2);
+    await pressControl('Stop');
+    await screen.findByText(/storage is full/);
+
+    await pressControl('Save again');
+
+    await screen.findByText('Rex · Mitral · 2 s');
+    expect(await listRecordings()).toHaveLength(1);
+  });
+
+  it('restarts the stream on Reconnect after a phone call', async () => {
+    const { stethoscope } = await renderRecord();
+    await waitForSignal(stethoscope);
+    await act(() => stethoscope.endStream('interrupted'));
+    expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+
+    await pressControl('Reconnect');
+
+    await waitForSignal(stethoscope);
+  });
+
+  it('reconnects automatically when the stethoscope is switched on again', async () => {
+    const { stethoscope } = await renderRecord();
+    await act(() => stethoscope.setAvailable(false));
+    await screen.findByText('Stethoscope disconnected');
+
+    await act(() => stethoscope.setAvailable(true));
+
+    await waitForSignal(stethoscope);
+  });
+});
+
+describe('before a capture', () => {
+  it('connects a first input only when the user confirms it', async () => {
+    const { stethoscope } = await renderRecord({ preferences: {} });
+    await screen.findByText('Is this your stethoscope?');
+    expect(stethoscope.getState().status).toBe('disconnected');
+
+    await pressControl('Connect');
+
+    await waitForSignal(stethoscope);
+  });
+
+  it('draws silence and reports that there is no signal', async () => {
+    const { stethoscope } = await renderRecord();
+    await fireEvent(await screen.findByLabelText('Live waveform'), 'layout', {
+      nativeEvent: { layout: { width: 348, height: 96 } },
+    });
+
+    stethoscope.setPreset('silence');
+
+    await waitForSignal(stethoscope, 'No signal');
+  });
+
+  it('acceptance check 11: explains a denied microphone, opens Settings and recovers', async () => {
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
+    audioHardware.microphoneStatus = 'undetermined';
+    audioHardware.microphoneResponse = 'denied';
+    const services = { ...createTestServices(createUserFixture()), permissions: devicePermissions };
+    await renderRecord({ services });
+    await screen.findByText(/Thrum needs it to hear your stethoscope/);
+
+    await pressControl('Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+
+    audioHardware.microphoneStatus = 'granted';
+    await setAppState('active');
+    await waitForSignal(services.stethoscope);
+  });
+});
+
+describe('import', () => {
+  it('prompts for the site and stores the file at 4000 Hz under its name', async () => {
+    const { documentPicker, listRecordings } = await renderRecord();
+    const bytes = encodeWav(
+      synthesizeHeartbeat({ preset: 'normal', durationSec: 5, sampleRateHz: 8000 }),
+    );
+    documentPicker.nextFile = { name: 'rex.wav', bytes };
+
+    await pressControl('Import');
+    await fireEvent.press(screen.getAllByRole('radio', { name: 'Pulmonic' }).at(-1));
+    await pressControl('Import as pulmonic');
+
+    await screen.findByText('Rex · Pulmonic · 5 s');
+    expect(await listRecordings()).toMatchObject([
+      { sampleRate: 4000, inputName: 'Imported: rex.wav' },
+    ]);
+  });
+
+  it.each([
+    [/MP3/, () => new TextEncoder().encode('ID3'.padEnd(64))],
+    [/50 M/, () => new Uint8Array(51 * 2 ** 20)],
+  ])('refuses a file with a message that matches %s', async (expectedMessage, createBytes) => {
+    const { documentPicker, listVisits } = await renderRecord();
+    documentPicker.nextFile = { name: 'rex.wav', bytes: createBytes() };
+
+    await pressControl('Import');
+
+    await screen.findByText(expectedMessage);
+    expect(await listVisits()).toEqual([]);
+  });
+});

@@ -1,0 +1,61 @@
+import { canDeleteRecording, getLatestAnalysis } from '@thrum/core/clinical';
+import { MIN_ANALYSIS_SEC, type Recording, type Visit } from '@thrum/core/records';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/atoms/Button';
+import { Text } from '@/components/atoms/Text';
+import { ButtonRow } from '@/components/molecules/ButtonRow';
+import { useAnalysisActions } from '@/features/analysis/useAnalysisActions';
+import { DiscardRecordingDialog } from '@/features/recording/DiscardRecordingDialog';
+import { useStackNavigation } from '@/navigation/routes';
+import { useUser } from '@/store/contexts';
+import { useDiscardRecording } from './useDiscardRecording';
+
+interface ReviewActionsProps {
+  visit: Visit;
+  recording: Recording;
+}
+
+export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactElement {
+  const navigation = useStackNavigation();
+  const user = useUser();
+  const { startAnalysis } = useAnalysisActions();
+  const discardRecording = useDiscardRecording(visit.patientId, recording);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const isTooShort = recording.durationSec < MIN_ANALYSIS_SEC;
+
+  async function analyzeRecording(): Promise<void> {
+    const recordingKey = { visitId: visit.id, recordingId: recording.id };
+    const hasStarted = await startAnalysis(recordingKey);
+    if (hasStarted && navigation.isFocused()) navigation.replace('AnalysisResult', recordingKey);
+  }
+
+  return (
+    <>
+      {isTooShort && (
+        <Text role="alert" variant="captionStrong" color="warningText" align="center">
+          {`Record at least ${MIN_ANALYSIS_SEC} seconds`}
+        </Text>
+      )}
+      <ButtonRow>
+        <Button
+          label="Discard"
+          variant="destructiveText"
+          disabled={!canDeleteRecording(user, visit, recording.id)}
+          onPress={() => setIsDialogOpen(true)}
+        />
+        <Button
+          label="Save without analysis"
+          variant="secondary"
+          onPress={() => navigation.popTo('VisitDetail', { visitId: visit.id })}
+        />
+      </ButtonRow>
+      <Button label="Analyze" icon="pulse" disabled={isTooShort} onPress={analyzeRecording} />
+      <DiscardRecordingDialog
+        isOpen={isDialogOpen}
+        hasAnalysis={getLatestAnalysis(visit, recording.id) !== null}
+        onConfirm={discardRecording}
+        onCancel={() => setIsDialogOpen(false)}
+      />
+    </>
+  );
+}
