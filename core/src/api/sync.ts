@@ -6,6 +6,16 @@ export const MAX_SYNC_PAGE_SIZE = 500;
 /** Limits the body of a push, and the records of a pull, in UTF-8 bytes. */
 export const MAX_SYNC_PAGE_BYTES = 4 * 1024 * 1024;
 
+const RESPONSE_TIMEOUT_MS = 20_000;
+
+/** 32 kbit/s, the slowest link on which a transfer must complete. */
+const MIN_BYTES_PER_MS = 4;
+
+/** Returns the timeout of a request that sends or receives byteCount bytes. */
+export function getTransferTimeoutMs(byteCount: number): number {
+  return RESPONSE_TIMEOUT_MS + Math.ceil(byteCount / MIN_BYTES_PER_MS);
+}
+
 /** A record at its server revision. A null record is a tombstone. */
 export interface SyncRow<TRecord> {
   id: string;

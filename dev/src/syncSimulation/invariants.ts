@@ -27,7 +27,7 @@ export async function assertConverged(
     .flatMap((visit) => visit.recordings)
     .filter(({ id }) => !history.isDeleted(id) || history.uploadedRecordingIds.has(id));
   for (const { id } of recordings) {
-    const wavBytes = await phone.sync.getRecordingAudio(id);
+    const wavBytes = await phone.audioStore.getRecordingAudio(id);
     assert.deepEqual(wavBytes, history.recordings.get(id)?.wavBytes, `audio of ${id} differs`);
   }
   const paths = await phone.files.listFiles(AUDIO_DIRECTORY);

@@ -3,6 +3,7 @@ import { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import type { LocalDatabase, LocalDatabaseOptions } from '@/services/database/openLocalDatabase';
 import type { Repositories } from '@/services/database/Repositories';
 import { createHttpClient } from '@/services/http/createHttpClient';
+import { RecordingAudioStore } from '@/services/sync/RecordingAudioStore';
 import { SyncEngine } from '@/services/sync/SyncEngine';
 import { SimulatedNetwork } from '../controls/SimulatedNetwork';
 import { KeyValueFileStore } from '../standIns/KeyValueFileStore';
@@ -20,6 +21,7 @@ export class TestPhone {
   database!: LocalDatabase;
   /** Not started, so it syncs only when syncRecords is called. */
   sync!: SyncEngine;
+  audioStore!: RecordingAudioStore;
   readonly files = new KeyValueFileStore();
   readonly network = new SimulatedNetwork();
   readonly http: AxiosInstance;
@@ -65,7 +67,7 @@ export class TestPhone {
   }
 
   async close(): Promise<void> {
-    await this.sync.stopSyncing();
+    await Promise.all([this.sync.stopSyncing(), this.audioStore.close()]);
     await this.database.close();
   }
 
@@ -78,12 +80,9 @@ export class TestPhone {
       clinicId,
       ...this.databaseOptions,
     });
-    this.sync = new SyncEngine({
-      database: this.database,
-      http: this.http,
-      network: this.network,
-      userId,
-    });
+    const options = { database: this.database, http: this.http, network: this.network };
+    this.sync = new SyncEngine({ ...options, userId });
+    this.audioStore = new RecordingAudioStore(options);
   }
 }
 

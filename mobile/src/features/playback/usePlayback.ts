@@ -34,7 +34,7 @@ export interface Playback {
 /** Loads nothing before the first togglePlayback. A change of gain resumes at the playhead. */
 export function usePlayback(recording: Recording, gain = recording.gain): Playback {
   const { player } = useServices();
-  const { files, sync } = useAccount();
+  const { files, audioStore } = useAccount();
   const showToast = useToast();
   const playheadSec = useSharedValue(0);
   const [status, setStatus] = useState<'paused' | 'loading' | 'playing'>('paused');
@@ -68,7 +68,7 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
     stopPlaybackRef.current = startPlayback({
       player,
       files,
-      loadAudio: () => loadRecordingAudio(sync, recording),
+      loadAudio: () => loadRecordingAudio(audioStore, recording),
       gain,
       startSec,
       onStart(isSpeaker) {

@@ -18,7 +18,7 @@ export interface RecordingAudio extends LoadResult {
 const LOADING: LoadResult = { audio: null, errorMessage: null };
 
 export function useRecordingAudio({ id, filterMode, noiseCancel }: Recording): RecordingAudio {
-  const { sync } = useAccount();
+  const { audioStore } = useAccount();
   const [retryCount, setRetryCount] = useState(0);
   const [settledRequest, setSettledRequest] = useState({ requestKey: '', result: LOADING });
   const requestKey = `${id} ${retryCount}`;
@@ -28,14 +28,14 @@ export function useRecordingAudio({ id, filterMode, noiseCancel }: Recording): R
     const setResult = (result: LoadResult): void => {
       if (isCurrent) setSettledRequest({ requestKey, result });
     };
-    loadRecordingAudio(sync, { id, filterMode, noiseCancel }).then(
+    loadRecordingAudio(audioStore, { id, filterMode, noiseCancel }).then(
       (audio) => setResult({ audio, errorMessage: null }),
       (error) => setResult({ audio: null, errorMessage: describeAudioError(error) }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [sync, id, filterMode, noiseCancel, requestKey]);
+  }, [audioStore, id, filterMode, noiseCancel, requestKey]);
 
   return {
     ...(settledRequest.requestKey === requestKey ? settledRequest.result : LOADING),

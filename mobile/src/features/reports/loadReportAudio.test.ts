@@ -15,17 +15,17 @@ afterEach(() => vi.useRealTimers());
 
 describe('loadReportAudio', () => {
   it('loads only the loudest site for an owner', async () => {
-    const sync = { getRecordingAudio: async () => wavBytes };
+    const audioStore = { getRecordingAudio: async () => wavBytes };
 
-    expect(Object.keys(await loadReportAudio(sync, content, 'owner'))).toEqual([
+    expect(Object.keys(await loadReportAudio(audioStore, content, 'owner'))).toEqual([
       'recording-aortic',
     ]);
   });
 
   it('returns 4 s that match the same part of the whole filtered recording', async () => {
-    const sync = { getRecordingAudio: async () => wavBytes };
+    const audioStore = { getRecordingAudio: async () => wavBytes };
 
-    const audio = await loadReportAudio(sync, content, 'colleague');
+    const audio = await loadReportAudio(audioStore, content, 'colleague');
 
     const { samples, sampleRateHz, startSec } = audio['recording-mitral'];
     const filtered = filterRecording(heartbeat.samples, source.visit.recordings[0]);
@@ -36,24 +36,24 @@ describe('loadReportAudio', () => {
   });
 
   it('skips the first second, in which the noise canceller adapts', async () => {
-    const sync = {
+    const audioStore = {
       getRecordingAudio: async () =>
         encodeWav({ ...heartbeat, samples: heartbeat.samples.map(() => 0) }),
     };
 
-    const audio = await loadReportAudio(sync, content, 'colleague');
+    const audio = await loadReportAudio(audioStore, content, 'colleague');
 
     expect(audio['recording-mitral'].startSec).toBeGreaterThan(1);
   });
 
   it('resolves without the audio whose download stalls', async () => {
     vi.useFakeTimers();
-    const sync = {
+    const audioStore = {
       getRecordingAudio: async (id) =>
         id === 'recording-mitral' ? wavBytes : new Promise(() => {}),
     };
 
-    const audioPromise = loadReportAudio(sync, content, 'colleague');
+    const audioPromise = loadReportAudio(audioStore, content, 'colleague');
     await vi.advanceTimersByTimeAsync(4000);
 
     expect(Object.keys(await audioPromise)).toEqual(['recording-mitral']);

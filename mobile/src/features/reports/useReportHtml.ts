@@ -18,7 +18,7 @@ export function useReportHtml(
   { content, contentDigest }: VisitReports,
   draft: ReportDraft,
 ): ReportHtml {
-  const { sync } = useAccount();
+  const { audioStore } = useAccount();
   const user = useUser();
   const { template } = draft;
   const [audioCache, setAudioCache] = useState<AudioCache>({});
@@ -28,14 +28,14 @@ export function useReportHtml(
   useEffect(() => {
     if (audio !== null) return;
     let isCurrent = true;
-    loadReportAudio(sync, content, template).then((loadedAudio) => {
+    loadReportAudio(audioStore, content, template).then((loadedAudio) => {
       const loadedEntry = { contentDigest, audio: loadedAudio };
       if (isCurrent) setAudioCache((current) => ({ ...current, [template]: loadedEntry }));
     });
     return () => {
       isCurrent = false;
     };
-  }, [sync, content, contentDigest, template, audio]);
+  }, [audioStore, content, contentDigest, template, audio]);
 
   return useMemo(() => {
     if (audio === null) return { html: null, isAudioMissing: false };

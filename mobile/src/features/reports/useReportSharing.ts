@@ -25,7 +25,7 @@ interface ReportSharing {
 
 export function useReportSharing({ content, contentDigest }: VisitReports): ReportSharing {
   const { shareSheet } = useServices();
-  const { files, sync } = useAccount();
+  const { files, audioStore } = useAccount();
   const user = useUser();
   const [printReport] = usePrintReportMutation();
 
@@ -55,7 +55,7 @@ export function useReportSharing({ content, contentDigest }: VisitReports): Repo
       return openShareSheet(report);
     }
     const draft = restoreDraft(report);
-    const audio = await loadReportAudio(sync, content, report.template);
+    const audio = await loadReportAudio(audioStore, content, report.template);
     return shareDraft(draft, renderDraft(draft, content, user, audio));
   }
 

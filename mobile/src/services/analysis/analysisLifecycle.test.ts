@@ -19,12 +19,12 @@ beforeEach(async () => {
   });
   await files.writeBytes('audio/recording-1.wav', new Uint8Array(44));
   const services = createTestServices(createUserFixture());
-  const sync = { getRecordingAudio: vi.fn() };
+  const audioStore = { getRecordingAudio: vi.fn() };
   context = {
     repositories: database.repositories,
     files,
     services,
-    sync,
+    audioStore,
     http: services.createHttpClient('token'),
   };
   server = services.server;
@@ -101,7 +101,7 @@ describe('completeAnalysis', () => {
 
   it('stores an errorMessage when the audio has not been uploaded', async () => {
     await context.files.deleteAll();
-    context.sync.getRecordingAudio.mockRejectedValue(
+    context.audioStore.getRecordingAudio.mockRejectedValue(
       new AudioUnavailableError('recording-1', 'not_uploaded'),
     );
 

@@ -24,7 +24,7 @@ export interface QueuedRecording {
 }
 
 interface AnalysisContext extends Pick<Account, 'repositories' | 'files' | 'http'> {
-  sync: Pick<Account['sync'], 'getRecordingAudio'>;
+  audioStore: Pick<Account['audioStore'], 'getRecordingAudio'>;
   services: Pick<Services, 'createId' | 'network'>;
 }
 
@@ -51,12 +51,13 @@ export async function queueAnalysis(
 }
 
 async function fetchOutcome(
-  { http, files, sync, services }: AnalysisContext,
+  { http, files, audioStore, services }: AnalysisContext,
   recording: Recording,
   inputs: AnalysisInputs,
 ): Promise<AnalysisOutcome> {
   try {
-    if (!(await files.hasFile(recording.filePath))) await sync.getRecordingAudio(recording.id);
+    if (!(await files.hasFile(recording.filePath)))
+      await audioStore.getRecordingAudio(recording.id);
     return await requestAnalysis(http, files, recording, inputs);
   } catch (error) {
     const isConnected = await services.network.isConnected();

@@ -16,11 +16,7 @@ function describeStatus(status: number): string {
 /** Returns Analysis.errorMessage, which users see, for a failed request. */
 export function describeAnalysisError(error: unknown, isConnected: boolean): string {
   const connectionMessage = isConnected ? UNREACHABLE_MESSAGE : OFFLINE_MESSAGE;
-  if (error instanceof AudioUnavailableError) {
-    return error.reason === 'offline'
-      ? connectionMessage
-      : 'The phone that made this recording hasn’t sent its audio yet.';
-  }
+  if (error instanceof AudioUnavailableError) return error.userMessage;
   if (!isAxiosError(error)) return 'Something went wrong. Please retry.';
   if (error.code === AxiosError.ETIMEDOUT) {
     return `The server didn’t answer within ${ANALYSIS_TIMEOUT_MS / 1000} seconds.`;

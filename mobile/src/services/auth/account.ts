@@ -5,6 +5,7 @@ import { openLocalDatabase } from '../database/openLocalDatabase';
 import type { Repositories } from '../database/Repositories';
 import type { FileStore } from '../files/FileStore';
 import type { Services } from '../Services';
+import { RecordingAudioStore } from '../sync/RecordingAudioStore';
 import { SyncEngine } from '../sync/SyncEngine';
 
 /** The storage and the server connection of one signed-in user. */
@@ -14,6 +15,7 @@ export interface Account {
   /** Sends the session's Bearer token. */
   http: AxiosInstance;
   sync: SyncEngine;
+  audioStore: RecordingAudioStore;
   subscribeToChanges(listener: DatabaseChangeListener): () => void;
   close(): Promise<void>;
 }
@@ -32,15 +34,17 @@ export async function openAccount(
     getNow: () => new Date(),
   });
   const sync = new SyncEngine({ database, http, network: services.network, userId: user.id });
+  const audioStore = new RecordingAudioStore({ database, http, network: services.network });
 
   return {
     repositories: database.repositories,
     files,
     http,
     sync,
+    audioStore,
     subscribeToChanges: (listener) => database.subscribe(listener),
     async close() {
-      await sync.stopSyncing();
+      await Promise.all([sync.stopSyncing(), audioStore.close()]);
       await database.close();
     },
   };

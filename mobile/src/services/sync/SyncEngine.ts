@@ -6,7 +6,6 @@ import type { Transaction } from '../database/Connection';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import { ListenerSet } from '../ListenerSet';
 import type { NetworkMonitor } from '../network/NetworkMonitor';
-import { readOrDownloadAudio, uploadAudio } from './audioTransfer';
 import { classifyFailure } from './classifyFailure';
 import { UnsentChangesError } from './errors';
 import { deleteOrphanedRecordings, restoreOrphanedRecordings } from './orphanedRecordings';
@@ -17,6 +16,7 @@ import { clearRejections, revertRejectedChange } from './rejectedChanges';
 import { requeueLostRecords } from './requeueLostRecords';
 import { patientResource, visitResource, type SyncContext } from './syncResources';
 import type { RejectedChange, SyncStatus } from './SyncStatus';
+import { uploadAudio } from './uploadAudio';
 
 const POLL_INTERVAL_MS = 15_000;
 
@@ -24,7 +24,6 @@ const POLL_INTERVAL_MS = 15_000;
 const REQUEST_TIMEOUT_MS = 60_000;
 
 const INITIAL_STATUS: SyncStatus = {
-  isSyncing: false,
   isRestoring: false,
   failure: null,
   unsentCount: 0,
@@ -46,7 +45,6 @@ export class SyncEngine {
   private readonly abortController = new AbortController();
   private readonly runMutex = new Mutex();
   private readonly listeners = new ListenerSet();
-  private readonly audioRequests = new Map<string, Promise<Uint8Array>>();
   private unsubscribeCallbacks: (() => void)[] = [];
   private pollTimer: ReturnType<typeof setInterval> | undefined;
   private queuedRun: Promise<void> | null = null;
@@ -91,7 +89,7 @@ export class SyncEngine {
     this.abortController.abort();
     clearInterval(this.pollTimer);
     this.unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
-    await Promise.allSettled([this.runMutex.waitForUnlock(), ...this.audioRequests.values()]);
+    await this.runMutex.waitForUnlock();
   }
 
   /** Resolves after a run that starts after this call. A failure appears in the status. */
@@ -108,20 +106,6 @@ export class SyncEngine {
     await this.syncRecords();
     const { unsentCount } = await this.options.database.connection.runQuery(readQueueStatus);
     if (unsentCount > 0) throw new UnsentChangesError(unsentCount);
-  }
-
-  /**
-   * Returns a recording's WAV bytes, downloading them to getRecordingFilePath(recordingId) when
-   * this phone lacks them. Throws AudioUnavailableError when that download fails.
-   */
-  getRecordingAudio(recordingId: string): Promise<Uint8Array> {
-    const request =
-      this.audioRequests.get(recordingId) ??
-      readOrDownloadAudio(this.context, recordingId).finally(() =>
-        this.audioRequests.delete(recordingId),
-      );
-    this.audioRequests.set(recordingId, request);
-    return request;
   }
 
   async retryRejectedChanges(): Promise<void> {
@@ -146,7 +130,6 @@ export class SyncEngine {
 
   private async runSync(): Promise<void> {
     if (this.abortController.signal.aborted) return;
-    this.updateStatus({ isSyncing: true });
     try {
       await this.refreshClinic();
       do {
@@ -162,7 +145,7 @@ export class SyncEngine {
       await this.reportFailure(error);
     }
     await this.refreshQueueStatus();
-    this.updateStatus({ isSyncing: false, isRestoring: false });
+    this.updateStatus({ isRestoring: false });
   }
 
   /** As the first request of a run, it keeps the default timeout to detect a dead network early. */

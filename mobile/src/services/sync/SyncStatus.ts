@@ -27,7 +27,6 @@ export interface QueueStatus {
 }
 
 export interface SyncStatus extends QueueStatus {
-  isSyncing: boolean;
   /** True during a pull of more than one page, as on a new phone. */
   isRestoring: boolean;
   /** Why the last run failed; null after a successful one. */

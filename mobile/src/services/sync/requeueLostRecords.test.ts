@@ -53,7 +53,7 @@ describe('after the server restores a backup', () => {
     await restoreBackup();
     await synchronizeInOrder(nurse, vet);
 
-    expect(await vet.sync.getRecordingAudio(recording.id)).toEqual(WAV_FIXTURE);
+    expect(await vet.audioStore.getRecordingAudio(recording.id)).toEqual(WAV_FIXTURE);
   });
 
   it('an unsent edit does not delete a recording that the backup lacks', async () => {

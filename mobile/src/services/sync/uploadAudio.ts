@@ -1,22 +1,16 @@
 import type { ErrorResponse } from '@thrum/core/api';
-import { readWavHeader } from '@thrum/core/audio';
 import { getRecordingFilePath } from '@thrum/core/records';
 import { and, eq, isNull, notInArray } from 'drizzle-orm';
 import type { Orm } from '../database/Connection';
-import { RecordNotFoundError } from '../database/errors';
 import { audioFiles, pendingChanges } from '../database/schema';
 import { getErrorResponse, getErrorStatus } from '../http/httpErrors';
-import { AudioUnavailableError } from './errors';
+import { getAudioUrl } from './RecordingAudioStore';
 import type { SyncContext } from './syncResources';
 
 /** Records sync between batches, so that a backlog of audio does not delay them. */
 const UPLOAD_BATCH_SIZE = 8;
 
 const REJECTION_STATUSES: (number | null)[] = [400, 409, 413, 415, 422];
-
-function getAudioUrl(recordingId: string): string {
-  return `/recordings/${recordingId}/audio`;
-}
 
 /** The server accepts audio only after the visit that lists its recording. */
 async function listUploadableIds(orm: Orm): Promise<string[]> {
@@ -72,37 +66,4 @@ export async function uploadAudio(context: SyncContext): Promise<boolean> {
     settledCount++;
   }
   return settledCount === UPLOAD_BATCH_SIZE;
-}
-
-async function downloadFile(context: SyncContext, recordingId: string): Promise<Uint8Array> {
-  try {
-    const response = await context.http.get<ArrayBuffer>(getAudioUrl(recordingId), {
-      signal: context.requestConfig.signal,
-      responseType: 'arraybuffer',
-    });
-    const bytes = new Uint8Array(response.data);
-    // Throws for a body that is not audio, such as a captive portal's page.
-    readWavHeader(bytes);
-    return bytes;
-  } catch (error) {
-    const reason = getErrorStatus(error) === 404 ? 'not_uploaded' : 'offline';
-    throw new AudioUnavailableError(recordingId, reason, error);
-  }
-}
-
-export async function readOrDownloadAudio(
-  context: SyncContext,
-  recordingId: string,
-): Promise<Uint8Array> {
-  const { connection, files } = context.database;
-  const path = getRecordingFilePath(recordingId);
-  if (await files.hasFile(path)) return files.readBytes(path);
-
-  const bytes = await downloadFile(context, recordingId);
-  await connection.runTransaction(async ({ orm, createFile }) => {
-    const rows = await orm.select().from(audioFiles).where(eq(audioFiles.recordingId, recordingId));
-    if (rows.length === 0) throw new RecordNotFoundError('recording', recordingId);
-    await createFile(path, bytes);
-  });
-  return bytes;
 }
