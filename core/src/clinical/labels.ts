@@ -1,11 +1,14 @@
 import type {
   AcvimStage,
   ClinicMember,
+  Diagnosis,
   Etiology,
   FilterMode,
   HeartFailure,
+  MurmurTiming,
   Patient,
   PrecordialThrill,
+  Rhythm,
   Role,
   Sex,
   Site,
@@ -50,6 +53,31 @@ export const ETIOLOGY_LABELS: Record<Etiology, string> = {
   flow_innocent: 'Innocent flow murmur',
   other: 'Other cause',
   unknown: 'Unknown',
+};
+
+export const DIAGNOSIS_LABELS: Record<Diagnosis, string> = {
+  mmvd: 'MMVD',
+  dilated_cardiomyopathy: 'Dilated cardiomyopathy',
+  subaortic_stenosis: 'Subaortic stenosis',
+  pulmonic_stenosis: 'Pulmonic stenosis',
+  patent_ductus_arteriosus: 'Patent ductus arteriosus',
+  ventricular_septal_defect: 'Ventricular septal defect',
+  innocent_murmur: 'Innocent murmur',
+  no_heart_disease: 'No heart disease',
+  other: 'Other heart disease',
+};
+
+export const TIMING_LABELS: Record<MurmurTiming, string> = {
+  systolic: 'Systolic',
+  diastolic: 'Diastolic',
+  continuous: 'Continuous',
+};
+
+export const RHYTHM_LABELS: Record<Rhythm, string> = {
+  regular: 'Regular',
+  sinus_arrhythmia: 'Sinus arrhythmia',
+  irregular: 'Irregular',
+  undetermined: 'Undetermined',
 };
 
 export const STAGE_LABELS: Record<AcvimStage, string> = {

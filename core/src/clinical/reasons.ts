@@ -9,6 +9,8 @@ const CARDIOMYOPATHY_NOTE = 'Over 20 kg, cardiomyopathy is also possible.';
 const ETIOLOGY_REASON_TEXTS: Record<EtiologyReason, string> = {
   no_murmur: 'Some heart conditions make no murmur.',
   continuous_murmur: 'A continuous murmur suggests a patent ductus arteriosus.',
+  diastolic_murmur: 'A diastolic murmur. Echocardiography is advised.',
+  puppy_base_not_assessed: 'A soft murmur in a dog under 1 year. Listen at the base.',
   soft_basilar_puppy: 'Soft, at the heart base, in a dog under 1 year.',
   loud_basilar: 'At the heart base: outflow stenosis, or a radiating mitral murmur.',
   loud_tricuspid_young: 'Grade 3 or more on the right, in a dog under 2 years.',
@@ -21,6 +23,8 @@ const STAGE_REASON_TEXTS: Record<StageReason, string> = {
   no_murmur: 'There is no murmur to stage.',
   not_mitral: 'The stages describe acquired mitral disease only.',
   under_two_years: 'The stages describe acquired disease, which is unlikely under 2 years.',
+  large_dog: CARDIOMYOPATHY_NOTE,
+  heart_failure_with_soft_murmur: 'A soft murmur rarely explains heart failure.',
   refractory_heart_failure: 'A mitral murmur with heart failure that resists treatment.',
   heart_failure: 'A mitral murmur with current or past heart failure.',
   moderate_murmur: 'At grade 3 the odds of an enlarged heart are about even. Imaging decides.',

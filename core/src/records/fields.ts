@@ -36,3 +36,13 @@ export const notesSchema = createTextSchema(MAX_NOTES_LENGTH);
 
 /** Stored notes may exceed the form limit, because a merge conflict keeps both texts. */
 export const storedNotesSchema = createTextSchema(10 * MAX_NOTES_LENGTH);
+
+/**
+ * Returns an object schema whose output keeps the keys that shape lacks, because a later release
+ * may have written them. Its type omits the index signature, so a misspelled key does not compile.
+ */
+export function createRecordSchema<TShape extends z.ZodRawShape>(
+  shape: TShape,
+): z.ZodObject<TShape> {
+  return z.looseObject(shape) as z.ZodObject<TShape>;
+}

@@ -23,14 +23,30 @@ export type AcvimStage = z.infer<typeof acvimStageSchema>;
 export const heartFailureSchema = z.enum(['none', 'current_or_past', 'refractory']);
 export type HeartFailure = z.infer<typeof heartFailureSchema>;
 
-export const murmurTimingSchema = z.enum(['systolic', 'continuous']);
+export const murmurTimingSchema = z.enum(['systolic', 'continuous', 'diastolic']);
 export type MurmurTiming = z.infer<typeof murmurTimingSchema>;
+
+export const rhythmSchema = z.enum(['regular', 'sinus_arrhythmia', 'irregular', 'undetermined']);
+export type Rhythm = z.infer<typeof rhythmSchema>;
+
+export const lowConfidenceReasonSchema = z.enum([
+  'noise',
+  'breathing',
+  'weak_beats',
+  'borderline',
+  'inconsistent',
+  'limited_bandwidth',
+  'irregular_rhythm',
+]);
+export type LowConfidenceReason = z.infer<typeof lowConfidenceReasonSchema>;
 
 /** Identifies the matching row of the etiology table. */
 export const etiologyReasonSchema = z.enum([
   'no_murmur',
   'continuous_murmur',
+  'diastolic_murmur',
   'soft_basilar_puppy',
+  'puppy_base_not_assessed',
   'loud_basilar',
   'loud_tricuspid_young',
   'tricuspid_site',
@@ -39,11 +55,13 @@ export const etiologyReasonSchema = z.enum([
 ]);
 export type EtiologyReason = z.infer<typeof etiologyReasonSchema>;
 
-/** Identifies the matching row of the stage table. */
+/** Identifies the matching row of the stage table. Only 1.0.0 stored soft_murmur_large_dog. */
 export const stageReasonSchema = z.enum([
   'no_murmur',
   'not_mitral',
   'under_two_years',
+  'large_dog',
+  'heart_failure_with_soft_murmur',
   'refractory_heart_failure',
   'heart_failure',
   'moderate_murmur',
@@ -79,7 +97,7 @@ export type Beat = z.infer<typeof beatSchema>;
 /** 120 s at 260 bpm is 520 beats. */
 export const beatsSchema = z.array(beatSchema).max(600);
 
-/** Everything besides the audio that determines an analysis. Null means unknown. */
+/** The parts of a POST /analysis request besides the audio. Null means unknown. */
 export const analysisInputsSchema = z.object({
   site: siteSchema,
   noiseCancel: z.boolean().default(false),

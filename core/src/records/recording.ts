@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from './fields';
+import { createRecordSchema, createTextSchema, idSchema, timestampSchema } from './fields';
 import {
   MAX_AUDIO_SEC,
   MAX_GAIN,
@@ -8,8 +8,8 @@ import {
   MIN_SAMPLE_RATE_HZ,
 } from './limits';
 
-/** Auscultation sites in examination order. */
-export const SITES = ['mitral', 'tricuspid', 'pulmonic', 'aortic'] as const;
+/** Auscultation sites in examination order, which changes sides once. */
+export const SITES = ['mitral', 'pulmonic', 'aortic', 'tricuspid'] as const;
 export const siteSchema = z.enum(SITES);
 export type Site = z.infer<typeof siteSchema>;
 
@@ -24,7 +24,7 @@ export const WAVEFORM_PEAK_SEC = 0.016;
 export const MAX_WAVEFORM_PEAK_COUNT = 200;
 export const MAX_INPUT_NAME_LENGTH = 300;
 
-export const recordingSchema = z.object({
+export const recordingSchema = createRecordSchema({
   id: idSchema,
   visitId: idSchema,
   site: siteSchema,
@@ -39,7 +39,10 @@ export const recordingSchema = z.object({
   waveformPeaks: z.array(z.number().min(-1).max(1)).max(10 * MAX_WAVEFORM_PEAK_COUNT),
   /** Offset of the waveformPeaks excerpt in the recording. */
   waveformStartSec: z.number().min(0).max(MAX_AUDIO_SEC).default(0),
+  /** A thrill entered with this take. It counts for the site, like those in Visit.findings. */
   precordialThrill: precordialThrillSchema.default('none'),
+  /** True when someone chose another take of the site to count. */
+  isSetAside: z.boolean().default(false),
   /** Name of the audio input or the imported file. */
   inputName: createTextSchema(MAX_INPUT_NAME_LENGTH).default(''),
   createdAt: timestampSchema,

@@ -1,25 +1,55 @@
 import { z } from 'zod';
-import { analysisSchema } from './analysis';
-import { idSchema, storedNotesSchema, timestampSchema, weightKgSchema } from './fields';
+import { analysisSchema, gradeByEarSchema } from './analysis';
+import { examFindingsSchema, NO_EXAM_FINDINGS } from './examFindings';
+import {
+  createRecordSchema,
+  idSchema,
+  labelSchema,
+  storedNotesSchema,
+  timestampSchema,
+  weightKgSchema,
+} from './fields';
 import { heartFailureSchema } from './findings';
 import { recordingSchema } from './recording';
+import { signatureSchema } from './signature';
+import { roleSchema } from './user';
 
 const visitStatusSchema = z.enum(['draft', 'analyzed', 'reviewed']);
 export type VisitStatus = z.infer<typeof visitStatusSchema>;
 
+/** Text that a person wrote for a report. What staff wrote is content that a review covers. */
+const reportTextSchema = createRecordSchema({
+  /** Names the template and the section, such as owner-summary. */
+  id: idSchema,
+  text: storedNotesSchema,
+  authorId: idSchema,
+  authorName: labelSchema,
+  authorRole: roleSchema,
+  writtenAt: timestampSchema,
+});
+export type ReportText = z.infer<typeof reportTextSchema>;
+
 /** A visit with its recordings and analyses: the unit of review and of sync. */
-export const visitSchema = z.object({
+export const visitSchema = createRecordSchema({
   id: idSchema,
   patientId: idSchema,
   date: timestampSchema,
   weightKg: weightKgSchema,
+  /** False when weightKg was carried over; null when that is not stated. */
+  isWeightMeasured: z.boolean().nullable().default(null),
   status: visitStatusSchema,
   clinicianNotes: storedNotesSchema,
+  /** Counts as a heart failure entry of the dog's cardiac record, dated at this visit. */
   heartFailure: heartFailureSchema.default('none'),
+  findings: examFindingsSchema.default(NO_EXAM_FINDINGS),
   /** User id of the reviewing vet. */
   reviewedBy: idSchema.nullable(),
   reviewedAt: timestampSchema.nullable(),
+  /** The last review, whether or not it is still in force. */
+  signature: signatureSchema.nullable().default(null),
   recordings: z.array(recordingSchema).max(200).default([]),
   analyses: z.array(analysisSchema).max(600).default([]),
+  gradesByEar: z.array(gradeByEarSchema).max(200).default([]),
+  reportTexts: z.array(reportTextSchema).max(20).default([]),
 });
 export type Visit = z.infer<typeof visitSchema>;

@@ -1,0 +1,49 @@
+export {
+  keepHeartFailure,
+  listCardiacEntries,
+  removeCardiacEntry,
+  saveCardiacEntry,
+} from './cardiacEntries';
+export { getCardiacHistory, type CardiacHistory } from './cardiacHistory';
+export type { CauseReason, FindingSource, VisitStageReason } from './causeAndStage';
+export { isHeartDisease } from './etiologyTable';
+export { formatDiagnosis, type ClinicalNote, type ExplainedCauseAndStage } from './explanations';
+export {
+  getFlagHeadline,
+  listFindingFlags,
+  MAX_SLEEPING_BREATHS_PER_MINUTE,
+  type Flag,
+  type FlagCode,
+  type FlagKind,
+} from './flags';
+export * from './getPatientAssessment';
+export * from './getRecordingAssessment';
+export { getVisitAssessment, type VisitAssessment } from './getVisitAssessment';
+export * from './recheckOffer';
+export {
+  applySignature,
+  applyVisitEdit,
+  getContentDigest,
+  getSignature,
+  type SignedResult,
+} from './review';
+export { assessSites, findTake, getExamOrder, type SiteAssessment } from './sites';
+export * from './stageB2Criteria';
+export { estimateSingleSite } from './stageTable';
+export {
+  compareByCreation,
+  hasOverride,
+  isFinishedAnalysis,
+  type GradedTake,
+  type GradeSource,
+  type Take,
+  type TakeStatus,
+} from './takes';
+export * from './visitEdits';
+export {
+  findLastGrade,
+  getLastWeighing,
+  toCalendarDate,
+  type VisitGrade,
+  type Weighing,
+} from './visitHistory';

@@ -1,0 +1,222 @@
+import type {
+  AcvimStage,
+  Decisions,
+  Etiology,
+  ExamFindings,
+  GradeByEar,
+  Patient,
+  Site,
+  User,
+  Visit,
+} from '../records';
+import { getVisitAssessment } from './getVisitAssessment';
+import { applySignature, getContentDigest } from './review';
+import { assessSites, findTake, hasTakeDecision, listThrills } from './sites';
+import { hasOverride, isFinishedAnalysis, type DecisionRecord, type Take } from './takes';
+import { getVisitDecisions } from './visitDecisions';
+
+// Pass the result of each edit, except signVisit, through applyVisitEdit to update its status.
+
+/** An omitted value stays as it is, and null withdraws the vet's decision on it. */
+export interface ResultChanges {
+  grade?: number | null;
+  etiology?: Etiology | null;
+  stage?: AcvimStage | null;
+}
+
+export interface ResultDecision {
+  site: Site;
+  /** Null grades the site by ear, with no recording. */
+  takeId: string | null;
+  changes: ResultChanges;
+  vetId: string;
+  decidedAt: string;
+  /** The id for a grade by ear, if one has to be created. */
+  newId: string;
+}
+
+function updateDecisionRecords(
+  visit: Visit,
+  getChanges: (record: DecisionRecord) => Partial<Decisions>,
+): Visit {
+  return {
+    ...visit,
+    analyses: visit.analyses.map((analysis) => ({ ...analysis, ...getChanges(analysis) })),
+    gradesByEar: visit.gradesByEar.map((entry) => ({ ...entry, ...getChanges(entry) })),
+  };
+}
+
+function findWritableRecord(take: Take | null): DecisionRecord | null {
+  const analysis = take?.analysis && isFinishedAnalysis(take.analysis) ? take.analysis : null;
+  return take?.decisionRecord ?? analysis;
+}
+
+/**
+ * Makes a take count at its site. Replacing a vet's decision needs vetId; without one, the take
+ * becomes the site's pendingRetake.
+ */
+export function chooseTake(visit: Visit, takeId: string, vetId: string | null): Visit {
+  const site = assessSites(visit).find(({ takes }) => takes.some(({ id }) => id === takeId));
+  if (site === undefined) throw new Error(`takeId ${takeId} is not in visit ${visit.id}`);
+  const takeIds = site.takes.map(({ id }) => id);
+  const setAside = <TItem extends { id: string }>(item: TItem): TItem =>
+    takeIds.includes(item.id) ? { ...item, isSetAside: item.id !== takeId } : item;
+  const editedVisit = {
+    ...visit,
+    recordings: visit.recordings.map(setAside),
+    gradesByEar: visit.gradesByEar.map(setAside),
+  };
+  if (vetId === null) return editedVisit;
+
+  const replacesDecision = site.takes.some((take) => take.id !== takeId && hasTakeDecision(take));
+  const chosenRecordId = findWritableRecord(findTake([site], takeId))?.id;
+  return updateDecisionRecords(editedVisit, ({ id, recordingId, retakeConfirmedBy }) => {
+    if (id === chosenRecordId && replacesDecision)
+      return { retakeConfirmedBy: retakeConfirmedBy ?? vetId };
+    const isOtherTake = takeIds.some(
+      (otherId) => otherId !== takeId && [id, recordingId].includes(otherId),
+    );
+    return isOtherTake ? { retakeConfirmedBy: null } : {};
+  });
+}
+
+function createGradeByEar(
+  { newId, site, decidedAt }: ResultDecision,
+  take: Take | null,
+): GradeByEar {
+  return {
+    id: newId,
+    site,
+    recordingId: take?.recording?.id ?? null,
+    isSetAside: false,
+    createdAt: decidedAt,
+    overrideGrade: null,
+    overrideStage: null,
+    overrideEtiology: null,
+    overriddenBy: null,
+    overriddenAt: null,
+    retakeConfirmedBy: null,
+    isOverrideExplicit: true,
+  };
+}
+
+/** Removes the signer from records that hold no decision, and each such grade by ear. */
+function removeEmptyDecisions(visit: Visit): Visit {
+  const unsigned = { overriddenBy: null, overriddenAt: null, isOverrideExplicit: false };
+  const editedVisit = updateDecisionRecords(visit, (record) =>
+    hasOverride(record) ? {} : unsigned,
+  );
+  return { ...editedVisit, gradesByEar: editedVisit.gradesByEar.filter(hasOverride) };
+}
+
+/**
+ * Stores a vet's decisions; a value that equals the estimate confirms it. The grade is the take's,
+ * and makes that take count. The etiology and stage are the visit's.
+ */
+export function decideResult(visit: Visit, decision: ResultDecision): Visit {
+  const { takeId, changes, vetId, decidedAt } = decision;
+  const sites = assessSites(visit);
+  const take = takeId === null ? null : findTake(sites, takeId);
+  if (takeId !== null && take === null)
+    throw new Error(`takeId ${takeId} is not in visit ${visit.id}`);
+
+  const existingRecord = findWritableRecord(take);
+  const newRecords = existingRecord === null ? [createGradeByEar(decision, take)] : [];
+  const record = existingRecord ?? newRecords[0];
+  const { etiology: etiologyDecision, stage: stageDecision } = getVisitDecisions(visit, sites);
+  const {
+    grade = record.overrideGrade,
+    etiology = etiologyDecision?.record === record ? etiologyDecision.value : null,
+    stage = stageDecision?.record === record ? stageDecision.value : null,
+  } = changes;
+
+  const editedVisit = updateDecisionRecords(
+    { ...visit, gradesByEar: [...visit.gradesByEar, ...newRecords] },
+    ({ id }) =>
+      id === record.id
+        ? {
+            overrideGrade: grade,
+            overrideEtiology: etiology,
+            overrideStage: stage,
+            overriddenBy: vetId,
+            overriddenAt: decidedAt,
+            isOverrideExplicit: true,
+          }
+        : {
+            ...(changes.etiology !== undefined && { overrideEtiology: null }),
+            ...(changes.stage !== undefined && { overrideStage: null }),
+          },
+  );
+  const isGradeSet = typeof changes.grade === 'number';
+  return removeEmptyDecisions(
+    isGradeSet ? chooseTake(editedVisit, take?.id ?? record.id, vetId) : editedVisit,
+  );
+}
+
+/** Stores findings, whose thrills replace any that were entered on recordings. */
+export function setExamFindings(visit: Visit, findings: ExamFindings): Visit {
+  const recordings = visit.recordings.map((recording) => ({
+    ...recording,
+    precordialThrill: 'none' as const,
+  }));
+  return { ...visit, findings, recordings };
+}
+
+function moveThrillsToFindings(visit: Visit): Visit {
+  return setExamFindings(visit, { ...visit.findings, thrills: listThrills(visit) });
+}
+
+/** Removes a recording and its analyses. The site's thrill and a grade by ear stay. */
+export function removeRecording(visit: Visit, recordingId: string): Visit {
+  const editedVisit = moveThrillsToFindings(visit);
+  const isSetAside = visit.recordings.some(
+    (recording) => recording.id === recordingId && recording.isSetAside,
+  );
+  return {
+    ...editedVisit,
+    recordings: editedVisit.recordings.filter(({ id }) => id !== recordingId),
+    analyses: visit.analyses.filter((analysis) => analysis.recordingId !== recordingId),
+    gradesByEar: visit.gradesByEar.map((entry) =>
+      entry.recordingId === recordingId ? { ...entry, isSetAside } : entry,
+    ),
+  };
+}
+
+/** Files a recording under another site. If that site has a take, follow this with chooseTake. */
+export function moveRecording(visit: Visit, recordingId: string, site: Site): Visit {
+  const editedVisit = moveThrillsToFindings(visit);
+  return {
+    ...editedVisit,
+    recordings: editedVisit.recordings.map((recording) =>
+      recording.id === recordingId ? { ...recording, site, isSetAside: false } : recording,
+    ),
+    gradesByEar: visit.gradesByEar.map((entry) =>
+      entry.recordingId === recordingId ? { ...entry, site } : entry,
+    ),
+  };
+}
+
+/** Signs what the rules give today. Throws when the visit has no grade. */
+export function signVisit(
+  patient: Patient,
+  visit: Visit,
+  patientVisits: Visit[],
+  { signer, signedAt }: { signer: Pick<User, 'id' | 'displayName'>; signedAt: string },
+): Visit {
+  const { grade, etiology, stage, dogFacts } = getVisitAssessment(
+    patient,
+    applySignature(visit, null),
+    patientVisits,
+  );
+  if (grade === null) throw new Error(`visit ${visit.id} must have a grade to be signed`);
+  return applySignature(visit, {
+    signerId: signer.id,
+    signerName: signer.displayName,
+    signedAt,
+    contentDigest: getContentDigest(visit),
+    grade,
+    etiology: etiology.value,
+    stage: stage.value,
+    dogFacts,
+  });
+}

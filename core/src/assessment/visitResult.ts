@@ -1,0 +1,126 @@
+import { getAgeYears } from '../clinical/age';
+import type { DogFacts, Patient, Visit } from '../records';
+import { getCardiacHistory, type CardiacHistory } from './cardiacHistory';
+import { getCauseAndStage, type CauseAndStage, type Finding } from './causeAndStage';
+import { assessSitesAsStored, getSignedResult, type SignedResult } from './review';
+import { assessSites, findLoudestTake, listSiteResults, type SiteAssessment } from './sites';
+import { getVisitDecisions } from './visitDecisions';
+import { getLastWeighing, toCalendarDate } from './visitHistory';
+
+export interface VisitResult extends CauseAndStage {
+  sites: SiteAssessment[];
+  grade: number | null;
+  /** The facts from which etiology and stage follow. */
+  dogFacts: DogFacts;
+  /** Null unless the review is in force. */
+  signedResult: SignedResult | null;
+}
+
+export function getDogFacts(
+  patient: Patient,
+  visit: Visit,
+  visits: Visit[],
+  history: CardiacHistory,
+): DogFacts {
+  const isCarriedOver = visit.isWeightMeasured === false;
+  return {
+    ageYears: getAgeYears(patient, new Date(visit.date)),
+    weightKg: (isCarriedOver ? getLastWeighing(patient, visits, toCalendarDate(visit.date)) : visit)
+      .weightKg,
+    ...history.recordFacts,
+  };
+}
+
+function deriveResult(visit: Visit, sites: SiteAssessment[], dogFacts: DogFacts): VisitResult {
+  return {
+    sites,
+    grade: findLoudestTake(sites)?.grade ?? null,
+    ...getCauseAndStage(listSiteResults(sites), dogFacts, getVisitDecisions(visit, sites)),
+    dogFacts,
+    signedResult: null,
+  };
+}
+
+/** Returns the facts at signing. A review that stored none knew those in its analysis request. */
+function getSignedFacts(visit: Visit, sites: SiteAssessment[], currentFacts: DogFacts): DogFacts {
+  const inputs = findLoudestTake(sites)?.analysis?.inputs;
+  return {
+    ageYears: inputs ? inputs.ageYears : currentFacts.ageYears,
+    weightKg: currentFacts.weightKg,
+    heartFailure: visit.heartFailure === 'none' ? currentFacts.heartFailure : visit.heartFailure,
+    diagnosis: null,
+  };
+}
+
+/** Returns the current facts without any diagnosis that was added after signing. */
+function getCorrectedFacts(
+  patient: Patient,
+  visit: Visit,
+  visits: Visit[],
+  signedFacts: DogFacts,
+): DogFacts {
+  const cardiacRecord = patient.cardiacRecord.filter(
+    ({ kind, id }) => kind !== 'diagnosis' || id === signedFacts.diagnosis?.entryId,
+  );
+  const history = getCardiacHistory(
+    { ...patient, cardiacRecord },
+    visits,
+    toCalendarDate(visit.date),
+  );
+  return getDogFacts(patient, visit, visits, history);
+}
+
+function keepSignedValue<TValue, TReason>(
+  finding: Finding<TValue, TReason>,
+  value: TValue,
+): Finding<TValue, TReason | 'signed'> {
+  return finding.value === value
+    ? finding
+    : { ...finding, value, source: 'estimate', reason: 'signed' };
+}
+
+/**
+ * Returns the signed result, or null when a correction to the dog changes its cause or stage. Both
+ * sets of facts go through today's rules, so that a change of the rules is not a correction.
+ */
+function getResultAsSigned(
+  patient: Patient,
+  visit: Visit,
+  visits: Visit[],
+  currentFacts: DogFacts,
+): VisitResult | null {
+  const signedResult = getSignedResult(visit);
+  if (signedResult === null) return null;
+
+  const sites = signedResult.dogFacts === null ? assessSitesAsStored(visit) : assessSites(visit);
+  const signedFacts = signedResult.dogFacts ?? getSignedFacts(visit, sites, currentFacts);
+  const before = deriveResult(visit, sites, signedFacts);
+  const after = deriveResult(visit, sites, getCorrectedFacts(patient, visit, visits, signedFacts));
+  const isChanged = (field: keyof CauseAndStage): boolean =>
+    after[field].value !== before[field].value && after[field].value !== signedResult[field];
+  const hasLostDiagnosis =
+    before.etiology.source === 'diagnosis' &&
+    after.dogFacts.diagnosis?.diagnosis !== signedFacts.diagnosis?.diagnosis;
+  if (isChanged('etiology') || isChanged('stage') || hasLostDiagnosis) return null;
+
+  return {
+    ...after,
+    grade: signedResult.grade,
+    etiology: keepSignedValue(after.etiology, signedResult.etiology),
+    stage: keepSignedValue(after.stage, signedResult.stage),
+    signedResult,
+  };
+}
+
+/** Returns what a vet signed while that review is in force, and otherwise what the rules give. */
+export function getVisitResult(
+  patient: Patient,
+  visit: Visit,
+  visits: Visit[],
+  currentFacts: DogFacts,
+): VisitResult {
+  return (
+    getResultAsSigned(patient, visit, visits, currentFacts) ??
+    deriveResult(visit, assessSites(visit), currentFacts)
+  );
+}
