@@ -1,5 +1,5 @@
 import type { AnalysisResponse } from '@thrum/core/api';
-import { estimateEtiology, estimateStage } from '@thrum/core/clinical';
+import { estimateSingleSite } from '@thrum/core/assessment';
 import type { AnalysisInputs } from '@thrum/core/records';
 import { gradeMurmur } from './grading';
 import type { Measurement } from './measurement';
@@ -20,8 +20,7 @@ export function createResponse(measurement: Measurement, inputs: AnalysisInputs)
   if (grading.grade === 0 && inputs.precordialThrill !== 'none') {
     return { status: 'unreadable', unreadableReason: 'thrill_without_murmur' };
   }
-  const { etiology, etiologyReason } = estimateEtiology(grading, inputs);
-  const { acvimStage, stageReason } = estimateStage(grading.grade, etiology, inputs);
+  const { etiology, etiologyReason, acvimStage, stageReason } = estimateSingleSite(grading, inputs);
   return {
     status: 'done',
     murmurPresent: grading.grade > 0,

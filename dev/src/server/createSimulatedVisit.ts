@@ -3,6 +3,7 @@ import { encodeWav, extractWaveformPeaks } from '@thrum/core/audio';
 import { clearReview, createPendingAnalysis, getAnalysisInputs } from '@thrum/core/clinical';
 import {
   getRecordingFilePath,
+  visitSchema,
   type Analysis,
   type AnalysisInputs,
   type Patient,
@@ -62,7 +63,7 @@ export async function createSimulatedVisit(
   { recordings: plans, heartRateBpm = 110, ...fields }: VisitPlan,
 ): Promise<SimulatedVisit> {
   const wavBytesByRecordingId = new Map<string, Uint8Array>();
-  const visit: Visit = {
+  const visit = visitSchema.parse({
     id: randomUUID(),
     patientId: patient.id,
     date: addMinutes(new Date(), -plans.length).toISOString(),
@@ -75,7 +76,7 @@ export async function createSimulatedVisit(
     recordings: [],
     analyses: [],
     ...fields,
-  };
+  });
 
   for (const [index, plan] of plans.entries()) {
     const { site, preset, durationSec = 15, precordialThrill = 'none', isAnalyzed = true } = plan;
@@ -99,6 +100,7 @@ export async function createSimulatedVisit(
       filterMode: 'heart',
       ...extractWaveformPeaks(audio.samples),
       precordialThrill,
+      isSetAside: false,
       inputName: FAKE_INPUT.name,
       createdAt: addMinutes(visit.date, index).toISOString(),
     };

@@ -5,7 +5,7 @@ import {
   markVisitReviewed,
   prefillFindings,
 } from '@thrum/core/clinical';
-import type { Patient, User, Visit } from '@thrum/core/records';
+import { patientSchema, type User, type Visit } from '@thrum/core/records';
 import { addMember, createClinic, signIn, type ApiClient } from '@thrum/server/testing';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sub } from 'date-fns/sub';
@@ -51,7 +51,7 @@ async function seedPatient(
   { ageMonths, visits, ...fields }: SeedPatient,
 ): Promise<void> {
   const createdAt = getPastTimestamp(visits.at(0)?.daysAgo ?? 2);
-  const patient: Patient = {
+  const patient = patientSchema.parse({
     id: patientId,
     birthDate: formatCalendarDate(sub(new Date(), { months: ageMonths, days: 9 })),
     estAgeYears: null,
@@ -60,7 +60,7 @@ async function seedPatient(
     createdAt,
     updatedAt: createdAt,
     ...fields,
-  };
+  });
   await vet.pushRecord('patients', patient);
 
   for (const [index, seedVisit] of visits.entries()) {

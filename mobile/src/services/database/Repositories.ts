@@ -3,7 +3,10 @@ import type { NameChanges } from './nameChanges';
 import type { Preferences } from './preferences';
 import type { VisitSummary } from './visitSummary';
 
-export type PatientFields = Omit<Patient, 'id' | 'createdAt' | 'updatedAt'>;
+export type PatientFields = Omit<
+  Patient,
+  'id' | 'createdAt' | 'updatedAt' | 'practiceId' | 'weighedAt' | 'cardiacRecord' | 'archive'
+>;
 
 export interface PatientListQuery {
   /** Every word must occur in the name, breed or owner label, ignoring case and accents. */
@@ -52,7 +55,7 @@ export interface NewRecording {
   patientId: string;
   /** A new visit is created when visitId is absent or that visit was deleted meanwhile. */
   visitId?: string;
-  fields: Omit<Recording, 'id' | 'visitId' | 'filePath' | 'createdAt'>;
+  fields: Omit<Recording, 'id' | 'visitId' | 'filePath' | 'createdAt' | 'isSetAside'>;
   wavBytes: Uint8Array;
 }
 

@@ -18,7 +18,7 @@ import { listVisits } from './visitQueries';
 async function createEmptyVisit(transaction: Transaction, patientId: string): Promise<Visit> {
   const { orm, createId, getNow } = transaction;
   const patient = await requirePatient(orm, patientId);
-  return {
+  return visitSchema.parse({
     id: createId(),
     patientId,
     date: getNow().toISOString(),
@@ -30,7 +30,7 @@ async function createEmptyVisit(transaction: Transaction, patientId: string): Pr
     reviewedAt: null,
     recordings: [],
     analyses: [],
-  };
+  });
 }
 
 export async function saveRecording(
