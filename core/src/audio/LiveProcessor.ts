@@ -1,5 +1,6 @@
 import { createFilterChain, type AudioSettings, type FilterSettings } from './filterRecording';
 import { applyGain } from './gain';
+import { HeartRateMonitor } from './heartRate/HeartRateMonitor';
 import { createResampler } from './resampling/resampleAudio';
 import { concatenateSamples, STORED_SAMPLE_RATE_HZ } from './samples';
 import { SignalQualityMeter, type SignalQuality } from './SignalQualityMeter';
@@ -10,13 +11,17 @@ interface LiveOutput {
   storedSamples: Float32Array;
   /** storedSamples with the settings applied; noise cancellation delays them by up to 52 ms. */
   displaySamples: Float32Array;
+  /** The input's level, whatever the sound is. */
   quality: SignalQuality;
+  /** Approximate; null until a heartbeat is found, and again once it is lost. */
+  heartRateBpm: number | null;
 }
 
 /** Processes the buffers of one capture stream. Settings may change between buffers. */
 export class LiveProcessor {
   private readonly resampler: StreamProcessor;
   private readonly qualityMeter: SignalQualityMeter;
+  private heartRateMonitor = new HeartRateMonitor();
   private filter: (FilterSettings & { chain: StreamProcessor }) | null = null;
 
   constructor(inputRateHz: number) {
@@ -30,7 +35,13 @@ export class LiveProcessor {
       storedSamples,
       displaySamples: applyGain(this.filterSamples(storedSamples, settings), settings.gain),
       quality: this.qualityMeter.addSamples(samples),
+      heartRateBpm: this.heartRateMonitor.addSamples(storedSamples),
     };
+  }
+
+  /** Forgets the audio so far, so that heartRateBpm is null until new beats are found. */
+  resetHeartbeat(): void {
+    this.heartRateMonitor = new HeartRateMonitor();
   }
 
   private filterSamples(samples: Float32Array, settings: FilterSettings): Float32Array {

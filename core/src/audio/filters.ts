@@ -45,11 +45,17 @@ function createButterworthSections(type: PassType, cutoffHz: number): StreamProc
   return BUTTERWORTH_Q_FACTORS.map((qFactor) => createBiquad(type, cutoffHz, qFactor));
 }
 
+/** For STORED_SAMPLE_RATE_HZ. */
+export function createBandPassFilter(lowCutoffHz: number, highCutoffHz: number): StreamProcessor {
+  return chainProcessors([
+    ...createButterworthSections('highPass', lowCutoffHz),
+    ...createButterworthSections('lowPass', highCutoffHz),
+  ]);
+}
+
 /** For STORED_SAMPLE_RATE_HZ. heart passes 25–600 Hz; wide passes everything above 25 Hz. */
 export function createFilter(filterMode: FilterMode): StreamProcessor {
-  const sections = createButterworthSections('highPass', HIGH_PASS_CUTOFF_HZ);
-  if (filterMode === 'heart') {
-    sections.push(...createButterworthSections('lowPass', HEART_LOW_PASS_CUTOFF_HZ));
-  }
-  return chainProcessors(sections);
+  return filterMode === 'heart'
+    ? createBandPassFilter(HIGH_PASS_CUTOFF_HZ, HEART_LOW_PASS_CUTOFF_HZ)
+    : chainProcessors(createButterworthSections('highPass', HIGH_PASS_CUTOFF_HZ));
 }
