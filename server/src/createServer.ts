@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { AudioAnalyzer } from './analysis/analyzerPool';
 import { analysisRoutes } from './analysis/routes';
 import { AttemptLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from './auth/AttemptLimiter';
+import type { Operator } from './auth/pages/renderPrivacyPage';
 import { authRoutes } from './auth/routes';
 import { createTokenAuthenticator, getBearerToken } from './auth/sessions';
 import { clinicRoutes } from './clinic/routes';
@@ -43,6 +44,10 @@ export interface ServerOptions {
   analyzer: AudioAnalyzer;
   /** The allow-list for sign-in, compared exactly. Defaults to the app's own URI. */
   redirectUris?: string[];
+  /** Admits only people with an invite code, and no new clinic. */
+  isSignUpClosed?: boolean;
+  /** Named on the privacy page. */
+  operator?: Operator;
   maxPendingAnalyses?: number;
   rateLimits?: Partial<RateLimits>;
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
@@ -56,6 +61,7 @@ export interface ServerOptions {
 /** Migrates the database and returns a server that still accepts hooks and plugins. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
   const { databaseUrl, analyzer, maxPendingAnalyses, redirectUris = [APP_REDIRECT_URI] } = options;
+  const { isSignUpClosed = false, operator = {} } = options;
   await migrateDatabase(databaseUrl);
 
   const server = Fastify({
@@ -99,11 +105,11 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   }
 
   server.register(healthRoutes);
-  server.register(authRoutes, { redirectUris });
+  server.register(authRoutes, { redirectUris, isSignUpClosed, operator });
   server.register(analysisRoutes, { analyzer, authenticateRequest, maxPendingAnalyses });
   server.register(async (authenticated) => {
     authenticated.addHook('onRequest', authenticateRequest);
-    await authenticated.register(meRoutes);
+    await authenticated.register(meRoutes, { isSignUpClosed });
     await authenticated.register(clinicRoutes);
     await authenticated.register(patientRoutes);
     await authenticated.register(visitRoutes);

@@ -14,6 +14,8 @@ async function startServer(): Promise<void> {
     publicUrl: environment.PUBLIC_URL ?? `http://localhost:${environment.PORT}`,
     redirectUris: environment.REDIRECT_URIS,
     trustedProxies: environment.TRUSTED_PROXIES,
+    isSignUpClosed: environment.SIGN_UP === 'closed',
+    operator: { name: environment.OPERATOR_NAME, contact: environment.OPERATOR_CONTACT },
     analyzer: createAnalyzerPool(environment.ANALYSIS_WORKERS),
     maxPendingAnalyses: environment.MAX_PENDING_ANALYSES,
     logger: { level: environment.LOG_LEVEL },

@@ -1,3 +1,4 @@
 export * from './locale';
+export * from './permissions';
 export * from './settings';
 export * from './weight';

@@ -1,4 +1,4 @@
-import { hasVetOnlyValue, type ClinicMember, type User, type Visit } from '../records';
+import { hasVetOnlyValue, type User, type Visit } from '../records';
 
 /** Covers marking a visit reviewed, overrides, grading by ear and confirming a retake. */
 export function canReviewVisits(user: Pick<User, 'role'>): boolean {
@@ -19,13 +19,4 @@ export function canDeleteRecording(
   recordingId: string,
 ): boolean {
   return canReviewVisits(user) || !hasVetDecision(visit, recordingId);
-}
-
-/** Covers inviting and removing members. */
-export function canManageMembers(user: Pick<User, 'role' | 'isClinicCreator'>): boolean {
-  return user.role === 'vet' || user.isClinicCreator;
-}
-
-export function canChangeRole(members: ClinicMember[]): boolean {
-  return members.length === 1;
 }

@@ -4,19 +4,29 @@ import { idSchema, labelSchema, timestampSchema } from './fields';
 export const roleSchema = z.enum(['vet', 'staff'], 'Choose your role');
 export type Role = z.infer<typeof roleSchema>;
 
-export const displayNameSchema = labelSchema.min(1, 'Enter your name');
-export const clinicNameSchema = labelSchema.min(1, 'Enter your clinic’s name');
+/** Excludes controls, format characters, spaces, lone marks, Hangul fillers and the blank Braille cell. */
+const VISIBLE_CHARACTER_PATTERN = /[^\p{C}\p{Z}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
+
+export function hasVisibleCharacter(text: string): boolean {
+  return VISIBLE_CHARACTER_PATTERN.test(text);
+}
+
+/** These two validate input. A stored name may be invisible, and must stay readable. */
+export const displayNameSchema = labelSchema.refine(hasVisibleCharacter, 'Enter your name');
+export const clinicNameSchema = labelSchema.refine(hasVisibleCharacter, 'Enter your clinic’s name');
 
 /** An account that has completed onboarding. */
 export const userSchema = z.object({
   id: idSchema,
   authSubject: z.string(),
-  displayName: displayNameSchema,
+  displayName: labelSchema,
   role: roleSchema,
-  clinicName: clinicNameSchema,
+  clinicName: labelSchema,
   termsAcceptedAt: timestampSchema,
   clinicId: idSchema,
   isClinicCreator: z.boolean(),
+  /** By the server's clock. Absent from a profile that release 1.0.0 cached. */
+  joinedAt: timestampSchema.optional(),
 });
 export type User = z.infer<typeof userSchema>;
 

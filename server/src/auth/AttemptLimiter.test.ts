@@ -51,6 +51,25 @@ describe('AttemptLimiter', () => {
     expect((await submitSignIn(credentials)).status).toBe(303);
   });
 
+  it('accepts more simultaneous correct sign-ins than any limit', async () => {
+    const statuses = await collectStatuses(8, () => submitSignIn(credentials));
+
+    expect(statuses).toEqual(Array(8).fill(303));
+  });
+
+  it('ends a lockout at every address when the password is reset', async () => {
+    const account = generateCredentials();
+    const client = await signUp(server.url, account);
+    const { recoveryCode } = await client.fetchJson('POST', '/me/recovery-code', account);
+    await collectStatuses(9, (index) =>
+      submitSignIn({ ...account, password: 'wrong password' }, `192.0.2.${index % 3}`),
+    );
+
+    await new AuthorizationFlow(server.url).submitForm('recover', { ...account, recoveryCode });
+
+    expect((await submitSignIn(account, '192.0.2.1')).status).toBe(303);
+  });
+
   it('lets a colleague sign in from the address of a blocked user', async () => {
     const blockedCredentials = generateCredentials();
     await collectStatuses(8, () => submitSignIn(blockedCredentials));

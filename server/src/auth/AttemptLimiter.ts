@@ -1,8 +1,8 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { rateLimits } from '../database/accountTables';
-import type { Database } from '../database/connection';
+import type { Database, Queryable } from '../database/connection';
 import { HttpError } from '../http/HttpError';
 import { hashSecret } from './secrets';
 
@@ -32,9 +32,38 @@ function getNetworkKey(ipAddress: string): string {
     : ipAddress;
 }
 
+/** Every counter of one account starts with this, so that they can be deleted together. */
+function getAccountKey(account: string): string {
+  return hashSecret(JSON.stringify(['account', account]));
+}
+
+/** Deletes the failure counts of account at every address. The counts of addresses stay. */
+export async function clearLockout(database: Queryable, account: string): Promise<void> {
+  await database
+    .delete(rateLimits)
+    .where(sql`starts_with(${rateLimits.key}, ${getAccountKey(account)})`);
+}
+
+/** Runs the tasks that share a key one at a time, in order of arrival. */
+class KeyedMutex {
+  private readonly lastTaskByKey = new Map<string, Promise<unknown>>();
+
+  async runExclusive<TResult>(key: string, task: () => Promise<TResult>): Promise<TResult> {
+    const previousTask = this.lastTaskByKey.get(key) ?? Promise.resolve();
+    const currentTask = previousTask.then(task, task);
+    this.lastTaskByKey.set(key, currentTask);
+    try {
+      return await currentTask;
+    } finally {
+      if (this.lastTaskByKey.get(key) === currentTask) this.lastTaskByKey.delete(key);
+    }
+  }
+}
+
 /** Limits guessing. The counters are in PostgreSQL, so all instances share them. */
 export class AttemptLimiter {
   private readonly counters: RateLimiterPostgres;
+  private readonly mutex = new KeyedMutex();
 
   constructor(
     database: Database,
@@ -44,6 +73,7 @@ export class AttemptLimiter {
       storeClient: database.$client,
       tableName: getTableName(rateLimits),
       tableCreated: true,
+      keyPrefix: '',
       duration: WINDOW_SEC,
       points: Math.max(...Object.values(limits)),
     });
@@ -52,36 +82,46 @@ export class AttemptLimiter {
   /**
    * Runs verifySecret, which returns null for a wrong secret, or throws 429 without running it.
    * The attempt is counted first and refunded on success, so concurrent guesses cannot pass a limit.
+   * Attempts that share a counter run one at a time, so concurrent correct ones cannot reach it.
    */
-  async runAttempt<TResult>(
+  runAttempt<TResult>(
     { secretType, account, ipAddress }: Attempt,
     verifySecret: () => Promise<TResult | null>,
   ): Promise<TResult | null> {
-    const network = getNetworkKey(ipAddress);
-    const counterKeys = [
-      await this.incrementCounter('failuresPerAccountAndAddress', [secretType, account, network]),
-      await this.incrementCounter('failuresPerAddress', [secretType, network]),
-      await this.incrementCounter('failuresPerAccount', [secretType, account]),
-    ];
-    const result = await verifySecret();
-    if (result !== null) await Promise.all(counterKeys.map((key) => this.counters.reward(key)));
-    return result;
+    // The keys are hashed to keep emails and addresses out of the table.
+    const addressKey = hashSecret(JSON.stringify([secretType, getNetworkKey(ipAddress)]));
+    const accountKey = `${getAccountKey(account)}:${secretType}`;
+    const pairKey = `${accountKey}:${addressKey}`;
+
+    const runCountedAttempt = async (): Promise<TResult | null> => {
+      await this.incrementCounter('failuresPerAccountAndAddress', pairKey);
+      await this.incrementCounter('failuresPerAddress', addressKey);
+      await this.incrementCounter('failuresPerAccount', accountKey);
+      const result = await verifySecret();
+      if (result !== null) {
+        await Promise.all(
+          [pairKey, addressKey, accountKey].map((key) => this.counters.reward(key)),
+        );
+      }
+      return result;
+    };
+    return this.mutex.runExclusive(addressKey, () =>
+      this.mutex.runExclusive(accountKey, runCountedAttempt),
+    );
   }
 
   /** Throws 429 past signUpsPerAddress. */
   async countSignUp(ipAddress: string): Promise<void> {
-    await this.incrementCounter('signUpsPerAddress', [getNetworkKey(ipAddress)]);
+    const key = hashSecret(JSON.stringify(['sign_up', getNetworkKey(ipAddress)]));
+    await this.incrementCounter('signUpsPerAddress', key);
   }
 
-  /** Returns the counter's key, which is hashed to keep emails and addresses out of the table. */
-  private async incrementCounter(limitName: keyof RateLimits, subject: string[]): Promise<string> {
-    const key = hashSecret(JSON.stringify([limitName, ...subject]));
+  private async incrementCounter(limitName: keyof RateLimits, key: string): Promise<void> {
     const { consumedPoints, msBeforeNext } = await this.counters.penalty(key);
     if (consumedPoints > this.limits[limitName]) {
       const retryAfterSec = Math.ceil(msBeforeNext / 1000);
       const message = `Too many attempts. Try again in ${Math.ceil(retryAfterSec / 60)} min.`;
       throw new HttpError(429, 'too_many_attempts', message, { 'retry-after': retryAfterSec });
     }
-    return key;
   }
 }

@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { APP_REDIRECT_URI } from '@thrum/core/api';
 import { createClinic, signIn, signUp, startTestServer } from '../testing';
 import { AuthorizationFlow, readAuthorizationCode } from '../testing/AuthorizationFlow';
@@ -14,10 +16,20 @@ async function issueCode() {
   return readAuthorizationCode(await flow.submitForm('authorize', credentials));
 }
 
+async function readRecoveryCode(response) {
+  return /id="recovery-code">([\w-]+)/.exec(await response.text())?.[1];
+}
+
+/** Returns fields with the hidden field of a newly opened form. */
+async function fillForm(path, fields) {
+  const page = await (await fetch(flow.getFormUrl(path))).text();
+  return { ...fields, newRecoveryCode: /name="newRecoveryCode" value="([\w-]+)"/.exec(page)[1] };
+}
+
 async function createRecoverableAccount() {
   const account = generateCredentials();
-  const page = await (await flow.submitForm('sign-up', account)).text();
-  return { ...account, recoveryCode: /(\w{4}-){3}\w{4}/.exec(page)[0] };
+  const recoveryCode = await readRecoveryCode(await flow.submitForm('sign-up', account));
+  return { ...account, recoveryCode };
 }
 
 describe('the sign-in page', () => {
@@ -37,6 +49,16 @@ describe('the sign-in page', () => {
     });
 
     expect(await client.fetchJson('GET', '/me')).toMatchObject({ authSubject: credentials.email });
+  });
+
+  it('accepts an internationalized domain in Unicode and in Punycode', async () => {
+    await signUp(server.url, { ...credentials, email: 'anna@Tierärzte.de' });
+
+    const client = await signIn(server.url, { ...credentials, email: 'anna@xn--tierrzte-3za.de' });
+
+    expect(await client.fetchJson('GET', '/me')).toMatchObject({
+      authSubject: 'anna@tierärzte.de',
+    });
   });
 
   it.each([{ password: 'wrong password' }, { email: 'unknown@example.com' }])(
@@ -110,6 +132,23 @@ describe('sign-up', () => {
     expect(await response.text()).toContain('Account created');
   });
 
+  it('shows the same recovery code when its result is reloaded', async () => {
+    const fields = await fillForm('sign-up', generateCredentials());
+    await flow.submitForm('sign-up', fields);
+
+    const reloadResponse = await flow.submitForm('sign-up', fields);
+
+    expect(await readRecoveryCode(reloadResponse)).toBe(fields.newRecoveryCode);
+  });
+
+  it('does not carry a submitted recovery code into the form that it shows again', async () => {
+    const fields = await fillForm('sign-up', { email: 'anna', password: '' });
+
+    const response = await flow.submitForm('sign-up', fields);
+
+    expect(await response.text()).not.toContain(fields.newRecoveryCode);
+  });
+
   it('does not replace the recovery code after onboarding', async () => {
     const member = await createClinic(server.url);
 
@@ -137,6 +176,28 @@ describe('recovery', () => {
     await flow.submitForm('recover', account);
 
     expect((await client.sendRequest('GET', '/me')).status).toBe(401);
+  });
+
+  it('shows the same new code when its result is reloaded', async () => {
+    const fields = await fillForm('recover', await createRecoverableAccount());
+    await flow.submitForm('recover', fields);
+
+    const reloadResponse = await flow.submitForm('recover', fields);
+
+    expect(await readRecoveryCode(reloadResponse)).toBe(fields.newRecoveryCode);
+  });
+
+  it('accepts a code from the operator’s command', async () => {
+    const { credentials: account } = await createClinic(server.url);
+    const { stdout } = await promisify(execFile)(
+      process.execPath,
+      ['--import', 'tsx', 'server/src/auth/issueRecoveryCode.ts', account.email.toUpperCase()],
+      { env: { DATABASE_URL: server.database.url } },
+    );
+
+    const response = await flow.submitForm('recover', { ...account, recoveryCode: stdout });
+
+    expect(response.status).toBe(200);
   });
 
   it('refuses a used code', async () => {
@@ -208,15 +269,15 @@ describe('POST /auth/session', () => {
 
 describe('a session', () => {
   it('ends at sign-out, on that phone only', async () => {
-    const [first, second] = [
+    const [firstPhone, secondPhone] = [
       await signIn(server.url, credentials),
       await signIn(server.url, credentials),
     ];
 
-    await first.sendRequest('DELETE', '/auth/session');
+    await firstPhone.sendRequest('DELETE', '/auth/session');
 
-    expect((await first.sendRequest('GET', '/me')).status).toBe(401);
-    expect((await second.sendRequest('GET', '/me')).status).toBe(200);
+    expect((await firstPhone.sendRequest('GET', '/me')).status).toBe(401);
+    expect((await secondPhone.sendRequest('GET', '/me')).status).toBe(200);
   });
 
   it('expires when unused', async () => {

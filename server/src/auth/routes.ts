@@ -5,16 +5,25 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { handleError } from '../http/errorHandler';
 import { AuthorizationServer, tokenRequestSchema } from './AuthorizationServer';
-import { pageRoutes } from './pages/routes';
+import { publicPageRoutes } from './pages/publicPageRoutes';
+import type { Operator } from './pages/renderPrivacyPage';
+import { signInPageRoutes } from './pages/signInPageRoutes';
 import { deleteSession, getBearerToken } from './sessions';
 
-export const authRoutes: FastifyPluginAsyncZod<{ redirectUris: string[] }> = async (
+interface AuthOptions {
+  redirectUris: string[];
+  isSignUpClosed: boolean;
+  operator: Operator;
+}
+
+export const authRoutes: FastifyPluginAsyncZod<AuthOptions> = async (
   server,
-  { redirectUris },
+  { redirectUris, isSignUpClosed, operator },
 ) => {
   const authorizationServer = new AuthorizationServer(server.database, redirectUris);
   await server.register(formBody);
-  await server.register(pageRoutes, { authorizationServer });
+  await server.register(signInPageRoutes, { authorizationServer, isSignUpClosed });
+  await server.register(publicPageRoutes, { operator });
 
   server.post(
     '/auth/session',

@@ -1,8 +1,15 @@
 import type { Profile } from '@thrum/core/api';
-import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, ne, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { clinics, memberships, sessions, users } from '../database/accountTables';
-import type { Database } from '../database/connection';
+import {
+  authorizationCodes,
+  clinics,
+  CURRENT_DATABASE_FINGERPRINT,
+  memberships,
+  sessions,
+  users,
+} from '../database/accountTables';
+import type { Database, Queryable } from '../database/connection';
 import { buildProfile } from '../me/profile';
 import { hashSecret } from './secrets';
 import {
@@ -42,7 +49,7 @@ export async function createSession(
 /** Returns a function that maps a token to its profile, and extends the session at most once a day. */
 export function createTokenAuthenticator(database: Database): (token: string) => Promise<Profile> {
   const sessionQuery = database
-    .select()
+    .select({ sessions, users, memberships, clinics, fingerprint: CURRENT_DATABASE_FINGERPRINT })
     .from(sessions)
     .leftJoin(users, eq(users.id, sessions.userId))
     .leftJoin(memberships, eq(memberships.userId, users.id))
@@ -56,6 +63,7 @@ export function createTokenAuthenticator(database: Database): (token: string) =>
     if (row === undefined) throw createSessionExpiredError();
     if (row.users === null) throw createAccountDeletedError();
     if (row.sessions.isMembershipRevoked) throw createMembershipRevokedError();
+    if (row.sessions.databaseFingerprint !== row.fingerprint) throw createSessionExpiredError();
 
     const remainingMs = row.sessions.expiresAt.getTime() - Date.now();
     if (remainingMs <= 0) throw createSessionExpiredError();
@@ -69,4 +77,22 @@ export function createTokenAuthenticator(database: Database): (token: string) =>
 
 export async function deleteSession(database: Database, token: string): Promise<void> {
   await database.delete(sessions).where(eq(sessions.tokenHash, hashSecret(token)));
+}
+
+/** Signs userId out everywhere but on keptToken. A revoked membership's sessions keep their 401 code. */
+export async function deleteUserSessions(
+  transaction: Queryable,
+  userId: string,
+  keptToken = '',
+): Promise<void> {
+  await transaction.delete(authorizationCodes).where(eq(authorizationCodes.userId, userId));
+  await transaction
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        eq(sessions.isMembershipRevoked, false),
+        ne(sessions.tokenHash, hashSecret(keptToken)),
+      ),
+    );
 }

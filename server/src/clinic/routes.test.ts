@@ -1,4 +1,5 @@
 import { INVALID_INVITE_CODE, MEMBERSHIP_REVOKED_CODE } from '@thrum/core/api';
+import { createPatientFixture } from '@thrum/core/testing';
 import { addMember, createClinic, signIn, signUp, startTestServer } from '../testing';
 
 const server = await startTestServer();
@@ -86,12 +87,165 @@ describe('an invite', () => {
   });
 });
 
+describe('GET /clinic/invites', () => {
+  it('lists the unused invites of the clinic, without their codes', async () => {
+    const creator = await createClinic(server.url);
+    await addMember(creator);
+    const { id, expiresAt } = await creator.fetchJson('POST', '/clinic/invites', { role: 'vet' });
+
+    expect(await creator.fetchJson('GET', '/clinic/invites')).toEqual({
+      invites: [{ id, role: 'vet', createdBy: creator.user.id, expiresAt }],
+    });
+  });
+
+  it('refuses staff', async () => {
+    expect((await staff.sendRequest('GET', '/clinic/invites')).status).toBe(403);
+  });
+});
+
+describe('DELETE /clinic/invites/:id', () => {
+  it('invalidates the code', async () => {
+    const { id, code } = await vet.fetchJson('POST', '/clinic/invites', { role: 'vet' });
+
+    await vet.sendRequest('DELETE', `/clinic/invites/${id}`);
+
+    expect(await submitInviteCode(await signUp(server.url), code)).toMatchObject({
+      code: INVALID_INVITE_CODE,
+    });
+  });
+
+  it('refuses a vet of another clinic', async () => {
+    const { id } = await vet.fetchJson('POST', '/clinic/invites', { role: 'vet' });
+    const otherVet = await createClinic(server.url);
+
+    expect((await otherVet.sendRequest('DELETE', `/clinic/invites/${id}`)).status).toBe(404);
+  });
+});
+
+describe('joining from another clinic', () => {
+  it('moves its only member and deletes it, when it has no patients', async () => {
+    const creator = await createClinic(server.url);
+
+    const profile = await submitInviteCode(creator, await createInviteCode());
+
+    expect(profile).toMatchObject({ clinicId: vet.user.clinicId, isClinicCreator: false });
+    expect(
+      await server.database.runQuery('select from clinics where id = $1', [creator.user.clinicId]),
+    ).toEqual([]);
+  });
+
+  it('signs out the other phones, which hold the deleted clinic', async () => {
+    const creator = await createClinic(server.url);
+    const otherPhone = await signIn(server.url, creator.credentials);
+
+    await submitInviteCode(creator, await createInviteCode());
+
+    expect((await otherPhone.sendRequest('GET', '/me')).status).toBe(401);
+    expect((await creator.sendRequest('GET', '/me')).status).toBe(200);
+  });
+
+  it('keeps the clinic when the code is wrong', async () => {
+    const creator = await createClinic(server.url);
+
+    await submitInviteCode(creator, 'AAAA-AAAA');
+
+    expect(await creator.fetchJson('GET', '/me')).toEqual(creator.user);
+  });
+
+  it.each([
+    ['a patient', (creator) => creator.pushRecord('patients', createPatientFixture())],
+    ['a colleague', (creator) => addMember(creator)],
+  ])('is refused when it has %s', async (_, fillClinic) => {
+    const creator = await createClinic(server.url);
+    await fillClinic(creator);
+
+    expect(await submitInviteCode(creator, await createInviteCode())).toMatchObject({
+      code: 'already_a_member',
+    });
+  });
+});
+
+describe('PUT /clinic', () => {
+  it('keeps the settings that it omits', async () => {
+    const creator = await createClinic(server.url, { role: 'staff' });
+    await creator.fetchJson('PUT', '/clinic', { settings: { weightUnit: 'lb' } });
+
+    await creator.fetchJson('PUT', '/clinic', {
+      name: 'Hill Vets',
+      settings: { phone: '555 0100' },
+    });
+
+    expect((await creator.fetchJson('GET', '/clinic/members')).clinic).toEqual({
+      id: creator.user.clinicId,
+      name: 'Hill Vets',
+      settings: { weightUnit: 'lb', phone: '555 0100' },
+    });
+  });
+
+  it.each([{ name: 'Sam’s Vets' }, { settings: { weightUnit: 'lb' } }])(
+    'refuses %o from staff',
+    async (update) => {
+      expect((await staff.sendRequest('PUT', '/clinic', update)).status).toBe(403);
+    },
+  );
+});
+
+describe('PUT /clinic/members/:id', () => {
+  function updateMember(client, member, update) {
+    return client.sendRequest('PUT', `/clinic/members/${member.user.id}`, update);
+  }
+
+  it('changes a role', async () => {
+    const member = await addMember(vet);
+
+    await updateMember(vet, member, { role: 'vet' });
+
+    expect(await member.fetchJson('GET', '/me')).toMatchObject({ role: 'vet' });
+  });
+
+  it('invalidates the invites of a vet who becomes staff', async () => {
+    const member = await addMember(vet, { role: 'vet' });
+    const code = await createInviteCode(member, 'vet');
+
+    await updateMember(vet, member, { role: 'staff' });
+
+    expect(await submitInviteCode(await signUp(server.url), code)).toMatchObject({
+      code: INVALID_INVITE_CODE,
+    });
+  });
+
+  it('moves the creator role', async () => {
+    const creator = await createClinic(server.url);
+    const member = await addMember(creator);
+
+    await updateMember(creator, member, { isClinicCreator: true });
+
+    const { members } = await creator.fetchJson('GET', '/clinic/members');
+    expect(members.map(({ isClinicCreator }) => isClinicCreator)).toEqual([false, true]);
+  });
+
+  it('refuses staff who would make themselves a vet', async () => {
+    expect((await updateMember(staff, staff, { role: 'vet' })).status).toBe(403);
+  });
+
+  it('refuses a vet who would make the creator staff', async () => {
+    const locum = await addMember(vet, { role: 'vet' });
+
+    expect((await updateMember(locum, vet, { role: 'staff' })).status).toBe(403);
+  });
+
+  it('refuses a vet who would take the creator role', async () => {
+    const locum = await addMember(vet, { role: 'vet' });
+
+    expect((await updateMember(locum, locum, { isClinicCreator: true })).status).toBe(403);
+  });
+});
+
 describe('GET /clinic/members', () => {
   it('lists only the members of the caller’s clinic', async () => {
     const otherVet = await createClinic(server.url, { displayName: 'Dr Novak' });
 
-    expect(await otherVet.fetchJson('GET', '/clinic/members')).toEqual({
-      lostRevisions: [],
+    expect(await otherVet.fetchJson('GET', '/clinic/members')).toMatchObject({
       members: [
         { id: otherVet.user.id, displayName: 'Dr Novak', role: 'vet', isClinicCreator: true },
       ],
@@ -135,12 +289,52 @@ describe('DELETE /clinic/members/:id', () => {
   });
 
   it('keeps one of two vets who remove each other concurrently', async () => {
-    const first = await createClinic(server.url);
-    const second = await addMember(first, { role: 'vet' });
+    const firstVet = await addMember(vet, { role: 'vet' });
+    const secondVet = await addMember(vet, { role: 'vet' });
 
-    const responses = await Promise.all([removeMember(first, second), removeMember(second, first)]);
+    const responses = await Promise.all([
+      removeMember(firstVet, secondVet),
+      removeMember(secondVet, firstVet),
+    ]);
 
     expect(responses.map((response) => response.status).sort()).toEqual([204, 401]);
+  });
+
+  it('refuses a vet who would remove the creator', async () => {
+    const locum = await addMember(vet, { role: 'vet' });
+
+    expect((await removeMember(locum, vet)).status).toBe(403);
+  });
+
+  it('keeps the name among the former members', async () => {
+    const locum = await addMember(vet, { role: 'vet', displayName: 'Dr Novak' });
+
+    await removeMember(vet, locum);
+
+    expect((await staff.fetchJson('GET', '/clinic/members')).formerMembers).toContainEqual(
+      expect.objectContaining({ id: locum.user.id, displayName: 'Dr Novak' }),
+    );
+  });
+
+  it('is reported to the member at their next sign-in', async () => {
+    const member = await addMember(vet);
+    await removeMember(vet, member);
+
+    const client = await signIn(server.url, member.credentials);
+
+    expect(await client.fetchJson('GET', '/me/removals')).toMatchObject({
+      removals: [{ clinicId: vet.user.clinicId, clinicName: vet.user.clinicName }],
+    });
+  });
+
+  it('is no longer reported once the member has joined again', async () => {
+    const member = await addMember(vet);
+    await removeMember(vet, member);
+    const client = await signIn(server.url, member.credentials);
+
+    await submitInviteCode(client, await createInviteCode());
+
+    expect(await client.fetchJson('GET', '/me/removals')).toEqual({ removals: [] });
   });
 
   it('refuses staff', async () => {

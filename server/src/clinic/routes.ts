@@ -1,27 +1,71 @@
-import { inviteRequestSchema, inviteSchema, memberListSchema } from '@thrum/core/api';
-import { idSchema } from '@thrum/core/records';
+import {
+  activityPageSchema,
+  activityQuerySchema,
+  clinicSchema,
+  clinicUpdateSchema,
+  inviteListSchema,
+  inviteRequestSchema,
+  inviteSchema,
+  memberListSchema,
+  memberUpdateSchema,
+} from '@thrum/core/api';
+import { clinicMemberSchema, idSchema } from '@thrum/core/records';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { requireMember } from '../me/profile';
 import { listLostRevisions } from '../sync/syncQueries';
+import { listActivities } from './activity';
 import { runClinicTransaction } from './clinicLock';
-import { createInvite } from './invites';
-import { listMembers, removeMember } from './members';
+import { getClinic, updateClinic } from './clinics';
+import { createInvite, listOpenInvites, revokeInvite } from './invites';
+import { listFormerMembers, listMembers, removeMember, updateMember } from './members';
 
 export const clinicRoutes: FastifyPluginAsyncZod = async (server) => {
   const { database } = server;
 
+  server.put(
+    '/clinic',
+    {
+      schema: {
+        summary: 'Change the name or settings of the clinic',
+        body: clinicUpdateSchema,
+        response: { 200: clinicSchema },
+      },
+    },
+    async ({ profile, body }) =>
+      runClinicTransaction(database, requireMember(profile), (transaction, user) =>
+        updateClinic(transaction, user, body),
+      ),
+  );
+
   server.get(
     '/clinic/members',
-    { schema: { summary: 'List the members of the clinic', response: { 200: memberListSchema } } },
+    { schema: { summary: 'Get the clinic and its members', response: { 200: memberListSchema } } },
     async ({ profile }) => {
       const { clinicId } = requireMember(profile);
-      const [members, lostRevisions] = await Promise.all([
-        listMembers(database, clinicId),
-        listLostRevisions(database, clinicId),
-      ]);
-      return { members, lostRevisions };
+      return {
+        clinic: await getClinic(database, clinicId),
+        members: await listMembers(database, clinicId),
+        formerMembers: await listFormerMembers(database, clinicId),
+        lostRevisions: await listLostRevisions(database, clinicId),
+      };
     },
+  );
+
+  server.put(
+    '/clinic/members/:id',
+    {
+      schema: {
+        summary: 'Change the role of a member, or make them the creator',
+        params: z.object({ id: idSchema }),
+        body: memberUpdateSchema,
+        response: { 200: clinicMemberSchema },
+      },
+    },
+    async ({ profile, params, body }) =>
+      runClinicTransaction(database, requireMember(profile), (transaction, user) =>
+        updateMember(transaction, user, params.id, body),
+      ),
   );
 
   server.delete(
@@ -54,5 +98,40 @@ export const clinicRoutes: FastifyPluginAsyncZod = async (server) => {
       runClinicTransaction(database, requireMember(profile), (transaction, user) =>
         createInvite(transaction, user, body.role),
       ),
+  );
+
+  server.get(
+    '/clinic/invites',
+    { schema: { summary: 'List the unused invites', response: { 200: inviteListSchema } } },
+    async ({ profile }) => ({ invites: await listOpenInvites(database, requireMember(profile)) }),
+  );
+
+  server.delete(
+    '/clinic/invites/:id',
+    {
+      schema: {
+        summary: 'Revoke an invite',
+        params: z.object({ id: z.uuid() }),
+        response: { 204: z.undefined() },
+      },
+    },
+    async ({ profile, params }, reply) => {
+      await runClinicTransaction(database, requireMember(profile), (transaction, user) =>
+        revokeInvite(transaction, user, params.id),
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  server.get(
+    '/clinic/activity',
+    {
+      schema: {
+        summary: 'List deletions, reviews and membership changes',
+        querystring: activityQuerySchema,
+        response: { 200: activityPageSchema },
+      },
+    },
+    async ({ profile, query }) => listActivities(database, requireMember(profile), query.before),
   );
 };

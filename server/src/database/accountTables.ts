@@ -1,5 +1,7 @@
-import type { RevisionRange } from '@thrum/core/api';
+import type { ActivityAction, RevisionRange } from '@thrum/core/api';
+import type { StoredSettings } from '@thrum/core/clinic';
 import { roleSchema, type Role } from '@thrum/core/records';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -8,10 +10,18 @@ import {
   jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
+
+/**
+ * Changes when the data is restored from a dump, recovered to a point in time or failed over. An
+ * invite or session is valid only under the fingerprint that it was issued with, because a backup
+ * holds those that were used or revoked after it. A migration defines the function.
+ */
+export const CURRENT_DATABASE_FINGERPRINT = sql<string>`get_database_fingerprint()`;
 
 export const memberRole = pgEnum('member_role', roleSchema.options as [Role, ...Role[]]);
 
@@ -25,6 +35,7 @@ export const users = pgTable('users', {
 export const clinics = pgTable('clinics', {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),
+  settings: jsonb().$type<StoredSettings>().notNull().default({}),
   /** The last revision assigned to a patient or visit of this clinic. */
   revision: bigint({ mode: 'number' }).notNull().default(0),
   /** Written only by afterRestore.sql. */
@@ -52,8 +63,50 @@ export const memberships = pgTable(
   (table) => [index('memberships_clinic').on(table.clinicId)],
 );
 
+/** Keeps the name for records that refer to userId, and tells a removed member's phone why. */
+export const formerMembers = pgTable(
+  'former_members',
+  {
+    clinicId: uuid()
+      .notNull()
+      .references(() => clinics.id, { onDelete: 'cascade' }),
+    /** Has no foreign key, because the row outlives a deleted account. */
+    userId: uuid().notNull(),
+    displayName: text().notNull(),
+    role: memberRole().notNull(),
+    removedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.clinicId, table.userId] }),
+    index('former_members_user').on(table.userId),
+  ],
+);
+
+export const activities = pgTable(
+  'activities',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    clinicId: uuid()
+      .notNull()
+      .references(() => clinics.id, { onDelete: 'cascade' }),
+    action: text().$type<ActivityAction>().notNull(),
+    createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+    actorId: uuid().notNull(),
+    /** The name at the time, which a later rename does not change. */
+    actorName: text().notNull(),
+    memberName: text(),
+    role: memberRole(),
+    patientId: text(),
+    visitId: text(),
+    wasReviewed: boolean().notNull().default(false),
+  },
+  (table) => [index('activities_clinic').on(table.clinicId, table.id)],
+);
+
 export const invites = pgTable('invites', {
   codeHash: text().primaryKey(),
+  id: uuid().notNull().defaultRandom(),
+  databaseFingerprint: text().notNull().default(CURRENT_DATABASE_FINGERPRINT),
   clinicId: uuid()
     .notNull()
     .references(() => clinics.id, { onDelete: 'cascade' }),
@@ -87,6 +140,7 @@ export const sessions = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
     isMembershipRevoked: boolean().notNull().default(false),
+    databaseFingerprint: text().notNull().default(CURRENT_DATABASE_FINGERPRINT),
   },
   (table) => [index('sessions_user').on(table.userId)],
 );

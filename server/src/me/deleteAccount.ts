@@ -1,7 +1,9 @@
-import { canManageMembers } from '@thrum/core/clinical';
+import { canManageClinic } from '@thrum/core/clinic';
+import type { User } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
+import { recordActivities } from '../clinic/activity';
 import { lockClinic } from '../clinic/clinicLock';
-import { listMembers } from '../clinic/members';
+import { endMembership, listMembers } from '../clinic/members';
 import { clinics, memberships, users } from '../database/accountTables';
 import { runTransaction, type Database, type Queryable } from '../database/connection';
 import { lockProfile } from './profile';
@@ -10,18 +12,21 @@ import { lockProfile } from './profile';
  * Deletes the clinic with its last member. When no other member could invite or remove members,
  * the longest-standing one becomes the clinic's creator.
  */
-async function leaveClinic(
-  transaction: Queryable,
-  clinicId: string,
-  userId: string,
-): Promise<void> {
+async function leaveClinic(transaction: Queryable, user: User): Promise<void> {
+  const { clinicId } = user;
   await lockClinic(transaction, clinicId);
   const members = await listMembers(transaction, clinicId);
-  const otherMembers = members.filter((member) => member.id !== userId);
-
+  const otherMembers = members.filter((member) => member.id !== user.id);
+  // A concurrent request removed the user before the lock was acquired.
+  if (otherMembers.length === members.length) return;
   if (otherMembers.length === 0) {
     await transaction.delete(clinics).where(eq(clinics.id, clinicId));
-  } else if (!otherMembers.some(canManageMembers)) {
+    return;
+  }
+
+  await endMembership(transaction, clinicId, user);
+  await recordActivities(transaction, user, [{ action: 'member_left' }]);
+  if (!otherMembers.some(canManageClinic)) {
     await transaction
       .update(memberships)
       .set({ isClinicCreator: true })
@@ -32,7 +37,7 @@ async function leaveClinic(
 export async function deleteAccount(database: Database, userId: string): Promise<void> {
   await runTransaction(database, async (transaction) => {
     const profile = await lockProfile(transaction, userId);
-    if (profile?.clinicId) await leaveClinic(transaction, profile.clinicId, userId);
+    if (profile?.clinicId) await leaveClinic(transaction, profile);
     await transaction.delete(users).where(eq(users.id, userId));
   });
 }

@@ -1,6 +1,7 @@
-import type { Profile } from '@thrum/core/api';
+import { ONBOARDING_REQUIRED_CODE, type Profile } from '@thrum/core/api';
 import type { User } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
+import { formatEmail } from '../auth/email';
 import { clinics, memberships, users } from '../database/accountTables';
 import type { Queryable } from '../database/connection';
 import { HttpError } from '../http/HttpError';
@@ -16,7 +17,7 @@ export function buildProfile({
   memberships: membership,
   clinics: clinic,
 }: ProfileRow): Profile {
-  const identity = { id: user.id, authSubject: user.email };
+  const identity = { id: user.id, authSubject: formatEmail(user.email) };
   if (membership === null || clinic === null) {
     return {
       ...identity,
@@ -36,6 +37,7 @@ export function buildProfile({
     termsAcceptedAt,
     clinicId,
     isClinicCreator,
+    joinedAt: membership.joinedAt.toISOString(),
   };
 }
 
@@ -59,7 +61,7 @@ export async function lockProfile(transaction: Queryable, userId: string): Promi
 /** Throws 403 when profile has not completed onboarding. */
 export function requireMember(profile: Profile): User {
   if (profile.clinicId === null) {
-    throw new HttpError(403, 'onboarding_required', 'Set up or join a clinic first.');
+    throw new HttpError(403, ONBOARDING_REQUIRED_CODE, 'Set up or join a clinic first.');
   }
   return profile;
 }

@@ -1,4 +1,5 @@
-import { addMember, createClinic, signUp, startTestServer } from '../testing';
+import { addMember, createClinic, signIn, signUp, startTestServer } from '../testing';
+import { AuthorizationFlow } from '../testing/AuthorizationFlow';
 import { seedVisit } from '../testing/seedVisit';
 
 const server = await startTestServer();
@@ -64,18 +65,18 @@ describe('PUT /me', () => {
   it('creates one clinic for two concurrent requests', async () => {
     const client = await signUp(server.url);
 
-    const [first, second] = await Promise.all([
+    const [firstProfile, secondProfile] = await Promise.all([
       client.fetchJson('PUT', '/me', onboarding),
       client.fetchJson('PUT', '/me', onboarding),
     ]);
 
-    expect(second).toEqual(first);
+    expect(secondProfile).toEqual(firstProfile);
   });
 
   it('does not join a clinic that has the same name', async () => {
-    const [first, second] = [await createClinic(server.url), await createClinic(server.url)];
+    const [firstVet, secondVet] = [await createClinic(server.url), await createClinic(server.url)];
 
-    expect(second.user.clinicId).not.toBe(first.user.clinicId);
+    expect(secondVet.user.clinicId).not.toBe(firstVet.user.clinicId);
   });
 
   it('renames the clinic for every member', async () => {
@@ -86,6 +87,43 @@ describe('PUT /me', () => {
 
     expect(await staff.fetchJson('GET', '/me')).toEqual({ ...staff.user, clinicName: 'Hill Vets' });
   });
+
+  it('stores the settings of a new clinic', async () => {
+    const client = await signUp(server.url);
+    const clinicSettings = { weightUnit: 'lb', paperSize: 'letter' };
+
+    await client.fetchJson('PUT', '/me', { ...onboarding, clinicSettings });
+
+    const { clinic } = await client.fetchJson('GET', '/clinic/members');
+    expect(clinic.settings).toEqual(clinicSettings);
+  });
+
+  it('refuses a new clinic name from staff', async () => {
+    const staff = await addMember(await createClinic(server.url));
+
+    const response = await staff.sendRequest('PUT', '/me', onboarding);
+
+    expect(response.status).toBe(403);
+  });
+
+  it('accepts the unchanged clinic name from staff', async () => {
+    const staff = await addMember(await createClinic(server.url));
+
+    const response = await staff.sendRequest('PUT', '/me', { ...staff.user, displayName: 'Jo' });
+
+    expect(response.status).toBe(200);
+  });
+
+  it.each(['\u200B\u200D', '\u3164', '\u2800 \u2800', '\u202E\uFE0F'])(
+    'refuses the invisible name %j',
+    async (displayName) => {
+      const client = await signUp(server.url);
+
+      const response = await client.sendRequest('PUT', '/me', { ...onboarding, displayName });
+
+      expect(response.status).toBe(422);
+    },
+  );
 
   it('lets a sole member change role', async () => {
     const staff = await createClinic(server.url, { role: 'staff' });
@@ -105,12 +143,72 @@ describe('PUT /me', () => {
   });
 });
 
+describe('PUT /me/password', () => {
+  const newPassword = 'a new password';
+
+  function changePassword(client, password = client.credentials.password) {
+    return client.sendRequest('PUT', '/me/password', { password, newPassword });
+  }
+
+  it('replaces the password', async () => {
+    const vet = await createClinic(server.url);
+
+    await changePassword(vet);
+
+    await expect(signIn(server.url, vet.credentials)).rejects.toThrow('422');
+    await signIn(server.url, { ...vet.credentials, password: newPassword });
+  });
+
+  it('signs out only the other phones', async () => {
+    const vet = await createClinic(server.url);
+    const otherPhone = await signIn(server.url, vet.credentials);
+
+    await changePassword(vet);
+
+    expect((await otherPhone.sendRequest('GET', '/me')).status).toBe(401);
+    expect((await vet.sendRequest('GET', '/me')).status).toBe(200);
+  });
+
+  it('refuses a wrong current password', async () => {
+    const response = await changePassword(await createClinic(server.url), 'wrong password');
+
+    expect(await response.json()).toMatchObject({ code: 'wrong_password' });
+  });
+});
+
+describe('POST /me/recovery-code', () => {
+  it('returns a code that resets the password', async () => {
+    const { credentials } = await createClinic(server.url);
+    const client = await signIn(server.url, credentials);
+
+    const { recoveryCode } = await client.fetchJson('POST', '/me/recovery-code', credentials);
+
+    const flow = new AuthorizationFlow(server.url);
+    expect((await flow.submitForm('recover', { ...credentials, recoveryCode })).status).toBe(200);
+  });
+
+  it('refuses a wrong password', async () => {
+    const vet = await createClinic(server.url);
+
+    const response = await vet.sendRequest('POST', '/me/recovery-code', { password: 'wrong' });
+
+    expect(response.status).toBe(422);
+  });
+});
+
 describe('DELETE /me', () => {
+  it('is checked by a search that finds the rows of a clinic', async () => {
+    const vet = await createClinic(server.url);
+
+    await seedVisit(vet);
+
+    expect(await listTablesContaining(vet.user.clinicId)).toContain('recordings');
+  });
+
   it('leaves no row of the last member or their clinic', async () => {
     const vet = await createClinic(server.url);
     await seedVisit(vet);
     await vet.fetchJson('POST', '/clinic/invites', { role: 'vet' });
-    expect(await listTablesContaining(vet.user.clinicId)).toContain('recordings');
 
     await vet.sendRequest('DELETE', '/me');
 
@@ -143,14 +241,25 @@ describe('DELETE /me', () => {
     expect((await staff.sendRequest('GET', '/recordings/recording-1/audio')).status).toBe(200);
   });
 
-  it('lets the longest-standing member manage a clinic that has only staff left', async () => {
+  it('leaves the name with the remaining members', async () => {
     const vet = await createClinic(server.url);
-    const [first, second] = [await addMember(vet), await addMember(vet)];
+    const staff = await addMember(vet);
 
     await vet.sendRequest('DELETE', '/me');
 
-    expect(await first.fetchJson('GET', '/me')).toMatchObject({ isClinicCreator: true });
-    expect(await second.fetchJson('GET', '/me')).toMatchObject({ isClinicCreator: false });
+    expect((await staff.fetchJson('GET', '/clinic/members')).formerMembers).toMatchObject([
+      { id: vet.user.id, displayName: vet.user.displayName },
+    ]);
+  });
+
+  it('lets the longest-standing member manage a clinic that has only staff left', async () => {
+    const vet = await createClinic(server.url);
+    const [firstNurse, secondNurse] = [await addMember(vet), await addMember(vet)];
+
+    await vet.sendRequest('DELETE', '/me');
+
+    expect(await firstNurse.fetchJson('GET', '/me')).toMatchObject({ isClinicCreator: true });
+    expect(await secondNurse.fetchJson('GET', '/me')).toMatchObject({ isClinicCreator: false });
   });
 
   it('deletes the clinic when its two members leave concurrently', async () => {

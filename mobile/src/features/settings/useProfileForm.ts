@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { canChangeRole } from '@thrum/core/clinical';
+import { canChangeOwnRole } from '@thrum/core/clinic';
 import { userSchema } from '@thrum/core/records';
 import { useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
@@ -42,7 +42,7 @@ export function useProfileForm(): ProfileForm {
     control,
     isDirty,
     isSaving: isRunning,
-    isRoleEditable: members !== undefined && canChangeRole(members),
+    isRoleEditable: members !== undefined && canChangeOwnRole(members),
     errorMessage,
     saveProfile: (onSaved) =>
       handleSubmit((values) => runRequest(() => sendChanges(values).then(onSaved)))(),

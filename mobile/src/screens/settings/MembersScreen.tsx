@@ -1,4 +1,5 @@
-import { canManageMembers, ROLE_LABELS } from '@thrum/core/clinical';
+import { canManageClinic } from '@thrum/core/clinic';
+import { ROLE_LABELS } from '@thrum/core/clinical';
 import type { ClinicMember } from '@thrum/core/records';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/atoms/Avatar';
@@ -24,7 +25,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   const members = useMembers();
   const [isInviteOpen, setIsInviteOpen] = useState(false);
   const [memberToRemove, setMemberToRemove] = useState<ClinicMember | null>(null);
-  const isManager = canManageMembers(user);
+  const isManager = canManageClinic(user);
 
   useEffect(() => {
     void sync.syncRecords();

@@ -1,8 +1,12 @@
+import {
+  inviteCodeSchema,
+  MIN_PASSWORD_LENGTH,
+  newPasswordSchema,
+  passwordSchema,
+} from '@thrum/core/api';
 import { z } from 'zod';
-
-const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 256;
-const EMAIL_MESSAGE = 'Enter an email address, such as anna@clinic.com';
+import { emailSchema } from '../email';
+import { generateRecoveryCode, RECOVERY_CODE_PATTERN } from '../secrets';
 
 export interface FormField {
   name: string;
@@ -14,39 +18,29 @@ export interface FormField {
 }
 
 export interface FormLink {
-  /** The path of another form. */
   path: string;
   label: string;
 }
 
 export interface Form<TValues = unknown> {
-  /** Relative to /auth/. */
+  /** Relative to the page that links to it. */
   path: string;
   title: string;
   subtitle: string;
   fields: FormField[];
   schema: z.ZodType<TValues>;
   submitLabel: string;
+  isDestructive?: boolean;
+  issuesRecoveryCode?: boolean;
   helpLink?: FormLink;
   alternativeLink: FormLink;
 }
 
-const emailSchema = z
-  .string(EMAIL_MESSAGE)
-  .trim()
-  .toLowerCase()
-  .max(254, EMAIL_MESSAGE)
-  .regex(z.regexes.html5Email, EMAIL_MESSAGE);
-
-/** NFKC makes a password independent of how a keyboard encodes accented letters. */
-const passwordSchema = z
-  .string('Enter your password')
-  .normalize('NFKC')
-  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
-const newPasswordSchema = passwordSchema.min(
-  MIN_PASSWORD_LENGTH,
-  `Use at least ${MIN_PASSWORD_LENGTH} characters`,
-);
+/**
+ * A form that issues a recovery code carries it in a hidden field. Reloading the resulting page
+ * posts the same code again, so the page shows it again and replaces nothing.
+ */
+const newRecoveryCodeSchema = z.string().regex(RECOVERY_CODE_PATTERN).catch(generateRecoveryCode);
 
 const emailField: FormField = {
   name: 'email',
@@ -66,12 +60,14 @@ const newPasswordField: FormField = {
   hint: `At least ${MIN_PASSWORD_LENGTH} characters`,
 };
 
+const codeField = { type: 'text', autocomplete: 'off', autocapitalize: 'characters' } as const;
+
 export const signInForm = {
   path: 'authorize',
   title: 'Sign in',
   subtitle: 'On a shared phone, use your own account.',
   fields: [emailField, passwordField],
-  schema: z.object({ email: emailSchema, password: passwordSchema.min(1, 'Enter your password') }),
+  schema: z.object({ email: emailSchema, password: passwordSchema }),
   submitLabel: 'Sign in',
   helpLink: { path: 'recover', label: 'Forgot your password?' },
   alternativeLink: { path: 'sign-up', label: 'Create account' },
@@ -82,31 +78,63 @@ export const signUpForm = {
   title: 'Create account',
   subtitle: 'Next, you’ll set up your clinic or join one.',
   fields: [emailField, newPasswordField],
-  schema: z.object({ email: emailSchema, password: newPasswordSchema }),
+  schema: z.object({
+    email: emailSchema,
+    password: newPasswordSchema,
+    newRecoveryCode: newRecoveryCodeSchema,
+  }),
   submitLabel: 'Create account',
+  issuesRecoveryCode: true,
   alternativeLink: { path: 'authorize', label: 'I already have an account' },
+} satisfies Form;
+
+export const closedSignUpForm = {
+  ...signUpForm,
+  subtitle: 'Accounts here are by invitation. Ask a vet at your clinic for an invite code.',
+  fields: [{ ...codeField, name: 'inviteCode', label: 'Invite code' }, ...signUpForm.fields],
+  schema: signUpForm.schema.extend({ inviteCode: inviteCodeSchema }),
 } satisfies Form;
 
 export const recoveryForm = {
   path: 'recover',
   title: 'Reset password',
-  subtitle: 'Use the recovery code that you saved when you created your account.',
+  subtitle:
+    'Use the recovery code that you saved. If it’s lost, whoever runs your Thrum server can issue a new one.',
   fields: [
     emailField,
-    {
-      name: 'recoveryCode',
-      label: 'Recovery code',
-      type: 'text',
-      autocomplete: 'off',
-      autocapitalize: 'characters',
-    },
+    { ...codeField, name: 'recoveryCode', label: 'Recovery code' },
     { ...newPasswordField, label: 'New password' },
   ],
   schema: z.object({
     email: emailSchema,
     recoveryCode: z.string('Enter your recovery code').trim().min(1, 'Enter your recovery code'),
     password: newPasswordSchema,
+    newRecoveryCode: newRecoveryCodeSchema,
   }),
   submitLabel: 'Reset password',
+  issuesRecoveryCode: true,
   alternativeLink: { path: 'authorize', label: 'Back to sign in' },
+} satisfies Form;
+
+const CONFIRMATION_MESSAGE = 'Type DELETE to confirm';
+
+export const deleteAccountForm = {
+  path: 'delete-account',
+  title: 'Delete your account',
+  subtitle:
+    'If you are your clinic’s only member, every patient, visit and recording is deleted too. Otherwise the records stay with the clinic, and your name stays on your work. This can’t be undone.',
+  fields: [
+    emailField,
+    passwordField,
+    { ...codeField, name: 'confirmation', label: CONFIRMATION_MESSAGE },
+  ],
+  schema: signInForm.schema.extend({
+    confirmation: z
+      .string(CONFIRMATION_MESSAGE)
+      .trim()
+      .regex(/^delete$/i, CONFIRMATION_MESSAGE),
+  }),
+  submitLabel: 'Delete account',
+  isDestructive: true,
+  alternativeLink: { path: 'privacy', label: 'Read about your data' },
 } satisfies Form;

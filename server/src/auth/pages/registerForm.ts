@@ -1,42 +1,40 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { handleError } from '../../http/errorHandler';
 import { HttpError } from '../../http/HttpError';
-import { authorizationRequestSchema, type AuthorizationServer } from '../AuthorizationServer';
+import type { AuthorizationRequest } from '../AuthorizationServer';
 import type { Form } from './forms';
+import { renderErrorPage } from './renderErrorPage';
 import { renderFormPage } from './renderFormPage';
-import { renderRecoveryCodePage, type RecoveryCodeNotice } from './renderRecoveryCodePage';
 
 export const HTML_TYPE = 'text/html; charset=utf-8';
 
-/** Identifies the user, or throws an HttpError whose message the form shows. */
-type SubmitHandler<TValues> = (
-  values: TValues,
-  ipAddress: string,
-) => Promise<{ userId: string; notice?: RecoveryCodeNotice }>;
+export const PAGE_SCHEMA = {
+  security: [],
+  produces: ['text/html'],
+  response: { default: z.string() },
+};
 
-/**
- * Registers GET and POST for form. A successful submission redirects to the app with an
- * authorization code, after showing the recovery code if handleSubmit returns one.
- */
-export function registerForm<TValues>(
+interface FormRoute<TValues, TQuery> {
+  form: Form<TValues>;
+  querySchema: z.ZodType<TQuery>;
+  /** Returns the next page or a redirect, or throws an HttpError whose message the form shows. */
+  handleSubmit(
+    values: TValues,
+    context: { query: TQuery; ipAddress: string },
+  ): Promise<{ page: string } | { redirectUrl: string }>;
+}
+
+/** Registers GET and POST for form, under /auth/. */
+export function registerForm<TValues, TQuery extends Partial<AuthorizationRequest>>(
   server: FastifyInstance,
-  authorizationServer: AuthorizationServer,
-  form: Form<TValues>,
-  handleSubmit: SubmitHandler<TValues>,
+  { form, querySchema, handleSubmit }: FormRoute<TValues, TQuery>,
 ): void {
   const routes = server.withTypeProvider<ZodTypeProvider>();
   const url = `/auth/${form.path}`;
-  const querystring = authorizationRequestSchema.extend({
-    redirect_uri: z.enum(authorizationServer.redirectUris, 'not in the allow-list'),
-  });
-  const pageSchema = {
-    summary: `${form.title}: HTML form`,
-    security: [],
-    querystring,
-    produces: ['text/html'],
-    response: { default: z.string() },
-  };
+  const querystring: z.ZodType<Partial<AuthorizationRequest>> = querySchema;
+  const pageSchema = { ...PAGE_SCHEMA, summary: `${form.title}: HTML form`, querystring };
   const submissionSchema = {
     ...pageSchema,
     consumes: ['application/x-www-form-urlencoded'],
@@ -49,21 +47,33 @@ export function registerForm<TValues>(
 
   routes.post(url, { schema: submissionSchema }, async ({ body: values, query, ip }, reply) => {
     reply.type(HTML_TYPE);
-    const parsed = form.schema.safeParse(values);
-    if (!parsed.success) {
-      const { fieldErrors } = z.flattenError(parsed.error);
+    const parseResult = form.schema.safeParse(values);
+    if (!parseResult.success) {
+      const { fieldErrors } = z.flattenError(parseResult.error);
       return reply.code(422).send(renderFormPage(form, query, { values, fieldErrors }));
     }
 
     try {
-      const { userId, notice } = await handleSubmit(parsed.data, ip);
-      const redirectUrl = await authorizationServer.issueCode(query, userId);
-      if (notice === undefined) return reply.redirect(redirectUrl, 303);
-      return renderRecoveryCodePage(notice, redirectUrl);
+      const context = { query: querySchema.parse(query), ipAddress: ip };
+      const outcome = await handleSubmit(parseResult.data, context);
+      return 'page' in outcome ? outcome.page : reply.redirect(outcome.redirectUrl, 303);
     } catch (error) {
       if (!(error instanceof HttpError)) throw error;
       reply.code(error.statusCode).headers(error.headers);
       return renderFormPage(form, query, { values, formError: error.message });
     }
   });
+}
+
+/** Returns an error handler that answers in HTML, with title and advice for a 4xx status. */
+export function createPageErrorHandler(
+  title: string,
+  advice: string,
+): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => string {
+  return (error, request, reply) => {
+    const { message } = handleError(error, request, reply);
+    reply.type(HTML_TYPE);
+    if (reply.statusCode >= 500) return renderErrorPage('Thrum can’t do this right now', message);
+    return renderErrorPage(title, advice, message);
+  };
 }

@@ -1,5 +1,6 @@
 import { html, type Html } from '@thrum/core/html';
 import type { AuthorizationRequest } from '../AuthorizationServer';
+import { generateRecoveryCode } from '../secrets';
 import type { Form, FormField, FormLink } from './forms';
 import { renderLayout } from './renderLayout';
 
@@ -40,7 +41,7 @@ function renderField(field: FormField, { values = {}, fieldErrors = {} }: FormSt
 /** Each link carries query, so that the authorization request continues on the other forms. */
 export function renderFormPage(
   form: Form,
-  query: AuthorizationRequest,
+  query: Partial<AuthorizationRequest>,
   state: FormState = {},
 ): string {
   const renderLink = (link: FormLink, className: string): Html =>
@@ -55,9 +56,12 @@ export function renderFormPage(
       ${state.formError !== undefined && html`<p class="notice danger" role="alert">${state.formError}</p>`}
       <form method="post" novalidate>
         ${form.fields.map((field) => renderField(field, state))}
+        ${form.issuesRecoveryCode && html`<input type="hidden" name="newRecoveryCode" value="${generateRecoveryCode()}" />`}
         ${form.helpLink !== undefined && renderLink(form.helpLink, 'link')}
         <div class="actions">
-          <button class="button primary">${form.submitLabel}</button>
+          <button class="button primary ${form.isDestructive && 'destructive'}">
+            ${form.submitLabel}
+          </button>
           ${renderLink(form.alternativeLink, 'button')}
         </div>
       </form>`,

@@ -29,7 +29,8 @@ export function renderRecoveryCodePage(
         </button>
       </section>
       <p class="notice warning">
-        You’ll see this code only once. It’s the only way back in if you forget your password.
+        You won’t see this code again after you continue. You’ll need it if you forget your
+        password.
       </p>
       <div class="actions">
         <a class="button primary" href="${redirectUrl}">I’ve saved it, continue</a>

@@ -171,6 +171,27 @@ form > .link {
   color: var(--on-primary);
 }
 
+.destructive {
+  background: var(--danger-tint);
+  color: var(--danger-text);
+}
+
+article h2 {
+  margin: 24px 0 8px;
+}
+
+article p + p {
+  margin-top: 8px;
+}
+
+article a {
+  color: var(--accent-text);
+}
+
+article h2 ~ p {
+  color: var(--text-primary);
+}
+
 .caption {
   margin-top: 8px;
   font-size: 0.8125rem;

@@ -22,7 +22,7 @@ for (const button of document.querySelectorAll('[data-copy]')) {
   });
 }
 
-// A second submission would discard the response that holds the recovery code.
+// Blocks a second submission while the first is in progress.
 for (const form of document.forms) {
   form.addEventListener('submit', (event) => {
     if (form.hasAttribute('aria-busy')) event.preventDefault();
