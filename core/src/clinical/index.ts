@@ -11,6 +11,7 @@ export * from './nextSite';
 export * from './override';
 export * from './permissions';
 export * from './reasons';
+export * from './recordingAdvice';
 export * from './recordingState';
 export * from './resultSummary';
 export * from './review';

@@ -72,6 +72,12 @@ describe('createTrace', () => {
     ]);
   });
 
+  it('marks only the diastoles of a diastolic murmur', () => {
+    expect(createTrace({ ...OPTIONS, murmurTiming: 'diastolic' }).murmurBands).toEqual([
+      { x: 15, width: 25 },
+    ]);
+  });
+
   it('marks no murmur without murmurTiming', () => {
     expect(createTrace(OPTIONS)).toMatchObject({ murmurPath: '', murmurBands: [] });
   });

@@ -1,5 +1,5 @@
 import { getGradeWord } from '@thrum/core/clinical';
-import { MAX_LEVINE_GRADE } from '@thrum/core/records';
+import { MAX_LEVINE_GRADE, type Patient } from '@thrum/core/records';
 
 /** singularNoun must form its plural with "s". */
 export function formatCount(count: number, singularNoun: string): string {
@@ -41,6 +41,11 @@ export function abbreviateName(name: string): string {
     .slice(0, MAX_CHARACTER_COUNT - 1)
     .join('')
     .trimEnd()}…`;
+}
+
+/** Identifies a dog in a navigation bar: "Rex · ID 10517". */
+export function formatPatientLabel({ name, practiceId }: Patient): string {
+  return joinDetails([abbreviateName(name), practiceId && `ID ${abbreviateName(practiceId)}`]);
 }
 
 /** Rounds down to a tenth, so that a recording too short to analyze never reads as "5 s". */

@@ -106,9 +106,9 @@ interface GradeColors {
   fill: ColorName;
 }
 
-/** A null grade means that nothing was graded. */
-export function getGradeColors(grade: number | null): GradeColors {
-  if (grade === null) return { number: 'textSecondary', word: 'textSecondary', fill: 'iconMuted' };
-  if (grade === 0) return { number: 'successText', word: 'successText', fill: 'success' };
+/** Grade 0 is green only when its assessment isClear. A null grade means that nothing was graded. */
+export function getGradeColors(grade: number | null, isClear = false): GradeColors {
+  if (isClear) return { number: 'successText', word: 'successText', fill: 'success' };
+  if (!grade) return { number: 'textSecondary', word: 'textSecondary', fill: 'iconMuted' };
   return { number: 'gradeNumber', word: 'warningText', fill: 'warning' };
 }

@@ -19,11 +19,7 @@ export function GradeBadge({ grade }: { grade: number }): ReactElement {
   return (
     <View style={styles.badge}>
       <View style={[StyleSheet.absoluteFill, fillStyle]} />
-      <Text
-        variant="subtitle"
-        color={grade === 0 ? 'successText' : 'textPrimary'}
-        allowFontScaling={false}
-      >
+      <Text variant="subtitle" allowFontScaling={false}>
         {grade}
       </Text>
     </View>

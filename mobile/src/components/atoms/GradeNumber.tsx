@@ -7,13 +7,14 @@ import { Text } from './Text';
 interface GradeNumberProps {
   /** Null is drawn as a dash, never as 0. */
   grade: number | null;
+  isClear?: boolean;
   size?: 'list' | 'display';
 }
 
-export function GradeNumber({ grade, size = 'list' }: GradeNumberProps): ReactElement {
+export function GradeNumber({ grade, isClear, size = 'list' }: GradeNumberProps): ReactElement {
   const isDisplay = size === 'display';
   const variant = isDisplay ? 'display' : 'headline';
-  const color = getGradeColors(grade).number;
+  const color = getGradeColors(grade, isClear).number;
 
   if (grade === null) {
     return (

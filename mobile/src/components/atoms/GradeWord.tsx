@@ -6,14 +6,19 @@ import { Text } from './Text';
 
 interface GradeWordProps {
   grade: number | null;
+  isClear?: boolean;
   variant?: TextVariant;
 }
 
-export function GradeWord({ grade, variant = 'captionStrong' }: GradeWordProps): ReactElement {
+export function GradeWord({
+  grade,
+  isClear,
+  variant = 'captionStrong',
+}: GradeWordProps): ReactElement {
   return (
     <Text
       variant={variant}
-      color={getGradeColors(grade).word}
+      color={getGradeColors(grade, isClear).word}
       maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
     >
       {getGradeWord(grade)}

@@ -3,14 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { GradeNumber } from '../atoms/GradeNumber';
 import { GradeWord } from '../atoms/GradeWord';
 
+interface GradeSummaryProps {
+  grade: number | null;
+  isClear?: boolean;
+}
+
 /** The grade above its word, for the right edge of a card or row. */
-export function GradeSummary({ grade }: { grade: number | null }): ReactElement {
+export function GradeSummary(props: GradeSummaryProps): ReactElement {
   return (
     <View style={styles.summary}>
       <View style={styles.number}>
-        <GradeNumber grade={grade} />
+        <GradeNumber {...props} />
       </View>
-      <GradeWord grade={grade} />
+      <GradeWord {...props} />
     </View>
   );
 }
