@@ -5,7 +5,7 @@ import {
   markVisitReviewed,
   prefillFindings,
 } from '@thrum/core/clinical';
-import { patientSchema, type User, type Visit } from '@thrum/core/records';
+import { patientSchema, type Patient, type User, type Visit } from '@thrum/core/records';
 import { addMember, createClinic, signIn, type ApiClient } from '@thrum/server/testing';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sub } from 'date-fns/sub';
