@@ -24,6 +24,7 @@ export interface Finding<TValue, TReason> {
   estimatedValue: TValue;
   source: FindingSource;
   reason: TReason;
+  estimatedReason: TReason;
 }
 
 export interface CauseAndStage {
@@ -80,11 +81,17 @@ function applyDecision<TValue, TReason>(
   decidedValue: TValue | undefined,
 ): Finding<TValue, TReason | 'adjusted'> {
   if (decidedValue !== undefined && decidedValue !== estimatedValue) {
-    return { value: decidedValue, estimatedValue, source: 'adjusted', reason: 'adjusted' };
+    return {
+      value: decidedValue,
+      estimatedValue,
+      source: 'adjusted',
+      reason: 'adjusted',
+      estimatedReason: reason,
+    };
   }
   const estimateSource = decidedValue === undefined ? 'estimate' : 'agreed';
   const source = reason === 'diagnosis' ? 'diagnosis' : estimateSource;
-  return { value: estimatedValue, estimatedValue, source, reason };
+  return { value: estimatedValue, estimatedValue, source, reason, estimatedReason: reason };
 }
 
 /** results holds the take that counts at each graded site. */

@@ -12,7 +12,7 @@ const SILENT_CARDIOMYOPATHY_NOTE =
 const COMMON_TEXTS = {
   adjusted: 'Set by a veterinarian.',
   returned: 'As returned by the analysis.',
-  signed: 'As signed at this visit.',
+  signed: 'As signed at this visit. Today’s rules differ:',
 };
 
 const ETIOLOGY_TEXTS: Record<CauseReason, string> = {
@@ -54,12 +54,10 @@ const STAGE_TEXTS: Record<VisitStageReason, string> = {
 };
 
 /** The rows that a dog under 2 years would not have reached. */
-const ADULT_ETIOLOGY_REASONS: CauseReason[] = [
+const ADULT_REASONS: (CauseReason | VisitStageReason)[] = [
   'mitral_site',
   'tricuspid_site',
   'soft_basilar_adult',
-];
-const ADULT_STAGE_REASONS: VisitStageReason[] = [
   'large_dog',
   'heart_failure_with_soft_murmur',
   'refractory_heart_failure',
@@ -90,30 +88,36 @@ function formatStage({ value, source }: CauseAndStage['stage']): string {
   return `${source === 'diagnosis' ? 'Stage' : 'Probable'} ${STAGE_LABELS[value]}`;
 }
 
+function getExplanation<TReason extends CauseReason | VisitStageReason>(
+  { reason, estimatedReason }: Finding<unknown, TReason>,
+  texts: Record<TReason, string>,
+  ageYears: number | null,
+): string {
+  return [
+    texts[reason],
+    reason === 'signed' && texts[estimatedReason],
+    ageYears === null && ADULT_REASONS.includes(reason) && UNKNOWN_AGE_NOTE,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function explainCauseAndStage(
   { etiology, stage }: CauseAndStage,
   ageYears: number | null,
   diagnosis: DiagnosisEntry | null,
 ): ExplainedCauseAndStage {
-  const addAgeNote = (text: string, assumesAdult: boolean): string =>
-    ageYears === null && assumesAdult ? `${text} ${UNKNOWN_AGE_NOTE}` : text;
   const isDiagnosed = etiology.source === 'diagnosis' && diagnosis !== null;
   return {
     etiology: {
       ...etiology,
       label: isDiagnosed ? formatDiagnosis(diagnosis) : ETIOLOGY_LABELS[etiology.value],
-      explanation: addAgeNote(
-        ETIOLOGY_TEXTS[etiology.reason],
-        ADULT_ETIOLOGY_REASONS.includes(etiology.reason),
-      ),
+      explanation: getExplanation(etiology, ETIOLOGY_TEXTS, ageYears),
     },
     stage: {
       ...stage,
       label: formatStage(stage),
-      explanation: addAgeNote(
-        STAGE_TEXTS[stage.reason],
-        ADULT_STAGE_REASONS.includes(stage.reason),
-      ),
+      explanation: getExplanation(stage, STAGE_TEXTS, ageYears),
     },
   };
 }

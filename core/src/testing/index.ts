@@ -1,3 +1,4 @@
+export * from './clinicalFixtures';
 export * from './recordFixtures';
 export * from './seededRandom';
 export * from './wavFixtures';

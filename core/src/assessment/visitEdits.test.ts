@@ -1,0 +1,316 @@
+import { NO_EXAM_FINDINGS } from '../records';
+import {
+  createAnalysisFixture,
+  createAnalysisInputsFixture,
+  createExamFixture,
+  createPatientFixture,
+} from '../testing';
+import { getVisitAssessment } from './getVisitAssessment';
+import {
+  chooseTake,
+  decideResult,
+  moveRecording,
+  removeRecording,
+  setExamFindings,
+} from './visitEdits';
+
+const MITRAL_THRILL = { ...NO_EXAM_FINDINGS, thrills: [{ site: 'mitral', strength: 'palpable' }] };
+
+function assess(visit) {
+  return getVisitAssessment(createPatientFixture(), visit, []);
+}
+
+function decide(visit, changes, takeId = 'visit-1-0', decidedAt = '2027-01-08T10:00:00.000Z') {
+  return decideResult(visit, {
+    site: 'mitral',
+    takeId,
+    changes,
+    vetId: 'user-1',
+    decidedAt,
+    newId: 'by-ear',
+  });
+}
+
+describe('the grade of a visit', () => {
+  it.each([
+    [
+      'is the highest site’s',
+      [
+        ['mitral', 2],
+        ['aortic', 3],
+      ],
+      3,
+    ],
+    [
+      'is the newest graded take’s',
+      [
+        ['mitral', 3],
+        ['mitral', 1],
+      ],
+      1,
+    ],
+    [
+      'ignores an unreadable retake',
+      [
+        ['mitral', 3],
+        ['mitral', 'unreadable'],
+      ],
+      3,
+    ],
+    [
+      'is null when nothing is graded',
+      [
+        ['mitral', 'failed'],
+        ['aortic', 'unreadable'],
+      ],
+      null,
+    ],
+    ['is 0 when murmurPresent is false', [['mitral', 3, { murmurPresent: false }]], 0],
+    ['is an override of 0', [['mitral', 3, { overrideGrade: 0 }]], 0],
+  ])('%s', (_name, takes, expectedGrade) => {
+    expect(assess(createExamFixture(takes)).grade).toBe(expectedGrade);
+  });
+
+  it('comes from mitral in a tie', () => {
+    expect(
+      assess(
+        createExamFixture([
+          ['aortic', 3],
+          ['mitral', 3],
+        ]),
+      ).loudestTake.site,
+    ).toBe('mitral');
+  });
+
+  it('stays the same when the weight differs from the one analyzed', () => {
+    const visit = createExamFixture(
+      [['mitral', 3, { inputs: createAnalysisInputsFixture({ weightKg: 9 }) }]],
+      { weightKg: 9.1 },
+    );
+
+    expect(assess(visit)).toMatchObject({ grade: 3, stage: { value: 'B2' } });
+  });
+
+  it('is 5 for a retake at a site with a thrill', () => {
+    expect(
+      assess(
+        createExamFixture(
+          [
+            ['mitral', 3],
+            ['mitral', 3],
+          ],
+          { findings: MITRAL_THRILL },
+        ),
+      ).grade,
+    ).toBe(5);
+  });
+
+  it('needs a new analysis when the thrill behind a stored grade 5 is withdrawn', () => {
+    expect(assess(createExamFixture([['mitral', 5]])).sites[0].status).toBe('not_analyzed');
+  });
+});
+
+describe('the next site', () => {
+  it.each([
+    ['2017-03-14', [['mitral', 0]], 'pulmonic'],
+    ['2026-11-20', [], 'pulmonic'],
+    [
+      '2026-11-20',
+      [
+        ['pulmonic', 0],
+        ['aortic', 0],
+      ],
+      'mitral',
+    ],
+  ])('of a dog born on %s after %j is %s', (birthDate, takes, expectedSite) => {
+    expect(
+      getVisitAssessment(createPatientFixture({ birthDate }), createExamFixture(takes), [])
+        .nextSite,
+    ).toBe(expectedSite);
+  });
+
+  it('is a site whose only take is too short', () => {
+    const visit = createExamFixture([['mitral', 'not_analyzed']]);
+    visit.recordings[0].durationSec = 3;
+
+    expect(assess(visit).nextSite).toBe('mitral');
+  });
+});
+
+describe('decideResult', () => {
+  const visit = createExamFixture([
+    ['mitral', 3, { confidence: 0.59 }],
+    ['aortic', 2],
+  ]);
+
+  it('marks only the grade as adjusted', () => {
+    expect(assess(decide(visit, { grade: 2 }))).toMatchObject({
+      loudestTake: { gradeSource: 'adjusted', isLowConfidence: false },
+      etiology: { source: 'estimate' },
+      stage: { value: 'B1', source: 'estimate' },
+    });
+  });
+
+  it('keeps the vet’s grade when the weight changes', () => {
+    expect(assess({ ...decide(visit, { grade: 4 }), weightKg: 9.1 }).grade).toBe(4);
+  });
+
+  it.each(['visit-1-0', 'visit-1-1'])(
+    'keeps the cause and stage when the grade of %s changes',
+    (takeId) => {
+      const decidedVisit = decide(visit, { stage: 'C', etiology: 'other' });
+
+      expect(assess(decide(decidedVisit, { grade: 4 }, takeId))).toMatchObject({
+        grade: 4,
+        etiology: { value: 'other' },
+        stage: { value: 'C' },
+      });
+    },
+  );
+
+  it('replaces a stage that was set on another take', () => {
+    const decidedVisit = decide(visit, { stage: 'C' });
+
+    expect(
+      assess(decide(decidedVisit, { stage: 'B1' }, 'visit-1-1', '2020-01-01T00:00:00.000Z')).stage
+        .value,
+    ).toBe('B1');
+  });
+
+  it('clears low confidence when the vet agrees with the grade', () => {
+    expect(assess(decide(visit, { grade: 3 }))).toMatchObject({
+      loudestTake: { gradeSource: 'agreed' },
+      flags: [],
+    });
+  });
+
+  it('keeps a stage that the vet agreed with probable', () => {
+    expect(assess(decide(visit, { stage: 'B2' })).stage).toMatchObject({
+      source: 'agreed',
+      label: 'Probable B2',
+    });
+  });
+
+  it('restores the visit when the only decision is withdrawn', () => {
+    expect(decide(decide(visit, { grade: 4 }), { grade: null })).toEqual(visit);
+  });
+
+  it.each([
+    ['an unreadable take', [['mitral', 'unreadable']], 'visit-1-0'],
+    ['a failed take', [['mitral', 'failed']], 'visit-1-0'],
+    ['a site with no recording', [], null],
+  ])('grades %s by ear', (_name, takes, takeId) => {
+    expect(assess(decide(createExamFixture(takes), { grade: 3 }, takeId))).toMatchObject({
+      status: 'analyzed',
+      loudestTake: { grade: 3, gradeSource: 'by_ear' },
+      stage: { value: 'B2' },
+    });
+  });
+
+  it('keeps a grade by ear when the analysis arrives later', () => {
+    const decidedVisit = decide(createExamFixture([['mitral', 'failed']]), { grade: 4 });
+    const analyses = [createAnalysisFixture({ recordingId: 'visit-1-0', levineGrade: 2 })];
+
+    expect(assess({ ...decidedVisit, analyses }).loudestTake).toMatchObject({
+      grade: 4,
+      estimatedGrade: 2,
+    });
+  });
+});
+
+describe('an override stored by 1.0.0', () => {
+  const inputs = createAnalysisInputsFixture();
+
+  it('is not a decision on the stage when that was prefilled from the grade', () => {
+    const visit = createExamFixture([
+      ['mitral', 3, { inputs, overrideGrade: 2, overrideStage: 'B1' }],
+    ]);
+
+    expect(assess(visit).stage.source).toBe('estimate');
+  });
+
+  it('is a decision on a stage that differs from the prefilled one', () => {
+    const visit = createExamFixture([
+      ['mitral', 3, { inputs, overrideGrade: 2, overrideStage: 'C' }],
+    ]);
+
+    expect(assess(decide(visit, { grade: 4 })).stage).toMatchObject({
+      value: 'C',
+      source: 'adjusted',
+    });
+  });
+});
+
+describe('chooseTake', () => {
+  const decidedVisit = createExamFixture([
+    ['mitral', 3, { overrideGrade: 4 }],
+    ['mitral', 2],
+  ]);
+
+  it('makes an older take count', () => {
+    expect(
+      assess(
+        chooseTake(
+          createExamFixture([
+            ['mitral', 3],
+            ['mitral', 0],
+          ]),
+          'visit-1-0',
+          null,
+        ),
+      ).grade,
+    ).toBe(3);
+  });
+
+  it('leaves a vet’s decision in force when staff choose a retake', () => {
+    expect(assess(chooseTake(decidedVisit, 'visit-1-1', null)).sites[0]).toMatchObject({
+      result: { grade: 4 },
+      pendingRetake: { grade: 2 },
+    });
+  });
+
+  it('replaces a vet’s decision when a vet chooses the retake', () => {
+    expect(assess(chooseTake(decidedVisit, 'visit-1-1', 'user-1')).grade).toBe(2);
+  });
+
+  it('restores the decision when a vet chooses its take again', () => {
+    const visit = chooseTake(
+      chooseTake(decidedVisit, 'visit-1-1', 'user-1'),
+      'visit-1-0',
+      'user-1',
+    );
+
+    expect(assess(visit).sites[0]).toMatchObject({ result: { grade: 4 }, pendingRetake: null });
+  });
+
+  it('replaces a newer decision when a vet chooses an older take', () => {
+    const visit = createExamFixture([
+      ['mitral', 2],
+      ['mitral', 3, { overrideGrade: 4 }],
+    ]);
+
+    expect(assess(chooseTake(visit, 'visit-1-0', 'user-1')).grade).toBe(2);
+  });
+});
+
+describe('a thrill that was entered on a recording', () => {
+  const visit = createExamFixture([
+    ['mitral', 3],
+    ['mitral', 3],
+  ]);
+  visit.recordings[1].precordialThrill = 'palpable';
+
+  it('stays when that recording is discarded', () => {
+    expect(assess(removeRecording(visit, 'visit-1-1')).grade).toBe(5);
+  });
+
+  it('stays at its site when that recording moves', () => {
+    expect(
+      assess(moveRecording(visit, 'visit-1-1', 'aortic')).sites.map(({ result }) => result?.grade),
+    ).toEqual([5, undefined, 3, undefined]);
+  });
+
+  it('is replaced by new exam findings', () => {
+    expect(assess(setExamFindings(visit, { ...NO_EXAM_FINDINGS, thrills: [] })).grade).toBe(3);
+  });
+});
