@@ -1,5 +1,5 @@
 import type { Recording } from '../records/recording';
-import { createFilter } from './filters';
+import { createHeartLowPassFilter, createHighPassFilter } from './filters';
 import { createNoiseCanceller } from './noise/cancelNoise';
 import { STORED_SAMPLE_RATE_HZ } from './samples';
 import { chainProcessors, processToEnd, type StreamProcessor } from './StreamProcessor';
@@ -9,8 +9,10 @@ export type AudioSettings = Pick<Recording, 'gain' | 'filterMode' | 'noiseCancel
 export type FilterSettings = Omit<AudioSettings, 'gain'>;
 
 export function createFilterChain({ filterMode, noiseCancel }: FilterSettings): StreamProcessor {
-  const stages = [createFilter(filterMode)];
+  const stages = [createHighPassFilter()];
+  // The canceller measures noise above the murmur band, so it precedes the low-pass filter.
   if (noiseCancel) stages.push(createNoiseCanceller(STORED_SAMPLE_RATE_HZ));
+  if (filterMode === 'heart') stages.push(createHeartLowPassFilter());
   return chainProcessors(stages);
 }
 

@@ -1,4 +1,3 @@
-import type { FilterMode } from '../records/recording';
 import { STORED_SAMPLE_RATE_HZ } from './samples';
 import { chainProcessors, type StreamProcessor } from './StreamProcessor';
 
@@ -53,9 +52,12 @@ export function createBandPassFilter(lowCutoffHz: number, highCutoffHz: number):
   ]);
 }
 
-/** For STORED_SAMPLE_RATE_HZ. heart passes 25–600 Hz; wide passes everything above 25 Hz. */
-export function createFilter(filterMode: FilterMode): StreamProcessor {
-  return filterMode === 'heart'
-    ? createBandPassFilter(HIGH_PASS_CUTOFF_HZ, HEART_LOW_PASS_CUTOFF_HZ)
-    : chainProcessors(createButterworthSections('highPass', HIGH_PASS_CUTOFF_HZ));
+/** For STORED_SAMPLE_RATE_HZ. Every filter mode removes what lies below 25 Hz. */
+export function createHighPassFilter(): StreamProcessor {
+  return chainProcessors(createButterworthSections('highPass', HIGH_PASS_CUTOFF_HZ));
+}
+
+/** For STORED_SAMPLE_RATE_HZ. The heart mode also removes what lies above 600 Hz. */
+export function createHeartLowPassFilter(): StreamProcessor {
+  return chainProcessors(createButterworthSections('lowPass', HEART_LOW_PASS_CUTOFF_HZ));
 }

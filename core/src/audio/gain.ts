@@ -1,7 +1,8 @@
 import { MAX_GAIN, MIN_GAIN } from '../records/limits';
+import { getBlockPeaks, getQuantile, STORED_SAMPLE_RATE_HZ } from './samples';
 
 /** Amplified samples up to this amplitude pass the limiter unchanged. */
-export const LIMITER_THRESHOLD = 0.8;
+const LIMITER_THRESHOLD = 0.8;
 
 /** Continues the identity with equal slope at LIMITER_THRESHOLD, and approaches 1. */
 function limitMagnitude(magnitude: number): number {
@@ -25,4 +26,9 @@ export function applyGain(samples: Float32Array, gain: number): Float32Array {
     else output[index] = amplified;
   }
   return output;
+}
+
+/** Returns the gain that brings a typical beat, not an artifact, up to the limiter; Infinity for silence. */
+export function getListeningGain(storedSamples: Float32Array): number {
+  return LIMITER_THRESHOLD / getQuantile(getBlockPeaks(storedSamples, STORED_SAMPLE_RATE_HZ), 0.75);
 }

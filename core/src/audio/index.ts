@@ -5,7 +5,8 @@ export { filterRecording, type AudioSettings } from './filterRecording';
 export { findTypicalExcerpt } from './findTypicalExcerpt';
 export { LiveProcessor } from './LiveProcessor';
 export { cancelNoise } from './noise/cancelNoise';
-export { renderPlaybackWav } from './renderPlaybackWav';
+export { createBeat, getValveSample, synthesizeNormalHeartbeat } from './normalHeartbeat';
+export { renderListeningWav, renderPlaybackWav } from './renderPlaybackWav';
 export { resampleAudio } from './resampling/resampleAudio';
 export {
   concatenateSamples,

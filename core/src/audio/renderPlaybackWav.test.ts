@@ -1,5 +1,5 @@
 import { createTone, measureErrorDb } from '../testing/signals';
-import { renderPlaybackWav } from './renderPlaybackWav';
+import { renderListeningWav, renderPlaybackWav } from './renderPlaybackWav';
 import { getPeak } from './samples';
 import { decodeWav } from './wav/decodeWav';
 
@@ -23,5 +23,22 @@ describe('renderPlaybackWav', () => {
     const bytes = renderPlaybackWav(createTone(100), { gain: 40, isSpeakerOutput });
 
     expect(getPeak(decodeWav(bytes).samples)).toBeCloseTo(expectedPeak, 2);
+  });
+});
+
+describe('renderListeningWav', () => {
+  it.each([0.002, 0.05, 1])(
+    'brings an amplitude of %d to 0.8, despite an artifact',
+    (amplitude) => {
+      const samples = createTone(100, { amplitude, durationSec: 10 }).fill(1, 100, 104);
+
+      const output = decodeWav(renderListeningWav(samples)).samples;
+
+      expect(getPeak(output.subarray(16_000, 24_000))).toBeCloseTo(0.8, 1);
+    },
+  );
+
+  it('leaves silence silent', () => {
+    expect(getPeak(decodeWav(renderListeningWav(new Float32Array(8000))).samples)).toBe(0);
   });
 });

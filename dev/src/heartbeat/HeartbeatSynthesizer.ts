@@ -1,4 +1,4 @@
-import { STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
+import { getValveSample, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
 import { createSeededRandom } from '@thrum/core/testing';
 import { createBandNoise } from './bandNoise';
 import { PRESET_LEVELS, type HeartbeatPreset, type SoundLevels } from './presets';
@@ -7,8 +7,6 @@ import { createRhythm, type SyntheticBeat } from './rhythm';
 export const DEFAULT_HEART_RATE_BPM = 110;
 export const DEFAULT_SEED = 1;
 
-const S1_CYCLE_COUNT = 6;
-const S2_CYCLE_COUNT = 7;
 /** The murmur fades in under the end of S1 and out under the start of S2. */
 const MURMUR_FADE_SEC = 0.025;
 
@@ -40,26 +38,12 @@ export class HeartbeatSynthesizer {
   private generateSample(levels: SoundLevels): number {
     const timeSec = this.sampleIndex++ / STORED_SAMPLE_RATE_HZ;
     if (timeSec >= this.beat.nextBeatSec) this.beat = this.getNextBeat();
-    const { s1StartSec, s1EndSec, s2StartSec, s2EndSec, amplitude } = this.beat;
+    const { s1EndSec, s2StartSec, amplitude } = this.beat;
     const heartSound =
-      levels.s1 * this.generateValveSound(timeSec, s1StartSec, s1EndSec, S1_CYCLE_COUNT) +
-      levels.s2 * this.generateValveSound(timeSec, s2StartSec, s2EndSec, S2_CYCLE_COUNT) +
+      getValveSample(timeSec, this.beat, levels, this.noise.valve) +
       levels.murmur * this.generateMurmur(timeSec, s1EndSec, s2StartSec);
     const background = 0.8 * this.noise.rumble() + 0.6 * this.noise.hiss();
     return amplitude * heartSound + levels.background * background;
-  }
-
-  /** A burst of falling pitch, with a fast attack and a slower decay. */
-  private generateValveSound(
-    timeSec: number,
-    startSec: number,
-    endSec: number,
-    cycleCount: number,
-  ): number {
-    if (timeSec <= startSec || timeSec >= endSec) return 0;
-    const progress = ((timeSec - startSec) / (endSec - startSec)) ** 0.8;
-    const tone = Math.sin(2 * Math.PI * cycleCount * progress);
-    return Math.sin(Math.PI * progress) ** 4 * (0.8 * tone + 0.55 * this.noise.valve());
   }
 
   private generateMurmur(timeSec: number, startSec: number, endSec: number): number {

@@ -1,9 +1,8 @@
+import { createBeat } from '@thrum/core/audio';
 import type { Beat } from '@thrum/core/records';
 import { createSeededRandom } from '@thrum/core/testing';
 
 const FIRST_BEAT_SEC = 0.2;
-const S1_DURATION_SEC = 0.08;
-const S2_DURATION_SEC = 0.06;
 const BREATH_INTERVAL_SEC = 3.1;
 /** Sinus arrhythmia: the heart rate swings by this fraction with each breath. */
 const ARRHYTHMIA_DEPTH = 0.13;
@@ -18,7 +17,6 @@ export interface SyntheticBeat extends Beat {
 export function createRhythm(heartRateBpm: number, seed: number): () => SyntheticBeat {
   const getRandom = createSeededRandom(seed);
   const meanIntervalSec = 60 / heartRateBpm;
-  const s1ToS2Sec = Math.min(0.23, 0.07 + 0.27 * meanIntervalSec);
   const breathOffset = getRandom();
   let nextBeatSec = FIRST_BEAT_SEC;
 
@@ -28,10 +26,7 @@ export function createRhythm(heartRateBpm: number, seed: number): () => Syntheti
     const relativeRate = 1 + ARRHYTHMIA_DEPTH * inspiration + 0.04 * (getRandom() - 0.5);
     nextBeatSec += meanIntervalSec / relativeRate;
     return {
-      s1StartSec,
-      s1EndSec: s1StartSec + S1_DURATION_SEC,
-      s2StartSec: s1StartSec + s1ToS2Sec,
-      s2EndSec: s1StartSec + s1ToS2Sec + S2_DURATION_SEC,
+      ...createBeat(s1StartSec, meanIntervalSec),
       nextBeatSec,
       amplitude: 1 - 0.08 * inspiration + 0.12 * (getRandom() - 0.5),
     };

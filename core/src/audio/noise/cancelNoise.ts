@@ -3,8 +3,8 @@ import { createHumCanceller } from './humCanceller';
 import { createSpectralGate } from './spectralGate';
 
 /**
- * Removes mains hum and steady noise, after about half a second of adaptation. sampleRateHz must
- * be a multiple of 50.
+ * Removes mains hum, rumble and hiss, after about half a second of adaptation. It keeps steady
+ * sound that is confined to the murmur band. sampleRateHz must be a multiple of 50.
  */
 export function createNoiseCanceller(sampleRateHz: number): StreamProcessor {
   if (!(sampleRateHz > 0 && sampleRateHz % 50 === 0)) {

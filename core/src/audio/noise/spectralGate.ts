@@ -5,10 +5,16 @@ import { NoiseFloorTracker } from './NoiseFloorTracker';
 
 const FRAME_SEC = 0.032;
 /** First FFT bin of each band; a bin is about 31 Hz wide. Wide bands have steadier noise power. */
-const BAND_START_BINS = [0, 3, 9, 15, 22, 32, 46];
+const BAND_START_BINS = [0, 2, 9, 15, 22, 32, 46];
+/**
+ * From the second band up to this bin (690 Hz), steady sound may be a continuous murmur. It counts
+ * as noise only up to the density of the band that starts here, times REFERENCE_DENSITY_MARGIN.
+ */
+const REFERENCE_START_BIN = 22;
+const REFERENCE_DENSITY_MARGIN = 1.2;
 /** Band power, as a multiple of its floor, up to which the band is treated as noise. */
 const THRESHOLD_RATIO = 3;
-/** Rumble falls into one or two bins of the lowest band, so that band's power varies more. */
+/** Rumble falls into the two bins of the lowest band, so that band's power varies more. */
 const LOWEST_BAND_THRESHOLD_RATIO = 13;
 const MIN_BAND_GAIN = 0.1;
 
@@ -18,13 +24,27 @@ interface Band {
   floorTracker: NoiseFloorTracker;
 }
 
-function getBandGain(spectrum: Float64Array, { startBin, endBin, floorTracker }: Band): number {
+interface BandLevel {
+  power: number;
+  floor: number;
+}
+
+function measureBand(spectrum: Float64Array, { startBin, endBin, floorTracker }: Band): BandLevel {
   let power = 0;
   for (let index = 2 * startBin; index < 2 * endBin; index++) {
     power += spectrum[index] * spectrum[index];
   }
-  const ratio = startBin === 0 ? LOWEST_BAND_THRESHOLD_RATIO : THRESHOLD_RATIO;
-  const threshold = ratio * floorTracker.addLevel(power);
+  return { power, floor: floorTracker.addLevel(power) };
+}
+
+function getThreshold({ startBin, endBin }: Band, floor: number, referenceDensity: number): number {
+  if (startBin === 0) return LOWEST_BAND_THRESHOLD_RATIO * floor;
+  if (startBin >= REFERENCE_START_BIN) return THRESHOLD_RATIO * floor;
+  const maxFloor = REFERENCE_DENSITY_MARGIN * referenceDensity * (endBin - startBin);
+  return THRESHOLD_RATIO * Math.min(floor, maxFloor);
+}
+
+function getBandGain(power: number, threshold: number): number {
   if (power <= threshold) return MIN_BAND_GAIN;
   // The steep curve leaves a soft murmur that is 2 dB above the threshold almost unchanged.
   return Math.max(MIN_BAND_GAIN, 1 - (threshold / power) ** 6);
@@ -36,8 +56,14 @@ function getBandGain(spectrum: Float64Array, { startBin, endBin, floorTracker }:
  */
 function attenuateBands(spectrum: Float64Array, bands: Band[], coefficients: Float64Array): void {
   const frameLength = coefficients.length;
-  for (const band of bands) {
-    const scale = getBandGain(spectrum, band) / frameLength;
+  let referenceDensity = 0;
+  // Downward, so that the reference band is measured before the murmur bands.
+  for (let bandIndex = bands.length - 1; bandIndex >= 0; bandIndex--) {
+    const band = bands[bandIndex];
+    const { power, floor } = measureBand(spectrum, band);
+    if (band.startBin === REFERENCE_START_BIN)
+      referenceDensity = floor / (band.endBin - band.startBin);
+    const scale = getBandGain(power, getThreshold(band, floor, referenceDensity)) / frameLength;
     for (let bin = band.startBin; bin < band.endBin; bin++) {
       const real = scale * spectrum[2 * bin];
       const imaginary = scale * spectrum[2 * bin + 1];

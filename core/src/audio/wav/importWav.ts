@@ -1,12 +1,10 @@
 import { MAX_GAIN, MIN_GAIN } from '../../records/limits';
-import { LIMITER_THRESHOLD } from '../gain';
+import { getListeningGain } from '../gain';
 import { createResampler } from '../resampling/resampleAudio';
 import {
   concatenateSamples,
-  getBlockPeaks,
   getMean,
   getPeak,
-  getQuantile,
   rescaleInPlace,
   STORED_SAMPLE_RATE_HZ,
 } from '../samples';
@@ -62,13 +60,12 @@ export async function importWav(
   rescaleInPlace(samples, getMean(samples), 1);
 
   await onProgress((RESAMPLING_PROGRESS_SHARE + 1) / 2);
-  const peaksPerSecond = getBlockPeaks(samples, STORED_SAMPLE_RATE_HZ);
-  const peak = getPeak(peaksPerSecond);
+  const peak = getPeak(samples);
   const storedPeak = Math.min(Math.max(peak, MIN_STORED_PEAK), MAX_STORED_PEAK);
   const scale = peak < SILENCE_PEAK ? 0 : storedPeak / peak;
   rescaleInPlace(samples, 0, scale);
 
   await onProgress(1);
-  const gain = Math.floor(LIMITER_THRESHOLD / (getQuantile(peaksPerSecond, 0.75) * scale));
+  const gain = Math.floor(getListeningGain(samples));
   return { samples, gain: Math.min(Math.max(gain, MIN_GAIN), MAX_GAIN) };
 }
