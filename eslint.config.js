@@ -27,15 +27,21 @@ const FEATURE_ORDER = [
   'sharing',
 ];
 
+/** Metro resolves these entry points to another build, so their library would be bundled twice. */
+const DUPLICATING_IMPORTS = [
+  { name: '@hookform/resolvers/zod', message: 'Call useSchemaForm.' },
+  { name: '@reduxjs/toolkit/query', message: 'Import @reduxjs/toolkit/query/react.' },
+];
+
 /** Forbids source files under a directory to import the given workspaces and other modules. */
-function restrictImports(directory, workspaces, modulePatterns = []) {
+function restrictImports(directory, workspaces, modulePatterns = [], paths = []) {
   const workspacePatterns = workspaces.flatMap((name) => [`@thrum/${name}`, `../**/${name}`]);
   const group = [...workspacePatterns, ...modulePatterns];
   const message = 'See the import directions in docs/architecture.md.';
   return {
     files: [`${directory}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+    rules: { 'no-restricted-imports': ['error', { paths, patterns: [{ group, message }] }] },
   };
 }
 
@@ -46,6 +52,7 @@ function restrictAppImports(directory, layers, modulePatterns = []) {
     directory,
     ['analyzer', 'server', 'dev'],
     [...layerPatterns, '**/test', '**/testing', ...modulePatterns],
+    DUPLICATING_IMPORTS,
   );
 }
 

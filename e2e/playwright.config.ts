@@ -3,11 +3,6 @@ import { findChromium } from '../dev/src/tooling/findChromium';
 
 const [width, height] = (process.env.VIEWPORT ?? '390x844').split('x').map(Number);
 
-const launchOptions = { executablePath: findChromium() };
-
-/** Outlasts the app's double-tap guard. Playwright scrolls the screen when it retries a click. */
-const SCREENSHOT_STEP_DELAY_MS = 450;
-
 export default defineConfig({
   globalSetup: './support/startServers.ts',
   fullyParallel: true,
@@ -20,17 +15,14 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions,
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'flows', testDir: 'tests' },
     {
       name: 'screenshots',
       testDir: 'screenshots',
-      use: {
-        deviceScaleFactor: 2,
-        launchOptions: { ...launchOptions, slowMo: SCREENSHOT_STEP_DELAY_MS },
-      },
+      use: { deviceScaleFactor: 2 },
     },
   ],
 });

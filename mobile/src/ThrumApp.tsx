@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { RenderErrorView } from '@/navigation/RenderErrorView';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { SessionGate } from '@/navigation/SessionGate';
@@ -22,15 +23,17 @@ export function ThrumApp({ services, initialNavigationState }: ThrumAppProps): R
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />
-      <ServicesContext value={services}>
-        <SessionManagerContext value={sessionManager}>
-          <ErrorBoundary FallbackComponent={RenderErrorView}>
-            <SessionGate>
-              <RootNavigator initialState={initialNavigationState} />
-            </SessionGate>
-          </ErrorBoundary>
-        </SessionManagerContext>
-      </ServicesContext>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <SessionManagerContext value={sessionManager}>
+            <ErrorBoundary FallbackComponent={RenderErrorView}>
+              <SessionGate>
+                <RootNavigator initialState={initialNavigationState} />
+              </SessionGate>
+            </ErrorBoundary>
+          </SessionManagerContext>
+        </ServicesContext>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

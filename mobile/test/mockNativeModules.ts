@@ -13,3 +13,6 @@ jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 jest.mock('expo-audio', () => jest.requireActual('./native/expoAudio'));
 jest.mock('react-native-ble-plx', () => jest.requireActual('./native/blePlx'));
 jest.mock('../modules/audio-route', () => jest.requireActual('./native/audioRoute'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);

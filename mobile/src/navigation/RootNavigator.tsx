@@ -17,7 +17,6 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { StethoscopeScreen } from '@/screens/stethoscope/StethoscopeScreen';
 import { VisitDetailScreen } from '@/screens/visitDetail/VisitDetailScreen';
 import { useTheme } from '@/theme/useTheme';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -36,10 +35,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
 
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <DoubleTapGuard>{children}</DoubleTapGuard>}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Patients" component={PatientsScreen} />
         <Stack.Screen name="PatientForm" component={PatientFormScreen} />
         <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />

@@ -11,9 +11,6 @@ export const durationsMs = {
   skeletonPulse: 850,
 };
 
-/** The longest delay between the two halves of a double tap. */
-export const DOUBLE_TAP_INTERVAL_MS = 350;
-
 /** In points. It is below a scroll view's touch slop, so that a horizontal drag activates first. */
 export const DRAG_ACTIVATION_DISTANCE = 4;
 

@@ -5,7 +5,7 @@ import { radii, sizes, spacing } from '@/theme/layout';
 import { DISABLED_OPACITY } from '@/theme/motion';
 import { useTheme } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
-import { Pressable } from './Pressable';
+import { Pressable, type PressableProps } from './Pressable';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
@@ -19,9 +19,8 @@ const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; fill?: ColorNa
   destructiveText: { content: 'danger' },
 };
 
-interface ButtonProps {
+interface ButtonProps extends Pick<PressableProps, 'onPress' | 'ignoresDoubleTap'> {
   label: string;
-  onPress: () => unknown;
   variant?: ButtonVariant;
   /** Defaults to large for the primary variant and medium for the others. */
   size?: 'large' | 'medium';
@@ -34,13 +33,13 @@ interface ButtonProps {
 
 export function Button({
   label,
-  onPress,
   variant = 'primary',
   size = variant === 'primary' ? 'large' : 'medium',
   icon,
   isLoading = false,
   disabled = false,
   style,
+  ...pressProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { content, fill } = VARIANT_COLORS[variant];
@@ -50,7 +49,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      onPress={onPress}
+      {...pressProps}
       style={[
         styles.button,
         styles[size],

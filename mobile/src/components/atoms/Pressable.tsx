@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
@@ -8,14 +8,17 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { playHaptic, type HapticKind } from '@/theme/haptics';
 import { durationsMs, PRESSED_OPACITY, PRESSED_SCALE } from '@/theme/motion';
+import { useDeduplicatedPress } from '../hooks/useDeduplicatedPress';
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
 type ReplacedProps = 'onPress' | 'onPressIn' | 'onPressOut' | 'style' | 'children';
 
-interface PressableProps extends Omit<NativePressableProps, ReplacedProps> {
+export interface PressableProps extends Omit<NativePressableProps, ReplacedProps> {
   /** When onPress returns a promise, presses are ignored until it settles. */
   onPress: () => unknown;
+  /** Set it on a consequential control that another press can make appear under the finger. */
+  ignoresDoubleTap?: boolean;
   haptic?: HapticKind | 'none';
   feedback?: 'scale' | 'opacity';
   style?: StyleProp<ViewStyle>;
@@ -24,13 +27,13 @@ interface PressableProps extends Omit<NativePressableProps, ReplacedProps> {
 
 export function Pressable({
   onPress,
+  ignoresDoubleTap = false,
   haptic = 'light',
   feedback = 'scale',
   role = 'button',
   style,
   ...pressableProps
 }: PressableProps): ReactElement {
-  const isRunningRef = useRef(false);
   const pressProgress = useSharedValue(0);
 
   const feedbackStyle = useAnimatedStyle(() =>
@@ -39,18 +42,10 @@ export function Pressable({
       : { opacity: 1 - pressProgress.get() * (1 - PRESSED_OPACITY) },
   );
 
-  function handlePress(): void {
-    if (isRunningRef.current) return;
+  const handlePress = useDeduplicatedPress(() => {
     if (haptic !== 'none') playHaptic(haptic);
-
-    const result = onPress();
-    if (result instanceof Promise) {
-      isRunningRef.current = true;
-      void result.finally(() => {
-        isRunningRef.current = false;
-      });
-    }
-  }
+    return onPress();
+  }, ignoresDoubleTap);
 
   return (
     <AnimatedPressable

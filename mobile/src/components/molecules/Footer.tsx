@@ -5,7 +5,12 @@ import { borderWidths, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 import { DisclaimerBanner } from './DisclaimerBanner';
 
-export const MIN_FOOTER_BOTTOM_PADDING = spacing.lg;
+const MIN_BOTTOM_PADDING = spacing.lg;
+
+/** Returns the height of a footer's home bar padding, which the keyboard may cover. */
+export function getCoverableInset(bottomInset: number): number {
+  return Math.max(0, bottomInset - MIN_BOTTOM_PADDING);
+}
 
 interface FooterProps {
   hasDisclaimer: boolean;
@@ -23,9 +28,7 @@ export function Footer({ hasDisclaimer, hasBorder, children }: FooterProps): Rea
     <View style={hasDisclaimer ? styles.surface : [styles.plain, hasBorder && styles.bordered]}>
       {hasDisclaimer && <DisclaimerBanner />}
       {children ? (
-        <View
-          style={[styles.actions, { paddingBottom: Math.max(bottom, MIN_FOOTER_BOTTOM_PADDING) }]}
-        >
+        <View style={[styles.actions, { paddingBottom: Math.max(bottom, MIN_BOTTOM_PADDING) }]}>
           {children}
         </View>
       ) : (

@@ -19,24 +19,11 @@ import { Footer } from '../molecules/Footer';
 import { Overlay } from '../templates/Overlay';
 import { OverlayProgressContext } from '../templates/overlayContexts';
 
-/** Children mount on opening and render in OverlayHost, where navigation hooks are unavailable. */
-export function BottomSheet({
-  isOpen,
-  ...panelProps
-}: SheetPanelProps & { isOpen: boolean }): ReactElement | null {
-  if (!isOpen) return null;
-  return (
-    <Overlay onDismiss={panelProps.onClose}>
-      <SheetPanel {...panelProps} />
-    </Overlay>
-  );
-}
-
 /** A downward drag closes the sheet beyond this distance (points) or velocity (points a second). */
 const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 800;
 
-interface SheetPanelProps {
+interface BottomSheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
@@ -46,6 +33,15 @@ interface SheetPanelProps {
   children: ReactNode;
 }
 
+/** Open while mounted. Children render in OverlayHost, where navigation hooks are unavailable. */
+export function BottomSheet(props: BottomSheetProps): ReactElement {
+  return (
+    <Overlay onDismiss={props.onClose}>
+      <SheetPanel {...props} />
+    </Overlay>
+  );
+}
+
 function SheetPanel({
   title,
   subtitle,
@@ -53,7 +49,7 @@ function SheetPanel({
   footer,
   hasDisclaimer = false,
   children,
-}: SheetPanelProps): ReactElement {
+}: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const progress = useRequiredContext(OverlayProgressContext, 'OverlayProgressContext');
   const panelHeight = useSharedValue(useWindowDimensions().height);

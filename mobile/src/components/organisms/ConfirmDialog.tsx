@@ -10,7 +10,6 @@ import { Overlay } from '../templates/Overlay';
 import { DialogPanel } from './DialogPanel';
 
 interface ConfirmDialogProps {
-  isOpen: boolean;
   title: string;
   message: string;
   confirmLabel: string;
@@ -21,13 +20,12 @@ interface ConfirmDialogProps {
   isLoading?: boolean;
   /** Why the last confirmation failed. */
   errorMessage?: string | null;
-  /** The dialog stays open until the caller sets isOpen to false or unmounts it. */
+  /** The dialog stays open until the caller unmounts it. */
   onConfirm: () => unknown;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
 export function ConfirmDialog({
-  isOpen,
   title,
   message,
   confirmLabel,
@@ -37,25 +35,24 @@ export function ConfirmDialog({
   isLoading,
   errorMessage,
   onConfirm,
-  onCancel,
-}: ConfirmDialogProps): ReactElement | null {
-  if (!isOpen) return null;
-
+  onClose,
+}: ConfirmDialogProps): ReactElement {
   const actions = (
     <ButtonRow>
-      <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+      <Button label={cancelLabel} variant="secondary" ignoresDoubleTap onPress={onClose} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
         size="medium"
         isLoading={isLoading}
+        ignoresDoubleTap
         onPress={onConfirm}
       />
     </ButtonRow>
   );
 
   return (
-    <Overlay onDismiss={onCancel}>
+    <Overlay onDismiss={onClose}>
       <DialogPanel label={title} actions={actions}>
         <View style={styles.icon}>
           <IconTile name={icon} tone={isDestructive ? 'danger' : 'accent'} size={48} />

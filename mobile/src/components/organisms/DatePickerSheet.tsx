@@ -29,7 +29,7 @@ export function DatePickerSheet({
   );
 
   return (
-    <BottomSheet isOpen title={title} onClose={onCancel} footer={footer}>
+    <BottomSheet title={title} onClose={onCancel} footer={footer}>
       {renderControl(date, setDate)}
     </BottomSheet>
   );

@@ -11,7 +11,6 @@ import { BottomSheet } from './BottomSheet';
 const PRESET_LABELS = { 5: '5 s', 10: '10 s', 15: '15 s', 20: '20 s', 30: '30 s' };
 
 interface RecordingLengthSheetProps {
-  isOpen: boolean;
   lengthSec: number;
   onSave: (lengthSec: number) => unknown;
   /** Also called once onSave has finished. */
@@ -19,30 +18,22 @@ interface RecordingLengthSheetProps {
 }
 
 export function RecordingLengthSheet({
-  isOpen,
   lengthSec,
   onSave,
   onClose,
 }: RecordingLengthSheetProps): ReactElement {
-  const [draftLengthSec, setDraftLengthSec] = useState<number | null>(null);
-  const selectedLengthSec = draftLengthSec ?? lengthSec;
-
-  function closeSheet(): void {
-    setDraftLengthSec(null);
-    onClose();
-  }
+  const [selectedLengthSec, setSelectedLengthSec] = useState(lengthSec);
 
   async function saveLength(): Promise<void> {
     await onSave(selectedLengthSec);
-    closeSheet();
+    onClose();
   }
 
   return (
     <BottomSheet
-      isOpen={isOpen}
       title="Recording length"
       subtitle="A longer recording captures more beats."
-      onClose={closeSheet}
+      onClose={onClose}
       footer={<Button label="Save" onPress={saveLength} />}
     >
       <View aria-hidden style={styles.readout}>
@@ -59,14 +50,14 @@ export function RecordingLengthSheet({
         min={MIN_RECORDING_SEC}
         max={MAX_RECORDING_SEC}
         formatValue={(value) => `${value} seconds`}
-        onChange={setDraftLengthSec}
+        onChange={setSelectedLengthSec}
       />
       <SegmentedControl
         label="Common lengths"
         options={Object.keys(PRESET_LABELS)}
         optionLabels={PRESET_LABELS}
         value={String(selectedLengthSec)}
-        onChange={(value) => setDraftLengthSec(Number(value))}
+        onChange={(value) => setSelectedLengthSec(Number(value))}
       />
     </BottomSheet>
   );

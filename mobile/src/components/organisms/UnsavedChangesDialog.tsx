@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
 
-export interface UnsavedChangesDialogProps {
-  isOpen: boolean;
+interface UnsavedChangesDialogProps {
   onDiscard: () => void;
-  onKeepEditing: () => void;
+  onClose: () => void;
 }
 
 export function UnsavedChangesDialog({
-  isOpen,
   onDiscard,
-  onKeepEditing,
+  onClose,
 }: UnsavedChangesDialogProps): ReactElement {
   return (
     <ConfirmDialog
-      isOpen={isOpen}
       isDestructive
       icon="create-outline"
       title="Discard changes?"
@@ -22,7 +19,7 @@ export function UnsavedChangesDialog({
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={onDiscard}
-      onCancel={onKeepEditing}
+      onClose={onClose}
     />
   );
 }

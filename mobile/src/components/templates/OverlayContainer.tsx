@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -7,9 +8,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DOUBLE_TAP_INTERVAL_MS, durationsMs } from '@/theme/motion';
+import { durationsMs } from '@/theme/motion';
 import { createThemedStyles } from '@/theme/useTheme';
-import { useKeyboardOffset } from '../hooks/useKeyboardOffset';
+import { useDeduplicatedPress } from '../hooks/useDeduplicatedPress';
+import { getCoverableInset } from '../molecules/Footer';
 import { OverlayProgressContext, type OverlayEntry } from './overlayContexts';
 
 interface OverlayContainerProps {
@@ -27,9 +29,8 @@ export function OverlayContainer({
   const { id, content, isOpen, onDismiss } = entry;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardOffset = useKeyboardOffset();
+  const handleScrimPress = useDeduplicatedPress(onDismiss, true);
   const [hasLayout, setHasLayout] = useState(false);
-  const [hasEntered, setHasEntered] = useState(false);
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -40,17 +41,9 @@ export function OverlayContainer({
     progress.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
   }, [hasLayout, isOpen, progress]);
 
-  // Touches are blocked during the entrance, so the double tap that opens a dialog cannot confirm it.
-  useEffect(() => {
-    if (!hasLayout) return;
-    const timeoutId = setTimeout(() => setHasEntered(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, [hasLayout]);
-
-  // The layer outlasts its exit, so the double tap that closes it cannot press the screen behind it.
   useEffect(() => {
     if (isOpen) return;
-    const timeoutId = setTimeout(() => onExited(id), DOUBLE_TAP_INTERVAL_MS);
+    const timeoutId = setTimeout(() => onExited(id), durationsMs.overlayClose);
     return () => clearTimeout(timeoutId);
   }, [id, isOpen, onExited]);
 
@@ -66,24 +59,24 @@ export function OverlayContainer({
   }, [isActive]);
 
   return (
-    <View
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-getCoverableInset(insets.bottom)}
       collapsable={false}
       aria-hidden={!isActive}
       onAccessibilityEscape={onDismiss}
       onLayout={() => setHasLayout(true)}
-      style={[styles.layer, { paddingTop: insets.top, paddingBottom: keyboardOffset }]}
+      style={[styles.layer, { paddingTop: insets.top, pointerEvents: isOpen ? 'auto' : 'none' }]}
     >
       <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
-        <Pressable focusable={false} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <Pressable focusable={false} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <OverlayProgressContext value={progress}>{content}</OverlayProgressContext>
-      {(!hasEntered || !isOpen) && <View collapsable={false} style={styles.inputBlocker} />}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', elevation: 24 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  inputBlocker: { position: 'absolute', inset: 0 },
 }));

@@ -1,18 +1,16 @@
-import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Keyboard, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
-  Keyboard,
   KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type ScrollViewInstance,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 import { useScrollOverflow } from '../hooks/useScrollOverflow';
-import { Footer, MIN_FOOTER_BOTTOM_PADDING } from '../molecules/Footer';
+import { Footer, getCoverableInset } from '../molecules/Footer';
 
 /** An element that every Screen draws under the status bar, such as the offline line. */
 export const StatusLineContext = createContext<ReactNode>(null);
@@ -31,7 +29,7 @@ interface ScreenProps {
   hasFooterBorder?: boolean;
   /** Receives a scroll body's vertical offset in points. */
   onScroll?: (offsetY: number) => void;
-  scrollRef?: Ref<ScrollViewInstance>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -53,25 +51,23 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const statusLine = use(StatusLineContext);
   const { isOverflowing, measurementProps } = useScrollOverflow();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const hasFooter = !!footer || hasDisclaimer;
   const paddingBottom = hasFooter ? spacing.md : insets.bottom + spacing.lg;
+  const coverableInset = getCoverableInset(insets.bottom);
+  const heightAboveKeyboard = hasFooter ? footerHeight - coverableInset : 0;
 
   return (
-    <KeyboardAvoidingView
-      // Edge-to-edge Android does not resize for the keyboard, so both platforms need padding.
-      behavior="padding"
-      // The keyboard may cover the footer's home bar padding.
-      keyboardVerticalOffset={Math.min(0, MIN_FOOTER_BOTTOM_PADDING - insets.bottom)}
-      style={styles.screen}
-    >
+    <View style={styles.screen}>
       {backdrop}
       <View style={{ paddingTop: insets.top }}>
         {statusLine}
         {header}
       </View>
       {body === 'scroll' ? (
-        <ScrollView
+        <KeyboardAwareScrollView
+          bottomOffset={heightAboveKeyboard + spacing.xxl}
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
@@ -82,25 +78,38 @@ export function Screen({
           {...measurementProps}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.body, contentStyle]}>{children}</View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={heightAboveKeyboard}
+          style={[styles.body, contentStyle]}
+        >
+          {children}
+        </KeyboardAvoidingView>
       )}
       {hasFooter && (
-        <Footer
-          hasDisclaimer={hasDisclaimer}
-          hasBorder={body === 'scroll' ? isOverflowing : hasFooterBorder}
+        <KeyboardStickyView
+          offset={{ opened: coverableInset }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={styles.footer}
         >
-          {footer}
-        </Footer>
+          <Footer
+            hasDisclaimer={hasDisclaimer}
+            hasBorder={body === 'scroll' ? isOverflowing : hasFooterBorder}
+          >
+            {footer}
+          </Footer>
+        </KeyboardStickyView>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
+  footer: { backgroundColor: colors.background },
   content: {
     flexGrow: 1,
     gap: spacing.cardGap,

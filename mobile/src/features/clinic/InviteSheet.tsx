@@ -37,7 +37,6 @@ export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
 
   return (
     <BottomSheet
-      isOpen
       title="Invite a colleague"
       subtitle="They will see every patient of the clinic."
       footer={footer}

@@ -15,7 +15,6 @@ export function RemoveMemberDialog({ member, onClose }: RemoveMemberDialogProps)
 
   return (
     <ConfirmDialog
-      isOpen
       isDestructive
       icon="person-remove-outline"
       title={`Remove ${member.displayName}?`}
@@ -24,7 +23,7 @@ export function RemoveMemberDialog({ member, onClose }: RemoveMemberDialogProps)
       isLoading={isRunning}
       errorMessage={errorMessage}
       onConfirm={() => runRequest(() => removeMember(member.id).then(onClose))}
-      onCancel={onClose}
+      onClose={onClose}
     />
   );
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 
 interface DiscardRecordingDialogProps {
-  isOpen: boolean;
   hasAnalysis?: boolean;
   onConfirm: () => unknown;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
 export function DiscardRecordingDialog({

@@ -22,7 +22,6 @@ export function ImportSheet({ controls, editor }: ImportSheetProps): ReactElemen
   if (state.status === 'refused') {
     return (
       <BottomSheet
-        isOpen
         onClose={cancelImport}
         title="Can’t import this file"
         footer={<Button label="Choose another file" isLoading={isPicking} onPress={pickFile} />}
@@ -39,7 +38,6 @@ export function ImportSheet({ controls, editor }: ImportSheetProps): ReactElemen
       : `Importing… ${Math.round(100 * progress)}%`;
   return (
     <BottomSheet
-      isOpen
       onClose={cancelImport}
       title="Which site is this?"
       subtitle={joinDetails([file.name, formatLength(durationSec)])}

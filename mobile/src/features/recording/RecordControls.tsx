@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/atoms/Icon';
 import { Spinner } from '@/components/atoms/Spinner';
 import { Text } from '@/components/atoms/Text';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { RecordingLengthSheet } from '@/components/organisms/RecordingLengthSheet';
 import { formatLength } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
@@ -25,7 +26,7 @@ export function RecordControls({
   canRecord,
   onRecord,
 }: RecordControlsProps): ReactElement {
-  const [isLengthSheetOpen, setIsLengthSheetOpen] = useState(false);
+  const lengthSheet = useDialogControl();
   const { lengthSec } = editor.settings;
   const { isPicking, pickFile } = importControls;
 
@@ -38,18 +39,19 @@ export function RecordControls({
       <CaptionedButton
         caption="Length"
         label={`Length, ${lengthSec} seconds`}
-        onPress={() => setIsLengthSheetOpen(true)}
+        onPress={lengthSheet.open}
       >
         <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {formatLength(lengthSec)}
         </Text>
       </CaptionedButton>
-      <RecordingLengthSheet
-        isOpen={isLengthSheetOpen}
-        lengthSec={lengthSec}
-        onSave={(nextLengthSec) => editor.changeSettings({ lengthSec: nextLengthSec })}
-        onClose={() => setIsLengthSheetOpen(false)}
-      />
+      {lengthSheet.isOpen && (
+        <RecordingLengthSheet
+          lengthSec={lengthSec}
+          onSave={(nextLengthSec) => editor.changeSettings({ lengthSec: nextLengthSec })}
+          onClose={lengthSheet.close}
+        />
+      )}
     </View>
   );
 }

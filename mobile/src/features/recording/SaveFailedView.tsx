@@ -1,5 +1,6 @@
-import { useState, useTransition, type ReactElement, type ReactNode } from 'react';
+import { useTransition, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/atoms/Button';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { StateView } from '@/components/molecules/StateView';
 import { Screen } from '@/components/templates/Screen';
 import { DiscardRecordingDialog } from './DiscardRecordingDialog';
@@ -17,7 +18,7 @@ export function SaveFailedView({
   onSave,
   onDiscard,
 }: SaveFailedViewProps): ReactElement {
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const discardDialog = useDialogControl();
   const [isSaving, startTransition] = useTransition();
   const footer = (
     <>
@@ -25,7 +26,7 @@ export function SaveFailedView({
         label="Discard"
         variant="destructiveText"
         disabled={isSaving}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={discardDialog.open}
       />
       <Button label="Save again" isLoading={isSaving} onPress={() => startTransition(onSave)} />
     </>
@@ -39,11 +40,9 @@ export function SaveFailedView({
         title="Recording not saved yet"
         message={`${message} The recording is kept until you close Thrum.`}
       />
-      <DiscardRecordingDialog
-        isOpen={isDialogOpen}
-        onConfirm={onDiscard}
-        onCancel={() => setIsDialogOpen(false)}
-      />
+      {discardDialog.isOpen && (
+        <DiscardRecordingDialog onConfirm={onDiscard} onClose={discardDialog.close} />
+      )}
     </Screen>
   );
 }

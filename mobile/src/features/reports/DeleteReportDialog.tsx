@@ -6,14 +6,13 @@ import { useDeleteReportMutation } from './reportsApi';
 interface DeleteReportDialogProps {
   reportId: string;
   onDeleted: () => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
-/** Open while mounted. */
 export function DeleteReportDialog({
   reportId,
   onDeleted,
-  onCancel,
+  onClose,
 }: DeleteReportDialogProps): ReactElement {
   const [deleteReport, { isLoading, error }] = useDeleteReportMutation();
 
@@ -24,7 +23,6 @@ export function DeleteReportDialog({
 
   return (
     <ConfirmDialog
-      isOpen
       isDestructive
       title="Delete this report?"
       message="This removes the PDF from this phone. The visit and copies you have shared stay."
@@ -32,7 +30,7 @@ export function DeleteReportDialog({
       isLoading={isLoading}
       errorMessage={error && describeSaveError(error)}
       onConfirm={handleConfirm}
-      onCancel={onCancel}
+      onClose={onClose}
     />
   );
 }

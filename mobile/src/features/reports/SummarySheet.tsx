@@ -1,11 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { notesSchema } from '@thrum/core/records';
 import type { ReportContent } from '@thrum/core/report';
-import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/components/atoms/Button';
 import { TextLink } from '@/components/atoms/TextLink';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
+import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
@@ -23,7 +24,6 @@ interface SummarySheetProps {
   onClose: () => void;
 }
 
-/** Open while mounted. */
 export function SummarySheet({
   summary,
   suggestedSummary,
@@ -31,12 +31,11 @@ export function SummarySheet({
   onSave,
   onClose,
 }: SummarySheetProps): ReactElement {
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(summaryFormSchema),
+  const { control, handleSubmit, setValue } = useSchemaForm(summaryFormSchema, {
     defaultValues: { summary },
   });
   const typedSummary = useWatch({ control, name: 'summary' });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const discardDialog = useDialogControl();
 
   const { title, details } = describeVisitResult(content.result, content.isOutOfDate);
 
@@ -48,11 +47,10 @@ export function SummarySheet({
   return (
     <>
       <BottomSheet
-        isOpen
         title="Edit summary"
         subtitle={joinDetails([title, details.at(-1)])}
         footer={<Button label="Save summary" onPress={() => saveSummary()} />}
-        onClose={typedSummary === summary ? onClose : () => setIsConfirmingDiscard(true)}
+        onClose={typedSummary === summary ? onClose : discardDialog.open}
       >
         <FormTextField control={control} name="summary" label="Summary" multiline />
         {typedSummary !== suggestedSummary && (
@@ -62,11 +60,9 @@ export function SummarySheet({
           />
         )}
       </BottomSheet>
-      <UnsavedChangesDialog
-        isOpen={isConfirmingDiscard}
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirmingDiscard(false)}
-      />
+      {discardDialog.isOpen && (
+        <UnsavedChangesDialog onDiscard={onClose} onClose={discardDialog.close} />
+      )}
     </>
   );
 }

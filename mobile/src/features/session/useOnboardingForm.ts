@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { INVALID_INVITE_CODE, profileUpdateSchema, type ProfileUpdate } from '@thrum/core/api';
 import { clinicNameSchema, displayNameSchema, roleSchema } from '@thrum/core/records';
-import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
+import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { getErrorResponse } from '@/services/http/httpErrors';
 import { useSessionManager } from '@/store/contexts';
 import { useRequest } from './useRequest';
@@ -37,8 +37,7 @@ interface OnboardingForm {
 export function useOnboardingForm(): OnboardingForm {
   const sessionManager = useSessionManager();
   const { isRunning, errorMessage, runRequest } = useRequest();
-  const { control, handleSubmit, setError, setValue } = useForm<OnboardingValues>({
-    resolver: zodResolver(onboardingSchema),
+  const { control, handleSubmit, setError, setValue } = useSchemaForm(onboardingSchema, {
     defaultValues: { hasInvite: false, displayName: '', clinicName: '', hasAcceptedTerms: false },
   });
   const hasInvite = useWatch({ control, name: 'hasInvite' });

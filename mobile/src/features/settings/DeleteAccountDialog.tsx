@@ -30,7 +30,6 @@ export function DeleteAccountDialog({
 
   return (
     <ConfirmDialog
-      isOpen
       isDestructive
       title={isLastMember ? 'Delete your account and clinic?' : 'Delete your account?'}
       message={
@@ -42,7 +41,7 @@ export function DeleteAccountDialog({
       isLoading={isRunning}
       errorMessage={errorMessage}
       onConfirm={() => runRequest(deleteAccount)}
-      onCancel={onClose}
+      onClose={onClose}
     />
   );
 }

@@ -13,7 +13,6 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
 
   return (
     <ConfirmDialog
-      isOpen
       icon="log-out-outline"
       title="Sign out?"
       message={
@@ -23,7 +22,7 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
       }
       confirmLabel="Sign out"
       onConfirm={() => sessionManager.signOut()}
-      onCancel={onClose}
+      onClose={onClose}
     />
   );
 }

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { canChangeOwnRole } from '@thrum/core/clinic';
 import { userSchema } from '@thrum/core/records';
-import { useForm, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
+import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { useMembers } from '@/features/clinic/useMembers';
 import { useRequest } from '@/features/session/useRequest';
 import { useSessionManager, useUser } from '@/store/contexts';
@@ -24,8 +24,7 @@ export function useProfileForm(): ProfileForm {
   const members = useMembers();
   const sessionManager = useSessionManager();
   const { isRunning, errorMessage, runRequest } = useRequest();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(profileFormSchema),
+  const { control, handleSubmit, formState } = useSchemaForm(profileFormSchema, {
     defaultValues: profileFormSchema.parse(user),
   });
   const { isDirty, dirtyFields } = formState;

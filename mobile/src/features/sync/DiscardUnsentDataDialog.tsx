@@ -29,14 +29,13 @@ export function DiscardUnsentDataDialog({
 
   return (
     <ConfirmDialog
-      isOpen
       isDestructive
       title={title}
       message={`${message} This can’t be undone.`}
       confirmLabel="Discard"
       errorMessage={errorMessage}
       onConfirm={confirmDiscard}
-      onCancel={onClose}
+      onClose={onClose}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { Notice } from '@/components/molecules/Notice';
 import { useToast } from '@/components/molecules/Toast';
 import type { OrphanedRecordings } from '@/services/sync/SyncStatus';
@@ -16,7 +17,7 @@ export function OrphanedRecordingsNotice({
 }: OrphanedRecordingsNoticeProps): ReactElement {
   const { sync } = useAccount();
   const showToast = useToast();
-  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const discardDialog = useDialogControl();
   const { patientId } = recordings;
   const contentLabel = describeOrphanedContent(recordings);
 
@@ -36,14 +37,14 @@ export function OrphanedRecordingsNotice({
         title={describeDeletion(recordings)}
         message={describeKeepOffer(recordings)}
         action={{ label: `Keep ${contentLabel}`, onPress: keepRecordings }}
-        secondaryAction={{ label: 'Discard', onPress: () => setIsDiscardDialogOpen(true) }}
+        secondaryAction={{ label: 'Discard', onPress: discardDialog.open }}
       />
-      {isDiscardDialogOpen && (
+      {discardDialog.isOpen && (
         <DiscardUnsentDataDialog
           title={`Discard ${contentLabel}?`}
           message="This phone has the only copy."
           onDiscard={() => sync.discardOrphanedRecordings(patientId)}
-          onClose={() => setIsDiscardDialogOpen(false)}
+          onClose={discardDialog.close}
         />
       )}
     </>

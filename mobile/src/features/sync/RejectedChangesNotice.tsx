@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { Notice } from '@/components/molecules/Notice';
 import { useToast } from '@/components/molecules/Toast';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
@@ -18,8 +19,8 @@ interface RejectedChangesNoticeProps {
 export function RejectedChangesNotice({ changes }: RejectedChangesNoticeProps): ReactElement {
   const { sync } = useAccount();
   const showToast = useToast();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [selectedChange, setSelectedChange] = useState<RejectedChange | null>(null);
+  const sheet = useDialogControl();
+  const discardDialog = useDialogControl<RejectedChange>();
 
   async function retryChanges(): Promise<void> {
     try {
@@ -36,29 +37,30 @@ export function RejectedChangesNotice({ changes }: RejectedChangesNoticeProps): 
       <Notice
         tone="danger"
         message={`${formatCount(changes.length, 'change')} couldn’t be sent.`}
-        action={{ label: 'View', onPress: () => setIsSheetOpen(true) }}
+        action={{ label: 'View', onPress: sheet.open }}
       />
-      <BottomSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title="Changes not sent"
-        subtitle="Saved on this phone, but colleagues can’t see them."
-        footer={<Button label="Try again" onPress={retryChanges} />}
-      >
-        {changes.map((change) => (
-          <RejectedChangeCard
-            key={change.id}
-            change={change}
-            onDiscard={() => setSelectedChange(change)}
-          />
-        ))}
-      </BottomSheet>
-      {selectedChange && (
+      {sheet.isOpen && (
+        <BottomSheet
+          onClose={sheet.close}
+          title="Changes not sent"
+          subtitle="Saved on this phone, but colleagues can’t see them."
+          footer={<Button label="Try again" onPress={retryChanges} />}
+        >
+          {changes.map((change) => (
+            <RejectedChangeCard
+              key={change.id}
+              change={change}
+              onDiscard={() => discardDialog.open(change)}
+            />
+          ))}
+        </BottomSheet>
+      )}
+      {discardDialog.isOpen && (
         <DiscardUnsentDataDialog
           title="Discard this change?"
-          message={describeDiscardEffect(selectedChange)}
-          onDiscard={() => sync.discardRejectedChange(selectedChange)}
-          onClose={() => setSelectedChange(null)}
+          message={describeDiscardEffect(discardDialog.value)}
+          onDiscard={() => sync.discardRejectedChange(discardDialog.value)}
+          onClose={discardDialog.close}
         />
       )}
     </>

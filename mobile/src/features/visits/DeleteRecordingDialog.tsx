@@ -11,14 +11,14 @@ interface DeleteRecordingDialogProps {
   recording: Recording;
   /** Not called when the visit is deleted with its last recording, which opens Patient detail. */
   onDeleted: () => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
 export function DeleteRecordingDialog({
   visit,
   recording,
   onDeleted,
-  onCancel,
+  onClose,
 }: DeleteRecordingDialogProps): ReactElement {
   const navigation = useStackNavigation();
   const awaitMutation = useMutationFeedback();
@@ -38,13 +38,12 @@ export function DeleteRecordingDialog({
 
   return (
     <ConfirmDialog
-      isOpen
       isDestructive
       title={`Delete the ${recording.site} recording?`}
       message={`This permanently removes ${deletedContent}, for everyone at your clinic.`}
       confirmLabel="Delete"
       onConfirm={confirmDeletion}
-      onCancel={onCancel}
+      onClose={onClose}
     />
   );
 }

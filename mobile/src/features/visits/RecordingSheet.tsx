@@ -2,6 +2,7 @@ import { canDeleteRecording, SITE_LABELS, THRILL_LABELS } from '@thrum/core/clin
 import { precordialThrillSchema, SITES, type Recording } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RadioList } from '@/components/molecules/RadioList';
@@ -34,7 +35,7 @@ export function RecordingSheet({
   const shareRecording = useShareRecording();
   const updateRecording = useRecordingUpdate(recording);
   const [changedFields, setChangedFields] = useState<Partial<RecordingFields>>({});
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const deletionDialog = useDialogControl();
 
   const { site, precordialThrill } = { ...recording, ...changedFields };
   const isChanged = site !== recording.site || precordialThrill !== recording.precordialThrill;
@@ -43,19 +44,18 @@ export function RecordingSheet({
     if (await updateRecording(changedFields)) onClose();
   }
 
-  if (isConfirmingDeletion) {
+  if (deletionDialog.isOpen) {
     return (
       <DeleteRecordingDialog
         visit={visit}
         recording={recording}
         onDeleted={onDeleted}
-        onCancel={() => setIsConfirmingDeletion(false)}
+        onClose={deletionDialog.close}
       />
     );
   }
   return (
     <BottomSheet
-      isOpen
       title={`${SITE_LABELS[recording.site]} recording`}
       subtitle={describeRecording(recording)}
       onClose={onClose}
@@ -90,7 +90,7 @@ export function RecordingSheet({
               icon="trash-outline"
               title="Delete recording"
               isDestructive
-              onPress={() => setIsConfirmingDeletion(true)}
+              onPress={deletionDialog.open}
             />
           )}
         </ListCard>

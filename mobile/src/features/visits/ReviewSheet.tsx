@@ -26,7 +26,6 @@ export function ReviewSheet({
 
   return (
     <BottomSheet
-      isOpen
       title="Review visit"
       subtitle="Your review covers the whole visit."
       hasDisclaimer

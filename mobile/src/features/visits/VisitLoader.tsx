@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Patient, Visit } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { ErrorState } from '@/components/molecules/ErrorState';

@@ -1,15 +1,15 @@
 import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
 import { heartFailureSchema } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/atoms/Button';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { Field } from '@/components/molecules/Field';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Notice } from '@/components/molecules/Notice';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
-import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
 import { Screen } from '@/components/templates/Screen';
 import { DeleteVisitDialog } from '@/features/visits/edit/DeleteVisitDialog';
 import { useVisitForm } from '@/features/visits/edit/useVisitForm';
@@ -40,7 +40,7 @@ function VisitForm({ patient, visit }: PatientVisit): ReactElement {
   const { form, submitForm } = useVisitForm(visit);
   const { control, formState } = form;
   const guard = useUnsavedChangesGuard(formState.isDirty);
-  const [isDeleteRequested, setIsDeleteRequested] = useState(false);
+  const deletionDialog = useDialogControl();
 
   function handleSaved(): void {
     guard.allowNavigation();
@@ -62,7 +62,7 @@ function VisitForm({ patient, visit }: PatientVisit): ReactElement {
           action={{
             label: 'Delete',
             isDestructive: true,
-            onPress: () => setIsDeleteRequested(true),
+            onPress: deletionDialog.open,
           }}
         />
       }
@@ -108,15 +108,15 @@ function VisitForm({ patient, visit }: PatientVisit): ReactElement {
         />
       </Field>
       {visit.recordings.length > 0 && <VisitRecordingList patient={patient} visit={visit} />}
-      {isDeleteRequested && (
+      {deletionDialog.isOpen && (
         <DeleteVisitDialog
           patient={patient}
           visit={visit}
           onDeleted={handleDeleted}
-          onCancel={() => setIsDeleteRequested(false)}
+          onClose={deletionDialog.close}
         />
       )}
-      <UnsavedChangesDialog {...guard.dialogProps} />
+      {guard.dialog}
     </Screen>
   );
 }

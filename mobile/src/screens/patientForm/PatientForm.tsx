@@ -1,11 +1,11 @@
 import type { Patient } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/atoms/Button';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
-import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
 import { Screen } from '@/components/templates/Screen';
 import { AgeAndWeightFields } from '@/features/patients/form/AgeAndWeightFields';
 import { BreedField } from '@/features/patients/form/BreedField';
@@ -33,11 +33,11 @@ export function PatientForm({
   const { form, duplicate, dismissDuplicate, submitForm } = usePatientForm(patient);
   const { control, formState } = form;
   const guard = useUnsavedChangesGuard(formState.isDirty);
-  const [isDeleteRequested, setIsDeleteRequested] = useState(false);
+  const deletionDialog = useDialogControl();
   const deleteAction = {
     label: 'Delete',
     isDestructive: true,
-    onPress: () => setIsDeleteRequested(true),
+    onPress: deletionDialog.open,
   };
 
   function savePatient(): Promise<void> {
@@ -98,23 +98,22 @@ export function PatientForm({
 
       {duplicate && (
         <ConfirmDialog
-          isOpen
           icon="copy-outline"
           title="Already a patient?"
           message={`${formatNameWithOwner(duplicate)} is already on your list. Save only if this is a different dog.`}
           confirmLabel="Save anyway"
           onConfirm={savePatient}
-          onCancel={dismissDuplicate}
+          onClose={dismissDuplicate}
         />
       )}
-      {patient && isDeleteRequested && (
+      {patient && deletionDialog.isOpen && (
         <DeletePatientDialog
           patient={patient}
           onDeleted={handleDeleted}
-          onCancel={() => setIsDeleteRequested(false)}
+          onClose={deletionDialog.close}
         />
       )}
-      <UnsavedChangesDialog {...guard.dialogProps} />
+      {guard.dialog}
     </Screen>
   );
 }

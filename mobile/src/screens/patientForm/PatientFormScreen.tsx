@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Patient } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
 import { ErrorState } from '@/components/molecules/ErrorState';

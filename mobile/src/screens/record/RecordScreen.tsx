@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { getNextSite } from '@thrum/core/clinical';
 import { SITES, type Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';

@@ -1,9 +1,9 @@
 import { reportTemplateSchema } from '@thrum/core/records';
 import { TEMPLATE_LABELS } from '@thrum/core/report';
 import { useState, type ReactElement } from 'react';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
-import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
 import { Overlay } from '@/components/templates/Overlay';
 import { Screen } from '@/components/templates/Screen';
 import { DeleteReportDialog } from '@/features/reports/DeleteReportDialog';
@@ -45,10 +45,11 @@ export function ReportBuilder({
   const user = useUser();
   const isReviewWithheld = content.review !== null && isSummaryUnreviewed(draft, user);
   const guard = useUnsavedChangesGuard(editor.hasUnsavedSummary);
-  const [overlay, setOverlay] = useState<'preview' | 'summary' | 'delete' | null>(null);
+  const preview = useDialogControl();
+  const summarySheet = useDialogControl();
+  const deletionDialog = useDialogControl();
   const [isSharing, setIsSharing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const closeOverlay = (): void => setOverlay(null);
 
   async function handleShare(): Promise<void> {
     if (html === null) return;
@@ -62,15 +63,14 @@ export function ReportBuilder({
   }
 
   function handleDeleted(): void {
-    closeOverlay();
     guard.allowNavigation();
-    onBack();
+    deletionDialog.close(onBack);
   }
 
   const deleteAction = {
     label: 'Delete',
     isDestructive: true,
-    onPress: () => setOverlay('delete'),
+    onPress: deletionDialog.open,
   };
   const header = (
     <NavigationBar
@@ -87,7 +87,7 @@ export function ReportBuilder({
       isSummaryUnchecked={needsSummaryCheck(draft, contentDigest)}
       errorMessage={errorMessage}
       onShare={handleShare}
-      onCheckSummary={() => setOverlay('summary')}
+      onCheckSummary={() => preview.close(summarySheet.open)}
     />
   );
 
@@ -108,33 +108,33 @@ export function ReportBuilder({
       <ReportThumbnail
         html={html}
         isDraft={content.review === null || isReviewWithheld}
-        onPress={() => setOverlay('preview')}
+        onPress={preview.open}
       />
       <SectionSwitches content={content} options={options} onChange={editor.setSectionIncluded} />
-      <SummaryCard summary={options.summary} onPress={() => setOverlay('summary')} />
+      <SummaryCard summary={options.summary} onPress={summarySheet.open} />
 
-      {overlay === 'preview' && html !== null && (
-        <Overlay onDismiss={closeOverlay}>
-          <ReportPreviewPanel html={html} footer={footer} onClose={closeOverlay} />
+      {preview.isOpen && html !== null && (
+        <Overlay onDismiss={preview.close}>
+          <ReportPreviewPanel html={html} footer={footer} onClose={preview.close} />
         </Overlay>
       )}
-      {overlay === 'summary' && (
+      {summarySheet.isOpen && (
         <SummarySheet
           summary={options.summary}
           suggestedSummary={editor.suggestedSummary}
           content={content}
           onSave={editor.setSummary}
-          onClose={closeOverlay}
+          onClose={summarySheet.close}
         />
       )}
-      {overlay === 'delete' && draft.savedReport !== null && (
+      {deletionDialog.isOpen && draft.savedReport !== null && (
         <DeleteReportDialog
           reportId={draft.savedReport.id}
           onDeleted={handleDeleted}
-          onCancel={closeOverlay}
+          onClose={deletionDialog.close}
         />
       )}
-      <UnsavedChangesDialog {...guard.dialogProps} />
+      {guard.dialog}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasOverride, SITE_LABELS } from '@thrum/core/clinical';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, type ScrollViewInstance } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Card } from '@/components/atoms/Card';
 import { Entrance } from '@/components/atoms/Entrance';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
@@ -39,7 +40,7 @@ function ResultView({ patient, visit, state: storedState }: VisitRecording): Rea
   const { goBack } = useNavigation();
   const { openVisit } = useResultNavigation(visitRecording);
   const isCurrent = result !== null && !state.isOutOfDate && !state.isSuperseded;
-  const scrollRef = useRef<ScrollViewInstance>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   // Actions far down the screen change what is shown at its top.
   useEffect(() => {

@@ -1,9 +1,9 @@
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/atoms/Button';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { AdjustButton } from '@/features/analysis/adjust/AdjustButton';
 import { useAnalysisActions } from '@/features/analysis/useAnalysisActions';
-import { MarkReviewedButton } from '@/features/visits/MarkReviewedButton';
 import type { VisitRecording } from '@/features/visits/RecordingLoader';
 import { ReviewSheet } from '@/features/visits/ReviewSheet';
 import { useConfirmRetakeMutation, useMarkReviewed } from '@/features/visits/visitsApi';
@@ -12,10 +12,7 @@ import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { selectResultActions, type ResultAction } from './selectResultActions';
 import { useResultNavigation } from './useResultNavigation';
 
-type ButtonPropsByAction = Record<
-  Exclude<ResultAction, 'adjust' | 'markReviewed'>,
-  ComponentProps<typeof Button>
->;
+type ButtonPropsByAction = Record<Exclude<ResultAction, 'adjust'>, ComponentProps<typeof Button>>;
 
 export function ResultFooter(visitRecording: VisitRecording): ReactElement {
   const { patient, visit, state } = visitRecording;
@@ -26,7 +23,7 @@ export function ResultFooter(visitRecording: VisitRecording): ReactElement {
   const markReviewed = useMarkReviewed(visit);
   const { startAnalysis } = useAnalysisActions();
   const [confirmRetake] = useConfirmRetakeMutation();
-  const [isReviewSheetOpen, setIsReviewSheetOpen] = useState(false);
+  const reviewSheet = useDialogControl();
 
   const visitId = visit.id;
   const { primary, secondary } = selectResultActions(visitRecording, user);
@@ -51,6 +48,12 @@ export function ResultFooter(visitRecording: VisitRecording): ReactElement {
       icon: 'document-text-outline',
       onPress: navigation.openReport,
     },
+    markReviewed: {
+      label: 'Mark reviewed',
+      icon: 'checkmark',
+      ignoresDoubleTap: true,
+      onPress: isWholeVisitShown ? markReviewed : reviewSheet.open,
+    },
     nextSite: { label: 'Next site', icon: 'arrow-forward', onPress: navigation.recordNextSite },
     recordAgain: { label: 'Record again', icon: 'mic-outline', onPress: navigation.recordAgain },
     viewNewer: { label: 'View newer result', onPress: navigation.openNewerResult },
@@ -58,13 +61,6 @@ export function ResultFooter(visitRecording: VisitRecording): ReactElement {
   };
 
   function renderButton(action: ResultAction): ReactNode {
-    if (action === 'markReviewed') {
-      return (
-        <MarkReviewedButton
-          onPress={isWholeVisitShown ? markReviewed : () => setIsReviewSheetOpen(true)}
-        />
-      );
-    }
     if (action === 'adjust') {
       return (
         analysis && (
@@ -85,8 +81,8 @@ export function ResultFooter(visitRecording: VisitRecording): ReactElement {
     <>
       {secondary.length > 0 && <ButtonRow>{secondary.map(renderButton)}</ButtonRow>}
       {renderButton(primary)}
-      {isReviewSheetOpen && primary === 'markReviewed' && (
-        <ReviewSheet patient={patient} visit={visit} onClose={() => setIsReviewSheetOpen(false)} />
+      {reviewSheet.isOpen && primary === 'markReviewed' && (
+        <ReviewSheet patient={patient} visit={visit} onClose={reviewSheet.close} />
       )}
     </>
   );

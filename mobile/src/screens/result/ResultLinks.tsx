@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { listEarlierResults } from '@thrum/core/clinical';
 import { MAX_LEVINE_GRADE } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { isVisitOutOfDate } from '@/features/visits/isVisitOutOfDate';
@@ -18,7 +19,7 @@ export function ResultLinks(visitRecording: VisitRecording): ReactElement {
   const { goBack } = useNavigation();
   const { openComparison, openReport, recordAgain } = useResultNavigation(visitRecording);
   const { data: visits = [] } = useListVisitsQuery(patient.id);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const recordingSheet = useDialogControl();
 
   const isGraded = state.status === 'graded';
   const isCurrent = isGraded && !state.isOutOfDate && !isVisitOutOfDate(patient, visit);
@@ -43,15 +44,15 @@ export function ResultLinks(visitRecording: VisitRecording): ReactElement {
           icon="create-outline"
           title="Edit recording"
           value="Site, thrill, audio"
-          onPress={() => setIsSheetOpen(true)}
+          onPress={recordingSheet.open}
         />
       </ListCard>
-      {isSheetOpen && (
+      {recordingSheet.isOpen && (
         <RecordingSheet
           patient={patient}
           visit={visit}
           recording={recording}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={recordingSheet.close}
           onDeleted={goBack}
         />
       )}

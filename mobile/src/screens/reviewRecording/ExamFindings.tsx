@@ -5,8 +5,9 @@ import {
   type Recording,
   type Visit,
 } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RadioList } from '@/components/molecules/RadioList';
@@ -22,7 +23,7 @@ interface ExamFindingsProps {
 
 /** The two findings that a microphone cannot sense. Each choice is stored at once. */
 export function ExamFindings({ visit, recording }: ExamFindingsProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useDialogControl();
   const awaitMutation = useMutationFeedback();
   const [updateVisit] = useUpdateVisitMutation();
   const updateRecording = useRecordingUpdate(recording);
@@ -34,36 +35,33 @@ export function ExamFindings({ visit, recording }: ExamFindingsProps): ReactElem
   return (
     <>
       <ListCard>
-        <ListRow
-          title="Exam findings"
-          value={summary || 'Optional'}
-          onPress={() => setIsOpen(true)}
-        />
+        <ListRow title="Exam findings" value={summary || 'Optional'} onPress={sheet.open} />
       </ListCard>
-      <BottomSheet
-        isOpen={isOpen}
-        title="Exam findings"
-        subtitle="Needed for grades 5–6 and stages C–D"
-        onClose={() => setIsOpen(false)}
-        footer={<Button label="Done" onPress={() => setIsOpen(false)} />}
-      >
-        <RadioList
-          label="Precordial thrill"
-          options={precordialThrillSchema.options}
-          optionLabels={THRILL_LABELS}
-          value={recording.precordialThrill}
-          onChange={(precordialThrill) => updateRecording({ precordialThrill })}
-        />
-        <RadioList
-          label="Heart failure"
-          options={heartFailureSchema.options}
-          optionLabels={HEART_FAILURE_LABELS}
-          value={visit.heartFailure}
-          onChange={(heartFailure) =>
-            awaitMutation(updateVisit({ visitId: visit.id, changedFields: { heartFailure } }))
-          }
-        />
-      </BottomSheet>
+      {sheet.isOpen && (
+        <BottomSheet
+          title="Exam findings"
+          subtitle="Needed for grades 5–6 and stages C–D"
+          onClose={sheet.close}
+          footer={<Button label="Done" onPress={sheet.close} />}
+        >
+          <RadioList
+            label="Precordial thrill"
+            options={precordialThrillSchema.options}
+            optionLabels={THRILL_LABELS}
+            value={recording.precordialThrill}
+            onChange={(precordialThrill) => updateRecording({ precordialThrill })}
+          />
+          <RadioList
+            label="Heart failure"
+            options={heartFailureSchema.options}
+            optionLabels={HEART_FAILURE_LABELS}
+            value={visit.heartFailure}
+            onChange={(heartFailure) =>
+              awaitMutation(updateVisit({ visitId: visit.id, changedFields: { heartFailure } }))
+            }
+          />
+        </BottomSheet>
+      )}
     </>
   );
 }

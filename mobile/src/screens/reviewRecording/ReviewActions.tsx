@@ -1,8 +1,9 @@
 import { canDeleteRecording, getLatestAnalysis } from '@thrum/core/clinical';
 import { MIN_ANALYSIS_SEC, type Recording, type Visit } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { useAnalysisActions } from '@/features/analysis/useAnalysisActions';
 import { DiscardRecordingDialog } from '@/features/recording/DiscardRecordingDialog';
@@ -20,7 +21,7 @@ export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactEl
   const user = useUser();
   const { startAnalysis } = useAnalysisActions();
   const discardRecording = useDiscardRecording(visit.patientId, recording);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const discardDialog = useDialogControl();
   const isTooShort = recording.durationSec < MIN_ANALYSIS_SEC;
 
   async function analyzeRecording(): Promise<void> {
@@ -41,7 +42,7 @@ export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactEl
           label="Discard"
           variant="destructiveText"
           disabled={!canDeleteRecording(user, visit, recording.id)}
-          onPress={() => setIsDialogOpen(true)}
+          onPress={discardDialog.open}
         />
         <Button
           label="Save without analysis"
@@ -50,12 +51,13 @@ export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactEl
         />
       </ButtonRow>
       <Button label="Analyze" icon="pulse" disabled={isTooShort} onPress={analyzeRecording} />
-      <DiscardRecordingDialog
-        isOpen={isDialogOpen}
-        hasAnalysis={getLatestAnalysis(visit, recording.id) !== null}
-        onConfirm={discardRecording}
-        onCancel={() => setIsDialogOpen(false)}
-      />
+      {discardDialog.isOpen && (
+        <DiscardRecordingDialog
+          hasAnalysis={getLatestAnalysis(visit, recording.id) !== null}
+          onConfirm={discardRecording}
+          onClose={discardDialog.close}
+        />
+      )}
     </>
   );
 }

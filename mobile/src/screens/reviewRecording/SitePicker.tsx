@@ -1,10 +1,11 @@
 import { SITE_LABELS } from '@thrum/core/clinical';
 import type { Recording, Site } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/atoms/Icon';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { SiteTiles } from '@/components/molecules/SiteTiles';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { useRecordingUpdate } from '@/features/visits/visitsApi';
@@ -12,11 +13,11 @@ import { sizes, spacing } from '@/theme/layout';
 
 /** Shows the recording's site and corrects it. */
 export function SitePicker({ recording }: { recording: Recording }): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useDialogControl();
   const updateRecording = useRecordingUpdate(recording);
 
   async function changeSite(site: Site): Promise<void> {
-    if (await updateRecording({ site })) setIsOpen(false);
+    if (await updateRecording({ site })) sheet.close();
   }
 
   return (
@@ -24,7 +25,7 @@ export function SitePicker({ recording }: { recording: Recording }): ReactElemen
       <Pressable
         aria-label={`${SITE_LABELS[recording.site]}, change site`}
         feedback="opacity"
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
         style={styles.button}
       >
         <Text variant="captionStrong" color="accentText">
@@ -32,14 +33,11 @@ export function SitePicker({ recording }: { recording: Recording }): ReactElemen
         </Text>
         <Icon name="chevron-down" size={14} color="accentText" />
       </Pressable>
-      <BottomSheet
-        isOpen={isOpen}
-        title="Change site"
-        subtitle="Where was the chestpiece?"
-        onClose={() => setIsOpen(false)}
-      >
-        <SiteTiles value={recording.site} onChange={changeSite} />
-      </BottomSheet>
+      {sheet.isOpen && (
+        <BottomSheet title="Change site" subtitle="Where was the chestpiece?" onClose={sheet.close}>
+          <SiteTiles value={recording.site} onChange={changeSite} />
+        </BottomSheet>
+      )}
     </>
   );
 }

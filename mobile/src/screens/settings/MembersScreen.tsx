@@ -1,11 +1,12 @@
 import { canManageClinic } from '@thrum/core/clinic';
 import { ROLE_LABELS } from '@thrum/core/clinical';
 import type { ClinicMember } from '@thrum/core/records';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Avatar } from '@/components/atoms/Avatar';
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Text } from '@/components/atoms/Text';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { LoadingState } from '@/components/molecules/LoadingState';
@@ -23,8 +24,8 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   const user = useUser();
   const { sync } = useAccount();
   const members = useMembers();
-  const [isInviteOpen, setIsInviteOpen] = useState(false);
-  const [memberToRemove, setMemberToRemove] = useState<ClinicMember | null>(null);
+  const inviteSheet = useDialogControl();
+  const removalDialog = useDialogControl<ClinicMember>();
   const isManager = canManageClinic(user);
 
   useEffect(() => {
@@ -46,7 +47,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
             <IconButton
               icon="person-remove-outline"
               label={`Remove ${member.displayName}`}
-              onPress={() => setMemberToRemove(member)}
+              onPress={() => removalDialog.open(member)}
             />
           )
         }
@@ -61,11 +62,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
       }
       footer={
         isManager && (
-          <Button
-            label="Invite a colleague"
-            icon="person-add-outline"
-            onPress={() => setIsInviteOpen(true)}
-          />
+          <Button label="Invite a colleague" icon="person-add-outline" onPress={inviteSheet.open} />
         )
       }
     >
@@ -78,9 +75,9 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
         Members share patients, visits and recordings.
         {!isManager && ' Ask a veterinarian to invite or remove someone.'}
       </Text>
-      {isInviteOpen && <InviteSheet onClose={() => setIsInviteOpen(false)} />}
-      {memberToRemove && (
-        <RemoveMemberDialog member={memberToRemove} onClose={() => setMemberToRemove(null)} />
+      {inviteSheet.isOpen && <InviteSheet onClose={inviteSheet.close} />}
+      {removalDialog.isOpen && (
+        <RemoveMemberDialog member={removalDialog.value} onClose={removalDialog.close} />
       )}
     </Screen>
   );

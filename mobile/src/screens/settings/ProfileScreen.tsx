@@ -9,7 +9,6 @@ import { FormTextField } from '@/components/molecules/FormTextField';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Notice } from '@/components/molecules/Notice';
 import { RoleSelector } from '@/components/organisms/RoleSelector';
-import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
 import { Screen } from '@/components/templates/Screen';
 import { useProfileForm } from '@/features/settings/useProfileForm';
 import type { ScreenProps } from '@/navigation/routes';
@@ -64,7 +63,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
           <Text variant="bodyStrong">{ROLE_LABELS[user.role]}</Text>
         </Field>
       )}
-      <UnsavedChangesDialog {...guard.dialogProps} />
+      {guard.dialog}
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import { ROLE_LABELS } from '@thrum/core/clinical';
 import Constants from 'expo-constants';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/atoms/Avatar';
 import { Text } from '@/components/atoms/Text';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
@@ -33,8 +34,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const awaitMutation = useMutationFeedback();
   const { data: preferences } = useGetPreferencesQuery();
   const [updatePreferences] = useUpdatePreferencesMutation();
-  const [overlay, setOverlay] = useState<'length' | 'signOut' | 'deleteAccount' | null>(null);
-  const closeOverlay = (): void => setOverlay(null);
+  const lengthSheet = useDialogControl();
+  const signOutDialog = useDialogControl();
+  const deletionDialog = useDialogControl();
 
   function saveRecordingLength(recordingLengthSec: number): Promise<boolean> {
     return awaitMutation(updatePreferences({ recordingLengthSec }));
@@ -82,7 +84,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             icon="timer-outline"
             title="Default length"
             value={preferences && `${preferences.recordingLengthSec} s`}
-            onPress={() => setOverlay('length')}
+            onPress={lengthSheet.open}
           />
           <ListRow
             icon="pulse-outline"
@@ -97,30 +99,29 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             icon="log-out-outline"
             title="Sign out"
             hasChevron={false}
-            onPress={() => setOverlay('signOut')}
+            onPress={signOutDialog.open}
           />
           <ListRow
             isDestructive
             icon="trash-outline"
             title="Delete account and all data"
-            onPress={() => setOverlay('deleteAccount')}
+            onPress={deletionDialog.open}
           />
         </ListCard>
       </Section>
       <Text variant="caption" color="textSecondary" align="center" style={styles.version}>
         Thrum {Constants.expoConfig?.version}
       </Text>
-      {preferences && (
+      {lengthSheet.isOpen && preferences && (
         <RecordingLengthSheet
-          isOpen={overlay === 'length'}
           lengthSec={preferences.recordingLengthSec}
           onSave={saveRecordingLength}
-          onClose={closeOverlay}
+          onClose={lengthSheet.close}
         />
       )}
-      {overlay === 'signOut' && <SignOutDialog onClose={closeOverlay} />}
-      {overlay === 'deleteAccount' && members && (
-        <DeleteAccountDialog isLastMember={members.length === 1} onClose={closeOverlay} />
+      {signOutDialog.isOpen && <SignOutDialog onClose={signOutDialog.close} />}
+      {deletionDialog.isOpen && members && (
+        <DeleteAccountDialog isLastMember={members.length === 1} onClose={deletionDialog.close} />
       )}
     </Screen>
   );

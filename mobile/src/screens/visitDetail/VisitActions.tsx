@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { useAnalysisActions } from '@/features/analysis/useAnalysisActions';
-import { MarkReviewedButton } from '@/features/visits/MarkReviewedButton';
 import type { PatientVisit } from '@/features/visits/VisitLoader';
 import { useMarkReviewed } from '@/features/visits/visitsApi';
 import { useStackNavigation } from '@/navigation/routes';
@@ -64,7 +63,7 @@ export function VisitActions({ patient, visit }: PatientVisit): ReactElement {
           {canAnalyze && <Button variant="secondary" {...analyzeProps} />}
           <Button variant="secondary" {...reportProps} />
         </ButtonRow>
-        <MarkReviewedButton onPress={markReviewed} />
+        <Button label="Mark reviewed" icon="checkmark" ignoresDoubleTap onPress={markReviewed} />
       </>
     );
   }

@@ -1,7 +1,8 @@
 import { getDisplayedResult } from '@thrum/core/clinical';
 import type { Analysis, AnalysisInputs } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { AdjustSheet } from './AdjustSheet';
 
 interface AdjustButtonProps {
@@ -11,7 +12,7 @@ interface AdjustButtonProps {
 }
 
 export function AdjustButton(sheetProps: AdjustButtonProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useDialogControl();
   const isGraded = getDisplayedResult(sheetProps.analysis) !== null;
   return (
     <>
@@ -19,9 +20,9 @@ export function AdjustButton(sheetProps: AdjustButtonProps): ReactElement {
         variant="secondary"
         label={isGraded ? 'Adjust' : 'Grade by ear'}
         icon={isGraded ? 'options-outline' : undefined}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
       />
-      {isOpen && <AdjustSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
+      {sheet.isOpen && <AdjustSheet {...sheetProps} onClose={sheet.close} />}
     </>
   );
 }

@@ -77,7 +77,6 @@ export function AdjustSheet({
 
   return (
     <BottomSheet
-      isOpen
       title={modelFindings ? 'Adjust result' : 'Grade by ear'}
       subtitle={`Reports will show “${ADJUSTED_LABEL}”.`}
       hasDisclaimer

@@ -6,7 +6,8 @@ import {
   type Findings,
 } from '@thrum/core/clinical';
 import { MAX_LEVINE_GRADE, type Analysis } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
@@ -28,7 +29,7 @@ export function AdjustmentCard({ visitId, analysis }: AdjustmentCardProps): Reac
   const members = useMembers();
   const awaitMutation = useMutationFeedback();
   const [removeOverride] = useRemoveOverrideMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const removalDialog = useDialogControl();
   const { overriddenBy, overriddenAt } = analysis;
   const modelFindings = getModelFindings(analysis);
 
@@ -54,27 +55,28 @@ export function AdjustmentCard({ visitId, analysis }: AdjustmentCardProps): Reac
             icon="arrow-undo-outline"
             title="Remove adjustment"
             isDestructive
-            onPress={() => setIsConfirming(true)}
+            onPress={removalDialog.open}
           />
-          <ConfirmDialog
-            isOpen={isConfirming}
-            isDestructive
-            icon="arrow-undo-outline"
-            title="Remove the adjustment?"
-            message={
-              modelFindings
-                ? 'The result goes back to the AI estimate.'
-                : 'This recording will have no grade.'
-            }
-            confirmLabel="Remove"
-            onConfirm={() =>
-              awaitMutation(
-                removeOverride({ visitId, analysisId: analysis.id }),
-                'Adjustment removed',
-              )
-            }
-            onCancel={() => setIsConfirming(false)}
-          />
+          {removalDialog.isOpen && (
+            <ConfirmDialog
+              isDestructive
+              icon="arrow-undo-outline"
+              title="Remove the adjustment?"
+              message={
+                modelFindings
+                  ? 'The result goes back to the AI estimate.'
+                  : 'This recording will have no grade.'
+              }
+              confirmLabel="Remove"
+              onConfirm={() =>
+                awaitMutation(
+                  removeOverride({ visitId, analysisId: analysis.id }),
+                  'Adjustment removed',
+                )
+              }
+              onClose={removalDialog.close}
+            />
+          )}
         </>
       )}
     </ListCard>

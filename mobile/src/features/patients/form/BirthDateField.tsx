@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { PickerField } from '@/components/molecules/PickerField';
 import { formatDate } from '@/formatting/dates';
 import { useServices } from '@/store/contexts';
@@ -10,11 +11,11 @@ const LABEL = 'Date of birth';
 export function BirthDateField({ control }: { control: PatientFormControl }): ReactElement {
   const { DatePicker } = useServices();
   const { field, fieldState } = useController({ control, name: 'birthDate' });
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const picker = useDialogControl();
   const range = getBirthDateRange(new Date());
 
   function handlePick(date: string | null): void {
-    setIsPickerOpen(false);
+    picker.close();
     field.onChange(date);
     field.onBlur();
   }
@@ -27,15 +28,15 @@ export function BirthDateField({ control }: { control: PatientFormControl }): Re
         valueText={field.value === null ? null : formatDate(field.value)}
         placeholder="Unknown"
         error={fieldState.error?.message}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={picker.open}
       />
-      {isPickerOpen && (
+      {picker.isOpen && (
         <DatePicker
           {...range}
           title={LABEL}
           initialDate={field.value ?? range.maximumDate}
           onPick={handlePick}
-          onCancel={() => setIsPickerOpen(false)}
+          onCancel={picker.close}
         />
       )}
     </>

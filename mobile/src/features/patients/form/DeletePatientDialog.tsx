@@ -17,14 +17,14 @@ function describeDeletedRecords(visitCount: number | undefined): string {
 interface DeletePatientDialogProps {
   patient: Patient;
   onDeleted: () => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
 export function DeletePatientDialog({
   patient,
   onDeleted,
-  onCancel,
-}: DeletePatientDialogProps): ReactElement {
+  onClose,
+}: DeletePatientDialogProps): ReactElement | null {
   const awaitMutation = useMutationFeedback();
   const historyQuery = useGetVisitHistoryQuery(patient.id);
   const [deletePatient, { isLoading }] = useDeletePatientMutation();
@@ -33,16 +33,16 @@ export function DeletePatientDialog({
     if (await awaitMutation(deletePatient(patient.id), 'Patient deleted')) onDeleted();
   }
 
+  if (historyQuery.isLoading) return null;
   return (
     <ConfirmDialog
-      isOpen={!historyQuery.isLoading}
       isDestructive
       title={`Delete ${formatNameWithOwner(patient)}?`}
       message={`This permanently removes ${describeDeletedRecords(historyQuery.data?.length)}, for everyone at your clinic.`}
       confirmLabel="Delete"
       isLoading={isLoading}
       onConfirm={confirmDeletion}
-      onCancel={onCancel}
+      onClose={onClose}
     />
   );
 }

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { Patient } from '@thrum/core/records';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
+import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { useToast } from '@/components/molecules/Toast';
 import type { PatientFields } from '@/services/database/Repositories';
 import { describeSaveError } from '@/store/api';
@@ -36,11 +36,11 @@ export function usePatientForm(patient: Patient | null): PatientFormState {
   const [findDuplicatePatients] = useLazyFindDuplicatePatientsQuery();
   const [duplicate, setDuplicate] = useState<Patient | null>(null);
 
-  const [formOptions] = useState(() => ({
+  const [schema] = useState(() => createPatientFormSchema(new Date(), patient?.notes ?? ''));
+  const form = useSchemaForm(schema, {
     defaultValues: patient ? getFormValues(patient, new Date()) : EMPTY_FORM_VALUES,
-    resolver: zodResolver(createPatientFormSchema(new Date(), patient?.notes ?? '')),
-  }));
-  const form = useForm({ ...formOptions, mode: 'onTouched' });
+    mode: 'onTouched',
+  });
   const { dirtyFields } = form.formState;
 
   async function findDuplicate({ name, ownerLabel }: PatientFields): Promise<Patient | null> {

@@ -8,14 +8,14 @@ import { useDeleteVisitMutation } from '../visitsApi';
 
 interface DeleteVisitDialogProps extends PatientVisit {
   onDeleted: () => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
 export function DeleteVisitDialog({
   patient,
   visit,
   onDeleted,
-  onCancel,
+  onClose,
 }: DeleteVisitDialogProps): ReactElement {
   const awaitMutation = useMutationFeedback();
   const [deleteVisit] = useDeleteVisitMutation();
@@ -26,13 +26,12 @@ export function DeleteVisitDialog({
 
   return (
     <ConfirmDialog
-      isOpen
       isDestructive
       title="Delete this visit?"
       message={`This permanently removes ${patient.name}’s visit of ${formatDate(visit.date)}, with ${formatCount(visit.recordings.length, 'recording')} and any reports, for everyone at your clinic.`}
       confirmLabel="Delete"
       onConfirm={confirmDeletion}
-      onCancel={onCancel}
+      onClose={onClose}
     />
   );
 }

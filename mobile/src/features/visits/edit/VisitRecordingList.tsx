@@ -1,5 +1,6 @@
 import { listRecordingStates, SITE_LABELS } from '@thrum/core/clinical';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { Field } from '@/components/molecules/Field';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -8,9 +9,8 @@ import { RecordingSheet } from '../RecordingSheet';
 import type { PatientVisit } from '../VisitLoader';
 
 export function VisitRecordingList({ patient, visit }: PatientVisit): ReactElement {
-  const [selectedRecordingId, setSelectedRecordingId] = useState<string | null>(null);
-  const selectedRecording = visit.recordings.find(({ id }) => id === selectedRecordingId);
-  const closeSheet = (): void => setSelectedRecordingId(null);
+  const sheet = useDialogControl<string>();
+  const selectedRecording = sheet.isOpen && visit.recordings.find(({ id }) => id === sheet.value);
 
   return (
     <Field label="Recordings" hint="Open one to correct its site or thrill, share it or delete it.">
@@ -21,7 +21,7 @@ export function VisitRecordingList({ patient, visit }: PatientVisit): ReactEleme
             title={SITE_LABELS[recording.site]}
             titleAccessory={recording.precordialThrill !== 'none' && 'Thrill'}
             subtitle={describeRecording(recording)}
-            onPress={() => setSelectedRecordingId(recording.id)}
+            onPress={() => sheet.open(recording.id)}
           />
         ))}
       </ListCard>
@@ -30,8 +30,8 @@ export function VisitRecordingList({ patient, visit }: PatientVisit): ReactEleme
           patient={patient}
           visit={visit}
           recording={selectedRecording}
-          onClose={closeSheet}
-          onDeleted={closeSheet}
+          onClose={sheet.close}
+          onDeleted={sheet.close}
         />
       )}
     </Field>

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   createDecimalTextSchema,
   heartFailureSchema,
@@ -8,8 +7,9 @@ import {
 } from '@thrum/core/records';
 import { mergeNotes } from '@thrum/core/sync';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { useUpdateVisitMutation, type VisitFields } from '../visitsApi';
 
@@ -34,9 +34,8 @@ export function useVisitForm(visit: Visit): VisitFormState {
   const awaitMutation = useMutationFeedback();
   const [updateVisit] = useUpdateVisitMutation();
   const [{ weightKg, heartFailure, clinicianNotes }] = useState(visit);
-  const form = useForm({
+  const form = useSchemaForm(createVisitFormSchema(clinicianNotes), {
     defaultValues: { weightKg: String(weightKg), heartFailure, clinicianNotes },
-    resolver: zodResolver(createVisitFormSchema(clinicianNotes)),
     mode: 'onTouched',
   });
 

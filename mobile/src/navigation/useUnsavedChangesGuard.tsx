@@ -1,9 +1,11 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import type { UnsavedChangesDialogProps } from '@/components/organisms/UnsavedChangesDialog';
+import { useRef, type ReactNode } from 'react';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
+import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
 
 interface UnsavedChangesGuard {
-  dialogProps: UnsavedChangesDialogProps;
+  /** The screen must render it. */
+  dialog: ReactNode;
   /** Lets the screen close without a prompt. Call it before navigating after a save. */
   allowNavigation: () => void;
 }
@@ -12,24 +14,22 @@ interface UnsavedChangesGuard {
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
   const navigation = useNavigation();
   const isNavigationAllowedRef = useRef(false);
-  const [deferredAction, setDeferredAction] = useState<NavigationAction | null>(null);
+  const dialog = useDialogControl<NavigationAction>();
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isNavigationAllowedRef.current) navigation.dispatch(data.action);
-    else setDeferredAction(data.action);
+    else dialog.open(data.action);
   });
 
   return {
     allowNavigation: () => {
       isNavigationAllowedRef.current = true;
     },
-    dialogProps: {
-      isOpen: deferredAction !== null,
-      onKeepEditing: () => setDeferredAction(null),
-      onDiscard: () => {
-        setDeferredAction(null);
-        if (deferredAction) navigation.dispatch(deferredAction);
-      },
-    },
+    dialog: dialog.isOpen && (
+      <UnsavedChangesDialog
+        onDiscard={() => dialog.close(() => navigation.dispatch(dialog.value))}
+        onClose={dialog.close}
+      />
+    ),
   };
 }
