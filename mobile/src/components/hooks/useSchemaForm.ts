@@ -14,7 +14,7 @@ import type { ZodType } from 'zod';
  */
 export function useSchemaForm<TInput extends FieldValues, TOutput>(
   schema: ZodType<TOutput, TInput>,
-  options: Omit<UseFormProps<NoInfer<TInput>, unknown, NoInfer<TOutput>>, 'resolver'>,
+  options: Omit<UseFormProps<TInput, unknown, TOutput>, 'resolver'>,
 ): UseFormReturn<TInput, unknown, TOutput> {
   return useForm<TInput, unknown, TOutput>({
     ...options,
