@@ -16,16 +16,11 @@ import { ExpoFileStore } from '@/services/files/ExpoFileStore';
 import { WebViewPreview } from '@/services/htmlPreview/WebViewPreview';
 import { expoPdfPrinter } from '@/services/printing/expoPdfPrinter';
 import { expoShareSheet } from '@/services/sharing/expoShareSheet';
+import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
-import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
-import {
-  createCurrentAnalysis,
-  pressMarkReviewed,
-  REVIEW_FIELDS,
-  STAFF_USER,
-} from '../../../test/visitScreens';
+import { createCurrentAnalysis, REVIEW_FIELDS, STAFF_USER } from '../../../test/visitScreens';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -242,7 +237,7 @@ describe('Saved reports', () => {
     await shareReport();
     await pressControl('Back');
 
-    await pressMarkReviewed();
+    await pressControl('Mark reviewed');
     await screen.findByText('Out of date');
 
     expect(await shareReport('Share Owner report')).toContain('Reviewed by');

@@ -8,12 +8,7 @@ import { Connection } from '@/services/database/Connection';
 import { StorageFullError } from '@/services/database/errors';
 import { DONE_RESPONSE } from '../../../../dev/src/server/analysisStandIn';
 import { pressControl } from '../../../test/pressControl';
-import {
-  createCurrentAnalysis,
-  pressMarkReviewed,
-  renderVisitScreens,
-  STAFF_USER,
-} from '../../../test/visitScreens';
+import { createCurrentAnalysis, renderVisitScreens, STAFF_USER } from '../../../test/visitScreens';
 
 const LATER = '2027-01-08T09:45:00.000Z';
 const OVERRIDE = { overrideGrade: 4, overriddenBy: 'user-1', overriddenAt: LATER };
@@ -199,7 +194,7 @@ describe('decisions of a vet', () => {
   it('shows the notes before the visit is signed', async () => {
     const { readVisit } = await renderResult({ clinicianNotes: 'Coughs at night.' });
 
-    await pressMarkReviewed();
+    await pressControl('Mark reviewed');
 
     expect(screen.getByText('Coughs at night.')).toBeOnTheScreen();
     expect((await readVisit()).status).toBe('analyzed');
@@ -213,7 +208,7 @@ describe('decisions of a vet', () => {
       ],
     });
 
-    await pressMarkReviewed();
+    await pressControl('Mark reviewed');
     expect(await screen.findByText('Aortic')).toBeOnTheScreen();
     await pressControl('Confirm review');
 

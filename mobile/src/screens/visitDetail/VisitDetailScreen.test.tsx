@@ -4,7 +4,6 @@ import { DONE_RESPONSE } from '../../../../dev/src/server/analysisStandIn';
 import { pressControl } from '../../../test/pressControl';
 import {
   createCurrentAnalysis,
-  pressMarkReviewed,
   renderVisitScreens,
   REVIEW_FIELDS,
   STAFF_USER,
@@ -64,7 +63,7 @@ describe('VisitDetailScreen', () => {
   it('lets a vet mark the visit reviewed', async () => {
     const { readVisit } = await renderVisit();
 
-    await pressMarkReviewed();
+    await pressControl('Mark reviewed');
 
     await screen.findByText('Reviewed by Dr Anna Lee');
     expect((await readVisit()).status).toBe('reviewed');
