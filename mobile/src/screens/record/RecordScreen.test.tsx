@@ -104,9 +104,9 @@ describe('capture', () => {
     await recordAudio(stethoscope, 2);
     await pressControl('Stop');
 
-    await screen.findByText('Rex · Tricuspid · 2 s');
+    await screen.findByText('Rex · Pulmonic · 2 s');
     expect(await listVisits()).toMatchObject([
-      { recordings: [{ site: 'mitral' }, { site: 'tricuspid' }] },
+      { recordings: [{ site: 'mitral' }, { site: 'pulmonic' }] },
     ]);
   });
 

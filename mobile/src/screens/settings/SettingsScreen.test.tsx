@@ -109,7 +109,12 @@ describe('ProfileScreen', () => {
 describe('MembersScreen', () => {
   it('shows a new invite code', async () => {
     const { server } = (await renderRoute('Members')).services;
-    const invite = { code: 'K7M4-92QD', role: 'staff', expiresAt: '2027-01-15T09:30:00.000Z' };
+    const invite = {
+      id: 'invite-1',
+      code: 'K7M4-92QD',
+      role: 'staff',
+      expiresAt: '2027-01-15T09:30:00.000Z',
+    };
     server.onPost('/clinic/invites', { role: 'staff' }).reply(201, invite);
 
     await pressControl('Invite a colleague');
