@@ -1,8 +1,35 @@
+import type { Visit } from '@thrum/core/records';
 import { z } from 'zod';
+import { logError } from '../diagnostics/log';
+import { encodeVisit } from './encoding/visitEncoding';
 import type { SqliteDriver } from './SqliteDriver';
 
-/** The script at index N upgrades user_version N to N + 1. A released script never changes. */
-const MIGRATIONS = [
+type Migration = string | ((driver: SqliteDriver) => Promise<void>);
+
+const ENCODING_BATCH_SIZE = 25;
+
+/** Rewrites visits.record from plain JSON to the compact encoding. */
+async function encodeStoredVisits(driver: SqliteDriver): Promise<void> {
+  let lastRowId = 0;
+  for (;;) {
+    const rows = (await driver.executeStatement(
+      'SELECT rowid, record FROM visits WHERE rowid > ? ORDER BY rowid LIMIT ?',
+      [lastRowId, ENCODING_BATCH_SIZE],
+    )) as [rowId: number, json: string][];
+    if (rows.length === 0) return;
+    for (const [rowId, json] of rows) {
+      const record = encodeVisit(JSON.parse(json) as Visit);
+      await driver.executeStatement('UPDATE visits SET record = ? WHERE rowid = ?', [
+        record,
+        rowId,
+      ]);
+      lastRowId = rowId;
+    }
+  }
+}
+
+/** The step at index N upgrades user_version N to N + 1. A released step never changes. */
+const MIGRATIONS: Migration[] = [
   `
   CREATE TABLE clinic (id TEXT PRIMARY KEY NOT NULL);
   CREATE TABLE members (id TEXT PRIMARY KEY NOT NULL, record TEXT NOT NULL);
@@ -77,18 +104,29 @@ const MIGRATIONS = [
   `
   ALTER TABLE clinic ADD COLUMN pending_names TEXT;
   `,
+  encodeStoredVisits,
+  `
+  CREATE TABLE unassigned_recordings (id TEXT PRIMARY KEY NOT NULL, record TEXT NOT NULL);
+  CREATE TABLE recovered_audio (recording_id TEXT PRIMARY KEY NOT NULL);
+  `,
 ];
 
-/** A failed script leaves its transaction open; closing the connection rolls it back. */
+/** A failed step leaves its transaction open; closing the connection rolls it back. */
 export async function migrateDatabase(driver: SqliteDriver): Promise<void> {
   const rows = await driver.executeStatement('PRAGMA user_version', []);
   const [version] = z.tuple([z.int()]).parse(rows[0]);
   if (version > MIGRATIONS.length) {
     throw new Error(`user_version must be at most ${MIGRATIONS.length}, received ${version}`);
   }
-  for (let index = version; index < MIGRATIONS.length; index++) {
-    await driver.executeScript(
-      `BEGIN; ${MIGRATIONS[index]} PRAGMA user_version = ${index + 1}; COMMIT;`,
-    );
+  if (version === MIGRATIONS.length) return;
+
+  await driver.executeScript('BEGIN');
+  for (const migration of MIGRATIONS.slice(version)) {
+    await (typeof migration === 'string' ? driver.executeScript(migration) : migration(driver));
   }
+  await driver.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`);
+  if (version === 0) return;
+
+  // VACUUM returns the freed pages, with any deleted content in them. It needs spare disk space.
+  await driver.executeScript('VACUUM').catch((error: unknown) => logError('vacuum', error));
 }

@@ -5,11 +5,14 @@ import {
   patientSchema,
   reportSchema,
   visitSchema,
+  type Visit,
   type VisitStatus,
 } from '@thrum/core/records';
 import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { z } from 'zod';
+import { decodeVisit, encodeVisit } from './encoding/visitEncoding';
 import { nameChangesSchema } from './nameChanges';
+import { unassignedRecordingSchema } from './unassignedRecording';
 import { visitSummarySchema } from './visitSummary';
 
 // These declarations type the queries. Keys, indexes and cascades are defined in migrations.ts.
@@ -27,6 +30,13 @@ function createJsonType<TValue>(
   });
 }
 
+const encodedVisit = customType<JsonType<Visit>>({
+  dataType: () => 'text',
+  toDriver: encodeVisit,
+  fromDriver: decodeVisit,
+});
+
+const unassignedRecordingJson = createJsonType(unassignedRecordingSchema);
 const patientJson = createJsonType(patientSchema);
 const visitJson = createJsonType(visitSchema);
 const visitSummaryJson = createJsonType(visitSummarySchema);
@@ -71,7 +81,7 @@ export const visits = sqliteTable('visits', {
   status: text('status').$type<VisitStatus>().notNull(),
   summary: visitSummaryJson('summary').notNull(),
   /** The aggregate as it syncs: recordings and finished analyses included. */
-  record: visitJson('record').notNull(),
+  record: encodedVisit('record').notNull(),
 });
 
 /** One row per recording, whether or not its file has been downloaded. */
@@ -89,6 +99,16 @@ export const unfinishedAnalyses = sqliteTable('unfinished_analyses', {
   recordingId: text('recording_id').notNull(),
   visitId: text('visit_id').notNull(),
   record: analysisJson('record').notNull(),
+});
+
+export const unassignedRecordings = sqliteTable('unassigned_recordings', {
+  id: text('id').primaryKey(),
+  record: unassignedRecordingJson('record').notNull(),
+});
+
+/** Audio files that were found beside an empty database, until the records are downloaded. */
+export const recoveredAudio = sqliteTable('recovered_audio', {
+  recordingId: text('recording_id').primaryKey(),
 });
 
 export const reports = sqliteTable('reports', {
