@@ -22,3 +22,6 @@ export const MAX_SAMPLE_RATE_HZ = 96_000;
 export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 
 export const MAX_LEVINE_GRADE = 6;
+
+/** Per visit. */
+export const MAX_RECORDING_COUNT = 200;

@@ -10,6 +10,7 @@ import {
   weightKgSchema,
 } from './fields';
 import { heartFailureSchema } from './findings';
+import { MAX_RECORDING_COUNT } from './limits';
 import { recordingSchema } from './recording';
 import { signatureSchema } from './signature';
 import { roleSchema } from './user';
@@ -47,7 +48,7 @@ export const visitSchema = createRecordSchema({
   reviewedAt: timestampSchema.nullable(),
   /** The last review, whether or not it is still in force. */
   signature: signatureSchema.nullable().default(null),
-  recordings: z.array(recordingSchema).max(200).default([]),
+  recordings: z.array(recordingSchema).max(MAX_RECORDING_COUNT).default([]),
   analyses: z.array(analysisSchema).max(600).default([]),
   gradesByEar: z.array(gradeByEarSchema).max(200).default([]),
   reportTexts: z.array(reportTextSchema).max(20).default([]),

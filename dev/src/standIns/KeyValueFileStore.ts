@@ -36,6 +36,14 @@ export class KeyValueFileStore implements FileStore {
     return paths.filter((path) => path.startsWith(`${directoryPath}/`));
   }
 
+  async getDirectoryByteCount(directoryPath: string): Promise<number> {
+    let byteCount = 0;
+    for (const path of await this.listFiles(directoryPath)) {
+      byteCount += (await this.readBytes(path)).length;
+    }
+    return byteCount;
+  }
+
   async getUri(path: string): Promise<string> {
     return URL.createObjectURL(new Blob([await this.readBytes(path)]));
   }

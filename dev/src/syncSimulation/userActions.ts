@@ -115,7 +115,7 @@ const overrideGrade: Action<Visit> = async ({ phone, history, random }, visit) =
 
 const reviewVisit: Action<Visit> = async ({ phone, history }, visit) => {
   if (phone.user.role !== 'vet' || visit.status !== 'analyzed') return;
-  await phone.visits.reviewVisit(visit, phone.user.id);
+  await phone.visits.reviewVisit(visit, { signer: phone.user });
   history.reviews.add(phone.user.id + serializeReviewContent(omitUnfinishedAnalyses(visit)));
 };
 
@@ -123,7 +123,7 @@ const deleteRecording: Action<Visit> = async ({ phone, history, random }, visit)
   if (visit.recordings.length === 0) return;
   const { id } = random.pickItem(visit.recordings);
   if (!canDeleteRecording(phone.user, visit, id)) return;
-  await phone.visits.deleteRecording(visit.id, id);
+  await phone.visits.discardRecording(visit.id, id);
   history.deletions.push({ id, userId: phone.user.id });
   const analyses = visit.analyses.filter(({ recordingId }) => recordingId === id);
   history.deletedAnalysisIds.push(...analyses.map((analysis) => analysis.id));

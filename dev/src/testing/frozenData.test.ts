@@ -1,6 +1,7 @@
+import { getVisitAssessment } from '@thrum/core/assessment';
 import { readWavHeader } from '@thrum/core/audio';
 import { visitSchema } from '@thrum/core/records';
-import { orphanedVisits, visits } from '@/services/database/schema';
+import { orphanedVisits, visits as visitRows } from '@/services/database/schema';
 import { copyFrozenPhone, FROZEN_CLINIC, launchFrozenPhone, startFrozenServer } from './frozenData';
 import { openTestDatabase } from './testDatabase';
 
@@ -8,6 +9,12 @@ function readVisits({ repositories }) {
   return Promise.all(
     FROZEN_CLINIC.visits.map(({ visitId }) => repositories.visits.getVisit(visitId)),
   );
+}
+
+async function listNames({ patients }, query) {
+  const firstPage = { searchText: '', filter: 'all', offset: 0, limit: 20 };
+  const { rows } = await patients.listPatients({ ...firstPage, ...query });
+  return rows.map(({ patient }) => patient.name);
 }
 
 async function listFiles(files) {
@@ -21,9 +28,42 @@ describe('the phone that 1.0.0 wrote', () => {
 
     const { connection } = await openTestDatabase(storage);
 
-    expect(await connection.runQuery((orm) => orm.select().from(visits))).toMatchObject(
+    expect(await connection.runQuery((orm) => orm.select().from(visitRows))).toMatchObject(
       rows.map(([json]) => ({ record: visitSchema.parse(JSON.parse(json)) })),
     );
+  });
+
+  it.each(FROZEN_CLINIC.visits)(
+    'shows the visit of $patientName as $status, with grade $grade and stage $stage',
+    async ({ visitId, status, grade, etiology, stage }) => {
+      const { repositories } = await openTestDatabase(copyFrozenPhone());
+      const { patient, visit, visits } = await repositories.visits.getVisitRecords(visitId);
+
+      expect(getVisitAssessment(patient, visit, visits)).toMatchObject({
+        status,
+        grade,
+        etiology: { value: etiology ?? 'unknown' },
+        stage: { value: stage ?? 'indeterminate' },
+      });
+    },
+  );
+
+  it('lists the dogs whose visits were not reviewed as needing review', async () => {
+    const { repositories } = await openTestDatabase(copyFrozenPhone());
+
+    expect(await listNames(repositories, { filter: 'needsReview' })).toEqual([
+      'Luna',
+      'Kira',
+      'Jasper',
+      'Ivy',
+      'Ginger',
+    ]);
+  });
+
+  it('finds O’Brien by obrien', async () => {
+    const { repositories } = await openTestDatabase(copyFrozenPhone());
+
+    expect(await listNames(repositories, { searchText: 'obrien' })).toEqual(['Bella']);
   });
 
   it('keeps every audio file and PDF', async () => {
@@ -40,7 +80,7 @@ describe('the phone that 1.0.0 wrote', () => {
     const { repositories, connection } = await openTestDatabase(copyFrozenPhone());
 
     expect(await repositories.reports.listReports(FROZEN_CLINIC.visits[1].visitId)).toHaveLength(1);
-    expect(await repositories.visits.listFailedAnalyses()).toHaveLength(1);
+    expect(await repositories.analyses.listFailedRecordingIds()).toHaveLength(1);
     expect(await connection.runQuery((orm) => orm.$count(orphanedVisits))).toBe(1);
     expect(await repositories.preferences.getPreferences()).toMatchObject({
       recordingLengthSec: 5,
@@ -64,7 +104,7 @@ describe('the server that 1.0.0 wrote', () => {
     );
     expect(pulledVisits.map((visit) => visit.clinicianNotes)).toContain('Recheck in a year.');
     for (const { id } of pulledVisits.flatMap((visit) => visit.recordings)) {
-      expect(readWavHeader(await newPhone.sync.getRecordingAudio(id)).sampleRateHz).toBe(4000);
+      expect(readWavHeader(await newPhone.audioStore.getRecordingAudio(id)).sampleRateHz).toBe(4000);
     }
   });
 });

@@ -1,5 +1,6 @@
 import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { MAX_RECORDING_COUNT } from '@thrum/core/records';
 import type { Account } from '@/services/auth/account';
 import type { Services } from '@/services/Services';
 
@@ -14,7 +15,15 @@ export interface QueryContext extends Account {
  */
 export const api = createApi({
   baseQuery: fakeBaseQuery<SerializedError>(),
-  tagTypes: ['Patient', 'PatientList', 'Visit', 'VisitList', 'Members', 'Preferences'],
+  tagTypes: [
+    'Patient',
+    'PatientList',
+    'Visit',
+    'VisitList',
+    'UnassignedRecordings',
+    'Members',
+    'Preferences',
+  ],
   // The default delays invalidation until every mutation has settled, and an analysis takes seconds.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
@@ -47,6 +56,10 @@ export function describeSaveError(error: unknown): string {
       return 'This record was deleted on another phone.';
     case 'VisitChangedError':
       return 'This visit has just changed. Check it, then try again.';
+    case 'RecordingLimitError':
+      return `A visit holds at most ${MAX_RECORDING_COUNT} recordings. Delete one, or start a new visit.`;
+    case 'DatabaseDamagedError':
+      return 'This phone’s copy of the records is damaged. Close Thrum and open it again to repair it.';
     default:
       return 'Couldn’t save. Nothing was changed; please try again.';
   }

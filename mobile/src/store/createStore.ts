@@ -15,8 +15,9 @@ function getChangedTags(change: DatabaseChange): Tags {
   const tags: Tags = [];
   change.visitIds.forEach((id) => tags.push({ type: 'Visit', id }));
   change.patientIds.forEach((id) => tags.push({ type: 'Patient', id }));
-  if (change.patientIds.size > 0) tags.push('PatientList');
+  if (change.patientIds.size > 0 || change.hasSummaryChange) tags.push('PatientList');
   if (change.visitIds.size > 0) tags.push('VisitList');
+  if (change.hasUnassignedChange) tags.push('UnassignedRecordings');
   if (change.hasMemberChange) tags.push('Members');
   if (change.hasPreferenceChange) tags.push('Preferences');
   return tags;
@@ -26,6 +27,19 @@ const rootReducer = combineSlices(api);
 
 type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, QueryContext, UnknownAction>;
+type AppThunk = (dispatch: AppDispatch, getState: () => RootState) => Promise<void>;
+
+/** Resolves when the queries that a change of the visit invalidated have their new data. */
+export function waitForVisitQueries(visitId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const queries = api.util.selectInvalidatedBy(getState(), [{ type: 'Visit', id: visitId }]);
+    const cacheKeys = queries.map(({ queryCacheKey }) => queryCacheKey);
+    const runningQueries = dispatch(api.util.getRunningQueriesThunk());
+    await Promise.all(
+      runningQueries.filter(({ queryCacheKey }) => cacheKeys.includes(queryCacheKey)),
+    );
+  };
+}
 
 /** Each open account has its own store, so no cached row outlives a sign-out. */
 export function createStore(context: QueryContext): Store<RootState> {

@@ -1,33 +1,37 @@
 import type { RecordingState } from '@thrum/core/clinical';
-import { completeAnalysis, type QueuedRecording } from '@/services/analysis/analysisLifecycle';
-import type { FailedAnalysis } from '@/services/database/Repositories';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import { api, createQueryFn, describeSaveError } from '@/store/api';
+import { useAccount } from '@/store/contexts';
 
-export const analysisApi = api.injectEndpoints({
+export const { useListFailedRecordingIdsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    listFailedAnalyses: build.query<FailedAnalysis[], void>({
-      queryFn: createQueryFn(({ repositories }) => repositories.visits.listFailedAnalyses()),
-      providesTags: ['VisitList'],
-    }),
-    /** Its fixedCacheKey is the recording id, so every screen sees the request's state. */
-    completeAnalysis: build.mutation<null, QueuedRecording>({
-      queryFn: createQueryFn(async (context, queuedRecording) => {
-        await completeAnalysis(context, queuedRecording);
-        return null;
-      }),
+    listFailedRecordingIds: build.query<string[], void>({
+      queryFn: createQueryFn(({ repositories }) => repositories.analyses.listFailedRecordingIds()),
+      providesTags: ['VisitList', 'UnassignedRecordings'],
     }),
   }),
 });
 
 /**
- * Returns state as failed when the outcome of its request could not be stored, as on a full disk.
- * The stored analysis is then still pending, and Retry sends it again.
+ * For the screen that shows a recording's analysis: while it is focused, a failure keeps its Retry
+ * button. Returns the text for users when the outcome could not be stored, or null. The stored
+ * analysis is then still pending, and Retry sends it again.
  */
+export function useDisplayedAnalysis(recordingId: string): string | null {
+  const { analysisQueue } = useAccount();
+  useFocusEffect(
+    useCallback(() => analysisQueue.holdRecording(recordingId), [analysisQueue, recordingId]),
+  );
+  const error = useSyncExternalStore(analysisQueue.subscribe, () =>
+    analysisQueue.getSaveError(recordingId),
+  );
+  return error === undefined ? null : describeSaveError(error);
+}
+
+/** Returns state as failed when the outcome of its request could not be stored. */
 export function useUnsavedFailure(state: RecordingState): RecordingState {
-  const [, { error }] = analysisApi.useCompleteAnalysisMutation({
-    fixedCacheKey: state.recording.id,
-  });
-  if (error === undefined || state.analysis?.status !== 'pending') return state;
-  const analysis = { ...state.analysis, errorMessage: describeSaveError(error) };
-  return { ...state, status: 'failed', analysis };
+  const errorMessage = useDisplayedAnalysis(state.recording.id);
+  if (errorMessage === null || state.analysis?.status !== 'pending') return state;
+  return { ...state, status: 'failed', analysis: { ...state.analysis, errorMessage } };
 }

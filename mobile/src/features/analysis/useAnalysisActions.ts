@@ -1,18 +1,14 @@
 import { useDispatch } from 'react-redux';
 import { useToast } from '@/components/molecules/Toast';
-import {
-  queueAnalysis,
-  type QueuedRecording,
-  type RecordingKey,
-} from '@/services/analysis/analysisLifecycle';
+import type { RecordingKey } from '@/services/database/Repositories';
 import { describeSaveError } from '@/store/api';
-import type { AppDispatch } from '@/store/createStore';
-import { analysisApi } from './analysisApi';
+import { useAccount } from '@/store/contexts';
+import { waitForVisitQueries, type AppDispatch } from '@/store/createStore';
 
 interface AnalysisActions {
   /**
-   * Resolves true once the analysis is stored as pending; its request continues after the caller
-   * unmounts. Resolves false, after showing the error, when it could not be stored.
+   * Resolves true once the visit's queries show the analysis as pending; its request continues
+   * after the caller unmounts. Resolves false, after showing the error, when it could not be stored.
    */
   startAnalysis(recordingKey: RecordingKey): Promise<boolean>;
   /** Runs one request at a time, so that uploads on a slow link do not share one timeout. */
@@ -20,39 +16,28 @@ interface AnalysisActions {
 }
 
 export function useAnalysisActions(): AnalysisActions {
+  const { analysisQueue } = useAccount();
   const dispatch = useDispatch<AppDispatch>();
   const showToast = useToast();
 
-  async function storePendingAnalysis(recordingKey: RecordingKey): Promise<QueuedRecording | null> {
-    try {
-      return await dispatch((_dispatch, _getState, context) =>
-        queueAnalysis(context, recordingKey),
-      );
-    } catch (error) {
-      showToast(describeSaveError(error), 'danger');
-      return null;
-    }
-  }
-
-  function sendRequest(queuedRecording: QueuedRecording): Promise<void> {
-    const { initiate, select } = analysisApi.endpoints.completeAnalysis;
-    const fixedCacheKey = queuedRecording.recordingId;
-    return dispatch(async (_dispatch, getState) => {
-      const { isLoading } = select({ fixedCacheKey, requestId: undefined })(getState());
-      if (!isLoading) await dispatch(initiate(queuedRecording, { fixedCacheKey }));
-    });
+  function showError(error: unknown): void {
+    showToast(describeSaveError(error), 'danger');
   }
 
   return {
-    async startAnalysis(recordingKey) {
-      const queuedRecording = await storePendingAnalysis(recordingKey);
-      if (queuedRecording) void sendRequest(queuedRecording);
-      return queuedRecording !== null;
+    async startAnalysis({ visitId, recordingId }) {
+      try {
+        await analysisQueue.startAnalysis(recordingId);
+      } catch (error) {
+        showError(error);
+        return false;
+      }
+      await dispatch(waitForVisitQueries(visitId));
+      return true;
     },
     async analyzeInSequence(recordingKeys) {
-      for (const recordingKey of recordingKeys) {
-        const queuedRecording = await storePendingAnalysis(recordingKey);
-        if (queuedRecording) await sendRequest(queuedRecording);
+      for (const { recordingId } of recordingKeys) {
+        await analysisQueue.analyzeRecording(recordingId).catch(showError);
       }
     },
   };

@@ -6,12 +6,12 @@ import type {
   PatientListPage,
   PatientListQuery,
 } from '@/services/database/Repositories';
-import { summarizeVisit, type VisitSummary } from '@/services/database/visitSummary';
 import { api, createQueryFn } from '@/store/api';
+import { summarizeVisit, type VisitSummary } from './detail/summarizeVisit';
 
 const PAGE_SIZE = 40;
 
-type PatientFilter = Pick<PatientListQuery, 'searchText' | 'needsReviewOnly'>;
+type PatientFilter = Pick<PatientListQuery, 'searchText' | 'filter'>;
 
 export interface VisitHistoryEntry
   extends Pick<Visit, 'id' | 'date' | 'status' | 'weightKg'>, VisitSummary {

@@ -1,7 +1,6 @@
 import { applyOverride, confirmRetake, removeOverride, type Findings } from '@thrum/core/clinical';
 import type { Analysis, Recording, Visit } from '@thrum/core/records';
-import type { RecordingKey } from '@/services/analysis/analysisLifecycle';
-import type { NewRecording } from '@/services/database/Repositories';
+import type { NewRecording, RecordingKey, Review } from '@/services/database/Repositories';
 import { api, createQueryFn } from '@/store/api';
 import { useUser } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
@@ -72,7 +71,7 @@ export const {
     /** Returns null when the visit was removed with its last recording. */
     deleteRecording: build.mutation<Visit | null, RecordingKey>({
       queryFn: createQueryFn(({ repositories }, { visitId, recordingId }) =>
-        repositories.visits.deleteRecording(visitId, recordingId),
+        repositories.visits.discardRecording(visitId, recordingId),
       ),
     }),
     deleteVisit: build.mutation<null, string>({
@@ -81,9 +80,9 @@ export const {
         return null;
       }),
     }),
-    reviewVisit: build.mutation<Visit, { displayedVisit: Visit; vetId: string }>({
-      queryFn: createQueryFn(({ repositories }, { displayedVisit, vetId }) =>
-        repositories.visits.reviewVisit(displayedVisit, vetId),
+    reviewVisit: build.mutation<Visit, { displayedVisit: Visit } & Review>({
+      queryFn: createQueryFn(({ repositories }, { displayedVisit, ...review }) =>
+        repositories.visits.reviewVisit(displayedVisit, review),
       ),
     }),
     overrideResult: build.mutation<
@@ -114,7 +113,7 @@ export function useMarkReviewed(displayedVisit: Visit): () => Promise<boolean> {
   const user = useUser();
   const awaitMutation = useMutationFeedback();
   const [reviewVisit] = useReviewVisitMutation();
-  return () => awaitMutation(reviewVisit({ displayedVisit, vetId: user.id }), 'Visit reviewed');
+  return () => awaitMutation(reviewVisit({ displayedVisit, signer: user }), 'Visit reviewed');
 }
 
 /** Returns a function that stores changedFields, shows a failure, and resolves true on success. */

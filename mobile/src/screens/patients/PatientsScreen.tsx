@@ -51,7 +51,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
       <FlashList
         data={rows}
         keyExtractor={(row) => row.patient.id}
-        getItemType={(row) => (row.lastVisitDate === null ? 'withoutVisit' : 'withVisit')}
+        getItemType={(row) => (row.summary.lastVisitDate === null ? 'withoutVisit' : 'withVisit')}
         renderItem={({ item, index }) => (
           <Entrance index={index} style={styles.row}>
             <PatientCard row={item} onOpen={openPatient} />

@@ -19,7 +19,8 @@ export function describeAnalysisError(error: unknown, isConnected: boolean): str
   if (error instanceof AudioUnavailableError) return error.userMessage;
   if (!isAxiosError(error)) return 'Something went wrong. Please retry.';
   if (error.code === AxiosError.ETIMEDOUT) {
-    return `The server didn’t answer within ${ANALYSIS_TIMEOUT_MS / 1000} seconds.`;
+    const timeoutSec = Math.round((error.config?.timeout ?? ANALYSIS_TIMEOUT_MS) / 1000);
+    return `The server didn’t answer within ${timeoutSec} seconds.`;
   }
   const status = getErrorStatus(error);
   return status === null ? connectionMessage : describeStatus(status);

@@ -1,7 +1,8 @@
 import type { User } from '@thrum/core/records';
 import type { AxiosInstance } from 'axios';
+import { AnalysisQueue } from '../analysis/AnalysisQueue';
 import type { DatabaseChangeListener } from '../database/DatabaseChange';
-import { openLocalDatabase } from '../database/openLocalDatabase';
+import { openAccountDatabase } from '../database/openAccountDatabase';
 import type { Repositories } from '../database/Repositories';
 import type { FileStore } from '../files/FileStore';
 import type { Services } from '../Services';
@@ -16,6 +17,7 @@ export interface Account {
   http: AxiosInstance;
   sync: SyncEngine;
   audioStore: RecordingAudioStore;
+  analysisQueue: AnalysisQueue;
   subscribeToChanges(listener: DatabaseChangeListener): () => void;
   close(): Promise<void>;
 }
@@ -26,8 +28,9 @@ export async function openAccount(
   http: AxiosInstance,
 ): Promise<Account> {
   const files = services.createFileStore(user.id);
-  const database = await openLocalDatabase({
-    driver: await services.databases.openDatabase(user.id),
+  const database = await openAccountDatabase({
+    databases: services.databases,
+    userId: user.id,
     files,
     clinicId: user.clinicId,
     createId: services.createId,
@@ -35,6 +38,13 @@ export async function openAccount(
   });
   const sync = new SyncEngine({ database, http, network: services.network, userId: user.id });
   const audioStore = new RecordingAudioStore({ database, http, network: services.network });
+  const analysisQueue = new AnalysisQueue({
+    repository: database.repositories.analyses,
+    files,
+    http,
+    network: services.network,
+    downloadAudio: (recordingId) => audioStore.getRecordingAudio(recordingId),
+  });
 
   return {
     repositories: database.repositories,
@@ -42,8 +52,10 @@ export async function openAccount(
     http,
     sync,
     audioStore,
+    analysisQueue,
     subscribeToChanges: (listener) => database.subscribe(listener),
     async close() {
+      analysisQueue.stopRetrying();
       await Promise.all([sync.stopSyncing(), audioStore.close()]);
       await database.close();
     },

@@ -4,10 +4,13 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { FileStore } from '../files/FileStore';
 import { ListenerSet } from '../ListenerSet';
 import type { DatabaseChange } from './DatabaseChange';
-import { isStorageFull, StorageFullError } from './errors';
+import { DatabaseDamagedError, isDatabaseDamaged, isStorageFull, StorageFullError } from './errors';
 import type { SqliteDriver } from './SqliteDriver';
 
 export type Orm = SqliteRemoteDatabase;
+
+/** Exists from when SQLite reports damage until the database has been replaced. */
+export const DAMAGE_MARKER_PATH = 'database-damaged';
 
 export interface ConnectionOptions {
   driver: SqliteDriver;
@@ -29,12 +32,13 @@ export interface Transaction extends Omit<ConnectionOptions, 'driver'> {
 /** Drops drizzle's wrapper, whose message contains the bound patient data. */
 function translateError(error: unknown): unknown {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  if (isDatabaseDamaged(cause)) return new DatabaseDamagedError(cause);
   return isStorageFull(cause) ? new StorageFullError(cause) : cause;
 }
 
 function isEmptyChange(change: DatabaseChange): boolean {
-  const idCount = change.patientIds.size + change.visitIds.size + change.reportIds.size;
-  return idCount === 0 && !change.hasMemberChange && !change.hasPreferenceChange;
+  const { origin, patientIds, visitIds, ...flags } = change;
+  return patientIds.size + visitIds.size === 0 && !Object.values(flags).includes(true);
 }
 
 /**
@@ -73,6 +77,20 @@ export class Connection {
     });
   }
 
+  /** Returns a function that calls query through runQuery. */
+  bindQuery<TArguments extends unknown[], TResult>(
+    query: (orm: Orm, ...args: TArguments) => Promise<TResult>,
+  ): (...args: TArguments) => Promise<TResult> {
+    return (...args) => this.runQuery((orm) => query(orm, ...args));
+  }
+
+  /** Returns a function that calls work through runTransaction. */
+  bindTransaction<TArguments extends unknown[], TResult>(
+    work: (transaction: Transaction, ...args: TArguments) => Promise<TResult>,
+  ): (...args: TArguments) => Promise<TResult> {
+    return (...args) => this.runTransaction((transaction) => work(transaction, ...args));
+  }
+
   readonly subscribe = this.listeners.subscribe;
 
   /** Waits for queued tasks. Later reads and writes are rejected. */
@@ -89,7 +107,8 @@ export class Connection {
       origin,
       patientIds: new Set(),
       visitIds: new Set(),
-      reportIds: new Set(),
+      hasSummaryChange: false,
+      hasUnassignedChange: false,
       hasMemberChange: false,
       hasPreferenceChange: false,
     };
@@ -129,7 +148,11 @@ export class Connection {
     try {
       return await this.mutex.runExclusive(task);
     } catch (error) {
-      throw translateError(error);
+      const translatedError = translateError(error);
+      if (translatedError instanceof DatabaseDamagedError) {
+        await this.options.files.writeBytes(DAMAGE_MARKER_PATH, Uint8Array.of(1));
+      }
+      throw translatedError;
     }
   }
 }

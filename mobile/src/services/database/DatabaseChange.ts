@@ -5,7 +5,9 @@ export interface DatabaseChange {
   patientIds: Set<string>;
   /** Includes the visits of the changed reports. */
   visitIds: Set<string>;
-  reportIds: Set<string>;
+  /** True when the patient list changed with no change of a record. */
+  hasSummaryChange: boolean;
+  hasUnassignedChange: boolean;
   hasMemberChange: boolean;
   hasPreferenceChange: boolean;
 }

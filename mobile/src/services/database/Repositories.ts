@@ -1,29 +1,53 @@
-import type { ClinicMember, Patient, Recording, Report, Visit } from '@thrum/core/records';
-import type { NameChanges } from './nameChanges';
-import type { Preferences } from './preferences';
-import type { VisitSummary } from './visitSummary';
-
-export type PatientFields = Omit<
+import type { VisitAssessment } from '@thrum/core/assessment';
+import type { AnalysisOutcome } from '@thrum/core/clinical';
+import type {
+  Analysis,
+  ClinicMember,
   Patient,
-  'id' | 'createdAt' | 'updatedAt' | 'practiceId' | 'weighedAt' | 'cardiacRecord' | 'archive'
+  RecheckEntry,
+  Recording,
+  Report,
+  Site,
+  User,
+  Visit,
+} from '@thrum/core/records';
+import type { NameChanges } from './nameChanges';
+import type { PatientSummary } from './patientList/patientSummary';
+import type { Preferences } from './preferences';
+import type { UnassignedRecording } from './unassignedRecording';
+
+type WithOptional<TRecord, TKey extends keyof TRecord> = Omit<TRecord, TKey> &
+  Partial<Pick<TRecord, TKey>>;
+
+export type PatientFields = WithOptional<
+  Omit<Patient, 'id' | 'createdAt' | 'updatedAt' | 'cardiacRecord' | 'archive'>,
+  'practiceId' | 'weighedAt'
 >;
 
+/** The fields that the user changed, or a function of the stored patient. */
+export type PatientEdit = Partial<PatientFields> | ((patient: Patient) => Patient);
+
+export type PatientImportEntry =
+  { fields: PatientFields } | { patientId: string; edit: PatientEdit };
+
+/**
+ * all omits archived dogs, except in a search. recheckDue holds the overdue dogs and then those due
+ * within 30 days, by due date. awaitingImaging starts with the longest wait. The others order by
+ * last visit, or by creation for a dog without one, newest first.
+ */
+export type PatientFilter = 'all' | 'needsReview' | 'recheckDue' | 'awaitingImaging' | 'archived';
+
 export interface PatientListQuery {
-  /** Every word must occur in the name, breed or owner label, ignoring case and accents. */
+  /** Every word must occur in the name, practice ID, breed or owner label. */
   searchText: string;
-  needsReviewOnly: boolean;
+  filter: PatientFilter;
   offset: number;
   limit: number;
 }
 
-/** lastResult and trace describe the newest graded visit, or else the newest visit. */
 export interface PatientListRow {
   patient: Patient;
-  lastVisitDate: string | null;
-  lastResult: VisitSummary['result'];
-  trace: VisitSummary['trace'];
-  /** True when any visit has the status analyzed. */
-  needsReview: boolean;
+  summary: PatientSummary;
 }
 
 export interface PatientListPage {
@@ -33,36 +57,83 @@ export interface PatientListPage {
 }
 
 export interface PatientCounts {
+  /** Includes archived dogs. */
   totalCount: number;
-  needsReviewCount: number;
+  /** The part of recheckDue whose date has passed. */
+  overdueCount: number;
+  countByFilter: Record<PatientFilter, number>;
+}
+
+export interface VisitToReview {
+  patientId: string;
+  visitId: string;
 }
 
 export interface PatientRepository {
-  /** Orders by last visit, or by creation for a patient without one, newest first. */
   listPatients(query: PatientListQuery): Promise<PatientListPage>;
   countPatients(searchText?: string): Promise<PatientCounts>;
-  /** Compares name and ownerLabel ignoring case, accents and spacing. */
+  /** Continues through needsReview from the dog of currentVisitId, and then from its start. */
+  findNextVisitToReview(currentVisitId: string): Promise<VisitToReview | null>;
+  listAllPatients(): Promise<Patient[]>;
+  /** Compares name and ownerLabel ignoring case, accents, punctuation and spacing. */
   findByNameAndOwner(fields: Pick<Patient, 'name' | 'ownerLabel'>): Promise<Patient[]>;
   getPatient(patientId: string): Promise<Patient | null>;
+  /** weighedAt defaults to now. */
   createPatient(fields: PatientFields): Promise<Patient>;
-  /** Pass only the fields that the user changed, so that edits synced meanwhile survive. */
-  updatePatient(patientId: string, changedFields: Partial<PatientFields>): Promise<Patient>;
+  /** A changed weightKg sets weighedAt to now, unless edit changes that too. */
+  updatePatient(patientId: string, edit: PatientEdit): Promise<Patient>;
+  /**
+   * Creates and updates patients in batches, and reports the number of entries stored after each.
+   * A failure keeps the earlier batches. A new patient's weighedAt defaults to null.
+   */
+  importPatients(
+    entries: PatientImportEntry[],
+    onProgress?: (storedCount: number) => void,
+  ): Promise<void>;
   /** Also deletes the patient's visits, reports, audio and PDFs. */
   deletePatient(patientId: string): Promise<void>;
 }
 
-export interface NewRecording {
-  patientId: string;
-  /** A new visit is created when visitId is absent or that visit was deleted meanwhile. */
-  visitId?: string;
-  fields: Omit<Recording, 'id' | 'visitId' | 'filePath' | 'createdAt' | 'isSetAside'>;
+export interface CapturedAudio {
+  fields: WithOptional<
+    Omit<Recording, 'id' | 'visitId' | 'filePath' | 'createdAt' | 'isSetAside'>,
+    'precordialThrill'
+  >;
   wavBytes: Uint8Array;
+  /** An instant; the default is now. */
+  recordedAt?: string;
 }
 
-export interface FailedAnalysis {
+export interface RecordingDestination {
+  patientId: string;
+  /**
+   * A new visit is created, dated like the recording, when visitId is absent, was deleted
+   * meanwhile, or names a visit of an earlier day.
+   */
+  visitId?: string;
+}
+
+export type NewRecording = RecordingDestination & CapturedAudio;
+
+export interface RecordingKey {
   visitId: string;
   recordingId: string;
-  analysisId: string;
+}
+
+/** The arguments of getVisitAssessment. */
+export interface VisitRecords {
+  patient: Patient;
+  visit: Visit;
+  /** All of the patient's visits, newest first. */
+  visits: Visit[];
+}
+
+export interface Review {
+  signer: Pick<User, 'id' | 'displayName'>;
+  /** Detects a synced change to the dog that alters the grade, cause or stage. */
+  displayedAssessment?: VisitAssessment;
+  /** Added to the dog's cardiac record in the same transaction. */
+  recheck?: Pick<RecheckEntry, 'dueDate' | 'plan' | 'isAwaitingImaging'>;
 }
 
 /**
@@ -71,26 +142,66 @@ export interface FailedAnalysis {
  */
 export interface VisitRepository {
   getVisit(visitId: string): Promise<Visit | null>;
+  getVisitRecords(visitId: string): Promise<VisitRecords | null>;
   /** Orders newest first. */
   listVisits(patientId: string): Promise<Visit[]>;
+  /** Stores what edit makes of an empty visit, dated now, with the dog's last weight carried over. */
+  createVisit(patientId: string, edit: (visit: Visit) => Visit): Promise<Visit>;
+  /** Throws RecordingLimitError when the visit is full. */
   saveRecording(newRecording: NewRecording): Promise<Recording>;
   /**
-   * Applies edit to the stored visit in a transaction and derives status and review from the
-   * outcome. An added analysis gets a createdAt after its siblings'. A new weightKg on the
-   * patient's newest visit also becomes the patient's.
+   * Applies edit to the stored visit and derives its status. An added analysis gets a createdAt
+   * after its siblings'.
    */
   updateVisit(visitId: string, edit: (visit: Visit) => Visit): Promise<Visit>;
-  /** Throws VisitChangedError when the stored content differs from displayedVisit. */
-  reviewVisit(displayedVisit: Visit, reviewerId: string): Promise<Visit>;
-  /** Returns null when the visit was removed too, having no other recording and no notes. */
+  /** Throws VisitChangedError when what is stored differs from what was displayed. */
+  reviewVisit(displayedVisit: Visit, review: Review): Promise<Visit>;
+  /** Moves the visit with all that was entered on it. A carried-over weight becomes the new dog's. */
+  moveVisit(visitId: string, patientId: string): Promise<Visit>;
+  /** The visit always stays. Returns null when it does not exist. */
   deleteRecording(visitId: string, recordingId: string): Promise<Visit | null>;
+  /** Like deleteRecording, but also deletes a visit that holds nothing else, and returns null. */
+  discardRecording(visitId: string, recordingId: string): Promise<Visit | null>;
+  /** Heart failure that was entered on the visit moves to the dog's cardiac record. */
   deleteVisit(visitId: string): Promise<void>;
-  /** Returns the failed analyses that are the newest of their recording. */
-  listFailedAnalyses(): Promise<FailedAnalysis[]>;
+}
+
+export interface RecordingAssignment extends RecordingDestination {
+  recordingId: string;
+  /** Replaces the site with which the recording was saved. */
+  site?: Site;
+}
+
+/** Recordings that belong to no dog yet. They never sync. */
+export interface UnassignedRecordingRepository {
+  /** Orders newest first. */
+  listRecordings(): Promise<UnassignedRecording[]>;
+  getRecording(recordingId: string): Promise<UnassignedRecording | null>;
+  saveRecording(audio: CapturedAudio): Promise<Recording>;
+  /** Moves the recording to a visit with its id, its file and its analysis, even a pending one. */
+  assignRecording(assignment: RecordingAssignment): Promise<Recording>;
+  discardRecording(recordingId: string): Promise<void>;
+}
+
+export interface AnalysisRequest {
+  recording: Recording;
+  /** Its status is pending. */
+  analysis: Analysis;
+}
+
+/** The storage of AnalysisQueue, for recordings in a visit and unassigned ones alike. */
+export interface AnalysisRepository {
+  /**
+   * Replaces the recording's failed analysis, if any, with a pending one. Returns null when the
+   * analyzer has already answered, since no correction changes what it measures.
+   */
+  queueAnalysis(recordingId: string): Promise<AnalysisRequest | null>;
+  /** Stores nothing when the recording was deleted meanwhile. */
+  saveOutcome(request: AnalysisRequest, outcome: AnalysisOutcome): Promise<void>;
+  listFailedRecordingIds(): Promise<string[]>;
 }
 
 export interface ReportRepository {
-  getReport(reportId: string): Promise<Report | null>;
   /** Orders newest first. */
   listReports(visitId: string): Promise<Report[]>;
   /**
@@ -127,6 +238,8 @@ export interface PreferenceRepository {
 export interface Repositories {
   patients: PatientRepository;
   visits: VisitRepository;
+  unassignedRecordings: UnassignedRecordingRepository;
+  analyses: AnalysisRepository;
   reports: ReportRepository;
   members: MemberRepository;
   pendingNames: PendingNameRepository;

@@ -1,3 +1,5 @@
+import { MAX_RECORDING_COUNT } from '@thrum/core/records';
+
 /** A write failed because the disk is full. Nothing was stored and nothing was lost. */
 export class StorageFullError extends Error {
   override readonly name = 'StorageFullError';
@@ -25,11 +27,42 @@ export class VisitChangedError extends Error {
   }
 }
 
-/** SQLITE_FULL, ENOSPC and NSFileWriteOutOfSpaceError, which Expo modules report only as text. */
+/** SQLite found the database file unreadable. The next launch replaces it. */
+export class DatabaseDamagedError extends Error {
+  override readonly name = 'DatabaseDamagedError';
+
+  constructor(cause: unknown) {
+    super('database file is corrupt', { cause });
+  }
+}
+
+/** A visit already holds MAX_RECORDING_COUNT recordings. */
+export class RecordingLimitError extends Error {
+  override readonly name = 'RecordingLimitError';
+
+  constructor(visitId: string) {
+    super(`visit ${visitId} must have at most ${MAX_RECORDING_COUNT} recordings`);
+  }
+}
+
+// Expo modules report these errors only as text.
+
+/** SQLITE_FULL, ENOSPC and NSFileWriteOutOfSpaceError. */
 const STORAGE_FULL_PATTERN =
   /disk is full|ENOSPC|no space left|enough space|out of space|Code=640/i;
 
+/** SQLITE_CORRUPT and SQLITE_NOTADB. */
+const DAMAGE_PATTERN = /disk image is malformed|malformed database schema|file is not a database/i;
+
+function matchesError(pattern: RegExp, error: unknown): boolean {
+  if (pattern.test(String(error))) return true;
+  return error instanceof Error && error.cause !== undefined && matchesError(pattern, error.cause);
+}
+
 export function isStorageFull(error: unknown): boolean {
-  if (STORAGE_FULL_PATTERN.test(String(error))) return true;
-  return error instanceof Error && error.cause !== undefined && isStorageFull(error.cause);
+  return matchesError(STORAGE_FULL_PATTERN, error);
+}
+
+export function isDatabaseDamaged(error: unknown): boolean {
+  return matchesError(DAMAGE_PATTERN, error);
 }

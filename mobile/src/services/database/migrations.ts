@@ -106,6 +106,54 @@ const MIGRATIONS: Migration[] = [
   `,
   encodeStoredVisits,
   `
+  CREATE TABLE patient_summaries (
+    patient_id TEXT PRIMARY KEY NOT NULL REFERENCES patients (id) ON DELETE CASCADE,
+    version TEXT NOT NULL DEFAULT '',
+    assessed_on TEXT NOT NULL DEFAULT '',
+    expires_on TEXT,
+    last_activity_ms INTEGER NOT NULL,
+    needs_review INTEGER NOT NULL DEFAULT 0,
+    recheck_due_date TEXT,
+    awaiting_imaging_since TEXT,
+    is_archived INTEGER NOT NULL DEFAULT 0,
+    summary TEXT
+  );
+  CREATE INDEX patient_summaries_for_list ON patient_summaries (
+    last_activity_ms DESC, patient_id, version, assessed_on, expires_on, needs_review,
+    recheck_due_date, awaiting_imaging_since, is_archived
+  );
+  INSERT INTO patient_summaries (patient_id, last_activity_ms, needs_review)
+  SELECT patients.id, coalesce(max(date_ms), created_at_ms), coalesce(max(status != 'reviewed'), 0)
+  FROM patients LEFT JOIN visits ON patient_id = patients.id GROUP BY patients.id;
+
+  DROP INDEX visits_by_patient;
+  DROP INDEX visits_by_status;
+  ALTER TABLE visits DROP COLUMN status;
+  ALTER TABLE visits DROP COLUMN summary;
+  CREATE INDEX visits_by_patient ON visits (patient_id, date_ms);
+
+  CREATE TRIGGER patient_inserted AFTER INSERT ON patients BEGIN
+    INSERT INTO patient_summaries (patient_id, last_activity_ms) VALUES (new.id, new.created_at_ms);
+  END;
+  CREATE TRIGGER patient_updated AFTER UPDATE OF record ON patients BEGIN
+    UPDATE patient_summaries SET version = '' WHERE patient_id = new.id;
+  END;
+  CREATE TRIGGER visit_inserted AFTER INSERT ON visits BEGIN
+    UPDATE patient_summaries
+    SET version = '', last_activity_ms = max(last_activity_ms, new.date_ms)
+    WHERE patient_id = new.patient_id;
+  END;
+  CREATE TRIGGER visit_updated AFTER UPDATE OF record ON visits BEGIN
+    UPDATE patient_summaries SET version = '' WHERE patient_id IN (old.patient_id, new.patient_id);
+  END;
+  CREATE TRIGGER visit_deleted AFTER DELETE ON visits BEGIN
+    UPDATE patient_summaries SET version = '' WHERE patient_id = old.patient_id;
+  END;
+
+  UPDATE patients SET
+    search_text = replace(replace(replace(search_text, '''', ''), '-', ''), '.', ''),
+    name_and_owner = replace(replace(replace(name_and_owner, '''', ''), '-', ''), '.', '');
+
   CREATE TABLE unassigned_recordings (id TEXT PRIMARY KEY NOT NULL, record TEXT NOT NULL);
   CREATE TABLE recovered_audio (recording_id TEXT PRIMARY KEY NOT NULL);
   `,

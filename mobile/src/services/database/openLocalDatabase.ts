@@ -1,16 +1,30 @@
-import { Connection, type ConnectionOptions, type Orm } from './Connection';
+import { isSameDay } from 'date-fns/isSameDay';
+import { Connection, type ConnectionOptions, type Transaction } from './Connection';
 import type { FileStore } from '../files/FileStore';
 import type { DatabaseChangeListener } from './DatabaseChange';
-import { deleteUnreferencedFiles } from './deleteUnreferencedFiles';
 import { migrateDatabase } from './migrations';
 import type { Repositories } from './Repositories';
+import { createAnalysisRepository } from './repositories/analysisRepository';
 import { createMemberRepository } from './repositories/memberRepository';
 import { createPatientRepository } from './repositories/patientRepository';
 import { createPendingNameRepository } from './repositories/pendingNameRepository';
 import { createPreferenceRepository } from './repositories/preferenceRepository';
 import { createReportRepository } from './repositories/reportRepository';
+import { createUnassignedRecordingRepository } from './repositories/unassignedRecordingRepository';
 import { createVisitRepository } from './repositories/visitRepository';
-import { clinic, members, orphanedVisits, patients, pendingChanges, syncCursors } from './schema';
+import {
+  clinic,
+  members,
+  orphanedVisits,
+  patients,
+  pendingChanges,
+  recoveredAudio,
+  syncCursors,
+  unassignedRecordings,
+} from './schema';
+import { evictAudio } from './storedFiles/audioEviction';
+import { deleteUnreferencedFiles } from './storedFiles/deleteUnreferencedFiles';
+import { registerRecoveredAudio, resolveRecoveredAudio } from './storedFiles/recoveredAudio';
 import { failPendingAnalyses } from './tables/unfinishedAnalyses';
 
 export interface LocalDatabaseOptions extends ConnectionOptions {
@@ -25,28 +39,54 @@ export interface LocalDatabase {
   files: FileStore;
   /** Reports local writes and synced changes alike. Returns the function that unsubscribes. */
   subscribe(listener: DatabaseChangeListener): () => void;
+  /**
+   * Resolves recovered audio and evicts uploaded audio, at most once a day. Call it after a sync
+   * run that succeeded, when the rows say which audio the server holds.
+   */
+  reconcileAudioFiles(): Promise<void>;
   close(): Promise<void>;
 }
 
+/**
+ * A rollback journal and secure_delete leave no deleted content in any file. A write-ahead log
+ * would, and its concurrency is of no use to one connection.
+ */
+const CONNECTION_SETTINGS =
+  'PRAGMA journal_mode = DELETE; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON;';
+
+const CLINIC_TABLES = [
+  patients,
+  pendingChanges,
+  orphanedVisits,
+  unassignedRecordings,
+  recoveredAudio,
+  syncCursors,
+  members,
+  clinic,
+];
+
 /** An account that left one clinic and joined another must not keep or push the old records. */
-async function deleteOtherClinicRows(orm: Orm, clinicId: string): Promise<void> {
+async function bindToClinic(transaction: Transaction, clinicId: string): Promise<void> {
+  const { orm } = transaction;
   const storedClinic = (await orm.select().from(clinic)).at(0);
   if (storedClinic?.id === clinicId) return;
-  for (const table of [patients, pendingChanges, orphanedVisits, syncCursors, members, clinic]) {
-    await orm.delete(table);
-  }
+
+  if (storedClinic === undefined) await registerRecoveredAudio(transaction);
+  else for (const table of CLINIC_TABLES) await orm.delete(table);
   await orm.insert(clinic).values({ id: clinicId });
 }
 
 /** Takes ownership of options.driver, and closes it when opening fails. */
 export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<LocalDatabase> {
-  const { driver, files, clinicId } = options;
+  const { driver, files, clinicId, getNow } = options;
   const connection = new Connection(options);
   try {
-    await driver.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
-    await migrateDatabase(driver);
+    await connection.runQuery(async () => {
+      await driver.executeScript(CONNECTION_SETTINGS);
+      await migrateDatabase(driver);
+    });
     await connection.runTransaction(async (transaction) => {
-      await deleteOtherClinicRows(transaction.orm, clinicId);
+      await bindToClinic(transaction, clinicId);
       await failPendingAnalyses(transaction.orm);
       await deleteUnreferencedFiles(transaction);
     });
@@ -55,10 +95,13 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
     throw error;
   }
 
+  let reconciledAt: Date | null = null;
   return {
     repositories: {
-      patients: createPatientRepository(connection),
+      patients: createPatientRepository(connection, getNow),
       visits: createVisitRepository(connection),
+      unassignedRecordings: createUnassignedRecordingRepository(connection),
+      analyses: createAnalysisRepository(connection),
       reports: createReportRepository(connection),
       members: createMemberRepository(connection),
       pendingNames: createPendingNameRepository(connection),
@@ -67,6 +110,12 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
     connection,
     files,
     subscribe: connection.subscribe,
+    async reconcileAudioFiles() {
+      if (reconciledAt !== null && isSameDay(reconciledAt, getNow())) return;
+      await resolveRecoveredAudio(connection);
+      await connection.runTransaction(evictAudio);
+      reconciledAt = getNow();
+    },
     close: () => connection.close(),
   };
 }

@@ -6,14 +6,13 @@ import {
   reportSchema,
   visitSchema,
   type Visit,
-  type VisitStatus,
 } from '@thrum/core/records';
 import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { z } from 'zod';
 import { decodeVisit, encodeVisit } from './encoding/visitEncoding';
 import { nameChangesSchema } from './nameChanges';
+import type { PatientSummary } from './patientList/patientSummary';
 import { unassignedRecordingSchema } from './unassignedRecording';
-import { visitSummarySchema } from './visitSummary';
 
 // These declarations type the queries. Keys, indexes and cascades are defined in migrations.ts.
 
@@ -39,7 +38,6 @@ const encodedVisit = customType<JsonType<Visit>>({
 const unassignedRecordingJson = createJsonType(unassignedRecordingSchema);
 const patientJson = createJsonType(patientSchema);
 const visitJson = createJsonType(visitSchema);
-const visitSummaryJson = createJsonType(visitSummarySchema);
 const analysisJson = createJsonType(analysisSchema);
 const reportJson = createJsonType(reportSchema);
 const memberJson = createJsonType(clinicMemberSchema);
@@ -73,13 +71,26 @@ export const patients = sqliteTable('patients', {
   record: patientJson('record').notNull(),
 });
 
+/** One row per patient, created and marked stale by triggers. */
+export const patientSummaries = sqliteTable('patient_summaries', {
+  patientId: text('patient_id').primaryKey(),
+  /** The SUMMARY_VERSION that computed the row; empty when its records have changed since. */
+  version: text('version').notNull(),
+  assessedOn: text('assessed_on').notNull(),
+  expiresOn: text('expires_on'),
+  lastActivityMs: integer('last_activity_ms').notNull(),
+  needsReview: integer('needs_review', { mode: 'boolean' }).notNull(),
+  recheckDueDate: text('recheck_due_date'),
+  awaitingImagingSince: text('awaiting_imaging_since'),
+  isArchived: integer('is_archived', { mode: 'boolean' }).notNull(),
+  summary: text('summary', { mode: 'json' }).$type<PatientSummary>(),
+});
+
 export const visits = sqliteTable('visits', {
   id: text('id').primaryKey(),
   patientId: text('patient_id').notNull(),
   revision: integer('revision').notNull(),
   dateMs: integer('date_ms').notNull(),
-  status: text('status').$type<VisitStatus>().notNull(),
-  summary: visitSummaryJson('summary').notNull(),
   /** The aggregate as it syncs: recordings and finished analyses included. */
   record: encodedVisit('record').notNull(),
 });

@@ -52,6 +52,11 @@ export class ExpoFileStore implements FileStore {
     return (await Promise.all(pathLists)).flat();
   }
 
+  async getDirectoryByteCount(directoryPath: string): Promise<number> {
+    const directory = new Directory(this.root, directoryPath);
+    return directory.exists ? (directory.size ?? 0) : 0;
+  }
+
   async getUri(path: string): Promise<string> {
     return this.getFile(path).uri;
   }

@@ -15,6 +15,8 @@ export interface FileStore {
   deleteFile(path: string): Promise<void>;
   /** Returns the paths of all files under directoryPath, at any depth. */
   listFiles(directoryPath: string): Promise<string[]>;
+  /** Returns the total size of the files under directoryPath; 0 when it does not exist. */
+  getDirectoryByteCount(directoryPath: string): Promise<number>;
   /** Returns an absolute URI. It must not be stored: the iOS container path changes on update. */
   getUri(path: string): Promise<string>;
   /** Returns a value for FormData.append. */
@@ -26,7 +28,7 @@ export interface FileStore {
 /** Holds playback renders and copies for sharing. It is emptied when the account opens. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
-/** Holds the renamed copies for sharing. Deleting any visit empties it, since no row tracks them. */
+/** Holds the renamed copies for sharing. Deleting any recording or report empties it. */
 export const SHARED_COPY_DIRECTORY = `${TEMPORARY_DIRECTORY}/shared`;
 
 /** Holds saved PDFs. One that no report refers to is deleted when the account opens. */

@@ -59,7 +59,7 @@ describe('after a lost response and a restart', () => {
   it('does not restore a recording that its author deleted', async () => {
     const { id } = await saveTestRecording(nurse, patientId, visitId);
     await dropResponse(nurse);
-    await nurse.visits.deleteRecording(visitId, id);
+    await nurse.visits.discardRecording(visitId, id);
 
     await synchronizeInOrder(nurse, vet);
 
@@ -125,7 +125,7 @@ describe('a full disk', () => {
 
 describe('a rejected visit', () => {
   beforeEach(async () => {
-    await nurse.visits.reviewVisit(await nurse.visits.getVisit(visitId), nurse.user.id);
+    await nurse.visits.reviewVisit(await nurse.visits.getVisit(visitId), { signer: nurse.user });
     await nurse.sync.syncRecords();
   });
 

@@ -25,7 +25,7 @@ afterAll(() => server.close());
 
 describe('syncRecords', () => {
   it('returns a review to the phone that recorded', async () => {
-    await vet.visits.reviewVisit(await vet.visits.getVisit(visitId), vet.user.id);
+    await vet.visits.reviewVisit(await vet.visits.getVisit(visitId), { signer: vet.user });
 
     await synchronizeInOrder(vet, nurse);
 
@@ -157,7 +157,7 @@ describe('a deletion', () => {
 
   it('of the only recording keeps a visit that a colleague added to', async () => {
     const addedRecording = await saveTestRecording(vet, patientId, visitId);
-    await nurse.visits.deleteRecording(visitId, recordingId);
+    await nurse.visits.discardRecording(visitId, recordingId);
 
     await synchronizeInOrder(vet, nurse, vet);
 
@@ -166,7 +166,7 @@ describe('a deletion', () => {
 
   it('of the only recording lets a colleague keep their unsent notes', async () => {
     await setVisitNotes(vet, visitId, 'Cough');
-    await nurse.visits.deleteRecording(visitId, recordingId);
+    await nurse.visits.discardRecording(visitId, recordingId);
     await synchronizeInOrder(nurse, vet);
 
     await vet.sync.keepOrphanedRecordings(patientId);
@@ -177,7 +177,7 @@ describe('a deletion', () => {
 
   it('of a recording is overruled by an override that staff had not seen', async () => {
     const expectedVisit = await overrideGrade(vet, visitId, 4);
-    await nurse.visits.deleteRecording(visitId, recordingId);
+    await nurse.visits.discardRecording(visitId, recordingId);
 
     await synchronizeInOrder(vet, nurse);
 
@@ -186,7 +186,7 @@ describe('a deletion', () => {
   });
 
   it('of the only recording removes the visit on other phones', async () => {
-    await nurse.visits.deleteRecording(visitId, recordingId);
+    await nurse.visits.discardRecording(visitId, recordingId);
 
     await synchronizeInOrder(nurse, vet);
 

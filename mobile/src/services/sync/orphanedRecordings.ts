@@ -3,11 +3,7 @@ import { getRecordingFilePath, type Visit } from '@thrum/core/records';
 import { clearForeignSignatures, omitDetachedAnalyses } from '@thrum/core/sync';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Orm, Transaction } from '../database/Connection';
-import {
-  createPatient,
-  readPatient,
-  requirePatient,
-} from '../database/repositories/patientRepository';
+import { createPatient, readPatient, requirePatient } from '../database/repositories/patientEdits';
 import { requireVisit } from '../database/repositories/visitQueries';
 import { audioFiles, orphanedVisits } from '../database/schema';
 import { markAudioUnsent } from '../database/tables/markAudioUnsent';

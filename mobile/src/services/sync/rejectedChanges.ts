@@ -1,7 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Orm, Transaction } from '../database/Connection';
-import { readPatient } from '../database/repositories/patientRepository';
-import { deleteRecording } from '../database/repositories/visitEdits';
+import { readPatient } from '../database/repositories/patientEdits';
+import { discardRecording } from '../database/repositories/visitEdits';
 import { requireVisit } from '../database/repositories/visitQueries';
 import { audioFiles, pendingChanges } from '../database/schema';
 import { patientTable } from '../database/tables/patientTable';
@@ -91,5 +91,5 @@ export async function revertRejectedChange(
   if (type === 'visit') return revertRecord(transaction, visitTable, id);
 
   const [{ visitId }] = await orm.select().from(audioFiles).where(eq(audioFiles.recordingId, id));
-  await deleteRecording(transaction, visitId, id);
+  await discardRecording(transaction, visitId, id);
 }

@@ -68,7 +68,7 @@ describe('after the server restores a backup', () => {
   });
 
   it.each(['vet', 'nurse'])('a reviewed override returns when the %s syncs first', async (role) => {
-    await vet.visits.reviewVisit(await overrideGrade(vet, visitId, 4), vet.user.id);
+    await vet.visits.reviewVisit(await overrideGrade(vet, visitId, 4), { signer: vet.user });
     await synchronizeInOrder(vet, nurse);
     const expectedVisit = await vet.visits.getVisit(visitId);
     const [firstPhone, secondPhone] = role === 'vet' ? [vet, nurse] : [nurse, vet];

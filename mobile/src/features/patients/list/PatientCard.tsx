@@ -1,9 +1,9 @@
-import { getResultWarning, VISIT_STATUS_LABELS } from '@thrum/core/clinical';
+import { getFlagHeadline } from '@thrum/core/assessment';
+import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { Chip } from '@/components/atoms/Chip';
-import { PeaksTrace } from '@/components/atoms/PeaksTrace';
 import { Text } from '@/components/atoms/Text';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { formatDate, formatRelativeDate } from '@/formatting/dates';
@@ -20,12 +20,11 @@ interface PatientCardProps {
 }
 
 /** Returns what qualifies the card's grade, or an empty string. */
-function describeGradeWarnings({ patient, lastResult, lastVisitDate }: PatientListRow): string {
-  if (lastResult === null || lastVisitDate === null) return '';
-  const { visitDate } = lastResult;
+function describeGradeWarnings({ summary }: PatientListRow): string {
+  const { gradeDate, lastVisitDate, flags } = summary;
   return joinDetails([
-    Date.parse(visitDate) < Date.parse(lastVisitDate) && `Grade from ${formatDate(visitDate)}`,
-    getResultWarning(patient, lastResult),
+    gradeDate !== null && gradeDate !== lastVisitDate && `Grade from ${formatDate(gradeDate)}`,
+    getFlagHeadline(flags),
   ]);
 }
 
@@ -33,8 +32,9 @@ export const PatientCard = memo(function PatientCard({
   row,
   onOpen,
 }: PatientCardProps): ReactElement {
-  const { patient, lastVisitDate, trace, needsReview } = row;
-  const grade = row.lastResult?.grade ?? null;
+  const { patient } = row;
+  const { grade, lastVisitDate, visitIdsToReview } = row.summary;
+  const needsReview = visitIdsToReview.length > 0;
   const ageAndOwner = joinDetails([formatPatientAge(patient), patient.ownerLabel]);
   const visitDate = lastVisitDate === null ? null : formatRelativeDate(lastVisitDate);
   const warnings = describeGradeWarnings(row);
@@ -89,7 +89,7 @@ export const PatientCard = memo(function PatientCard({
       </View>
       {visitDate !== null && (
         <View style={styles.row}>
-          <View style={styles.growing}>{trace && <PeaksTrace {...trace} />}</View>
+          <View style={styles.growing} />
           <Text variant="caption" color="textSecondary" align="right" style={styles.date}>
             {visitDate}
           </Text>

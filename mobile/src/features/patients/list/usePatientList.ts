@@ -28,7 +28,10 @@ export function usePatientList(): PatientList {
   const [scheduleSearch] = useState(() => debounce(setSearchText, SEARCH_DEBOUNCE_MS));
   useEffect(() => scheduleSearch.cancel, [scheduleSearch]);
 
-  const listQuery = useListPatientsInfiniteQuery({ searchText, needsReviewOnly });
+  const listQuery = useListPatientsInfiniteQuery({
+    searchText,
+    filter: needsReviewOnly ? 'needsReview' : 'all',
+  });
   const clinicCountQuery = useCountPatientsQuery('');
   const searchCountQuery = useCountPatientsQuery(searchText);
   const rows = useMemo(() => listQuery.data?.pages.flatMap((page) => page.rows), [listQuery.data]);
@@ -36,7 +39,7 @@ export function usePatientList(): PatientList {
   return {
     rows,
     totalCount: clinicCountQuery.data?.totalCount,
-    needsReviewCount: searchCountQuery.data?.needsReviewCount ?? 0,
+    needsReviewCount: searchCountQuery.data?.countByFilter.needsReview ?? 0,
     isError: listQuery.isError || clinicCountQuery.isError,
     inputText,
     needsReviewOnly,

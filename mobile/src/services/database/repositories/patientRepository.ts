@@ -1,72 +1,65 @@
-import { patientSchema, type Patient } from '@thrum/core/records';
-import { isSameValue } from '@thrum/core/sync';
-import { eq } from 'drizzle-orm';
-import type { Connection, Orm, Transaction } from '../Connection';
-import { RecordNotFoundError } from '../errors';
-import type { PatientFields, PatientRepository } from '../Repositories';
+import type { Patient } from '@thrum/core/records';
+import { eq, gt } from 'drizzle-orm';
+import type { Connection, Orm } from '../Connection';
+import { countPatients, findNextVisitToReview, listPatients } from '../patientList/patientList';
+import { SummaryRefresher } from '../patientList/SummaryRefresher';
+import type { PatientRepository } from '../Repositories';
 import { patients } from '../schema';
 import { getNameAndOwnerKey, patientTable } from '../tables/patientTable';
-import { deleteLocalRecord, saveLocalRecord } from '../tables/pendingChanges';
-import { countPatients, listPatients } from './patientList';
+import { deleteLocalRecord } from '../tables/pendingChanges';
+import { createPatient, readPatient, savePatientBatch, updatePatient } from './patientEdits';
 
-export async function readPatient(orm: Orm, patientId: string): Promise<Patient | null> {
-  return (await patientTable.readRow(orm, patientId))?.record ?? null;
+/** Screens wait for the connection while one batch is read or written. */
+const BATCH_SIZE = 100;
+
+async function findByNameAndOwner(
+  orm: Orm,
+  fields: Pick<Patient, 'name' | 'ownerLabel'>,
+): Promise<Patient[]> {
+  const key = getNameAndOwnerKey(fields);
+  const rows = await orm.select().from(patients).where(eq(patients.nameAndOwner, key));
+  return rows.map(({ record }) => record);
 }
 
-export async function requirePatient(orm: Orm, patientId: string): Promise<Patient> {
-  const patient = await readPatient(orm, patientId);
-  if (patient === null) throw new RecordNotFoundError('patient', patientId);
-  return patient;
+async function listAllPatients(connection: Connection): Promise<Patient[]> {
+  const records: Patient[] = [];
+  for (;;) {
+    const isAfterLastId = gt(patients.id, records.at(-1)?.id ?? '');
+    const rows = await connection.runQuery((orm) =>
+      orm.select().from(patients).where(isAfterLastId).orderBy(patients.id).limit(BATCH_SIZE),
+    );
+    records.push(...rows.map(({ record }) => record));
+    if (rows.length < BATCH_SIZE) return records;
+  }
 }
 
-export async function createPatient(
-  transaction: Transaction,
-  fields: PatientFields,
-): Promise<Patient> {
-  const id = transaction.createId();
-  const createdAt = transaction.getNow().toISOString();
-  const patient = patientSchema.parse({ ...fields, id, createdAt, updatedAt: createdAt });
-  await saveLocalRecord(transaction, patientTable, patient);
-  return patient;
-}
-
-export async function updatePatient(
-  transaction: Transaction,
-  patientId: string,
-  changedFields: Partial<PatientFields>,
-): Promise<Patient> {
-  const previous = await requirePatient(transaction.orm, patientId);
-  const edited = patientSchema.parse({ ...previous, ...changedFields });
-  if (isSameValue(previous, edited)) return previous;
-
-  const patient = { ...edited, updatedAt: transaction.getNow().toISOString() };
-  await saveLocalRecord(transaction, patientTable, patient);
-  return patient;
-}
-
-export function createPatientRepository(connection: Connection): PatientRepository {
+export function createPatientRepository(
+  connection: Connection,
+  getNow: () => Date,
+): PatientRepository {
+  const refresher = new SummaryRefresher(connection, getNow);
   return {
-    listPatients: (query) => connection.runQuery((orm) => listPatients(orm, query)),
+    listPatients: (query) => refresher.runQuery((orm, today) => listPatients(orm, today, query)),
 
     countPatients: (searchText = '') =>
-      connection.runQuery((orm) => countPatients(orm, searchText)),
+      refresher.runQuery((orm, today) => countPatients(orm, today, searchText)),
 
-    findByNameAndOwner: (fields) =>
-      connection.runQuery(async (orm) => {
-        const key = getNameAndOwnerKey(fields);
-        const rows = await orm.select().from(patients).where(eq(patients.nameAndOwner, key));
-        return rows.map(({ record }) => record);
-      }),
+    findNextVisitToReview: (visitId) =>
+      refresher.runQuery((orm, today) => findNextVisitToReview(orm, today, visitId)),
 
-    getPatient: (patientId) => connection.runQuery((orm) => readPatient(orm, patientId)),
+    listAllPatients: () => listAllPatients(connection),
+    findByNameAndOwner: connection.bindQuery(findByNameAndOwner),
+    getPatient: connection.bindQuery(readPatient),
+    createPatient: connection.bindTransaction(createPatient),
+    updatePatient: connection.bindTransaction(updatePatient),
 
-    createPatient: (fields) =>
-      connection.runTransaction((transaction) => createPatient(transaction, fields)),
-
-    updatePatient: (patientId, changedFields) =>
-      connection.runTransaction((transaction) =>
-        updatePatient(transaction, patientId, changedFields),
-      ),
+    async importPatients(entries, onProgress) {
+      for (let index = 0; index < entries.length; index += BATCH_SIZE) {
+        const batch = entries.slice(index, index + BATCH_SIZE);
+        await connection.runTransaction((transaction) => savePatientBatch(transaction, batch));
+        onProgress?.(index + batch.length);
+      }
+    },
 
     deletePatient: (patientId) =>
       connection.runTransaction((transaction) =>

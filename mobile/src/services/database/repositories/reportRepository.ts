@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Connection, Transaction } from '../Connection';
 import type { ReportRepository } from '../Repositories';
 import { reports } from '../schema';
-import { deleteReportRows } from '../tables/deleteReportRows';
+import { deleteReportRows } from '../tables/dependentFiles';
 import { requireVisit } from './visitQueries';
 
 async function saveReport(transaction: Transaction, report: Report): Promise<Report> {
@@ -16,19 +16,12 @@ async function saveReport(transaction: Transaction, report: Report): Promise<Rep
   await deleteReportRows(transaction, eq(reports.id, id));
   await orm.insert(reports).values({ id, visitId, pdfPath, record });
   obsoletePaths.delete(pdfPath);
-  change.reportIds.add(id);
   change.visitIds.add(visitId);
   return record;
 }
 
 export function createReportRepository(connection: Connection): ReportRepository {
   return {
-    getReport: (reportId) =>
-      connection.runQuery(async (orm) => {
-        const rows = await orm.select().from(reports).where(eq(reports.id, reportId));
-        return rows.at(0)?.record ?? null;
-      }),
-
     listReports: (visitId) =>
       connection.runQuery(async (orm) => {
         const rows = await orm.select().from(reports).where(eq(reports.visitId, visitId));

@@ -1,58 +1,78 @@
-import { clearReview, getInitialHeartFailure } from '@thrum/core/clinical';
 import {
   getRecordingFilePath,
+  MAX_RECORDING_COUNT,
   recordingSchema,
-  visitSchema,
+  type Analysis,
   type Recording,
   type Visit,
 } from '@thrum/core/records';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { Transaction } from '../Connection';
-import type { NewRecording } from '../Repositories';
+import { RecordingLimitError } from '../errors';
+import type { CapturedAudio, NewRecording, RecordingDestination } from '../Repositories';
 import { markAudioUnsent } from '../tables/markAudioUnsent';
-import { saveLocalRecord } from '../tables/pendingChanges';
-import { visitTable } from '../tables/visitTable';
-import { getTimestampAfter } from './getTimestampAfter';
-import { requirePatient } from './patientRepository';
-import { listVisits } from './visitQueries';
+import { UNASSIGNED_VISIT_ID } from '../unassignedRecording';
+import { createEmptyVisit, getTimestampAfter, saveVisitEdit } from './visitEdits';
+import { readVisit } from './visitQueries';
 
-async function createEmptyVisit(transaction: Transaction, patientId: string): Promise<Visit> {
-  const { orm, createId, getNow } = transaction;
-  const patient = await requirePatient(orm, patientId);
-  return visitSchema.parse({
-    id: createId(),
-    patientId,
-    date: getNow().toISOString(),
-    weightKg: patient.weightKg,
-    status: 'draft',
-    clinicianNotes: '',
-    heartFailure: getInitialHeartFailure(await listVisits(orm, patientId)),
-    reviewedBy: null,
-    reviewedAt: null,
-    recordings: [],
-    analyses: [],
+/** An exam that runs past midnight stays one visit for this long. */
+const MAX_EXAM_HOURS = 2;
+
+/** Returns false when audio recorded at recordedAt would rewrite a visit of an earlier day. */
+function acceptsRecording(visit: Pick<Visit, 'date'>, recordedAt: string): boolean {
+  return (
+    differenceInCalendarDays(recordedAt, visit.date) <= 0 ||
+    differenceInHours(recordedAt, visit.date) < MAX_EXAM_HOURS
+  );
+}
+
+/** Writes the audio file and returns its recording, which no row holds yet. */
+export async function createRecording(
+  transaction: Transaction,
+  { fields, wavBytes, recordedAt }: CapturedAudio,
+): Promise<Recording> {
+  const id = transaction.createId();
+  const recording = recordingSchema.parse({
+    ...fields,
+    id,
+    visitId: UNASSIGNED_VISIT_ID,
+    filePath: getRecordingFilePath(id),
+    createdAt: recordedAt ?? transaction.getNow().toISOString(),
   });
+  await transaction.createFile(recording.filePath, wavBytes);
+  return recording;
+}
+
+export async function addRecordingToVisit(
+  transaction: Transaction,
+  { patientId, visitId }: RecordingDestination,
+  sourceRecording: Recording,
+  analyses: Analysis[],
+): Promise<Recording> {
+  const { createdAt: recordedAt } = sourceRecording;
+  const storedVisit = visitId === undefined ? null : await readVisit(transaction.orm, visitId);
+  const visit =
+    storedVisit !== null && acceptsRecording(storedVisit, recordedAt)
+      ? storedVisit
+      : await createEmptyVisit(transaction, patientId, recordedAt);
+  if (visit.recordings.length >= MAX_RECORDING_COUNT) throw new RecordingLimitError(visit.id);
+
+  const createdAt = getTimestampAfter([...visit.recordings, ...visit.gradesByEar], recordedAt);
+  const recording = { ...sourceRecording, visitId: visit.id, createdAt };
+  await saveVisitEdit(transaction, visit, {
+    ...visit,
+    recordings: [...visit.recordings, recording],
+    analyses: [...visit.analyses, ...analyses],
+  });
+  await markAudioUnsent(transaction.orm, [recording]);
+  return recording;
 }
 
 export async function saveRecording(
   transaction: Transaction,
-  { patientId, visitId, fields, wavBytes }: NewRecording,
+  newRecording: NewRecording,
 ): Promise<Recording> {
-  const { orm, createId, getNow } = transaction;
-  const storedRow = visitId === undefined ? null : await visitTable.readRow(orm, visitId);
-  const visit = storedRow?.record ?? (await createEmptyVisit(transaction, patientId));
-
-  const id = createId();
-  const recording = recordingSchema.parse({
-    ...fields,
-    id,
-    visitId: visit.id,
-    filePath: getRecordingFilePath(id),
-    createdAt: getTimestampAfter(visit.recordings, getNow().toISOString()),
-  });
-  const edited = visitSchema.parse({ ...visit, recordings: [...visit.recordings, recording] });
-
-  await transaction.createFile(recording.filePath, wavBytes);
-  await saveLocalRecord(transaction, visitTable, clearReview(edited));
-  await markAudioUnsent(orm, [recording]);
-  return recording;
+  const recording = await createRecording(transaction, newRecording);
+  return addRecordingToVisit(transaction, newRecording, recording, []);
 }

@@ -1,11 +1,11 @@
-import { getLatestAnalysis } from '@thrum/core/clinical';
 import type { Visit } from '@thrum/core/records';
 import { desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Orm } from '../Connection';
 import { RecordNotFoundError } from '../errors';
-import type { FailedAnalysis } from '../Repositories';
-import { unfinishedAnalyses, visits } from '../schema';
+import type { VisitRecords } from '../Repositories';
+import { visits } from '../schema';
 import { attachUnfinishedAnalyses } from '../tables/unfinishedAnalyses';
+import { requirePatient } from './patientEdits';
 
 /** Orders newest first. */
 async function selectVisits(orm: Orm, filter: SQL): Promise<Visit[]> {
@@ -32,14 +32,16 @@ export async function requireVisit(orm: Orm, visitId: string): Promise<Visit> {
   return visit;
 }
 
-export async function listFailedAnalyses(orm: Orm): Promise<FailedAnalysis[]> {
-  const visitIds = orm.select({ id: unfinishedAnalyses.visitId }).from(unfinishedAnalyses);
-  const candidates = await selectVisits(orm, inArray(visits.id, visitIds));
-  return candidates.flatMap((visit) =>
-    visit.recordings.flatMap(({ id: recordingId }) => {
-      const analysis = getLatestAnalysis(visit, recordingId);
-      if (analysis?.status !== 'failed') return [];
-      return [{ visitId: visit.id, recordingId, analysisId: analysis.id }];
-    }),
-  );
+export async function readVisitRecords(orm: Orm, visitId: string): Promise<VisitRecords | null> {
+  const patientId = orm.select({ id: visits.patientId }).from(visits).where(eq(visits.id, visitId));
+  const patientVisits = await selectVisits(orm, inArray(visits.patientId, patientId));
+  const visit = patientVisits.find(({ id }) => id === visitId);
+  if (visit === undefined) return null;
+  return { patient: await requirePatient(orm, visit.patientId), visit, visits: patientVisits };
+}
+
+export async function requireVisitRecords(orm: Orm, visitId: string): Promise<VisitRecords> {
+  const records = await readVisitRecords(orm, visitId);
+  if (records === null) throw new RecordNotFoundError('visit', visitId);
+  return records;
 }

@@ -13,6 +13,7 @@ export interface SyncedTable<TRecord> {
   name: SyncedTableName;
   pendingChangeSchema: z.ZodType<PendingChange<TRecord>>;
   readRow(orm: Orm, id: string): Promise<StoredRow<TRecord> | null>;
+  readRows(orm: Orm, ids: string[]): Promise<StoredRow<TRecord>[]>;
   writeRows(transaction: Transaction, rows: StoredRow<TRecord>[]): Promise<void>;
   deleteRows(transaction: Transaction, ids: string[]): Promise<void>;
 }

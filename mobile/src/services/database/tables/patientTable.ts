@@ -1,26 +1,28 @@
 import { patientSchema, type Patient } from '@thrum/core/records';
 import { createPendingChangeSchema } from '@thrum/core/sync';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { patients } from '../schema';
-import { normalizeSearchText } from '../searchText';
+import { createSearchKey } from '../searchText';
 import { deletePendingChanges } from './pendingChanges';
 import type { SyncedTable } from './SyncedTable';
 import { listVisitIds, visitTable } from './visitTable';
 
 export function getNameAndOwnerKey(patient: Pick<Patient, 'name' | 'ownerLabel'>): string {
-  return [patient.name, patient.ownerLabel].map(normalizeSearchText).join('\n');
+  return [patient.name, patient.ownerLabel].map(createSearchKey).join('\n');
 }
 
 export const patientTable: SyncedTable<Patient> = {
   name: 'patients',
   pendingChangeSchema: createPendingChangeSchema(patientSchema),
 
-  async readRow(orm, id) {
-    const rows = await orm
+  readRows: (orm, ids) =>
+    orm
       .select({ record: patients.record, revision: patients.revision })
       .from(patients)
-      .where(eq(patients.id, id));
-    return rows.at(0) ?? null;
+      .where(inArray(patients.id, ids)),
+
+  async readRow(orm, id) {
+    return (await patientTable.readRows(orm, [id])).at(0) ?? null;
   },
 
   async writeRows({ orm, change }, rows) {
@@ -29,7 +31,9 @@ export const patientTable: SyncedTable<Patient> = {
       id: record.id,
       revision,
       createdAtMs: Date.parse(record.createdAt),
-      searchText: normalizeSearchText(`${record.name} ${record.breed} ${record.ownerLabel}`),
+      searchText: createSearchKey(
+        `${record.name} ${record.practiceId} ${record.breed} ${record.ownerLabel}`,
+      ),
       nameAndOwner: getNameAndOwnerKey(record),
       record,
     }));

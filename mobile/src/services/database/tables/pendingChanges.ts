@@ -18,19 +18,28 @@ export async function readPendingChanges<TRecord>(
   return rows.map(({ change }) => table.pendingChangeSchema.parse(change));
 }
 
-export async function writePendingChange<TRecord>(
+async function writePendingChanges<TRecord>(
+  orm: Orm,
+  { name: tableName }: SyncedTable<TRecord>,
+  changes: PendingChange<TRecord>[],
+  rejection: ErrorResponse | null = null,
+): Promise<void> {
+  await orm
+    .insert(pendingChanges)
+    .values(changes.map((change) => ({ tableName, recordId: change.id, change, rejection })))
+    .onConflictDoUpdate({
+      target: [pendingChanges.tableName, pendingChanges.recordId],
+      set: { change: sql`excluded.change`, rejection },
+    });
+}
+
+export function writePendingChange<TRecord>(
   orm: Orm,
   table: SyncedTable<TRecord>,
   change: PendingChange<TRecord>,
   rejection: ErrorResponse | null = null,
 ): Promise<void> {
-  await orm
-    .insert(pendingChanges)
-    .values({ tableName: table.name, recordId: change.id, change, rejection })
-    .onConflictDoUpdate({
-      target: [pendingChanges.tableName, pendingChanges.recordId],
-      set: { change: sql`excluded.change`, rejection },
-    });
+  return writePendingChanges(orm, table, [change], rejection);
 }
 
 export async function deletePendingChanges<TRecord>(
@@ -41,47 +50,64 @@ export async function deletePendingChanges<TRecord>(
   await orm.delete(pendingChanges).where(matchRecords(table.name, ids));
 }
 
-/** Returns the record's queued change, or a new one that is based on the stored row. */
-async function getOrCreateChange<TRecord>(
+/** Returns each record's queued change, or a new one that is based on the stored row. */
+async function getOrCreateChanges<TRecord extends { id: string }>(
   orm: Orm,
   table: SyncedTable<TRecord>,
-  id: string,
-): Promise<PendingChange<TRecord>> {
-  const queuedChange = (await readPendingChanges(orm, table, [id])).at(0);
-  if (queuedChange) return queuedChange;
-  const { record, revision } = (await table.readRow(orm, id)) ?? { record: null, revision: 0 };
-  return {
-    id,
-    baseRevision: revision,
-    baseRecord: record,
-    record,
-    isEmptied: false,
-    sentChange: null,
-  };
+  ids: string[],
+): Promise<PendingChange<TRecord>[]> {
+  const queuedChanges = await readPendingChanges(orm, table, ids);
+  const changeById = new Map(queuedChanges.map((change) => [change.id, change]));
+  const unqueuedIds = ids.filter((id) => !changeById.has(id));
+  const rows = unqueuedIds.length === 0 ? [] : await table.readRows(orm, unqueuedIds);
+  const rowById = new Map(rows.map((row) => [row.record.id, row]));
+  return ids.map((id) => {
+    const { record, revision } = rowById.get(id) ?? { record: null, revision: 0 };
+    const baseFields = { baseRevision: revision, baseRecord: record };
+    return changeById.get(id) ?? { id, ...baseFields, record, isEmptied: false, sentChange: null };
+  });
 }
 
-/** Stores a validated record and queues it for the server. */
-export async function saveLocalRecord<TRecord extends { id: string }>(
+/** Stores validated records and queues them for the server. */
+export async function saveLocalRecords<TRecord extends { id: string }>(
+  transaction: Transaction,
+  table: SyncedTable<TRecord>,
+  records: TRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const { orm } = transaction;
+  const ids = records.map(({ id }) => id);
+  const changes = await getOrCreateChanges(orm, table, ids);
+  await writePendingChanges(
+    orm,
+    table,
+    changes.map((change, index) => ({ ...change, record: records[index], isEmptied: false })),
+  );
+  await table.writeRows(
+    transaction,
+    records.map((record, index) => ({ record, revision: changes[index].baseRevision })),
+  );
+}
+
+export function saveLocalRecord<TRecord extends { id: string }>(
   transaction: Transaction,
   table: SyncedTable<TRecord>,
   record: TRecord,
 ): Promise<void> {
-  const change = await getOrCreateChange(transaction.orm, table, record.id);
-  await writePendingChange(transaction.orm, table, { ...change, record, isEmptied: false });
-  await table.writeRows(transaction, [{ record, revision: change.baseRevision }]);
+  return saveLocalRecords(transaction, table, [record]);
 }
 
 /**
  * Deletes a record and, if it was ever pushed, queues the deletion. Pass emptiedRecord when the
  * record is deleted only because an edit left it empty: see PendingChange.isEmptied.
  */
-export async function deleteLocalRecord<TRecord>(
+export async function deleteLocalRecord<TRecord extends { id: string }>(
   transaction: Transaction,
   table: SyncedTable<TRecord>,
   id: string,
   emptiedRecord: TRecord | null = null,
 ): Promise<void> {
-  const change = await getOrCreateChange(transaction.orm, table, id);
+  const [change] = await getOrCreateChanges(transaction.orm, table, [id]);
   if (change.record === null || change.isEmptied) return;
 
   await table.deleteRows(transaction, [id]);

@@ -1,17 +1,14 @@
+import { isFinishedAnalysis } from '@thrum/core/assessment';
 import type { Analysis, Visit } from '@thrum/core/records';
 import { eq, inArray } from 'drizzle-orm';
 import type { Orm, Transaction } from '../Connection';
-import { unfinishedAnalyses } from '../schema';
+import { unassignedRecordings, unfinishedAnalyses } from '../schema';
 
 const INTERRUPTED_MESSAGE = 'Thrum was closed before the analysis finished.';
 
-function isUnfinished({ status }: Analysis): boolean {
-  return status === 'pending' || status === 'failed';
-}
-
 /** Returns the part of a visit that syncs and that a review covers. */
 export function omitUnfinishedAnalyses(visit: Visit): Visit {
-  return { ...visit, analyses: visit.analyses.filter((analysis) => !isUnfinished(analysis)) };
+  return { ...visit, analyses: visit.analyses.filter(isFinishedAnalysis) };
 }
 
 export async function attachUnfinishedAnalyses(orm: Orm, records: Visit[]): Promise<Visit[]> {
@@ -32,7 +29,7 @@ export async function replaceUnfinishedAnalyses(
   visit: Visit,
 ): Promise<void> {
   await orm.delete(unfinishedAnalyses).where(eq(unfinishedAnalyses.visitId, visit.id));
-  for (const record of visit.analyses.filter(isUnfinished)) {
+  for (const record of visit.analyses.filter((analysis) => !isFinishedAnalysis(analysis))) {
     const { id, recordingId, status, overrideGrade } = record;
     if (overrideGrade !== null) {
       throw new Error(`analysis ${id} must be finished to have overrideGrade, but is ${status}`);
@@ -40,7 +37,14 @@ export async function replaceUnfinishedAnalyses(
     await orm.insert(unfinishedAnalyses).values({ id, recordingId, visitId: visit.id, record });
   }
   change.visitIds.add(visit.id);
-  change.patientIds.add(visit.patientId);
+  // A pending analysis changes no list, and a refetch would delay its result.
+  if (visit.analyses.some(({ status }) => status === 'failed')) {
+    change.patientIds.add(visit.patientId);
+  }
+}
+
+function markInterrupted(analysis: Analysis): Analysis {
+  return { ...analysis, status: 'failed', errorMessage: INTERRUPTED_MESSAGE };
 }
 
 /** No request survives the process, so an analysis that is pending at startup has failed. */
@@ -49,7 +53,14 @@ export async function failPendingAnalyses(orm: Orm): Promise<void> {
     if (record.status !== 'pending') continue;
     await orm
       .update(unfinishedAnalyses)
-      .set({ record: { ...record, status: 'failed', errorMessage: INTERRUPTED_MESSAGE } })
+      .set({ record: markInterrupted(record) })
       .where(eq(unfinishedAnalyses.id, id));
+  }
+  for (const { id, record } of await orm.select().from(unassignedRecordings)) {
+    if (record.analysis?.status !== 'pending') continue;
+    await orm
+      .update(unassignedRecordings)
+      .set({ record: { ...record, analysis: markInterrupted(record.analysis) } })
+      .where(eq(unassignedRecordings.id, id));
   }
 }

@@ -1,11 +1,9 @@
-import { getRecordingFilePath, visitSchema, type Visit } from '@thrum/core/records';
+import { visitSchema, type Visit } from '@thrum/core/records';
 import { createPendingChangeSchema } from '@thrum/core/sync';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { SHARED_COPY_DIRECTORY } from '../../files/FileStore';
+import { and, inArray, sql } from 'drizzle-orm';
 import type { Orm, Transaction } from '../Connection';
 import { audioFiles, patients, reports, visits } from '../schema';
-import { summarizeVisit } from '../visitSummary';
-import { deleteReportRows } from './deleteReportRows';
+import { deleteAudioRows, deleteReportRows } from './dependentFiles';
 import type { SyncedTable } from './SyncedTable';
 
 export async function listVisitIds(orm: Orm, patientIds: string[]): Promise<string[]> {
@@ -24,11 +22,6 @@ export async function findMissingPatientIds(orm: Orm, records: Visit[]): Promise
     .where(inArray(patients.id, [...patientIds]));
   rows.forEach(({ id }) => patientIds.delete(id));
   return patientIds;
-}
-
-async function deleteAudioRows(transaction: Transaction, filter: SQL | undefined): Promise<void> {
-  const rows = await transaction.orm.delete(audioFiles).where(filter).returning();
-  rows.forEach((row) => transaction.obsoletePaths.add(getRecordingFilePath(row.recordingId)));
 }
 
 /** The ids are bound as one JSON value, since a page can exceed SQLite's parameter limit. */
@@ -50,12 +43,14 @@ export const visitTable: SyncedTable<Visit> = {
   name: 'visits',
   pendingChangeSchema: createPendingChangeSchema(visitSchema),
 
-  async readRow(orm, id) {
-    const rows = await orm
+  readRows: (orm, ids) =>
+    orm
       .select({ record: visits.record, revision: visits.revision })
       .from(visits)
-      .where(eq(visits.id, id));
-    return rows.at(0) ?? null;
+      .where(inArray(visits.id, ids)),
+
+  async readRow(orm, id) {
+    return (await visitTable.readRows(orm, [id])).at(0) ?? null;
   },
 
   /** Skips the visits of deleted patients. */
@@ -72,11 +67,21 @@ export const visitTable: SyncedTable<Visit> = {
         patientId: record.patientId,
         revision,
         dateMs: Date.parse(record.date),
-        status: record.status,
-        summary: summarizeVisit(record),
         record,
       }));
     if (values.length === 0) return;
+
+    // A visit that moves to another patient changes both.
+    const previousRows = await orm
+      .select({ patientId: visits.patientId })
+      .from(visits)
+      .where(
+        inArray(
+          visits.id,
+          values.map(({ id }) => id),
+        ),
+      );
+    previousRows.forEach(({ patientId }) => change.patientIds.add(patientId));
 
     await orm
       .insert(visits)
@@ -87,8 +92,6 @@ export const visitTable: SyncedTable<Visit> = {
           patientId: sql`excluded.patient_id`,
           revision: sql`excluded.revision`,
           dateMs: sql`excluded.date_ms`,
-          status: sql`excluded.status`,
-          summary: sql`excluded.summary`,
           record: sql`excluded.record`,
         },
       });
@@ -103,7 +106,7 @@ export const visitTable: SyncedTable<Visit> = {
   },
 
   async deleteRows(transaction, ids) {
-    const { orm, change, files, obsoletePaths } = transaction;
+    const { orm, change } = transaction;
     await deleteAudioRows(transaction, inArray(audioFiles.visitId, ids));
     await deleteReportRows(transaction, inArray(reports.visitId, ids));
     const rows = await orm
@@ -114,7 +117,5 @@ export const visitTable: SyncedTable<Visit> = {
       change.visitIds.add(id);
       change.patientIds.add(patientId);
     }
-    if (rows.length === 0) return;
-    for (const path of await files.listFiles(SHARED_COPY_DIRECTORY)) obsoletePaths.add(path);
   },
 };

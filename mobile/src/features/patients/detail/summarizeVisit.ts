@@ -2,31 +2,20 @@ import {
   compareByCreation,
   getMarkedMurmurTiming,
   getVisitResult,
-  resultSummarySchema,
+  type ResultSummary,
   summarizeResult,
 } from '@thrum/core/clinical';
-import {
-  analysisSchema,
-  recordingSchema,
-  WAVEFORM_PEAK_SEC,
-  type Analysis,
-  type Recording,
-  type Visit,
-} from '@thrum/core/records';
-import { z } from 'zod';
+import { WAVEFORM_PEAK_SEC, type Analysis, type Recording, type Visit } from '@thrum/core/records';
 
-const traceSchema = z.object({
-  ...recordingSchema.pick({ waveformPeaks: true, waveformStartSec: true }).shape,
-  ...analysisSchema.pick({ beats: true, murmurTiming: true }).shape,
-});
+type Trace = Pick<Recording, 'waveformPeaks' | 'waveformStartSec'> &
+  Pick<Analysis, 'beats' | 'murmurTiming'>;
 
-/** What a list shows of a visit. It is stored with the visit, so that lists parse no aggregate. */
-export const visitSummarySchema = z.object({
-  result: resultSummarySchema.nullable(),
+/** What a dog's history shows of a visit. */
+export interface VisitSummary {
+  result: ResultSummary | null;
   /** Of the loudest site, or else the newest recording. Beat times are offsets in the recording. */
-  trace: traceSchema.nullable(),
-});
-export type VisitSummary = z.infer<typeof visitSummarySchema>;
+  trace: Trace | null;
+}
 
 function getTrace(
   recording: Recording,

@@ -1,8 +1,14 @@
 import { AUDIO_DIRECTORY, getRecordingFilePath } from '@thrum/core/records';
 import { sql } from 'drizzle-orm';
-import { REPORT_DIRECTORY, TEMPORARY_DIRECTORY } from '../files/FileStore';
-import type { Orm, Transaction } from './Connection';
-import { audioFiles, orphanedVisits, reports } from './schema';
+import { REPORT_DIRECTORY, TEMPORARY_DIRECTORY } from '../../files/FileStore';
+import type { Orm, Transaction } from '../Connection';
+import {
+  audioFiles,
+  orphanedVisits,
+  recoveredAudio,
+  reports,
+  unassignedRecordings,
+} from '../schema';
 
 async function listReferencedPaths(orm: Orm): Promise<string[]> {
   // One value crosses the native boundary much faster than a row per recording.
@@ -10,12 +16,17 @@ async function listReferencedPaths(orm: Orm): Promise<string[]> {
     .select({ recordingIds: sql<string | null>`group_concat(${audioFiles.recordingId})` })
     .from(audioFiles);
   const orphanedRows = await orm.select({ visit: orphanedVisits.visit }).from(orphanedVisits);
+  const unassignedRows = await orm
+    .select({ id: unassignedRecordings.id })
+    .from(unassignedRecordings);
+  const recoveredRows = await orm.select({ id: recoveredAudio.recordingId }).from(recoveredAudio);
   const reportRows = await orm.select({ pdfPath: reports.pdfPath }).from(reports);
   return [
     ...(recordingIds?.split(',') ?? []).map(getRecordingFilePath),
     ...orphanedRows.flatMap(({ visit }) =>
       visit.recordings.map(({ id }) => getRecordingFilePath(id)),
     ),
+    ...[...unassignedRows, ...recoveredRows].map(({ id }) => getRecordingFilePath(id)),
     ...reportRows.map(({ pdfPath }) => pdfPath),
   ];
 }

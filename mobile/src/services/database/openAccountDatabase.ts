@@ -1,0 +1,80 @@
+import { eq } from 'drizzle-orm';
+import { logError } from '../diagnostics/log';
+import { Connection, DAMAGE_MARKER_PATH } from './Connection';
+import { DatabaseDamagedError } from './errors';
+import {
+  openLocalDatabase,
+  type LocalDatabase,
+  type LocalDatabaseOptions,
+} from './openLocalDatabase';
+import { clinic, pendingChanges, recoveredAudio, unassignedRecordings } from './schema';
+import type { SqliteDatabases } from './SqliteDriver';
+
+interface AccountDatabaseOptions extends Omit<LocalDatabaseOptions, 'driver'> {
+  databases: SqliteDatabases;
+  userId: string;
+}
+
+interface UnsentRows {
+  changeRows: (typeof pendingChanges.$inferSelect)[];
+  unassignedRows: (typeof unassignedRecordings.$inferSelect)[];
+}
+
+function logUnreadableRows(error: unknown): never[] {
+  logError('read damaged database', error);
+  return [];
+}
+
+/** Returns what is still readable of the rows that the server does not hold. */
+async function readUnsentRows(options: LocalDatabaseOptions): Promise<UnsentRows> {
+  const connection = new Connection(options);
+  try {
+    return await connection.runQuery(async (orm) => {
+      const clinicRows = await orm.select().from(clinic).catch(logUnreadableRows);
+      if (clinicRows.at(0)?.id !== options.clinicId) return { changeRows: [], unassignedRows: [] };
+      return {
+        changeRows: await orm.select().from(pendingChanges).catch(logUnreadableRows),
+        unassignedRows: await orm.select().from(unassignedRecordings).catch(logUnreadableRows),
+      };
+    });
+  } finally {
+    await connection.close();
+  }
+}
+
+function insertUnsentRows(
+  { connection }: LocalDatabase,
+  { changeRows, unassignedRows }: UnsentRows,
+): Promise<void> {
+  return connection.runTransaction(async ({ orm }) => {
+    for (const row of changeRows) await orm.insert(pendingChanges).values(row);
+    for (const row of unassignedRows) {
+      await orm.insert(unassignedRecordings).values(row);
+      await orm.delete(recoveredAudio).where(eq(recoveredAudio.recordingId, row.id));
+    }
+  });
+}
+
+/** Opens the user's database. A damaged one is replaced by an empty one, which sync fills again. */
+export async function openAccountDatabase(options: AccountDatabaseOptions): Promise<LocalDatabase> {
+  const { databases, userId, files } = options;
+  async function connect(): Promise<LocalDatabaseOptions> {
+    return { ...options, driver: await databases.openDatabase(userId) };
+  }
+
+  if (!(await files.hasFile(DAMAGE_MARKER_PATH))) {
+    try {
+      return await openLocalDatabase(await connect());
+    } catch (error) {
+      if (!(error instanceof DatabaseDamagedError)) throw error;
+      logError('open database', error);
+    }
+  }
+
+  const unsentRows = await readUnsentRows(await connect());
+  await databases.deleteDatabase(userId);
+  await files.deleteFile(DAMAGE_MARKER_PATH);
+  const database = await openLocalDatabase(await connect());
+  await insertUnsentRows(database, unsentRows);
+  return database;
+}
