@@ -2,12 +2,21 @@ import { analysisInputsSchema } from '@thrum/core/records';
 import { MODEL_CALIBRATION } from './model';
 import { createResponse } from './response';
 
+function createIntervals(durationsSec, weight = 0.7) {
+  let timeSec = 0;
+  return new Array(10)
+    .fill(durationsSec)
+    .flat()
+    .map((durationSec) => ({ startSec: timeSec, endSec: (timeSec += durationSec), weight }));
+}
+
 /** Returns a measurement that leaves no doubt about audibleGrade, from 0 to 4. */
 function createMeasurement(audibleGrade, isContinuous = false) {
   const toLogit = (isTrue) => (isTrue ? 10 : -10);
   return {
     status: 'done',
     beats: [],
+    intervals: createIntervals([0.55]),
     heartRateBpm: 110,
     murmurLevelDb: [-20, -16, -12, -5, 3][audibleGrade],
     loudnessDb: [0, 2, 4, 15, 20][audibleGrade],
@@ -45,6 +54,19 @@ describe('createResponse', () => {
     const response = createResponse(createMeasurement(3), createInputs({ precordialThrill }));
 
     expect(response.levineGrade).toBe(expectedGrade);
+  });
+
+  it('returns the rhythm', () => {
+    expect(createResponse(createMeasurement(0), createInputs()).rhythm).toBe('regular');
+  });
+
+  it('has low confidence when fast irregular beats are hard to count', () => {
+    const intervals = createIntervals([0.22, 0.3, 0.26, 0.33], 0.2);
+
+    expect(createResponse({ ...createMeasurement(0), intervals }, createInputs())).toMatchObject({
+      confidence: 0.59,
+      lowConfidenceReason: 'irregular_rhythm',
+    });
   });
 
   it('returns unreadable, not grade 0, for a thrill with no murmur', () => {

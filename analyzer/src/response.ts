@@ -1,9 +1,10 @@
 import type { AnalysisResponse } from '@thrum/core/api';
 import { estimateSingleSite } from '@thrum/core/assessment';
 import type { AnalysisInputs } from '@thrum/core/records';
-import { gradeMurmur } from './grading';
+import { gradeMurmur, MAX_LOW_CONFIDENCE } from './grading';
 import type { Measurement } from './measurement';
 import { MODEL_CALIBRATION, MODEL_VERSION } from './model';
+import { classifyRhythm, isHeartRateUncertain } from './rhythmClassifier';
 
 function roundProbability(probability: number): number {
   return Number(probability.toFixed(5));
@@ -35,5 +36,10 @@ export function createResponse(measurement: Measurement, inputs: AnalysisInputs)
     etiologyReason,
     stageReason,
     beats: measurement.beats,
+    rhythm: classifyRhythm(measurement.intervals),
+    ...(isHeartRateUncertain(measurement.intervals) && {
+      confidence: roundProbability(Math.min(grading.confidence, MAX_LOW_CONFIDENCE)),
+      lowConfidenceReason: 'irregular_rhythm',
+    }),
   };
 }

@@ -12,7 +12,14 @@ import { loadAnalyzer } from '../analyzer';
 import { readWavFile } from '../readWavFile';
 import { resolveArgumentPath, runCommand } from './commandLine';
 
-const USAGE = 'Usage: npm run analyze -- [--site mitral] [--json] FILE...';
+const USAGE = `Usage: npm run analyze -- [--site SITE] [--json] FILE...
+
+Grades the murmur in each WAV, M4A, MP3, FLAC, Ogg or AIFF file of 5 to 120 seconds.
+
+  --site SITE  ${siteSchema.options.join(', ')}; the default is mitral
+  --json       Prints one JSON object a line
+
+The exit code is 1 when a file is refused, and 2 for a wrong argument.`;
 
 type FileResult = AnalysisResponse | { status: 'error'; message: string };
 
@@ -34,7 +41,7 @@ function describeResult(result: FileResult): string {
   return [...findings, `${result.heartRateBpm} bpm`, confidence].join(', ');
 }
 
-await runCommand(async () => {
+await runCommand(USAGE, async () => {
   const { values, positionals: filePaths } = parseArgs({
     options: { site: { type: 'string', default: 'mitral' }, json: { type: 'boolean' } },
     allowPositionals: true,

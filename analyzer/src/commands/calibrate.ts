@@ -5,8 +5,12 @@ import { measureOutOfFold } from '../evaluation/scoring';
 import { getModelFilePath, loadNetworks } from '../model';
 import { parsePathArgument, runCommand } from './commandLine';
 
-await runCommand(async () => {
-  const dataDirectory = parsePathArgument('Usage: npm run calibrate -- DATA_DIRECTORY');
+const USAGE = `Usage: npm run calibrate -- DATA_DIRECTORY
+
+Fits the confidence and the thresholds to the public data sets, and overwrites calibration.json.`;
+
+await runCommand(USAGE, async () => {
+  const dataDirectory = parsePathArgument(USAGE);
   const recordings = await measureOutOfFold(
     listCircorRecordings(dataDirectory),
     await loadNetworks(),

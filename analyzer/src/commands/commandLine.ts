@@ -15,8 +15,16 @@ export function parsePathArgument(usage: string): string {
   return resolveArgumentPath(positionals[0]);
 }
 
-/** Reports a failure of command as its message and exit code 2. */
-export async function runCommand(command: () => Promise<void>): Promise<void> {
+/** Prints usage for --help. Otherwise runs command, and reports its failure with exit code 2. */
+export async function runCommand(usage: string, command: () => Promise<void>): Promise<void> {
+  const { values } = parseArgs({
+    options: { help: { type: 'boolean', short: 'h' } },
+    strict: false,
+  });
+  if (values.help) {
+    console.log(usage);
+    return;
+  }
   try {
     await command();
   } catch (error) {

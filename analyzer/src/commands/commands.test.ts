@@ -26,6 +26,18 @@ beforeAll(() => {
 
 afterAll(() => rmSync(directory, { recursive: true }));
 
+describe('--help', () => {
+  it.each(['analyze', 'calibrate', 'evaluate', 'evaluateLive'])(
+    'prints the usage of %s',
+    (name) => {
+      expect(runScript(name, '--help')).toMatchObject({
+        status: 0,
+        stdout: expect.stringContaining('Usage: npm run'),
+      });
+    },
+  );
+});
+
 describe('npm run analyze', () => {
   it('prints one JSON line per file and continues after a bad file', () => {
     const { stdout } = runScript(

@@ -20,6 +20,7 @@ import {
   type Measured,
   type Scored,
 } from '../evaluation/recordings';
+import { measureRhythmMetrics } from '../evaluation/rhythmMetrics';
 import {
   estimateBySource,
   getMaskingFigures,
@@ -32,7 +33,11 @@ import { measureOutOfFold, measureRecordings, scoreRecording } from '../evaluati
 import { loadNetworks, MODEL_CALIBRATION } from '../model';
 import { parsePathArgument, runCommand } from './commandLine';
 
-const USAGE = 'Usage: npm run evaluate -- GRADES.csv | DATA_DIRECTORY';
+const USAGE = `Usage: npm run evaluate -- GRADES.csv | DATA_DIRECTORY
+
+  GRADES.csv      Compares the analyzer with a vet's grades. The columns are file (relative to the
+                  CSV), site, grade (0 to 6) and, optionally, dog.
+  DATA_DIRECTORY  Measures the model card's figures on the public data sets, out of fold.`;
 /** Grades 5 and 6 depend on a thrill, which no recording holds. */
 const MAX_AUDIBLE_GRADE = 4;
 
@@ -47,7 +52,7 @@ function isWithinOneGrade({ grade, result }: Scored): boolean | null {
 }
 
 async function evaluateClinicData(csvPath: string): Promise<void> {
-  const recordings = parseClinicCsv(readFileSync(csvPath, 'utf8'), dirname(csvPath));
+  const recordings = parseClinicCsv(readFileSync(csvPath), dirname(csvPath));
   const networks = await loadNetworks();
   const measured = await measureRecordings(recordings, () => networks);
   const scored = measured.map((recording) => scoreRecording(recording, MODEL_CALIBRATION));
@@ -82,6 +87,7 @@ async function evaluatePublicData(dataDirectory: string): Promise<void> {
     'The same, without grade I for missing sites',
     getSubjectFigures(scoreOutOfFold(gradedSubjects.flat())),
   );
+  printFigures('Rhythm', await measureRhythmMetrics(circor, networks));
   const cinc = scoreOutOfFold(
     await measureOutOfFold(listNormalCincRecordings(dataDirectory), networks),
   );
@@ -104,7 +110,7 @@ async function evaluatePublicData(dataDirectory: string): Promise<void> {
   printFigures('Synthetic rhythms, called unreadable', estimateBySource(rhythmic, isUnreadable));
 }
 
-await runCommand(async () => {
+await runCommand(USAGE, async () => {
   const path = parsePathArgument(USAGE);
   if (statSync(path, { throwIfNoEntry: false })?.isFile()) {
     await evaluateClinicData(path);

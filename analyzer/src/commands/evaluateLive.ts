@@ -70,7 +70,7 @@ function isNoiseAccepted(wavPath: string): boolean {
   return listLiveHeartRates(samples).some((heartRateBpm) => heartRateBpm !== null);
 }
 
-await runCommand(async () => {
+await runCommand(USAGE, async () => {
   const dataDirectory = parsePathArgument(USAGE);
   const circorPaths = listWavPaths(join(dataDirectory, 'circor', 'training_data'));
   printClipMetrics('CirCor', circorPaths, (wavPath) => ({

@@ -1,8 +1,9 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { FOLDS } from '../model';
 import { getHeartRateBpm } from '../rhythm';
+import { readAnnotatedCycles } from './annotatedCycles';
 import type { FoldRecording } from './recordings';
 
 type Row = Record<string, string>;
@@ -24,19 +25,11 @@ function readRows(...pathSegments: string[]): Row[] {
   return parse<Row>(readFileSync(join(...pathSegments)), { columns: true });
 }
 
-/** Returns beats over time across the complete beats of a segmentation file. */
+/** Returns beats over time across the complete beats that are annotated for wavPath. */
 function readHeartRateLabels(
-  filePath: string,
+  wavPath: string,
 ): Pick<FoldRecording, 'heartRateBpm' | 'annotatedSpan'> {
-  const rows = existsSync(filePath) ? parse(readFileSync(filePath), { delimiter: '\t' }) : [];
-  const intervals = rows
-    .map((_, index) => rows.slice(index, index + 4))
-    .filter((beatRows) => beatRows.map(([, , state]) => Number(state)).join() === '1,2,3,4')
-    .map((beatRows) => ({
-      startSec: Number(beatRows[0][0]),
-      endSec: Number(beatRows[3][1]),
-      weight: 1,
-    }));
+  const intervals = readAnnotatedCycles(wavPath).map((cycle) => ({ ...cycle, weight: 1 }));
   if (intervals.length === 0) {
     return { heartRateBpm: null };
   }
@@ -85,7 +78,7 @@ export function listCircorRecordings(dataDirectory: string): FoldRecording[] {
         filePath: join(audioDirectory, fileName),
         subjectId,
         fold: Number(folds[subjectId].Fold),
-        ...readHeartRateLabels(join(audioDirectory, `${name}.tsv`)),
+        ...readHeartRateLabels(join(audioDirectory, fileName)),
       };
     });
 }

@@ -17,7 +17,7 @@ const HANDLING_LEVEL_RATIO = 3;
 const MIN_HANDLING_DURATION = toFrameCount(0.3);
 /** Ticks, barks and voices are louder in this band than a beat by more than this ratio. */
 const HIGH_BAND_HZ = [300, 900];
-const MAX_HIGH_BAND_RATIO = 2;
+const MAX_HIGH_BAND_RATIO = 1.5;
 
 /** Finds and follows a heartbeat in a stream at STORED_SAMPLE_RATE_HZ. */
 export class HeartRateMonitor {

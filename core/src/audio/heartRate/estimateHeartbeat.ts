@@ -20,6 +20,8 @@ const MAX_TYPICAL_LEVEL_RATIO = 3;
 const MIN_SIMILARITY = 0.55;
 const MIN_EXPLAINED_FRACTION = 0.7;
 const MIN_COVERED_FRACTION = 0.5;
+/** Higher, because one sound a beat is weaker evidence than S1 and S2. */
+const MIN_MERGED_SIMILARITY = 0.7;
 
 export interface HeartbeatEstimate {
   heartRateBpm: number;
@@ -116,6 +118,9 @@ export function estimateHeartbeat(rawEnvelope: Float32Array): HeartbeatEstimate 
 
   const mergedSounds = findSounds(averageAhead(envelope, MERGED_SOUND_DURATION));
   const mergedEstimate = measureBeats(envelope, mergedSounds, trackSingleSounds(mergedSounds));
-  const isMergedBetter = (mergedEstimate?.similarity ?? 0) > (pairedEstimate?.similarity ?? 0);
-  return isMergedBetter ? mergedEstimate : pairedEstimate;
+  if (!mergedEstimate || mergedEstimate.similarity <= (pairedEstimate?.similarity ?? 0)) {
+    return pairedEstimate;
+  }
+  const isSimilarEnough = mergedEstimate.similarity >= MIN_MERGED_SIMILARITY;
+  return { ...mergedEstimate, isReliable: mergedEstimate.isReliable && isSimilarEnough };
 }
