@@ -194,6 +194,21 @@ describe('a full disk', () => {
     expect(await files.listFiles('audio')).toEqual([]);
   });
 
+  it('still lists patients whose summaries cannot be stored', async () => {
+    const { repositories, driver } = await createPhone([createVisitFixture()]);
+    await driver.executeScript(`CREATE TRIGGER full_disk BEFORE INSERT ON patient_summaries
+      BEGIN SELECT raise(ABORT, 'database or disk is full'); END`);
+
+    const { rows } = await repositories.patients.listPatients({
+      searchText: '',
+      filter: 'all',
+      offset: 0,
+      limit: 1,
+    });
+
+    expect(rows).toMatchObject([{ summary: { grade: 3 } }]);
+  });
+
   it('accepts the same write once space is free', async () => {
     const { repositories, driver } = await createPhone();
     await driver.executeScript('PRAGMA max_page_count = 1');

@@ -17,6 +17,14 @@ describe('ExpoFileStore', () => {
     expect(await files.readBytes('audio/a.wav')).toEqual(BYTES);
   });
 
+  it('sums the sizes of the files in a directory', async () => {
+    await files.writeBytes('audio/a.wav', BYTES);
+    await files.writeBytes('audio/b.wav', BYTES);
+
+    expect(await files.getDirectoryByteCount('audio')).toBe(6);
+    expect(await files.getDirectoryByteCount('reports')).toBe(0);
+  });
+
   it('replaces an existing file', async () => {
     await files.writeBytes('audio/a.wav', Uint8Array.of(9));
     await files.writeBytes('audio/a.wav', BYTES);

@@ -77,26 +77,28 @@ export class SummaryRefresher {
     private readonly getNow: () => Date,
   ) {}
 
-  runQuery<TResult>(query: (orm: Orm, today: string) => Promise<TResult>): Promise<TResult> {
-    const today = toCalendarDate(this.getNow());
-    return this.connection.runTransaction(async ({ orm }) => {
-      if (!this.isRefreshing && (await refreshBatch(orm, today))) void this.refreshRemaining();
-      return query(orm, today);
-    });
+  async runQuery<TResult>(query: (orm: Orm, today: string) => Promise<TResult>): Promise<TResult> {
+    if (!this.isRefreshing && (await this.refreshNextBatch())) void this.refreshRemaining();
+    return this.connection.runQuery((orm) => query(orm, toCalendarDate(this.getNow())));
   }
 
   private async refreshRemaining(): Promise<void> {
+    if (this.isRefreshing) return;
     this.isRefreshing = true;
+    while (this.isRefreshing) this.isRefreshing = await this.refreshNextBatch();
+  }
+
+  /** A failure, as on a full disk, only leaves summaries stale. */
+  private async refreshNextBatch(): Promise<boolean> {
     try {
-      while (this.isRefreshing) {
-        await this.connection.runTransaction(async ({ orm, change }) => {
-          this.isRefreshing = await refreshBatch(orm, toCalendarDate(this.getNow()));
-          change.hasSummaryChange = !this.isRefreshing;
-        }, 'sync');
-      }
+      return await this.connection.runTransaction(async ({ orm, change }) => {
+        const hasMore = await refreshBatch(orm, toCalendarDate(this.getNow()));
+        change.hasSummaryChange = this.isRefreshing && !hasMore;
+        return hasMore;
+      }, 'sync');
     } catch (error) {
-      this.isRefreshing = false;
       logError('refresh patient summaries', error);
+      return false;
     }
   }
 }

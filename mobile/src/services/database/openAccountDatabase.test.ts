@@ -1,0 +1,162 @@
+import { createPatientFixture, createRecordingFixture, WAV_FIXTURE } from '@thrum/core/testing';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { KeyValueFileStore } from '../../../../dev/src/standIns/KeyValueFileStore';
+import { openLibsqlFile } from '../../../../dev/src/standIns/LibsqlDatabases';
+import {
+  FROZEN_CLINIC,
+  copyFrozenPhone,
+  launchFrozenPhone,
+  startFrozenServer,
+} from '../../../../dev/src/testing/frozenData';
+import { insertSyncedRecords } from '../../../../dev/src/testing/testDatabase';
+import { DatabaseDamagedError } from './errors';
+import { openAccountDatabase } from './openAccountDatabase';
+import { pendingChanges } from './schema';
+
+const CAPTURED_AUDIO = { fields: createRecordingFixture(), wavBytes: WAV_FIXTURE };
+const PAGE_BYTE_COUNT = 4096;
+
+let directory, databasePath, files;
+
+beforeEach(() => {
+  directory = mkdtempSync(join(tmpdir(), 'thrum-account-'));
+  databasePath = join(directory, 'user-1.db');
+  files = new KeyValueFileStore();
+});
+
+afterEach(() => rmSync(directory, { recursive: true }));
+
+function openDatabase() {
+  return openAccountDatabase({
+    databases: {
+      openDatabase: async () => openLibsqlFile(databasePath),
+      deleteDatabase: async () => rmSync(databasePath),
+    },
+    userId: 'user-1',
+    files,
+    clinicId: 'clinic-1',
+    createId: randomUUID,
+    getNow: () => new Date(),
+  });
+}
+
+/** Stores one unsent recording of a synced patient, and closes the database. */
+async function storeUnsentRecording() {
+  const database = await openDatabase();
+  await insertSyncedRecords(database, { patients: [createPatientFixture()] });
+  const recording = await database.repositories.visits.saveRecording({
+    patientId: 'patient-1',
+    ...CAPTURED_AUDIO,
+  });
+  await database.close();
+  return recording;
+}
+
+async function damageTable(tableName) {
+  const driver = openLibsqlFile(databasePath);
+  const [[pageNumber]] = await driver.executeStatement(
+    'SELECT rootpage FROM sqlite_master WHERE name = ?',
+    [tableName],
+  );
+  await driver.close();
+  const offset = (pageNumber - 1) * PAGE_BYTE_COUNT;
+  writeFileSync(
+    databasePath,
+    readFileSync(databasePath).fill(0xff, offset, offset + PAGE_BYTE_COUNT),
+  );
+}
+
+describe.each([
+  ['missing', () => rmSync(databasePath)],
+  ['empty', () => writeFileSync(databasePath, '')],
+  ['overwritten', () => writeFileSync(databasePath, Buffer.alloc(20_000, 0xab))],
+  ['truncated', () => writeFileSync(databasePath, readFileSync(databasePath).subarray(0, 6000))],
+])('a database file that is %s', (_name, damageFile) => {
+  let recording;
+
+  beforeEach(async () => {
+    recording = await storeUnsentRecording();
+    damageFile();
+  });
+
+  it('keeps unsent audio over several launches', async () => {
+    await (await openDatabase()).close();
+    await (await openDatabase()).close();
+
+    expect(await files.listFiles('audio')).toEqual([recording.filePath]);
+  });
+
+  it('offers that audio back after a sync', async () => {
+    const database = await openDatabase();
+
+    await database.reconcileAudioFiles();
+
+    const [recovered] = await database.repositories.unassignedRecordings.listRecordings();
+    expect(recovered.isRecovered).toBe(true);
+    expect(await files.listFiles('audio')).toEqual([recovered.recording.filePath]);
+    expect(await files.readBytes(recovered.recording.filePath)).toEqual(WAV_FIXTURE);
+  });
+});
+
+describe('damage that only a later query finds', () => {
+  async function readDamagedVisit() {
+    const { visitId } = await storeUnsentRecording();
+    await damageTable('visits');
+    const database = await openDatabase();
+    return database.repositories.visits.getVisit(visitId).finally(() => database.close());
+  }
+
+  it('throws DatabaseDamagedError', async () => {
+    await expect(readDamagedVisit()).rejects.toThrow(DatabaseDamagedError);
+  });
+
+  it('is repaired at the next launch, which keeps the queued changes', async () => {
+    await readDamagedVisit().catch(() => undefined);
+
+    const { connection, repositories } = await openDatabase();
+
+    expect(await repositories.visits.listVisits('patient-1')).toEqual([]);
+    expect(await connection.runQuery((orm) => orm.$count(pendingChanges))).toBe(1);
+  });
+});
+
+describe('a phone that has its audio and an empty database', () => {
+  it('downloads its records, and offers back only the audio that the server has no record of', async () => {
+    const server = await startFrozenServer();
+    const phone = await launchFrozenPhone(server.url, { files: copyFrozenPhone().files });
+
+    await phone.sync.syncRecords();
+    await phone.database.reconcileAudioFiles();
+
+    const { unassignedRecordings, visits } = phone.database.repositories;
+    expect(await visits.getVisit(FROZEN_CLINIC.visits[0].visitId)).not.toBeNull();
+    // The recordings of Kira, Luna and Milo were never sent.
+    expect(await unassignedRecordings.listRecordings()).toHaveLength(3);
+    expect(await phone.database.files.listFiles('audio')).toHaveLength(14);
+  });
+});
+
+describe('deleted content', () => {
+  const NOTES = 'Collapsed on the stairs';
+
+  function countFilesContaining(text) {
+    return readdirSync(directory).filter((name) =>
+      readFileSync(join(directory, name)).includes(text),
+    ).length;
+  }
+
+  it('is in no file of the open database', async () => {
+    const database = await openDatabase();
+    const { patients, visits } = database.repositories;
+    const { id } = await patients.createPatient(createPatientFixture({ notes: NOTES.repeat(400) }));
+    await visits.createVisit(id, (visit) => ({ ...visit, clinicianNotes: NOTES }));
+    const initialFileCount = countFilesContaining(NOTES);
+
+    await patients.deletePatient(id);
+
+    expect([initialFileCount, countFilesContaining(NOTES)]).toEqual([1, 0]);
+  });
+});

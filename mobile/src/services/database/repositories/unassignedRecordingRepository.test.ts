@@ -1,0 +1,112 @@
+import {
+  createPatientFixture,
+  createRecordingFixture,
+  createVisitFixture,
+} from '@thrum/core/testing';
+import { DONE_RESPONSE } from '../../../../../dev/src/server/analysisStandIn';
+import { LibsqlDatabases } from '../../../../../dev/src/standIns/LibsqlDatabases';
+import { insertSyncedRecords, openTestDatabase } from '../../../../../dev/src/testing/testDatabase';
+import { RecordNotFoundError } from '../errors';
+import { audioFiles, pendingChanges } from '../schema';
+
+const RECORDED_AT = '2027-01-08T09:40:00.000Z';
+
+let driver, database, repository, recording;
+
+beforeEach(async () => {
+  driver = await new LibsqlDatabases().openDatabase('user-1');
+  database = await openTestDatabase({ driver });
+  await insertSyncedRecords(database, { patients: [createPatientFixture()] });
+  repository = database.repositories.unassignedRecordings;
+  recording = await repository.saveRecording({
+    fields: createRecordingFixture(),
+    wavBytes: Uint8Array.of(1, 2),
+    recordedAt: RECORDED_AT,
+  });
+});
+
+async function restartApp() {
+  await database.close();
+  return (await openTestDatabase({ driver, files: database.files })).repositories;
+}
+
+function assignRecording(fields) {
+  return repository.assignRecording({
+    recordingId: recording.id,
+    patientId: 'patient-1',
+    ...fields,
+  });
+}
+
+describe('an unassigned recording', () => {
+  it('is not queued for the server', async () => {
+    expect(await database.connection.runQuery((orm) => orm.$count(pendingChanges))).toBe(0);
+  });
+
+  it('survives a restart with its audio', async () => {
+    const { unassignedRecordings } = await restartApp();
+
+    expect(await unassignedRecordings.listRecordings()).toEqual([
+      { recording, analysis: null, isRecovered: false },
+    ]);
+    expect(await database.files.hasFile(recording.filePath)).toBe(true);
+  });
+
+  it('has a failed analysis after a restart during the request', async () => {
+    await database.repositories.analyses.queueAnalysis(recording.id);
+
+    const { analyses } = await restartApp();
+
+    expect(await analyses.listFailedRecordingIds()).toEqual([recording.id]);
+  });
+
+  it('is discarded with its audio', async () => {
+    await repository.discardRecording(recording.id);
+
+    expect(await repository.listRecordings()).toEqual([]);
+    expect(await database.files.listFiles('audio')).toEqual([]);
+  });
+});
+
+describe('assignRecording', () => {
+  it('creates a visit at the time of the recording, with its analysis', async () => {
+    const { analyses, visits } = database.repositories;
+    await analyses.saveOutcome(await analyses.queueAnalysis(recording.id), DONE_RESPONSE);
+
+    await assignRecording();
+
+    expect(await visits.listVisits('patient-1')).toMatchObject([
+      {
+        date: RECORDED_AT,
+        status: 'analyzed',
+        recordings: [{ id: recording.id }],
+        analyses: [DONE_RESPONSE],
+      },
+    ]);
+    expect(await repository.listRecordings()).toEqual([]);
+  });
+
+  it('adds the recording to a visit of the same day, at the given site', async () => {
+    await insertSyncedRecords(database, { visits: [createVisitFixture()] });
+
+    expect(await assignRecording({ visitId: 'visit-1', site: 'aortic' })).toMatchObject({
+      visitId: 'visit-1',
+      site: 'aortic',
+    });
+  });
+
+  it('queues the audio for upload', async () => {
+    await assignRecording();
+
+    expect(
+      await database.connection.runQuery((orm) => orm.select().from(audioFiles)),
+    ).toMatchObject([{ recordingId: recording.id, isUnsent: true }]);
+  });
+
+  it('keeps the recording when the dog was deleted meanwhile', async () => {
+    await expect(assignRecording({ patientId: 'deleted' })).rejects.toThrow(RecordNotFoundError);
+
+    expect(await repository.listRecordings()).toHaveLength(1);
+    expect(await database.files.hasFile(recording.filePath)).toBe(true);
+  });
+});
