@@ -11,6 +11,7 @@ import { createTokenAuthenticator, getBearerToken } from './auth/sessions';
 import { clinicRoutes } from './clinic/routes';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
+import { exportRoutes } from './export/routes';
 import { healthRoutes } from './health/routes';
 import { handleError } from './http/errorHandler';
 import { HttpError } from './http/HttpError';
@@ -20,6 +21,8 @@ import { createHelmetOptions } from './http/securityHeaders';
 import { meRoutes } from './me/routes';
 import { patientRoutes } from './patients/routes';
 import { recordingRoutes } from './recordings/routes';
+import { opinionPageRoutes } from './secondOpinions/pageRoutes';
+import { secondOpinionRoutes } from './secondOpinions/routes';
 import { visitRoutes } from './visits/routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
@@ -105,6 +108,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   }
 
   server.register(healthRoutes);
+  server.register(opinionPageRoutes);
   server.register(authRoutes, { redirectUris, isSignUpClosed, operator });
   server.register(analysisRoutes, { analyzer, authenticateRequest, maxPendingAnalyses });
   server.register(async (authenticated) => {
@@ -114,6 +118,8 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     await authenticated.register(patientRoutes);
     await authenticated.register(visitRoutes);
     await authenticated.register(recordingRoutes);
+    await authenticated.register(exportRoutes);
+    await authenticated.register(secondOpinionRoutes);
   });
   return server;
 }

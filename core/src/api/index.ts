@@ -2,4 +2,5 @@ export * from './account';
 export * from './analysis';
 export * from './clinic';
 export * from './errors';
+export * from './sharing';
 export * from './sync';

@@ -2,6 +2,7 @@ export { ensureDatabase } from './adminDatabase';
 export { ApiClient, createAnalysisForm } from './ApiClient';
 export { AuthorizationFlow } from './AuthorizationFlow';
 export { createTestDatabase } from './createTestDatabase';
+export { downloadExport } from './downloadExport';
 export { startServerProcess } from './startServerProcess';
 export { startTestServer } from './startTestServer';
 export {

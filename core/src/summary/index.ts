@@ -1,0 +1,3 @@
+export * from './recordText';
+export * from './visitFacts';
+export * from './visitText';

@@ -1,0 +1,133 @@
+import {
+  createExamFixture,
+  createMedicationFixture,
+  createPatientFixture,
+  WAV_FIXTURE,
+} from '@thrum/core/testing';
+import { addMember, createClinic, downloadExport, startTestServer } from '../testing';
+
+const REVIEWED_AT = '2027-01-08T11:00:00.000Z';
+let server, vet, files;
+
+const readText = (name, source = files) => new TextDecoder().decode(source[name]);
+
+beforeAll(async () => {
+  server = await startTestServer();
+  vet = await createClinic(server.url);
+  const medication = createMedicationFixture({ authorId: vet.user.id, confirmedBy: vet.user.id });
+  const review = { status: 'reviewed', reviewedBy: vet.user.id, reviewedAt: REVIEWED_AT };
+  const otherPatients = Array.from({ length: 30 }, (_, index) =>
+    createPatientFixture({ id: `other-${index}`, name: `Dog ${index}` }),
+  );
+  await vet.pushRecord(
+    'patients',
+    createPatientFixture({ name: '=1+1', notes: '@SUM(A1)\n"two"', cardiacRecord: [medication] }),
+  );
+  await vet.pushChanges(
+    'patients',
+    otherPatients.map((record) => ({ id: record.id, baseRevision: 0, record })),
+  );
+  await vet.pushRecord(
+    'visits',
+    createExamFixture(
+      [
+        ['mitral', 1],
+        ['mitral', 3, { overrideGrade: 4 }],
+        ['aortic', 2],
+      ],
+      { ...review, date: '2027-01-08T01:30:00.000Z' },
+    ),
+  );
+  await vet.pushRecord(
+    'visits',
+    createExamFixture([['mitral', 2]], { id: 'unreviewed', patientId: 'other-0' }),
+  );
+  for (const id of ['visit-1-0', 'visit-1-1', 'unreviewed-0'])
+    await vet.uploadAudio(id, WAV_FIXTURE);
+
+  const otherVet = await createClinic(server.url);
+  await otherVet.pushRecord('patients', createPatientFixture({ id: 'foreign', name: 'Foreign' }));
+  files = await downloadExport(vet);
+});
+
+afterAll(() => server.close());
+
+describe('GET /clinic/export', () => {
+  it('holds the tables, the records and every uploaded recording', () => {
+    expect(Object.keys(files)).toEqual([
+      'patients.csv',
+      'visits.csv',
+      'cardiac-record.csv',
+      'grades.csv',
+      'records.json',
+      'audio/unreviewed-0.wav',
+      'audio/visit-1-0.wav',
+      'audio/visit-1-1.wav',
+    ]);
+  });
+
+  it('holds audio unchanged', () => {
+    expect(files['audio/visit-1-1.wav']).toEqual(WAV_FIXTURE);
+  });
+
+  it('holds every record of this clinic, and of no other, as JSON', async () => {
+    const { dogs } = JSON.parse(readText('records.json'));
+    const { rows } = await vet.pullPage('patients');
+
+    expect(new Set(dogs.map(({ patient }) => patient))).toEqual(
+      new Set(rows.map(({ record }) => record)),
+    );
+  });
+
+  it('writes text that starts like a formula as text', () => {
+    expect(readText('patients.csv')).toMatch(/"'=1\+1".*"'@SUM\(A1\)\n""two"""/);
+  });
+
+  it('lists the signed grade of each counted recording that has audio', () => {
+    expect(readText('grades.csv').trim().split('\r\n')).toEqual([
+      '"file","site","grade","dog","source","input"',
+      '"audio/visit-1-1.wav","mitral",4,"patient-1","adjusted","Room 2 stethoscope"',
+    ]);
+  });
+
+  it('lists the cardiac record', () => {
+    expect(readText('cardiac-record.csv')).toContain('"Pimobendan","2.5 mg twice daily"');
+  });
+
+  it('dates a visit in the clinic’s time zone', async () => {
+    const source = await downloadExport(vet, '?utcOffsetMinutes=-300');
+
+    expect(readText('visits.csv', source)).toContain(
+      '"visit-1","2027-01-07","Reviewed","Dr Anna Lee"',
+    );
+  });
+
+  it('exports one dog', async () => {
+    const source = await downloadExport(vet, '?patientId=other-0');
+
+    expect({
+      dogCount: JSON.parse(readText('records.json', source)).dogs.length,
+      audioNames: Object.keys(source).filter((name) => name.startsWith('audio/')),
+    }).toEqual({ dogCount: 1, audioNames: ['audio/unreviewed-0.wav'] });
+  });
+
+  it('exports an empty clinic', async () => {
+    const source = await downloadExport(await createClinic(server.url));
+
+    expect(JSON.parse(readText('records.json', source)).dogs).toEqual([]);
+  });
+
+  it.each([
+    ['?patientId=foreign', 404],
+    ['?patientId=../x', 422],
+    ['?utcOffsetMinutes=9999', 422],
+  ])('answers %s with %i', async (query, expectedStatus) => {
+    expect((await vet.sendRequest('GET', `/clinic/export${query}`)).status).toBe(expectedStatus);
+  });
+
+  it('refuses staff', async () => {
+    const nurse = await addMember(vet);
+
+    expect((await nurse.sendRequest('GET', '/clinic/export')).status).toBe(403);
+  });
+});
