@@ -18,6 +18,7 @@ jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
   getItemAsync: async () => null,
   setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
 }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
@@ -53,6 +54,7 @@ beforeEach(async () => {
   simulatedServer.responseByRoute = {
     'POST /auth/session': { access_token: 'token-1', token_type: 'Bearer' },
     'GET /me': createUserFixture(),
+    'GET /me/removals': { removals: [] },
     'POST /analysis': { status: 'unreadable' },
   };
   await render(<RootComponent />);

@@ -7,7 +7,7 @@ import { insertSyncedRecords, openTestDatabase } from '../../dev/src/testing/tes
 async function seedAccount(
   services,
   user,
-  { patients, visits, reports, members, preferences, files },
+  { patients, visits, reports, members, settings, preferences, files },
 ) {
   const fileStore = services.createFileStore(user.id);
   const database = await openTestDatabase({
@@ -17,6 +17,12 @@ async function seedAccount(
   });
   await insertSyncedRecords(database, { patients, visits });
   await database.repositories.members.replaceMembers(members ?? [user]);
+  await database.repositories.clinic.saveDetails({
+    id: user.clinicId,
+    name: user.clinicName,
+    settings: settings ?? {},
+    formerMembers: [],
+  });
   await database.repositories.preferences.updatePreferences(preferences ?? {});
   for (const [path, bytes] of Object.entries(files ?? {})) await fileStore.writeBytes(path, bytes);
   for (const report of reports ?? []) await database.repositories.reports.saveReport(report);

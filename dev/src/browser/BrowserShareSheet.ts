@@ -1,4 +1,4 @@
-import { html } from '@thrum/core/html';
+import { html, type Html } from '@thrum/core/html';
 import type { SharedFile, ShareSheet } from '@/services/sharing/ShareSheet';
 import { addPreviewFont } from './addPreviewFont';
 
@@ -13,20 +13,30 @@ export class BrowserShareSheet implements ShareSheet {
   isFailing = false;
 
   async shareFile({ uri, fileName, type }: SharedFile): Promise<void> {
-    if (this.isFailing) throw new Error('simulated share failure');
-
     const link =
       type === 'pdf'
         ? html`<a href="${await createDocumentUrl(uri)}" target="_blank">Open to print</a>`
         : html`<a href="${uri}" download="${fileName}">Download</a>`;
+    await this.showDialog(
+      html`<h2>${fileName}</h2>
+        ${link}`,
+    );
+  }
+
+  shareText(text: string): Promise<void> {
+    return this.showDialog(html`<blockquote>${text}</blockquote>`);
+  }
+
+  private async showDialog(content: Html): Promise<void> {
+    if (this.isFailing) throw new Error('simulated share failure');
+
     const dialog = document.createElement('dialog');
     dialog.className = 'share-sheet';
     dialog.ariaLabel = 'Share sheet';
     dialog.innerHTML = String(
       html`<form method="dialog">
         <p>Simulated share sheet</p>
-        <h2>${fileName}</h2>
-        ${link}
+        ${content}
         <button>Close</button>
       </form>`,
     );

@@ -3,11 +3,13 @@ import type { FileStore } from '@/services/files/FileStore';
 import type { TokenStorage } from '@/services/tokens/TokenStorage';
 import { KeyValueFileStore } from '../standIns/KeyValueFileStore';
 
-export const browserTokenStorage: TokenStorage = {
-  readValue: async () => localStorage.getItem('session'),
-  writeValue: async (value) => localStorage.setItem('session', value),
-  deleteValue: async () => localStorage.removeItem('session'),
-};
+export function createBrowserTokenStorage(key: string): TokenStorage {
+  return {
+    readValue: async () => localStorage.getItem(key),
+    writeValue: async (value) => localStorage.setItem(key, value),
+    deleteValue: async () => localStorage.removeItem(key),
+  };
+}
 
 /** Keeps an account's files in IndexedDB. */
 export function createBrowserFileStore(userId: string): FileStore {

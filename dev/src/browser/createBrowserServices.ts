@@ -8,7 +8,7 @@ import { API_PORT } from '../ports';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserPlayer } from './browserPlayer';
-import { browserTokenStorage, createBrowserFileStore } from './browserStorage';
+import { createBrowserFileStore, createBrowserTokenStorage } from './browserStorage';
 import { IframePreview } from './IframePreview';
 
 interface ControlledServices extends Pick<
@@ -30,7 +30,10 @@ export function createBrowserServices(controlled: ControlledServices): Services 
     createId: randomUUID,
     createFileStore: createBrowserFileStore,
     databases: expoSqliteDatabases,
-    tokenStorage: browserTokenStorage,
+    tokenStorage: createBrowserTokenStorage('session'),
+    revocationStorage: createBrowserTokenStorage('revocations'),
+    // Fixed, so that the preview and its tests look the same in every browser.
+    locale: { regionCode: 'GB', measurementSystem: 'uk' },
     player: browserPlayer,
     documentPicker: browserDocumentPicker,
     DatePicker: BrowserDatePicker,

@@ -2,8 +2,13 @@ import type { SharedFile, ShareSheet } from '@/services/sharing/ShareSheet';
 
 export class FakeShareSheet implements ShareSheet {
   readonly sharedFiles: SharedFile[] = [];
+  readonly sharedTexts: string[] = [];
 
   async shareFile(file: SharedFile): Promise<void> {
     this.sharedFiles.push(file);
+  }
+
+  async shareText(text: string): Promise<void> {
+    this.sharedTexts.push(text);
   }
 }

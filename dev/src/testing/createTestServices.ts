@@ -65,6 +65,8 @@ export function createTestServices(user: User | null): TestServices {
     createFileStore: (userId) => (fileStoreByUserId[userId] ??= new KeyValueFileStore()),
     databases: new LibsqlDatabases(),
     tokenStorage: createTokenStorage(user),
+    revocationStorage: createTokenStorage(null),
+    locale: { regionCode: 'GB', measurementSystem: 'uk' },
     network,
     DatePicker: () => null,
     permissions: new FakePermissions(),

@@ -1,11 +1,19 @@
+import { formatDateInOrder, type DateOrder } from '@thrum/core/clinic';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
+let dateOrder: DateOrder = 'dmy';
+
+/** Called once at launch, with the order of the phone's locale. */
+export function setDateOrder(localeDateOrder: DateOrder): void {
+  dateOrder = localeDateOrder;
+}
+
 /** Formats a timestamp in local time, or a calendar date unshifted: "8 Jan 2027". */
 export function formatDate(isoDate: string): string {
-  return format(parseISO(isoDate), 'd MMM yyyy');
+  return formatDateInOrder(isoDate, dateOrder);
 }
 
 /** Returns "Today", "Yesterday", "5 Jan" within the current year, or else the full date. */
@@ -18,7 +26,7 @@ export function formatRelativeDate(isoDate: string, now = new Date()): string {
 }
 
 export function formatDayAndMonth(isoDate: string): string {
-  return format(parseISO(isoDate), 'd MMM');
+  return formatDateInOrder(isoDate, dateOrder, 'dayAndMonth');
 }
 
 export function formatMonth(isoDate: string): string {

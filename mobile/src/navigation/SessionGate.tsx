@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { AppState } from 'react-native';
 import { OverlayHost } from '@/components/templates/OverlayHost';
 import { StatusLineContext } from '@/components/templates/Screen';
 import { AccountProvider } from '@/features/session/AccountProvider';
@@ -36,7 +37,7 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
       return <OnboardingScreen />;
     case 'active':
       return (
-        <AccountProvider key={session.user.clinicId} user={session.user} account={session.account}>
+        <AccountProvider key={session.clinicId} account={session.account}>
           <StatusLineContext value={STATUS_LINE}>
             <OverlayHost>{children}</OverlayHost>
           </StatusLineContext>
@@ -45,13 +46,17 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
   }
 }
 
-/** Restores the stored session. A failure to read the token goes to the recovery screen. */
+/** Restores the session, and refreshes it in the foreground. A failure to read the token goes to the recovery screen. */
 function useSession(): Session {
   const sessionManager = useSessionManager();
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    sessionManager.restoreSession().catch(showBoundary);
+    sessionManager.restoreSession().then(() => sessionManager.refreshSession(), showBoundary);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void sessionManager.refreshSession();
+    });
+    return () => subscription.remove();
   }, [sessionManager, showBoundary]);
 
   return useSyncExternalStore(sessionManager.subscribe, sessionManager.getSession);

@@ -1,3 +1,4 @@
+import type { DeviceLocale } from '@thrum/core/clinic';
 import type { AxiosInstance } from 'axios';
 import type { AuthorizationGrant } from './auth/accountRequests';
 import type { SqliteDatabases } from './database/SqliteDriver';
@@ -18,9 +19,13 @@ export interface Services {
   createHttpClient(token: string | null): AxiosInstance;
   requestAuthorization(authorizationEndpoint: string): Promise<AuthorizationGrant | null>;
   createId(): string;
-  createFileStore(userId: string): FileStore;
+  createFileStore(storageId: string): FileStore;
   databases: SqliteDatabases;
+  /** Holds the session token with its cached profile. */
   tokenStorage: TokenStorage;
+  /** Holds the tokens that were signed out offline. */
+  revocationStorage: TokenStorage;
+  locale: DeviceLocale;
   network: NetworkMonitor;
   permissions: Permissions;
   stethoscope: Stethoscope;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { requestAuthorization } from './auth/requestAuthorization';
 import { expoSqliteDatabases } from './database/expoSqliteDatabases';
 import { SystemDatePicker } from './datePicker/SystemDatePicker';
@@ -13,16 +14,18 @@ import { expoAudioPlayer } from './player/expoAudioPlayer';
 import type { Services } from './Services';
 import { expoShareSheet } from './sharing/expoShareSheet';
 import { createDeviceStethoscope } from './stethoscope/createDeviceStethoscope';
-import { secureTokenStorage } from './tokens/secureTokenStorage';
+import { secureRevocationStorage, secureTokenStorage } from './tokens/secureTokenStorage';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     createHttpClient: (token) => createHttpClient(apiUrl, token),
     requestAuthorization,
     createId: randomUUID,
-    createFileStore: (userId) => new ExpoFileStore(userId),
+    createFileStore: (storageId) => new ExpoFileStore(storageId),
     databases: expoSqliteDatabases,
     tokenStorage: secureTokenStorage,
+    revocationStorage: secureRevocationStorage,
+    locale: getLocales()[0],
     network: expoNetworkMonitor,
     permissions: devicePermissions,
     stethoscope: createDeviceStethoscope(),

@@ -1,30 +1,33 @@
-import type { Invite } from '@thrum/core/api';
-import type { ClinicMember, Role } from '@thrum/core/records';
+import type { ClinicMember } from '@thrum/core/records';
 import { useMemo } from 'react';
-import { createInvite, fetchMemberList, removeMember } from '@/services/auth/accountRequests';
-import { useAccount } from '@/store/contexts';
+import type { ClinicEdits } from '@/services/clinic/clinicEdits';
+import { syncClinic } from '@/services/clinic/syncClinic';
+import { useAccount, useUser } from '@/store/contexts';
 
 interface ClinicRequests {
-  /** Updates the cached member list. */
-  refreshMembers(): Promise<ClinicMember[]>;
-  removeMember(userId: string): Promise<unknown>;
-  createInvite(role: Role): Promise<Invite>;
+  /** Sends the pending edits, and resolves with the current members. Needs the server. */
+  refreshClinic(): Promise<ClinicMember[]>;
+  /** Applies edits at once, and sends them with the next sync. */
+  saveEdits(edits: ClinicEdits): Promise<void>;
 }
 
 export function useClinicRequests(): ClinicRequests {
-  const { http, repositories } = useAccount();
+  const { http, repositories, clinic, sync } = useAccount();
+  const userId = useUser().id;
 
-  return useMemo(() => {
-    async function refreshMembers(): Promise<ClinicMember[]> {
-      const { members } = await fetchMemberList(http);
-      await repositories.members.replaceMembers(members);
-      return members;
-    }
-
-    return {
-      refreshMembers,
-      removeMember: (userId) => removeMember(http, userId).then(refreshMembers),
-      createInvite: (role) => createInvite(http, role),
-    };
-  }, [http, repositories]);
+  return useMemo(
+    () => ({
+      async refreshClinic() {
+        const { members } = await syncClinic({ repositories, http, userId });
+        await clinic.reloadState();
+        return members;
+      },
+      async saveEdits(edits) {
+        await repositories.clinic.addPendingEdits(edits);
+        await clinic.reloadState();
+        void sync.syncRecords();
+      },
+    }),
+    [http, repositories, clinic, sync, userId],
+  );
 }

@@ -1,28 +1,45 @@
-import { ACCOUNT_DELETED_CODE, MEMBERSHIP_REVOKED_CODE, type ProfileUpdate } from '@thrum/core/api';
-import type { User } from '@thrum/core/records';
+import {
+  ACCOUNT_DELETED_CODE,
+  MEMBERSHIP_REVOKED_CODE,
+  ONBOARDING_REQUIRED_CODE,
+  type ProfileUpdate,
+} from '@thrum/core/api';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
-import type { NameChanges } from '../database/nameChanges';
+import { logError, logEvent } from '../diagnostics/log';
 import { getErrorResponse, getErrorStatus } from '../http/httpErrors';
 import { ListenerSet } from '../ListenerSet';
 import type { Services } from '../Services';
-import { deleteAccountData, openAccount, type Account } from './account';
+import { openAccount, type Account } from './account';
 import {
   createSession,
   deleteProfile,
   fetchProfile,
+  fetchRemovals,
   putProfile,
-  revokeSession,
 } from './accountRequests';
-import { parseCredentials, type Credentials } from './credentials';
+import { credentialsSchema, parseStoredJson, type Credentials } from './credentials';
+import {
+  applyRemovals,
+  deleteClinicData,
+  deleteUserData,
+  listLocalAccounts,
+} from './localAccounts';
+import { RevocationQueue } from './RevocationQueue';
 
 export type SignOutReason = 'expired' | 'removed' | 'deleted' | 'storageFailure';
+
+/** Why a user who had a clinic has none: it removed them, or the server lost the membership. */
+export interface FormerClinic {
+  name: string;
+  reason: 'removed' | 'lost';
+}
 
 export type Session =
   | { status: 'loading' }
   | { status: 'signedOut'; reason: SignOutReason | null }
-  | { status: 'onboarding' }
-  | { status: 'active'; user: User; account: Account };
+  | { status: 'onboarding'; formerClinic: FormerClinic | null }
+  | { status: 'active'; clinicId: string; account: Account };
 
 function getSignOutReason(unauthorizedError: unknown): SignOutReason {
   const code = getErrorResponse(unauthorizedError)?.code;
@@ -30,17 +47,26 @@ function getSignOutReason(unauthorizedError: unknown): SignOutReason {
   return code === MEMBERSHIP_REVOKED_CODE ? 'removed' : 'expired';
 }
 
-/** Owns the token, the cached profile and the open account. No failed request but a 401 signs out. */
+/**
+ * Owns the token and the open account. No failed request but a 401 signs out, and only a removal or
+ * an account deletion deletes records.
+ */
 export class SessionManager {
   private session: Session = { status: 'loading' };
   private credentials: Credentials | null = null;
   /** Stays open after a sign-out, so that a capture or an analysis in progress is still stored. */
   private account: Account | null = null;
+  private readonly revocationQueue: RevocationQueue;
   private readonly listeners = new ListenerSet();
   /** Serializes state transitions. It is never held during a request. */
   private readonly mutex = new Mutex();
 
-  constructor(private readonly services: Services) {}
+  constructor(private readonly services: Services) {
+    this.revocationQueue = new RevocationQueue(services);
+    services.network.subscribe((isConnected) => {
+      if (isConnected) void this.refreshSession();
+    });
+  }
 
   readonly getSession = (): Session => this.session;
 
@@ -49,10 +75,17 @@ export class SessionManager {
   /** Resumes the stored session without a request. */
   restoreSession(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      this.credentials = parseCredentials(await this.services.tokenStorage.readValue());
+      const storedText = await this.services.tokenStorage.readValue();
+      this.credentials = parseStoredJson(credentialsSchema, storedText);
       if (this.credentials === null) this.setSession({ status: 'signedOut', reason: null });
       else await this.activateSession(this.credentials);
     });
+  }
+
+  /** Revokes signed-out tokens and detects a change of clinic. Never rejects. */
+  async refreshSession(): Promise<void> {
+    await this.revocationQueue.revokeTokens();
+    await this.refreshProfile().catch((error: unknown) => logError('refresh profile', error));
   }
 
   async signIn(): Promise<void> {
@@ -63,69 +96,51 @@ export class SessionManager {
     if (grant === null) return;
 
     const token = await createSession(anonymousHttp, grant);
-    const profile = await fetchProfile(this.services.createHttpClient(token));
+    const http = this.services.createHttpClient(token);
+    const [profile, removals] = await Promise.all([fetchProfile(http), fetchRemovals(http)]);
     await this.mutex.runExclusive(async () => {
-      await this.storeCredentials({ token, profile });
+      await this.closeAccount();
+      const appliedRemovals = await applyRemovals(this.services, profile, removals);
+      const removedFromClinicName = appliedRemovals.at(0)?.clinicName;
+      await this.storeCredentials({ token, profile, removedFromClinicName });
       // Otherwise the next launch of a shared phone would resume a sign-in that visibly failed.
       if (this.session.status === 'signedOut') await this.services.tokenStorage.deleteValue();
     });
+    void this.revocationQueue.revokeTokens();
   }
 
-  /** Works offline; a token that could not be revoked expires on the server. */
+  /** Works offline, and revokes the token when the server is next reachable. */
   async signOut(): Promise<void> {
     const { token } = this.getCredentials();
+    await this.revocationQueue.addToken(token);
     await this.endSession(token, null);
-    await Promise.allSettled([revokeSession(this.services.createHttpClient(token))]);
+    await this.revocationQueue.revokeTokens();
   }
 
   /** After a lost response or a kill, the 401 of the next request completes the local deletion. */
   async deleteAccount(): Promise<void> {
     const { token } = this.getCredentials();
-    // A pending clinicName belongs to the remaining members.
-    await this.refreshProfile();
     await deleteProfile(this.createSessionClient(token));
     await this.endSession(token, 'deleted');
   }
 
-  /** Completes onboarding or changes the role, both of which the server must approve. */
-  async updateProfile(update: ProfileUpdate): Promise<void> {
+  /** Creates or joins a clinic. The storage of a clinic that the user leaves stays on the phone. */
+  async joinClinic(update: ProfileUpdate): Promise<void> {
     const { token } = this.getCredentials();
     const profile = await putProfile(this.createSessionClient(token), update);
-    await this.updateCredentials(token, async () => ({ token, profile }));
-  }
-
-  /** Applies the names at once and sends them when the server is reachable. */
-  async changeNames(changes: NameChanges): Promise<void> {
-    await this.updateCredentials(this.getCredentials().token, async (current) => {
-      await this.account?.repositories.pendingNames.addPendingNames(changes);
-      // A new object makes syncProfile discard the response of a request in progress.
-      return { ...current };
+    await this.mutex.runExclusive(async () => {
+      if (this.credentials?.token === token) await this.storeCredentials({ token, profile });
     });
-    void this.refreshProfile();
   }
 
-  /** Never rejects: after a failure, the cached profile and pendingNames stay for the next call. */
-  async refreshProfile(): Promise<void> {
-    if (this.credentials !== null) await Promise.allSettled([this.syncProfile(this.credentials)]);
-  }
-
-  private async syncProfile(credentials: Credentials): Promise<void> {
-    const { token } = credentials;
-    const http = this.createSessionClient(token);
-    const session = this.session.status === 'active' ? this.session : null;
-    const sentNames = await session?.account.repositories.pendingNames.getPendingNames();
-    // A PUT needs displayName, and the cached one may predate a change on another phone.
-    const serverProfile = await fetchProfile(http);
-    const { displayName } = serverProfile;
-    const profile =
-      sentNames && displayName !== null
-        ? await putProfile(http, { displayName, ...sentNames })
-        : serverProfile;
-    await this.updateCredentials(token, async (current) => {
+  private async refreshProfile(): Promise<void> {
+    const { credentials } = this;
+    if (credentials === null) return;
+    const profile = await fetchProfile(this.createSessionClient(credentials.token));
+    await this.mutex.runExclusive(async () => {
       // If the credentials changed during the request, the response is older than they are.
-      if (current !== credentials) return current;
-      if (sentNames) await session?.account.repositories.pendingNames.clearPendingNames();
-      return { token, profile };
+      if (this.credentials === credentials)
+        await this.storeCredentials({ ...credentials, profile });
     });
   }
 
@@ -133,31 +148,20 @@ export class SessionManager {
     const http = this.services.createHttpClient(token);
     http.interceptors.response.use(undefined, (error: unknown) => {
       if (getErrorStatus(error) === 401) {
-        this.endSession(token, getSignOutReason(error)).catch(console.error);
+        this.endSession(token, getSignOutReason(error)).catch((endError: unknown) =>
+          logError('end session', endError),
+        );
       }
+      if (getErrorResponse(error)?.code === ONBOARDING_REQUIRED_CODE) void this.refreshSession();
       throw error;
     });
     return http;
   }
 
-  private updateCredentials(
-    token: string,
-    update: (current: Credentials) => Promise<Credentials>,
-  ): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      if (this.credentials?.token !== token) return;
-      await this.storeCredentials(await update(this.credentials));
-    });
-  }
-
   private async storeCredentials(credentials: Credentials): Promise<void> {
-    await this.writeCredentials(credentials);
-    await this.activateSession(credentials);
-  }
-
-  private async writeCredentials(credentials: Credentials): Promise<void> {
     await this.services.tokenStorage.writeValue(JSON.stringify(credentials));
     this.credentials = credentials;
+    await this.activateSession(credentials);
   }
 
   /** After a failure the stored token remains, so that the next launch can try again offline. */
@@ -165,56 +169,51 @@ export class SessionManager {
     try {
       this.setSession(await this.openSession(credentials));
     } catch (error) {
-      console.warn(`opening local storage failed: ${String(error)}`);
+      logError('open account', error);
       this.credentials = null;
       this.setSession({ status: 'signedOut', reason: 'storageFailure' });
       await this.account?.sync.stopSyncing();
     }
   }
 
-  private async openSession({ token, profile, pendingNames }: Credentials): Promise<Session> {
-    if (profile.clinicId === null) {
-      // A member who was removed while signed out still has the clinic's records on disk.
-      await this.deleteLocalData(profile.id);
-      return { status: 'onboarding' };
-    }
-
-    const account = await this.ensureAccountOpen(token, profile);
-    if (pendingNames) {
-      await account.repositories.pendingNames.addPendingNames(pendingNames);
-      await this.writeCredentials({ token, profile });
-    }
-    const user = { ...profile, ...(await account.repositories.pendingNames.getPendingNames()) };
-    return { status: 'active', user, account };
-  }
-
-  private async ensureAccountOpen(token: string, user: User): Promise<Account> {
-    if (this.session.status === 'active' && this.session.user.clinicId === user.clinicId) {
-      return this.session.account;
+  private async openSession(credentials: Credentials): Promise<Session> {
+    const { token, profile } = credentials;
+    if (this.session.status === 'active' && this.session.clinicId === profile.clinicId) {
+      return this.session;
     }
 
     await this.closeAccount();
-    this.account = await openAccount(this.services, user, this.createSessionClient(token));
+    if (profile.clinicId === null) {
+      return { status: 'onboarding', formerClinic: await this.findFormerClinic(credentials) };
+    }
+    this.account = await openAccount(this.services, profile, this.createSessionClient(token));
     this.account.sync.startSyncing();
-    return this.account;
+    return { status: 'active', clinicId: profile.clinicId, account: this.account };
+  }
+
+  private async findFormerClinic(credentials: Credentials): Promise<FormerClinic | null> {
+    const { profile, removedFromClinicName } = credentials;
+    const localAccount = (await listLocalAccounts(this.services, profile)).at(-1);
+    if (localAccount !== undefined) return { name: localAccount.clinicName, reason: 'lost' };
+    return removedFromClinicName === undefined
+      ? null
+      : { name: removedFromClinicName, reason: 'removed' };
   }
 
   private endSession(token: string, reason: SignOutReason | null): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.credentials?.token !== token) return;
-      const userId = this.credentials.profile.id;
+      const { profile } = this.credentials;
       this.credentials = null;
       this.setSession({ status: 'signedOut', reason });
       await this.account?.sync.stopSyncing();
+      if (reason === 'removed' || reason === 'deleted') {
+        await this.closeAccount();
+        await (reason === 'removed' ? deleteClinicData : deleteUserData)(this.services, profile);
+      }
       // The token is deleted last, so that the next launch repeats an interrupted deletion.
-      if (reason === 'removed' || reason === 'deleted') await this.deleteLocalData(userId);
       await this.services.tokenStorage.deleteValue();
     });
-  }
-
-  private async deleteLocalData(userId: string): Promise<void> {
-    await this.closeAccount();
-    await deleteAccountData(this.services, userId);
   }
 
   private async closeAccount(): Promise<void> {
@@ -228,6 +227,9 @@ export class SessionManager {
   }
 
   private setSession(session: Session): void {
+    if (session === this.session) return;
+    const reason = session.status === 'signedOut' ? session.reason : null;
+    logEvent('session changed', { status: session.status, reason });
     this.session = session;
     this.listeners.notifyAll();
   }

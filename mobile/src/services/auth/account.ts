@@ -1,6 +1,8 @@
+import { getLocaleDefaults } from '@thrum/core/clinic';
 import type { User } from '@thrum/core/records';
 import type { AxiosInstance } from 'axios';
 import { AnalysisQueue } from '../analysis/AnalysisQueue';
+import { ClinicStore } from '../clinic/ClinicStore';
 import type { DatabaseChangeListener } from '../database/DatabaseChange';
 import { openAccountDatabase } from '../database/openAccountDatabase';
 import type { Repositories } from '../database/Repositories';
@@ -8,10 +10,12 @@ import type { FileStore } from '../files/FileStore';
 import type { Services } from '../Services';
 import { RecordingAudioStore } from '../sync/RecordingAudioStore';
 import { SyncEngine } from '../sync/SyncEngine';
+import { registerLocalAccount } from './localAccounts';
 
 /** The storage and the server connection of one signed-in user. */
 export interface Account {
   repositories: Repositories;
+  clinic: ClinicStore;
   files: FileStore;
   /** Sends the session's Bearer token. */
   http: AxiosInstance;
@@ -27,15 +31,18 @@ export async function openAccount(
   user: User,
   http: AxiosInstance,
 ): Promise<Account> {
-  const files = services.createFileStore(user.id);
+  const storageId = await registerLocalAccount(services, user);
+  const files = services.createFileStore(storageId);
   const database = await openAccountDatabase({
     databases: services.databases,
-    userId: user.id,
+    storageId,
     files,
     clinicId: user.clinicId,
     createId: services.createId,
     getNow: () => new Date(),
   });
+  const localeDefaults = getLocaleDefaults(services.locale);
+  const clinic = await ClinicStore.open({ database, profile: user, localeDefaults });
   const sync = new SyncEngine({ database, http, network: services.network, userId: user.id });
   const audioStore = new RecordingAudioStore({ database, http, network: services.network });
   const analysisQueue = new AnalysisQueue({
@@ -48,6 +55,7 @@ export async function openAccount(
 
   return {
     repositories: database.repositories,
+    clinic,
     files,
     http,
     sync,
@@ -60,10 +68,4 @@ export async function openAccount(
       await database.close();
     },
   };
-}
-
-/** Removes the user's database and files from this phone. The account must be closed. */
-export async function deleteAccountData(services: Services, userId: string): Promise<void> {
-  await services.createFileStore(userId).deleteAll();
-  await services.databases.deleteDatabase(userId);
 }

@@ -1,15 +1,14 @@
 import {
-  inviteSchema,
-  memberListSchema,
   OAUTH_CLIENT_ID,
   profileSchema,
+  recoveryCodeResponseSchema,
+  removalListSchema,
   sessionResponseSchema,
-  type Invite,
-  type MemberList,
+  type PasswordChange,
   type Profile,
   type ProfileUpdate,
+  type Removal,
 } from '@thrum/core/api';
-import type { Role } from '@thrum/core/records';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 export interface AuthorizationGrant {
@@ -41,25 +40,32 @@ export async function fetchProfile(http: AxiosInstance): Promise<Profile> {
   return profileSchema.parse((await http.get('/me')).data);
 }
 
-export async function putProfile(http: AxiosInstance, update: ProfileUpdate): Promise<Profile> {
-  return profileSchema.parse((await http.put('/me', update)).data);
+export async function putProfile(
+  http: AxiosInstance,
+  update: ProfileUpdate,
+  config?: AxiosRequestConfig,
+): Promise<Profile> {
+  return profileSchema.parse((await http.put('/me', update, config)).data);
 }
 
 export async function deleteProfile(http: AxiosInstance): Promise<void> {
   await http.delete('/me');
 }
 
-export async function fetchMemberList(
-  http: AxiosInstance,
-  config?: AxiosRequestConfig,
-): Promise<MemberList> {
-  return memberListSchema.parse((await http.get('/clinic/members', config)).data);
+/** A 1.0.0 server does not have the route. */
+export async function fetchRemovals(http: AxiosInstance): Promise<Removal[]> {
+  const { status, data } = await http.get('/me/removals', {
+    validateStatus: (responseStatus) => responseStatus === 200 || responseStatus === 404,
+  });
+  return status === 404 ? [] : removalListSchema.parse(data).removals;
 }
 
-export async function removeMember(http: AxiosInstance, userId: string): Promise<void> {
-  await http.delete(`/clinic/members/${userId}`);
+export async function putPassword(http: AxiosInstance, change: PasswordChange): Promise<void> {
+  await http.put('/me/password', change);
 }
 
-export async function createInvite(http: AxiosInstance, role: Role): Promise<Invite> {
-  return inviteSchema.parse((await http.post('/clinic/invites', { role })).data);
+/** Returns the new code, which replaces the old one. */
+export async function createRecoveryCode(http: AxiosInstance, password: string): Promise<string> {
+  const response = await http.post('/me/recovery-code', { password });
+  return recoveryCodeResponseSchema.parse(response.data).recoveryCode;
 }

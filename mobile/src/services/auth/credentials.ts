@@ -1,20 +1,22 @@
 import { profileSchema } from '@thrum/core/api';
 import { z } from 'zod';
-import { nameChangesSchema } from '../database/nameChanges';
 
-const credentialsSchema = z.object({
+export const credentialsSchema = z.object({
   token: z.string(),
   /** The server's last response, which keeps the app usable offline. */
   profile: profileSchema,
-  /** Written only by version 1.0.0. Opening the account moves them into its database. */
-  pendingNames: nameChangesSchema.nullish(),
+  /** The clinic that had removed the user when they signed in. */
+  removedFromClinicName: z.string().optional(),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-/** Returns null when storedValue is absent or invalid, which requires a new sign-in. */
-export function parseCredentials(storedValue: string | null): Credentials | null {
+/** Returns null when storedText is absent, is not JSON or does not match schema. */
+export function parseStoredJson<TValue>(
+  schema: z.ZodType<TValue>,
+  storedText: string | null,
+): TValue | null {
   try {
-    return credentialsSchema.parse(JSON.parse(storedValue ?? ''));
+    return schema.parse(JSON.parse(storedText ?? ''));
   } catch {
     return null;
   }

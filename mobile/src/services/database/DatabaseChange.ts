@@ -8,6 +8,7 @@ export interface DatabaseChange {
   /** True when the patient list changed with no change of a record. */
   hasSummaryChange: boolean;
   hasUnassignedChange: boolean;
+  /** Covers the clinic's name and settings too. */
   hasMemberChange: boolean;
   hasPreferenceChange: boolean;
 }

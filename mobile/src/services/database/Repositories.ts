@@ -11,7 +11,7 @@ import type {
   User,
   Visit,
 } from '@thrum/core/records';
-import type { NameChanges } from './nameChanges';
+import type { ClinicDetails, ClinicEdits } from '../clinic/clinicEdits';
 import type { PatientSummary } from './patientList/patientSummary';
 import type { Preferences } from './preferences';
 import type { UnassignedRecording } from './unassignedRecording';
@@ -218,12 +218,20 @@ export interface MemberRepository {
   replaceMembers(members: ClinicMember[]): Promise<void>;
 }
 
-/** Name edits that the server has not acknowledged. */
-export interface PendingNameRepository {
-  getPendingNames(): Promise<NameChanges | null>;
-  /** Merges changes into the stored names. */
-  addPendingNames(changes: NameChanges): Promise<void>;
-  clearPendingNames(): Promise<void>;
+export interface StoredClinic {
+  id: string;
+  /** Null until the first sync. */
+  details: ClinicDetails | null;
+  /** The edits that the server has not acknowledged. */
+  pendingEdits: ClinicEdits;
+}
+
+export interface ClinicRepository {
+  getClinic(): Promise<StoredClinic>;
+  saveDetails(details: ClinicDetails): Promise<void>;
+  addPendingEdits(edits: ClinicEdits): Promise<void>;
+  /** Keeps a field that was edited again to a different value. */
+  removePendingEdits(edits: ClinicEdits): Promise<void>;
 }
 
 export interface PreferenceRepository {
@@ -242,6 +250,6 @@ export interface Repositories {
   analyses: AnalysisRepository;
   reports: ReportRepository;
   members: MemberRepository;
-  pendingNames: PendingNameRepository;
+  clinic: ClinicRepository;
   preferences: PreferenceRepository;
 }

@@ -12,7 +12,7 @@ export interface SqliteDriver {
 /** The databases on one phone, one per account. */
 export interface SqliteDatabases {
   /** Creates the database when it does not exist. */
-  openDatabase(userId: string): Promise<SqliteDriver>;
+  openDatabase(storageId: string): Promise<SqliteDriver>;
   /** The database must be closed. It need not exist. */
-  deleteDatabase(userId: string): Promise<void>;
+  deleteDatabase(storageId: string): Promise<void>;
 }

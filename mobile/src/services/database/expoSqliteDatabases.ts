@@ -1,13 +1,13 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { SqliteDatabases } from './SqliteDriver';
 
-function getDatabaseName(userId: string): string {
-  return `${userId}.db`;
+function getDatabaseName(storageId: string): string {
+  return `${storageId}.db`;
 }
 
 export const expoSqliteDatabases: SqliteDatabases = {
-  async openDatabase(userId) {
-    const database = await openDatabaseAsync(getDatabaseName(userId));
+  async openDatabase(storageId) {
+    const database = await openDatabaseAsync(getDatabaseName(storageId));
     return {
       executeScript: (sql) => database.execAsync(sql),
       async executeStatement(sql, parameters) {
@@ -23,10 +23,10 @@ export const expoSqliteDatabases: SqliteDatabases = {
     };
   },
 
-  async deleteDatabase(userId) {
+  async deleteDatabase(storageId) {
     // deleteDatabaseAsync throws for a missing file, and opening creates one.
-    const database = await openDatabaseAsync(getDatabaseName(userId));
+    const database = await openDatabaseAsync(getDatabaseName(storageId));
     await database.closeAsync();
-    await deleteDatabaseAsync(getDatabaseName(userId));
+    await deleteDatabaseAsync(getDatabaseName(storageId));
   },
 };

@@ -157,6 +157,10 @@ const MIGRATIONS: Migration[] = [
   CREATE TABLE unassigned_recordings (id TEXT PRIMARY KEY NOT NULL, record TEXT NOT NULL);
   CREATE TABLE recovered_audio (recording_id TEXT PRIMARY KEY NOT NULL);
   `,
+  `
+  ALTER TABLE clinic RENAME COLUMN pending_names TO pending_edits;
+  ALTER TABLE clinic ADD COLUMN details TEXT;
+  `,
 ];
 
 /** A failed step leaves its transaction open; closing the connection rolls it back. */

@@ -35,7 +35,7 @@ function openDatabase() {
       openDatabase: async () => openLibsqlFile(databasePath),
       deleteDatabase: async () => rmSync(databasePath),
     },
-    userId: 'user-1',
+    storageId: 'user-1',
     files,
     clinicId: 'clinic-1',
     createId: randomUUID,

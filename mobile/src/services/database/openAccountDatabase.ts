@@ -12,7 +12,7 @@ import type { SqliteDatabases } from './SqliteDriver';
 
 interface AccountDatabaseOptions extends Omit<LocalDatabaseOptions, 'driver'> {
   databases: SqliteDatabases;
-  userId: string;
+  storageId: string;
 }
 
 interface UnsentRows {
@@ -57,9 +57,9 @@ function insertUnsentRows(
 
 /** Opens the user's database. A damaged one is replaced by an empty one, which sync fills again. */
 export async function openAccountDatabase(options: AccountDatabaseOptions): Promise<LocalDatabase> {
-  const { databases, userId, files } = options;
+  const { databases, storageId, files } = options;
   async function connect(): Promise<LocalDatabaseOptions> {
-    return { ...options, driver: await databases.openDatabase(userId) };
+    return { ...options, driver: await databases.openDatabase(storageId) };
   }
 
   if (!(await files.hasFile(DAMAGE_MARKER_PATH))) {
@@ -72,7 +72,7 @@ export async function openAccountDatabase(options: AccountDatabaseOptions): Prom
   }
 
   const unsentRows = await readUnsentRows(await connect());
-  await databases.deleteDatabase(userId);
+  await databases.deleteDatabase(storageId);
   await files.deleteFile(DAMAGE_MARKER_PATH);
   const database = await openLocalDatabase(await connect());
   await insertUnsentRows(database, unsentRows);

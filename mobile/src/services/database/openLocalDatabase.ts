@@ -5,9 +5,9 @@ import type { DatabaseChangeListener } from './DatabaseChange';
 import { migrateDatabase } from './migrations';
 import type { Repositories } from './Repositories';
 import { createAnalysisRepository } from './repositories/analysisRepository';
+import { createClinicRepository } from './repositories/clinicRepository';
 import { createMemberRepository } from './repositories/memberRepository';
 import { createPatientRepository } from './repositories/patientRepository';
-import { createPendingNameRepository } from './repositories/pendingNameRepository';
 import { createPreferenceRepository } from './repositories/preferenceRepository';
 import { createReportRepository } from './repositories/reportRepository';
 import { createUnassignedRecordingRepository } from './repositories/unassignedRecordingRepository';
@@ -104,7 +104,7 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
       analyses: createAnalysisRepository(connection),
       reports: createReportRepository(connection),
       members: createMemberRepository(connection),
-      pendingNames: createPendingNameRepository(connection),
+      clinic: createClinicRepository(connection),
       preferences: createPreferenceRepository(connection),
     },
     connection,

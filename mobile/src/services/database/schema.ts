@@ -10,7 +10,7 @@ import {
 import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { z } from 'zod';
 import { decodeVisit, encodeVisit } from './encoding/visitEncoding';
-import { nameChangesSchema } from './nameChanges';
+import { clinicDetailsSchema, clinicEditsSchema } from '../clinic/clinicEdits';
 import type { PatientSummary } from './patientList/patientSummary';
 import { unassignedRecordingSchema } from './unassignedRecording';
 
@@ -41,14 +41,15 @@ const visitJson = createJsonType(visitSchema);
 const analysisJson = createJsonType(analysisSchema);
 const reportJson = createJsonType(reportSchema);
 const memberJson = createJsonType(clinicMemberSchema);
-const nameChangesJson = createJsonType(nameChangesSchema);
+const clinicDetailsJson = createJsonType(clinicDetailsSchema);
+const clinicEditsJson = createJsonType(clinicEditsSchema);
 const rejectionJson = createJsonType(errorResponseSchema);
 
 /** One row: the clinic that every other row belongs to. */
 export const clinic = sqliteTable('clinic', {
   id: text('id').primaryKey(),
-  /** Stored in this row so that a change of clinic discards them. */
-  pendingNames: nameChangesJson('pending_names'),
+  details: clinicDetailsJson('details'),
+  pendingEdits: clinicEditsJson('pending_edits'),
 });
 
 export const members = sqliteTable('members', {

@@ -6,8 +6,8 @@ import { TEMPORARY_DIRECTORY, type FileStore, type NativeUploadPart } from './Fi
 export class ExpoFileStore implements FileStore {
   private readonly root: Directory;
 
-  constructor(userId: string) {
-    this.root = new Directory(Paths.document, 'accounts', userId);
+  constructor(storageId: string) {
+    this.root = new Directory(Paths.document, 'accounts', storageId);
   }
 
   async hasFile(path: string): Promise<boolean> {

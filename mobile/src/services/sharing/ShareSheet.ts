@@ -1,4 +1,4 @@
-export type SharedFileType = 'pdf' | 'wav';
+export type SharedFileType = 'pdf' | 'txt' | 'wav';
 
 export interface SharedFile {
   uri: string;
@@ -11,4 +11,5 @@ export interface SharedFile {
 export interface ShareSheet {
   /** Resolves when the sheet closes. Neither platform reports whether the file was sent. */
   shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
 }

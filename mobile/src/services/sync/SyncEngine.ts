@@ -1,7 +1,7 @@
 import { isSameValue } from '@thrum/core/sync';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
-import { fetchMemberList } from '../auth/accountRequests';
+import { syncClinic } from '../clinic/syncClinic';
 import type { Transaction } from '../database/Connection';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import { ListenerSet } from '../ListenerSet';
@@ -152,8 +152,13 @@ export class SyncEngine {
   private async refreshClinic(): Promise<void> {
     const { database, http, userId } = this.options;
     const { signal } = this.abortController;
-    const { members, lostRevisions } = await fetchMemberList(http, { signal });
-    await database.repositories.members.replaceMembers(members);
+    const { repositories } = database;
+    const { lostRevisions } = await syncClinic({
+      repositories,
+      http,
+      userId,
+      requestConfig: { signal },
+    });
     for (const range of lostRevisions) {
       await database.connection.runTransaction(
         (transaction) => requeueLostRecords(transaction, range, userId),

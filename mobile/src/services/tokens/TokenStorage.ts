@@ -1,4 +1,4 @@
-/** Protected storage for one value: the session token with its cached profile, under 2 KB. */
+/** Protected storage for one value of under 2 KB. */
 export interface TokenStorage {
   readValue(): Promise<string | null>;
   writeValue(value: string): Promise<void>;
