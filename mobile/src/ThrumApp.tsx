@@ -36,7 +36,10 @@ export function ThrumApp({ services, initialNavigationState }: ThrumAppProps): R
       <KeyboardProvider>
         <ServicesContext value={services}>
           <SessionManagerContext value={sessionManager}>
-            <ErrorBoundary FallbackComponent={RenderErrorView} onError={(error) => logError('render', error)}>
+            <ErrorBoundary
+              FallbackComponent={RenderErrorView}
+              onError={(error) => logError('render', error)}
+            >
               <SessionGate>
                 <RootNavigator initialState={initialNavigationState} />
               </SessionGate>

@@ -11,6 +11,8 @@ import { ReportBuilderScreen } from '@/screens/reportBuilder/ReportBuilderScreen
 import { AnalysisResultScreen } from '@/screens/result/AnalysisResultScreen';
 import { ReviewRecordingScreen } from '@/screens/reviewRecording/ReviewRecordingScreen';
 import { AboutAnalysisScreen } from '@/screens/settings/AboutAnalysisScreen';
+import { ActivityScreen } from '@/screens/settings/ActivityScreen';
+import { ClinicScreen } from '@/screens/settings/ClinicScreen';
 import { MembersScreen } from '@/screens/settings/MembersScreen';
 import { ProfileScreen } from '@/screens/settings/ProfileScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -49,7 +51,9 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         <Stack.Screen name="EditVisit" component={EditVisitScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Clinic" component={ClinicScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="AboutAnalysis" component={AboutAnalysisScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -34,7 +34,7 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
     case 'signedOut':
       return <SignInScreen signOutReason={session.reason} />;
     case 'onboarding':
-      return <OnboardingScreen />;
+      return <OnboardingScreen formerClinic={session.formerClinic} />;
     case 'active':
       return (
         <AccountProvider key={session.clinicId} account={session.account}>

@@ -23,7 +23,9 @@ export type RouteParams = {
   ReportBuilder: { visitId: string; reportId?: string };
   Settings: undefined;
   Profile: undefined;
+  Clinic: undefined;
   Members: undefined;
+  Activity: undefined;
   AboutAnalysis: undefined;
 };
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/layout';
 import { textStyles } from '@/theme/typography';
@@ -10,6 +10,8 @@ import { Field, type FieldProps } from './Field';
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** A unit, such as "kg". */
   suffix?: string;
+  /** A control at the end of the field. */
+  trailing?: ReactNode;
 }
 
 export function TextField({
@@ -17,6 +19,7 @@ export function TextField({
   error,
   hint,
   suffix,
+  trailing,
   onFocus,
   onBlur,
   style,
@@ -46,6 +49,7 @@ export function TextField({
             {suffix}
           </Text>
         )}
+        {trailing}
       </FieldBox>
     </Field>
   );

@@ -2,36 +2,58 @@ import type { Invite } from '@thrum/core/api';
 import { ROLE_LABELS } from '@thrum/core/clinical';
 import type { Role } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
+import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { Notice } from '@/components/molecules/Notice';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { RoleSelector } from '@/components/organisms/RoleSelector';
 import { useRequest } from '@/features/session/useRequest';
 import { formatDate } from '@/formatting/dates';
-import { radii, spacing } from '@/theme/layout';
-import { createThemedStyles } from '@/theme/useTheme';
-import { useClinicRequests } from './useClinicRequests';
+import { createInvite } from '@/services/clinic/clinicRequests';
+import { useAccount, useServices, useUser } from '@/store/contexts';
+import { CodePanel } from './CodePanel';
 
 interface InviteSheetProps {
+  onCreated: () => void;
   onClose: () => void;
 }
 
-export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
-  const styles = useStyles();
-  const { createInvite } = useClinicRequests();
+export function InviteSheet({ onCreated, onClose }: InviteSheetProps): ReactElement {
+  const { http } = useAccount();
+  const { shareSheet } = useServices();
+  const { clinicName } = useUser();
   const { isRunning, errorMessage, runRequest } = useRequest();
   const [role, setRole] = useState<Role>('staff');
   const [invite, setInvite] = useState<Invite | null>(null);
 
+  async function requestInvite(): Promise<void> {
+    setInvite(await createInvite(http, role));
+    onCreated();
+  }
+
+  function shareInvite({ code, expiresAt }: Invite): Promise<void> {
+    return shareSheet.shareText(
+      `Join ${clinicName} on Thrum. Open the app, create an account and enter the invite code ${code}. It works once, until ${formatDate(expiresAt)}.`,
+    );
+  }
+
   const footer = invite ? (
-    <Button label="Done" onPress={onClose} />
+    <ButtonRow>
+      <Button label="Done" variant="secondary" ignoresDoubleTap onPress={onClose} />
+      <Button
+        label="Share"
+        icon="share-outline"
+        size="medium"
+        ignoresDoubleTap
+        onPress={() => runRequest(() => shareInvite(invite))}
+      />
+    </ButtonRow>
   ) : (
     <Button
       label="Create invite code"
       isLoading={isRunning}
-      onPress={() => runRequest(() => createInvite(role).then(setInvite))}
+      onPress={() => runRequest(requestInvite)}
     />
   );
 
@@ -44,16 +66,12 @@ export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
     >
       {invite ? (
         <>
-          <View style={styles.codePanel}>
-            <Text selectable variant="title" align="center" style={styles.code}>
-              {invite.code}
-            </Text>
-            <Text variant="caption" color="textSecondary" align="center">
-              {ROLE_LABELS[invite.role]} · works once · expires {formatDate(invite.expiresAt)}
-            </Text>
-          </View>
+          <CodePanel
+            code={invite.code}
+            caption={`${ROLE_LABELS[invite.role]} · works once · expires ${formatDate(invite.expiresAt)}`}
+          />
           <Text color="textSecondary">
-            Your colleague creates an account, taps “Have an invite code?” and enters this code.
+            Your colleague creates an account and enters this code. It is shown only now.
           </Text>
         </>
       ) : (
@@ -63,13 +81,3 @@ export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
     </BottomSheet>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  codePanel: {
-    gap: spacing.sm,
-    padding: spacing.xxl,
-    borderRadius: radii.card,
-    backgroundColor: colors.accentTint,
-  },
-  code: { letterSpacing: 3 },
-}));

@@ -1,69 +1,82 @@
-import { INVALID_INVITE_CODE, profileUpdateSchema, type ProfileUpdate } from '@thrum/core/api';
+import { INVALID_INVITE_CODE, inviteCodeSchema, type ProfileUpdate } from '@thrum/core/api';
+import { getLocaleDefaults } from '@thrum/core/clinic';
 import { clinicNameSchema, displayNameSchema, roleSchema } from '@thrum/core/records';
+import { useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
-import { getErrorResponse } from '@/services/http/httpErrors';
-import { useSessionManager } from '@/store/contexts';
-import { useRequest } from './useRequest';
+import { useServices, useSessionManager } from '@/store/contexts';
+import { handleErrorCode, useRequest } from './useRequest';
+
+export const INVALID_INVITE_MESSAGE = 'This code is wrong, used or expired. Ask for a new one.';
 
 const commonSchema = z.object({
   displayName: displayNameSchema,
   hasAcceptedTerms: z.boolean().refine(Boolean, 'Accept the statement to continue'),
 });
 
+/** hasInvite is true while the invite code field has text. */
 const onboardingSchema = z.discriminatedUnion('hasInvite', [
   commonSchema.extend({
     hasInvite: z.literal(false),
     role: roleSchema,
     clinicName: clinicNameSchema,
   }),
-  commonSchema.extend({
-    hasInvite: z.literal(true),
-    inviteCode: profileUpdateSchema.shape.inviteCode.unwrap(),
-  }),
+  commonSchema.extend({ hasInvite: z.literal(true), inviteCode: inviteCodeSchema }),
 ]);
 type OnboardingValues = z.infer<typeof onboardingSchema>;
 
 interface OnboardingForm {
   control: Control<OnboardingValues>;
   hasInvite: boolean;
+  isInviteOffered: boolean;
   isSubmitting: boolean;
   errorMessage: string | null;
-  toggleInvite(): void;
+  offerInvite(): void;
+  changeInviteCode(inviteCode: string): void;
   submitForm(): Promise<void>;
 }
 
-export function useOnboardingForm(): OnboardingForm {
+/** Staff, who seldom set up a clinic, are offered the invite code first, as is a returning member. */
+export function useOnboardingForm(isReturningMember: boolean): OnboardingForm {
+  const { locale } = useServices();
   const sessionManager = useSessionManager();
   const { isRunning, errorMessage, runRequest } = useRequest();
-  const { control, handleSubmit, setError, setValue } = useSchemaForm(onboardingSchema, {
-    defaultValues: { hasInvite: false, displayName: '', clinicName: '', hasAcceptedTerms: false },
-  });
-  const hasInvite = useWatch({ control, name: 'hasInvite' });
+  const [isInviteRequested, setIsInviteRequested] = useState(isReturningMember);
+  const { control, handleSubmit, setError, setValue, clearErrors } = useSchemaForm(
+    onboardingSchema,
+    {
+      defaultValues: { hasInvite: false, displayName: '', clinicName: '', hasAcceptedTerms: false },
+    },
+  );
+  const [hasInvite, role] = useWatch({ control, name: ['hasInvite', 'role'] });
 
-  async function completeOnboarding(update: ProfileUpdate): Promise<void> {
-    try {
-      await sessionManager.updateProfile({ ...update, termsAcceptedAt: new Date().toISOString() });
-    } catch (error) {
-      if (getErrorResponse(error)?.code !== INVALID_INVITE_CODE) throw error;
-      setError('inviteCode', {
-        message: 'This code is wrong, used or expired. Ask for a new one.',
-      });
-    }
+  function joinClinic(update: ProfileUpdate): Promise<void> {
+    const { weightUnit, paperSize } = getLocaleDefaults(locale);
+    const termsAcceptedAt = new Date().toISOString();
+    return sessionManager
+      .joinClinic({ ...update, termsAcceptedAt, clinicSettings: { weightUnit, paperSize } })
+      .catch(
+        handleErrorCode(INVALID_INVITE_CODE, () =>
+          setError('inviteCode', { message: INVALID_INVITE_MESSAGE }),
+        ),
+      );
   }
 
   return {
     control,
     hasInvite,
+    isInviteOffered: isInviteRequested || hasInvite || role === 'staff',
     isSubmitting: isRunning,
     errorMessage,
-    toggleInvite() {
-      setValue('inviteCode', '');
-      setValue('hasInvite', !hasInvite);
+    offerInvite: () => setIsInviteRequested(true),
+    changeInviteCode(inviteCode) {
+      setValue('inviteCode', inviteCode);
+      setValue('hasInvite', inviteCode.trim() !== '');
+      clearErrors(['inviteCode', 'role', 'clinicName']);
     },
     submitForm: handleSubmit(({ hasInvite, hasAcceptedTerms, ...update }) =>
-      runRequest(() => completeOnboarding(update)),
+      runRequest(() => joinClinic(update)),
     ),
   };
 }

@@ -9,7 +9,7 @@ const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
   removed: 'You were removed from the clinic, and its records were deleted from this phone.',
   deleted: 'Your account was deleted.',
   storageFailure:
-    'Thrum couldn’t open your records on this phone. Free up some storage, then restart Thrum.',
+    'Thrum couldn’t open your records on this phone. Check that it has free storage and the latest Thrum, then restart the app.',
 };
 
 interface SignIn {
@@ -24,7 +24,9 @@ export function useSignIn(signOutReason: SignOutReason | null): SignIn {
 
   function getNotice(): SignIn['notice'] {
     if (errorMessage !== null) return { tone: 'danger', message: errorMessage };
-    return signOutReason && { tone: 'neutral', message: SIGN_OUT_MESSAGES[signOutReason] };
+    if (signOutReason === null) return null;
+    const tone = signOutReason === 'storageFailure' ? 'danger' : 'neutral';
+    return { tone, message: SIGN_OUT_MESSAGES[signOutReason] };
   }
 
   return {

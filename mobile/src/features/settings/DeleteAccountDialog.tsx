@@ -16,11 +16,11 @@ export function DeleteAccountDialog({
   const { clinicName } = useUser();
   const { sync } = useAccount();
   const sessionManager = useSessionManager();
-  const { refreshMembers } = useClinicRequests();
+  const { refreshClinic } = useClinicRequests();
   const { isRunning, errorMessage, runRequest } = useRequest();
 
   async function deleteAccount(): Promise<void> {
-    const members = await refreshMembers();
+    const members = await refreshClinic();
     // The cached list was stale: the dialog now states the other outcome and asks again.
     if ((members.length === 1) !== isLastMember) return;
 
@@ -35,7 +35,7 @@ export function DeleteAccountDialog({
       message={
         isLastMember
           ? `You are the only member of ${clinicName}. Every patient, visit, recording and report is permanently removed from this phone and the server.`
-          : `Your account and its data on this phone are permanently removed. The records of ${clinicName} stay with its other members, signed “a former member”.`
+          : `Your account and its data on this phone are permanently removed. The records of ${clinicName} stay with its other members, and your name stays on your work.`
       }
       confirmLabel="Delete"
       isLoading={isRunning}

@@ -1,13 +1,14 @@
 import { canChangeOwnRole } from '@thrum/core/clinic';
-import { userSchema } from '@thrum/core/records';
+import { displayNameSchema, roleSchema } from '@thrum/core/records';
 import type { Control } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
-import { useMembers } from '@/features/clinic/useMembers';
+import { useClinicRequests } from '@/features/clinic/useClinicRequests';
 import { useRequest } from '@/features/session/useRequest';
-import { useSessionManager, useUser } from '@/store/contexts';
+import { putProfile } from '@/services/auth/accountRequests';
+import { useAccount, useClinic } from '@/store/contexts';
 
-const profileFormSchema = userSchema.pick({ displayName: true, role: true, clinicName: true });
+const profileFormSchema = z.object({ displayName: displayNameSchema, role: roleSchema });
 type ProfileValues = z.infer<typeof profileFormSchema>;
 
 interface ProfileForm {
@@ -20,28 +21,29 @@ interface ProfileForm {
 }
 
 export function useProfileForm(): ProfileForm {
-  const user = useUser();
-  const members = useMembers();
-  const sessionManager = useSessionManager();
+  const { user, members } = useClinic();
+  const { http } = useAccount();
+  const { refreshClinic, saveEdits } = useClinicRequests();
   const { isRunning, errorMessage, runRequest } = useRequest();
   const { control, handleSubmit, formState } = useSchemaForm(profileFormSchema, {
-    defaultValues: profileFormSchema.parse(user),
+    defaultValues: { displayName: user.displayName, role: user.role },
   });
   const { isDirty, dirtyFields } = formState;
 
-  async function sendChanges({ displayName, role, clinicName }: ProfileValues): Promise<void> {
-    if (dirtyFields.role) await sessionManager.updateProfile({ displayName, role });
-    await sessionManager.changeNames({
-      ...(dirtyFields.displayName && { displayName }),
-      ...(dirtyFields.clinicName && { clinicName }),
-    });
+  /** The name can change offline. The server must approve a role. */
+  async function sendChanges({ displayName, role }: ProfileValues): Promise<void> {
+    if (dirtyFields.role) {
+      await putProfile(http, { displayName, role });
+      await refreshClinic();
+    }
+    if (dirtyFields.displayName) await saveEdits({ displayName });
   }
 
   return {
     control,
     isDirty,
     isSaving: isRunning,
-    isRoleEditable: members !== undefined && canChangeOwnRole(members),
+    isRoleEditable: canChangeOwnRole(members),
     errorMessage,
     saveProfile: (onSaved) =>
       handleSubmit((values) => runRequest(() => sendChanges(values).then(onSaved)))(),

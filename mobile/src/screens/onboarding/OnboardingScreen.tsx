@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { Checkbox } from '@/components/atoms/Checkbox';
@@ -7,18 +7,40 @@ import { Text } from '@/components/atoms/Text';
 import { TextLink } from '@/components/atoms/TextLink';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { Notice } from '@/components/molecules/Notice';
+import { TextField } from '@/components/molecules/TextField';
 import { RoleSelector } from '@/components/organisms/RoleSelector';
 import { Screen } from '@/components/templates/Screen';
 import { useOnboardingForm } from '@/features/session/useOnboardingForm';
+import type { FormerClinic } from '@/services/auth/SessionManager';
 import { useSessionManager } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
 
-export function OnboardingScreen(): ReactElement {
+function FormerClinicNotice({ name, reason }: FormerClinic): ReactElement {
+  return reason === 'removed' ? (
+    <Notice
+      title={`You were removed from ${name}`}
+      message="Its records are no longer on this phone. To go back, ask for a new invite code."
+    />
+  ) : (
+    <Notice
+      tone="warning"
+      title={`Join ${name} again`}
+      message="The server has lost your membership, which can happen when it is restored from a backup. Your records are safe on this phone, and are sent once you rejoin with a new invite code."
+    />
+  );
+}
+
+interface OnboardingScreenProps {
+  formerClinic: FormerClinic | null;
+}
+
+export function OnboardingScreen({ formerClinic }: OnboardingScreenProps): ReactElement {
   const sessionManager = useSessionManager();
-  const { control, hasInvite, isSubmitting, errorMessage, toggleInvite, submitForm } =
-    useOnboardingForm();
+  const { control, hasInvite, isInviteOffered, ...form } = useOnboardingForm(formerClinic !== null);
+  const role = useController({ control, name: 'role' });
+  const inviteCode = useController({ control, name: 'inviteCode' });
   const terms = useController({ control, name: 'hasAcceptedTerms' });
-  const footerError = terms.fieldState.error?.message ?? errorMessage;
+  const footerError = terms.fieldState.error?.message ?? form.errorMessage;
 
   const footer = (
     <>
@@ -28,7 +50,7 @@ export function OnboardingScreen(): ReactElement {
         onChange={terms.field.onChange}
       />
       {footerError !== null && <Notice tone="danger" message={footerError} />}
-      <Button label="Continue" isLoading={isSubmitting} onPress={submitForm} />
+      <Button label="Continue" isLoading={form.isSubmitting} onPress={form.submitForm} />
     </>
   );
 
@@ -40,6 +62,7 @@ export function OnboardingScreen(): ReactElement {
         </Text>
         <Text color="textSecondary">Your name and clinic appear on reports.</Text>
       </View>
+      {formerClinic && <FormerClinicNotice {...formerClinic} />}
       <FormTextField
         control={control}
         name="displayName"
@@ -47,42 +70,42 @@ export function OnboardingScreen(): ReactElement {
         autoCapitalize="words"
         autoComplete="name"
       />
-      {hasInvite ? (
-        <FormTextField
-          control={control}
-          name="inviteCode"
+      <RoleSelector
+        label="Role"
+        value={role.field.value}
+        error={role.fieldState.error?.message}
+        onChange={role.field.onChange}
+      />
+      {isInviteOffered && (
+        <TextField
           label="Invite code"
-          hint="The invite sets your clinic and your role."
+          hint={
+            hasInvite
+              ? 'The invite sets your clinic and your role.'
+              : 'If your clinic already uses Thrum, ask a vet there for a code.'
+          }
           autoCapitalize="characters"
           autoCorrect={false}
+          value={inviteCode.field.value ?? ''}
+          error={inviteCode.fieldState.error?.message}
+          onChangeText={form.changeInviteCode}
         />
-      ) : (
-        <>
-          <Controller
-            control={control}
-            name="role"
-            render={({ field, fieldState }) => (
-              <RoleSelector
-                label="Role"
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <FormTextField
-            control={control}
-            name="clinicName"
-            label="Clinic name"
-            autoCapitalize="words"
-          />
-        </>
+      )}
+      {!hasInvite && (
+        <FormTextField
+          control={control}
+          name="clinicName"
+          label="Clinic name"
+          hint={
+            isInviteOffered
+              ? 'Only if you have no code and are setting up a new clinic.'
+              : undefined
+          }
+          autoCapitalize="words"
+        />
       )}
       <View style={styles.links}>
-        <TextLink
-          label={hasInvite ? 'Set up a new clinic' : 'Have an invite code?'}
-          onPress={toggleInvite}
-        />
+        {!isInviteOffered && <TextLink label="Have an invite code?" onPress={form.offerInvite} />}
         <TextLink label="Sign out" color="textSecondary" onPress={() => sessionManager.signOut()} />
       </View>
     </Screen>
@@ -90,12 +113,12 @@ export function OnboardingScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xxl, paddingTop: spacing.xxl },
+  content: { gap: spacing.xl, paddingTop: spacing.xxl },
   heading: { gap: spacing.xs },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginTop: -spacing.xxl,
+    marginTop: -spacing.xl,
   },
 });

@@ -1,59 +1,34 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { canManageClinic } from '@thrum/core/clinic';
-import { ROLE_LABELS } from '@thrum/core/clinical';
-import type { ClinicMember } from '@thrum/core/records';
 import { useEffect, type ReactElement } from 'react';
-import { Avatar } from '@/components/atoms/Avatar';
 import { Button } from '@/components/atoms/Button';
-import { IconButton } from '@/components/atoms/IconButton';
 import { Text } from '@/components/atoms/Text';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
-import { LoadingState } from '@/components/molecules/LoadingState';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
+import { useIsClinicEmptyQuery, useListInvitesQuery } from '@/features/clinic/clinicApi';
 import { InviteSheet } from '@/features/clinic/InviteSheet';
-import { RemoveMemberDialog } from '@/features/clinic/RemoveMemberDialog';
-import { useMembers } from '@/features/clinic/useMembers';
-import { joinDetails } from '@/formatting/text';
+import { JoinClinicSheet } from '@/features/clinic/JoinClinicSheet';
+import { MemberList } from '@/features/clinic/MemberList';
+import { OpenInvites } from '@/features/clinic/OpenInvites';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAccount, useUser } from '@/store/contexts';
-import { sizes } from '@/theme/layout';
+import { useAccount, useClinic } from '@/store/contexts';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElement {
-  const user = useUser();
+  const { user, members } = useClinic();
   const { sync } = useAccount();
-  const members = useMembers();
-  const inviteSheet = useDialogControl();
-  const removalDialog = useDialogControl<ClinicMember>();
   const isManager = canManageClinic(user);
+  const { refetch: refetchInvites } = useListInvitesQuery(isManager ? undefined : skipToken);
+  const { data: isClinicEmpty = false } = useIsClinicEmptyQuery();
+  const inviteSheet = useDialogControl();
+  const joinSheet = useDialogControl();
 
   useEffect(() => {
     void sync.syncRecords();
   }, [sync]);
-
-  function renderMember(member: ClinicMember): ReactElement {
-    const isCurrentUser = member.id === user.id;
-    return (
-      <ListRow
-        key={member.id}
-        size="input"
-        title={member.displayName}
-        subtitle={joinDetails([ROLE_LABELS[member.role], isCurrentUser ? 'You' : null])}
-        leading={<Avatar name={member.displayName} size={sizes.iconTile} />}
-        trailing={
-          isManager &&
-          !isCurrentUser && (
-            <IconButton
-              icon="person-remove-outline"
-              label={`Remove ${member.displayName}`}
-              onPress={() => removalDialog.open(member)}
-            />
-          )
-        }
-      />
-    );
-  }
 
   return (
     <Screen
@@ -66,19 +41,21 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
         )
       }
     >
-      {members ? (
-        <ListCard>{members.map(renderMember)}</ListCard>
-      ) : (
-        <LoadingState heights={[2 * sizes.inputRow]} />
-      )}
+      <MemberList />
       <Text variant="caption" color="textSecondary">
         Members share patients, visits and recordings.
         {!isManager && ' Ask a veterinarian to invite or remove someone.'}
       </Text>
-      {inviteSheet.isOpen && <InviteSheet onClose={inviteSheet.close} />}
-      {removalDialog.isOpen && (
-        <RemoveMemberDialog member={removalDialog.value} onClose={removalDialog.close} />
+      {isManager && <OpenInvites />}
+      {members.length === 1 && isClinicEmpty && (
+        <Section label="Set this clinic up by mistake?">
+          <ListCard>
+            <ListRow icon="enter-outline" title="Join another clinic" onPress={joinSheet.open} />
+          </ListCard>
+        </Section>
       )}
+      {inviteSheet.isOpen && <InviteSheet onCreated={refetchInvites} onClose={inviteSheet.close} />}
+      {joinSheet.isOpen && <JoinClinicSheet onClose={joinSheet.close} />}
     </Screen>
   );
 }

@@ -49,17 +49,10 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         hint={`Signed in as ${user.authSubject}`}
         autoCapitalize="words"
       />
-      <FormTextField
-        control={control}
-        name="clinicName"
-        label="Clinic name"
-        hint="Shown in the header of every report."
-        autoCapitalize="words"
-      />
       {form.isRoleEditable ? (
         <RoleSelector label="Role" value={role.value} onChange={role.onChange} />
       ) : (
-        <Field label="Role" hint="Roles are fixed while the clinic has other members.">
+        <Field label="Role" hint="Another veterinarian can change it, under Members.">
           <Text variant="bodyStrong">{ROLE_LABELS[user.role]}</Text>
         </Field>
       )}

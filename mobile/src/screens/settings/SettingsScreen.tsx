@@ -1,5 +1,5 @@
+import { canViewActivity } from '@thrum/core/clinic';
 import { ROLE_LABELS } from '@thrum/core/clinical';
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/atoms/Avatar';
@@ -8,33 +8,41 @@ import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { Notice } from '@/components/molecules/Notice';
 import { Section } from '@/components/molecules/Section';
 import { RecordingLengthSheet } from '@/components/organisms/RecordingLengthSheet';
 import { Screen } from '@/components/templates/Screen';
-import { useMembers } from '@/features/clinic/useMembers';
+import { RefusedEditsNotice } from '@/features/clinic/RefusedEditsNotice';
+import { PAPER_SIZE_LABELS, WEIGHT_UNIT_LABELS } from '@/features/clinic/useClinicForm';
+import { APP_VERSION_LABEL, useSupportActions } from '@/features/diagnostics/useSupportActions';
+import { useRequest } from '@/features/session/useRequest';
+import { ChangePasswordSheet } from '@/features/settings/ChangePasswordSheet';
 import { DeleteAccountDialog } from '@/features/settings/DeleteAccountDialog';
 import {
   useGetPreferencesQuery,
   useUpdatePreferencesMutation,
 } from '@/features/settings/preferencesApi';
+import { RecoveryCodeSheet } from '@/features/settings/RecoveryCodeSheet';
 import { SignOutDialog } from '@/features/settings/SignOutDialog';
 import { describeConnection } from '@/features/stethoscope/stethoscopeLabels';
 import { useStethoscopeState } from '@/features/stethoscope/useConnection';
+import { joinDetails } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
-import { useUser } from '@/store/contexts';
+import { useClinic } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { spacing } from '@/theme/layout';
 
 const AVATAR_SIZE = 48;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const user = useUser();
-  const members = useMembers();
+  const { user, members, settings } = useClinic();
   const stethoscopeState = useStethoscopeState();
   const awaitMutation = useMutationFeedback();
   const { data: preferences } = useGetPreferencesQuery();
   const [updatePreferences] = useUpdatePreferencesMutation();
   const lengthSheet = useDialogControl();
+  const passwordSheet = useDialogControl();
+  const recoveryCodeSheet = useDialogControl();
   const signOutDialog = useDialogControl();
   const deletionDialog = useDialogControl();
 
@@ -57,19 +65,32 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </ListCard>
       <Section label="Clinic">
+        <RefusedEditsNotice />
         <ListCard>
           <ListRow
             icon="business-outline"
-            title="Name"
-            value={user.clinicName}
-            onPress={() => navigation.navigate('Profile')}
+            size="input"
+            title={user.clinicName}
+            subtitle={joinDetails([
+              WEIGHT_UNIT_LABELS[settings.weightUnit],
+              PAPER_SIZE_LABELS[settings.paperSize],
+              settings.phone || 'No phone number',
+            ])}
+            onPress={() => navigation.navigate('Clinic')}
           />
           <ListRow
             icon="person-add-outline"
             title="Members and invites"
-            value={members?.length.toString()}
+            value={members.length.toString()}
             onPress={() => navigation.navigate('Members')}
           />
+          {canViewActivity(user) && (
+            <ListRow
+              icon="time-outline"
+              title="Activity"
+              onPress={() => navigation.navigate('Activity')}
+            />
+          )}
         </ListCard>
       </Section>
       <Section label="Recording">
@@ -93,8 +114,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </ListCard>
       </Section>
+      <SupportSection />
       <Section label="Account">
         <ListCard>
+          <ListRow
+            icon="lock-closed-outline"
+            title="Change password"
+            onPress={passwordSheet.open}
+          />
+          <ListRow icon="key-outline" title="New recovery code" onPress={recoveryCodeSheet.open} />
           <ListRow
             icon="log-out-outline"
             title="Sign out"
@@ -110,7 +138,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </ListCard>
       </Section>
       <Text variant="caption" color="textSecondary" align="center" style={styles.version}>
-        Thrum {Constants.expoConfig?.version}
+        {APP_VERSION_LABEL}
       </Text>
       {lengthSheet.isOpen && preferences && (
         <RecordingLengthSheet
@@ -119,11 +147,38 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onClose={lengthSheet.close}
         />
       )}
+      {passwordSheet.isOpen && <ChangePasswordSheet onClose={passwordSheet.close} />}
+      {recoveryCodeSheet.isOpen && <RecoveryCodeSheet onClose={recoveryCodeSheet.close} />}
       {signOutDialog.isOpen && <SignOutDialog onClose={signOutDialog.close} />}
-      {deletionDialog.isOpen && members && (
+      {deletionDialog.isOpen && (
         <DeleteAccountDialog isLastMember={members.length === 1} onClose={deletionDialog.close} />
       )}
     </Screen>
+  );
+}
+
+function SupportSection(): ReactElement {
+  const { openPrivacyPage, shareDiagnostics } = useSupportActions();
+  const { errorMessage, runRequest } = useRequest();
+
+  return (
+    <Section label="Support">
+      <ListCard>
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="Privacy"
+          onPress={() => runRequest(openPrivacyPage)}
+        />
+        <ListRow
+          size="input"
+          icon="share-outline"
+          title="Share diagnostics"
+          subtitle="A technical log, with no patient data"
+          onPress={() => runRequest(shareDiagnostics)}
+        />
+      </ListCard>
+      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+    </Section>
   );
 }
 

@@ -101,7 +101,8 @@ export class SessionManager {
     await this.mutex.runExclusive(async () => {
       await this.closeAccount();
       const appliedRemovals = await applyRemovals(this.services, profile, removals);
-      const removedFromClinicName = appliedRemovals.at(0)?.clinicName;
+      const removedFromClinicName =
+        profile.clinicId === null ? appliedRemovals.at(0)?.clinicName : undefined;
       await this.storeCredentials({ token, profile, removedFromClinicName });
       // Otherwise the next launch of a shared phone would resume a sign-in that visibly failed.
       if (this.session.status === 'signedOut') await this.services.tokenStorage.deleteValue();
@@ -124,12 +125,15 @@ export class SessionManager {
     await this.endSession(token, 'deleted');
   }
 
-  /** Creates or joins a clinic. The storage of a clinic that the user leaves stays on the phone. */
+  /** Creates or joins a clinic. Leaving an empty clinic deletes it, on the server and here. */
   async joinClinic(update: ProfileUpdate): Promise<void> {
-    const { token } = this.getCredentials();
+    const { token, profile: previousProfile } = this.getCredentials();
     const profile = await putProfile(this.createSessionClient(token), update);
     await this.mutex.runExclusive(async () => {
-      if (this.credentials?.token === token) await this.storeCredentials({ token, profile });
+      if (this.credentials?.token !== token) return;
+      await this.storeCredentials({ token, profile });
+      if (profile.clinicId !== previousProfile.clinicId)
+        await deleteClinicData(this.services, previousProfile);
     });
   }
 
@@ -193,11 +197,10 @@ export class SessionManager {
 
   private async findFormerClinic(credentials: Credentials): Promise<FormerClinic | null> {
     const { profile, removedFromClinicName } = credentials;
+    if (removedFromClinicName !== undefined)
+      return { name: removedFromClinicName, reason: 'removed' };
     const localAccount = (await listLocalAccounts(this.services, profile)).at(-1);
-    if (localAccount !== undefined) return { name: localAccount.clinicName, reason: 'lost' };
-    return removedFromClinicName === undefined
-      ? null
-      : { name: removedFromClinicName, reason: 'removed' };
+    return localAccount ? { name: localAccount.clinicName, reason: 'lost' } : null;
   }
 
   private endSession(token: string, reason: SignOutReason | null): Promise<void> {

@@ -1,0 +1,57 @@
+import { clinicSettingsSchema } from '@thrum/core/clinic';
+import { clinicNameSchema } from '@thrum/core/records';
+import { useState } from 'react';
+import type { Control } from 'react-hook-form';
+import type { z } from 'zod';
+import { useSchemaForm } from '@/components/hooks/useSchemaForm';
+import { useRequest } from '@/features/session/useRequest';
+import { useClinic } from '@/store/contexts';
+import { useClinicRequests } from './useClinicRequests';
+
+const clinicFormSchema = clinicSettingsSchema.extend({ clinicName: clinicNameSchema });
+export type ClinicValues = z.infer<typeof clinicFormSchema>;
+
+export const CLINIC_FIELD_LABELS: Record<keyof ClinicValues, string> = {
+  clinicName: 'Clinic name',
+  phone: 'Phone',
+  email: 'Email',
+  address: 'Address',
+  weightUnit: 'Weights',
+  paperSize: 'Paper',
+};
+export const WEIGHT_UNIT_LABELS = { kg: 'Kilograms', lb: 'Pounds' };
+export const PAPER_SIZE_LABELS = { a4: 'A4', letter: 'Letter' };
+
+interface ClinicForm {
+  control: Control<ClinicValues>;
+  isDirty: boolean;
+  errorMessage: string | null;
+  saveClinic(onSaved: () => void): Promise<void>;
+}
+
+/** Saves only the changed fields, so that what a colleague changed meanwhile stays. */
+export function useClinicForm(): ClinicForm {
+  const { user, settings } = useClinic();
+  const { saveEdits } = useClinicRequests();
+  const { errorMessage, runRequest } = useRequest();
+  const [initialValues] = useState<ClinicValues>({ ...settings, clinicName: user.clinicName });
+  const { control, handleSubmit, formState } = useSchemaForm(clinicFormSchema, {
+    defaultValues: initialValues,
+  });
+
+  function saveChangedFields(values: ClinicValues): Promise<void> {
+    const initialValueByName = new Map(Object.entries(initialValues));
+    const changedEntries = Object.entries(values).filter(
+      ([name, value]) => value !== initialValueByName.get(name),
+    );
+    return saveEdits(Object.fromEntries(changedEntries));
+  }
+
+  return {
+    control,
+    isDirty: formState.isDirty,
+    errorMessage,
+    saveClinic: (onSaved) =>
+      handleSubmit((values) => runRequest(() => saveChangedFields(values).then(onSaved)))(),
+  };
+}
