@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Site } from '@thrum/core/records';
+import type { CardiacEntry, Site } from '@thrum/core/records';
 import type { Interruption } from '@/features/recording/interruptions';
 
 export type RouteParams = {
@@ -11,6 +11,10 @@ export type RouteParams = {
   /** Adds a patient when patientId is absent. */
   PatientForm: { patientId?: string };
   PatientDetail: { patientId: string };
+  PatientImport: undefined;
+  CardiacRecord: { patientId: string };
+  /** Adds an entry when entryId is absent, dated date (YYYY-MM-DD) or else today. */
+  CardiacEntry: { patientId: string; kind: CardiacEntry['kind']; entryId?: string; date?: string };
   Stethoscope: undefined;
   /** Without visitId, the first saved recording creates the visit. */
   Record: { patientId: string; visitId?: string; site?: Site; noiseCancel?: boolean };

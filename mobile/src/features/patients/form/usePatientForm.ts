@@ -19,7 +19,7 @@ import {
   type PatientFormValues,
 } from './patientFormSchema';
 
-interface PatientFormState {
+export interface PatientFormState {
   form: UseFormReturn<PatientFormValues, unknown, PatientFields>;
   /** Another patient with the entered name and owner, which stopped the last save. */
   duplicate: Patient | null;
