@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { AuthorizationFlow, generateCredentials } from '@thrum/server/testing';
 import { expect, test } from '../support/fixtures';
+import { seedSecondOpinion } from '../support/sharingSteps';
 
 const FONT_URL = import.meta
   .resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
@@ -46,4 +47,19 @@ test('server pages', async ({ phone, page, serverUrl }) => {
 
   await page.goto(`${serverUrl}/auth/authorize`);
   await capturePage('invalid-link', 'Close this page');
+});
+
+test('second-opinion page', async ({ phone, page, vet, serverUrl }) => {
+  await page.goto(await seedSecondOpinion(vet));
+  await expect(page.getByRole('button', { name: 'Play Mitral' })).toBeEnabled();
+  await page.addStyleTag({ content: FONT_STYLE });
+  await phone.captureScreenshots('second-opinion');
+  await page.getByText('Reply to').scrollIntoViewIfNeeded();
+  await phone.captureScreenshots('second-opinion-findings');
+  await page.setViewportSize({ width: 1280, height: 1100 });
+  await phone.captureScreenshots('second-opinion-desktop');
+
+  await page.goto(`${serverUrl}/opinion/expired`);
+  await page.addStyleTag({ content: FONT_STYLE });
+  await phone.captureScreenshots('second-opinion-closed');
 });
