@@ -18,6 +18,7 @@ const FEATURE_ORDER = [
   'patients',
   'patientImport',
   'cardiacRecord',
+  'examFindings',
   'visits',
   'analysis',
   'recording',

@@ -9,7 +9,7 @@ import type {
   User,
   Visit,
 } from '../records';
-import { getVisitAssessment } from './getVisitAssessment';
+import { getVisitAssessment, type VisitAssessment } from './getVisitAssessment';
 import { applySignature, getContentDigest } from './review';
 import { assessSites, findTake, hasTakeDecision, listThrills } from './sites';
 import { hasOverride, isFinishedAnalysis, type DecisionRecord, type Take } from './takes';
@@ -196,6 +196,15 @@ export function moveRecording(visit: Visit, recordingId: string, site: Site): Vi
   };
 }
 
+/** Returns what signVisit would sign, which for a reviewed visit includes a newer diagnosis. */
+export function getUnsignedAssessment(
+  patient: Patient,
+  visit: Visit,
+  patientVisits: Visit[],
+): VisitAssessment {
+  return getVisitAssessment(patient, applySignature(visit, null), patientVisits);
+}
+
 /** Signs what the rules give today. Throws when the visit has no grade. */
 export function signVisit(
   patient: Patient,
@@ -203,11 +212,7 @@ export function signVisit(
   patientVisits: Visit[],
   { signer, signedAt }: { signer: Pick<User, 'id' | 'displayName'>; signedAt: string },
 ): Visit {
-  const { grade, etiology, stage, dogFacts } = getVisitAssessment(
-    patient,
-    applySignature(visit, null),
-    patientVisits,
-  );
+  const { grade, etiology, stage, dogFacts } = getUnsignedAssessment(patient, visit, patientVisits);
   if (grade === null) throw new Error(`visit ${visit.id} must have a grade to be signed`);
   return applySignature(visit, {
     signerId: signer.id,

@@ -12,11 +12,12 @@ export function hasVetDecision(visit: Pick<Visit, 'analyses'>, recordingId: stri
   );
 }
 
-/** Deleting a recording removes its override, which would let a retake displace it unconfirmed. */
-export function canDeleteRecording(
+/** Deleting a recording, or changing its site, would undo a vet's decision on it. */
+export function canEditRecording(
   user: Pick<User, 'role'>,
-  visit: Pick<Visit, 'analyses'>,
+  visit: Pick<Visit, 'analyses' | 'gradesByEar'>,
   recordingId: string,
 ): boolean {
-  return canReviewVisits(user) || !hasVetDecision(visit, recordingId);
+  const isGradedByEar = visit.gradesByEar.some((entry) => entry.recordingId === recordingId);
+  return canReviewVisits(user) || !(isGradedByEar || hasVetDecision(visit, recordingId));
 }

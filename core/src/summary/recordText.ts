@@ -19,7 +19,7 @@ import type {
   Thrill,
 } from '../records';
 
-const NOT_ASSESSED = 'Not assessed';
+export const NOT_ASSESSED = 'Not assessed';
 const FILE_EXTENSION_PATTERN = /\.[a-z][a-z0-9]{1,3}$/i;
 
 const UNGRADED_SITE_TEXTS: Record<Exclude<SiteAssessment['status'], 'graded'>, string> = {

@@ -25,6 +25,10 @@ export function getInitials(name: string, initialCount: 1 | 2): string {
     : `${initials[0]}${initials.at(-1)}`;
 }
 
+export function formatGrade(grade: number): string {
+  return `${grade}/${MAX_LEVINE_GRADE}`;
+}
+
 /** Returns the accessibility label of a grade: "Grade 3 of 6, Moderate", or "No grade". */
 export function describeGrade(grade: number | null): string {
   const word = getGradeWord(grade);

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CompareScreen } from '@/screens/compare/CompareScreen';
 import { EditVisitScreen } from '@/screens/editVisit/EditVisitScreen';
+import { ExamFindingsScreen } from '@/screens/examFindings/ExamFindingsScreen';
 import { PatientDetailScreen } from '@/screens/patientDetail/PatientDetailScreen';
 import { PatientFormScreen } from '@/screens/patientForm/PatientFormScreen';
 import { PatientsScreen } from '@/screens/patients/PatientsScreen';
@@ -49,6 +50,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="EditVisit" component={EditVisitScreen} />
+        <Stack.Screen name="ExamFindings" component={ExamFindingsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Clinic" component={ClinicScreen} />

@@ -21,7 +21,10 @@ export type RouteParams = {
   ReviewRecording: { visitId: string; recordingId: string; interruption?: Interruption };
   AnalysisResult: { visitId: string; recordingId: string };
   Compare: { visitId: string; recordingId: string };
-  VisitDetail: { visitId: string };
+  /** With isReviewQueue, signing opens the next visit that needs review. */
+  VisitDetail: { visitId: string; isReviewQueue?: boolean };
+  /** Without visitId, saving creates today's visit. */
+  ExamFindings: { patientId: string; visitId?: string };
   EditVisit: { visitId: string };
   /** Starts a new report when reportId is absent. */
   ReportBuilder: { visitId: string; reportId?: string };

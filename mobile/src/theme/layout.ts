@@ -55,5 +55,5 @@ export const traceHeights = {
   list: 36,
   scrubber: 48,
   ready: 96,
-  result: 124,
+  result: 96,
 };

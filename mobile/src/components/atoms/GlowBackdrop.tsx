@@ -5,13 +5,12 @@ import { useTheme } from '@/theme/useTheme';
 
 const HEIGHT = 720;
 
-/** The backdrop of a graded result: amber for a murmur, green for grade 0, nothing for null. */
-export function GlowBackdrop({ grade }: { grade: number | null }): ReactElement | null {
+/** The backdrop of a graded result: green when its assessment is clear, and otherwise amber. */
+export function GlowBackdrop({ isClear }: { isClear: boolean }): ReactElement {
   const { colors, isDark } = useTheme();
   const idPrefix = useId();
-  if (grade === null) return null;
 
-  const gradeColor = grade === 0 ? colors.glowNoMurmur : colors.glowMurmur;
+  const gradeColor = isClear ? colors.glowNoMurmur : colors.glowMurmur;
   const glows = [
     { id: `${idPrefix}grade`, color: gradeColor, circle: { cx: 20, cy: 90, r: 330 } },
     { id: `${idPrefix}accent`, color: colors.glowAccent, circle: { cx: 400, cy: 280, r: 340 } },

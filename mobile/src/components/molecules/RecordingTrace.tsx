@@ -1,18 +1,18 @@
-import { getMarkedMurmurTiming } from '@thrum/core/clinical';
-import type { Analysis, Recording } from '@thrum/core/records';
+import type { Take } from '@thrum/core/assessment';
+import type { Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { PeaksTrace, type TraceAppearance } from '../atoms/PeaksTrace';
 
 interface RecordingTraceProps extends TraceAppearance {
   recording: Pick<Recording, 'waveformPeaks' | 'waveformStartSec'>;
-  /** Supplies the beats; the murmur is amber when the displayed grade is above 0. */
-  analysis?: Analysis | null;
+  /** Supplies the beats and the timing of the murmur, which is drawn in amber. */
+  take?: Take;
 }
 
 /** Draws a recording's excerpt without reading its audio file. */
 export function RecordingTrace({
   recording,
-  analysis,
+  take,
   ...appearance
 }: RecordingTraceProps): ReactElement {
   return (
@@ -20,8 +20,8 @@ export function RecordingTrace({
       {...appearance}
       waveformPeaks={recording.waveformPeaks}
       waveformStartSec={recording.waveformStartSec}
-      beats={analysis?.beats}
-      murmurTiming={analysis ? getMarkedMurmurTiming(analysis) : null}
+      beats={take?.analysis?.beats}
+      murmurTiming={take?.timing ?? null}
     />
   );
 }

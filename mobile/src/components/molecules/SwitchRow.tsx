@@ -8,7 +8,7 @@ import { SwitchIndicator } from '../atoms/SwitchIndicator';
 import { Text } from '../atoms/Text';
 import { RowContent, type RowContentProps } from './RowContent';
 
-interface SwitchRowProps extends Pick<RowContentProps, 'size'> {
+interface SwitchRowProps extends Pick<RowContentProps, 'size' | 'subtitle'> {
   label: string;
   value: boolean;
   onChange?: (value: boolean) => void;
@@ -18,6 +18,7 @@ interface SwitchRowProps extends Pick<RowContentProps, 'size'> {
 
 export function SwitchRow({
   label,
+  subtitle,
   value,
   onChange,
   lockedLabel,
@@ -38,6 +39,7 @@ export function SwitchRow({
     >
       <RowContent
         title={label}
+        subtitle={subtitle}
         size={size}
         trailing={
           <>

@@ -1,5 +1,5 @@
-import type { RecordingState } from '@thrum/core/clinical';
 import { useFocusEffect } from '@react-navigation/native';
+import type { Take } from '@thrum/core/assessment';
 import { useCallback, useSyncExternalStore } from 'react';
 import { api, createQueryFn, describeSaveError } from '@/store/api';
 import { useAccount } from '@/store/contexts';
@@ -14,24 +14,19 @@ export const { useListFailedRecordingIdsQuery } = api.injectEndpoints({
 });
 
 /**
- * For the screen that shows a recording's analysis: while it is focused, a failure keeps its Retry
- * button. Returns the text for users when the outcome could not be stored, or null. The stored
+ * For the screen that shows a take: while it is focused, a failed analysis keeps its Retry button.
+ * Returns take as failed when its outcome could not be stored, as on a full disk. The stored
  * analysis is then still pending, and Retry sends it again.
  */
-export function useDisplayedAnalysis(recordingId: string): string | null {
+export function useDisplayedTake(take: Take): Take {
   const { analysisQueue } = useAccount();
-  useFocusEffect(
-    useCallback(() => analysisQueue.holdRecording(recordingId), [analysisQueue, recordingId]),
-  );
-  const error = useSyncExternalStore(analysisQueue.subscribe, () =>
-    analysisQueue.getSaveError(recordingId),
-  );
-  return error === undefined ? null : describeSaveError(error);
-}
-
-/** Returns state as failed when the outcome of its request could not be stored. */
-export function useUnsavedFailure(state: RecordingState): RecordingState {
-  const errorMessage = useDisplayedAnalysis(state.recording.id);
-  if (errorMessage === null || state.analysis?.status !== 'pending') return state;
-  return { ...state, status: 'failed', analysis: { ...state.analysis, errorMessage } };
+  const { id, status, analysis } = take;
+  useFocusEffect(useCallback(() => analysisQueue.holdRecording(id), [analysisQueue, id]));
+  const error = useSyncExternalStore(analysisQueue.subscribe, () => analysisQueue.getSaveError(id));
+  if (error === undefined || status !== 'pending' || analysis === null) return take;
+  return {
+    ...take,
+    status: 'failed',
+    analysis: { ...analysis, errorMessage: describeSaveError(error) },
+  };
 }

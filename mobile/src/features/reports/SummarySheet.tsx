@@ -10,8 +10,7 @@ import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
-import { describeVisitResult } from '@/features/visits/describeVisitResult';
-import { joinDetails } from '@/formatting/text';
+import { describeMurmur } from '@/features/visits/visitLabels';
 
 const summaryFormSchema = z.object({ summary: notesSchema });
 
@@ -37,8 +36,6 @@ export function SummarySheet({
   const typedSummary = useWatch({ control, name: 'summary' });
   const discardDialog = useDialogControl();
 
-  const { title, details } = describeVisitResult(content.result, content.isOutOfDate);
-
   const saveSummary = handleSubmit((values) => {
     onSave(values.summary);
     onClose();
@@ -48,7 +45,7 @@ export function SummarySheet({
     <>
       <BottomSheet
         title="Edit summary"
-        subtitle={joinDetails([title, details.at(-1)])}
+        subtitle={describeMurmur(content.result?.grade ?? null)}
         footer={<Button label="Save summary" onPress={() => saveSummary()} />}
         onClose={typedSummary === summary ? onClose : discardDialog.open}
       >

@@ -1,42 +1,35 @@
-import { applyOverride, confirmRetake, removeOverride, type Findings } from '@thrum/core/clinical';
-import type { Analysis, Recording, Visit } from '@thrum/core/records';
-import type { NewRecording, RecordingKey, Review } from '@/services/database/Repositories';
+import { getVisitAssessment, type VisitAssessment } from '@thrum/core/assessment';
+import type { Recording, Visit } from '@thrum/core/records';
+import { useMemo } from 'react';
+import type {
+  NewRecording,
+  RecordingKey,
+  Review,
+  VisitRecords,
+  VisitToReview,
+} from '@/services/database/Repositories';
 import { api, createQueryFn } from '@/store/api';
-import { useUser } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 
-export type VisitFields = Pick<Visit, 'weightKg' | 'clinicianNotes' | 'heartFailure'>;
-export type RecordingFields = Pick<Recording, 'site' | 'precordialThrill' | 'gain'>;
+type VisitEdit = (visit: Visit) => Visit;
 
-interface VisitKey {
-  visitId: string;
-}
-
-interface AnalysisKey extends VisitKey {
-  analysisId: string;
-}
-
-/** Returns a queryFn that applies edit to the stored visit in one transaction. */
-function createEditQueryFn<TArgument extends VisitKey>(
-  edit: (visit: Visit, argument: TArgument) => Visit,
-): ReturnType<typeof createQueryFn<Visit, TArgument>> {
-  return createQueryFn(({ repositories }, argument) =>
-    repositories.visits.updateVisit(argument.visitId, (visit) => edit(visit, argument)),
-  );
+export interface AssessedVisit extends VisitRecords {
+  assessment: VisitAssessment;
 }
 
 export const {
   useGetVisitQuery,
   useListVisitsQuery,
-  useSaveRecordingMutation,
+  useFindNextVisitToReviewQuery,
+  useCreateVisitMutation,
   useUpdateVisitMutation,
-  useUpdateRecordingMutation,
+  useSaveRecordingMutation,
   useDeleteRecordingMutation,
+  useDiscardRecordingMutation,
+  useMoveVisitMutation,
   useDeleteVisitMutation,
   useReviewVisitMutation,
-  useOverrideResultMutation,
-  useRemoveOverrideMutation,
-  useConfirmRetakeMutation,
+  endpoints: { getVisitRecords },
 } = api.injectEndpoints({
   endpoints: (build) => ({
     getVisit: build.query<Visit | null, string>({
@@ -49,29 +42,51 @@ export const {
       ),
       providesTags: (_visits, _error, id) => [{ type: 'Patient', id }],
     }),
+    /** One query, so that a screen renders once for each change and never mixes two states. */
+    getVisitRecords: build.query<VisitRecords | null, string>({
+      queryFn: createQueryFn(({ repositories }, visitId) =>
+        repositories.visits.getVisitRecords(visitId),
+      ),
+      providesTags: (records, _error, id) => [
+        { type: 'Visit', id },
+        ...(records ? [{ type: 'Patient' as const, id: records.patient.id }] : []),
+      ],
+    }),
+    findNextVisitToReview: build.query<VisitToReview | null, string>({
+      queryFn: createQueryFn(({ repositories }, currentVisitId) =>
+        repositories.patients.findNextVisitToReview(currentVisitId),
+      ),
+      providesTags: ['PatientList'],
+    }),
+    createVisit: build.mutation<Visit, { patientId: string; edit: VisitEdit }>({
+      queryFn: createQueryFn(({ repositories }, { patientId, edit }) =>
+        repositories.visits.createVisit(patientId, edit),
+      ),
+    }),
+    updateVisit: build.mutation<Visit, { visitId: string; edit: VisitEdit }>({
+      queryFn: createQueryFn(({ repositories }, { visitId, edit }) =>
+        repositories.visits.updateVisit(visitId, edit),
+      ),
+    }),
     saveRecording: build.mutation<Recording, NewRecording>({
       queryFn: createQueryFn(({ repositories }, newRecording) =>
         repositories.visits.saveRecording(newRecording),
       ),
     }),
-    updateVisit: build.mutation<Visit, VisitKey & { changedFields: Partial<VisitFields> }>({
-      queryFn: createEditQueryFn((visit, { changedFields }) => ({ ...visit, ...changedFields })),
-    }),
-    updateRecording: build.mutation<
-      Visit,
-      RecordingKey & { changedFields: Partial<RecordingFields> }
-    >({
-      queryFn: createEditQueryFn((visit, { recordingId, changedFields }) => ({
-        ...visit,
-        recordings: visit.recordings.map((recording) =>
-          recording.id === recordingId ? { ...recording, ...changedFields } : recording,
-        ),
-      })),
-    }),
-    /** Returns null when the visit was removed with its last recording. */
     deleteRecording: build.mutation<Visit | null, RecordingKey>({
       queryFn: createQueryFn(({ repositories }, { visitId, recordingId }) =>
+        repositories.visits.deleteRecording(visitId, recordingId),
+      ),
+    }),
+    /** Returns null when the visit held nothing else, and was deleted too. */
+    discardRecording: build.mutation<Visit | null, RecordingKey>({
+      queryFn: createQueryFn(({ repositories }, { visitId, recordingId }) =>
         repositories.visits.discardRecording(visitId, recordingId),
+      ),
+    }),
+    moveVisit: build.mutation<Visit, { visitId: string; patientId: string }>({
+      queryFn: createQueryFn(({ repositories }, { visitId, patientId }) =>
+        repositories.visits.moveVisit(visitId, patientId),
       ),
     }),
     deleteVisit: build.mutation<null, string>({
@@ -85,44 +100,37 @@ export const {
         repositories.visits.reviewVisit(displayedVisit, review),
       ),
     }),
-    overrideResult: build.mutation<
-      Visit,
-      VisitKey & { analysis: Analysis; findings: Findings; vetId: string }
-    >({
-      queryFn: createEditQueryFn((visit, { analysis, findings, vetId }) =>
-        applyOverride(visit, analysis, {
-          findings,
-          overriddenBy: vetId,
-          overriddenAt: new Date().toISOString(),
-        }),
-      ),
-    }),
-    removeOverride: build.mutation<Visit, AnalysisKey>({
-      queryFn: createEditQueryFn((visit, { analysisId }) => removeOverride(visit, analysisId)),
-    }),
-    confirmRetake: build.mutation<Visit, AnalysisKey & { vetId: string }>({
-      queryFn: createEditQueryFn((visit, { analysisId, vetId }) =>
-        confirmRetake(visit, analysisId, vetId),
-      ),
-    }),
   }),
 });
 
-/** Returns a function that signs displayedVisit. It fails when the stored visit has since changed. */
-export function useMarkReviewed(displayedVisit: Visit): () => Promise<boolean> {
-  const user = useUser();
-  const awaitMutation = useMutationFeedback();
-  const [reviewVisit] = useReviewVisitMutation();
-  return () => awaitMutation(reviewVisit({ displayedVisit, signer: user }), 'Visit reviewed');
+interface AssessedVisitQuery {
+  /** Undefined while loading, and null when the visit was deleted. */
+  assessedVisit: AssessedVisit | null | undefined;
+  isError: boolean;
+  refetch: () => unknown;
 }
 
-/** Returns a function that stores changedFields, shows a failure, and resolves true on success. */
-export function useRecordingUpdate({
-  id,
-  visitId,
-}: Recording): (changedFields: Partial<RecordingFields>) => Promise<boolean> {
+export function useAssessedVisit(visitId: string): AssessedVisitQuery {
+  // Without the fetching flags, a refetch that changes nothing renders nothing.
+  const { records, isError, refetch } = getVisitRecords.useQuery(visitId, {
+    selectFromResult: (query) => ({ records: query.currentData, isError: query.isError }),
+  });
+  const assessedVisit = useMemo(
+    () =>
+      records && {
+        ...records,
+        assessment: getVisitAssessment(records.patient, records.visit, records.visits),
+      },
+    [records],
+  );
+  return { assessedVisit, isError, refetch };
+}
+
+/** Returns a function that edits the stored visit, shows the outcome, and resolves true on success. */
+export function useVisitEditor(
+  visitId: string,
+): (edit: VisitEdit, successMessage?: string) => Promise<boolean> {
   const awaitMutation = useMutationFeedback();
-  const [updateRecording] = useUpdateRecordingMutation();
-  return (changedFields) =>
-    awaitMutation(updateRecording({ visitId, recordingId: id, changedFields }));
+  const [updateVisit] = useUpdateVisitMutation();
+  return (edit, successMessage) => awaitMutation(updateVisit({ visitId, edit }), successMessage);
 }

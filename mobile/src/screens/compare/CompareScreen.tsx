@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { listEarlierResults, SITE_LABELS } from '@thrum/core/clinical';
+import { getVisitAssessment } from '@thrum/core/assessment';
+import { SITE_LABELS } from '@thrum/core/clinical';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
 import { Pill } from '@/components/atoms/Pill';
 import { Text } from '@/components/atoms/Text';
 import { ClinicalNotes } from '@/components/molecules/ClinicalNotes';
-import { ErrorState } from '@/components/molecules/ErrorState';
 import { LabeledCard } from '@/components/molecules/LabeledCard';
-import { LoadingState } from '@/components/molecules/LoadingState';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { StateView } from '@/components/molecules/StateView';
 import { Screen } from '@/components/templates/Screen';
-import { RecordingLoader, type VisitRecording } from '@/features/visits/RecordingLoader';
-import { useListVisitsQuery } from '@/features/visits/visitsApi';
+import { listEarlierResults } from '@/features/visits/earlierResults';
+import { RecordingLoader, type AssessedRecording } from '@/features/visits/VisitLoader';
 import { formatDate } from '@/formatting/dates';
-import { abbreviateName, joinDetails } from '@/formatting/text';
+import { formatPatientLabel, joinDetails } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/layout';
 import { ComparedResultCard } from './ComparedResultCard';
@@ -26,26 +25,24 @@ const SKELETON_HEIGHTS = [80, 244, 244];
 export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
   return (
     <RecordingLoader {...route.params} title="Compare" skeletonHeights={SKELETON_HEIGHTS}>
-      {(visitRecording) => <CompareView {...visitRecording} />}
+      {(assessedRecording) => <CompareView {...assessedRecording} />}
     </RecordingLoader>
   );
 }
 
-function CompareView({ patient, visit, state }: VisitRecording): ReactElement {
-  const { recording, analysis, result } = state;
+function CompareView(assessedRecording: AssessedRecording): ReactElement {
+  const { patient, visit, visits, assessment, take, recording } = assessedRecording;
+  const { grade } = take;
   const { goBack } = useNavigation();
-  const { data: visits, isError, refetch } = useListVisitsQuery(patient.id);
   const [selectedVisitId, setSelectedVisitId] = useState<string | null>(null);
 
-  const earlierResults = listEarlierResults(visits ?? [], visit, recording.site);
-  const earlier =
+  const earlierResults = listEarlierResults(assessedRecording, recording.site);
+  const earlierResult =
     earlierResults.find((candidate) => candidate.visit.id === selectedVisitId) ??
     earlierResults.at(0);
 
   function renderContent(): ReactElement {
-    if (isError) return <ErrorState title="Couldn’t load earlier visits" onRetry={refetch} />;
-    if (visits === undefined) return <LoadingState heights={SKELETON_HEIGHTS} />;
-    if (earlier === undefined || analysis === null || result === null) {
+    if (earlierResult === undefined || grade === null) {
       return (
         <StateView
           icon="git-compare-outline"
@@ -54,11 +51,11 @@ function CompareView({ patient, visit, state }: VisitRecording): ReactElement {
         />
       );
     }
-    const current = { visit, recording, analysis, result };
+    const currentResult = { visit, take: { ...take, grade } };
     return (
       <>
-        <GradeChangeCard earlier={earlier} current={current} />
-        <ComparedResultCard label="This visit" patient={patient} {...current} />
+        <GradeChangeCard earlierResult={earlierResult} currentResult={currentResult} />
+        <ComparedResultCard label="This visit" assessment={assessment} {...currentResult} />
         {earlierResults.length > 1 && (
           <ScrollView
             horizontal
@@ -72,17 +69,17 @@ function CompareView({ patient, visit, state }: VisitRecording): ReactElement {
               <Pill
                 key={id}
                 label={formatDate(date)}
-                isSelected={id === earlier.visit.id}
+                isSelected={id === earlierResult.visit.id}
                 onPress={() => setSelectedVisitId(id)}
               />
             ))}
           </ScrollView>
         )}
         <ComparedResultCard
-          key={earlier.recording.id}
+          key={earlierResult.take.id}
           label="Earlier visit"
-          patient={patient}
-          {...earlier}
+          assessment={getVisitAssessment(patient, earlierResult.visit, visits)}
+          {...earlierResult}
         />
         <LabeledCard label="Reading the graphs">
           <Text variant="caption" color="textSecondary">
@@ -98,11 +95,11 @@ function CompareView({ patient, visit, state }: VisitRecording): ReactElement {
   return (
     <Screen
       hasDisclaimer
-      backdrop={result && <GlowBackdrop grade={result.grade} />}
+      backdrop={grade !== null && <GlowBackdrop isClear={assessment.isClear} />}
       header={
         <NavigationBar
           title="Compare"
-          subtitle={joinDetails([abbreviateName(patient.name), SITE_LABELS[recording.site]])}
+          subtitle={joinDetails([formatPatientLabel(patient), SITE_LABELS[recording.site]])}
           onBack={goBack}
         />
       }

@@ -1,14 +1,6 @@
-import {
-  ADJUSTED_LABEL,
-  formatWeight,
-  getAnalysisInputs,
-  hasOverride,
-  isAnalysisOutOfDate,
-  LOW_CONFIDENCE_LABEL,
-  OUT_OF_DATE_LABEL,
-  type GradedRecording,
-} from '@thrum/core/clinical';
-import type { Patient, Visit } from '@thrum/core/records';
+import type { VisitAssessment } from '@thrum/core/assessment';
+import { formatWeight } from '@thrum/core/clinic';
+import { ADJUSTED_LABEL } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -16,36 +8,28 @@ import { Text } from '@/components/atoms/Text';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { SectionLabel } from '@/components/molecules/Section';
 import { TracePlayer } from '@/features/analysis/trace/TracePlayer';
+import type { SiteResult } from '@/features/visits/earlierResults';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
-import { spacing, traceHeights } from '@/theme/layout';
+import { useClinicSettings } from '@/store/contexts';
+import { spacing } from '@/theme/layout';
 
 /** Both cards show the same duration, so that their beats can be compared by eye. */
 const PAGE_DURATION_SEC = 1.8;
 
-export interface ComparedResult extends GradedRecording {
-  visit: Visit;
-}
-
-interface ComparedResultCardProps extends ComparedResult {
+interface ComparedResultCardProps extends SiteResult {
   label: string;
-  patient: Patient;
+  assessment: VisitAssessment;
 }
 
 export function ComparedResultCard({
   label,
-  patient,
   visit,
-  recording,
-  analysis,
-  result,
+  take,
+  assessment: { stage, flags, measuredWeightKg, isClear },
 }: ComparedResultCardProps): ReactElement {
-  const { stage, heartRateBpm } = result;
-  const isOutOfDate = isAnalysisOutOfDate(analysis, getAnalysisInputs(patient, visit, recording));
-  const warnings = joinDetails([
-    isOutOfDate && OUT_OF_DATE_LABEL,
-    result.isLowConfidence && LOW_CONFIDENCE_LABEL,
-  ]);
+  const { weightUnit } = useClinicSettings();
+  const { recording, heartRateBpm, gradeSource } = take;
 
   return (
     <Card style={styles.card}>
@@ -55,31 +39,33 @@ export function ComparedResultCard({
           <Text variant="subtitle">{formatDate(visit.date)}</Text>
           <Text variant="caption" color="textSecondary">
             {joinDetails([
-              stage !== 'indeterminate' && `Stage ${stage}`,
+              stage.value !== 'indeterminate' && stage.label,
               heartRateBpm !== null && `${heartRateBpm} bpm`,
-              `${formatWeight(visit.weightKg)} kg`,
+              measuredWeightKg !== null && formatWeight(measuredWeightKg, weightUnit),
+              recording === null && 'No recording',
             ])}
           </Text>
-          {hasOverride(analysis) && (
-            <Text variant="captionStrong" color="accent">
+          {(gradeSource === 'adjusted' || gradeSource === 'by_ear') && (
+            <Text variant="captionStrong" color="accentText">
               {ADJUSTED_LABEL}
             </Text>
           )}
-          {warnings !== '' && (
+          {flags.length > 0 && (
             <Text variant="captionStrong" color="warningText">
-              {warnings}
+              {joinDetails(flags.map((flag) => flag.label))}
             </Text>
           )}
         </View>
-        <GradeSummary grade={result.grade} />
+        <GradeSummary grade={take.grade} isClear={isClear} />
       </View>
-      <TracePlayer
-        recording={recording}
-        analysis={analysis}
-        label={label.toLowerCase()}
-        height={traceHeights.ready}
-        pageDurationSec={PAGE_DURATION_SEC}
-      />
+      {recording && (
+        <TracePlayer
+          take={take}
+          recording={recording}
+          label={label.toLowerCase()}
+          pageDurationSec={PAGE_DURATION_SEC}
+        />
+      )}
     </Card>
   );
 }

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { Icon } from '@/components/atoms/Icon';
 import { Text } from '@/components/atoms/Text';
+import type { SiteResult } from '@/features/visits/earlierResults';
 import { formatCount } from '@/formatting/text';
 import { getGradeColors } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
-import type { ComparedResult } from './ComparedResultCard';
 
 interface GradeChangeCardProps {
-  earlier: ComparedResult;
-  current: ComparedResult;
+  earlierResult: SiteResult;
+  currentResult: SiteResult;
 }
 
 function describeGradeChange(earlierGrade: number, currentGrade: number): string {
@@ -22,9 +22,12 @@ function describeGradeChange(earlierGrade: number, currentGrade: number): string
   return `${currentGrade > earlierGrade ? 'Louder' : 'Softer'} by ${gradeCount}`;
 }
 
-export function GradeChangeCard({ earlier, current }: GradeChangeCardProps): ReactElement {
-  const earlierGrade = earlier.result.grade;
-  const currentGrade = current.result.grade;
+export function GradeChangeCard({
+  earlierResult,
+  currentResult,
+}: GradeChangeCardProps): ReactElement {
+  const earlierGrade = earlierResult.take.grade;
+  const currentGrade = currentResult.take.grade;
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.texts}>
@@ -32,7 +35,7 @@ export function GradeChangeCard({ earlier, current }: GradeChangeCardProps): Rea
           {describeGradeChange(earlierGrade, currentGrade)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {formatDistanceStrict(current.visit.date, earlier.visit.date)} apart
+          {formatDistanceStrict(currentResult.visit.date, earlierResult.visit.date)} apart
         </Text>
       </View>
       <View aria-hidden style={styles.grades}>

@@ -1,81 +1,111 @@
-import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
-import { heartFailureSchema } from '@thrum/core/records';
-import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { toCalendarDate } from '@thrum/core/assessment';
+import { notesSchema, type Visit } from '@thrum/core/records';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { min } from 'date-fns/min';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { z } from 'zod';
 import { Button } from '@/components/atoms/Button';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
-import { Field } from '@/components/molecules/Field';
+import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { FormTextField } from '@/components/molecules/FormTextField';
+import { ListCard } from '@/components/molecules/ListCard';
+import { ListRow } from '@/components/molecules/ListRow';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Notice } from '@/components/molecules/Notice';
-import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { PickerField } from '@/components/molecules/PickerField';
 import { Screen } from '@/components/templates/Screen';
 import { DeleteVisitDialog } from '@/features/visits/edit/DeleteVisitDialog';
-import { useVisitForm } from '@/features/visits/edit/useVisitForm';
-import { VisitRecordingList } from '@/features/visits/edit/VisitRecordingList';
-import { VisitLoader, type PatientVisit } from '@/features/visits/VisitLoader';
+import { MoveVisitSheet } from '@/features/visits/edit/MoveVisitSheet';
+import { VisitLoader } from '@/features/visits/VisitLoader';
+import { useVisitEditor, type AssessedVisit } from '@/features/visits/visitsApi';
 import { formatDate } from '@/formatting/dates';
-import { abbreviateName, joinDetails } from '@/formatting/text';
+import { formatPatientLabel, joinDetails } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
 import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
+import { useServices } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
 
-const SKELETON_HEIGHTS = [130, 76, 68];
+const TITLE = 'Edit visit';
+const SKELETON_HEIGHTS = [130, 76, 106];
+const EARLIEST_DATE = '2000-01-01';
 
 export function EditVisitScreen({ route }: ScreenProps<'EditVisit'>): ReactElement {
   return (
-    <VisitLoader
-      visitId={route.params.visitId}
-      title="Edit visit"
-      skeletonHeights={SKELETON_HEIGHTS}
-    >
-      {(patientVisit) => <VisitForm {...patientVisit} />}
+    <VisitLoader visitId={route.params.visitId} title={TITLE} skeletonHeights={SKELETON_HEIGHTS}>
+      {(assessedVisit) => <VisitForm {...assessedVisit} />}
     </VisitLoader>
   );
 }
 
-function VisitForm({ patient, visit }: PatientVisit): ReactElement {
+/** Returns timestamp on calendarDate at the same time of day, or now if that is earlier. */
+function moveToDate(timestamp: string, calendarDate: string): string {
+  const dayCount = differenceInCalendarDays(parseISO(calendarDate), timestamp);
+  return min([addDays(timestamp, dayCount), new Date()]).toISOString();
+}
+
+function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement {
   const navigation = useStackNavigation();
-  const { form, submitForm } = useVisitForm(visit);
+  const { DatePicker } = useServices();
+  const editVisit = useVisitEditor(visit.id);
+  const [defaultValues] = useState({ date: visit.date, clinicianNotes: visit.clinicianNotes });
+  // Unchanged notes are accepted at any length, because a merge can exceed the form's limit.
+  const clinicianNotes = notesSchema.or(z.literal(defaultValues.clinicianNotes));
+  const form = useSchemaForm(z.object({ date: z.string(), clinicianNotes }), {
+    defaultValues,
+    mode: 'onTouched',
+  });
   const { control, formState } = form;
+  const { value: date, onChange: setDate } = useController({ control, name: 'date' }).field;
   const guard = useUnsavedChangesGuard(formState.isDirty);
+  const datePicker = useDialogControl();
+  const moveSheet = useDialogControl();
   const deletionDialog = useDialogControl();
 
-  function handleSaved(): void {
+  async function saveVisit(values: Pick<Visit, 'date' | 'clinicianNotes'>): Promise<void> {
+    if (!(await editVisit((storedVisit) => ({ ...storedVisit, ...values })))) return;
     guard.allowNavigation();
     navigation.goBack();
   }
 
+  function handlePickedDate(calendarDate: string | null): void {
+    datePicker.close();
+    if (calendarDate !== null && calendarDate !== toCalendarDate(date))
+      setDate(moveToDate(date, calendarDate));
+  }
+
   function handleDeleted(): void {
     guard.allowNavigation();
-    navigation.popTo('PatientDetail', { patientId: patient.id });
+    const isAbovePatient = navigation
+      .getState()
+      .routes.some(({ name }) => name === 'PatientDetail');
+    if (isAbovePatient) navigation.popTo('PatientDetail', { patientId: patient.id });
+    else navigation.popToTop();
   }
 
   return (
     <Screen
       header={
         <NavigationBar
-          title="Edit visit"
-          subtitle={joinDetails([abbreviateName(patient.name), formatDate(visit.date)])}
+          title={TITLE}
+          subtitle={joinDetails([formatPatientLabel(patient), formatDate(visit.date)])}
           onBack={navigation.goBack}
-          action={{
-            label: 'Delete',
-            isDestructive: true,
-            onPress: deletionDialog.open,
-          }}
+          action={{ label: 'Delete', isDestructive: true, onPress: deletionDialog.open }}
         />
       }
       footer={
         <Button
           label="Save visit"
           isLoading={formState.isSubmitting}
-          onPress={() => submitForm(handleSaved)}
+          onPress={() => form.handleSubmit(saveVisit)()}
         />
       }
       contentStyle={styles.content}
     >
-      {visit.status === 'reviewed' && (
+      {assessment.status === 'reviewed' && (
         <Notice message="After a change, this visit needs review again." />
       )}
       <FormTextField
@@ -85,29 +115,36 @@ function VisitForm({ patient, visit }: PatientVisit): ReactElement {
         placeholder="History, findings and plan"
         multiline
       />
-      <FormTextField
-        control={control}
-        name="weightKg"
-        label="Weight"
-        suffix="kg"
-        inputMode="decimal"
+      <PickerField
+        label="Date"
+        icon="calendar-outline"
+        valueText={formatDate(date)}
+        placeholder=""
+        onPress={datePicker.open}
       />
-      <Field label="Heart failure" hint="Stages C and D depend on this answer.">
-        <Controller
-          control={control}
-          name="heartFailure"
-          render={({ field }) => (
-            <SegmentedControl
-              label="Heart failure"
-              options={heartFailureSchema.options}
-              optionLabels={HEART_FAILURE_LABELS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+      <ListCard>
+        <ListRow
+          icon="clipboard-outline"
+          title="Weight and exam findings"
+          onPress={() =>
+            navigation.navigate('ExamFindings', { patientId: patient.id, visitId: visit.id })
+          }
         />
-      </Field>
-      {visit.recordings.length > 0 && <VisitRecordingList patient={patient} visit={visit} />}
+        <ListRow icon="paw-outline" title="Move to another dog" onPress={moveSheet.open} />
+      </ListCard>
+      {datePicker.isOpen && (
+        <DatePicker
+          title="Date of the visit"
+          initialDate={toCalendarDate(min([date, new Date()]))}
+          minimumDate={patient.birthDate ?? EARLIEST_DATE}
+          maximumDate={toCalendarDate(new Date())}
+          onPick={handlePickedDate}
+          onCancel={datePicker.close}
+        />
+      )}
+      {moveSheet.isOpen && (
+        <MoveVisitSheet patient={patient} visit={visit} onClose={moveSheet.close} />
+      )}
       {deletionDialog.isOpen && (
         <DeleteVisitDialog
           patient={patient}

@@ -1,92 +1,117 @@
-import { useNavigation } from '@react-navigation/native';
-import { hasOverride, SITE_LABELS } from '@thrum/core/clinical';
+import { canReviewVisits, SITE_LABELS } from '@thrum/core/clinical';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Card } from '@/components/atoms/Card';
-import { Entrance } from '@/components/atoms/Entrance';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ClinicalNotes } from '@/components/molecules/ClinicalNotes';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Screen } from '@/components/templates/Screen';
-import { AdjustmentCard } from '@/features/analysis/adjust/AdjustmentCard';
-import { useUnsavedFailure } from '@/features/analysis/analysisApi';
-import { GradedResult } from '@/features/analysis/result/GradedResult';
-import { UngradedResult } from '@/features/analysis/result/UngradedResult';
-import { RecordingLoader, type VisitRecording } from '@/features/visits/RecordingLoader';
-import { ReviewStatus } from '@/features/visits/ReviewStatus';
-import { abbreviateName, joinDetails } from '@/formatting/text';
-import type { ScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme/layout';
-import { ResultFooter } from './ResultFooter';
+import { AdjustSheet } from '@/features/analysis/adjust/AdjustSheet';
+import { RecordingResult } from '@/features/analysis/result/RecordingResult';
+import { useDisplayedTake } from '@/features/analysis/analysisApi';
+import { ReviewSheet } from '@/features/visits/review/ReviewSheet';
+import { ReviewStatus } from '@/features/visits/review/ReviewStatus';
+import { ActionFooter } from '@/features/visits/VisitActions';
+import { RecordingLoader, type AssessedRecording } from '@/features/visits/VisitLoader';
+import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
+import { useUser } from '@/store/contexts';
+import { CauseCard, StageCard } from './CauseAndStage';
+import { DecisionCard } from './DecisionCard';
 import { ResultLinks } from './ResultLinks';
 import { ResultNotice } from './ResultNotice';
-import { useResultNavigation } from './useResultNavigation';
+import { useResultActions } from './useResultActions';
 
-const SKELETON_HEIGHTS = [360, 78, 88];
+const SKELETON_HEIGHTS = [320, 78, 78];
 
 export function AnalysisResultScreen({ route }: ScreenProps<'AnalysisResult'>): ReactElement {
   return (
     <RecordingLoader {...route.params} title="Result" skeletonHeights={SKELETON_HEIGHTS}>
-      {(visitRecording) => <ResultView {...visitRecording} />}
+      {(assessedRecording) => <ResultView {...assessedRecording} />}
     </RecordingLoader>
   );
 }
 
-function ResultView({ patient, visit, state: storedState }: VisitRecording): ReactElement {
-  const state = useUnsavedFailure(storedState);
-  const visitRecording = { patient, visit, state };
-  const { recording, analysis, result } = state;
-  const { goBack } = useNavigation();
-  const { openVisit } = useResultNavigation(visitRecording);
-  const isCurrent = result !== null && !state.isOutOfDate && !state.isSuperseded;
+function ResultView(storedRecording: AssessedRecording): ReactElement {
+  const take = useDisplayedTake(storedRecording.take);
+  const result = { ...storedRecording, take };
+  const { patient, visit, assessment } = result;
+  const { flags, dogFacts, status } = assessment;
+  const navigation = useStackNavigation();
+  const isVet = canReviewVisits(useUser());
+  const adjustSheet = useDialogControl();
+  const reviewSheet = useDialogControl();
+  const { footerActions, linkActions, openVisit } = useResultActions(result, {
+    onAdjust: adjustSheet.open,
+    onReview: reviewSheet.open,
+  });
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  const isCounted = assessment.sites.some((site) => site.result?.id === take.id);
+  const isClear = isCounted && assessment.isClear;
+
+  function openFindings(): void {
+    navigation.navigate('ExamFindings', { patientId: patient.id, visitId: visit.id });
+  }
 
   // Actions far down the screen change what is shown at its top.
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0 });
-  }, [state.isOutOfDate, result?.grade, visit.status]);
+  }, [take.grade, take.site, status]);
 
   return (
     <Screen
       hasDisclaimer
       scrollRef={scrollRef}
-      backdrop={isCurrent && <GlowBackdrop grade={result.grade} />}
+      backdrop={isCounted && !take.isLowConfidence && <GlowBackdrop isClear={isClear} />}
       header={
         <NavigationBar
           title="Result"
-          subtitle={joinDetails([abbreviateName(patient.name), SITE_LABELS[recording.site]])}
-          onBack={goBack}
+          subtitle={joinDetails([formatPatientLabel(patient), SITE_LABELS[take.site]])}
+          onBack={navigation.goBack}
           action={{ label: 'Visit', onPress: openVisit }}
         />
       }
-      footer={<ResultFooter {...visitRecording} />}
+      footer={<ActionFooter {...footerActions} />}
     >
-      <ResultNotice {...visitRecording} />
-      {isCurrent && visit.status === 'reviewed' && (
+      <ResultNotice {...result} />
+      {isCounted && status === 'reviewed' && (
         <Card padding="horizontal">
-          <ReviewStatus visit={visit} />
+          <ReviewStatus assessment={assessment} />
         </Card>
       )}
-      {analysis !== null && result !== null ? (
-        <Entrance style={styles.cards}>
-          <GradedResult
-            recording={recording}
-            analysis={analysis}
-            result={result}
-            isOutOfDate={state.isOutOfDate}
-          />
-          {hasOverride(analysis) && <AdjustmentCard visitId={visit.id} analysis={analysis} />}
-        </Entrance>
-      ) : (
-        <UngradedResult state={state} />
+      <RecordingResult
+        take={take}
+        flags={flags}
+        dogFacts={dogFacts}
+        isClear={isClear}
+        onAdjust={isVet && !take.isLowConfidence ? adjustSheet.open : undefined}
+        stage={isCounted && <StageCard assessment={assessment} />}
+      >
+        {isCounted && <CauseCard assessment={assessment} site={take.site} />}
+      </RecordingResult>
+      <DecisionCard take={take} />
+      {take.status !== 'pending' && (
+        <ResultLinks result={result} actions={linkActions} onOpenFindings={openFindings} />
       )}
-      <ResultLinks {...visitRecording} />
       <ClinicalNotes />
+      {adjustSheet.isOpen && (
+        <AdjustSheet
+          assessedVisit={result}
+          site={take.site}
+          takeId={take.id}
+          onClose={adjustSheet.close}
+        />
+      )}
+      {reviewSheet.isOpen && (
+        <ReviewSheet
+          assessedVisit={result}
+          onOpenFindings={() => reviewSheet.close(openFindings)}
+          onSigned={reviewSheet.close}
+          onClose={reviewSheet.close}
+        />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { gap: spacing.cardGap },
-});

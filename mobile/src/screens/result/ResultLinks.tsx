@@ -1,59 +1,80 @@
-import { useNavigation } from '@react-navigation/native';
-import { listEarlierResults } from '@thrum/core/clinical';
-import { MAX_LEVINE_GRADE } from '@thrum/core/records';
+import { canEditRecording } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
-import { isVisitOutOfDate } from '@/features/visits/isVisitOutOfDate';
-import type { VisitRecording } from '@/features/visits/RecordingLoader';
-import { RecordingSheet } from '@/features/visits/RecordingSheet';
-import { useListVisitsQuery } from '@/features/visits/visitsApi';
-import { formatDate } from '@/formatting/dates';
-import { useResultNavigation } from './useResultNavigation';
+import { Section } from '@/components/molecules/Section';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { useShareRecording } from '@/features/playback/useShareRecording';
+import { SiteSheet } from '@/features/visits/edit/SiteSheet';
+import { FindingsRow } from '@/features/visits/FindingsRow';
+import { ActionList, type VisitAction } from '@/features/visits/VisitActions';
+import type { AssessedRecording } from '@/features/visits/VisitLoader';
+import { useDeleteRecordingMutation } from '@/features/visits/visitsApi';
+import { formatTime } from '@/formatting/dates';
+import { useStackNavigation } from '@/navigation/routes';
+import { useUser } from '@/store/contexts';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
+
+interface ResultLinksProps {
+  result: AssessedRecording;
+  actions: VisitAction[];
+  onOpenFindings: () => void;
+}
 
 /** The actions of the result screen that are not pinned. */
-export function ResultLinks(visitRecording: VisitRecording): ReactElement {
-  const { patient, visit, state } = visitRecording;
-  const { recording } = state;
-  const { goBack } = useNavigation();
-  const { openComparison, openReport, recordAgain } = useResultNavigation(visitRecording);
-  const { data: visits = [] } = useListVisitsQuery(patient.id);
-  const recordingSheet = useDialogControl();
+export function ResultLinks({ result, actions, onOpenFindings }: ResultLinksProps): ReactElement {
+  const { patient, visit, assessment, recording } = result;
+  const navigation = useStackNavigation();
+  const isEditable = canEditRecording(useUser(), visit, recording.id);
+  const shareRecording = useShareRecording();
+  const awaitMutation = useMutationFeedback();
+  const [deleteRecording] = useDeleteRecordingMutation();
+  const siteSheet = useDialogControl();
+  const deletionDialog = useDialogControl();
 
-  const isGraded = state.status === 'graded';
-  const isCurrent = isGraded && !state.isOutOfDate && !isVisitOutOfDate(patient, visit);
-  const previous = listEarlierResults(visits, visit, recording.site).at(0);
+  async function confirmDeletion(): Promise<void> {
+    const deletion = deleteRecording({ visitId: visit.id, recordingId: recording.id });
+    if (await awaitMutation(deletion, 'Recording deleted'))
+      navigation.popTo('VisitDetail', { visitId: visit.id }, { merge: true });
+  }
 
   return (
     <>
       <ListCard>
-        {isCurrent && previous && (
-          <ListRow
-            icon="git-compare-outline"
-            title="Compare"
-            value={`${previous.result.grade}/${MAX_LEVINE_GRADE} on ${formatDate(previous.visit.date)}`}
-            onPress={openComparison}
-          />
-        )}
-        {isCurrent && visit.status !== 'reviewed' && (
-          <ListRow icon="document-text-outline" title="Create report" onPress={openReport} />
-        )}
-        {isGraded && <ListRow icon="mic-outline" title="Record again" onPress={recordAgain} />}
-        <ListRow
-          icon="create-outline"
-          title="Edit recording"
-          value="Site, thrill, audio"
-          onPress={recordingSheet.open}
-        />
+        <FindingsRow findings={assessment.findings} onPress={onOpenFindings} />
       </ListCard>
-      {recordingSheet.isOpen && (
-        <RecordingSheet
-          patient={patient}
-          visit={visit}
-          recording={recording}
-          onClose={recordingSheet.close}
-          onDeleted={goBack}
+      <ActionList actions={actions} />
+      <Section label={`Recording of ${formatTime(recording.createdAt)}`}>
+        <ListCard>
+          {isEditable && (
+            <ListRow icon="locate-outline" title="Change site" onPress={siteSheet.open} />
+          )}
+          <ListRow
+            icon="share-outline"
+            title="Share as WAV"
+            hasChevron={false}
+            onPress={() => shareRecording(recording, patient.name)}
+          />
+          {isEditable && (
+            <ListRow
+              icon="trash-outline"
+              title="Delete recording"
+              isDestructive
+              onPress={deletionDialog.open}
+            />
+          )}
+        </ListCard>
+      </Section>
+      {siteSheet.isOpen && <SiteSheet {...result} onClose={siteSheet.close} />}
+      {deletionDialog.isOpen && (
+        <ConfirmDialog
+          isDestructive
+          title={`Delete the ${recording.site} recording?`}
+          message="This permanently removes its audio and result, for everyone at your clinic. The visit, its notes and its findings stay."
+          confirmLabel="Delete"
+          onConfirm={confirmDeletion}
+          onClose={deletionDialog.close}
         />
       )}
     </>

@@ -1,68 +1,52 @@
-import { getVisitResult, OUT_OF_DATE_LABEL } from '@thrum/core/clinical';
-import type { ReactElement } from 'react';
+import type { Take } from '@thrum/core/assessment';
+import type { ComponentProps, ReactElement } from 'react';
 import { Notice } from '@/components/molecules/Notice';
-import { isVisitOutOfDate } from '@/features/visits/isVisitOutOfDate';
-import type { VisitRecording } from '@/features/visits/RecordingLoader';
-import { describeChangedInputs } from './describeChangedInputs';
-import { useResultNavigation } from './useResultNavigation';
+import { describeTake } from '@/features/visits/visitLabels';
+import type { AssessedRecording } from '@/features/visits/VisitLoader';
+import { useStackNavigation } from '@/navigation/routes';
 
-/** Explains why the displayed analysis is not, or not alone, the current result. */
-export function ResultNotice(visitRecording: VisitRecording): ReactElement | null {
-  const { patient, visit, state } = visitRecording;
-  const { recording, analysis, inputs, siteResult } = state;
-  const { openNewerResult } = useResultNavigation(visitRecording);
+/** Explains why the displayed take is not, or not alone, the visit's result. */
+export function ResultNotice({ visit, assessment, take }: AssessedRecording): ReactElement | null {
+  const navigation = useStackNavigation();
+  const { sites, loudestTake } = assessment;
+  const { result, pendingRetake } = sites.find(({ site }) => site === take.site) ?? {};
+  if (!result || take.grade === null) return null;
 
-  if (state.isSuperseded) {
+  const createLink = ({ recording }: Take): ComponentProps<typeof Notice>['action'] =>
+    recording === null
+      ? undefined
+      : {
+          label: 'View',
+          onPress: () =>
+            navigation.replace('AnalysisResult', { visitId: visit.id, recordingId: recording.id }),
+        };
+
+  if (result.id !== take.id) {
+    const isPending = pendingRetake?.id === take.id;
     return (
       <Notice
-        icon="time-outline"
-        title="Replaced by a newer recording"
-        message={`The visit no longer uses this ${recording.site} recording.`}
+        tone={isPending ? 'warning' : 'neutral'}
+        title={isPending ? 'Counts once a veterinarian chooses it' : 'Another take counts'}
+        message={`This take: ${describeTake(take)}\nThe visit uses: ${describeTake(result)}`}
+        action={createLink(result)}
       />
     );
   }
-  if (state.isOutOfDate && analysis !== null) {
-    return (
-      <Notice
-        tone="warning"
-        title={OUT_OF_DATE_LABEL}
-        message={describeChangedInputs(analysis, inputs)}
-      />
-    );
-  }
-  if (state.status !== 'graded' || siteResult === null) return null;
-  if (state.isUnconfirmedRetake) {
-    return (
-      <Notice
-        tone="warning"
-        title="Awaiting a veterinarian’s confirmation"
-        message={`Until then the visit keeps the earlier, adjusted result (grade ${siteResult.result.grade}).`}
-      />
-    );
-  }
-  if (siteResult.unconfirmedRetake !== null) {
+  if (pendingRetake) {
     return (
       <Notice
         tone="warning"
-        message="A newer result replaces this one once a veterinarian confirms it."
-        action={{ label: 'View', onPress: openNewerResult }}
+        message={`A retake (${describeTake(pendingRetake)}) counts once a veterinarian chooses it.`}
+        action={createLink(pendingRetake)}
       />
     );
   }
-  if (isVisitOutOfDate(patient, visit)) {
-    return (
-      <Notice
-        tone="warning"
-        message="Another site’s result is out of date. Open the visit to update it."
-      />
-    );
-  }
-  const visitResult = getVisitResult(visit);
-  if (!siteResult.result.murmurPresent && visitResult?.murmurPresent) {
-    const { grade, loudest } = visitResult;
-    return (
-      <Notice tone="warning" message={`The ${loudest.site} site has a grade ${grade} murmur.`} />
-    );
-  }
-  return null;
+  if (loudestTake === null || loudestTake.grade === take.grade) return null;
+  return (
+    <Notice
+      tone={take.grade === 0 ? 'warning' : 'neutral'}
+      message={`The ${loudestTake.site} site has a grade ${loudestTake.grade} murmur. Stage and cause are for the whole visit.`}
+      action={createLink(loudestTake)}
+    />
+  );
 }

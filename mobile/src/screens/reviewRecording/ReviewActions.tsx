@@ -1,4 +1,4 @@
-import { canDeleteRecording, getLatestAnalysis } from '@thrum/core/clinical';
+import { canEditRecording, getLatestAnalysis } from '@thrum/core/clinical';
 import { MIN_ANALYSIS_SEC, type Recording, type Visit } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
@@ -41,7 +41,7 @@ export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactEl
         <Button
           label="Discard"
           variant="destructiveText"
-          disabled={!canDeleteRecording(user, visit, recording.id)}
+          disabled={!canEditRecording(user, visit, recording.id)}
           onPress={discardDialog.open}
         />
         <Button

@@ -1,5 +1,4 @@
 import { SITE_LABELS } from '@thrum/core/clinical';
-import type { Recording } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
 import { GainRow } from '@/components/molecules/GainRow';
 import { ListCard } from '@/components/molecules/ListCard';
@@ -10,12 +9,11 @@ import { usePlayback } from '@/features/playback/usePlayback';
 import { useRecordingAudio } from '@/features/playback/useRecordingAudio';
 import { useShareRecording } from '@/features/playback/useShareRecording';
 import type { Interruption } from '@/features/recording/interruptions';
-import { RecordingLoader } from '@/features/visits/RecordingLoader';
-import type { PatientVisit } from '@/features/visits/VisitLoader';
-import { useRecordingUpdate } from '@/features/visits/visitsApi';
-import { abbreviateName, formatLength, joinDetails } from '@/formatting/text';
+import { FindingsRow } from '@/features/visits/FindingsRow';
+import { RecordingLoader, type AssessedRecording } from '@/features/visits/VisitLoader';
+import { useVisitEditor } from '@/features/visits/visitsApi';
+import { formatLength, formatPatientLabel, joinDetails } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
-import { ExamFindings } from './ExamFindings';
 import { InterruptionNotice } from './InterruptionNotice';
 import { PhonocardiogramCard } from './PhonocardiogramCard';
 import { ReviewActions } from './ReviewActions';
@@ -27,27 +25,25 @@ export function ReviewRecordingScreen({ route }: ScreenProps<'ReviewRecording'>)
   const { interruption, ...recordingKey } = route.params;
   return (
     <RecordingLoader {...recordingKey} title={TITLE} skeletonHeights={SKELETON_HEIGHTS}>
-      {({ patient, visit, state }) => (
-        <ReviewView
-          patient={patient}
-          visit={visit}
-          recording={state.recording}
-          interruption={interruption}
-        />
-      )}
+      {(assessedRecording) => <ReviewView {...assessedRecording} interruption={interruption} />}
     </RecordingLoader>
   );
 }
 
-interface ReviewViewProps extends PatientVisit {
-  recording: Recording;
+interface ReviewViewProps extends AssessedRecording {
   interruption?: Interruption;
 }
 
-function ReviewView({ patient, visit, recording, interruption }: ReviewViewProps): ReactElement {
+function ReviewView({
+  patient,
+  visit,
+  assessment,
+  recording,
+  interruption,
+}: ReviewViewProps): ReactElement {
   const navigation = useStackNavigation();
   const shareRecording = useShareRecording();
-  const updateRecording = useRecordingUpdate(recording);
+  const editVisit = useVisitEditor(visit.id);
   const recordingAudio = useRecordingAudio(recording);
   // The trace follows a drag of the slider; the audio is rendered again on release.
   const [traceGain, setTraceGain] = useState(recording.gain);
@@ -56,15 +52,19 @@ function ReviewView({ patient, visit, recording, interruption }: ReviewViewProps
 
   function commitGain(gain: number): void {
     setPlaybackGain(gain);
-    // Any stored change would undo the vet's review.
-    if (visit.status !== 'reviewed') void updateRecording({ gain });
+    void editVisit((storedVisit) => ({
+      ...storedVisit,
+      recordings: storedVisit.recordings.map((entry) =>
+        entry.id === recording.id ? { ...entry, gain } : entry,
+      ),
+    }));
   }
 
   const header = (
     <NavigationBar
       title={TITLE}
       subtitle={joinDetails([
-        abbreviateName(patient.name),
+        formatPatientLabel(patient),
         SITE_LABELS[recording.site],
         formatLength(recording.durationSec),
       ])}
@@ -92,7 +92,14 @@ function ReviewView({ patient, visit, recording, interruption }: ReviewViewProps
         <PlaybackControls audio={recordingAudio.audio} playback={playback} />
         <GainRow value={traceGain} onChange={setTraceGain} onChangeEnd={commitGain} />
       </ListCard>
-      <ExamFindings visit={visit} recording={recording} />
+      <ListCard>
+        <FindingsRow
+          findings={assessment.findings}
+          onPress={() =>
+            navigation.navigate('ExamFindings', { patientId: patient.id, visitId: visit.id })
+          }
+        />
+      </ListCard>
     </Screen>
   );
 }

@@ -1,30 +1,31 @@
-import { SITE_LABELS } from '@thrum/core/clinical';
-import type { Recording, Site } from '@thrum/core/records';
+import { findTake } from '@thrum/core/assessment';
+import { canEditRecording, SITE_LABELS } from '@thrum/core/clinical';
+import type { Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/atoms/Icon';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
-import { SiteTiles } from '@/components/molecules/SiteTiles';
-import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { useRecordingUpdate } from '@/features/visits/visitsApi';
+import { SiteSheet } from '@/features/visits/edit/SiteSheet';
+import { useAssessedVisit } from '@/features/visits/visitsApi';
+import { useUser } from '@/store/contexts';
 import { sizes, spacing } from '@/theme/layout';
 
 /** Shows the recording's site and corrects it. */
-export function SitePicker({ recording }: { recording: Recording }): ReactElement {
+export function SitePicker({ recording }: { recording: Recording }): ReactElement | null {
   const sheet = useDialogControl();
-  const updateRecording = useRecordingUpdate(recording);
-
-  async function changeSite(site: Site): Promise<void> {
-    if (await updateRecording({ site })) sheet.close();
-  }
+  const user = useUser();
+  const { assessedVisit } = useAssessedVisit(recording.visitId);
+  const take = assessedVisit && findTake(assessedVisit.assessment.sites, recording.id);
+  if (!take) return null;
 
   return (
     <>
       <Pressable
         aria-label={`${SITE_LABELS[recording.site]}, change site`}
         feedback="opacity"
+        disabled={!canEditRecording(user, assessedVisit.visit, recording.id)}
         onPress={sheet.open}
         style={styles.button}
       >
@@ -33,11 +34,7 @@ export function SitePicker({ recording }: { recording: Recording }): ReactElemen
         </Text>
         <Icon name="chevron-down" size={14} color="accentText" />
       </Pressable>
-      {sheet.isOpen && (
-        <BottomSheet title="Change site" subtitle="Where was the chestpiece?" onClose={sheet.close}>
-          <SiteTiles value={recording.site} onChange={changeSite} />
-        </BottomSheet>
-      )}
+      {sheet.isOpen && <SiteSheet {...assessedVisit} take={take} onClose={sheet.close} />}
     </>
   );
 }

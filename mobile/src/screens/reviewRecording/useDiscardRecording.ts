@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import type { Recording } from '@thrum/core/records';
-import { useDeleteRecordingMutation } from '@/features/visits/visitsApi';
+import { useDiscardRecordingMutation } from '@/features/visits/visitsApi';
 import { useStackNavigation, type RouteParams } from '@/navigation/routes';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 
@@ -11,10 +11,10 @@ export function useDiscardRecording(
 ): () => Promise<void> {
   const navigation = useStackNavigation();
   const awaitMutation = useMutationFeedback();
-  const [deleteRecording] = useDeleteRecordingMutation();
+  const [discardRecording] = useDiscardRecordingMutation();
 
   return async () => {
-    const deletion = deleteRecording({ visitId, recordingId: id });
+    const deletion = discardRecording({ visitId, recordingId: id });
     if (!(await awaitMutation(deletion))) return;
     const remainingVisit = await deletion.unwrap();
 

@@ -1,125 +1,144 @@
-import {
-  getNextSite,
-  getVisitResult,
-  listRecordingStates,
-  SITE_LABELS,
-  type RecordingState,
-} from '@thrum/core/clinical';
+import type { Take } from '@thrum/core/assessment';
+import { canReviewVisits } from '@thrum/core/clinical';
+import type { Site } from '@thrum/core/records';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
 import { Text } from '@/components/atoms/Text';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ClinicalNotes } from '@/components/molecules/ClinicalNotes';
+import { FlagList } from '@/components/molecules/FlagList';
 import { LabeledCard } from '@/components/molecules/LabeledCard';
 import { ListCard } from '@/components/molecules/ListCard';
-import { ListRow } from '@/components/molecules/ListRow';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Notice } from '@/components/molecules/Notice';
 import { Section } from '@/components/molecules/Section';
+import { SiteTiles } from '@/components/molecules/SiteTiles';
 import { Screen } from '@/components/templates/Screen';
+import { AdjustSheet } from '@/features/analysis/adjust/AdjustSheet';
 import { SavedReports } from '@/features/reports/SavedReports';
-import { isVisitOutOfDate } from '@/features/visits/isVisitOutOfDate';
-import { ReviewStatus } from '@/features/visits/ReviewStatus';
-import { VisitFacts } from '@/features/visits/VisitFacts';
-import { VisitLoader, type PatientVisit } from '@/features/visits/VisitLoader';
-import { VisitResultSummary } from '@/features/visits/VisitResultSummary';
+import { FindingsRow } from '@/features/visits/FindingsRow';
+import { ReviewSheet } from '@/features/visits/review/ReviewSheet';
+import { ActionFooter, ActionList } from '@/features/visits/VisitActions';
+import { VisitLoader } from '@/features/visits/VisitLoader';
+import type { AssessedVisit } from '@/features/visits/visitsApi';
 import { formatDate } from '@/formatting/dates';
-import { abbreviateName, joinDetails } from '@/formatting/text';
+import { formatPatientLabel, joinDetails } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
-import { RecordingCard } from './RecordingCard';
-import { VisitActions } from './VisitActions';
+import { useUser } from '@/store/contexts';
+import { TakeList } from './TakeList';
+import { useVisitActions } from './useVisitActions';
+import { NewerDiagnosisNotice, VisitCard } from './VisitCard';
 
-const SKELETON_HEIGHTS = [140, 78, 78, 78, 78];
+const SKELETON_HEIGHTS = [250, 270, 60];
 
 export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>): ReactElement {
+  const { visitId, isReviewQueue = false } = route.params;
   return (
-    <VisitLoader visitId={route.params.visitId} title="Visit" skeletonHeights={SKELETON_HEIGHTS}>
-      {(patientVisit) => <VisitDetailView {...patientVisit} />}
+    <VisitLoader visitId={visitId} title="Visit" skeletonHeights={SKELETON_HEIGHTS}>
+      {(assessedVisit) => (
+        <VisitView key={visitId} assessedVisit={assessedVisit} isReviewQueue={isReviewQueue} />
+      )}
     </VisitLoader>
   );
 }
 
-function VisitDetailView({ patient, visit }: PatientVisit): ReactElement {
-  const navigation = useStackNavigation();
+interface VisitViewProps {
+  assessedVisit: AssessedVisit;
+  isReviewQueue: boolean;
+}
+
+function VisitView({ assessedVisit, isReviewQueue }: VisitViewProps): ReactElement {
+  const { patient, visit, assessment } = assessedVisit;
+  const { grade, sites, flags, notes } = assessment;
   const visitId = visit.id;
-  const states = listRecordingStates(patient, visit);
-  const supersededStates = states.filter(({ isSuperseded }) => isSuperseded);
-  const currentResult = isVisitOutOfDate(patient, visit) ? null : getVisitResult(visit);
-  const nextSite = getNextSite(visit);
+  const navigation = useStackNavigation();
+  const isVet = canReviewVisits(useUser());
+  const gradeSheet = useDialogControl<Site>();
+  const reviewSheet = useDialogControl();
+  const { footerActions, linkActions, openNextVisit } = useVisitActions(assessedVisit, {
+    isReviewQueue,
+    onGradeByEar: gradeSheet.open,
+    onReview: reviewSheet.open,
+  });
 
-  function openEditor(): void {
-    navigation.navigate('EditVisit', { visitId });
-  }
+  const siteToGrade = gradeSheet.isOpen && sites.find(({ site }) => site === gradeSheet.value);
+  const inputNames = joinDetails([...new Set(visit.recordings.map(({ inputName }) => inputName))]);
+  const openEditor = (): void => navigation.navigate('EditVisit', { visitId });
+  const openFindings = (): void =>
+    navigation.navigate('ExamFindings', { patientId: patient.id, visitId });
 
-  function openResult({ recording }: RecordingState): void {
-    navigation.navigate('AnalysisResult', { visitId, recordingId: recording.id });
-  }
-
-  function renderCard(state: RecordingState): ReactElement {
-    return (
-      <RecordingCard key={state.recording.id} state={state} onOpen={() => openResult(state)} />
-    );
+  function getTakeAction({ recording, site }: Take): (() => void) | undefined {
+    if (recording)
+      return () => navigation.navigate('AnalysisResult', { visitId, recordingId: recording.id });
+    return isVet ? () => gradeSheet.open(site) : undefined;
   }
 
   return (
     <Screen
       hasDisclaimer
-      backdrop={currentResult && <GlowBackdrop grade={currentResult.grade} />}
+      backdrop={grade !== null && <GlowBackdrop isClear={assessment.isClear} />}
       header={
         <NavigationBar
           title="Visit"
-          subtitle={joinDetails([abbreviateName(patient.name), formatDate(visit.date)])}
+          subtitle={joinDetails([formatPatientLabel(patient), formatDate(visit.date)])}
           onBack={navigation.goBack}
           action={{ label: 'Edit', onPress: openEditor }}
         />
       }
-      footer={<VisitActions patient={patient} visit={visit} />}
+      footer={<ActionFooter {...footerActions} />}
     >
-      <Card variant="hero" padding="horizontal">
-        <VisitResultSummary patient={patient} visit={visit} />
-        <Divider />
-        <ReviewStatus visit={visit} />
-      </Card>
-      {states
-        .filter(({ isUnconfirmedRetake }) => isUnconfirmedRetake)
-        .map((state) => (
-          <Notice
-            key={state.recording.id}
-            tone="warning"
-            message={`A newer ${state.recording.site} result counts once a veterinarian confirms it.`}
-            action={{ label: 'View', onPress: () => openResult(state) }}
-          />
-        ))}
-      {states.filter(({ isSuperseded }) => !isSuperseded).map(renderCard)}
-      {nextSite !== null && (
-        <ListCard>
-          <ListRow
-            icon="add-circle-outline"
-            title="Add a site"
-            value={`${SITE_LABELS[nextSite]} is next`}
-            onPress={() =>
-              navigation.navigate('Record', { patientId: patient.id, visitId, site: nextSite })
-            }
-          />
-        </ListCard>
+      <NewerDiagnosisNotice {...assessedVisit} onSign={isVet ? reviewSheet.open : undefined} />
+      <VisitCard {...assessedVisit} />
+      <TakeList assessment={assessment} getTakeAction={getTakeAction} />
+      <ListCard>
+        <FindingsRow findings={assessment.findings} onPress={openFindings} />
+      </ListCard>
+      {flags.length > 0 && (
+        <Section label="What to do next">
+          <FlagList flags={flags} />
+        </Section>
       )}
+      {notes.map(({ code, text }) => (
+        <Notice key={code} message={text} />
+      ))}
       <LabeledCard label="Notes" onPress={openEditor}>
-        {visit.clinicianNotes === '' ? (
-          <Text color="accent">Add notes</Text>
-        ) : (
-          <Text>{visit.clinicianNotes}</Text>
-        )}
+        <Text color={visit.clinicianNotes === '' ? 'accentText' : 'textPrimary'}>
+          {visit.clinicianNotes || 'Add notes'}
+        </Text>
       </LabeledCard>
-      <VisitFacts patient={patient} visit={visit} />
+      <ActionList actions={linkActions} />
       <SavedReports
         visitId={visitId}
         onOpen={(reportId) => navigation.navigate('ReportBuilder', { visitId, reportId })}
       />
-      {supersededStates.length > 0 && (
-        <Section label="Replaced recordings">{supersededStates.map(renderCard)}</Section>
+      {inputNames !== '' && (
+        <LabeledCard label="Recorded with">
+          <Text variant="caption">{inputNames}</Text>
+        </LabeledCard>
       )}
       <ClinicalNotes />
+      {siteToGrade && (
+        <AdjustSheet
+          assessedVisit={assessedVisit}
+          site={siteToGrade.site}
+          takeId={(siteToGrade.result ?? siteToGrade.takes.at(0))?.id ?? null}
+          onClose={gradeSheet.close}
+        >
+          <SiteTiles
+            value={siteToGrade.site}
+            recordedSites={sites.filter(({ result }) => result).map(({ site }) => site)}
+            onChange={gradeSheet.open}
+          />
+        </AdjustSheet>
+      )}
+      {reviewSheet.isOpen && (
+        <ReviewSheet
+          assessedVisit={assessedVisit}
+          onOpenFindings={() => reviewSheet.close(openFindings)}
+          onSigned={() => reviewSheet.close(isReviewQueue ? openNextVisit : undefined)}
+          onClose={reviewSheet.close}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,133 +1,173 @@
 import {
+  applyVisitEdit,
+  decideResult,
+  findTake,
+  getVisitAssessment,
+  type ResultChanges,
+  type ResultDecision,
+} from '@thrum/core/assessment';
+import {
   ADJUSTED_LABEL,
   ETIOLOGY_LABELS,
-  getDisplayedResult,
   getGradeWord,
-  getModelFindings,
   GRADE_DESCRIPTIONS,
-  prefillFindings,
-  prefillStage,
+  SITE_LABELS,
   STAGE_LABELS,
-  type Findings,
 } from '@thrum/core/clinical';
-import {
-  acvimStageSchema,
-  etiologySchema,
-  type Analysis,
-  type AnalysisInputs,
-  type Etiology,
-} from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import { acvimStageSchema, etiologySchema, type Site } from '@thrum/core/records';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { GradeBadge } from '@/components/atoms/GradeBadge';
-import { Field } from '@/components/molecules/Field';
 import { ListCard } from '@/components/molecules/ListCard';
 import { Notice } from '@/components/molecules/Notice';
 import { RadioRow } from '@/components/molecules/RadioRow';
-import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { useOverrideResultMutation } from '@/features/visits/visitsApi';
-import { useUser } from '@/store/contexts';
-import { useMutationFeedback } from '@/store/useMutationFeedback';
-
-const MODEL_VALUE_LABEL = 'AI estimate';
+import { useVisitEditor, type AssessedVisit } from '@/features/visits/visitsApi';
+import { formatGrade } from '@/formatting/text';
+import { useServices, useUser } from '@/store/contexts';
+import { DecisionSection } from './DecisionSection';
 
 interface AdjustSheetProps {
-  visitId: string;
-  analysis: Analysis;
-  inputs: AnalysisInputs;
+  assessedVisit: AssessedVisit;
+  site: Site;
+  /** Null grades the site by ear, with no recording. */
+  takeId: string | null;
+  /** Drawn above the grades. */
+  children?: ReactNode;
   onClose: () => void;
 }
 
-/** Lets a vet override a result, or grade an unreadable recording by ear. */
+/** Lets a vet set, confirm or withdraw the grade, the cause and the stage, each on its own. */
 export function AdjustSheet({
-  visitId,
-  analysis,
-  inputs,
+  assessedVisit: { patient, visit, visits, assessment },
+  site,
+  takeId,
+  children,
   onClose,
 }: AdjustSheetProps): ReactElement {
   const user = useUser();
-  const awaitMutation = useMutationFeedback();
-  const [overrideResult] = useOverrideResultMutation();
-  const storedFindings = getDisplayedResult(analysis);
-  const modelFindings = getModelFindings(analysis);
-  const [findings, setFindings] = useState<Findings | null>(storedFindings);
+  const { createId } = useServices();
+  const editVisit = useVisitEditor(visit.id);
+  const [newId] = useState(() => createId());
+  // Choosing another site discards what was chosen for the one before.
+  const [draft, setDraft] = useState<{ site: Site; changes: ResultChanges }>({ site, changes: {} });
+  const changes = draft.site === site ? draft.changes : {};
+  const addChanges = (addedChanges: ResultChanges): void =>
+    setDraft({ site, changes: { ...changes, ...addedChanges } });
 
-  const isChanged =
-    findings?.grade !== storedFindings?.grade ||
-    findings?.stage !== storedFindings?.stage ||
-    findings?.etiology !== storedFindings?.etiology;
+  const storedTake = takeId === null ? null : findTake(assessment.sites, takeId);
+  const createDecision = (resultChanges: ResultChanges): ResultDecision => ({
+    site,
+    takeId: storedTake?.id ?? null,
+    changes: resultChanges,
+    vetId: user.id,
+    decidedAt: new Date().toISOString(),
+    newId,
+  });
+  const isChanged = Object.keys(changes).length > 0;
+  const { sites, grade, etiology, stage } = isChanged
+    ? getVisitAssessment(
+        patient,
+        applyVisitEdit(visit, decideResult(visit, createDecision(changes))),
+        visits,
+      )
+    : assessment;
+  const take = findTake(sites, storedTake?.id ?? newId);
+  const estimatedGrade = storedTake?.estimatedGrade ?? null;
+  const hasCauseAndStage =
+    grade !== null && (grade > 0 || etiology.source !== 'estimate' || stage.source !== 'estimate');
 
-  function selectGrade(grade: number): void {
-    if (grade !== findings?.grade) setFindings(prefillFindings(analysis, grade, inputs));
+  async function saveChanges(resultChanges: ResultChanges): Promise<void> {
+    const decision = createDecision(resultChanges);
+    if (await editVisit((storedVisit) => decideResult(storedVisit, decision))) onClose();
   }
 
-  function selectEtiology(etiology: Etiology): void {
-    if (findings === null || etiology === findings.etiology) return;
-    setFindings(prefillStage(findings.grade, etiology, inputs));
-  }
-
-  async function saveAdjustment(): Promise<void> {
-    if (findings === null) return;
-    if (await awaitMutation(overrideResult({ visitId, analysis, findings, vetId: user.id })))
-      onClose();
-  }
+  const footer =
+    !isChanged && estimatedGrade !== null && take?.gradeSource === 'estimate' ? (
+      <Button
+        label={`Confirm grade ${formatGrade(estimatedGrade)}`}
+        ignoresDoubleTap
+        onPress={() => saveChanges({ grade: estimatedGrade })}
+      />
+    ) : (
+      <Button
+        label={estimatedGrade === null ? 'Save grade' : 'Save adjustment'}
+        disabled={!isChanged}
+        // A cause or stage cannot outlast the visit's only grade.
+        onPress={() =>
+          saveChanges(grade === null ? { grade, etiology: null, stage: null } : changes)
+        }
+      />
+    );
 
   return (
     <BottomSheet
-      title={modelFindings ? 'Adjust result' : 'Grade by ear'}
-      subtitle={`Reports will show “${ADJUSTED_LABEL}”.`}
+      title={estimatedGrade === null ? 'Grade by ear' : 'Adjust result'}
+      subtitle={`Reports mark what you change as “${ADJUSTED_LABEL}”.`}
       hasDisclaimer
       onClose={onClose}
-      footer={<Button label="Save adjustment" disabled={!isChanged} onPress={saveAdjustment} />}
+      footer={footer}
     >
-      <Field label="Levine grade">
+      {children}
+      <DecisionSection
+        label={`${SITE_LABELS[site]} grade`}
+        source={take?.grade === null ? undefined : take?.gradeSource}
+        onConfirm={() => addChanges({ grade: estimatedGrade })}
+        onWithdraw={() => addChanges({ grade: null })}
+      >
         <View role="radiogroup" aria-label="Levine grade">
-          {GRADE_DESCRIPTIONS.map((description, grade) => (
+          {GRADE_DESCRIPTIONS.map((description, option) => (
             <RadioRow
-              key={grade}
+              key={option}
               variant="outlined"
-              leading={<GradeBadge grade={grade} />}
-              title={getGradeWord(grade)}
-              titleAccessory={grade === modelFindings?.grade && MODEL_VALUE_LABEL}
+              leading={<GradeBadge grade={option} />}
+              title={getGradeWord(option)}
+              titleAccessory={option === estimatedGrade && 'AI estimate'}
               subtitle={description}
-              isSelected={grade === findings?.grade}
-              onPress={() => selectGrade(grade)}
+              isSelected={option === take?.grade}
+              onPress={() => addChanges({ grade: option })}
             />
           ))}
         </View>
-      </Field>
-      {findings !== null && findings.grade > 0 ? (
+      </DecisionSection>
+      {hasCauseAndStage ? (
         <>
-          <Section label="ACVIM stage">
+          <DecisionSection
+            label="ACVIM stage"
+            source={stage.source}
+            onConfirm={() => addChanges({ stage: stage.value })}
+            onWithdraw={() => addChanges({ stage: null })}
+          >
             <SegmentedControl
               label="ACVIM stage"
               options={acvimStageSchema.options}
               optionLabels={STAGE_LABELS}
-              value={findings.stage}
-              onChange={(stage) => setFindings({ ...findings, stage })}
+              value={stage.value}
+              onChange={(option) => addChanges({ stage: option })}
             />
-          </Section>
-          <Section label="Likely cause">
+          </DecisionSection>
+          <DecisionSection
+            label="Likely cause"
+            source={etiology.source}
+            onConfirm={() => addChanges({ etiology: etiology.value })}
+            onWithdraw={() => addChanges({ etiology: null })}
+          >
             <View role="radiogroup" aria-label="Likely cause">
               <ListCard>
-                {etiologySchema.options.map((etiology) => (
+                {etiologySchema.options.map((option) => (
                   <RadioRow
-                    key={etiology}
+                    key={option}
                     size="compact"
-                    title={ETIOLOGY_LABELS[etiology]}
-                    titleAccessory={
-                      analysis.murmurPresent && etiology === analysis.etiology && MODEL_VALUE_LABEL
-                    }
-                    isSelected={etiology === findings.etiology}
-                    onPress={() => selectEtiology(etiology)}
+                    title={ETIOLOGY_LABELS[option]}
+                    isSelected={option === etiology.value}
+                    onPress={() => addChanges({ etiology: option })}
                   />
                 ))}
               </ListCard>
             </View>
-          </Section>
+          </DecisionSection>
         </>
       ) : (
         <Notice message="Stage and cause apply from grade 1." />

@@ -11,9 +11,9 @@ const BAR_WIDTH = 12;
 const HEIGHT_PER_GRADE = 8;
 
 /** Rising bars, filled up to grade. Hidden from screen readers, since it repeats the number. */
-export function GradeScale({ grade }: { grade: number }): ReactElement {
+export function GradeScale({ grade, isClear }: { grade: number; isClear: boolean }): ReactElement {
   const { colors } = useTheme();
-  const { fill, word } = getGradeColors(grade);
+  const { fill, word } = getGradeColors(grade, isClear);
 
   return (
     <View aria-hidden style={styles.scale}>
@@ -42,7 +42,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
+    flexGrow: 1,
+    maxWidth: 132,
     gap: spacing.xs,
+    marginTop: -spacing.xs,
   },
   column: { width: BAR_WIDTH, gap: spacing.xs },
   bar: { borderRadius: radii.pill },

@@ -1,94 +1,153 @@
+import { getFlagHeadline, type Flag, type GradedTake } from '@thrum/core/assessment';
 import {
   ADJUSTED_LABEL,
   formatConfidence,
+  getLowConfidenceAdvice,
   LOW_CONFIDENCE_LABEL,
-  type DisplayedResult,
 } from '@thrum/core/clinical';
-import { MAX_LEVINE_GRADE } from '@thrum/core/records';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { Chip } from '@/components/atoms/Chip';
 import { Divider } from '@/components/atoms/Divider';
 import { GradeNumber } from '@/components/atoms/GradeNumber';
 import { GradeWord } from '@/components/atoms/GradeWord';
+import { Icon } from '@/components/atoms/Icon';
+import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
-import { joinDetails } from '@/formatting/text';
-import { spacing } from '@/theme/layout';
+import { GradeSummary } from '@/components/molecules/GradeSummary';
+import { Notice } from '@/components/molecules/Notice';
+import { formatGrade } from '@/formatting/text';
+import { sizes, spacing } from '@/theme/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
+import { TracePlayer } from '../trace/TracePlayer';
 import { GradeScale } from './GradeScale';
 
 interface ResultCardProps {
-  result: DisplayedResult;
-  /** Drawn under a divider. */
-  children: ReactNode;
+  take: GradedTake;
+  /** Rate and rhythm flags that replace the grade as the headline. */
+  leadingFlags: Flag[];
+  isClear: boolean;
+  onAdjust?: () => void;
 }
 
-export function ResultCard({ result, children }: ResultCardProps): ReactElement {
-  const { grade, murmurPresent, isGradeAdjusted, isLowConfidence } = result;
+export function ResultCard(props: ResultCardProps): ReactElement {
+  const { take, leadingFlags, onAdjust } = props;
+  const { recording, gradeSource, isLowConfidence } = take;
+  const advice = getLowConfidenceAdvice(take.lowConfidenceReason);
+  const murmurHeadline = take.grade > 0 ? 'Murmur detected' : 'No murmur detected';
+
   return (
     <Card variant="hero" style={styles.card}>
-      <Text role="heading" variant="headline">
-        {murmurPresent ? 'Murmur detected' : 'No murmur detected'}
-      </Text>
-      <Text variant="caption" color="textSecondary">
-        {describeConfidence(result)}
-      </Text>
-      {(isGradeAdjusted || isLowConfidence) && (
-        <View style={styles.chips}>
-          {isGradeAdjusted && <Chip label={ADJUSTED_LABEL} tone="accent" />}
-          {isLowConfidence && <Chip label={LOW_CONFIDENCE_LABEL} tone="warning" icon="warning" />}
+      <View style={styles.header}>
+        <Text role="heading" variant="headline" style={styles.headline}>
+          {isLowConfidence
+            ? LOW_CONFIDENCE_LABEL
+            : (getFlagHeadline(leadingFlags) ?? murmurHeadline)}
+        </Text>
+        {onAdjust && (
+          <Pressable aria-label="Adjust" feedback="opacity" onPress={onAdjust} style={styles.link}>
+            <Icon name="options-outline" size={16} color="accentText" />
+            <Text
+              variant="bodyStrong"
+              color="accentText"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              Adjust
+            </Text>
+          </Pressable>
+        )}
+      </View>
+      {(gradeSource === 'adjusted' || gradeSource === 'by_ear') && (
+        <View style={styles.header}>
+          <Chip label={ADJUSTED_LABEL} tone="accent" />
         </View>
       )}
-      <View style={styles.gradeRow}>
-        <View style={styles.grade}>
-          <GradeNumber grade={grade} size="display" />
-          {murmurPresent && <GradeWord grade={grade} variant="subtitle" />}
-        </View>
-        <View style={styles.scale}>
-          <GradeScale grade={grade} />
-        </View>
-      </View>
-      {children && (
-        <>
-          <Divider />
-          <View style={styles.footer}>{children}</View>
-        </>
+      <MainValue {...props} />
+      {isLowConfidence && (
+        <Notice tone="warning" title={advice.title} message={advice.explanation} />
+      )}
+      {leadingFlags.map((flag) => (
+        <Notice key={flag.code} tone="warning" message={flag.advice} />
+      ))}
+      {!isLowConfidence && leadingFlags.length === 0 && <Divider />}
+      {recording && (
+        <TracePlayer
+          take={take}
+          recording={recording}
+          label={`${take.site} recording`}
+          caption={describeConfidence(take)}
+        />
       )}
     </Card>
   );
 }
 
+function MainValue({ take, leadingFlags, isClear }: ResultCardProps): ReactElement {
+  const { grade, heartRateBpm, isLowConfidence } = take;
+  if (leadingFlags.length > 0) {
+    return (
+      <View style={styles.valueRow}>
+        <View accessible style={styles.value}>
+          <Text variant="display" color="gradeNumber">
+            {heartRateBpm ?? '–'}
+          </Text>
+          <Text variant="subtitle" color="textSecondary">
+            bpm
+          </Text>
+        </View>
+        <GradeSummary grade={grade} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.valueRow}>
+      <View style={styles.value}>
+        <GradeNumber grade={grade} isClear={isClear} size="display" />
+        {isLowConfidence ? (
+          <Text variant="subtitle" color="textSecondary">
+            {grade > 0 ? 'Possible murmur' : 'Murmur not ruled out'}
+          </Text>
+        ) : (
+          grade > 0 && <GradeWord grade={grade} variant="subtitle" />
+        )}
+      </View>
+      {!isLowConfidence && <GradeScale grade={grade} isClear={isClear} />}
+    </View>
+  );
+}
+
 /** The confidence belongs to the model's grade, so an adjusted result names that grade. */
-function describeConfidence({ confidence, modelGrade, isGradeAdjusted }: DisplayedResult): string {
-  if (confidence === null) return 'Graded by ear';
-  return joinDetails([
-    isGradeAdjusted && `AI estimate ${modelGrade}/${MAX_LEVINE_GRADE}`,
-    `${formatConfidence(confidence)} confidence`,
-  ]);
+function describeConfidence({ confidence, estimatedGrade, gradeSource }: GradedTake): string {
+  if (confidence === null || estimatedGrade === null) return 'Graded by ear';
+  const subject = gradeSource === 'adjusted' ? `AI’s ${formatGrade(estimatedGrade)}` : 'the grade';
+  return `${formatConfidence(confidence)} confidence in ${subject}`;
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginVertical: spacing.sm },
-  gradeRow: {
+  card: { gap: spacing.sm, paddingBottom: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  headline: { flex: 1 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.sm,
+  },
+  valueRow: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    paddingBottom: spacing.xs,
+    gap: spacing.sm,
   },
-  grade: {
+  value: {
     flexDirection: 'row',
     flexShrink: 1,
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
+    // Digits have no descenders, so their line box can overlap the gap.
+    marginBottom: -spacing.sm,
   },
-  scale: {
-    flexGrow: 1,
-    maxWidth: 132,
-    marginLeft: spacing.sm,
-    marginTop: -spacing.xs,
-    marginBottom: spacing.sm,
-  },
-  footer: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { UNREADABLE_REASON_LABELS, type RecordingState } from '@thrum/core/clinical';
+import type { Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -13,19 +13,23 @@ import { spacing } from '@/theme/layout';
 
 const TRACE_HEIGHT = 56;
 
+interface SavedRecordingCardProps {
+  recording: Recording;
+  isUnreadable: boolean;
+}
+
 /** A recording that has no grade, with its play button. */
-export function SavedRecordingCard({ state }: { state: RecordingState }): ReactElement {
-  const { recording, analysis, status } = state;
+export function SavedRecordingCard({
+  recording,
+  isUnreadable,
+}: SavedRecordingCardProps): ReactElement {
   const { isPlaying, isLoading, isOutputLimited, togglePlayback } = usePlayback(recording);
-  const isUnreadable = status === 'unreadable';
-  const reason = analysis?.unreadableReason;
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.texts}>
           <Text variant="subtitle">{isUnreadable ? 'Unreadable' : 'Recording saved'}</Text>
-          {reason && <Text variant="caption">{UNREADABLE_REASON_LABELS[reason]}</Text>}
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
             {joinDetails([formatLength(recording.durationSec), recording.inputName])}
           </Text>

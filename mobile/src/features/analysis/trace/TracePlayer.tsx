@@ -1,7 +1,7 @@
-import { getMarkedMurmurTiming } from '@thrum/core/clinical';
-import { WAVEFORM_PEAK_SEC, type Analysis, type Recording } from '@thrum/core/records';
+import type { Take } from '@thrum/core/assessment';
+import { WAVEFORM_PEAK_SEC, type Beat, type Recording } from '@thrum/core/records';
 import { createPeaksTrace } from '@thrum/core/waveform';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '@/components/atoms/PlayButton';
 import { Skeleton } from '@/components/atoms/Skeleton';
@@ -11,30 +11,32 @@ import { SpeakerHint } from '@/features/playback/SpeakerHint';
 import { usePlayback, usePlayheadStep } from '@/features/playback/usePlayback';
 import { useRecordingAudio } from '@/features/playback/useRecordingAudio';
 import { formatDuration } from '@/formatting/dates';
-import { spacing } from '@/theme/layout';
+import { spacing, traceHeights } from '@/theme/layout';
 import { AnnotatedTrace, SOUND_LABEL_HEIGHT } from './AnnotatedTrace';
 import { PagedTrace } from './PagedTrace';
 import { TraceLegend } from './TraceLegend';
 
-const VIEW_BOX_WIDTH = 320;
+/** The drawing stretches from this width to its parent's. */
+const TRACE_SIZE = { width: 320, height: traceHeights.result };
+const NO_BEATS: Beat[] = [];
 /** How much of the stored envelope is drawn when the audio is unavailable. */
 const FALLBACK_PEAK_COUNT = Math.round(1.8 / WAVEFORM_PEAK_SEC);
 
 interface TracePlayerProps {
   recording: Recording;
-  analysis: Analysis;
+  take: Take;
   /** Names the recording for screen readers, such as "mitral recording". */
   label: string;
-  height: number;
+  caption?: string;
   pageDurationSec?: number;
 }
 
 /** A graded recording's annotated trace, with its play button, legend and input name. */
 export function TracePlayer({
   recording,
-  analysis,
+  take,
   label,
-  height,
+  caption,
   pageDurationSec,
 }: TracePlayerProps): ReactElement {
   const { audio, errorMessage, retryLoading } = useRecordingAudio(recording);
@@ -42,14 +44,10 @@ export function TracePlayer({
     usePlayback(recording);
   const elapsedSec = usePlayheadStep(playheadSec, 1);
 
-  const size = useMemo(
-    () => ({ width: VIEW_BOX_WIDTH, height: height - SOUND_LABEL_HEIGHT }),
-    [height],
-  );
-  const { beats } = analysis;
-  const murmurTiming = getMarkedMurmurTiming(analysis);
+  const beats = take.analysis?.beats ?? NO_BEATS;
+  const murmurTiming = take.timing;
   const isMurmurMarked = murmurTiming !== null && beats.length > 0;
-  const traceOptions = { size, beats, murmurTiming };
+  const traceOptions = { size: TRACE_SIZE, beats, murmurTiming };
 
   function renderTrace(): ReactElement {
     if (audio !== null) {
@@ -62,12 +60,12 @@ export function TracePlayer({
         />
       );
     }
-    if (errorMessage === null) return <Skeleton height={height} />;
+    if (errorMessage === null) return <Skeleton height={TRACE_SIZE.height + SOUND_LABEL_HEIGHT} />;
     const waveformPeaks = recording.waveformPeaks.slice(0, FALLBACK_PEAK_COUNT);
     return (
       <AnnotatedTrace
         trace={createPeaksTrace({ ...recording, ...traceOptions, waveformPeaks })}
-        size={size}
+        size={TRACE_SIZE}
       />
     );
   }
@@ -96,11 +94,11 @@ export function TracePlayer({
             </Text>
             <TraceLegend hasMurmur={isMurmurMarked} />
           </View>
-          {recording.inputName !== '' && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {recording.inputName}
+          {[caption, recording.inputName].filter(Boolean).map((line) => (
+            <Text key={line} variant="caption" color="textSecondary" numberOfLines={2}>
+              {line}
             </Text>
-          )}
+          ))}
         </View>
       </View>
       {isOutputLimited && <SpeakerHint />}

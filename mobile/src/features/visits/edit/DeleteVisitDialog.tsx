@@ -3,10 +3,9 @@ import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { formatDate } from '@/formatting/dates';
 import { formatCount } from '@/formatting/text';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
-import type { PatientVisit } from '../VisitLoader';
-import { useDeleteVisitMutation } from '../visitsApi';
+import { useDeleteVisitMutation, type AssessedVisit } from '../visitsApi';
 
-interface DeleteVisitDialogProps extends PatientVisit {
+interface DeleteVisitDialogProps extends Pick<AssessedVisit, 'patient' | 'visit'> {
   onDeleted: () => void;
   onClose: () => void;
 }

@@ -154,5 +154,10 @@ export async function findNextVisitToReview(
   const candidates = rows.flatMap(({ patient, summary }) =>
     summary.visitIdsToReview.map((visitId) => ({ patientId: patient.id, visitId })),
   );
-  return candidates.find(({ visitId }) => visitId !== currentVisitId) ?? null;
+  const currentIndex = candidates.findIndex(({ visitId }) => visitId === currentVisitId);
+  return (
+    candidates[currentIndex + 1] ??
+    candidates.find(({ visitId }) => visitId !== currentVisitId) ??
+    null
+  );
 }

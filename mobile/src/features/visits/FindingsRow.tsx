@@ -1,0 +1,25 @@
+import type { ExamFindings } from '@thrum/core/records';
+import { listFindingAnswers, NOT_ASSESSED } from '@thrum/core/summary';
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/molecules/ListRow';
+import { joinDetails } from '@/formatting/text';
+
+function describeFindings(findings: ExamFindings): string {
+  const answers = listFindingAnswers(findings);
+  const answerTexts = answers
+    .filter(([, answer]) => answer !== NOT_ASSESSED)
+    .map(([label, answer]) => `${label}: ${answer}`);
+  const missingCount = answers.length - answerTexts.length;
+  if (answerTexts.length === 0) return NOT_ASSESSED;
+  return joinDetails([...answerTexts, missingCount > 0 && `${missingCount} not assessed`]);
+}
+
+interface FindingsRowProps {
+  findings: ExamFindings;
+  onPress: () => unknown;
+}
+
+/** A list row that summarizes a visit's exam findings. */
+export function FindingsRow({ findings, onPress }: FindingsRowProps): ReactElement {
+  return <ListRow title="Exam findings" subtitle={describeFindings(findings)} onPress={onPress} />;
+}

@@ -1,0 +1,44 @@
+import { getRecheckOffer, toCalendarDate, type VisitAssessment } from '@thrum/core/assessment';
+import type { RecheckEntry } from '@thrum/core/records';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+
+export type RecheckChoice = Pick<RecheckEntry, 'dueDate' | 'isAwaitingImaging'>;
+
+export function getDueDate(visitDate: string, interval: Duration): string {
+  return toCalendarDate(add(visitDate, interval));
+}
+
+function getRecordedChoice({ history }: VisitAssessment): RecheckChoice {
+  return {
+    dueDate: history.recheckDueDate,
+    isAwaitingImaging: history.awaitingImagingSince !== null,
+  };
+}
+
+/** Returns the recheck that someone set on the visit's date, or else the one that the rules offer. */
+export function getInitialChoice(visitDate: string, assessment: VisitAssessment): RecheckChoice {
+  const { recheck, tests } = assessment.history;
+  const calendarDate = toCalendarDate(visitDate);
+  const recordedChoice = getRecordedChoice(assessment);
+  if (recheck?.date === calendarDate) return recordedChoice;
+
+  const { interval, isAwaitingImaging } = getRecheckOffer(assessment);
+  const isTestedToday = tests.some(({ date }) => date === calendarDate);
+  return {
+    dueDate: interval === null ? recordedChoice.dueDate : getDueDate(visitDate, interval),
+    isAwaitingImaging: recordedChoice.isAwaitingImaging || (isAwaitingImaging && !isTestedToday),
+  };
+}
+
+/** Returns the fields of the entry to add, or undefined when the record already matches choice. */
+export function getRecheckFields(
+  assessment: VisitAssessment,
+  choice: RecheckChoice,
+): (RecheckChoice & Pick<RecheckEntry, 'plan'>) | undefined {
+  const { dueDate, isAwaitingImaging } = getRecordedChoice(assessment);
+  if (choice.dueDate === dueDate && choice.isAwaitingImaging === isAwaitingImaging)
+    return undefined;
+  const isOpen = dueDate !== null || isAwaitingImaging;
+  return { ...choice, plan: (isOpen && assessment.history.recheck?.plan) || '' };
+}

@@ -1,0 +1,44 @@
+import type { Take, TakeStatus, VisitAssessment } from '@thrum/core/assessment';
+import { getGradeWord, RHYTHM_LABELS } from '@thrum/core/clinical';
+import { formatTime } from '@/formatting/dates';
+import { formatGrade, joinDetails } from '@/formatting/text';
+
+export const TAKE_STATUS_LABELS: Record<Exclude<TakeStatus, 'graded'>, string> = {
+  too_short: 'Too short',
+  not_analyzed: 'Not analyzed',
+  pending: 'Analyzing…',
+  failed: 'Analysis failed',
+  unreadable: 'Unreadable',
+};
+
+/** Tells the takes of a site apart: "9:30 · 3/6". */
+export function describeTake({ createdAt, status, grade }: Take): string {
+  const outcome = status === 'graded' ? formatGrade(grade ?? 0) : TAKE_STATUS_LABELS[status];
+  return joinDetails([formatTime(createdAt), outcome]);
+}
+
+export function describeMurmur(grade: number | null): string {
+  if (grade === null) return 'No grade yet';
+  if (grade === 0) return 'No murmur';
+  return grade >= 5 ? 'Murmur with a thrill' : `${getGradeWord(grade)} murmur`;
+}
+
+/** Returns text such as "109 bpm, regular", or an empty string when neither is known. */
+export function describeRateAndRhythm({ heartRateBpm, rhythm }: VisitAssessment): string {
+  const rhythmLabel = rhythm !== null && rhythm !== 'undetermined' && RHYTHM_LABELS[rhythm];
+  if (heartRateBpm === null) return rhythmLabel || '';
+  return rhythmLabel ? `${heartRateBpm} bpm, ${rhythmLabel.toLowerCase()}` : `${heartRateBpm} bpm`;
+}
+
+export function getCauseHeading({ etiology }: VisitAssessment): string {
+  return etiology.source === 'diagnosis' ? 'Diagnosis' : 'Likely cause';
+}
+
+export function getStageHeading({ stage }: VisitAssessment): string {
+  if (stage.value === 'indeterminate') return 'Stage';
+  return stage.source === 'diagnosis' ? 'Confirmed stage' : 'Probable stage';
+}
+
+export function hasNothingToStage({ etiology, stage }: VisitAssessment): boolean {
+  return etiology.reason === 'no_murmur' && stage.reason === 'no_murmur';
+}

@@ -1,0 +1,37 @@
+import type { GradeSource, Take } from '@thrum/core/assessment';
+import { getMemberName } from '@thrum/core/clinical';
+import type { ReactElement } from 'react';
+import { ListCard } from '@/components/molecules/ListCard';
+import { ListRow } from '@/components/molecules/ListRow';
+import { useMembers } from '@/features/clinic/useMembers';
+import { formatDate, formatTime } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
+
+/** With an estimated grade, the decision is on the cause or the stage. */
+const DECISION_VERBS: Record<GradeSource, string> = {
+  estimate: 'Cause or stage set',
+  agreed: 'Grade confirmed',
+  adjusted: 'Adjusted',
+  by_ear: 'Graded',
+};
+
+/** Shows who last decided on a take, and when. Renders nothing when no vet has. */
+export function DecisionCard({ take }: { take: Take }): ReactElement | null {
+  const members = useMembers();
+  if (take.decisionRecord === null || members === undefined) return null;
+  const { overriddenBy, overriddenAt } = take.decisionRecord;
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="person-outline"
+        title={`${DECISION_VERBS[take.gradeSource]} by ${getMemberName(members, overriddenBy)}`}
+        subtitle={
+          overriddenAt === null
+            ? undefined
+            : joinDetails([formatDate(overriddenAt), formatTime(overriddenAt)])
+        }
+      />
+    </ListCard>
+  );
+}
