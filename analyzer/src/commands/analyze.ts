@@ -4,12 +4,13 @@ import {
   DISCLAIMER,
   ETIOLOGY_LABELS,
   formatConfidence,
+  RHYTHM_LABELS,
   UNREADABLE_REASON_LABELS,
   VALIDATION_NOTE,
 } from '@thrum/core/clinical';
 import { analysisInputsSchema, siteSchema } from '@thrum/core/records';
 import { loadAnalyzer } from '../analyzer';
-import { readWavFile } from '../readWavFile';
+import { readAudioFile } from '../readWavFile';
 import { resolveArgumentPath, runCommand } from './commandLine';
 
 const USAGE = `Usage: npm run analyze -- [--site SITE] [--json] FILE...
@@ -37,8 +38,13 @@ function describeResult(result: FileResult): string {
         `stage ${result.acvimStage}`,
       ]
     : ['grade 0/6', 'no murmur'];
+  const rhythm = `rhythm: ${RHYTHM_LABELS[result.rhythm ?? 'undetermined'].toLowerCase()}`;
   const confidence = `confidence ${formatConfidence(result.confidence)}`;
-  return [...findings, `${result.heartRateBpm} bpm`, confidence].join(', ');
+  return [...findings, `${result.heartRateBpm} bpm`, rhythm, confidence].join(', ');
+}
+
+function describeTruncation(result: FileResult): string {
+  return 'isTruncated' in result ? ' (the file is cut short; this is the part that remains)' : '';
 }
 
 await runCommand(USAGE, async () => {
@@ -61,8 +67,8 @@ await runCommand(USAGE, async () => {
 
   const analyzer = await loadAnalyzer();
   for (const filePath of filePaths) {
-    const result = await readWavFile(resolveArgumentPath(filePath))
-      .then((wavBytes) => analyzer.analyzeAudio(wavBytes, inputs))
+    const result = await readAudioFile(resolveArgumentPath(filePath))
+      .then((fileBytes) => analyzer.analyzeAudio(fileBytes, inputs))
       .catch(({ message }: Error): FileResult => ({ status: 'error', message }));
     if (result.status === 'error') {
       process.exitCode = 1;
@@ -70,7 +76,7 @@ await runCommand(USAGE, async () => {
     console.log(
       values.json
         ? JSON.stringify({ filePath, ...result })
-        : `${filePath}: ${describeResult(result)}`,
+        : `${filePath}: ${describeResult(result)}${describeTruncation(result)}`,
     );
   }
   if (!values.json) {

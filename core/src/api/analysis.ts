@@ -17,8 +17,18 @@ import {
 export const MAX_UPLOAD_BYTES = 16 * 1024 * 1024;
 export const ANALYSIS_TIMEOUT_MS = 20_000;
 
-/** Name of the multipart file part of POST /analysis. */
+/** Name of the multipart file part of POST /analysis and of a conversion. */
 export const ANALYSIS_AUDIO_FIELD = 'audio';
+
+/** Takes a file in any accepted format, and answers with the WAV file that the app stores. */
+export const AUDIO_CONVERSION_PATH = '/audio/conversion';
+export const audioConversionHeadersSchema = z.object({
+  /** Whether the file ended before its declared length. */
+  'x-audio-truncated': z.stringbool(),
+});
+
+/** Present only when the file ended before its declared length. */
+const isTruncatedSchema = z.literal(true).optional();
 
 const doneResponseSchema = z.object({
   status: z.literal('done'),
@@ -36,11 +46,13 @@ const doneResponseSchema = z.object({
   beats: beatsSchema.optional(),
   etiologyReason: etiologyReasonSchema.optional(),
   stageReason: stageReasonSchema.optional(),
+  isTruncated: isTruncatedSchema,
 });
 
 const unreadableResponseSchema = z.object({
   status: z.literal('unreadable'),
   unreadableReason: unreadableReasonSchema.optional(),
+  isTruncated: isTruncatedSchema,
 });
 
 export const analysisResponseSchema = z.discriminatedUnion('status', [

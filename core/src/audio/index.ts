@@ -1,13 +1,16 @@
 export { AudioInputError } from './AudioInputError';
+export { assertAnalyzableDuration, assertImportSize, assertSampleRate } from './audioLimits';
 export { computeSpectrogram, SPECTROGRAM_MAX_HZ } from './computeSpectrogram';
 export { extractWaveformPeaks } from './extractWaveformPeaks';
+export { identifyContainer, readText, skipId3Tag, type AudioContainer } from './fileSignatures';
 export { filterRecording, type AudioSettings } from './filterRecording';
 export { findTypicalExcerpt } from './findTypicalExcerpt';
+export { inspectAudioFile } from './inspectAudioFile';
 export { LiveProcessor } from './LiveProcessor';
 export { cancelNoise } from './noise/cancelNoise';
 export { createBeat, getValveSample, synthesizeNormalHeartbeat } from './normalHeartbeat';
 export { renderListeningWav, renderPlaybackWav } from './renderPlaybackWav';
-export { resampleAudio } from './resampling/resampleAudio';
+export { createResampler, resampleAudio } from './resampling/resampleAudio';
 export {
   concatenateSamples,
   getPeak,
@@ -17,9 +20,11 @@ export {
   type PcmAudio,
 } from './samples';
 export type { SignalQuality } from './SignalQualityMeter';
-export { assertImportSize } from './wav/audioLimits';
+export { rateChannel, selectHeartChannel } from './selectHeartChannel';
+export type { StreamProcessor } from './StreamProcessor';
+export { createCorruptFileError, findChunk, findDataChunk } from './wav/chunks';
 export { decodeWav } from './wav/decodeWav';
 export { decodeWavAtRate } from './wav/decodeWavAtRate';
 export { encodeWav } from './wav/encodeWav';
-export { importWav } from './wav/importWav';
+export { importWav, normalizeForStorage } from './wav/importWav';
 export { readWavHeader } from './wav/readWavHeader';

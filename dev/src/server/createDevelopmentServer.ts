@@ -23,6 +23,7 @@ export function createDevelopmentServer(
       await server.register(cors, {
         origin: previewUrls,
         methods: ['GET', 'POST', 'PUT', 'DELETE'],
+        exposedHeaders: ['x-audio-truncated'],
         maxAge: 3600,
       });
       server.addHook('preHandler', sendAnalysisFixture);

@@ -1,27 +1,25 @@
-import { loadAnalyzer } from '@thrum/analyzer';
+import { convertAudioFile, loadAnalyzer, type ConvertedAudio } from '@thrum/analyzer';
 import type { AnalysisResponse } from '@thrum/core/api';
 import { AudioInputError } from '@thrum/core/audio';
 import type { AnalysisInputs } from '@thrum/core/records';
 
-export interface AnalysisTask {
-  wavBytes: Uint8Array<ArrayBuffer>;
-  inputs: AnalysisInputs;
+export interface AudioTask {
+  fileBytes: Uint8Array<ArrayBuffer>;
+  /** Null converts the file and does not analyze it. */
+  inputs: AnalysisInputs | null;
 }
 
 /** An AudioInputError is returned as data, because an error loses its class between threads. */
-export type AnalysisTaskResult =
-  AnalysisResponse | ({ status: 'invalid' } & Pick<AudioInputError, 'code' | 'message'>);
+export type AudioTaskResult =
+  AnalysisResponse | ConvertedAudio | { refusal: Pick<AudioInputError, 'code' | 'message'> };
 
 const analyzer = await loadAnalyzer();
 
-export async function runAnalysisTask({
-  wavBytes,
-  inputs,
-}: AnalysisTask): Promise<AnalysisTaskResult> {
+export async function runAudioTask({ fileBytes, inputs }: AudioTask): Promise<AudioTaskResult> {
   try {
-    return await analyzer.analyzeAudio(wavBytes, inputs);
+    return await (inputs ? analyzer.analyzeAudio(fileBytes, inputs) : convertAudioFile(fileBytes));
   } catch (error) {
     if (!(error instanceof AudioInputError)) throw error;
-    return { status: 'invalid', code: error.code, message: error.message };
+    return { refusal: { code: error.code, message: error.message } };
   }
 }

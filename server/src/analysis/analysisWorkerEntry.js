@@ -2,6 +2,6 @@
 import { register } from 'tsx/esm/api';
 
 register();
-const { runAnalysisTask } = await import('./analysisWorker.ts');
+const { runAudioTask } = await import('./analysisWorker.ts');
 
-export default runAnalysisTask;
+export default runAudioTask;

@@ -1,9 +1,10 @@
 import { availableParallelism } from 'node:os';
+import type { ConvertedAudio } from '@thrum/analyzer';
 import type { AnalysisResponse } from '@thrum/core/api';
 import { AudioInputError } from '@thrum/core/audio';
 import type { AnalysisInputs } from '@thrum/core/records';
 import { Piscina } from 'piscina';
-import type { AnalysisTask, AnalysisTaskResult } from './analysisWorker';
+import type { AudioTask, AudioTaskResult } from './analysisWorker';
 
 const MAX_DEFAULT_WORKER_COUNT = 2;
 /** A worker uses about 40 MB. V8 collects sooner under a low limit than under the default. */
@@ -12,11 +13,13 @@ const MAX_WORKER_HEAP_MB = 128;
 const MAX_SMALL_AUDIO_BYTES = 1024 * 1024;
 
 export interface AudioAnalyzer {
-  /** May detach the buffer of wavBytes. Throws AudioInputError for audio outside the limits. */
+  /** May detach the buffer of fileBytes. Throws AudioInputError for audio outside the limits. */
   analyzeAudio(
-    wavBytes: Uint8Array<ArrayBuffer>,
+    fileBytes: Uint8Array<ArrayBuffer>,
     inputs: AnalysisInputs,
   ): Promise<AnalysisResponse>;
+  /** Detaches and throws as analyzeAudio does. */
+  convertAudio(fileBytes: Uint8Array<ArrayBuffer>): Promise<ConvertedAudio>;
   /** Called when the server closes. */
   close?(): Promise<void>;
 }
@@ -25,7 +28,7 @@ export interface AudioAnalyzer {
 export function createAnalyzerPool(
   workerCount = Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT),
 ): AudioAnalyzer {
-  const pool = new Piscina<AnalysisTask, AnalysisTaskResult>({
+  const pool = new Piscina<AudioTask, AudioTaskResult>({
     filename: new URL('analysisWorkerEntry.js', import.meta.url).href,
     minThreads: workerCount,
     maxThreads: workerCount,
@@ -33,25 +36,27 @@ export function createAnalyzerPool(
   });
   let largeTaskQueue: Promise<unknown> = Promise.resolve();
 
-  function runTask(task: AnalysisTask): Promise<AnalysisTaskResult> {
-    return pool.run(task, { transferList: [task.wavBytes.buffer] });
+  function runOnWorker(task: AudioTask): Promise<AudioTaskResult> {
+    return pool.run(task, { transferList: [task.fileBytes.buffer] });
   }
 
   /** Runs one task at a time, which bounds memory and leaves the other workers available. */
-  function runLargeTask(task: AnalysisTask): Promise<AnalysisTaskResult> {
-    const result = largeTaskQueue.then(() => runTask(task));
+  function runLargeTask(task: AudioTask): Promise<AudioTaskResult> {
+    const result = largeTaskQueue.then(() => runOnWorker(task));
     largeTaskQueue = Promise.allSettled([result]);
     return result;
   }
 
+  async function runTask<Result extends AudioTaskResult>(task: AudioTask): Promise<Result> {
+    const isLarge = task.fileBytes.length > MAX_SMALL_AUDIO_BYTES;
+    const result = await (isLarge ? runLargeTask(task) : runOnWorker(task));
+    if ('refusal' in result) throw new AudioInputError(result.refusal.code, result.refusal.message);
+    return result as Result;
+  }
+
   return {
-    async analyzeAudio(wavBytes, inputs) {
-      const task = { wavBytes, inputs };
-      const isLarge = wavBytes.length > MAX_SMALL_AUDIO_BYTES;
-      const result = await (isLarge ? runLargeTask(task) : runTask(task));
-      if (result.status === 'invalid') throw new AudioInputError(result.code, result.message);
-      return result;
-    },
+    analyzeAudio: (fileBytes, inputs) => runTask({ fileBytes, inputs }),
+    convertAudio: (fileBytes) => runTask({ fileBytes, inputs: null }),
     close: () => pool.close(),
   };
 }

@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import { WAV_FIXTURE } from '@thrum/core/testing';
 import { AdmissionControl } from '../http/AdmissionControl';
-import { signUp, startTestServer } from '../testing';
+import { createClinic, signUp, startTestServer } from '../testing';
 import { TableLock } from '../testing/TableLock';
 
 const POLL_OPTIONS = { timeout: 10_000 };
@@ -14,7 +14,7 @@ const analyzeAudio = vi.fn(async () => ({ status: 'unreadable' }));
 const server = await startTestServer({ analyzer: { analyzeAudio }, maxPendingAnalyses: 1 });
 afterAll(() => server.close());
 
-const client = await signUp(server.url);
+const client = await createClinic(server.url);
 
 const runTask = vi.spyOn(AdmissionControl.prototype, 'runTask');
 beforeEach(() => {
@@ -74,11 +74,18 @@ describe('POST /analysis', () => {
     ['gain', '41'],
     ['weightKg', '0'],
     ['heartFailure', 'yes'],
+    ['weight', '40'],
   ])('refuses %s=%s with 422, naming the field', async (name, value) => {
     const response = await client.requestAnalysis(WAV_FIXTURE, { [name]: value });
 
     expect(response.status).toBe(422);
-    expect((await response.json()).message).toContain(name);
+    expect((await response.json()).message).toContain(`${name}:`);
+  });
+
+  it('refuses an account with no clinic', async () => {
+    const newUser = await signUp(server.url);
+
+    expect((await newUser.requestAnalysis(WAV_FIXTURE)).status).toBe(403);
   });
 
   it('refuses a form with no file', async () => {

@@ -3,20 +3,23 @@ import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from './HttpError';
 
-function assertUploadSize(byteCount: number): void {
-  if (byteCount > MAX_UPLOAD_BYTES) {
+function assertUploadSize(byteCount: number, maxByteCount: number): void {
+  if (byteCount > maxByteCount) {
     throw new HttpError(
       413,
       'too_large',
-      `The upload is larger than ${MAX_UPLOAD_BYTES / 1024 ** 2} MiB.`,
+      `The upload is larger than ${Math.floor(maxByteCount / 1024 ** 2)} MiB.`,
     );
   }
 }
 
 /** Returns the declared size of the body, or the limit when it has none. Throws 413 past the limit. */
-export function getUploadByteCount(request: FastifyRequest): number {
-  const byteCount = Number(request.headers['content-length'] ?? MAX_UPLOAD_BYTES);
-  assertUploadSize(byteCount);
+export function getUploadByteCount(
+  request: FastifyRequest,
+  maxByteCount = MAX_UPLOAD_BYTES,
+): number {
+  const byteCount = Number(request.headers['content-length'] ?? maxByteCount);
+  assertUploadSize(byteCount, maxByteCount);
   return byteCount;
 }
 
@@ -31,11 +34,12 @@ export function throwBodyError(error: Error): never {
 export async function readUpload(
   request: FastifyRequest,
   stream: Readable,
+  maxByteCount = MAX_UPLOAD_BYTES,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const bytes = new Uint8Array(getUploadByteCount(request));
+  const bytes = new Uint8Array(getUploadByteCount(request, maxByteCount));
   let byteCount = 0;
   for await (const chunk of stream) {
-    assertUploadSize(byteCount + chunk.length);
+    assertUploadSize(byteCount + chunk.length, maxByteCount);
     bytes.set(chunk, byteCount);
     byteCount += chunk.length;
   }

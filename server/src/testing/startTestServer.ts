@@ -2,7 +2,10 @@ import type { AudioAnalyzer } from '../analysis/analyzerPool';
 import { createServer, type ServerOptions } from '../createServer';
 import { createTestDatabase, type TestDatabase } from './createTestDatabase';
 
-const stubAnalyzer: AudioAnalyzer = { analyzeAudio: async () => ({ status: 'unreadable' }) };
+const stubAnalyzer: AudioAnalyzer = {
+  analyzeAudio: async () => ({ status: 'unreadable' }),
+  convertAudio: async (wavBytes) => ({ wavBytes, isTruncated: false }),
+};
 
 interface TestServerOptions extends Partial<ServerOptions> {
   /** The database of another test server, which closing this one does not drop. */

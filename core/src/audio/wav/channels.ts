@@ -1,19 +1,16 @@
-import { getMean, getRms, rescaleInPlace } from '../samples';
+import { resampleAudio } from '../resampling/resampleAudio';
+import { STORED_SAMPLE_RATE_HZ } from '../samples';
+import { CHANNEL_EXCERPT_SEC, rateChannel, selectHeartChannel } from '../selectHeartChannel';
 import type { WavHeader } from './readWavHeader';
 
-/** Samples read, over all channels, to compare the channels' levels. */
-const CHANNEL_PROBE_SAMPLE_COUNT = 32_768;
-
-/** Reads frameCount samples of one channel, from every frameStep-th frame. */
 export function readChannel(
   { data, channelCount, bytesPerSample, isLittleEndian, readSample }: WavHeader,
   channelIndex: number,
   startFrameIndex: number,
   frameCount: number,
-  frameStep = 1,
 ): Float32Array {
   const samples = new Float32Array(frameCount);
-  const byteStep = frameStep * channelCount * bytesPerSample;
+  const byteStep = channelCount * bytesPerSample;
   let byteOffset = (startFrameIndex * channelCount + channelIndex) * bytesPerSample;
   for (let index = 0; index < frameCount; index++, byteOffset += byteStep) {
     samples[index] = readSample(data, byteOffset, isLittleEndian);
@@ -32,16 +29,15 @@ export function* readChannelChunks(
   }
 }
 
-/** One channel is selected because a mix would cancel an inverted channel and halve a lone one. */
-export function findLoudestChannel(header: WavHeader): number {
-  const { channelCount, frameCount } = header;
+export function findHeartChannel(header: WavHeader): number {
+  const { channelCount, frameCount, sampleRateHz } = header;
   if (channelCount === 1) return 0;
-  const frameStep = Math.ceil((frameCount * channelCount) / CHANNEL_PROBE_SAMPLE_COUNT);
-  const probeLength = Math.ceil(frameCount / frameStep);
-  const levels = Array.from({ length: channelCount }, (_, channelIndex) => {
-    const probe = readChannel(header, channelIndex, 0, probeLength, frameStep);
-    rescaleInPlace(probe, getMean(probe), 1);
-    return getRms(probe);
-  });
-  return levels.indexOf(Math.max(...levels));
+  const excerptLength = Math.min(frameCount, CHANNEL_EXCERPT_SEC * sampleRateHz);
+  const startFrameIndex = Math.floor((frameCount - excerptLength) / 2);
+  return selectHeartChannel(
+    Array.from({ length: channelCount }, (_, channelIndex) => {
+      const excerpt = readChannel(header, channelIndex, startFrameIndex, excerptLength);
+      return rateChannel(resampleAudio(excerpt, sampleRateHz, STORED_SAMPLE_RATE_HZ));
+    }),
+  );
 }

@@ -1,7 +1,9 @@
+import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
 import { createWaveFile } from '../../testing/createWaveFile';
-import { createTone, measureErrorDb } from '../../testing/signals';
+import { createNoise, createTone, measureErrorDb } from '../../testing/signals';
 import { decodeWav } from './decodeWav';
 import { encodeWav } from './encodeWav';
+import { importWav } from './importWav';
 
 const TONE = createTone(110);
 const CLEAN_FILE = Buffer.from(encodeWav({ samples: TONE, sampleRateHz: 4000 }));
@@ -90,6 +92,39 @@ describe('decodeWav', () => {
     expect(decodeWav(bytes)).toEqual(decodeWav(CLEAN_FILE));
   });
 
+  it.each([0, 1, 4])(
+    'trusts the sample size and the byte rate over a frame size of %i',
+    (frameSize) => {
+      const bytes = Buffer.from(CLEAN_FILE);
+      bytes.writeUInt16LE(frameSize, 32);
+
+      expect(decodeWav(bytes)).toEqual(decodeWav(CLEAN_FILE));
+    },
+  );
+
+  it.each([
+    ['high', (value) => value & ~0xff],
+    ['low', (value) => value >>> 8],
+  ])('decodes 24-bit samples in the %s three of four bytes', (_, alignSample) => {
+    const bytes = Buffer.from(createWaveFile([TONE], '32').toBuffer());
+    bytes.writeUInt16LE(24, 34);
+    for (let offset = 44; offset < bytes.length; offset += 4) {
+      bytes.writeInt32LE(alignSample(bytes.readInt32LE(offset)), offset);
+    }
+
+    expect(measureDecodingErrorDb(bytes)).toBeLessThan(-120);
+  });
+
+  it('stops RF64 audio at its ds64 length', () => {
+    const ds64 = createChunk('ds64', 28).fill(0, 8);
+    ds64.writeUInt32LE(2 * TONE.length, 16);
+    const bytes = Buffer.concat([insertBytes(ds64, 12), createChunk('LIST', 400)]);
+    bytes.write('RF64');
+    bytes.writeUInt32LE(0xffffffff, DATA_CHUNK_OFFSET + ds64.length + 4);
+
+    expect(decodeWav(bytes)).toEqual(decodeWav(CLEAN_FILE));
+  });
+
   it('keeps the whole frames of a truncated file', () => {
     expect(decodeWav(CLEAN_FILE.subarray(0, 44 + 201)).samples).toHaveLength(100);
   });
@@ -103,5 +138,34 @@ describe('decodeWav', () => {
     bytes.writeFloatLE(value, bytes.length - 4 * TONE.length);
 
     expect(measureDecodingErrorDb(bytes)).toBeLessThan(-120);
+  });
+});
+
+describe.each([
+  ['decodeWav', decodeWav],
+  ['importWav', (bytes) => importWav(bytes, () => {})],
+])('the channel that %s selects', (_, decode) => {
+  const ecg = new Float32Array(32_000).map((_, index) => {
+    const timeSec = (index / 4000) % 0.55;
+    return (
+      0.9 * Math.exp(-(((timeSec - 0.1) / 0.012) ** 2)) +
+      0.2 * Math.exp(-(((timeSec - 0.3) / 0.04) ** 2))
+    );
+  });
+
+  describe.each(['normal', 'loud'])('with the %s preset', (preset) => {
+    const heartbeat = synthesizeHeartbeat({ preset, durationSec: 8 }).samples;
+
+    it.each([
+      ['louder noise on the right', [heartbeat, createNoise(32_000)]],
+      ['louder noise on the left', [createNoise(32_000, 0.2), heartbeat]],
+      ['a louder ECG', [ecg, heartbeat]],
+    ])('holds the heartbeat despite %s', async (_, channels) => {
+      const expectedAudio = await decode(createWaveFile([heartbeat]).toBuffer());
+
+      const { samples } = await decode(createWaveFile(channels).toBuffer());
+
+      expect(measureErrorDb(samples, expectedAudio.samples)).toBeLessThan(-80);
+    });
   });
 });

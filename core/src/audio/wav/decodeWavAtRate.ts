@@ -1,6 +1,6 @@
 import { createResampler } from '../resampling/resampleAudio';
 import { concatenateSamples, getMean, rescaleInPlace } from '../samples';
-import { findLoudestChannel, readChannelChunks } from './channels';
+import { findHeartChannel, readChannelChunks } from './channels';
 import type { WavHeader } from './readWavHeader';
 
 /** V8 collects by object count, so larger chunks leave up to 64 MB of unreachable buffers. */
@@ -8,7 +8,7 @@ const CHUNK_FRAME_COUNT = 512;
 
 /** Equals resampleAudio after decodeWav, but never holds the audio at the file's sample rate. */
 export function decodeWavAtRate(header: WavHeader, outputRateHz: number): Float32Array {
-  const channelIndex = findLoudestChannel(header);
+  const channelIndex = findHeartChannel(header);
   let sum = 0;
   for (const chunk of readChannelChunks(header, channelIndex, CHUNK_FRAME_COUNT)) {
     sum += getMean(chunk) * chunk.length;

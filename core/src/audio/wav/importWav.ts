@@ -8,7 +8,8 @@ import {
   rescaleInPlace,
   STORED_SAMPLE_RATE_HZ,
 } from '../samples';
-import { findLoudestChannel, readChannelChunks } from './channels';
+import { rateChannel, selectHeartChannel } from '../selectHeartChannel';
+import { readChannelChunks } from './channels';
 import { readWavHeader, type WavHeader } from './readWavHeader';
 
 /** Audio converted between two onProgress calls. */
@@ -32,18 +33,45 @@ interface ImportedAudio {
 
 async function resampleInSteps(
   header: WavHeader,
+  channelIndex: number,
   onProgress: ProgressCallback,
 ): Promise<Float32Array> {
-  const channelIndex = findLoudestChannel(header);
   const resampler = createResampler(header.sampleRateHz, STORED_SAMPLE_RATE_HZ);
   const stepFrameCount = Math.round(STEP_SEC * header.sampleRateHz);
   const chunks: Float32Array[] = [];
   for (const chunk of readChannelChunks(header, channelIndex, stepFrameCount)) {
     const frameIndex = chunks.length * stepFrameCount;
-    await onProgress((RESAMPLING_PROGRESS_SHARE * frameIndex) / header.frameCount);
+    await onProgress(
+      (RESAMPLING_PROGRESS_SHARE * (channelIndex + frameIndex / header.frameCount)) /
+        header.channelCount,
+    );
     chunks.push(resampler.processChunk(chunk));
   }
   return concatenateSamples([...chunks, resampler.flush()]);
+}
+
+/** Holds two channels at a time, however many the file has. */
+async function resampleHeartChannel(
+  header: WavHeader,
+  onProgress: ProgressCallback,
+): Promise<Float32Array> {
+  let bestSamples = await resampleInSteps(header, 0, onProgress);
+  if (header.channelCount === 1) return bestSamples;
+  const ratings = [rateChannel(bestSamples)];
+  for (let channelIndex = 1; channelIndex < header.channelCount; channelIndex++) {
+    const samples = await resampleInSteps(header, channelIndex, onProgress);
+    ratings.push(rateChannel(samples));
+    if (selectHeartChannel(ratings) === channelIndex) bestSamples = samples;
+  }
+  return bestSamples;
+}
+
+/** Removes the DC offset of samples, and moves their peak into the range that 16 bits store well. */
+export function normalizeForStorage(samples: Float32Array): void {
+  rescaleInPlace(samples, getMean(samples), 1);
+  const peak = getPeak(samples);
+  const storedPeak = Math.min(Math.max(peak, MIN_STORED_PEAK), MAX_STORED_PEAK);
+  rescaleInPlace(samples, 0, peak < SILENCE_PEAK ? 0 : storedPeak / peak);
 }
 
 /**
@@ -54,16 +82,10 @@ export async function importWav(
   bytes: Uint8Array,
   onProgress: ProgressCallback,
 ): Promise<ImportedAudio> {
-  const samples = await resampleInSteps(readWavHeader(bytes), onProgress);
+  const samples = await resampleHeartChannel(readWavHeader(bytes), onProgress);
 
   await onProgress(RESAMPLING_PROGRESS_SHARE);
-  rescaleInPlace(samples, getMean(samples), 1);
-
-  await onProgress((RESAMPLING_PROGRESS_SHARE + 1) / 2);
-  const peak = getPeak(samples);
-  const storedPeak = Math.min(Math.max(peak, MIN_STORED_PEAK), MAX_STORED_PEAK);
-  const scale = peak < SILENCE_PEAK ? 0 : storedPeak / peak;
-  rescaleInPlace(samples, 0, scale);
+  normalizeForStorage(samples);
 
   await onProgress(1);
   const gain = Math.floor(getListeningGain(samples));
