@@ -1,10 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { applySignature, signVisit } from '@thrum/core/assessment';
 import { encodeWav } from '@thrum/core/audio';
-import { clearReview, getAnalysisInputs } from '@thrum/core/clinical';
 import {
   createAnalysisFixture,
   createPatientFixture,
-  createRecordingFixture,
   createUserFixture,
   createVisitFixture,
 } from '@thrum/core/testing';
@@ -13,7 +11,6 @@ import { renderApp } from './renderApp';
 
 const heartbeatOptions = { preset: 'moderate', durationSec: 5 };
 const wavBytes = encodeWav(synthesizeHeartbeat(heartbeatOptions));
-const patient = createPatientFixture();
 
 export const STAFF_USER = createUserFixture({ role: 'staff' });
 export const REVIEW_FIELDS = {
@@ -22,24 +19,33 @@ export const REVIEW_FIELDS = {
   reviewedAt: '2027-01-08T09:38:00.000Z',
 };
 
-/** Returns a done analysis with beats, whose inputs are those of the default fixtures. */
+/** Returns a done analysis with beats that match the audio of every recording. */
 export function createCurrentAnalysis(overrides = {}) {
   return createAnalysisFixture({
-    inputs: getAnalysisInputs(patient, createVisitFixture(), createRecordingFixture()),
     beats: listHeartbeatBeats(heartbeatOptions),
     ...overrides,
   });
 }
 
-/** Renders routeNames, each for visit-1 and recording-1, above the patient's detail screen. */
+/** Returns visit as Dr Sam Ortiz, who is no longer a member, signed it. */
+export function createSignedVisit(visit, patient = createPatientFixture()) {
+  const signer = { id: 'vet-2', displayName: 'Dr Sam Ortiz' };
+  return signVisit(patient, visit, [], { signer, signedAt: REVIEW_FIELDS.reviewedAt });
+}
+
+/** Renders routeNames, each for visit-1 and its first recording, above the patient's detail screen. */
 export async function renderVisitScreens(
   routeNames,
-  { visit: visitFields, otherVisits = [], ...options } = {},
+  { patient = createPatientFixture(), visit: visitFields, otherVisits = [], ...options } = {},
 ) {
   const contents = createVisitFixture({ analyses: [createCurrentAnalysis()], ...visitFields });
-  const visits = [{ ...clearReview(contents), ...visitFields }, ...otherVisits];
+  const visits = [
+    visitFields?.status === 'reviewed' ? contents : applySignature(contents, null),
+    ...otherVisits,
+  ];
   const recordings = visits.flatMap((visit) => visit.recordings);
-  const params = { visitId: 'visit-1', recordingId: 'recording-1' };
+  const recordingId = contents.recordings[0]?.id ?? 'recording-1';
+  const params = { patientId: patient.id, visitId: 'visit-1', recordingId };
   const app = await renderApp({
     patients: [patient],
     visits,
@@ -52,5 +58,9 @@ export async function renderVisitScreens(
   });
   // Expo's URL.createObjectURL needs a native module.
   jest.spyOn(app.files, 'getUri').mockImplementation(async (path) => `file:///${path}`);
-  return { ...app, readVisit: () => app.repositories.visits.getVisit('visit-1') };
+  return {
+    ...app,
+    readVisit: () => app.repositories.visits.getVisit('visit-1'),
+    readPatient: () => app.repositories.patients.getPatient(patient.id),
+  };
 }

@@ -26,6 +26,13 @@ describe('CompareScreen', () => {
     expect(await screen.findByText('Louder by 1 grade')).toBeOnTheScreen();
   });
 
+  it('calls each estimated stage probable', async () => {
+    await renderVisitScreens(['Compare'], { otherVisits });
+
+    expect(await screen.findByText(/^Probable B2/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Probable B1/)).toBeOnTheScreen();
+  });
+
   it('compares with a selected visit', async () => {
     await renderVisitScreens(['Compare'], { otherVisits });
 

@@ -163,7 +163,15 @@ export function FindingsForm({
             title="Heart failure"
             subtitle="Lasts across visits, and decides stages C and D"
             value={heartFailure === null ? 'Add' : HEART_FAILURE_LABELS[heartFailure.status]}
-            onPress={() => navigation.navigate('PatientDetail', { patientId: patient.id })}
+            onPress={() =>
+              heartFailure === null
+                ? navigation.navigate('CardiacEntry', {
+                    patientId: patient.id,
+                    kind: 'heart_failure',
+                    date: toCalendarDate(date),
+                  })
+                : navigation.navigate('CardiacRecord', { patientId: patient.id })
+            }
           />
         </ListCard>
       </Section>

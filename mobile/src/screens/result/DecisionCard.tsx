@@ -18,7 +18,7 @@ const DECISION_VERBS: Record<GradeSource, string> = {
 /** Shows who last decided on a take, and when. Renders nothing when no vet has. */
 export function DecisionCard({ take }: { take: Take }): ReactElement | null {
   const members = useMembers();
-  if (take.decisionRecord === null || members === undefined) return null;
+  if (take.decisionRecord === null) return null;
   const { overriddenBy, overriddenAt } = take.decisionRecord;
 
   return (

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { NO_EXAM_FINDINGS } from '@thrum/core/records';
 import { createRecordingFixture, createUserFixture } from '@thrum/core/testing';
 import { ExpoFileStore } from '@/services/files/ExpoFileStore';
 import { DONE_RESPONSE } from '../../../../dev/src/server/analysisStandIn';
@@ -55,25 +56,26 @@ describe('actions', () => {
     expect(screen.getByText('Record at least 5 seconds')).toBeOnTheScreen();
   });
 
-  it('analyzes with the corrected site and the exam findings', async () => {
+  it('analyzes with the corrected site', async () => {
     const { server, readVisit } = await renderReview();
     server.onPost('/analysis').reply(200, DONE_RESPONSE);
     await pressControl('Mitral, change site');
     await pressControl('Aortic', 'radio');
-    await pressControl(/^Exam findings/);
-    await pressControl('Palpable', 'radio');
-    await pressControl('Refractory', 'radio');
-    await pressControl('Done');
+    await pressControl('Save site');
+    await screen.findByLabelText('Aortic, change site');
 
     await pressControl('Analyze');
 
     await screen.findByText('Murmur detected');
-    const [{ inputs }] = (await readVisit()).analyses;
-    expect(inputs).toMatchObject({
-      site: 'aortic',
-      precordialThrill: 'palpable',
-      heartFailure: 'refractory',
-    });
+    expect((await readVisit()).analyses).toMatchObject([{ inputs: { site: 'aortic' } }]);
+  });
+
+  it('keeps the visit and its findings when the only recording is discarded', async () => {
+    const { readVisit } = await renderReview({ findings: { ...NO_EXAM_FINDINGS, hasCough: true } });
+
+    await discardRecording();
+
+    expect(await readVisit()).toMatchObject({ recordings: [], findings: { hasCough: true } });
   });
 
   it('opens the draft visit on Save without analysis', async () => {

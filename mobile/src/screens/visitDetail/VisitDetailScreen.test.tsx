@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { createAnalysisFixture, createRecordingFixture } from '@thrum/core/testing';
+import { decideResult } from '@thrum/core/assessment';
+import {
+  createDiagnosisFixture,
+  createExamFixture,
+  createPatientFixture,
+  createVisitFixture,
+} from '@thrum/core/testing';
 import { DONE_RESPONSE } from '../../../../dev/src/server/analysisStandIn';
 import { pressControl } from '../../../test/pressControl';
-import {
-  createCurrentAnalysis,
-  renderVisitScreens,
-  REVIEW_FIELDS,
-  STAFF_USER,
-} from '../../../test/visitScreens';
+import { createSignedVisit, renderVisitScreens, STAFF_USER } from '../../../test/visitScreens';
 
 async function renderVisit(visit = {}, options = {}) {
   const app = await renderVisitScreens(['VisitDetail'], { visit, ...options });
@@ -15,41 +16,59 @@ async function renderVisit(visit = {}, options = {}) {
   return app;
 }
 
-describe('VisitDetailScreen', () => {
-  it('shows the loudest site, the weight, the notes and the reviewer', async () => {
-    await renderVisit({
-      ...REVIEW_FIELDS,
-      clinicianNotes: 'Echo advised.',
-      recordings: [
-        createRecordingFixture(),
-        createRecordingFixture({ id: 'recording-2', site: 'aortic' }),
-      ],
-      analyses: [
-        createCurrentAnalysis(),
-        createAnalysisFixture({ id: 'analysis-2', recordingId: 'recording-2', levineGrade: 4 }),
-      ],
-    });
+function expectTexts(expectedTexts) {
+  for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
+}
 
-    for (const text of [
+describe('the visit', () => {
+  it('shows the result, each site, the weight, the notes and the signer’s stored name', async () => {
+    const visit = createExamFixture(
+      [
+        ['mitral', 4],
+        ['tricuspid', 2],
+      ],
+      { clinicianNotes: 'Echo advised.' },
+    );
+
+    await renderVisit(createSignedVisit(visit), { settings: { weightUnit: 'lb' } });
+
+    expectTexts([
       'Loud murmur',
-      /Loudest at aortic/,
-      '9.0 kg',
+      'Loudest at mitral',
+      '118 bpm · 19.8 lb',
+      'Probable stage',
+      'Probably radiating',
       'Echo advised.',
-      'Reviewed by Dr Anna Lee',
-    ]) {
-      expect(await screen.findByText(text)).toBeOnTheScreen();
-    }
+      'Reviewed by Dr Sam Ortiz',
+    ]);
   });
 
-  it('shows why a soft murmur in a large dog has no stage', async () => {
-    const analysis = createAnalysisFixture({
-      levineGrade: 2,
-      acvimStage: 'indeterminate',
-      stageReason: 'soft_murmur_large_dog',
-    });
-    await renderVisit({ weightKg: 38, analyses: [analysis] });
+  it('shows why a large dog has no stage', async () => {
+    await renderVisit({ weightKg: 38 });
 
-    expect(screen.getByText(/does not rule out serious disease/)).toBeOnTheScreen();
+    expectTexts(['Indeterminate', /cardiomyopathy is possible/]);
+  });
+
+  it('says what to do next about a flag', async () => {
+    await renderVisit(
+      createExamFixture([
+        ['mitral', 0],
+        ['aortic', 'unreadable'],
+      ]),
+    );
+
+    expectTexts(['What to do next', 'Record this site again, or grade it by ear.']);
+  });
+
+  it('shows the times of two takes of a site', async () => {
+    await renderVisit(
+      createExamFixture([
+        ['mitral', 3],
+        ['mitral', 2],
+      ]),
+    );
+
+    expectTexts([/^\d+:30$/, /^\d+:31$/, 'Takes that don’t count']);
   });
 
   it('plays a recording', async () => {
@@ -60,37 +79,11 @@ describe('VisitDetailScreen', () => {
     expect(await screen.findByRole('button', { name: 'Pause mitral recording' })).toBeOnTheScreen();
   });
 
-  it('lets a vet mark the visit reviewed', async () => {
-    const { readVisit } = await renderVisit();
-
-    await pressControl('Mark reviewed');
-
-    await screen.findByText('Reviewed by Dr Anna Lee');
-    expect((await readVisit()).status).toBe('reviewed');
-  });
-
-  it('offers staff a report but no review', async () => {
+  it('offers staff a report but no review or grade', async () => {
     await renderVisit({}, { user: STAFF_USER });
 
     expect(screen.getByRole('button', { name: 'Create report' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Mark reviewed' })).toBeNull();
-  });
-
-  it('shows no grade, stage or review action while the result is out of date', async () => {
-    await renderVisit({ heartFailure: 'current_or_past' });
-
-    expect(screen.getByText('Result out of date')).toBeOnTheScreen();
-    expect(screen.queryByRole('img', { name: /^Grade/ })).toBeNull();
-    expect(screen.queryByText(/B2|Mark reviewed/)).toBeNull();
-  });
-
-  it('analyzes an out-of-date result again', async () => {
-    const { services } = await renderVisit({ heartFailure: 'current_or_past' });
-    services.server.onPost('/analysis').reply(200, { ...DONE_RESPONSE, acvimStage: 'C' });
-
-    await pressControl('Analyze again');
-
-    expect(await screen.findByText('Probable stage C')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Mark reviewed|Grade by ear/ })).toBeNull();
   });
 
   it('analyzes a saved recording', async () => {
@@ -116,5 +109,137 @@ describe('VisitDetailScreen', () => {
     await renderVisitScreens(['VisitDetail'], { visits: [] });
 
     expect(await screen.findByText('This visit was deleted')).toBeOnTheScreen();
+  });
+});
+
+describe('a correction to the dog after a review', () => {
+  const signedVisit = createSignedVisit(createVisitFixture());
+
+  it('changes nothing when the birth date moves by a week', async () => {
+    await renderVisit(signedVisit, { patient: createPatientFixture({ birthDate: '2017-03-21' }) });
+
+    expectTexts(['Moderate murmur', 'B2', 'Reviewed by Dr Sam Ortiz']);
+  });
+
+  it('gives a new stage and needs review when the age goes from 9 to 1', async () => {
+    await renderVisit(signedVisit, { patient: createPatientFixture({ birthDate: '2025-12-01' }) });
+
+    expectTexts(['Moderate murmur', 'Indeterminate', 'Needs review']);
+  });
+
+  it('shows a newer diagnosis once a vet signs again', async () => {
+    const diagnosis = createDiagnosisFixture({ stage: 'B1', date: '2027-01-08' });
+    await renderVisit(signedVisit, {
+      patient: createPatientFixture({ cardiacRecord: [diagnosis] }),
+    });
+    await screen.findByText('B2');
+
+    await pressControl('Sign again');
+    await pressControl('Sign as Dr Anna Lee');
+
+    await screen.findByText('Reviewed by Dr Anna Lee');
+    expectTexts(['Confirmed stage', 'B1']);
+  });
+});
+
+describe('signing', () => {
+  it('signs the visit and sets the offered recheck with one tap', async () => {
+    const { readPatient } = await renderVisit();
+    await pressControl('Mark reviewed');
+
+    await pressControl('Sign as Dr Anna Lee');
+
+    await screen.findByText('Reviewed by Dr Anna Lee');
+    expectTexts(['Recheck 8 Jul 2027']);
+    expect((await readPatient()).cardiacRecord).toMatchObject([
+      { kind: 'recheck', dueDate: '2027-07-08', isAwaitingImaging: true },
+    ]);
+  });
+
+  it('adds no recheck when the vet declines it', async () => {
+    const { readPatient } = await renderVisit();
+    await pressControl('Mark reviewed');
+    await pressControl('None', 'radio');
+    await pressControl('Awaiting imaging', 'switch');
+
+    await pressControl('Sign as Dr Anna Lee');
+
+    await screen.findByText('Reviewed by Dr Anna Lee');
+    expect((await readPatient()).cardiacRecord).toEqual([]);
+  });
+
+  it('shows a summary that staff drafted', async () => {
+    const draft = {
+      id: 'owner-summary',
+      text: 'Rex has a murmur.',
+      authorId: 'staff-1',
+      authorName: 'Nina Cole',
+      authorRole: 'staff',
+      writtenAt: '2027-01-08T09:40:00.000Z',
+    };
+    await renderVisit({ reportTexts: [draft] });
+
+    await pressControl('Mark reviewed');
+
+    await screen.findByText('Rex has a murmur.');
+    expectTexts(['Drafted by Nina Cole']);
+  });
+
+  it('opens the next visit that needs review', async () => {
+    await renderVisit(
+      {},
+      {
+        patients: [
+          createPatientFixture(),
+          createPatientFixture({ id: 'patient-2', name: 'Bella' }),
+        ],
+        otherVisits: [
+          createExamFixture([['mitral', 2]], { id: 'visit-2', patientId: 'patient-2' }),
+        ],
+        routes: [{ name: 'VisitDetail', params: { visitId: 'visit-1', isReviewQueue: true } }],
+      },
+    );
+
+    await pressControl('Review and next');
+    await pressControl('Sign as Dr Anna Lee');
+
+    expect(await screen.findByText('Bella · 8 Jan 2027')).toBeOnTheScreen();
+  });
+});
+
+describe('a visit with no recording', () => {
+  it('is graded by ear at the chosen site and signed', async () => {
+    const { readVisit } = await renderVisit(createExamFixture([]));
+
+    await pressControl('Grade by ear');
+    await pressControl('Tricuspid', 'radio');
+    await pressControl(/About as loud/, 'radio');
+    await pressControl('Save grade');
+    await pressControl('Mark reviewed');
+    await pressControl('Sign as Dr Anna Lee');
+
+    await screen.findByText('Reviewed by Dr Anna Lee');
+    expect((await readVisit()).gradesByEar).toMatchObject([
+      { site: 'tricuspid', overrideGrade: 3 },
+    ]);
+  });
+
+  it('has no grade once the vet withdraws it', async () => {
+    const visit = decideResult(createExamFixture([]), {
+      site: 'mitral',
+      takeId: null,
+      changes: { grade: 3, stage: 'B1' },
+      vetId: 'user-1',
+      decidedAt: '2027-01-08T09:40:00.000Z',
+      newId: 'grade-1',
+    });
+    const { readVisit } = await renderVisit(visit);
+
+    await pressControl(/^Mitral/);
+    await pressControl('Withdraw Mitral grade');
+    await pressControl('Save grade');
+
+    await screen.findByText('No grade yet');
+    expect((await readVisit()).gradesByEar).toEqual([]);
   });
 });

@@ -1,29 +1,20 @@
 import type { Patient } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
-import { ListCard } from '@/components/molecules/ListCard';
-import { ListRow } from '@/components/molecules/ListRow';
-import { Notice } from '@/components/molecules/Notice';
-import { SearchField } from '@/components/molecules/SearchField';
-import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
-import { usePatientList } from '@/features/patients/list/usePatientList';
-import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { PatientChooserSheet } from '@/features/patients/PatientChooserSheet';
+import { formatPatientLabel } from '@/formatting/text';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { useMoveVisitMutation, type AssessedVisit } from '../visitsApi';
-
-const MAX_ROW_COUNT = 12;
 
 interface MoveVisitSheetProps extends Pick<AssessedVisit, 'patient' | 'visit'> {
   onClose: () => void;
 }
 
 export function MoveVisitSheet({ patient, visit, onClose }: MoveVisitSheetProps): ReactElement {
-  const { rows, inputText, changeInputText } = usePatientList();
   const awaitMutation = useMutationFeedback();
   const [moveVisit] = useMoveVisitMutation();
   const dialog = useDialogControl<Patient>();
-  const candidates = rows?.filter((row) => row.patient.id !== patient.id).slice(0, MAX_ROW_COUNT);
 
   async function confirmMove({ id: patientId, name }: Patient): Promise<void> {
     if (await awaitMutation(moveVisit({ visitId: visit.id, patientId }), `Visit moved to ${name}`))
@@ -43,22 +34,11 @@ export function MoveVisitSheet({ patient, visit, onClose }: MoveVisitSheetProps)
     );
   }
   return (
-    <BottomSheet title="Move to another dog" onClose={onClose}>
-      <SearchField value={inputText} placeholder="Search dogs" onChangeText={changeInputText} />
-      {candidates?.length === 0 ? (
-        <Notice message="No other dog matches. Add the dog on Patients first." />
-      ) : (
-        <ListCard>
-          {candidates?.map(({ patient: candidate }) => (
-            <ListRow
-              key={candidate.id}
-              title={formatPatientLabel(candidate)}
-              subtitle={joinDetails([candidate.breed, candidate.ownerLabel])}
-              onPress={() => dialog.open(candidate)}
-            />
-          ))}
-        </ListCard>
-      )}
-    </BottomSheet>
+    <PatientChooserSheet
+      title="Move to another dog"
+      excludedPatientId={patient.id}
+      onChoose={dialog.open}
+      onClose={onClose}
+    />
   );
 }

@@ -19,8 +19,7 @@ const STATUS_ICONS: Record<VisitStatus, IconName> = {
 export function ReviewStatus({ assessment }: { assessment: VisitAssessment }): ReactElement {
   const members = useMembers();
   const { status, review, history } = assessment;
-  const signerName =
-    review && (review.signerName || (members && getMemberName(members, review.signerId)));
+  const signerName = review && (review.signerName || getMemberName(members, review.signerId));
 
   return (
     <View style={styles.row}>
