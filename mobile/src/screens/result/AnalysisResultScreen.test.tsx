@@ -344,7 +344,7 @@ describe('a recording without a grade', () => {
     expect(await screen.findByText('Murmur detected')).toBeOnTheScreen();
   });
 
-  it('is retried from Patients', async () => {
+  it('is retried by itself when the network returns', async () => {
     const { services } = await renderVisitScreens([], {
       visit: { analyses: [failedAnalysis] },
       routes: [],
@@ -353,7 +353,6 @@ describe('a recording without a grade', () => {
     services.server.onGet(/patients|visits/).reply(200, { rows: [], cursor: 0, hasMore: false });
 
     await act(() => services.network.setAirplaneMode(false));
-    await pressControl('Retry');
 
     expect(await screen.findByRole('button', { name: /^Rex,.*Grade 3/ })).toBeOnTheScreen();
   });
