@@ -83,10 +83,6 @@ test('import and review', async ({ phone }) => {
   await phone.tapButton('Play');
   await phone.captureScreenshots('review-playing');
 
-  await phone.tapButton(/^Exam findings/);
-  await phone.captureScreenshots('review-findings');
-  await phone.tapButton('Done');
-
   await phone.tapButton('Mitral, change site');
   await phone.captureScreenshots('review-site');
 });

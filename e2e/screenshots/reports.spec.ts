@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { selectColleagueTemplate, waitForPreview } from '../support/reportSteps';
 import { seedClinicRecords, seedPatient, seedVisit } from '../support/seedRecords';
-import { openVisit } from '../support/visitSteps';
+import { openVisit, signVisit } from '../support/visitSteps';
 
 async function openBuilder(phone) {
   await phone.tapButton('Create report');
@@ -52,7 +52,7 @@ test('report builder offline, failing and out of date', async ({ phone, vet }) =
   await phone.setControl('Printing', 'works');
   await shareReport(phone);
   await phone.tapButton('Back');
-  await phone.tapButton('Mark reviewed');
+  await signVisit(phone);
   await openBuilder(phone);
   await selectColleagueTemplate(phone);
   await shareReport(phone);

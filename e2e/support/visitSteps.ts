@@ -24,3 +24,17 @@ export async function adjustGrade(phone: Phone, gradeDescription: RegExp): Promi
   await phone.selectOption(gradeDescription);
   await phone.tapButton('Save adjustment');
 }
+
+/** Signs the displayed visit with the recheck that is offered. */
+export async function signVisit(phone: Phone): Promise<void> {
+  await phone.tapButton('Mark reviewed');
+  await phone.tapButton(/^Sign as/);
+}
+
+/** Selects an answer on Exam findings. */
+export function selectAnswer(phone: Phone, groupLabel: string, answer: string): Promise<void> {
+  return phone.page
+    .getByRole('radiogroup', { name: groupLabel, exact: true })
+    .getByRole('radio', { name: answer, exact: true })
+    .click();
+}

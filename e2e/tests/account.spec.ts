@@ -8,7 +8,7 @@ import {
   startVisit,
 } from '../support/recordingSteps';
 import { seedPatient } from '../support/seedRecords';
-import { openVisit } from '../support/visitSteps';
+import { openVisit, signVisit } from '../support/visitSteps';
 
 test('acceptance check 1: onboarding as Staff leads to an empty Patients screen', async ({
   phone,
@@ -78,7 +78,7 @@ test('a nurse’s recording reaches the vet, and the review returns', async ({
   await openVisit(vetPhone);
   await vetPhone.tapButton('Play mitral recording');
   await expect(vetPhone.getButton(/^Pause/)).toBeVisible();
-  await vetPhone.tapButton('Mark reviewed');
+  await signVisit(vetPhone);
 
   await expect(nursePhone.getText(/Reviewed by Dr Anna Lee/)).toBeVisible({ timeout: 40_000 });
 });

@@ -6,7 +6,7 @@ import {
   waitForReview,
 } from '../support/recordingSteps';
 import { seedPatient, seedVisit } from '../support/seedRecords';
-import { openResult, openVisit } from '../support/visitSteps';
+import { openResult, openVisit, selectAnswer, signVisit } from '../support/visitSteps';
 
 async function importRecording(phone, site, preset) {
   await pickFile(phone, createHeartbeatFile({ preset, durationSec: 10 }));
@@ -35,7 +35,7 @@ test('acceptance check 5: Analyze shows a grade, stage, confidence and disclaime
 
   await expect(getGrade(phone, /^Grade [34] of 6/)).toBeVisible({ timeout: 20_000 });
   await expect(phone.getText('B2')).toBeVisible();
-  await expect(phone.getText(/^\d+% confidence$/)).toBeVisible();
+  await expect(phone.getText(/^\d+% confidence in the grade$/)).toBeVisible();
   await expect(phone.getText('Not a diagnosis; confirm with imaging.')).toBeVisible();
 });
 
@@ -72,7 +72,7 @@ test('acceptance check 7: only a vet can mark a visit reviewed', async ({
   await phone.launchApp(vet);
   await openVisit(phone);
   await openResult(phone);
-  await phone.tapButton('Mark reviewed');
+  await signVisit(phone);
   await expect(phone.getText('Reviewed by Dr Anna Lee')).toBeVisible();
   await expect
     .poll(async () => (await nurse.pullPage('visits')).rows[0].record?.status)
@@ -87,7 +87,7 @@ test('an analysis finishes while the next site is recorded', async ({ phone, vet
   await phone.tapButton('Analyze');
   await expect(phone.getText('Analyzing the recording')).toBeVisible();
   await phone.tapButton('Next site');
-  await importRecording(phone, 'tricuspid', 'normal');
+  await importRecording(phone, 'pulmonic', 'normal');
   await interceptedRoutes[0].continue();
   await phone.tapButton('Analyze');
   await phone.tapButton('Visit');
@@ -97,15 +97,33 @@ test('an analysis finishes while the next site is recorded', async ({ phone, vet
   await expect(phone.getButton('New visit')).toBeVisible();
 });
 
-test('a corrected thrill gives grade 5 after Analyze again', async ({ phone, vet }) => {
+test('a thrill entered offline raises the grade to 5 at once', async ({ phone, vet }) => {
   await launchAtReview(phone, vet);
   await phone.tapButton('Analyze');
   await expect(phone.getText('Murmur detected')).toBeVisible();
+  await phone.setControl('Airplane mode', 'on');
 
-  await phone.tapButton(/^Edit recording/);
-  await phone.selectOption('Palpable');
-  await phone.tapButton('Save recording');
-  await phone.tapButton('Analyze again');
+  await phone.tapButton(/^Exam findings/);
+  await selectAnswer(phone, 'Thrill', 'Yes');
+  await selectAnswer(phone, 'Thrill at mitral', 'Palpable');
+  await phone.tapButton('Save findings');
 
   await expect(getGrade(phone, /^Grade 5 of 6/)).toBeVisible();
+});
+
+test('a grade by ear that is signed offline reaches the server', async ({ phone, vet }) => {
+  await launchAtReview(phone, vet);
+  await phone.setControl('Airplane mode', 'on');
+  await phone.tapButton('Analyze');
+
+  await phone.tapButton('Grade by ear');
+  await phone.selectOption(/Quieter than/);
+  await phone.tapButton('Save grade');
+  await signVisit(phone);
+  await phone.tapButton('Visit');
+  await phone.setControl('Airplane mode', 'off');
+
+  await expect
+    .poll(async () => (await vet.pullPage('visits')).rows[0]?.record)
+    .toMatchObject({ status: 'reviewed', signature: { grade: 2, stage: 'B1' } });
 });
