@@ -191,6 +191,18 @@ describe('decisions of a vet', () => {
     expect(screen.queryByText(/Low confidence|^Clinician-adjusted/)).toBeNull();
   });
 
+  it('marks only the grade when a 59% result is adjusted', async () => {
+    await renderResult(createExamFixture([['mitral', 3, { confidence: 0.59 }]]));
+
+    await pressControl('Grade by ear');
+    await pressControl(/Louder than/, 'radio');
+    await pressControl('Save adjustment');
+
+    await screen.findByText('Adjusted by Dr Anna Lee');
+    expect(screen.getAllByText('Clinician-adjusted')).toHaveLength(1);
+    expect(screen.queryByText(/Low confidence|Set by a veterinarian/)).toBeNull();
+  });
+
   it('withdraws the grade and keeps the stage', async () => {
     const decisions = { ...OVERRIDE, overrideStage: 'B1', isOverrideExplicit: true };
     await renderResult(createExamFixture([['mitral', 3, decisions]]));
