@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import debounce from 'lodash.debounce';
+import { logError } from '../diagnostics/log';
 import type { FileStore } from '../files/FileStore';
 import { ListenerSet } from '../ListenerSet';
 import type { DatabaseChange } from './DatabaseChange';
@@ -11,6 +13,8 @@ export type Orm = SqliteRemoteDatabase;
 
 /** Exists from when SQLite reports damage until the database has been replaced. */
 export const DAMAGE_MARKER_PATH = 'database-damaged';
+
+const CHECKPOINT_DELAY_MS = 2000;
 
 export interface ConnectionOptions {
   driver: SqliteDriver;
@@ -51,6 +55,13 @@ export class Connection {
   private readonly mutex = new Mutex();
   private isClosed = false;
 
+  /** Empties the write-ahead log once writes pause, because it still holds deleted content. */
+  private readonly scheduleCheckpoint = debounce(() => {
+    this.enqueueTask(() => this.options.driver.executeScript('PRAGMA wal_checkpoint(TRUNCATE)')).catch(
+      (error: unknown) => logError('checkpoint', error),
+    );
+  }, CHECKPOINT_DELAY_MS);
+
   constructor(private readonly options: ConnectionOptions) {
     this.orm = drizzle(async (sql, parameters) => ({
       rows: await options.driver.executeStatement(sql, parameters),
@@ -72,6 +83,7 @@ export class Connection {
 
       const { change, obsoletePaths } = transaction;
       await this.deleteFiles([...obsoletePaths]);
+      if (!this.isClosed) this.scheduleCheckpoint();
       if (!isEmptyChange(change)) this.listeners.notifyAll(change);
       return result;
     });
@@ -97,6 +109,7 @@ export class Connection {
   async close(): Promise<void> {
     if (this.isClosed) return;
     this.isClosed = true;
+    this.scheduleCheckpoint.cancel();
     this.listeners.removeAll();
     await this.mutex.runExclusive(() => this.options.driver.close());
   }

@@ -6,6 +6,9 @@ import type { SqliteDriver } from './SqliteDriver';
 
 type Migration = string | ((driver: SqliteDriver) => Promise<void>);
 
+/** A visit fills several such pages. It would leave a quarter of the default 4 KiB pages empty. */
+const PAGE_BYTE_COUNT = 1024;
+
 const ENCODING_BATCH_SIZE = 25;
 
 /** Rewrites visits.record from plain JSON to the compact encoding. */
@@ -172,7 +175,8 @@ export async function migrateDatabase(driver: SqliteDriver): Promise<void> {
   }
   if (version === MIGRATIONS.length) return;
 
-  await driver.executeScript('BEGIN');
+  // page_size applies to a new file or through VACUUM, and never in WAL mode.
+  await driver.executeScript(`PRAGMA journal_mode = DELETE; PRAGMA page_size = ${PAGE_BYTE_COUNT}; BEGIN`);
   for (const migration of MIGRATIONS.slice(version)) {
     await (typeof migration === 'string' ? driver.executeScript(migration) : migration(driver));
   }

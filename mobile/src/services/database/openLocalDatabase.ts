@@ -47,13 +47,6 @@ export interface LocalDatabase {
   close(): Promise<void>;
 }
 
-/**
- * A rollback journal and secure_delete leave no deleted content in any file. A write-ahead log
- * would, and its concurrency is of no use to one connection.
- */
-const CONNECTION_SETTINGS =
-  'PRAGMA journal_mode = DELETE; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON;';
-
 const CLINIC_TABLES = [
   patients,
   pendingChanges,
@@ -82,8 +75,9 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
   const connection = new Connection(options);
   try {
     await connection.runQuery(async () => {
-      await driver.executeScript(CONNECTION_SETTINGS);
+      await driver.executeScript('PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON;');
       await migrateDatabase(driver);
+      await driver.executeScript('PRAGMA journal_mode = WAL');
     });
     await connection.runTransaction(async (transaction) => {
       await bindToClinic(transaction, clinicId);
