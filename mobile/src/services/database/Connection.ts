@@ -57,9 +57,9 @@ export class Connection {
 
   /** Empties the write-ahead log once writes pause, because it still holds deleted content. */
   private readonly scheduleCheckpoint = debounce(() => {
-    this.enqueueTask(() => this.options.driver.executeScript('PRAGMA wal_checkpoint(TRUNCATE)')).catch(
-      (error: unknown) => logError('checkpoint', error),
-    );
+    this.enqueueTask(() =>
+      this.options.driver.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'),
+    ).catch((error: unknown) => logError('checkpoint', error));
   }, CHECKPOINT_DELAY_MS);
 
   constructor(private readonly options: ConnectionOptions) {

@@ -176,7 +176,9 @@ export async function migrateDatabase(driver: SqliteDriver): Promise<void> {
   if (version === MIGRATIONS.length) return;
 
   // page_size applies to a new file or through VACUUM, and never in WAL mode.
-  await driver.executeScript(`PRAGMA journal_mode = DELETE; PRAGMA page_size = ${PAGE_BYTE_COUNT}; BEGIN`);
+  await driver.executeScript(
+    `PRAGMA journal_mode = DELETE; PRAGMA page_size = ${PAGE_BYTE_COUNT}; BEGIN`,
+  );
   for (const migration of MIGRATIONS.slice(version)) {
     await (typeof migration === 'string' ? driver.executeScript(migration) : migration(driver));
   }

@@ -43,6 +43,24 @@ describe('a stored visit', () => {
     expect(await storeAndReadVisit(visit)).toEqual(visit);
   });
 
+  it('keeps a visitId and a filePath that do not follow from the ids', async () => {
+    const recordings = [createRecordingFixture({ visitId: 'other', filePath: 'uploads/a.wav' })];
+    const visit = createVisitFixture({ recordings });
+
+    expect(await storeAndReadVisit(visit)).toEqual(visit);
+  });
+
+  it('keeps the keys of a later release', async () => {
+    const laterFields = { position: { side: 'left' }, comment: null };
+    const visit = createVisitFixture({
+      ...laterFields,
+      recordings: [createRecordingFixture(laterFields)],
+      analyses: [createAnalysisFixture(laterFields)],
+    });
+
+    expect(await storeAndReadVisit(visit)).toEqual(visit);
+  });
+
   it('keeps an analysis without inputs', async () => {
     const visit = createVisitFixture({ analyses: [createAnalysisFixture({ inputs: null })] });
 

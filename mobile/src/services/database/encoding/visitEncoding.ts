@@ -1,4 +1,10 @@
-import { visitSchema, type Analysis, type Recording, type Visit } from '@thrum/core/records';
+import {
+  getRecordingFilePath,
+  visitSchema,
+  type Analysis,
+  type Recording,
+  type Visit,
+} from '@thrum/core/records';
 import { packBeats, packPeaks, unpackBeats, unpackPeaks } from './packNumbers';
 
 // Stored rows depend on the order of these keys: append to a list, and change nothing else.
@@ -66,6 +72,12 @@ type Fields = Record<string, unknown>;
 /** The fields that have no position, then the values of a leading run of keys. */
 type PackedFields = [otherFields: Fields, ...values: unknown[]];
 
+interface PackedVisit {
+  id: string;
+  recordings: PackedFields[];
+  analyses: PackedFields[];
+}
+
 /** The run ends at the first key that fields lacks, so that an absent key stays absent. */
 function packFields(fields: Fields, keys: string[]): PackedFields {
   const absentIndex = keys.findIndex((key) => fields[key] === undefined);
@@ -82,9 +94,23 @@ function unpackFields(packedFields: PackedFields, keys: string[]): Fields {
   return fields;
 }
 
-function packRecording(recording: Recording): PackedFields {
-  const waveformPeaks = packPeaks(recording.waveformPeaks);
-  return packFields({ ...recording, waveformPeaks }, RECORDING_KEYS);
+/** visitId and filePath become null when they follow from the ids. */
+function packRecording(recording: Recording, parentId: string): PackedFields {
+  const { id, visitId, filePath, waveformPeaks } = recording;
+  const fields = {
+    ...recording,
+    visitId: visitId === parentId ? null : visitId,
+    filePath: filePath === getRecordingFilePath(id) ? null : filePath,
+    waveformPeaks: packPeaks(waveformPeaks),
+  };
+  return packFields(fields, RECORDING_KEYS);
+}
+
+function unpackRecording(packedFields: PackedFields, parentId: string): Fields {
+  const fields = unpackFields(packedFields, RECORDING_KEYS);
+  fields.visitId ??= parentId;
+  fields.filePath ??= getRecordingFilePath(String(fields.id));
+  return fields;
 }
 
 function packAnalysis(analysis: Analysis): PackedFields {
@@ -102,7 +128,7 @@ function unpackAnalysis(packedFields: PackedFields): Fields {
 export function encodeVisit(visit: Visit): string {
   return JSON.stringify({
     ...visit,
-    recordings: visit.recordings.map(packRecording),
+    recordings: visit.recordings.map((recording) => packRecording(recording, visit.id)),
     analyses: visit.analyses.map(packAnalysis),
   });
 }
@@ -113,8 +139,10 @@ function omitPackedText(fields: Fields, key: string): Fields {
 
 /** Validates the visit, except packed peaks and beats, which would take most of the time. */
 export function decodeVisit(json: string): Visit {
-  const packedVisit = JSON.parse(json) as Record<'recordings' | 'analyses', PackedFields[]>;
-  const recordings = packedVisit.recordings.map((fields) => unpackFields(fields, RECORDING_KEYS));
+  const packedVisit = JSON.parse(json) as PackedVisit;
+  const recordings = packedVisit.recordings.map((fields) =>
+    unpackRecording(fields, packedVisit.id),
+  );
   const analyses = packedVisit.analyses.map(unpackAnalysis);
   const visit = visitSchema.parse({
     ...packedVisit,
