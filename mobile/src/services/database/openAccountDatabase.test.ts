@@ -28,11 +28,19 @@ beforeEach(() => {
 
 afterEach(() => rmSync(directory, { recursive: true }));
 
+/** libsql keeps a closed connection until it is collected, so close ends WAL mode instead. */
+function openDriver() {
+  const driver = openLibsqlFile(databasePath);
+  const close = () => driver.executeScript('PRAGMA journal_mode = DELETE').catch(() => undefined);
+  return { ...driver, close };
+}
+
 function openDatabase() {
   return openAccountDatabase({
     databases: {
-      openDatabase: async () => openLibsqlFile(databasePath),
-      deleteDatabase: async () => rmSync(databasePath),
+      openDatabase: async () => openDriver(),
+      deleteDatabase: async () =>
+        readdirSync(directory).forEach((name) => rmSync(join(directory, name))),
     },
     storageId: 'user-1',
     files,
