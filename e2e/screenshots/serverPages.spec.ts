@@ -45,6 +45,14 @@ test('server pages', async ({ phone, page, serverUrl }) => {
   await phone.tapButton('Reset password');
   await capturePage('recovery-errors', 'Enter your recovery code');
 
+  await page.goto(`${serverUrl}/auth/privacy`);
+  await capturePage('privacy', 'What is stored');
+  await page.getByRole('link', { name: 'on this website' }).click();
+  await capturePage('delete-account', 'This can’t be undone');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await submitCredentials('Delete account');
+  await capturePage('account-deleted', 'uninstall Thrum');
+
   await page.goto(`${serverUrl}/auth/authorize`);
   await capturePage('invalid-link', 'Close this page');
 });
