@@ -69,6 +69,8 @@ export const profileUpdateSchema = z.object({
   inviteCode: inviteCodeSchema.optional(),
   /** Read only when the request creates a clinic. */
   clinicSettings: storedSettingsSchema.optional(),
+  /** Creates the clinic under the id of one that a restore lost, whose records phones still hold. */
+  lostClinicId: z.uuid().optional(),
 });
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 

@@ -14,6 +14,9 @@ export const INVALID_INVITE_CODE = 'invalid_invite';
 /** The code of a PUT /me failure whose caller cannot leave their clinic for another. */
 export const ALREADY_A_MEMBER_CODE = 'already_a_member';
 
+/** The code of a PUT /me failure whose lostClinicId names a clinic that exists. */
+export const CLINIC_EXISTS_CODE = 'clinic_exists';
+
 /** The code of a PUT /me failure on a server that admits no new clinic. */
 export const SIGN_UP_CLOSED_CODE = 'sign_up_closed';
 

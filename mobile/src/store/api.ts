@@ -2,6 +2,7 @@ import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { MAX_RECORDING_COUNT } from '@thrum/core/records';
 import type { Account } from '@/services/auth/account';
+import { logError } from '@/services/diagnostics/log';
 import type { Services } from '@/services/Services';
 
 /** The store's thunk extra argument. */
@@ -31,17 +32,18 @@ export const api = createApi({
 
 type QueryFunction<TResult, TArgument> = (
   argument: TArgument,
-  queryApi: { extra: unknown },
+  queryApi: { extra: unknown; endpoint: string },
 ) => Promise<{ data: TResult } | { error: SerializedError }>;
 
 /** Adapts an operation that returns or throws to RTK Query's queryFn. */
 export function createQueryFn<TResult, TArgument>(
   operation: (context: QueryContext, argument: TArgument) => Promise<TResult>,
 ): QueryFunction<TResult, TArgument> {
-  return async (argument, { extra }) => {
+  return async (argument, { extra, endpoint }) => {
     try {
       return { data: await operation(extra as QueryContext, argument) };
     } catch (error) {
+      logError(endpoint, error);
       return { error: miniSerializeError(error) };
     }
   };

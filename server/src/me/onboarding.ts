@@ -1,4 +1,9 @@
-import { ALREADY_A_MEMBER_CODE, type Profile, type ProfileUpdate } from '@thrum/core/api';
+import {
+  ALREADY_A_MEMBER_CODE,
+  CLINIC_EXISTS_CODE,
+  type Profile,
+  type ProfileUpdate,
+} from '@thrum/core/api';
 import type { User } from '@thrum/core/records';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { hashTypedCode } from '../auth/secrets';
@@ -55,12 +60,20 @@ export function createClinic(
     const profile = await lockExistingProfile(transaction, userId);
     if (profile.clinicId !== null) return profile;
 
-    const [{ id: clinicId }] = await transaction
+    const { displayName, lostClinicId, clinicSettings } = update;
+    const [clinic] = await transaction
       .insert(clinics)
-      .values({ name, settings: update.clinicSettings })
+      .values({ id: lostClinicId, name, settings: clinicSettings })
+      .onConflictDoNothing()
       .returning();
-    const { displayName } = update;
-    const membership = { userId, clinicId, displayName, role, termsAcceptedAt };
+    if (clinic === undefined) {
+      throw new HttpError(
+        409,
+        CLINIC_EXISTS_CODE,
+        `lostClinicId ${lostClinicId} exists; use inviteCode`,
+      );
+    }
+    const membership = { userId, clinicId: clinic.id, displayName, role, termsAcceptedAt };
     return addMember(transaction, { ...membership, isClinicCreator: true });
   });
 }

@@ -98,6 +98,18 @@ describe('PUT /me', () => {
     expect(clinic.settings).toEqual(clinicSettings);
   });
 
+  it('does not join an existing clinic through lostClinicId', async () => {
+    const { clinicId } = (await createClinic(server.url)).user;
+    const client = await signUp(server.url);
+
+    const response = await client.sendRequest('PUT', '/me', {
+      ...onboarding,
+      lostClinicId: clinicId,
+    });
+
+    expect(await response.json()).toMatchObject({ code: 'clinic_exists' });
+  });
+
   it('refuses a new clinic name from staff', async () => {
     const staff = await addMember(await createClinic(server.url));
 

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
+import type { FormerClinic } from '@/services/auth/SessionManager';
 import { useServices, useSessionManager } from '@/store/contexts';
 import { handleErrorCode, useRequest } from './useRequest';
 
@@ -38,15 +39,21 @@ interface OnboardingForm {
 }
 
 /** Staff, who seldom set up a clinic, are offered the invite code first, as is a returning member. */
-export function useOnboardingForm(isReturningMember: boolean): OnboardingForm {
+export function useOnboardingForm(formerClinic: FormerClinic | null): OnboardingForm {
   const { locale } = useServices();
   const sessionManager = useSessionManager();
   const { isRunning, errorMessage, runRequest } = useRequest();
-  const [isInviteRequested, setIsInviteRequested] = useState(isReturningMember);
+  const [isInviteRequested, setIsInviteRequested] = useState(formerClinic !== null);
+  const lostClinic = formerClinic?.reason === 'lost' ? formerClinic : null;
   const { control, handleSubmit, setError, setValue, clearErrors } = useSchemaForm(
     onboardingSchema,
     {
-      defaultValues: { hasInvite: false, displayName: '', clinicName: '', hasAcceptedTerms: false },
+      defaultValues: {
+        hasInvite: false,
+        displayName: '',
+        clinicName: lostClinic?.name ?? '',
+        hasAcceptedTerms: false,
+      },
     },
   );
   const [hasInvite, role] = useWatch({ control, name: ['hasInvite', 'role'] });
@@ -54,8 +61,14 @@ export function useOnboardingForm(isReturningMember: boolean): OnboardingForm {
   function joinClinic(update: ProfileUpdate): Promise<void> {
     const { weightUnit, paperSize } = getLocaleDefaults(locale);
     const termsAcceptedAt = new Date().toISOString();
+    const lostClinicId = update.clinicName === lostClinic?.name ? lostClinic?.id : undefined;
     return sessionManager
-      .joinClinic({ ...update, termsAcceptedAt, clinicSettings: { weightUnit, paperSize } })
+      .joinClinic({
+        ...update,
+        termsAcceptedAt,
+        lostClinicId,
+        clinicSettings: { weightUnit, paperSize },
+      })
       .catch(
         handleErrorCode(INVALID_INVITE_CODE, () =>
           setError('inviteCode', { message: INVALID_INVITE_MESSAGE }),

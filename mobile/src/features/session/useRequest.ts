@@ -1,4 +1,4 @@
-import { ALREADY_A_MEMBER_CODE, SIGN_UP_CLOSED_CODE } from '@thrum/core/api';
+import { ALREADY_A_MEMBER_CODE, CLINIC_EXISTS_CODE, SIGN_UP_CLOSED_CODE } from '@thrum/core/api';
 import { isAxiosError } from 'axios';
 import { useState } from 'react';
 import { StorageFullError } from '@/services/database/errors';
@@ -13,6 +13,7 @@ const MESSAGE_BY_CODE: Partial<Record<string, string>> = {
   forbidden: 'Your role in this clinic doesn’t allow that.',
   role_fixed: 'Your clinic has other members now. Ask a veterinarian to change your role.',
   not_found: 'That is no longer on the server. Someone may have just changed it.',
+  [CLINIC_EXISTS_CODE]: 'Your clinic is still on the server. Ask a vet there for an invite code.',
   [SIGN_UP_CLOSED_CODE]: 'This server doesn’t take new clinics. Join yours with an invite code.',
   [ALREADY_A_MEMBER_CODE]:
     'You can leave only a clinic with no patients and no other members, with a code from another clinic.',

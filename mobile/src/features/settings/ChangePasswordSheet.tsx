@@ -5,6 +5,7 @@ import {
   type PasswordChange,
 } from '@thrum/core/api';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { Notice } from '@/components/molecules/Notice';
@@ -13,6 +14,7 @@ import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { handleErrorCode, useRequest } from '@/features/session/useRequest';
 import { putPassword } from '@/services/auth/accountRequests';
 import { useAccount } from '@/store/contexts';
+import { spacing } from '@/theme/layout';
 import { PasswordField, WRONG_PASSWORD_MESSAGE } from './PasswordField';
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -46,20 +48,26 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
       footer={<Button label="Save password" isLoading={isRunning} onPress={() => submitForm()} />}
       onClose={onClose}
     >
-      <PasswordField
-        control={control}
-        name="password"
-        label="Current password"
-        autoComplete="current-password"
-      />
-      <PasswordField
-        control={control}
-        name="newPassword"
-        label="New password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        autoComplete="new-password"
-      />
+      <View style={styles.fields}>
+        <PasswordField
+          control={control}
+          name="password"
+          label="Current password"
+          autoComplete="current-password"
+        />
+        <PasswordField
+          control={control}
+          name="newPassword"
+          label="New password"
+          hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+          autoComplete="new-password"
+        />
+      </View>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, marginTop: spacing.sm },
+});

@@ -25,7 +25,7 @@ function FormerClinicNotice({ name, reason }: FormerClinic): ReactElement {
     <Notice
       tone="warning"
       title={`Join ${name} again`}
-      message="The server has lost your membership, which can happen when it is restored from a backup. Your records are safe on this phone, and are sent once you rejoin with a new invite code."
+      message="The server has lost your membership, as it can after a restore. Your records are safe on this phone, and are sent once you rejoin with a new invite code. If the whole clinic was lost, set it up again under the same name."
     />
   );
 }
@@ -36,7 +36,7 @@ interface OnboardingScreenProps {
 
 export function OnboardingScreen({ formerClinic }: OnboardingScreenProps): ReactElement {
   const sessionManager = useSessionManager();
-  const { control, hasInvite, isInviteOffered, ...form } = useOnboardingForm(formerClinic !== null);
+  const { control, hasInvite, isInviteOffered, ...form } = useOnboardingForm(formerClinic);
   const role = useController({ control, name: 'role' });
   const inviteCode = useController({ control, name: 'inviteCode' });
   const terms = useController({ control, name: 'hasAcceptedTerms' });
@@ -82,7 +82,7 @@ export function OnboardingScreen({ formerClinic }: OnboardingScreenProps): React
           hint={
             hasInvite
               ? 'The invite sets your clinic and your role.'
-              : 'If your clinic already uses Thrum, ask a vet there for a code.'
+              : 'Ask a vet at your clinic for one.'
           }
           autoCapitalize="characters"
           autoCorrect={false}
@@ -96,11 +96,7 @@ export function OnboardingScreen({ formerClinic }: OnboardingScreenProps): React
           control={control}
           name="clinicName"
           label="Clinic name"
-          hint={
-            isInviteOffered
-              ? 'Only if you have no code and are setting up a new clinic.'
-              : undefined
-          }
+          hint={isInviteOffered ? 'Only to set up a clinic, when you have no code.' : undefined}
           autoCapitalize="words"
         />
       )}

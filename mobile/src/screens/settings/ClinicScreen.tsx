@@ -65,10 +65,7 @@ function ClinicFields({ control }: { control: Control<ClinicValues> }): ReactEle
         label={LABELS.clinicName}
         autoCapitalize="words"
       />
-      <Field
-        label={LABELS.weightUnit}
-        hint="For everyone in the clinic. Saved weights are converted."
-      >
+      <Field label={LABELS.weightUnit} hint="For the whole clinic. Saved weights are converted.">
         <SegmentedControl
           label={LABELS.weightUnit}
           options={clinicSettingsSchema.shape.weightUnit.options}
@@ -90,7 +87,7 @@ function ClinicFields({ control }: { control: Control<ClinicValues> }): ReactEle
         control={control}
         name="phone"
         label={LABELS.phone}
-        hint="Reports print your contact details, so owners can reach you."
+        hint="Contact details are printed on reports."
         keyboardType="phone-pad"
       />
       <FormTextField

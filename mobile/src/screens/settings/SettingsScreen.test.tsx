@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPatientFixture, createUserFixture } from '@thrum/core/testing';
+import { DEVICE_STORAGE_ID } from '@/services/files/deviceFiles';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
@@ -29,7 +30,9 @@ describe('SettingsScreen', () => {
   });
 
   it('shares the diagnostics as a text file', async () => {
-    const { shareSheet } = (await renderRoute('Settings')).services;
+    const { shareSheet, createFileStore } = (await renderRoute('Settings')).services;
+    // Expo's URL.createObjectURL needs a native module.
+    jest.spyOn(createFileStore(DEVICE_STORAGE_ID), 'getUri').mockResolvedValue('file:///log.txt');
 
     await pressControl(/Share diagnostics/);
 

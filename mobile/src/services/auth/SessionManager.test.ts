@@ -305,7 +305,7 @@ describe('a membership that a restore of the server lost', () => {
   it('is explained, with the name of the clinic', async () => {
     await reconnect();
 
-    expect(getSession().formerClinic).toEqual({ name: vet.user.clinicName, reason: 'lost' });
+    expect(getSession().formerClinic).toMatchObject({ name: vet.user.clinicName, reason: 'lost' });
   });
 
   it('keeps the records through a sign-in, and sends them once the member is back', async () => {
@@ -326,6 +326,16 @@ describe('a membership that a restore of the server lost', () => {
     await joinWithInvite();
 
     expect(await countServerPatients()).toBe(1);
+  });
+
+  it('keeps the records when the clinic was lost too, and is set up again', async () => {
+    await server.database.runQuery('delete from clinics where id = $1', [vet.user.clinicId]);
+    await reconnect();
+
+    await sessionManager.joinClinic({ ...nurse.user, lostClinicId: getSession().formerClinic.id });
+    await getSession().account.sync.syncRecords();
+
+    expect((await nurse.pullPage('patients')).rows).toHaveLength(1);
   });
 
   it('keeps the records when the account was lost too, and is created again', async () => {

@@ -30,10 +30,8 @@ import { RevocationQueue } from './RevocationQueue';
 export type SignOutReason = 'expired' | 'removed' | 'deleted' | 'storageFailure';
 
 /** Why a user who had a clinic has none: it removed them, or the server lost the membership. */
-export interface FormerClinic {
-  name: string;
-  reason: 'removed' | 'lost';
-}
+export type FormerClinic =
+  { reason: 'removed'; name: string } | { reason: 'lost'; name: string; id: string };
 
 export type Session =
   | { status: 'loading' }
@@ -200,7 +198,9 @@ export class SessionManager {
     if (removedFromClinicName !== undefined)
       return { name: removedFromClinicName, reason: 'removed' };
     const localAccount = (await listLocalAccounts(this.services, profile)).at(-1);
-    return localAccount ? { name: localAccount.clinicName, reason: 'lost' } : null;
+    return localAccount
+      ? { reason: 'lost', name: localAccount.clinicName, id: localAccount.clinicId }
+      : null;
   }
 
   private endSession(token: string, reason: SignOutReason | null): Promise<void> {
