@@ -34,10 +34,13 @@ export function waitForVisitQueries(visitId: string): AppThunk {
   return async (dispatch, getState) => {
     const queries = api.util.selectInvalidatedBy(getState(), [{ type: 'Visit', id: visitId }]);
     const cacheKeys = queries.map(({ queryCacheKey }) => queryCacheKey);
-    const runningQueries = dispatch(api.util.getRunningQueriesThunk());
-    await Promise.all(
-      runningQueries.filter(({ queryCacheKey }) => cacheKeys.includes(queryCacheKey)),
+    const runningQueries = dispatch(api.util.getRunningQueriesThunk()).filter(({ queryCacheKey }) =>
+      cacheKeys.includes(queryCacheKey),
     );
+    if (runningQueries.length === 0) return;
+    await Promise.all(runningQueries);
+    // A query that was already running at the change runs once more.
+    await waitForVisitQueries(visitId)(dispatch, getState);
   };
 }
 
