@@ -28,6 +28,9 @@ export function createSimulationControls(
       [INITIAL_PRESET, ...HEARTBEAT_PRESETS.filter((preset) => preset !== INITIAL_PRESET)],
       (preset) => stethoscope.setPreset(preset),
     ),
+    createControl('Chestpiece', ['on the chest', 'lifted'], (option) =>
+      stethoscope.setChestpieceLifted(option === 'lifted'),
+    ),
     createControl('Stethoscope', ['available', 'disconnected'], (option) =>
       stethoscope.setAvailable(option === 'available'),
     ),

@@ -22,6 +22,8 @@ const BUFFER_LENGTH = (STORED_SAMPLE_RATE_HZ * BUFFER_MS) / 1000;
 const SEARCH_MS = 600;
 const CONNECT_MS = 300;
 const BATTERY_PCT = 76;
+/** A lifted chestpiece hears only the room, at this fraction of the noise preset. */
+const ROOM_NOISE_GAIN = 0.2;
 
 interface FakeStream {
   listener: StreamListener;
@@ -35,6 +37,7 @@ export class FakeStethoscope implements Stethoscope {
   private readonly isRealTime: boolean;
   private preset = INITIAL_PRESET;
   private isAvailable = true;
+  private isChestpieceLifted = false;
   private stream: FakeStream | null = null;
 
   readonly getState = this.store.getState;
@@ -82,6 +85,11 @@ export class FakeStethoscope implements Stethoscope {
     this.preset = preset;
   }
 
+  /** To move the chestpiece, lift it, let some audio pass, and put it back. */
+  setChestpieceLifted(isLifted: boolean): void {
+    this.isChestpieceLifted = isLifted;
+  }
+
   /** Switches the stethoscope on or off. Switching it on does not reconnect it. */
   setAvailable(isAvailable: boolean): void {
     this.isAvailable = isAvailable;
@@ -106,10 +114,17 @@ export class FakeStethoscope implements Stethoscope {
     const { stream } = this;
     const bufferCount = Math.round((1000 * durationSec) / BUFFER_MS);
     for (let index = 0; index < bufferCount && stream && this.stream === stream; index++) {
-      const samples = this.synthesizer.generateSamples(BUFFER_LENGTH, this.preset);
+      const samples = this.generateBuffer();
       const level = getPeak(samples);
       stream.listener.onBuffer({ samples, sampleRateHz: STORED_SAMPLE_RATE_HZ, level });
     }
+  }
+
+  private generateBuffer(): Float32Array {
+    if (!this.isChestpieceLifted)
+      return this.synthesizer.generateSamples(BUFFER_LENGTH, this.preset);
+    const noise = this.synthesizer.generateSamples(BUFFER_LENGTH, 'noise');
+    return noise.map((sample) => ROOM_NOISE_GAIN * sample);
   }
 
   /** Follows the monotonic clock, so that a late timer does not slow the audio down. */

@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { CompareScreen } from '@/screens/compare/CompareScreen';
 import { EditVisitScreen } from '@/screens/editVisit/EditVisitScreen';
 import { ExamFindingsScreen } from '@/screens/examFindings/ExamFindingsScreen';
+import { GuidedExamScreen } from '@/screens/guidedExam/GuidedExamScreen';
+import { ListenScreen } from '@/screens/listen/ListenScreen';
+import { ListenResultScreen } from '@/screens/listenResult/ListenResultScreen';
 import { PatientDetailScreen } from '@/screens/patientDetail/PatientDetailScreen';
 import { PatientFormScreen } from '@/screens/patientForm/PatientFormScreen';
 import { PatientsScreen } from '@/screens/patients/PatientsScreen';
@@ -24,6 +27,9 @@ import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/** On iOS 26 a right swipe anywhere goes back by default, over sliders and scrubbers too. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 interface RootNavigatorProps {
   initialState?: InitialState;
 }
@@ -38,12 +44,15 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
 
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Patients" component={PatientsScreen} />
         <Stack.Screen name="PatientForm" component={PatientFormScreen} />
         <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
         <Stack.Screen name="Stethoscope" component={StethoscopeScreen} />
         <Stack.Screen name="Record" component={RecordScreen} />
+        <Stack.Screen name="GuidedExam" component={GuidedExamScreen} />
+        <Stack.Screen name="Listen" component={ListenScreen} />
+        <Stack.Screen name="ListenResult" component={ListenResultScreen} />
         <Stack.Screen name="ReviewRecording" component={ReviewRecordingScreen} />
         <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />

@@ -16,8 +16,12 @@ export type RouteParams = {
   /** Adds an entry when entryId is absent, dated date (YYYY-MM-DD) or else today. */
   CardiacEntry: { patientId: string; kind: CardiacEntry['kind']; entryId?: string; date?: string };
   Stethoscope: undefined;
-  /** Without visitId, the first saved recording creates the visit. */
+  /** Without visitId, or with that of an earlier day, the first saved recording creates a visit. */
   Record: { patientId: string; visitId?: string; site?: Site; noiseCancel?: boolean };
+  GuidedExam: { patientId: string; visitId?: string };
+  Listen: { site?: Site; noiseCancel?: boolean } | undefined;
+  /** Shows a recording that belongs to no dog. */
+  ListenResult: { recordingId: string; interruption?: Interruption };
   ReviewRecording: { visitId: string; recordingId: string; interruption?: Interruption };
   AnalysisResult: { visitId: string; recordingId: string };
   Compare: { visitId: string; recordingId: string };

@@ -10,7 +10,7 @@ import { Pressable } from '../atoms/Pressable';
 import { Text } from '../atoms/Text';
 
 interface SiteTilesProps {
-  value: Site;
+  value: Site | null;
   /** These sites get a check mark. */
   recordedSites?: readonly Site[];
   onChange: (site: Site) => unknown;

@@ -1,34 +1,40 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/atoms/Icon';
 import { Pressable } from '@/components/atoms/Pressable';
+import { Spinner } from '@/components/atoms/Spinner';
 import { Text } from '@/components/atoms/Text';
 import { borderWidths, radii, spacing } from '@/theme/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 import { createThemedStyles } from '@/theme/useTheme';
 
 const DISC_SIZE = 48;
 
-interface CaptionedButtonProps {
-  caption: string;
-  /** The accessible name; defaults to caption. */
-  label?: string;
+export interface CaptionedButtonProps {
+  label: string;
+  icon: IconName;
+  isLoading?: boolean;
   onPress: () => unknown;
-  /** The content of the disc. */
-  children: ReactNode;
 }
 
-/** A round button with a caption below it. */
+/** A round button with its label below it. */
 export function CaptionedButton({
-  caption,
-  label = caption,
+  label,
+  icon,
+  isLoading = false,
   onPress,
-  children,
 }: CaptionedButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable aria-label={label} onPress={onPress} style={styles.button}>
-      <View style={styles.disc}>{children}</View>
-      <Text variant="caption" color="textSecondary">
-        {caption}
+    <Pressable aria-label={label} ignoresDoubleTap onPress={onPress} style={styles.button}>
+      <View style={styles.disc}>{isLoading ? <Spinner /> : <Icon name={icon} size={22} />}</View>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        {label}
       </Text>
     </Pressable>
   );

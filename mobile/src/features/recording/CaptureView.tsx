@@ -1,33 +1,26 @@
 import { FILTER_MODE_LABELS, SITE_LABELS } from '@thrum/core/clinical';
-import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/atoms/Text';
 import { formatGain } from '@/components/molecules/GainRow';
 import { Screen } from '@/components/templates/Screen';
 import { joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
-import { LiveCard } from './LiveCard';
+import { LiveCard, LiveStatusRow } from './LiveCard';
 import { RecordButton } from './RecordButton';
-import type { Recorder } from './Recorder';
 import { RecordingCountdown } from './RecordingCountdown';
 import type { CaptureSettings } from './useCaptureSettings';
+import { useRecorderField, type LiveInput } from './useLiveInput';
 
 interface CaptureViewProps {
   header: ReactNode;
-  recorder: Recorder;
+  input: LiveInput;
   settings: CaptureSettings;
-  inputName: string;
   isSaving: boolean;
 }
 
-export function CaptureView({
-  header,
-  recorder,
-  settings,
-  inputName,
-  isSaving,
-}: CaptureViewProps): ReactElement {
-  const { elapsedSec } = useSyncExternalStore(recorder.subscribe, recorder.getState);
+export function CaptureView({ header, input, settings, isSaving }: CaptureViewProps): ReactElement {
+  const elapsedSec = useRecorderField(input.recorder, 'elapsedSec');
   const settingsSummary = joinDetails([
     `Gain ${formatGain(settings.gain)}`,
     `${FILTER_MODE_LABELS[settings.filterMode]} filter`,
@@ -38,7 +31,7 @@ export function CaptureView({
       mode={isSaving ? 'saving' : 'stop'}
       // Stop appears under the finger, so the first second ignores a double tap on Record.
       disabled={isSaving || elapsedSec === 0}
-      onPress={() => recorder.stopCapture()}
+      onPress={() => input.recorder.stopCapture()}
     />
   );
 
@@ -46,15 +39,11 @@ export function CaptureView({
     <Screen header={header} footer={stopButton} contentStyle={styles.content}>
       <View style={styles.countdown}>
         <RecordingCountdown lengthSec={settings.lengthSec} elapsedSec={elapsedSec} />
-        <Text variant="subtitle">Hold still</Text>
+        <Text variant="subtitle">{joinDetails([SITE_LABELS[settings.site], 'Hold still'])}</Text>
       </View>
-      <LiveCard
-        recorder={recorder}
-        size="large"
-        title={joinDetails(['Recording', SITE_LABELS[settings.site]])}
-      />
+      <LiveCard input={input} header={<LiveStatusRow input={input} />} />
       <Text variant="caption" color="textSecondary" align="center">
-        {`${inputName}\n${settingsSummary}`}
+        {settingsSummary}
       </Text>
     </Screen>
   );
@@ -62,11 +51,5 @@ export function CaptureView({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  countdown: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    paddingBottom: spacing.xs,
-  },
+  countdown: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
 });

@@ -1,74 +1,103 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useTransition, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/atoms/Button';
+import type { IconName } from '@/components/atoms/Icon';
+import { IconTile } from '@/components/atoms/IconTile';
+import { ButtonRow } from '@/components/molecules/ButtonRow';
+import { RowContent } from '@/components/molecules/RowContent';
 import { useToast } from '@/components/molecules/Toast';
 import { INPUT_KINDS } from '@/features/stethoscope/stethoscopeLabels';
 import { useConnection } from '@/features/stethoscope/useConnection';
-import type { StreamEndReason } from '@/services/stethoscope/Stethoscope';
+import { useStackNavigation } from '@/navigation/routes';
+import type { StethoscopeInput, StreamEndReason } from '@/services/stethoscope/Stethoscope';
 import { useServices } from '@/store/contexts';
+import { spacing } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
 import { INTERRUPTION_TITLES } from './interruptions';
-import { PromptCard } from './PromptCard';
+import type { Recorder } from './Recorder';
+import { useRecorderField } from './useLiveInput';
 
-interface ConnectionPromptProps {
-  streamEndReason: StreamEndReason | null;
-  onConnected: () => void;
-  onOpenPairing: () => void;
+interface Prompt {
+  icon: IconName;
+  title: string;
+  message: string;
 }
 
-/** Replaces the live trace while there is no stream, and offers the shortest way to one. */
-export function ConnectionPrompt({
-  streamEndReason,
-  onConnected,
-  onOpenPairing,
-}: ConnectionPromptProps): ReactElement {
+function describeLostInput(streamEndReason: StreamEndReason | null): Prompt {
+  const isInputBusy = streamEndReason === 'interrupted' || streamEndReason === 'failed';
+  return {
+    icon: 'unlink',
+    title: INTERRUPTION_TITLES[streamEndReason ?? 'disconnected'],
+    message: isInputBusy ? 'Reconnect once the mic is free.' : 'Is it switched on and nearby?',
+  };
+}
+
+/** The user confirms suggestedInput, because a headset is an audio input too. */
+function describeFirstInput(suggestedInput: StethoscopeInput | undefined): Prompt {
+  if (!suggestedInput) {
+    const message = 'Connect one, or import a recording.';
+    return { icon: 'unlink', title: 'No stethoscope connected', message };
+  }
+  const { icon } = INPUT_KINDS[suggestedInput.kind];
+  return { icon, title: suggestedInput.name, message: 'Is this your stethoscope?' };
+}
+
+/** Offers the shortest way to a stream. */
+export function ConnectionPrompt({ recorder }: { recorder: Recorder }): ReactElement {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
   const { stethoscope } = useServices();
   const { state, lastInputId, connectInput } = useConnection();
+  const streamEndReason = useRecorderField(recorder, 'streamEndReason');
   const showToast = useToast();
+  const [isConnecting, startTransition] = useTransition();
   const isFirstConnection = lastInputId === null;
   const suggestedInput = state.inputs.find(({ kind }) => kind !== 'builtIn');
-  const pairingAction = { label: 'Choose input', onPress: onOpenPairing };
+  const inputId = lastInputId ?? suggestedInput?.id;
+  const { icon, title, message } = lastInputId
+    ? describeLostInput(streamEndReason)
+    : describeFirstInput(suggestedInput);
 
   useEffect(() => {
     if (isFirstConnection) void stethoscope.searchInputs();
   }, [stethoscope, isFirstConnection]);
 
-  async function connectInputWithFeedback(inputId: string): Promise<void> {
-    if (await connectInput(inputId)) onConnected();
+  async function connectAndListen(selectedInputId: string): Promise<void> {
+    if (await connectInput(selectedInputId)) recorder.reopenStream();
     else showToast('Couldn’t connect. Is the stethoscope switched on?', 'danger');
   }
 
-  if (lastInputId) {
-    return (
-      <PromptCard
-        tone="warning"
-        icon="unlink"
-        title={INTERRUPTION_TITLES[streamEndReason ?? 'disconnected']}
-        message={
-          streamEndReason === 'interrupted' || streamEndReason === 'failed'
-            ? 'Reconnect once the mic is free.'
-            : 'Is it switched on and nearby?'
-        }
-        action={{ label: 'Reconnect', onPress: () => connectInputWithFeedback(lastInputId) }}
-        secondaryAction={pairingAction}
-      />
-    );
-  }
-  // The user confirms the suggestion, because a headset is an audio input too.
-  if (suggestedInput) {
-    return (
-      <PromptCard
-        icon={INPUT_KINDS[suggestedInput.kind].icon}
-        title={suggestedInput.name}
-        message="Is this your stethoscope?"
-        action={{ label: 'Connect', onPress: () => connectInputWithFeedback(suggestedInput.id) }}
-        secondaryAction={pairingAction}
-      />
-    );
-  }
   return (
-    <PromptCard
-      icon="unlink"
-      title="No stethoscope connected"
-      message="Connect one, or import a WAV file."
-      action={{ label: 'Find stethoscope', onPress: onOpenPairing }}
-    />
+    <View
+      role={lastInputId ? 'alert' : undefined}
+      style={[styles.prompt, !!lastInputId && styles.warning]}
+    >
+      <RowContent
+        title={title}
+        subtitle={message}
+        leading={<IconTile name={icon} tone={lastInputId ? 'neutral' : 'accent'} />}
+      />
+      <ButtonRow>
+        <Button
+          label={inputId ? 'Choose input' : 'Find stethoscope'}
+          variant={inputId ? 'secondary' : 'primary'}
+          size="medium"
+          onPress={() => navigation.navigate('Stethoscope')}
+        />
+        {inputId !== undefined && (
+          <Button
+            label={lastInputId ? 'Reconnect' : 'Connect'}
+            size="medium"
+            isLoading={isConnecting}
+            onPress={() => startTransition(() => connectAndListen(inputId))}
+          />
+        )}
+      </ButtonRow>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  prompt: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.cardPadding },
+  warning: { backgroundColor: colors.banner },
+}));

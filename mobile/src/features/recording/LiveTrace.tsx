@@ -11,13 +11,13 @@ import type { Recorder } from './Recorder';
 
 /** The cursor takes this long to reach the newest sample, which turns buffers into steady motion. */
 const SCROLL_LAG_SEC = 0.25;
+/** Each column is one point wide. */
+const SAMPLES_PER_COLUMN = 28;
 /** Extra columns, so that the trace still reaches the left edge while the cursor lags. */
 const MAX_LAG_COLUMN_COUNT = 80;
 
 interface LiveTraceProps extends Size {
   recorder: Recorder;
-  /** Each column is one point wide. */
-  samplesPerColumn: number;
 }
 
 /** Buffers reach the canvas through shared values, without a React render. */
@@ -25,14 +25,13 @@ export const LiveTrace = memo(function LiveTrace({
   recorder,
   width,
   height,
-  samplesPerColumn,
 }: LiveTraceProps): ReactElement {
   const { colors } = useTheme();
   const cursorX = Math.round(width - spacing.xl);
   const [emptyPath] = useState(() => Skia.PathBuilder.Make().build());
   const path = useSharedValue(emptyPath);
   const pathEndColumn = useSharedValue(0);
-  const cursorColumn = useSharedValue(recorder.traceBuffer.endIndex / samplesPerColumn);
+  const cursorColumn = useSharedValue(recorder.traceBuffer.endIndex / SAMPLES_PER_COLUMN);
 
   const transform = useDerivedValue(() => {
     const lagColumnCount = pathEndColumn.get() - cursorColumn.get();
@@ -43,13 +42,13 @@ export const LiveTrace = memo(function LiveTrace({
     function updateTrace(): void {
       const columnCount = cursorX + MAX_LAG_COLUMN_COUNT;
       // A sample always falls in the same column, so the trace does not shimmer as it scrolls.
-      const endColumn = Math.floor(recorder.traceBuffer.endIndex / samplesPerColumn);
+      const endColumn = Math.floor(recorder.traceBuffer.endIndex / SAMPLES_PER_COLUMN);
       const samples = recorder.traceBuffer.readSamples(
-        (endColumn - columnCount) * samplesPerColumn,
+        (endColumn - columnCount) * SAMPLES_PER_COLUMN,
       );
       const trace = createTrace({
         audio: { samples, sampleRateHz: STORED_SAMPLE_RATE_HZ },
-        window: { startSec: 0, endSec: (columnCount * samplesPerColumn) / STORED_SAMPLE_RATE_HZ },
+        window: { startSec: 0, endSec: (columnCount * SAMPLES_PER_COLUMN) / STORED_SAMPLE_RATE_HZ },
         size: { width: columnCount, height },
         fullScale: 1,
       });
@@ -59,7 +58,7 @@ export const LiveTrace = memo(function LiveTrace({
     }
     updateTrace();
     return recorder.subscribe(updateTrace);
-  }, [recorder, cursorX, height, samplesPerColumn, emptyPath, path, pathEndColumn, cursorColumn]);
+  }, [recorder, cursorX, height, emptyPath, path, pathEndColumn, cursorColumn]);
 
   return (
     <Canvas style={{ width, height, pointerEvents: 'none' }}>

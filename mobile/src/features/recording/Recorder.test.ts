@@ -83,8 +83,41 @@ describe('Recorder', () => {
     },
   );
 
+  it('drops the last 2 s of a capture that lost samples', async () => {
+    const { stethoscope, recorder } = await startRecorder();
+    const capture = recorder.captureAudio(15);
+    stethoscope.emitAudio(7);
+
+    stethoscope.endStream('samplesLost');
+
+    const { samples, interruption } = await capture;
+    expect([samples.length, interruption]).toEqual([20_000, 'samplesLost']);
+  });
+
+  it('opens a new stream after lost samples', async () => {
+    const { stethoscope, recorder } = await startRecorder();
+
+    stethoscope.endStream('samplesLost');
+    stethoscope.emitAudio(1);
+
+    expect(recorder.getState()).toMatchObject({ quality: 'good', streamEndReason: null });
+  });
+
+  it.each([
+    ['normal', 110],
+    ['noise', null],
+  ])('reports the heart rate of the %s preset as %s', async (preset, expectedBpm) => {
+    const { stethoscope, recorder } = await startRecorder();
+    stethoscope.setPreset(preset);
+
+    stethoscope.emitAudio(9);
+
+    expect(recorder.getState().heartRateBpm).toBe(expectedBpm);
+  });
+
   it('changes its state once a second, not once a buffer', async () => {
     const { stethoscope, recorder } = await startRecorder();
+    stethoscope.setPreset('noise');
     stethoscope.emitAudio(2);
     const states = new Set();
     recorder.subscribe(() => states.add(recorder.getState()));

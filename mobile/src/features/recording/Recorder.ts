@@ -7,26 +7,30 @@ import {
 } from '@thrum/core/audio';
 import { isSameValue } from '@thrum/core/sync';
 import { ListenerSet } from '@/services/ListenerSet';
-import type {
-  Stethoscope,
-  StethoscopeBuffer,
-  StreamEndReason,
+import {
+  SAMPLE_LOSS_DELAY_SEC,
+  type Stethoscope,
+  type StethoscopeBuffer,
+  type StreamEndReason,
 } from '@/services/stethoscope/Stethoscope';
 import type { Interruption } from './interruptions';
 import { SampleRingBuffer } from './SampleRingBuffer';
 
-const TRACE_CAPACITY_SEC = 6;
+const BUFFER_CAPACITY = 6 * STORED_SAMPLE_RATE_HZ;
+const HEART_RATE_STEP_BPM = 5;
 
-interface RecorderState {
+export interface RecorderState {
   /** Null while no audio is arriving. */
   quality: SignalQuality | null;
+  /** Rounded to HEART_RATE_STEP_BPM; null until a heartbeat is found. */
+  heartRateBpm: number | null;
   /** Why the last stream ended unexpectedly; null once a new one starts. */
   streamEndReason: StreamEndReason | null;
   /** Whole seconds in the current or last capture. */
   elapsedSec: number;
 }
 
-interface Capture {
+export interface Capture {
   /** Unprocessed, at STORED_SAMPLE_RATE_HZ; empty when no audio arrived. */
   samples: Float32Array;
   interruption?: Interruption;
@@ -42,12 +46,20 @@ interface ActiveCapture {
 /** Monitors the stethoscope's stream and captures parts of it. Its state changes at a low rate. */
 export class Recorder {
   /** The processed samples, for the live trace. */
-  readonly traceBuffer = new SampleRingBuffer(TRACE_CAPACITY_SEC * STORED_SAMPLE_RATE_HZ);
+  readonly traceBuffer = new SampleRingBuffer(BUFFER_CAPACITY);
+  /** The unprocessed samples. */
+  readonly inputBuffer = new SampleRingBuffer(BUFFER_CAPACITY);
   private readonly stethoscope: Stethoscope;
   private readonly listeners = new ListenerSet();
   private settings: AudioSettings;
-  private state: RecorderState = { quality: null, streamEndReason: null, elapsedSec: 0 };
+  private state: RecorderState = {
+    quality: null,
+    heartRateBpm: null,
+    streamEndReason: null,
+    elapsedSec: 0,
+  };
   private isMonitoring = false;
+  private isPaused = false;
   private stopStream: (() => void) | null = null;
   private processor: LiveProcessor | null = null;
   private capture: ActiveCapture | null = null;
@@ -74,10 +86,10 @@ export class Recorder {
 
   /** Replaces a stream that ended unexpectedly. Does nothing after stopMonitoring. */
   reopenStream(): void {
-    if (!this.isMonitoring || this.stopStream) return;
+    if (!this.isMonitoring || this.isPaused || this.stopStream) return;
     this.stopStream = this.stethoscope.startStream({
       onBuffer: (buffer) => this.handleBuffer(buffer),
-      onEnd: (reason) => this.closeStream(reason),
+      onEnd: (reason) => this.handleStreamEnd(reason),
     });
     this.updateState({ streamEndReason: null });
   }
@@ -85,9 +97,23 @@ export class Recorder {
   /** A capture in progress resolves with the audio so far. */
   stopMonitoring(): void {
     this.isMonitoring = false;
-    if (!this.stopStream) return;
-    this.stopStream();
-    this.closeStream(null);
+    this.cancelStream();
+  }
+
+  /** Runs task while the input is inactive, so that a vibration plays and is not recorded. */
+  async runWithoutInput(task: () => Promise<void>): Promise<void> {
+    this.isPaused = true;
+    this.cancelStream();
+    await this.stethoscope.waitUntilInactive();
+    await task();
+    this.isPaused = false;
+    if (this.state.streamEndReason === null) this.reopenStream();
+  }
+
+  /** Forgets the beats heard so far, so that the next heart rate comes from new ones. */
+  resetHeartbeat(): void {
+    this.processor?.resetHeartbeat();
+    this.updateState({ heartRateBpm: null });
   }
 
   /** Resolves after exactly lengthSec of audio, on stopCapture, or when the stream ends. */
@@ -104,8 +130,27 @@ export class Recorder {
 
   stopCapture(interruption?: Interruption): void {
     if (!this.capture) return;
-    this.capture.resolve({ samples: concatenateSamples(this.capture.chunks), interruption });
+    const { chunks, sampleCount, resolve } = this.capture;
+    const gapSampleCount =
+      interruption === 'samplesLost' ? SAMPLE_LOSS_DELAY_SEC * STORED_SAMPLE_RATE_HZ : 0;
+    const samples = concatenateSamples(chunks).subarray(
+      0,
+      Math.max(0, sampleCount - gapSampleCount),
+    );
     this.capture = null;
+    resolve({ samples, interruption });
+  }
+
+  private cancelStream(): void {
+    if (!this.stopStream) return;
+    this.stopStream();
+    this.closeStream(null);
+  }
+
+  private handleStreamEnd(reason: StreamEndReason): void {
+    this.closeStream(reason);
+    // The input still works after a gap, so nothing needs the user's attention.
+    if (reason === 'samplesLost') this.reopenStream();
   }
 
   private closeStream(streamEndReason: StreamEndReason | null): void {
@@ -114,32 +159,40 @@ export class Recorder {
     // The connection state can change, and end monitoring, before the stream reports its end.
     const isConnected = this.stethoscope.getState().status === 'connected';
     this.stopCapture(streamEndReason ?? (isConnected ? 'background' : 'disconnected'));
-    this.updateState({ quality: null, streamEndReason });
+    this.updateState({ quality: null, heartRateBpm: null, streamEndReason });
   }
 
   private handleBuffer({ samples, sampleRateHz }: StethoscopeBuffer): void {
     this.processor ??= new LiveProcessor(sampleRateHz);
-    const { storedSamples, displaySamples, quality } = this.processor.processBuffer(
-      samples,
-      this.settings,
-    );
-    this.traceBuffer.writeSamples(displaySamples);
-
-    const { capture } = this;
-    if (!capture) return this.updateState({ quality });
-    const chunk = storedSamples.slice(0, capture.maxSampleCount - capture.sampleCount);
-    capture.chunks.push(chunk);
-    capture.sampleCount += chunk.length;
-    if (capture.sampleCount === capture.maxSampleCount) this.stopCapture();
+    const output = this.processor.processBuffer(samples, this.settings);
+    this.traceBuffer.writeSamples(output.displaySamples);
+    this.inputBuffer.writeSamples(output.storedSamples);
+    this.appendToCapture(output.storedSamples);
     this.updateState({
-      quality,
-      elapsedSec: Math.floor(capture.sampleCount / STORED_SAMPLE_RATE_HZ),
+      quality: output.quality,
+      heartRateBpm:
+        output.heartRateBpm &&
+        HEART_RATE_STEP_BPM * Math.round(output.heartRateBpm / HEART_RATE_STEP_BPM),
     });
   }
 
-  private updateState(changes: Partial<RecorderState>): void {
+  private appendToCapture(samples: Float32Array): void {
+    const { capture } = this;
+    if (!capture) return;
+    const chunk = samples.slice(0, capture.maxSampleCount - capture.sampleCount);
+    capture.chunks.push(chunk);
+    capture.sampleCount += chunk.length;
+    if (capture.sampleCount === capture.maxSampleCount) this.stopCapture();
+    this.setState({ elapsedSec: Math.floor(capture.sampleCount / STORED_SAMPLE_RATE_HZ) });
+  }
+
+  private setState(changes: Partial<RecorderState>): void {
     const nextState = { ...this.state, ...changes };
     if (!isSameValue(nextState, this.state)) this.state = nextState;
+  }
+
+  private updateState(changes: Partial<RecorderState>): void {
+    this.setState(changes);
     this.listeners.notifyAll();
   }
 }

@@ -10,11 +10,16 @@ export class SampleRingBuffer {
 
   writeSamples(samples: Float32Array): void {
     const capacity = this.storage.length;
-    const retained = samples.subarray(-capacity);
+    const retainedSamples = samples.subarray(-capacity);
     this.endIndex += samples.length;
-    const offset = (this.endIndex - retained.length) % capacity;
-    this.storage.set(retained.subarray(0, capacity - offset), offset);
-    this.storage.set(retained.subarray(capacity - offset));
+    const offset = (this.endIndex - retainedSamples.length) % capacity;
+    this.storage.set(retainedSamples.subarray(0, capacity - offset), offset);
+    this.storage.set(retainedSamples.subarray(capacity - offset));
+  }
+
+  /** Returns the newest sampleCount samples, or all of them when fewer were written. */
+  readNewestSamples(sampleCount: number): Float32Array {
+    return this.readSamples(Math.max(0, this.endIndex - sampleCount));
   }
 
   /** Returns the samples from startIndex to endIndex, with 0 outside the stored range. */

@@ -1,57 +1,55 @@
 import type { Site } from '@thrum/core/records';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
-import { MeasuredView } from '@/components/atoms/MeasuredView';
 import { Text } from '@/components/atoms/Text';
 import { useIsShortWindow } from '@/components/hooks/windowSize';
 import { DogDrawing } from '@/components/molecules/DogDrawing';
+import { formatTime } from '@/formatting/dates';
 import { spacing } from '@/theme/layout';
 
-const PLACEMENTS: Record<Site, string> = {
-  mitral: '5th rib space, low, just behind the elbow',
-  tricuspid: '4th rib space, low, level with the elbow',
-  pulmonic: '3rd rib space, low, under the foreleg',
-  aortic: '4th rib space, level with the shoulder',
+export const SITE_PLACEMENTS: Record<Site, { side: string; landmark: string }> = {
+  mitral: { side: 'Left side', landmark: '5th rib space, low, just behind the elbow' },
+  pulmonic: { side: 'Left side', landmark: '3rd rib space, low, under the foreleg' },
+  aortic: { side: 'Left side', landmark: '4th rib space, level with the shoulder' },
+  tricuspid: { side: 'Right side', landmark: '4th rib space, low, level with the elbow' },
 };
 
-/** Shows where to hold the chestpiece, and takes the free height of its parent. */
-export const SiteGuide = memo(function SiteGuide({ site }: { site: Site }): ReactElement {
-  const isCompact = useIsShortWindow();
-  const isRightSide = site === 'tricuspid';
-  const cornerStyle = [styles.corner, isRightSide ? styles.leftCorner : styles.rightCorner];
+const DRAWING_HEIGHT = 104;
+const SHORT_DRAWING_HEIGHT = 64;
 
-  const drawing = (
-    <MeasuredView style={isCompact ? styles.compactDrawing : styles.drawing}>
-      {({ height }) => <DogDrawing activeSite={site} height={height} />}
-    </MeasuredView>
-  );
-  const texts = (
-    <>
-      <Text variant="overline" color="textSecondary" style={!isCompact && cornerStyle}>
-        {isRightSide ? 'Right side' : 'Left side'}
-      </Text>
-      <Text variant="captionStrong" align={isCompact ? 'left' : 'center'}>
-        {PLACEMENTS[site]}
-      </Text>
-    </>
-  );
+interface SiteGuideProps {
+  site: Site;
+  /** When each of the site's takes in this visit was made, oldest first. */
+  takeTimestamps: string[];
+}
+
+/** Shows where to hold the chestpiece. */
+export function SiteGuide({ site, takeTimestamps }: SiteGuideProps): ReactElement {
+  const { side, landmark } = SITE_PLACEMENTS[site];
+  const height = useIsShortWindow() ? SHORT_DRAWING_HEIGHT : DRAWING_HEIGHT;
 
   return (
-    <Card padding="horizontal" style={isCompact ? styles.compactCard : styles.card}>
-      {drawing}
-      {isCompact ? <View style={styles.compactTexts}>{texts}</View> : texts}
+    <Card padding="horizontal" style={styles.card}>
+      <View style={styles.column}>
+        <DogDrawing activeSite={site} height={height} />
+      </View>
+      <View style={styles.column}>
+        <Text variant="overline" color="textSecondary">
+          {side}
+        </Text>
+        <Text variant="captionStrong">{landmark}</Text>
+        {takeTimestamps.length > 0 && (
+          <Text variant="caption" color="accentText">
+            Recorded at {takeTimestamps.map(formatTime).join(', ')}
+          </Text>
+        )}
+      </View>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  drawing: { flexGrow: 1, minHeight: 96 },
-  corner: { position: 'absolute', top: spacing.md },
-  leftCorner: { left: spacing.cardPadding },
-  rightCorner: { right: spacing.cardPadding },
-  compactCard: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: 2 },
-  compactDrawing: { flex: 3, minHeight: 56 },
-  compactTexts: { flex: 4, justifyContent: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 2 },
+  column: { flex: 1 },
 });

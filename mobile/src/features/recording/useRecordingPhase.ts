@@ -2,20 +2,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { encodeWav, extractWaveformPeaks, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
 import { MAX_INPUT_NAME_LENGTH, type Recording } from '@thrum/core/records';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useSaveRecordingMutation } from '@/features/visits/visitsApi';
-import type { NewRecording } from '@/services/database/Repositories';
+import type { CapturedAudio } from '@/services/database/Repositories';
 import { describeSaveError } from '@/store/api';
-import { playHaptic, useHapticsSuspension } from '@/theme/haptics';
+import { useServices } from '@/store/contexts';
+import { playHaptic, useHapticsSuspension, type HapticKind } from '@/theme/haptics';
 import type { Interruption } from './interruptions';
-import type { Recorder } from './Recorder';
 import type { CaptureSettings } from './useCaptureSettings';
-
-/** Disables the swipe back of iOS and ignores Android's Back while isBlocked is true. */
-function useRemovalBlock(isBlocked: boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(isBlocked, () => {});
-  useEffect(() => navigation.setOptions({ gestureEnabled: !isBlocked }), [navigation, isBlocked]);
-}
+import type { LiveInput } from './useLiveInput';
 
 export interface UnsavedAudio {
   /** Unprocessed, at STORED_SAMPLE_RATE_HZ. */
@@ -31,21 +24,30 @@ type RecordingPhase =
   | { name: 'savingCapture' }
   | { name: 'saveFailed'; audio: UnsavedAudio; message: string };
 
-export type SavedListener = (recording: Recording, interruption?: Interruption) => void;
+interface SaveResult {
+  recording: Recording;
+  interruption?: Interruption;
+}
 
-interface RecordingPhaseControls {
+export interface RecordingPhaseControls {
   /** After a successful save it stays as it was, so the screen does not change while it leaves. */
   phase: RecordingPhase;
-  isSaved: boolean;
-  recordAudio(recorder: Recorder, settings: CaptureSettings, inputName: string): Promise<void>;
+  needsInput: boolean;
+  recordAudio(input: LiveInput, settings: CaptureSettings): Promise<void>;
   /** Never rejects: after a failure, phase holds the audio. */
   saveAudio(audio: UnsavedAudio): Promise<void>;
   discardAudio(): void;
 }
 
-function encodeRecording(audio: UnsavedAudio): Pick<NewRecording, 'fields' | 'wavBytes'> {
-  const { samples, inputName } = audio;
-  const { site, gain, filterMode, noiseCancel } = audio.settings;
+/** Disables the swipe back of iOS and ignores Android's Back while isBlocked is true. */
+export function useRemovalBlock(isBlocked: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(isBlocked, () => {});
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isBlocked }), [navigation, isBlocked]);
+}
+
+export function encodeAudio({ samples, settings, inputName }: UnsavedAudio): CapturedAudio {
+  const { site, gain, filterMode, noiseCancel } = settings;
   return {
     wavBytes: encodeWav({ samples, sampleRateHz: STORED_SAMPLE_RATE_HZ }),
     fields: {
@@ -55,57 +57,58 @@ function encodeRecording(audio: UnsavedAudio): Pick<NewRecording, 'fields' | 'wa
       noiseCancel,
       durationSec: samples.length / STORED_SAMPLE_RATE_HZ,
       sampleRate: STORED_SAMPLE_RATE_HZ,
-      precordialThrill: 'none',
       inputName: inputName.slice(0, MAX_INPUT_NAME_LENGTH),
       ...extractWaveformPeaks(samples),
     },
   };
 }
 
-/** Takes audio from capture to storage, and calls onSaved once it is on disk. */
+/** Takes audio from capture to storeAudio, and calls onSaved once that has resolved. */
 export function useRecordingPhase(
-  target: Pick<NewRecording, 'patientId' | 'visitId'>,
-  onSaved: SavedListener,
+  storeAudio: (audio: CapturedAudio) => Promise<Recording>,
+  onSaved: (recording: Recording, interruption?: Interruption) => unknown,
 ): RecordingPhaseControls {
-  const [saveRecording] = useSaveRecordingMutation();
+  const { stethoscope } = useServices();
   const [phase, setPhase] = useState<RecordingPhase>({ name: 'ready' });
-  const [saveResult, setSaveResult] = useState<{
-    recording: Recording;
-    interruption?: Interruption;
-  }>();
+  const [saveResult, setSaveResult] = useState<SaveResult>();
 
   useHapticsSuspension(phase.name === 'capturing');
   useRemovalBlock(phase.name !== 'ready' && !saveResult);
 
   // These run as effects, after the haptics suspension and the removal block have ended.
   const notifySaved = useEffectEvent(onSaved);
+  const playOutcome = useEffectEvent((kind: HapticKind) => {
+    void stethoscope.waitUntilInactive().then(() => playHaptic(kind));
+  });
   useEffect(() => {
     if (!saveResult) return;
-    playHaptic(saveResult.interruption ? 'error' : 'success');
+    playOutcome(saveResult.interruption ? 'error' : 'success');
     notifySaved(saveResult.recording, saveResult.interruption);
   }, [saveResult]);
   useEffect(() => {
-    if (phase.name === 'saveFailed' || 'wasCaptureEmpty' in phase) playHaptic('error');
+    if (phase.name === 'saveFailed') playOutcome('error');
   }, [phase]);
 
   async function saveAudio(audio: UnsavedAudio): Promise<void> {
-    const { data: recording, error } = await saveRecording({
-      ...target,
-      ...encodeRecording(audio),
-    });
-    if (recording) setSaveResult({ recording, interruption: audio.interruption });
-    else setPhase({ name: 'saveFailed', audio, message: describeSaveError(error) });
+    try {
+      const recording = await storeAudio(encodeAudio(audio));
+      setSaveResult({ recording, interruption: audio.interruption });
+    } catch (error) {
+      setPhase({ name: 'saveFailed', audio, message: describeSaveError(error) });
+    }
   }
 
   return {
     phase,
-    isSaved: saveResult !== undefined,
-    async recordAudio(recorder, settings, inputName) {
+    needsInput: !saveResult && (phase.name === 'ready' || phase.name === 'capturing'),
+    async recordAudio({ recorder, inputName }, settings) {
       setPhase({ name: 'capturing' });
       const capture = await recorder.captureAudio(settings.lengthSec);
-      if (capture.samples.length === 0) return setPhase({ name: 'ready', wasCaptureEmpty: true });
-      setPhase({ name: 'savingCapture' });
-      await saveAudio({ ...capture, settings, inputName });
+      if (capture.samples.length > 0) {
+        setPhase({ name: 'savingCapture' });
+        return saveAudio({ ...capture, settings, inputName });
+      }
+      setPhase({ name: 'ready', wasCaptureEmpty: true });
     },
     saveAudio,
     discardAudio: () => setPhase({ name: 'ready' }),

@@ -3,8 +3,10 @@ import { useCallback, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { Entrance } from '@/components/atoms/Entrance';
+import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { Screen } from '@/components/templates/Screen';
 import { FailedAnalysesNotice } from '@/features/analysis/FailedAnalysesNotice';
+import { UnassignedRecordingsNotice } from '@/features/exam/UnassignedRecordingsNotice';
 import { PatientCard } from '@/features/patients/list/PatientCard';
 import { PatientListFilters } from '@/features/patients/list/PatientListFilters';
 import { PatientListPlaceholder } from '@/features/patients/list/PatientListPlaceholder';
@@ -31,6 +33,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
         onOpenSettings={() => navigation.navigate('Settings')}
       />
       <SyncNotices />
+      <UnassignedRecordingsNotice />
       <FailedAnalysesNotice />
       {list.totalCount !== 0 && <PatientListFilters list={list} />}
     </View>
@@ -41,11 +44,16 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
       body="fullBleed"
       hasFooterBorder={rows.length > 0}
       footer={
-        <Button
-          label="Add patient"
-          icon="add"
-          onPress={() => navigation.navigate('PatientForm', {})}
-        />
+        <ButtonRow>
+          <Button
+            label="Add patient"
+            icon="add"
+            variant="secondary"
+            size="large"
+            onPress={() => navigation.navigate('PatientForm', {})}
+          />
+          <Button label="Listen" icon="mic" onPress={() => navigation.navigate('Listen')} />
+        </ButtonRow>
       }
     >
       <FlashList

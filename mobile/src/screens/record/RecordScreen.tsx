@@ -1,70 +1,110 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
-import { getNextSite } from '@thrum/core/clinical';
-import { SITES, type Recording } from '@thrum/core/records';
+import type { Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { LoadingState } from '@/components/molecules/LoadingState';
-import { NavigationBar } from '@/components/molecules/NavigationBar';
-import { Screen } from '@/components/templates/Screen';
-import { PatientNotFound } from '@/features/patients/PatientNotFound';
-import { useGetPatientQuery } from '@/features/patients/patientsApi';
+import { useDispatch } from 'react-redux';
+import { SiteTiles } from '@/components/molecules/SiteTiles';
+import { ExamLoader, listSitesToRecord, type ExamRecords } from '@/features/exam/ExamLoader';
+import { CaptureSettingsPanel } from '@/features/recording/CaptureSettingsPanel';
+import { ImportSheet } from '@/features/recording/ImportSheet';
 import type { Interruption } from '@/features/recording/interruptions';
-import { useGetPreferencesQuery } from '@/features/settings/preferencesApi';
-import { useGetVisitQuery } from '@/features/visits/visitsApi';
+import { LiveCard, LiveStatusRow } from '@/features/recording/LiveCard';
+import { RecorderLayout } from '@/features/recording/RecorderLayout';
+import { SiteGuide } from '@/features/recording/SiteGuide';
+import { useCaptureSettings } from '@/features/recording/useCaptureSettings';
+import { useImport } from '@/features/recording/useImport';
+import { useLiveInput } from '@/features/recording/useLiveInput';
+import { useRecordingPhase } from '@/features/recording/useRecordingPhase';
+import { useSaveRecordingMutation } from '@/features/visits/visitsApi';
+import { joinDetails } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
-import { RecordingSession } from './RecordingSession';
+import { waitForVisitQueries, type AppDispatch } from '@/store/createStore';
+import { VisitTiles } from './VisitTiles';
 
-const SKELETON_HEIGHTS = [56, 200, 138, 160];
-
-export function RecordScreen({ route, navigation }: ScreenProps<'Record'>): ReactElement {
-  const { patientId, visitId, site, noiseCancel } = route.params;
-  const patientQuery = useGetPatientQuery(patientId);
-  const visitQuery = useGetVisitQuery(visitId ?? skipToken);
-  const preferencesQuery = useGetPreferencesQuery();
-  const patient = patientQuery.data;
-  const visit = visitId === undefined ? null : visitQuery.data;
-  const preferences = preferencesQuery.data;
-
-  async function openReview(recording: Recording, interruption?: Interruption): Promise<void> {
-    // Review would otherwise open on the cached visit, which lacks the new recording.
-    if (visit) await visitQuery.refetch();
-    if (!navigation.isFocused()) return;
-    navigation.replace('ReviewRecording', {
-      visitId: recording.visitId,
-      recordingId: recording.id,
-      interruption,
-    });
-  }
-
-  if (patient && preferences && visit !== undefined) {
-    return (
-      <RecordingSession
-        patient={patient}
-        visit={visit}
-        initialSettings={{
-          site: site ?? (visit && getNextSite(visit)) ?? SITES[0],
-          lengthSec: preferences.recordingLengthSec,
-          gain: preferences.gain,
-          filterMode: preferences.filterMode,
-          noiseCancel: noiseCancel ?? preferences.noiseCancel,
-        }}
-        onSaved={openReview}
-        onOpenPairing={() => navigation.navigate('Stethoscope')}
-        onBack={navigation.goBack}
-      />
-    );
-  }
-
-  const failedQuery = [patientQuery, visitQuery, preferencesQuery].find(({ isError }) => isError);
+export function RecordScreen(screenProps: ScreenProps<'Record'>): ReactElement {
+  const { patientId, visitId } = screenProps.route.params;
   return (
-    <Screen header={<NavigationBar onBack={navigation.goBack} />}>
-      {patient === null ? (
-        <PatientNotFound />
-      ) : failedQuery ? (
-        <ErrorState onRetry={failedQuery.refetch} />
-      ) : (
-        <LoadingState heights={SKELETON_HEIGHTS} />
+    <ExamLoader patientId={patientId} visitId={visitId}>
+      {(records) => <LoadedRecordScreen {...screenProps} records={records} />}
+    </ExamLoader>
+  );
+}
+
+function LoadedRecordScreen({
+  route: { params },
+  navigation,
+  records,
+}: ScreenProps<'Record'> & { records: ExamRecords }): ReactElement {
+  const { patient, visit, sites, preferences } = records;
+  const destination = { patientId: patient.id, visitId: visit?.id };
+  const [saveRecording] = useSaveRecordingMutation();
+  const dispatch = useDispatch<AppDispatch>();
+  const editor = useCaptureSettings(preferences, patient.id, {
+    site: params.site ?? listSitesToRecord(records)[0],
+    noiseCancel: params.noiseCancel ?? preferences.noiseCancel,
+  });
+  const { settings } = editor;
+  const recording = useRecordingPhase(
+    (audio) => saveRecording({ ...destination, ...audio }).unwrap(),
+    openReview,
+  );
+  const importControls = useImport(recording.saveAudio);
+  const input = useLiveInput(
+    settings,
+    recording.needsInput && importControls.state.status === 'idle',
+  );
+  const siteTakes = sites.find(({ site }) => site === settings.site)?.takes ?? [];
+
+  async function openReview(
+    { id, visitId }: Recording,
+    interruption?: Interruption,
+  ): Promise<void> {
+    // Review would otherwise open on the cached visit, which lacks the new recording.
+    await dispatch(waitForVisitQueries(visitId));
+    if (!navigation.isFocused()) return;
+    navigation.replace('ReviewRecording', { visitId, recordingId: id, interruption });
+  }
+
+  return (
+    <>
+      <RecorderLayout
+        title={patient.name}
+        subtitle={joinDetails([
+          patient.practiceId && `ID ${patient.practiceId}`,
+          patient.ownerLabel,
+          patient.breed,
+        ])}
+        input={input}
+        recording={recording}
+        settings={settings}
+        importAction={{ isLoading: importControls.isPicking, onPress: importControls.pickFile }}
+        sideAction={{
+          label: 'Guided exam',
+          icon: 'list',
+          onPress: () => navigation.replace('GuidedExam', destination),
+        }}
+      >
+        <VisitTiles
+          visit={visit}
+          onOpenFindings={() => navigation.navigate('ExamFindings', destination)}
+        />
+        <SiteTiles
+          value={settings.site}
+          recordedSites={sites.filter(({ isRecorded }) => isRecorded).map(({ site }) => site)}
+          onChange={(site) => editor.changeSettings({ site })}
+        />
+        <SiteGuide
+          site={settings.site}
+          takeTimestamps={siteTakes
+            .filter((take) => take.recording !== null && take.status !== 'too_short')
+            .map(({ createdAt }) => createdAt)
+            .reverse()}
+        />
+        <LiveCard input={input} header={<LiveStatusRow input={input} />}>
+          <CaptureSettingsPanel editor={editor} />
+        </LiveCard>
+      </RecorderLayout>
+      {recording.phase.name === 'ready' && (
+        <ImportSheet controls={importControls} editor={editor} />
       )}
-    </Screen>
+    </>
   );
 }

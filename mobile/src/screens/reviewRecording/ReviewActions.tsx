@@ -50,7 +50,12 @@ export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactEl
           onPress={() => navigation.popTo('VisitDetail', { visitId: visit.id })}
         />
       </ButtonRow>
-      <Button label="Analyze" icon="pulse" disabled={isTooShort} onPress={analyzeRecording} />
+      <ButtonRow>
+        <Button label="Analyze" icon="pulse" disabled={isTooShort} onPress={analyzeRecording} />
+        {isTooShort && (
+          <Button label="Record again" icon="mic" ignoresDoubleTap onPress={discardRecording} />
+        )}
+      </ButtonRow>
       {discardDialog.isOpen && (
         <DiscardRecordingDialog
           hasAnalysis={getLatestAnalysis(visit, recording.id) !== null}

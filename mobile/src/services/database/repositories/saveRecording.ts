@@ -20,7 +20,7 @@ import { readVisit } from './visitQueries';
 const MAX_EXAM_HOURS = 2;
 
 /** Returns false when audio recorded at recordedAt would rewrite a visit of an earlier day. */
-function acceptsRecording(visit: Pick<Visit, 'date'>, recordedAt: string): boolean {
+export function acceptsRecording(visit: Pick<Visit, 'date'>, recordedAt: string): boolean {
   return (
     differenceInCalendarDays(recordedAt, visit.date) <= 0 ||
     differenceInHours(recordedAt, visit.date) < MAX_EXAM_HOURS

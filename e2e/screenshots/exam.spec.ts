@@ -1,0 +1,94 @@
+import { moveChestpiece, waitForTakeText } from '../support/examSteps';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+import { connectStethoscope, setRecordingLength, startVisit } from '../support/recordingSteps';
+import { seedPatient, seedVisit } from '../support/seedRecords';
+
+const CHARLIE = { name: 'Charlie', practiceId: '10482', breed: 'Cavalier', ownerLabel: 'Whitaker' };
+
+async function openListen(phone: Phone): Promise<void> {
+  await phone.tapButton('Listen');
+  await connectStethoscope(phone);
+}
+
+test('listen', async ({ phone, vet }) => {
+  await seedVisit(vet, await seedPatient(vet, CHARLIE));
+  await seedPatient(vet);
+  await phone.launchApp(vet);
+  await phone.setControl('Chestpiece', 'lifted');
+  await openListen(phone);
+  await phone.captureScreenshots('listen-waiting');
+
+  await phone.setControl('Chestpiece', 'on the chest');
+  await waitForTakeText(phone, 'Heartbeat found');
+  await phone.captureScreenshots('listen');
+
+  await phone.tapButton('Record');
+  await waitForTakeText(phone, 'Murmur detected');
+  await phone.captureScreenshots('listen-result');
+
+  await phone.tapButton('Back');
+  await phone.captureScreenshots('listen-not-saved');
+
+  await phone.tapButton('Open');
+  await phone.tapButton('Save to a dog');
+  await phone.captureScreenshots('listen-choose-dog');
+
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Charlie/ })
+    .click();
+  await phone.captureScreenshots('listen-save');
+});
+
+test('listen without a grade', async ({ phone, vet }) => {
+  await phone.launchApp(vet);
+  await phone.tapButton('Listen');
+  await expect(phone.getButton('Connect')).toBeVisible();
+  await phone.captureScreenshots('listen-first-connection');
+
+  await connectStethoscope(phone);
+  await setRecordingLength(phone, 5);
+  await phone.setControl('Airplane mode', 'on');
+  await phone.tapButton('Record');
+  await waitForTakeText(phone, 'Analysis failed');
+  await phone.captureScreenshots('listen-result-failed');
+
+  await phone.setControl('Analysis', 'unreadable');
+  await phone.setControl('Airplane mode', 'off');
+  await phone.tapButton('Retry');
+  await expect(phone.getText('Couldn’t read this recording')).toBeVisible();
+  await phone.captureScreenshots('listen-result-unreadable');
+});
+
+test('guided exam', async ({ phone, vet }) => {
+  await seedPatient(vet, CHARLIE);
+  await phone.launchApp(vet);
+  await startVisit(phone, 'Charlie');
+  await connectStethoscope(phone);
+  await setRecordingLength(phone, 10);
+  await phone.setControl('Chestpiece', 'lifted');
+  await phone.tapButton('Guided exam');
+  await phone.captureScreenshots('guided-place');
+
+  await phone.setControl('Chestpiece', 'on the chest');
+  await waitForTakeText(phone, 'Lift the chestpiece');
+  await phone.captureScreenshots('guided-lift');
+
+  await phone.setControl('Analysis', 'unreadable');
+  await moveChestpiece(phone);
+  await waitForTakeText(phone, 'Hold still');
+  await phone.captureScreenshots('guided-recording');
+
+  await moveChestpiece(phone);
+  await waitForTakeText(phone, 'Hold still');
+  await phone.setControl('Stethoscope', 'disconnected');
+  await phone.captureScreenshots('guided-disconnected');
+
+  await phone.tapButton('Skip site');
+  await phone.captureScreenshots('guided-skipped');
+
+  await phone.tapButton('Skip site');
+  await expect(phone.getButton('Retake pulmonic')).toBeVisible();
+  await phone.captureScreenshots('guided-retake');
+});

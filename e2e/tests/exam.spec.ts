@@ -1,0 +1,42 @@
+import { moveChestpiece, waitForTakeText } from '../support/examSteps';
+import { expect, test } from '../support/fixtures';
+import { connectStethoscope, setRecordingLength, startVisit } from '../support/recordingSteps';
+import { seedPatient } from '../support/seedRecords';
+
+test('a Listen result survives a restart and is saved to a new dog', async ({ phone, vet }) => {
+  await phone.launchApp(vet);
+  await phone.tapButton('Listen');
+  await connectStethoscope(phone);
+  await setRecordingLength(phone, 10);
+  await phone.tapButton('Record');
+  await waitForTakeText(phone, 'Murmur detected');
+
+  await phone.page.reload();
+  await phone.tapButton('Open');
+  await phone.tapButton('Save to a dog');
+  await phone.tapButton('New dog');
+  await phone.fillField('Name', 'Biscuit');
+  await phone.page.getByRole('textbox', { name: /^Weight/ }).fill('9');
+  await phone.tapButton('Save patient');
+  await phone.tapButton('Save recording');
+
+  await expect(phone.getText('Biscuit · Mitral')).toBeVisible();
+  await expect(phone.getText('Mitral regurgitation')).toBeVisible();
+});
+
+test('one tap records four sites as the chestpiece moves', async ({ phone, vet }) => {
+  await seedPatient(vet);
+  await phone.launchApp(vet);
+  await startVisit(phone);
+  await connectStethoscope(phone);
+  await setRecordingLength(phone, 5);
+  await phone.setControl('Analysis', 'done');
+
+  await phone.tapButton('Guided exam');
+  for (let moveIndex = 0; moveIndex < 3; moveIndex++) await moveChestpiece(phone);
+
+  await waitForTakeText(phone, 'Visit');
+  for (const siteLabel of ['Mitral', 'Pulmonic', 'Aortic', 'Tricuspid']) {
+    await expect(phone.getButton(new RegExp(`^${siteLabel}.*Grade 3`))).toBeVisible();
+  }
+});

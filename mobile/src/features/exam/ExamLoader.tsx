@@ -1,0 +1,78 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { assessSites, getExamOrder, type SiteAssessment } from '@thrum/core/assessment';
+import { getAgeYears } from '@thrum/core/clinical';
+import type { Patient, Site, Visit } from '@thrum/core/records';
+import { useState, type ReactElement } from 'react';
+import { ErrorState } from '@/components/molecules/ErrorState';
+import { LoadingState } from '@/components/molecules/LoadingState';
+import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { Screen } from '@/components/templates/Screen';
+import { PatientNotFound } from '@/features/patients/PatientNotFound';
+import { useGetPatientQuery } from '@/features/patients/patientsApi';
+import { useGetPreferencesQuery } from '@/features/settings/preferencesApi';
+import { useGetVisitQuery } from '@/features/visits/visitsApi';
+import { useStackNavigation } from '@/navigation/routes';
+import type { Preferences } from '@/services/database/preferences';
+import { acceptsRecording } from '@/services/database/repositories/saveRecording';
+
+const SKELETON_HEIGHTS = [44, 56, 108, 360];
+
+export interface ExamRecords {
+  patient: Patient;
+  /** Null when the first recording is to create today's visit. */
+  visit: Visit | null;
+  /** Empty without a visit. */
+  sites: SiteAssessment[];
+  examOrder: readonly Site[];
+  preferences: Preferences;
+}
+
+interface ExamLoaderProps {
+  patientId: string;
+  /** A visit of an earlier day is ignored, so that today's audio never changes it. */
+  visitId: string | undefined;
+  children: (records: ExamRecords) => ReactElement;
+}
+
+/** Once it has shown children, it keeps them mounted while visitId changes. */
+export function ExamLoader({ patientId, visitId, children }: ExamLoaderProps): ReactElement {
+  const navigation = useStackNavigation();
+  const [openedAt] = useState(() => new Date());
+  const [initialVisitId] = useState(visitId);
+  const patientQuery = useGetPatientQuery(patientId);
+  const visitQuery = useGetVisitQuery(visitId ?? skipToken);
+  const preferencesQuery = useGetPreferencesQuery();
+  const patient = patientQuery.data;
+  const preferences = preferencesQuery.data;
+  const storedVisit = visitQuery.currentData;
+  const isInitialVisit = visitId !== undefined && visitId === initialVisitId;
+
+  if (patient && preferences && !(isInitialVisit && storedVisit === undefined)) {
+    const visit =
+      storedVisit && acceptsRecording(storedVisit, openedAt.toISOString()) ? storedVisit : null;
+    const sites = visit ? assessSites(visit) : [];
+    const examOrder = getExamOrder(getAgeYears(patient, openedAt));
+    return children({ patient, visit, sites, examOrder, preferences });
+  }
+
+  const failedQuery = [patientQuery, visitQuery, preferencesQuery].find(({ isError }) => isError);
+  return (
+    <Screen header={<NavigationBar onBack={navigation.goBack} />}>
+      {patient === null ? (
+        <PatientNotFound />
+      ) : failedQuery ? (
+        <ErrorState onRetry={failedQuery.refetch} />
+      ) : (
+        <LoadingState heights={SKELETON_HEIGHTS} />
+      )}
+    </Screen>
+  );
+}
+
+/** Returns the sites with no usable take, in exam order, or every site when none is left. */
+export function listSitesToRecord({ sites, examOrder }: ExamRecords): readonly Site[] {
+  const remainingSites = examOrder.filter(
+    (site) => !sites.some((entry) => entry.site === site && entry.isRecorded),
+  );
+  return remainingSites.length > 0 ? remainingSites : examOrder;
+}

@@ -1,0 +1,58 @@
+import { chooseTake } from '@thrum/core/assessment';
+import type { Recording } from '@thrum/core/records';
+import type { CapturedAudio, RecordingAssignment } from '@/services/database/Repositories';
+import type { UnassignedRecording } from '@/services/database/unassignedRecording';
+import { api, createQueryFn } from '@/store/api';
+
+interface AssignmentRequest extends RecordingAssignment {
+  /** The take that is to count, when the site already has one. */
+  chosenTakeId: string | null;
+  /** Null unless the user is a vet. */
+  vetId: string | null;
+}
+
+export const {
+  useListUnassignedRecordingsQuery,
+  useGetUnassignedRecordingQuery,
+  useSaveUnassignedRecordingMutation,
+  useAssignRecordingMutation,
+  useDiscardUnassignedRecordingMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Orders newest first. */
+    listUnassignedRecordings: build.query<UnassignedRecording[], void>({
+      queryFn: createQueryFn(({ repositories }) =>
+        repositories.unassignedRecordings.listRecordings(),
+      ),
+      providesTags: ['UnassignedRecordings'],
+    }),
+    getUnassignedRecording: build.query<UnassignedRecording | null, string>({
+      queryFn: createQueryFn(({ repositories }, recordingId) =>
+        repositories.unassignedRecordings.getRecording(recordingId),
+      ),
+      providesTags: ['UnassignedRecordings'],
+    }),
+    saveUnassignedRecording: build.mutation<Recording, CapturedAudio>({
+      queryFn: createQueryFn(({ repositories }, audio) =>
+        repositories.unassignedRecordings.saveRecording(audio),
+      ),
+    }),
+    assignRecording: build.mutation<Recording, AssignmentRequest>({
+      queryFn: createQueryFn(async ({ repositories }, { chosenTakeId, vetId, ...assignment }) => {
+        const recording = await repositories.unassignedRecordings.assignRecording(assignment);
+        if (chosenTakeId !== null) {
+          await repositories.visits.updateVisit(recording.visitId, (visit) =>
+            chooseTake(visit, chosenTakeId, vetId),
+          );
+        }
+        return recording;
+      }),
+    }),
+    discardUnassignedRecording: build.mutation<null, string>({
+      queryFn: createQueryFn(async ({ repositories }, recordingId) => {
+        await repositories.unassignedRecordings.discardRecording(recordingId);
+        return null;
+      }),
+    }),
+  }),
+});

@@ -1,0 +1,79 @@
+import type { Site } from '@thrum/core/records';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { Vibration } from 'react-native';
+import { getStoredSettings } from '@/features/recording/useCaptureSettings';
+import { useLiveInput, type LiveInput } from '@/features/recording/useLiveInput';
+import { encodeAudio, useRemovalBlock } from '@/features/recording/useRecordingPhase';
+import { logError } from '@/services/diagnostics/log';
+import { waitForMs } from '@/services/waitForMs';
+import { describeSaveError } from '@/store/api';
+import { useAccount, useServices } from '@/store/contexts';
+import { useHapticsSuspension } from '@/theme/haptics';
+import { listSitesToRecord, type ExamRecords } from './ExamLoader';
+import { GuidedExam, type ExamState, type ExamTake } from './GuidedExam';
+
+/** The fixed length of a vibration on iOS. A haptic tap is too faint to notice from a table. */
+const CUE_MS = 400;
+
+export interface GuidedExamControls extends ExamState {
+  exam: GuidedExam;
+  input: LiveInput;
+  lengthSec: number;
+  /** The recording that this exam stored last at each site. */
+  recordingIdBySite: Partial<Record<Site, string>>;
+  saveErrorMessage: string;
+}
+
+async function playCue(): Promise<void> {
+  Vibration.vibrate(CUE_MS);
+  await waitForMs(CUE_MS);
+}
+
+/** Stores and analyzes each take of an exam. Calls onVisitSaved with the visit of each take. */
+export function useGuidedExam(
+  records: ExamRecords,
+  onVisitSaved: (visitId: string) => void,
+): GuidedExamControls {
+  const { stethoscope } = useServices();
+  const { repositories, analysisQueue } = useAccount();
+  const [settings] = useState(() => getStoredSettings(records.preferences, records.patient.id));
+  const input = useLiveInput(settings, true);
+  const visitIdRef = useRef(records.visit?.id);
+  const [recordingIdBySite, setRecordingIdBySite] = useState<Partial<Record<Site, string>>>({});
+  const [saveErrorMessage, setSaveErrorMessage] = useState('');
+
+  async function saveTake({ site, samples, isAnalyzable }: ExamTake): Promise<boolean> {
+    const inputName = stethoscope.getState().deviceName;
+    try {
+      const { id, visitId } = await repositories.visits.saveRecording({
+        patientId: records.patient.id,
+        visitId: visitIdRef.current,
+        ...encodeAudio({ samples, settings: { ...settings, site }, inputName }),
+      });
+      visitIdRef.current = visitId;
+      onVisitSaved(visitId);
+      setRecordingIdBySite((recordingIds) => ({ ...recordingIds, [site]: id }));
+      // The visit offers Analyze for a recording whose analysis could not be queued.
+      if (isAnalyzable) {
+        await analysisQueue.startAnalysis(id).catch((error) => logError('queue analysis', error));
+      }
+      return true;
+    } catch (error) {
+      setSaveErrorMessage(describeSaveError(error));
+      return false;
+    }
+  }
+
+  const { lengthSec } = settings;
+  const [exam] = useState(() => {
+    const sites = listSitesToRecord(records);
+    return new GuidedExam({ recorder: input.recorder, sites, lengthSec, saveTake, playCue });
+  });
+  const state = useSyncExternalStore(exam.subscribe, exam.getState);
+
+  useEffect(() => exam.followInput(), [exam]);
+  useHapticsSuspension(true);
+  useRemovalBlock(['recording', 'saving', 'saveFailed'].includes(state.phase));
+
+  return { ...state, exam, input, lengthSec, recordingIdBySite, saveErrorMessage };
+}

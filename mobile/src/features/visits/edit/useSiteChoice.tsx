@@ -1,0 +1,66 @@
+import type { SiteAssessment, Take } from '@thrum/core/assessment';
+import { canReviewVisits } from '@thrum/core/clinical';
+import type { Site } from '@thrum/core/records';
+import { useState, type ReactElement } from 'react';
+import { Notice } from '@/components/molecules/Notice';
+import { RadioList } from '@/components/molecules/RadioList';
+import { SiteTiles } from '@/components/molecules/SiteTiles';
+import { useUser } from '@/store/contexts';
+import { describeTake } from '../visitLabels';
+
+interface SiteChoice {
+  /** Null until a site is chosen and, if that site has a take, also the take that counts. */
+  site: Site | null;
+  /** Null when the site has no other take. */
+  chosenTakeId: string | null;
+  /** Null unless the user is a vet. */
+  vetId: string | null;
+  fields: ReactElement;
+}
+
+/** Asks where take belongs. otherSites are those of the visit that do not hold it. */
+export function useSiteChoice(
+  take: Take,
+  otherSites: SiteAssessment[],
+  initialSite: Site | null,
+): SiteChoice {
+  const user = useUser();
+  const [site, setSite] = useState(initialSite);
+  const [chosenTakeId, setChosenTakeId] = useState<string | null>(null);
+
+  const vetId = canReviewVisits(user) ? user.id : null;
+  const recordedSites = otherSites.filter(({ isRecorded }) => isRecorded);
+  const destination = recordedSites.find((entry) => entry.site === site);
+  const existingTake = destination?.result ?? destination?.takes.at(0);
+
+  function selectSite(selectedSite: Site): void {
+    setSite(selectedSite);
+    setChosenTakeId(null);
+  }
+
+  const fields = (
+    <>
+      <SiteTiles
+        value={site}
+        recordedSites={recordedSites.map((entry) => entry.site)}
+        onChange={selectSite}
+      />
+      {existingTake && (
+        <RadioList
+          label={`Which counts at ${site}?`}
+          options={[take.id, existingTake.id]}
+          optionLabels={{
+            [take.id]: `This take, ${describeTake(take)}`,
+            [existingTake.id]: `The other take, ${describeTake(existingTake)}`,
+          }}
+          value={chosenTakeId ?? ''}
+          onChange={setChosenTakeId}
+        />
+      )}
+      {destination?.isDecided && vetId === null && (
+        <Notice message="A veterinarian set this site’s grade, and only one can replace it." />
+      )}
+    </>
+  );
+  return { site: existingTake && chosenTakeId === null ? null : site, chosenTakeId, vetId, fields };
+}
