@@ -1,4 +1,4 @@
-import { createClinic, signUp } from '@thrum/server/testing';
+import { AuthorizationFlow, createClinic, signUp } from '@thrum/server/testing';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 import {
@@ -28,6 +28,18 @@ test('acceptance check 1: onboarding as Staff leads to an empty Patients screen'
   await phone.tapButton('Continue');
 
   await expect(phone.getText('No patients yet')).toBeVisible();
+});
+
+test('reloading Account created shows the same recovery code', async ({ page, serverUrl }) => {
+  await page.goto(new AuthorizationFlow(serverUrl).getFormUrl('sign-up'));
+  await page.getByLabel('Email').fill(`${randomUUID()}@tierärzte.example`);
+  await page.getByLabel('Password', { exact: true }).fill(randomUUID());
+  await page.getByRole('button', { name: 'Create account' }).click();
+  const recoveryCode = await page.getByRole('code').innerText();
+
+  await page.reload();
+
+  await expect(page.getByRole('code')).toHaveText(recoveryCode);
 });
 
 test('an invite code joins a colleague to the clinic', async ({

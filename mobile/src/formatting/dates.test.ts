@@ -1,4 +1,4 @@
-import { formatDate, formatDuration, formatRelativeDate } from './dates';
+import { formatDate, formatDuration, formatRelativeDate, setDateOrder } from './dates';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -30,5 +30,15 @@ describe('formatDuration', () => {
     [120, '2:00'],
   ])('formats %d s as %s', (durationSec, expectedText) => {
     expect(formatDuration(durationSec)).toBe(expectedText);
+  });
+});
+
+describe('setDateOrder', () => {
+  it('changes the order of later dates', () => {
+    onTestFinished(() => setDateOrder('dmy'));
+
+    setDateOrder('mdy');
+
+    expect(formatDate('2027-01-08')).toBe('Jan 8, 2027');
   });
 });

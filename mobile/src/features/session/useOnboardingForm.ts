@@ -9,6 +9,8 @@ import type { FormerClinic } from '@/services/auth/SessionManager';
 import { useServices, useSessionManager } from '@/store/contexts';
 import { handleErrorCode, useRequest } from './useRequest';
 
+export type { FormerClinic };
+
 export const INVALID_INVITE_MESSAGE = 'This code is wrong, used or expired. Ask for a new one.';
 
 const commonSchema = z.object({

@@ -10,8 +10,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { TextField } from '@/components/molecules/TextField';
 import { RoleSelector } from '@/components/organisms/RoleSelector';
 import { Screen } from '@/components/templates/Screen';
-import { useOnboardingForm } from '@/features/session/useOnboardingForm';
-import type { FormerClinic } from '@/services/auth/SessionManager';
+import { useOnboardingForm, type FormerClinic } from '@/features/session/useOnboardingForm';
 import { useSessionManager } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
 

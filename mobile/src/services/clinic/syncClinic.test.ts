@@ -1,6 +1,11 @@
 import { getMemberName } from '@thrum/core/clinical';
 import { createPatientFixture } from '@thrum/core/testing';
 import { addMember, createClinic, startTestServer } from '@thrum/server/testing';
+import {
+  copyFrozenPhone,
+  launchFrozenPhone,
+  startFrozenServer,
+} from '../../../../dev/src/testing/frozenData';
 import { TestPhone } from '../../../../dev/src/testing/TestPhone';
 import { ClinicStore } from './ClinicStore';
 
@@ -154,5 +159,27 @@ describe('a sync', () => {
     await phone.sync.syncRecords();
 
     expect((await otherVet.pullPage('patients')).rows).toEqual([]);
+  });
+});
+
+describe('a clinic that 1.0.0 created', () => {
+  it('keeps kg on an American phone', async () => {
+    const frozenPhone = await launchFrozenPhone((await startFrozenServer()).url);
+
+    await frozenPhone.sync.syncRecords();
+
+    expect((await readState(frozenPhone)).settings.weightUnit).toBe('kg');
+  });
+
+  it('receives the name that a 1.0.0 phone had not sent', async () => {
+    const storage = copyFrozenPhone();
+    await storage.driver.executeScript(
+      `UPDATE clinic SET pending_names = '{"clinicName":"Hill Vets"}'`,
+    );
+    const frozenPhone = await launchFrozenPhone((await startFrozenServer()).url, storage);
+
+    await frozenPhone.sync.syncRecords();
+
+    expect((await frozenPhone.http.get('/me')).data.clinicName).toBe('Hill Vets');
   });
 });

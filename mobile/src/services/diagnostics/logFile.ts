@@ -10,7 +10,8 @@ const SHARED_FILE_NAME = 'Thrum-diagnostics.txt';
 /** Keeps the previous launch's log, which shows what preceded a crash, and saves each new line. */
 export async function persistLog(services: Services): Promise<void> {
   const files = services.createFileStore(DEVICE_STORAGE_ID);
-  await writeText(files, PREVIOUS_LOG_PATH, (await readText(files, LOG_PATH)) ?? '');
+  const previousLog = await readText(files, LOG_PATH);
+  if (previousLog) await writeText(files, PREVIOUS_LOG_PATH, previousLog);
 
   const writeMutex = new Mutex();
   let isWriteQueued = false;
@@ -25,7 +26,7 @@ export async function persistLog(services: Services): Promise<void> {
     write.catch(() => undefined);
   }
   subscribeToLog(queueWrite);
-  queueWrite();
+  if (getLogLines().length > 0) queueWrite();
 }
 
 /** Opens the share sheet with heading and the logs of this launch and the previous one. */

@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
 import { audioRoute } from '../../../modules/audio-route';
+import { logError } from '../diagnostics/log';
 import type { AudioPlayer, PlaybackEndReason, PlayerListener } from './AudioPlayer';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -23,6 +24,11 @@ function playFile(uri: string, startSec: number, listener: PlayerListener): () =
     listener.onEnd(reason);
   }
 
+  function failPlayback(error: unknown): void {
+    logError('play audio', error);
+    endPlayback('failed');
+  }
+
   function seekAndPlay(): void {
     phase = 'starting';
     // The tolerances default to infinity on iOS.
@@ -31,12 +37,12 @@ function playFile(uri: string, startSec: number, listener: PlayerListener): () =
       .then(() => {
         if (phase === 'starting') player.play();
       })
-      .catch(() => endPlayback('failed'));
+      .catch(failPlayback);
   }
 
   function handleStatus(status: AudioStatus): void {
     if (status.error) {
-      endPlayback('failed');
+      failPlayback(status.error);
     } else if (status.didJustFinish) {
       endPlayback('finished');
     } else if (phase === 'loading') {
