@@ -10,8 +10,9 @@ import {
 import type decode from 'audio-decode';
 import { splitMp4 } from './mp4Layout';
 
-/** Small, because this much compressed silence can expand to a minute before a limit is checked. */
-const INPUT_CHUNK_BYTES = 256;
+/** The limits are checked after each chunk, and 256 bytes of FLAC silence can expand to a minute. */
+const FLAC_CHUNK_BYTES = 256;
+const CHUNK_BYTES = 4096;
 const MAX_FLAC_FRAME_HEADER_BYTES = 16;
 const FLAC_FRAME_COUNT_OFFSET = 22;
 const AIFF_FORMAT_BYTES = 22;
@@ -125,8 +126,8 @@ export function openEncodedStream(fileBytes: Uint8Array): EncodedStream {
 }
 
 /** The FLAC decoder drops a frame whose header is split, so a chunk ends before that header. */
-function findChunkEnd(body: Uint8Array, startOffset: number): number {
-  const maxOffset = startOffset + INPUT_CHUNK_BYTES;
+function findFlacChunkEnd(body: Uint8Array, startOffset: number): number {
+  const maxOffset = startOffset + FLAC_CHUNK_BYTES;
   for (let offset = maxOffset; offset > maxOffset - MAX_FLAC_FRAME_HEADER_BYTES; offset--) {
     if (body[offset] === 0xff && (body[offset + 1] & 0xfe) === 0xf8) {
       return offset;
@@ -136,6 +137,7 @@ function findChunkEnd(body: Uint8Array, startOffset: number): number {
 }
 
 export async function* splitIntoChunks({
+  codec,
   header,
   body,
 }: EncodedStream): AsyncGenerator<Uint8Array> {
@@ -143,7 +145,7 @@ export async function* splitIntoChunks({
     yield header;
   }
   for (let offset = 0; offset < body.length;) {
-    const endOffset = findChunkEnd(body, offset);
+    const endOffset = codec === 'flac' ? findFlacChunkEnd(body, offset) : offset + CHUNK_BYTES;
     yield body.subarray(offset, endOffset);
     offset = endOffset;
   }

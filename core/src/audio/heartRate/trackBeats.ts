@@ -20,6 +20,9 @@ const INTERVAL_CHANGE_COST = 0.4;
 const MAX_CHARGED_LOG_RATIO = 0.5;
 /** Per frame by which systole is too long for the interval, as when S1 is paired with the next. */
 const LONG_SYSTOLE_COST = 0.2;
+/** The longest expected systole is BASE_SYSTOLE plus this fraction of the interval. */
+const SYSTOLE_PER_INTERVAL = 0.27;
+const BASE_SYSTOLE = toFrameCount(0.13);
 /** Paths kept for each sound. */
 const BEAM_WIDTH = 3;
 
@@ -92,6 +95,14 @@ function extendBestPath(previousPaths: Path[], beat: TrackedBeat, addedScore: nu
   return path;
 }
 
+/** Keeps the BEAM_WIDTH best paths, in descending order of score. */
+function insertIntoBeam(paths: Path[], path: Path): void {
+  let index = paths.length;
+  while (index > 0 && paths[index - 1].score < path.score) index--;
+  paths.splice(index, 0, path);
+  if (paths.length > BEAM_WIDTH) paths.pop();
+}
+
 /** A beam search for the sequence of beats with the highest score. */
 function trackWithSystole(sounds: Sound[], systole: number, beatCost: number): BeatTrack {
   if (sounds.length === 0) return { beats: [], systole, score: 0 };
@@ -107,13 +118,15 @@ function trackWithSystole(sounds: Sound[], systole: number, beatCost: number): B
       const interval = s1.frame - sounds[previousIndex].frame;
       if (interval > MAX_INTERVAL) break;
       if (interval < minInterval) continue;
-      const excessSystole = Math.max(0, systole - toFrameCount(0.13) - 0.27 * interval);
+      const previousPaths = pathsBySound[previousIndex];
+      // Costs only lower this sum, so most predecessors need no further work.
+      const maxScore = previousPaths[0].score + beatScore;
+      if (paths.length === BEAM_WIDTH && maxScore <= paths[BEAM_WIDTH - 1].score) continue;
+      const excessSystole = Math.max(0, systole - BASE_SYSTOLE - SYSTOLE_PER_INTERVAL * interval);
       const addedScore = beatScore - LONG_SYSTOLE_COST * excessSystole;
-      paths.push(extendBestPath(pathsBySound[previousIndex], beat, addedScore));
+      insertIntoBeam(paths, extendBestPath(previousPaths, beat, addedScore));
     }
-    pathsBySound.push(
-      paths.sort((first, second) => second.score - first.score).slice(0, BEAM_WIDTH),
-    );
+    pathsBySound.push(paths);
   });
 
   const bestPath = selectHighestScore(pathsBySound.map((paths) => paths[0]));

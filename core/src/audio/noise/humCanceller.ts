@@ -20,6 +20,7 @@ export function createHumCanceller(sampleRateHz: number): StreamProcessor {
   const blockLength = Math.round(BLOCK_SEC * sampleRateHz);
   const templates = Array.from({ length: BLOCKS_PER_PERIOD }, () => new Float32Array(blockLength));
   const previousResidualLevels = new Float32Array(BLOCKS_PER_PERIOD);
+  const updateCounts = new Uint32Array(BLOCKS_PER_PERIOD);
   const floorTracker = new NoiseFloorTracker(BLOCK_SEC);
   let blockIndex = 0;
 
@@ -36,8 +37,10 @@ export function createHumCanceller(sampleRateHz: number): StreamProcessor {
     const isSteady = residualLevel <= MAX_RESIDUAL_RATIO * previousResidualLevels[templateIndex];
     previousResidualLevels[templateIndex] = residualLevel;
     if (!isQuiet || !isSteady) return;
+    // The first updates form a plain mean, which converges sooner.
+    const rate = Math.max(ADAPTATION_RATE, 1 / ++updateCounts[templateIndex]);
     for (let index = 0; index < blockLength; index++) {
-      template[index] += ADAPTATION_RATE * block[index];
+      template[index] += rate * block[index];
     }
   });
 }

@@ -87,7 +87,9 @@ export async function importWav(
   await onProgress(RESAMPLING_PROGRESS_SHARE);
   normalizeForStorage(samples);
 
-  await onProgress(1);
+  await onProgress((RESAMPLING_PROGRESS_SHARE + 1) / 2);
   const gain = Math.floor(getListeningGain(samples));
+
+  await onProgress(1);
   return { samples, gain: Math.min(Math.max(gain, MIN_GAIN), MAX_GAIN) };
 }
