@@ -1,5 +1,5 @@
 import helmet from '@fastify/helmet';
-import { APP_REDIRECT_URI, type Profile } from '@thrum/core/api';
+import { APP_REDIRECT_URI, getTransferTimeoutMs, type Profile } from '@thrum/core/api';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { AudioAnalyzer } from './analysis/analyzerPool';
@@ -26,7 +26,10 @@ import { secondOpinionRoutes } from './secondOpinions/routes';
 import { visitRoutes } from './visits/routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
-const REQUEST_TIMEOUT_MS = 60_000;
+/** The longest recording that the app stores: 120 s of 16-bit samples at 4000 Hz, as 1 MB. */
+const MAX_STORED_AUDIO_BYTES = 1_000_000;
+/** A connection that sends and receives nothing for this long is closed. */
+const IDLE_TIMEOUT_MS = 75_000;
 /** Under the 64 KiB of one socket read, so that an unread body buffers one read instead of two. */
 const STREAM_HIGH_WATER_MARK_BYTES = 16 * 1024;
 
@@ -71,7 +74,8 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     logger: options.logger ? { ...options.logger, serializers: logSerializers } : false,
     trustProxy: options.trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: getTransferTimeoutMs(MAX_STORED_AUDIO_BYTES),
+    connectionTimeout: IDLE_TIMEOUT_MS,
     http: { highWaterMark: STREAM_HIGH_WATER_MARK_BYTES },
   });
   const database = connectDatabase(databaseUrl, server.log);

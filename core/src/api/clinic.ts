@@ -48,6 +48,8 @@ export const memberListSchema = z.object({
   clinic: clinicSchema.optional(),
   /** For each restore of a backup, the revisions that the server may have assigned and lost. */
   lostRevisions: z.array(revisionRangeSchema).default([]),
+  /** Lets a phone notice that its clock is wrong. Absent from the response of a 1.0.0 server. */
+  serverTime: timestampSchema.optional(),
 });
 export type MemberList = z.infer<typeof memberListSchema>;
 

@@ -39,9 +39,13 @@ export interface SyncChange<TRecord> {
   changeId?: string;
   /** Makes a deletion stale when baseRevision is not current. Other deletions always apply. */
   isConditional?: boolean;
+  /** Also makes a patient's deletion stale when it has a visit that is newer than listed here. */
+  seenVisitRevisions?: Record<string, number>;
+  /** Marks record as the version at baseRevision that the server lost, which it then merges. */
+  isLost?: boolean;
 }
 
-/** An accepted result has a record only when the server stored a corrected version of the change. */
+/** An accepted result has a record when what is stored differs from what was pushed. */
 export type PushResult<TRecord> =
   | { id: string; outcome: 'accepted'; revision: number; record?: TRecord }
   | { id: string; outcome: 'stale'; current: SyncRow<TRecord> }
@@ -60,7 +64,21 @@ export interface SyncSchemas<TRecord> {
 
 const revisionSchema = z.int().min(0);
 
-export const pullQuerySchema = z.object({
+/** The code of the 409 that answers a lastRevision which the server has lost. */
+export const REVISION_LOST_CODE = 'revision_lost';
+
+/** The response header of an audio upload that holds the upload's revision. */
+export const REVISION_HEADER = 'thrum-revision';
+
+export const syncQuerySchema = z.object({
+  /** The highest revision that the client has received. */
+  lastRevision: z.coerce.number().int().min(0).default(0),
+});
+
+/** The response of GET /recordings/missing-audio. */
+export const missingAudioSchema = z.object({ recordingIds: z.array(idSchema) });
+
+export const pullQuerySchema = syncQuerySchema.extend({
   cursor: z.coerce.number().int().min(0).default(0),
   limit: z.coerce.number().int().min(1).max(MAX_SYNC_PAGE_SIZE).default(MAX_SYNC_PAGE_SIZE),
 });
@@ -75,6 +93,8 @@ export const pushRequestSchema = z.object({
         record: z.unknown(),
         changeId: idSchema.optional(),
         isConditional: z.boolean().optional(),
+        seenVisitRevisions: z.record(idSchema, revisionSchema).optional(),
+        isLost: z.boolean().optional(),
       }),
     )
     .max(MAX_SYNC_PAGE_SIZE),
@@ -106,3 +126,6 @@ function createSyncSchemas<TRecord>(record: z.ZodType<TRecord>): SyncSchemas<TRe
 
 export const patientSyncSchemas = createSyncSchemas(patientSchema);
 export const visitSyncSchemas = createSyncSchemas(visitSchema);
+
+/** Leaves the records unparsed, so that a phone can read each one on its own. */
+export const envelopeSyncSchemas = createSyncSchemas(z.unknown());

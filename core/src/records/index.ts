@@ -1,6 +1,7 @@
 export * from './analysis';
 export * from './cardiacRecord';
 export * from './decimalText';
+export * from './editHistory';
 export * from './examFindings';
 export * from './fields';
 export * from './findings';

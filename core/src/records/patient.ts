@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { cardiacRecordSchema } from './cardiacRecord';
+import { editHistoryShape } from './editHistory';
 import {
   calendarDateSchema,
   createRecordSchema,
@@ -47,5 +48,6 @@ export const patientSchema = createRecordSchema({
   archive: archiveSchema.nullable().default(null),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
+  ...editHistoryShape,
 });
 export type Patient = z.infer<typeof patientSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { analysisSchema, gradeByEarSchema } from './analysis';
+import { editHistoryShape } from './editHistory';
 import { examFindingsSchema, NO_EXAM_FINDINGS } from './examFindings';
 import {
   createRecordSchema,
@@ -52,5 +53,6 @@ export const visitSchema = createRecordSchema({
   analyses: z.array(analysisSchema).max(600).default([]),
   gradesByEar: z.array(gradeByEarSchema).max(200).default([]),
   reportTexts: z.array(reportTextSchema).max(20).default([]),
+  ...editHistoryShape,
 });
 export type Visit = z.infer<typeof visitSchema>;

@@ -1,6 +1,13 @@
-export * from './clearForeignSignatures';
-export { isSameValue, type Versions } from './mergeFields';
-export { mergeNotes } from './mergeNotes';
+export type { AuthorizationContext, ViolationCode } from './authorization';
+export { authorizePatient } from './authorizePatient';
+export { authorizeVisit } from './authorizeVisit';
+export * from './correctClockDates';
+export { compactEdits } from './edits';
+export { findRange, mergeLostRecord } from './mergeLostRecord';
+export type { Versions } from './mergeNotes';
 export * from './mergePatient';
-export * from './mergeVisit';
+export { listNewContent, type MergeContext, type MergeRules } from './mergeRecord';
+export { mergeVisit, omitDetachedAnalyses, VISIT_MERGE_RULES } from './mergeVisit';
 export * from './pendingChange';
+export { getChangeKey, getValueAtPath, isSameValue, listChanges } from './recordChanges';
+export * from './settleReplacedValue';

@@ -1,13 +1,42 @@
-import type { Patient } from '../records';
-import { mergeFields, type Versions } from './mergeFields';
-import { mergeNotes } from './mergeNotes';
+import type { CardiacEntry, Patient } from '../records';
+import type { Versions } from './mergeNotes';
+import { mergeRecord, type MergeContext, type MergeRules } from './mergeRecord';
+import { getValueAtPath, type Fields } from './recordChanges';
 
-const AGE_FIELDS = ['birthDate', 'estAgeYears', 'ageEstimatedOn'] as const;
+const AUTHOR_FIELDS = ['authorId', 'authorName', 'createdAt'];
 
-export function mergePatient(versions: Versions<Patient>): Patient {
-  const { base, local, remote } = versions;
-  return {
-    ...mergeFields(versions, AGE_FIELDS).value,
-    notes: mergeNotes({ base: base?.notes ?? null, local: local.notes, remote: remote.notes }),
-  };
+/** A confirmation covers one name and dose, so a merge never attaches it to another. */
+const LINKED_ENTRY_FIELDS: Partial<Record<CardiacEntry['kind'], string[]>> = {
+  diagnosis: ['diagnosis', 'stage', 'testEntryId', 'note'],
+  heart_failure: ['retractedBy', 'retractedAt'],
+  medication: ['name', 'dose', 'confirmedBy', 'confirmedByName'],
+};
+
+export const PATIENT_MERGE_RULES: MergeRules<Patient> = {
+  notesField: 'notes',
+  derivedFields: ['edits'],
+  linkedFields: [
+    ['birthDate', 'estAgeYears', 'ageEstimatedOn'],
+    ['weightKg', 'weighedAt'],
+  ],
+  lists: {
+    cardiacRecord: ({ kind }) => ({
+      linkedFields: [AUTHOR_FIELDS, LINKED_ENTRY_FIELDS[kind as CardiacEntry['kind']] ?? []],
+    }),
+    replacedValues: () => ({}),
+  },
+
+  isMinorChange: ({ path }) =>
+    ['updatedAt', 'createdAt', 'replacedValues'].includes(path[0]) || path[2] === 'authorId',
+
+  getOwnerKey: ({ path }) => path.slice(0, 2).join('/'),
+
+  getOrphanedChange({ path }, patient) {
+    const entryPath = path.slice(0, 2);
+    return { type: 'add', path: entryPath, values: getValueAtPath(patient, entryPath) as Fields };
+  },
+};
+
+export function mergePatient(versions: Versions<Patient>, context: MergeContext): Patient {
+  return mergeRecord(versions, PATIENT_MERGE_RULES, context);
 }

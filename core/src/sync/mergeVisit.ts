@@ -1,11 +1,77 @@
-import { clearReview, hasSameReviewContent, hasVetDecision } from '../clinical';
-import { VET_ONLY_ANALYSIS_FIELDS, type Visit } from '../records';
-import { mergeFields, type MergeResult, type Versions } from './mergeFields';
-import { mergeNotes } from './mergeNotes';
+import { applySignature, getContentDigest, getSignature } from '../assessment';
+import {
+  heartFailureSchema,
+  type Analysis,
+  type HeartFailure,
+  type Signature,
+  type Visit,
+} from '../records';
+import type { Versions } from './mergeNotes';
+import { addReplacedValues, mergeRecord, type MergeContext, type MergeRules } from './mergeRecord';
+import {
+  applyChanges,
+  getValueAtPath,
+  isSameValue,
+  type Fields,
+  type ObjectRules,
+} from './recordChanges';
+import { describeDecisions, listRefusedMoves, resolveRivalDecisions } from './visitDecisions';
 
-export function isEmptyVisit(visit: Visit): boolean {
-  return visit.recordings.length === 0 && visit.clinicianNotes === '';
+const MINOR_ITEM_FIELDS = ['gain', 'filterMode', 'noiseCancel', 'isSetAside', 'overriddenBy'];
+
+/** Grade, cause and stage are not linked: each is a decision of its own. */
+const DECISION_RULES: ObjectRules = {
+  linkedFields: [['overriddenBy', 'overriddenAt', 'isOverrideExplicit']],
+};
+
+export function isLessSevere(first: HeartFailure, second: HeartFailure): boolean {
+  return heartFailureSchema.options.indexOf(first) < heartFailureSchema.options.indexOf(second);
 }
+
+export const VISIT_MERGE_RULES: MergeRules<Visit> = {
+  notesField: 'clinicianNotes',
+  derivedFields: ['edits', 'status', 'reviewedBy', 'reviewedAt'],
+  linkedFields: [['weightKg', 'isWeightMeasured']],
+  objects: { findings: {} },
+  lists: {
+    recordings: () => ({}),
+    analyses: () => DECISION_RULES,
+    gradesByEar: () => DECISION_RULES,
+    reportTexts: () => ({
+      linkedFields: [['text', 'authorId', 'authorName', 'authorRole', 'writtenAt']],
+    }),
+    replacedValues: () => ({}),
+  },
+
+  isMinorChange: ({ path, values }) =>
+    path[0] === 'replacedValues' ||
+    MINOR_ITEM_FIELDS.includes(path[2]) ||
+    // Editing the findings moves every recording's thrill there.
+    (path[2] === 'precordialThrill' && values.precordialThrill === 'none'),
+
+  getOwnerKey({ path }, visit) {
+    const itemPath = path.slice(0, 2);
+    if (path[0] !== 'analyses') return itemPath.join('/');
+    return `recordings/${(getValueAtPath(visit, itemPath) as Analysis).recordingId}`;
+  },
+
+  getOrphanedChange({ path }, visit) {
+    const itemPath = path.slice(0, 2);
+    if (path[0] === 'recordings') return null;
+    if (path[0] !== 'reportTexts') return describeDecisions(visit, itemPath);
+    return { type: 'add', path: itemPath, values: getValueAtPath(visit, itemPath) as Fields };
+  },
+
+  isRemotePreferred({ path, values }, { values: remoteValues }) {
+    // The decisions that remain after local withdrew its own are remote's.
+    if (path[2] === 'overriddenBy') return values.overriddenBy === null;
+    // Lowering heart failure takes a vet who has seen the higher value.
+    return (
+      path[0] === 'heartFailure' &&
+      isLessSevere(values.heartFailure as HeartFailure, remoteValues.heartFailure as HeartFailure)
+    );
+  },
+};
 
 /** Removes the analyses whose recording is not in the visit. */
 export function omitDetachedAnalyses(visit: Visit): Visit {
@@ -14,78 +80,28 @@ export function omitDetachedAnalyses(visit: Visit): Visit {
   return { ...visit, analyses };
 }
 
-function selectVersions<TPart>(
-  { base, local, remote }: Versions<Visit>,
-  selectPart: (visit: Visit) => TPart,
-): Versions<TPart> {
-  return { base: base && selectPart(base), local: selectPart(local), remote: selectPart(remote) };
+/** Prefers a signature that covers mergedVisit, and of two new ones that do, the first pushed. */
+function selectSignature(mergedVisit: Visit, versions: Versions<Visit>): Signature | null {
+  const [base, local, remote] = [versions.base, versions.local, versions.remote].map(getSignature);
+  if (isSameValue(local, base)) return remote;
+  const candidates = isSameValue(remote, base) ? [local, remote] : [remote, local];
+  const digest = getContentDigest(mergedVisit);
+  return candidates.find((signature) => signature?.contentDigest === digest) ?? candidates[0];
 }
 
-/** Keeps what either side added, and drops what either side deleted, even if the other edited it. */
-function mergeChildren<TChild extends { id: string }>(
-  versions: Versions<TChild[]>,
-  linkedKeys: readonly (keyof TChild)[] = [],
-): MergeResult<TChild[]> {
-  const ids = new Set([...versions.remote, ...versions.local].map(({ id }) => id));
-  const results = [...ids].flatMap((id) => {
-    const [base, local, remote] = [versions.base, versions.local, versions.remote].map(
-      (children) => children?.find((child) => child.id === id) ?? null,
-    );
-    if (local && remote) return [mergeFields({ base, local, remote }, linkedKeys)];
-    const added = base ? null : (local ?? remote);
-    return added ? [{ value: added, hasConflict: false }] : [];
-  });
-  return {
-    value: results.map(({ value }) => value),
-    hasConflict: results.some(({ hasConflict }) => hasConflict),
-  };
-}
-
-/** Keeps a review only when the merged content is exactly what its vet saw. */
-function restoreReview(merged: Visit, { base, local, remote }: Versions<Visit>): Visit {
-  const hasNewLocalReview = local.reviewedAt !== base?.reviewedAt;
-  const reviewed = (hasNewLocalReview ? [remote, local] : [remote]).find(
-    (visit) => visit.status === 'reviewed' && hasSameReviewContent(visit, merged),
+export function mergeVisit(versions: Versions<Visit>, context: MergeContext): Visit {
+  const { base } = versions;
+  const { authorName, now, createId } = context;
+  const refusedMoves = listRefusedMoves(versions);
+  const local = applyChanges(
+    { ...versions.local, signature: base.signature },
+    refusedMoves.map((move) => ({ ...move, values: { site: getValueAtPath(base, move.path) } })),
   );
-  if (reviewed === undefined) return merged;
-  const { status, reviewedBy, reviewedAt } = reviewed;
-  return { ...merged, status, reviewedBy, reviewedAt };
-}
-
-/**
- * Removes from base each recording that local deleted without having seen a vet's decision on it.
- * The merge then keeps that recording as an addition of remote.
- */
-function omitOverruledDeletions({ base, local, remote }: Versions<Visit>): Versions<Visit> {
-  if (base === null) return { base, local, remote };
-  const isOverruled = (id: string): boolean =>
-    !local.recordings.some((recording) => recording.id === id) &&
-    !hasVetDecision(base, id) &&
-    hasVetDecision(remote, id);
-  const recordings = base.recordings.filter(({ id }) => !isOverruled(id));
-  return { base: omitDetachedAnalyses({ ...base, recordings }), local, remote };
-}
-
-export function mergeVisit(storedVersions: Versions<Visit>): Visit {
-  const versions = omitOverruledDeletions(storedVersions);
-  const fields = mergeFields(
-    selectVersions(versions, (visit) =>
-      clearReview({ ...visit, clinicianNotes: '', recordings: [], analyses: [] }),
-    ),
+  const mergedFields = addReplacedValues(
+    omitDetachedAnalyses(mergeRecord({ ...versions, local }, VISIT_MERGE_RULES, context)),
+    refusedMoves.map((move) => ({ ...move, authorName, writtenAt: now.toISOString() })),
+    createId,
   );
-  const recordings = mergeChildren(selectVersions(versions, (visit) => visit.recordings));
-  const analyses = mergeChildren(
-    selectVersions(versions, (visit) => visit.analyses),
-    VET_ONLY_ANALYSIS_FIELDS,
-  );
-  const merged = clearReview(
-    omitDetachedAnalyses({
-      ...fields.value,
-      clinicianNotes: mergeNotes(selectVersions(versions, (visit) => visit.clinicianNotes)),
-      recordings: recordings.value,
-      analyses: analyses.value,
-    }),
-  );
-  const hasConflict = fields.hasConflict || recordings.hasConflict || analyses.hasConflict;
-  return hasConflict ? merged : restoreReview(merged, versions);
+  const visit = resolveRivalDecisions(mergedFields, versions, createId);
+  return applySignature(visit, selectSignature(visit, versions));
 }

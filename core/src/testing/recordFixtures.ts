@@ -45,6 +45,8 @@ export function createPatientFixture(overrides: Partial<Patient> = {}): Patient 
     archive: null,
     createdAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
+    edits: [],
+    replacedValues: [],
     ...overrides,
   };
 }
@@ -155,6 +157,8 @@ export function createVisitFixture(overrides: Partial<Visit> = {}): Visit {
     findings: NO_EXAM_FINDINGS,
     gradesByEar: [],
     reportTexts: [],
+    edits: [],
+    replacedValues: [],
     recordings: [createRecordingFixture({ visitId: overrides.id ?? 'visit-1' })],
     analyses: [createAnalysisFixture()],
     ...overrides,

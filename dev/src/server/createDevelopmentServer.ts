@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import { APP_REDIRECT_URI } from '@thrum/core/api';
+import { APP_REDIRECT_URI, REVISION_HEADER } from '@thrum/core/api';
 import { createAnalyzerPool, createServer } from '@thrum/server';
 import type { FastifyInstance } from 'fastify';
 import { API_PORT } from '../ports';
@@ -23,7 +23,7 @@ export function createDevelopmentServer(
       await server.register(cors, {
         origin: previewUrls,
         methods: ['GET', 'POST', 'PUT', 'DELETE'],
-        exposedHeaders: ['x-audio-truncated'],
+        exposedHeaders: ['x-audio-truncated', REVISION_HEADER],
         maxAge: 3600,
       });
       server.addHook('preHandler', sendAnalysisFixture);

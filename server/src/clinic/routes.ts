@@ -13,7 +13,7 @@ import { clinicMemberSchema, idSchema } from '@thrum/core/records';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { requireMember } from '../me/profile';
-import { listLostRevisions } from '../sync/syncQueries';
+import { listLostRevisions } from '../sync/revisions';
 import { listActivities } from './activity';
 import { runClinicTransaction } from './clinicLock';
 import { getClinic, updateClinic } from './clinics';
@@ -48,6 +48,7 @@ export const clinicRoutes: FastifyPluginAsyncZod = async (server) => {
         members: await listMembers(database, clinicId),
         formerMembers: await listFormerMembers(database, clinicId),
         lostRevisions: await listLostRevisions(database, clinicId),
+        serverTime: new Date().toISOString(),
       };
     },
   );

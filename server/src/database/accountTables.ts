@@ -38,7 +38,7 @@ export const clinics = pgTable('clinics', {
   settings: jsonb().$type<StoredSettings>().notNull().default({}),
   /** The last revision assigned to a patient or visit of this clinic. */
   revision: bigint({ mode: 'number' }).notNull().default(0),
-  /** Written only by afterRestore.sql. */
+  /** The gaps in issuedRevisions in which a client has presented a revision. */
   lostRevisions: jsonb().$type<RevisionRange[]>().notNull().default([]),
 });
 

@@ -16,10 +16,9 @@ import { clinics } from './accountTables';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
-/** Identifies a replayed change. The revision is null when the server corrected the change. */
+/** Identifies a replayed change. */
 interface AcceptedChange {
   changeId: string;
-  revision: number | null;
 }
 
 /** The columns that patients and visits share. */
@@ -27,6 +26,8 @@ export interface StoredRow {
   id: string;
   revision: number;
   acceptedChanges: AcceptedChange[];
+  /** The highest lost revision that a phone has sent again and that was recovered whole, or 0. */
+  recoveredRevision: number;
 }
 
 /** Phones choose ids, so an id is unique only together with clinicId. */
@@ -37,6 +38,7 @@ const syncColumns = {
   id: text().notNull(),
   revision: bigint({ mode: 'number' }).notNull(),
   acceptedChanges: json().$type<AcceptedChange[]>().notNull(),
+  recoveredRevision: bigint({ mode: 'number' }).notNull().default(0),
   byteCount: integer()
     .notNull()
     .generatedAlwaysAs(sql`coalesce(octet_length(record::text), 0)`),
@@ -81,4 +83,17 @@ export const recordings = pgTable(
     }).onDelete('cascade'),
     index('recordings_visit').on(table.clinicId, table.visitId),
   ],
+);
+
+/** Every revision that this database has assigned. Both bounds are inclusive. */
+export const issuedRevisions = pgTable(
+  'issued_revisions',
+  {
+    clinicId: uuid()
+      .notNull()
+      .references(() => clinics.id, { onDelete: 'cascade' }),
+    first: bigint({ mode: 'number' }).notNull(),
+    last: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.clinicId, table.first] })],
 );

@@ -1,5 +1,4 @@
 import { patientSyncSchemas } from '@thrum/core/api';
-import { patientSchema } from '@thrum/core/records';
 import { patients } from '../database/recordTables';
 import { createSyncRoutes } from '../sync/createSyncRoutes';
 import { pushPatients } from './pushPatients';
@@ -8,6 +7,5 @@ export const patientRoutes = createSyncRoutes({
   name: 'patients',
   table: patients,
   schemas: patientSyncSchemas,
-  inputSchema: patientSchema,
   pushChanges: pushPatients,
 });

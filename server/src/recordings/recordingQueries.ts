@@ -1,16 +1,12 @@
 import type { Recording } from '@thrum/core/records';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { recordings } from '../database/recordTables';
 import { HttpError } from '../http/HttpError';
 import { matchesAnyId } from '../sync/syncQueries';
 
-function createNotFoundError(): HttpError {
-  return new HttpError(
-    404,
-    'not_found',
-    'This recording was deleted, or its visit has not been sent yet.',
-  );
+function createNotFoundError(recordingId: string): HttpError {
+  return new HttpError(404, 'not_found', `recording id ${recordingId} is not in any stored visit`);
 }
 
 export async function findVisitIdsByRecordingId(
@@ -52,6 +48,17 @@ export async function replaceVisitRecordings(
     .onConflictDoNothing();
 }
 
+export async function listMissingAudioIds(
+  database: Queryable,
+  clinicId: string,
+): Promise<string[]> {
+  const rows = await database
+    .select({ id: recordings.id })
+    .from(recordings)
+    .where(and(eq(recordings.clinicId, clinicId), isNull(recordings.audio)));
+  return rows.map(({ id }) => id);
+}
+
 /** Stores audio once. A review covers what the vet heard, so different audio is refused with 409. */
 export async function saveAudio(
   database: Queryable,
@@ -64,9 +71,13 @@ export async function saveAudio(
     .set({ audio: sql`coalesce(${recordings.audio}, ${audio})` })
     .where(and(eq(recordings.clinicId, clinicId), eq(recordings.id, recordingId)))
     .returning({ isSameAudio: sql<boolean>`${recordings.audio} = ${audio}` });
-  if (row === undefined) throw createNotFoundError();
+  if (row === undefined) throw createNotFoundError(recordingId);
   if (!row.isSameAudio) {
-    throw new HttpError(409, 'audio_conflict', 'This recording already has different audio.');
+    throw new HttpError(
+      409,
+      'audio_conflict',
+      `recording id ${recordingId} already has different audio`,
+    );
   }
 }
 
@@ -79,13 +90,9 @@ export async function getAudio(
     .select()
     .from(recordings)
     .where(and(eq(recordings.clinicId, clinicId), eq(recordings.id, recordingId)));
-  if (row === undefined) throw createNotFoundError();
+  if (row === undefined) throw createNotFoundError(recordingId);
   if (row.audio === null) {
-    throw new HttpError(
-      404,
-      'audio_not_uploaded',
-      'The phone that made this recording has not sent it yet.',
-    );
+    throw new HttpError(404, 'audio_not_uploaded', `recording id ${recordingId} has no audio yet`);
   }
   return row.audio;
 }

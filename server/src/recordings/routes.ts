@@ -1,12 +1,15 @@
+import { missingAudioSchema, REVISION_HEADER, syncQuerySchema } from '@thrum/core/api';
 import { idSchema } from '@thrum/core/records';
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { runClinicTransaction } from '../clinic/clinicLock';
 import { AdmissionControl } from '../http/AdmissionControl';
 import { HttpError } from '../http/HttpError';
 import { getUploadByteCount, readUpload, throwBodyError } from '../http/uploads';
 import { requireMember } from '../me/profile';
-import { getAudio, saveAudio } from './recordingQueries';
+import { assertRevisionIsIssued, reserveRevisions } from '../sync/revisions';
+import { getAudio, listMissingAudioIds, saveAudio } from './recordingQueries';
 
 const WAV_TYPE = 'audio/wav';
 const MAX_PENDING_UPLOAD_COUNT = 256;
@@ -35,17 +38,37 @@ export const recordingRoutes: FastifyPluginAsyncZod = async (server) => {
         summary: 'Upload the audio of a recording whose visit has been pushed',
         consumes: [WAV_TYPE],
         params: paramsSchema,
+        querystring: syncQuerySchema,
         response: { 204: z.undefined() },
       },
       config: { documentedBody: wavSchema },
     },
     async (request, reply) => {
-      const { clinicId } = requireMember(request.profile);
-      await admissionControl.runTask(getUploadByteCount(request), async () =>
-        saveAudio(server.database, clinicId, request.params.id, await readWavBody(request)),
-      );
-      return reply.code(204).send();
+      const caller = requireMember(request.profile);
+      const revision = await admissionControl.runTask(getUploadByteCount(request), async () => {
+        const audio = await readWavBody(request);
+        await assertRevisionIsIssued(server.database, caller, request.query.lastRevision);
+        return runClinicTransaction(server.database, caller, async (transaction, { clinicId }) => {
+          await saveAudio(transaction, clinicId, request.params.id, audio);
+          // With this revision, the uploader notices a restore that has lost only the audio.
+          return reserveRevisions(transaction, clinicId, 1);
+        });
+      });
+      return reply.code(204).header(REVISION_HEADER, revision).send();
     },
+  );
+
+  server.get(
+    '/recordings/missing-audio',
+    {
+      schema: {
+        summary: 'List the recordings whose audio the server lacks',
+        response: { 200: missingAudioSchema },
+      },
+    },
+    async ({ profile }) => ({
+      recordingIds: await listMissingAudioIds(server.database, requireMember(profile).clinicId),
+    }),
   );
 
   server.get(

@@ -1,39 +1,88 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { PushResult, SyncChange } from '@thrum/core/api';
+import { randomUUID } from 'node:crypto';
+import type { PushResult, RevisionRange, SyncChange } from '@thrum/core/api';
+import type { Edit, SyncedRecord, User } from '@thrum/core/records';
+import {
+  compactEdits,
+  getChangeKey,
+  isSameValue,
+  listChanges,
+  mergeLostRecord,
+  type AuthorizationContext,
+  type MergeRules,
+} from '@thrum/core/sync';
+import type { ZodType } from 'zod';
+import type { Queryable } from '../database/connection';
 import type { StoredRow } from '../database/recordTables';
-import type { ParsedChange } from './parseChanges';
+import { parsePushedRecord, parseRecord } from './parseRecord';
 import { RejectedChangeError } from './RejectedChangeError';
+import { recordLostRevisions, reserveRevisions } from './revisions';
 
 /** Per row. The replay of an older change is stale, which the phone resolves by merging. */
 const MAX_ACCEPTED_CHANGE_COUNT = 200;
 
 /** What is particular to one resource. TContent is its columns other than those of StoredRow. */
-interface PushRules<TInput, TContent> {
+export interface PushRules<TRecord, TContent> {
+  schema: ZodType<TRecord>;
+  /** Like schema, with the checks and limits that untrusted input needs. */
+  inputSchema: ZodType<TRecord>;
+  mergeRules: MergeRules<TRecord>;
   tombstone: TContent;
-  /** Returns the content to store, which may be a tombstone, or throws RejectedChangeError. */
-  buildContent(input: TInput, current: TContent | undefined): TContent;
+  /** Returns true when the parent of a new record is deleted, so that it is deleted too. */
+  isParentDeleted?(record: TRecord): boolean;
+  /** Returns true when a record under the one that change deletes is newer than its author saw. */
+  hasUnseenChildren?(change: SyncChange<unknown>): boolean;
+  /** Returns the record to store. It may correct record, report a violation or reject the change. */
+  authorizeRecord(record: TRecord, current: TContent, context: AuthorizationContext): TRecord;
+  buildContent(record: TRecord, current: TContent): TContent;
+}
+
+interface PushContext {
+  user: User;
+  firstRevision: number;
+  lostRanges: RevisionRange[];
+}
+
+/** Reserves a revision for each change. Requires the clinic's lock. */
+export async function createPushContext(
+  transaction: Queryable,
+  user: User,
+  changes: SyncChange<unknown>[],
+): Promise<PushContext> {
+  const firstRevision = await reserveRevisions(transaction, user.clinicId, changes.length);
+  const lostRevisions = changes.filter(({ isLost }) => isLost).map((change) => change.baseRevision);
+  const lostRanges =
+    lostRevisions.length === 0
+      ? []
+      : await recordLostRevisions(transaction, user.clinicId, lostRevisions);
+  return { user, firstRevision, lostRanges };
+}
+
+function rejectChange(
+  ...[code, message]: Parameters<AuthorizationContext['reportViolation']>
+): never {
+  throw new RejectedChangeError(code, message);
 }
 
 /** Applies the changes of one push to rows in memory. The caller loads and saves the rows. */
-export class PushBatch<TInput, TRecord, TContent extends { record: TRecord | null }> {
+export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: TRecord | null }> {
   private readonly rows: Map<string, StoredRow & TContent>;
   private readonly changedIds = new Set<string>();
+  private readonly now = new Date();
+  private nextRevision: number;
 
   constructor(
     storedRows: (StoredRow & TContent)[],
-    private nextRevision: number,
-    private readonly rules: PushRules<TInput, TContent>,
+    private readonly context: PushContext,
+    private readonly rules: PushRules<TRecord, TContent>,
   ) {
     this.rows = new Map(storedRows.map((row) => [row.id, row]));
+    this.nextRevision = context.firstRevision;
   }
 
   /** Uses at most one revision. */
-  applyChange(change: ParsedChange<TInput>): PushResult<TRecord> {
+  applyChange(change: SyncChange<unknown>): PushResult<TRecord> {
     try {
-      if ('rejection' in change) throw change.rejection;
-      return change.record === null
-        ? this.applyDeletion(change)
-        : this.applyWrite(change, change.record);
+      return change.record === null ? this.applyDeletion(change) : this.applyWrite(change);
     } catch (error) {
       if (!(error instanceof RejectedChangeError)) throw error;
       return { id: change.id, outcome: 'rejected', code: error.code, message: error.message };
@@ -44,49 +93,110 @@ export class PushBatch<TInput, TRecord, TContent extends { record: TRecord | nul
     return [...this.rows.values()].filter((row) => this.changedIds.has(row.id));
   }
 
-  private applyDeletion({
-    id,
-    baseRevision,
-    isConditional,
-  }: SyncChange<TInput>): PushResult<TRecord> {
+  /** Fills the defaults of a record that an earlier release stored. */
+  private readRow(id: string): (StoredRow & TContent) | undefined {
+    const row = this.rows.get(id);
+    return row?.record ? { ...row, record: parseRecord(this.rules.schema, row.record) } : row;
+  }
+
+  private applyDeletion(change: SyncChange<unknown>): PushResult<TRecord> {
+    const { id, baseRevision, isConditional } = change;
     const current = this.rows.get(id);
     if (current?.record === null) return { id, outcome: 'accepted', revision: current.revision };
-    if (current && isConditional && current.revision !== baseRevision) {
-      return this.createStaleResult(current);
+    if (current && isConditional) {
+      const isUnseen = current.revision !== baseRevision || this.rules.hasUnseenChildren?.(change);
+      if (isUnseen) return this.createStaleResult(this.readRow(id) ?? current);
     }
     return { id, outcome: 'accepted', revision: this.storeTombstone(id).revision };
   }
 
-  private applyWrite(
-    { id, baseRevision, changeId }: SyncChange<TInput>,
-    input: TInput,
+  private applyWrite(change: SyncChange<unknown>): PushResult<TRecord> {
+    const { id, baseRevision, changeId, isLost } = change;
+    const storedRow = this.readRow(id);
+    if (storedRow?.record === null) return this.createStaleResult(storedRow);
+    const current = storedRow ?? this.createEmptyRow(id);
+    if (current.acceptedChanges.some((acceptedChange) => acceptedChange.changeId === changeId)) {
+      return this.createAcceptedResult(current, change);
+    }
+
+    const pushedRecord = parsePushedRecord(this.rules.inputSchema, change, current.record);
+    if (current.record === null && this.rules.isParentDeleted?.(pushedRecord)) {
+      return this.createStaleResult(this.storeTombstone(id));
+    }
+    const record = { ...pushedRecord, edits: current.record?.edits ?? [] };
+    const isStale = current.record !== null && current.revision !== baseRevision;
+    if (isStale && !isLost && !isSameValue(record, current.record)) {
+      return this.createStaleResult(current);
+    }
+
+    const row = isLost
+      ? this.recoverLostRecord(pushedRecord, baseRevision, current)
+      : this.writeRecord(record, current);
+    const acceptedChanges = current.acceptedChanges.slice(1 - MAX_ACCEPTED_CHANGE_COUNT);
+    if (changeId !== undefined) acceptedChanges.push({ changeId });
+    return this.createAcceptedResult(this.storeRow({ ...row, acceptedChanges }), change);
+  }
+
+  private writeRecord(pushedRecord: TRecord, current: StoredRow & TContent): StoredRow & TContent {
+    const { user } = this.context;
+    const authorization = { user, now: this.now, reportViolation: rejectChange };
+    const record = this.rules.authorizeRecord(pushedRecord, current, authorization);
+    const edit: Edit = {
+      revision: this.nextRevision,
+      authorId: user.id,
+      authorName: user.displayName,
+      editedAt: this.now.toISOString(),
+      keys: current.record
+        ? listChanges(current.record, record, this.rules.mergeRules).map(getChangeKey)
+        : [''],
+    };
+    return this.buildRow({ ...record, edits: compactEdits([...record.edits, edit]) }, current);
+  }
+
+  /** Leaves out what only another member may write, since that member's phone sends it too. */
+  private recoverLostRecord(
+    lostRecord: TRecord,
+    revision: number,
+    current: StoredRow & TContent,
+  ): StoredRow & TContent {
+    const { user, lostRanges } = this.context;
+    let isRecoveredWhole = true;
+    const authorization = {
+      user,
+      now: this.now,
+      reportViolation: () => (isRecoveredWhole = false),
+    };
+    const mergedRecord = mergeLostRecord(
+      current.record,
+      { record: lostRecord, revision },
+      {
+        rules: this.rules.mergeRules,
+        lostRanges,
+        recoveredRevision: current.recoveredRevision,
+        authorizeRecord: (record) => this.rules.authorizeRecord(record, current, authorization),
+        createId: randomUUID,
+      },
+    );
+    return {
+      ...this.buildRow(parseRecord(this.rules.schema, mergedRecord), current),
+      recoveredRevision: Math.max(current.recoveredRevision, isRecoveredWhole ? revision : 0),
+    };
+  }
+
+  private buildRow(record: TRecord, current: StoredRow & TContent): StoredRow & TContent {
+    if (isSameValue(record, current.record)) return current;
+    return {
+      ...current,
+      ...this.rules.buildContent(record, current),
+      revision: this.nextRevision++,
+    };
+  }
+
+  private createAcceptedResult(
+    { id, revision, record }: StoredRow & TContent,
+    change: SyncChange<unknown>,
   ): PushResult<TRecord> {
-    const current = this.rows.get(id);
-    if (current !== undefined) {
-      const { record, revision, acceptedChanges } = current;
-      if (record === null) return this.createStaleResult(current);
-
-      const original = acceptedChanges.find((accepted) => accepted.changeId === changeId);
-      if (original?.revision === null) return { id, outcome: 'accepted', revision, record };
-      if (original) return { id, outcome: 'accepted', revision: original.revision };
-      if (revision !== baseRevision && !isDeepStrictEqual(input, record)) {
-        return this.createStaleResult(current);
-      }
-    }
-
-    const content = this.rules.buildContent(input, current);
-    const { record } = content;
-    if (record === null) return this.createStaleResult(this.storeTombstone(id));
-
-    const revision =
-      current && isDeepStrictEqual(record, current.record) ? current.revision : this.nextRevision++;
-    const isCorrected = !isDeepStrictEqual(record, input);
-    const acceptedChanges = current?.acceptedChanges.slice(1 - MAX_ACCEPTED_CHANGE_COUNT) ?? [];
-    if (changeId !== undefined) {
-      acceptedChanges.push({ changeId, revision: isCorrected ? null : revision });
-    }
-
-    this.storeRow({ ...content, id, revision, acceptedChanges });
+    const isCorrected = record !== null && !isSameValue(record, change.record);
     return { id, outcome: 'accepted', revision, ...(isCorrected && { record }) };
   }
 
@@ -94,13 +204,12 @@ export class PushBatch<TInput, TRecord, TContent extends { record: TRecord | nul
     return { id, outcome: 'stale', current: { id, revision, record } };
   }
 
+  private createEmptyRow(id: string): StoredRow & TContent {
+    return { ...this.rules.tombstone, id, revision: 0, acceptedChanges: [], recoveredRevision: 0 };
+  }
+
   private storeTombstone(id: string): StoredRow & TContent {
-    return this.storeRow({
-      ...this.rules.tombstone,
-      id,
-      revision: this.nextRevision++,
-      acceptedChanges: [],
-    });
+    return this.storeRow({ ...this.createEmptyRow(id), revision: this.nextRevision++ });
   }
 
   private storeRow(row: StoredRow & TContent): StoredRow & TContent {

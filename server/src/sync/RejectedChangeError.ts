@@ -1,12 +1,9 @@
+import type { ViolationCode } from '@thrum/core/sync';
+
 /** Rejects one change of a push. The other changes still apply. */
 export class RejectedChangeError extends Error {
   constructor(
-    readonly code:
-      | 'invalid_record'
-      | 'vet_only'
-      | 'invalid_signature'
-      | 'unknown_patient'
-      | 'recording_conflict',
+    readonly code: ViolationCode | 'invalid_record' | 'unknown_patient' | 'recording_conflict',
     message: string,
   ) {
     super(message);

@@ -4,7 +4,9 @@ import {
   MAX_SYNC_PAGE_SIZE,
   pullQuerySchema,
   pushRequestSchema,
+  syncQuerySchema,
   type PushResult,
+  type SyncChange,
   type SyncSchemas,
 } from '@thrum/core/api';
 import type { User } from '@thrum/core/records';
@@ -13,32 +15,29 @@ import { z } from 'zod';
 import { runClinicTransaction } from '../clinic/clinicLock';
 import type { Queryable } from '../database/connection';
 import { requireMember } from '../me/profile';
-import { parseChanges, type ParsedChange } from './parseChanges';
 import { pullPageJson } from './pullPageJson';
 import { registerPushBodyParser } from './registerPushBodyParser';
+import { assertRevisionIsIssued } from './revisions';
 import { assertLoadableSize, type SyncTable } from './syncQueries';
 
-interface SyncResource<TInput, TRecord> {
+interface SyncResource<TRecord> {
   name: string;
   table: SyncTable;
   schemas: SyncSchemas<TRecord>;
-  inputSchema: z.ZodType<TInput>;
   /** Runs under the clinic's lock. */
   pushChanges(
     transaction: Queryable,
     user: User,
-    changes: ParsedChange<TInput>[],
+    changes: SyncChange<unknown>[],
   ): Promise<PushResult<TRecord>[]>;
 }
 
 /** Returns a plugin with the pull route and the push route of resource. */
-export function createSyncRoutes<TInput extends { id: string }, TRecord>(
-  resource: SyncResource<TInput, TRecord>,
-): FastifyPluginAsyncZod {
-  const { name, table, inputSchema, pushChanges } = resource;
+export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): FastifyPluginAsyncZod {
+  const { name, table, pushChanges } = resource;
   const schemas: SyncSchemas<unknown> = resource.schemas;
   const changeSchema = pushRequestSchema.shape.changes.element.extend({
-    record: inputSchema.nullable(),
+    record: schemas.record.nullable(),
   });
 
   return async (server) => {
@@ -61,12 +60,9 @@ export function createSyncRoutes<TInput extends { id: string }, TRecord>(
         },
       },
       async ({ profile, query }, reply) => {
-        const pageJson = await pullPageJson(
-          server.database,
-          table,
-          requireMember(profile).clinicId,
-          query,
-        );
+        const user = requireMember(profile);
+        await assertRevisionIsIssued(server.database, user, query.lastRevision);
+        const pageJson = await pullPageJson(server.database, table, user.clinicId, query);
         return reply.type('application/json').send(pageJson);
       },
     );
@@ -77,6 +73,7 @@ export function createSyncRoutes<TInput extends { id: string }, TRecord>(
         bodyLimit: MAX_SYNC_PAGE_BYTES,
         schema: {
           summary: `Push changes to ${name}`,
+          querystring: syncQuerySchema,
           body: pushRequestSchema,
           response: { 200: schemas.pushResponse },
         },
@@ -84,9 +81,9 @@ export function createSyncRoutes<TInput extends { id: string }, TRecord>(
           documentedBody: z.object({ changes: z.array(changeSchema).max(MAX_SYNC_PAGE_SIZE) }),
         },
       },
-      async ({ profile, body }) => {
+      async ({ profile, query, body: { changes } }) => {
         const caller = requireMember(profile);
-        const changes = parseChanges(body.changes, inputSchema);
+        await assertRevisionIsIssued(server.database, caller, query.lastRevision);
         const ids = changes.map((change) => change.id);
         return runClinicTransaction(server.database, caller, async (transaction, user) => {
           await assertLoadableSize(transaction, table, user.clinicId, ids);

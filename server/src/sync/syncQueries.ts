@@ -1,6 +1,5 @@
-import { MAX_SYNC_PAGE_BYTES, type RevisionRange } from '@thrum/core/api';
+import { MAX_SYNC_PAGE_BYTES } from '@thrum/core/api';
 import { and, eq, sql, sum, type Column, type SQL } from 'drizzle-orm';
-import { clinics } from '../database/accountTables';
 import type { Queryable } from '../database/connection';
 import type { patients, visits } from '../database/recordTables';
 import { HttpError } from '../http/HttpError';
@@ -14,6 +13,7 @@ export const SYNC_COLUMN_UPDATES = {
   revision: sql`excluded.revision`,
   record: sql`excluded.record`,
   acceptedChanges: sql`excluded.accepted_changes`,
+  recoveredRevision: sql`excluded.recovered_revision`,
 };
 
 /** Binds ids as one array parameter. inArray binds each, and a statement has at most 65,535. */
@@ -36,26 +36,4 @@ export async function assertLoadableSize(
     const message = `changes may refer to ${MAX_LOADED_BYTES} bytes of stored records, received ${byteCount}`;
     throw new HttpError(413, 'too_large', message);
   }
-}
-
-/** Returns the first of revisionCount consecutive revisions. Unused ones remain gaps. */
-export async function reserveRevisions(
-  transaction: Queryable,
-  clinicId: string,
-  revisionCount: number,
-): Promise<number> {
-  const [clinic] = await transaction
-    .update(clinics)
-    .set({ revision: sql`${clinics.revision} + ${revisionCount}` })
-    .where(eq(clinics.id, clinicId))
-    .returning();
-  return clinic.revision - revisionCount + 1;
-}
-
-export async function listLostRevisions(
-  database: Queryable,
-  clinicId: string,
-): Promise<RevisionRange[]> {
-  const rows = await database.select().from(clinics).where(eq(clinics.id, clinicId));
-  return rows.flatMap((clinic) => clinic.lostRevisions);
 }

@@ -1,14 +1,27 @@
-import type { PushResult } from '@thrum/core/api';
-import type { User, Visit } from '@thrum/core/records';
+import type { PushResult, SyncChange } from '@thrum/core/api';
+import { idSchema, visitSchema, type User, type Visit } from '@thrum/core/records';
+import { authorizeVisit, VISIT_MERGE_RULES } from '@thrum/core/sync';
+import { z } from 'zod';
+import { recordActivities, type NewActivity } from '../clinic/activity';
 import type { Queryable } from '../database/connection';
 import { findVisitIdsByRecordingId } from '../recordings/recordingQueries';
-import { listValidRecords, type ParsedChange } from '../sync/parseChanges';
-import { PushBatch } from '../sync/PushBatch';
+import { createPushContext, PushBatch } from '../sync/PushBatch';
 import { RejectedChangeError } from '../sync/RejectedChangeError';
-import { reserveRevisions } from '../sync/syncQueries';
-import { buildVisitContent, VISIT_TOMBSTONE, type VisitContent } from './visitContent';
-import type { VisitInput } from './visitInput';
+import {
+  buildVisitContent,
+  listRemovedIds,
+  omitRemovedItems,
+  VISIT_TOMBSTONE,
+  visitInputSchema,
+  type VisitContent,
+} from './visitContent';
 import { findPatientStates, findVisitRows, saveVisitRows } from './visitQueries';
+
+/** The ids in a pushed visit that refer to other rows, which are loaded before it is parsed. */
+const referencesSchema = z.object({
+  patientId: idSchema.optional(),
+  recordings: z.array(z.object({ id: idSchema })).default([]),
+});
 
 /** Adds the recordings of visit to visitIdsByRecordingId, unless one belongs to another visit. */
 function assignRecordings(visitIdsByRecordingId: Map<string, string>, visit: Visit): void {
@@ -16,53 +29,81 @@ function assignRecordings(visitIdsByRecordingId: Map<string, string>, visit: Vis
     ({ id }) => (visitIdsByRecordingId.get(id) ?? visit.id) !== visit.id,
   );
   if (conflict !== undefined) {
-    throw new RejectedChangeError(
-      'recording_conflict',
-      'One of the recordings belongs to another visit.',
-    );
+    const message = `recordings: id ${conflict.id} belongs to another visit`;
+    throw new RejectedChangeError('recording_conflict', message);
   }
   for (const { id } of visit.recordings) visitIdsByRecordingId.set(id, visit.id);
+}
+
+function listActivities(previousVisit: Visit | null, visit: Visit | null): NewActivity[] {
+  const subject = visit ?? previousVisit;
+  if (subject === null) return [];
+  const ids = { patientId: subject.patientId, visitId: subject.id };
+  const wasReviewed = previousVisit?.status === 'reviewed';
+  if (visit === null) return [{ action: 'visit_deleted', ...ids, wasReviewed }];
+
+  const activities = listRemovedIds(previousVisit?.recordings ?? [], visit.recordings).map(
+    (): NewActivity => ({ action: 'recording_deleted', ...ids, wasReviewed }),
+  );
+  const previousSignedAt = previousVisit?.reviewedAt ?? previousVisit?.signature?.signedAt;
+  const isNewReview = visit.status === 'reviewed' && visit.reviewedAt !== previousSignedAt;
+  return isNewReview ? [...activities, { action: 'visit_reviewed', ...ids }] : activities;
 }
 
 export async function pushVisits(
   transaction: Queryable,
   user: User,
-  changes: ParsedChange<VisitInput>[],
+  changes: SyncChange<unknown>[],
 ): Promise<PushResult<Visit>[]> {
   const { clinicId } = user;
-  const inputs = listValidRecords(changes);
-  const visitIds = changes.map((change) => change.id);
-  const patientIds = inputs.map((input) => input.patientId);
-  const recordingIds = inputs.flatMap(({ recordings = [] }) => recordings.map(({ id }) => id));
-
+  const references = changes
+    .filter(({ record }) => referencesSchema.validate(record))
+    .map(({ record }) => referencesSchema.parse(record));
+  const visitIds = changes.map(({ id }) => id);
   const storedRows = await findVisitRows(transaction, clinicId, visitIds);
+  const patientIds = [...references, ...storedRows].flatMap(({ patientId }) => patientId ?? []);
   const patientStates = await findPatientStates(transaction, clinicId, patientIds);
   const visitIdsByRecordingId = await findVisitIdsByRecordingId(
     transaction,
     clinicId,
-    recordingIds,
+    references.flatMap(({ recordings }) => recordings.map(({ id }) => id)),
   );
-  const firstRevision = await reserveRevisions(transaction, clinicId, changes.length);
 
-  const batch = new PushBatch<VisitInput, Visit, VisitContent>(storedRows, firstRevision, {
+  /** A visit that is moved to a deleted patient stays with the one that it has. */
+  function resolvePatientId({ patientId }: Visit, current: VisitContent): string {
+    const state = patientStates.get(patientId);
+    if (state === undefined) {
+      throw new RejectedChangeError('unknown_patient', `patientId ${patientId} does not exist`);
+    }
+    return state === 'deleted' && current.patientId !== null ? current.patientId : patientId;
+  }
+
+  const context = await createPushContext(transaction, user, changes);
+  const batch = new PushBatch<Visit, VisitContent>(storedRows, context, {
+    schema: visitSchema,
+    inputSchema: visitInputSchema,
+    mergeRules: VISIT_MERGE_RULES,
     tombstone: VISIT_TOMBSTONE,
-    buildContent: (input, current) => {
-      const patientState = patientStates.get(input.patientId);
-      if (patientState === undefined) {
-        throw new RejectedChangeError(
-          'unknown_patient',
-          'This visit’s patient is not on the server yet.',
-        );
-      }
-      if (patientState === 'deleted' && current === undefined) return VISIT_TOMBSTONE;
-
-      const content = buildVisitContent(user, input, current);
-      assignRecordings(visitIdsByRecordingId, content.record);
-      return content;
+    isParentDeleted: ({ patientId }) => patientStates.get(patientId) === 'deleted',
+    authorizeRecord(pushedVisit, current, authorization) {
+      const patientId = resolvePatientId(pushedVisit, current);
+      const visit = { ...omitRemovedItems(pushedVisit, current), patientId };
+      return authorizeVisit(visit, current.record, authorization, pushedVisit);
+    },
+    buildContent(visit, current) {
+      assignRecordings(visitIdsByRecordingId, visit);
+      return buildVisitContent(visit, current);
     },
   });
   const results = changes.map((change) => batch.applyChange(change));
 
-  await saveVisitRows(transaction, clinicId, batch.listChangedRows());
+  const changedRows = batch.listChangedRows();
+  await saveVisitRows(transaction, clinicId, changedRows);
+  const storedVisits = new Map(storedRows.map(({ id, record }) => [id, record]));
+  await recordActivities(
+    transaction,
+    user,
+    changedRows.flatMap(({ id, record }) => listActivities(storedVisits.get(id) ?? null, record)),
+  );
   return results;
 }

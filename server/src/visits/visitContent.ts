@@ -1,9 +1,5 @@
-import { clearReview } from '@thrum/core/clinical';
-import type { Analysis, User, Visit } from '@thrum/core/records';
-import { RejectedChangeError } from '../sync/RejectedChangeError';
-import { resolveAnalyses } from './overrideRules';
-import { resolveReview } from './reviewRules';
-import type { VisitInput } from './visitInput';
+import { visitSchema, type Visit } from '@thrum/core/records';
+import { createListInputSchema } from '../sync/parseRecord';
 
 export interface VisitContent {
   record: Visit | null;
@@ -19,6 +15,20 @@ export const VISIT_TOMBSTONE: VisitContent = {
   removedAnalysisIds: [],
 };
 
+export const visitInputSchema = visitSchema
+  .extend({
+    recordings: createListInputSchema(visitSchema.shape.recordings),
+    analyses: createListInputSchema(visitSchema.shape.analyses),
+    gradesByEar: createListInputSchema(visitSchema.shape.gradesByEar),
+    reportTexts: createListInputSchema(visitSchema.shape.reportTexts),
+    edits: createListInputSchema(visitSchema.shape.edits),
+    replacedValues: createListInputSchema(visitSchema.shape.replacedValues),
+  })
+  .refine(({ id, recordings }) => recordings.every((recording) => recording.visitId === id), {
+    path: ['recordings'],
+    message: 'visitId must equal the id of the visit',
+  });
+
 function excludeIds<TItem extends { id: string }>(items: TItem[], ids: string[]): TItem[] {
   const excludedIds = new Set(ids);
   return items.filter((item) => !excludedIds.has(item.id));
@@ -28,51 +38,32 @@ function listIds(items: { id: string }[]): string[] {
   return items.map((item) => item.id);
 }
 
-/**
- * Returns the content to store when user pushes input. It omits the recordings and analyses that an
- * earlier push removed, and adds those that this push removes to the lists of removed ids.
- */
-export function buildVisitContent(
-  user: User,
-  input: VisitInput,
-  current = VISIT_TOMBSTONE,
-): VisitContent & { record: Visit } {
-  const stored = current.record ?? { patientId: input.patientId, recordings: [], analyses: [] };
-  if (stored.patientId !== input.patientId) {
-    throw new RejectedChangeError(
-      'invalid_record',
-      `patientId: expected ${stored.patientId}, received ${input.patientId}`,
-    );
-  }
+export function listRemovedIds(previousItems: { id: string }[], items: { id: string }[]): string[] {
+  return listIds(excludeIds(previousItems, listIds(items)));
+}
 
-  const pushed = {
-    ...input,
-    recordings: input.recordings ?? stored.recordings,
-    analyses: input.analyses ?? stored.analyses,
-  };
-  const recordings = excludeIds(pushed.recordings, current.removedRecordingIds);
-  const recordingIds = listIds(recordings);
-  const hasRecording = (analysis: Analysis): boolean => recordingIds.includes(analysis.recordingId);
-  const analyses = resolveAnalyses(
-    user,
-    excludeIds(pushed.analyses, current.removedAnalysisIds).filter(hasRecording),
-    stored.analyses,
-  );
-  const visit = { ...pushed, recordings, analyses };
-  const hasDiscardedContent =
-    recordings.length < pushed.recordings.length || analyses.length < pushed.analyses.length;
-
+/** Omits the recordings and analyses that an earlier push removed, since a removal is permanent. */
+export function omitRemovedItems(visit: Visit, current: VisitContent): Visit {
   return {
-    // A pushed review covers the pushed content only.
-    record: resolveReview(user, hasDiscardedContent ? clearReview(visit) : visit, current.record),
-    patientId: input.patientId,
+    ...visit,
+    recordings: excludeIds(visit.recordings, current.removedRecordingIds),
+    analyses: excludeIds(visit.analyses, current.removedAnalysisIds),
+  };
+}
+
+/** Adds the recordings and analyses that record removes to the lists of removed ids. */
+export function buildVisitContent(record: Visit, current: VisitContent): VisitContent {
+  const { recordings = [], analyses = [] } = current.record ?? {};
+  return {
+    record,
+    patientId: record.patientId,
     removedRecordingIds: [
       ...current.removedRecordingIds,
-      ...listIds(excludeIds(stored.recordings, recordingIds)),
+      ...listRemovedIds(recordings, record.recordings),
     ],
     removedAnalysisIds: [
       ...current.removedAnalysisIds,
-      ...listIds(excludeIds(stored.analyses, listIds(analyses))),
+      ...listRemovedIds(analyses, record.analyses),
     ],
   };
 }

@@ -3,7 +3,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { patients, visits, type StoredRow } from '../database/recordTables';
 import { replaceVisitRecordings } from '../recordings/recordingQueries';
-import { matchesAnyId, reserveRevisions, SYNC_COLUMN_UPDATES } from '../sync/syncQueries';
+import { reserveRevisions } from '../sync/revisions';
+import { matchesAnyId, SYNC_COLUMN_UPDATES } from '../sync/syncQueries';
 import { VISIT_TOMBSTONE, type VisitContent } from './visitContent';
 
 type VisitRow = StoredRow & VisitContent;
@@ -60,22 +61,43 @@ export async function saveVisitRows(
   );
 }
 
-/** Replaces the visits of patientIds with tombstones. Requires the clinic's lock. */
-export async function deletePatientVisits(
+interface PatientVisit {
+  id: string;
+  patientId: string | null;
+  revision: number;
+  isReviewed: boolean;
+}
+
+export async function listPatientVisits(
   transaction: Queryable,
   clinicId: string,
   patientIds: string[],
-): Promise<void> {
-  const rows = await transaction
-    .select({ id: visits.id })
+): Promise<PatientVisit[]> {
+  if (patientIds.length === 0) return [];
+  return transaction
+    .select({
+      id: visits.id,
+      patientId: visits.patientId,
+      revision: visits.revision,
+      isReviewed: sql<boolean>`${visits.record}->>'status' = 'reviewed'`,
+    })
     .from(visits)
     .where(and(eq(visits.clinicId, clinicId), matchesAnyId(visits.patientId, patientIds)));
-  const firstRevision = await reserveRevisions(transaction, clinicId, rows.length);
-  const tombstones = rows.map(({ id }, index) => ({
+}
+
+/** Replaces visits with tombstones. Requires the clinic's lock. */
+export async function deleteVisits(
+  transaction: Queryable,
+  clinicId: string,
+  visitIds: string[],
+): Promise<void> {
+  const firstRevision = await reserveRevisions(transaction, clinicId, visitIds.length);
+  const tombstones = visitIds.map((id, index) => ({
     ...VISIT_TOMBSTONE,
     id,
     revision: firstRevision + index,
     acceptedChanges: [],
+    recoveredRevision: 0,
   }));
 
   for (let offset = 0; offset < tombstones.length; offset += MAX_SYNC_PAGE_SIZE) {

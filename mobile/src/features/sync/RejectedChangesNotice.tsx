@@ -8,7 +8,7 @@ import { formatCount } from '@/formatting/text';
 import type { RejectedChange } from '@/services/sync/SyncStatus';
 import { describeSaveError } from '@/store/api';
 import { useAccount } from '@/store/contexts';
-import { DiscardUnsentDataDialog } from './DiscardUnsentDataDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { RejectedChangeCard } from './RejectedChangeCard';
 import { describeDiscardEffect } from './syncLabels';
 
@@ -56,7 +56,7 @@ export function RejectedChangesNotice({ changes }: RejectedChangesNoticeProps): 
         </BottomSheet>
       )}
       {discardDialog.isOpen && (
-        <DiscardUnsentDataDialog
+        <DiscardDialog
           title="Discard this change?"
           message={describeDiscardEffect(discardDialog.value)}
           onDiscard={() => sync.discardRejectedChange(discardDialog.value)}

@@ -1,6 +1,6 @@
 import { formatDate } from '@/formatting/dates';
 import { formatCount, joinDetails } from '@/formatting/text';
-import type { OrphanedRecordings, RejectedChange, SyncStatus } from '@/services/sync/SyncStatus';
+import type { OrphanedWork, RejectedChange, SyncStatus } from '@/services/sync/SyncStatus';
 
 const FAILURE_LABELS: Record<NonNullable<SyncStatus['failure']>, string> = {
   offline: 'Offline',
@@ -16,9 +16,9 @@ const TYPE_LABELS: Record<RejectedChange['type'], string> = {
 };
 
 const REJECTION_REASONS = new Map([
-  ['vet_only', 'Only a veterinarian can adjust a result or review a visit.'],
-  ['invalid_signature', 'It includes an adjustment or review in a colleague’s name.'],
-  ['invalid_record', 'Some of its details aren’t valid. Edit them to send it again.'],
+  ['vet_only', 'It includes a change that only a veterinarian can make.'],
+  ['invalid_signature', 'It includes an entry, adjustment or review in a colleague’s name.'],
+  ['invalid_record', 'Some of its details aren’t valid, or the server needs an update.'],
   ['record_too_large', 'It is too large to send. Shorten the notes or delete some recordings.'],
   ['unreadable_audio', 'Its audio file can’t be read on this phone.'],
 ]);
@@ -56,22 +56,23 @@ export function describeDiscardEffect({ type, isNew, patientName }: RejectedChan
     : 'This visit will go back to the clinic’s version. Its unsent notes and recordings will be deleted.';
 }
 
-export function describeDeletion({ patientName, isPatientDeleted }: OrphanedRecordings): string {
+export function describeDeletion({ patientName, isPatientDeleted }: OrphanedWork): string {
   return `${isPatientDeleted ? patientName : `${patientName}’s visit`} was deleted on another phone`;
 }
 
-/** Returns text such as "2 recordings and notes", with qualifier before the first noun. */
-export function describeOrphanedContent(
-  { recordingCount, hasNotes }: OrphanedRecordings,
-  qualifier = '',
-): string {
-  if (recordingCount === 0) return `${qualifier}notes`;
-  return formatCount(recordingCount, `${qualifier}recording`) + (hasNotes ? ' and notes' : '');
+/** Returns text such as "2 recordings" or "changes". */
+export function describeOrphanedContent({ recordingCount, hasPatientEdits }: OrphanedWork): string {
+  if (recordingCount === 0) return 'changes';
+  return formatCount(recordingCount, 'recording') + (hasPatientEdits ? ' and changes' : '');
 }
 
-export function describeKeepOffer(orphans: OrphanedRecordings): string {
-  const { recordingCount, hasNotes, isPatientDeleted } = orphans;
-  const pronoun = recordingCount === 1 && !hasNotes ? 'it' : 'them';
+export function describeKeepOffer(work: OrphanedWork): string {
+  const { isPatientDeleted, hasPatientEdits, visitCount, recordingCount } = work;
+  const parts = [
+    hasPatientEdits && 'the dog’s record',
+    visitCount > 0 && formatCount(visitCount, 'visit'),
+  ];
+  const recordings = recordingCount > 0 ? `, with ${formatCount(recordingCount, 'recording')}` : '';
   const destination = isPatientDeleted ? 'under a new patient' : 'in a new visit';
-  return `This phone has ${describeOrphanedContent(orphans, 'unsent ')}. Keep ${pronoun} ${destination}?`;
+  return `This phone has unsent work on ${parts.filter(Boolean).join(' and ')}${recordings}. Keep it ${destination}?`;
 }

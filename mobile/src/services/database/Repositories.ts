@@ -20,7 +20,10 @@ type WithOptional<TRecord, TKey extends keyof TRecord> = Omit<TRecord, TKey> &
   Partial<Pick<TRecord, TKey>>;
 
 export type PatientFields = WithOptional<
-  Omit<Patient, 'id' | 'createdAt' | 'updatedAt' | 'cardiacRecord' | 'archive'>,
+  Omit<
+    Patient,
+    'id' | 'createdAt' | 'updatedAt' | 'cardiacRecord' | 'archive' | 'edits' | 'replacedValues'
+  >,
   'practiceId' | 'weighedAt'
 >;
 
@@ -243,7 +246,16 @@ export interface PreferenceRepository {
  * A write stores everything or nothing. It throws StorageFullError on a full disk, and an update
  * of a deleted record throws RecordNotFoundError. Deletions are idempotent.
  */
+/** What was typed into a form when its session ended. */
+export interface FormDraftRepository {
+  /** Returns null when key has no draft. */
+  getDraft(key: string): Promise<unknown>;
+  saveDraft(key: string, draft: unknown): Promise<void>;
+  deleteDraft(key: string): Promise<void>;
+}
+
 export interface Repositories {
+  formDrafts: FormDraftRepository;
   patients: PatientRepository;
   visits: VisitRepository;
   unassignedRecordings: UnassignedRecordingRepository;

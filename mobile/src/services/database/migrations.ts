@@ -164,6 +164,38 @@ const MIGRATIONS: Migration[] = [
   ALTER TABLE clinic RENAME COLUMN pending_names TO pending_edits;
   ALTER TABLE clinic ADD COLUMN details TEXT;
   `,
+  `
+  CREATE TABLE deferred_rows (
+    table_name TEXT NOT NULL,
+    id TEXT NOT NULL,
+    revision INTEGER NOT NULL,
+    patient_id TEXT,
+    record TEXT NOT NULL,
+    PRIMARY KEY (table_name, id)
+  );
+  CREATE INDEX deferred_rows_by_patient ON deferred_rows (patient_id);
+  CREATE TABLE refused_deletions (
+    table_name TEXT NOT NULL,
+    id TEXT NOT NULL,
+    PRIMARY KEY (table_name, id)
+  );
+  CREATE TABLE orphaned_patients (id TEXT PRIMARY KEY NOT NULL, patient TEXT NOT NULL);
+  CREATE TABLE form_drafts (key TEXT PRIMARY KEY NOT NULL, draft TEXT NOT NULL);
+
+  ALTER TABLE clinic ADD COLUMN last_revision INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE clinic ADD COLUMN last_synced_at_ms INTEGER NOT NULL DEFAULT 0;
+  UPDATE clinic SET last_revision = max(
+    coalesce((SELECT max(cursor) FROM sync_cursors), 0),
+    coalesce((SELECT max(revision) FROM patients), 0),
+    coalesce((SELECT max(revision) FROM visits), 0)
+  );
+
+  -- isEmptied marked a conditional deletion, which every deletion now is.
+  UPDATE pending_changes SET change = json_set(change, '$.record', NULL)
+  WHERE change ->> '$.isEmptied';
+  UPDATE pending_changes SET change = json_set(change, '$.sentChange.record', NULL)
+  WHERE change ->> '$.sentChange.isEmptied';
+  `,
 ];
 
 /** A failed step leaves its transaction open; closing the connection rolls it back. */

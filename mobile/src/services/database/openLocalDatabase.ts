@@ -6,6 +6,7 @@ import { migrateDatabase } from './migrations';
 import type { Repositories } from './Repositories';
 import { createAnalysisRepository } from './repositories/analysisRepository';
 import { createClinicRepository } from './repositories/clinicRepository';
+import { createFormDraftRepository } from './repositories/formDraftRepository';
 import { createMemberRepository } from './repositories/memberRepository';
 import { createPatientRepository } from './repositories/patientRepository';
 import { createPreferenceRepository } from './repositories/preferenceRepository';
@@ -14,11 +15,15 @@ import { createUnassignedRecordingRepository } from './repositories/unassignedRe
 import { createVisitRepository } from './repositories/visitRepository';
 import {
   clinic,
+  deferredRows,
+  formDrafts,
   members,
+  orphanedPatients,
   orphanedVisits,
   patients,
   pendingChanges,
   recoveredAudio,
+  refusedDeletions,
   syncCursors,
   unassignedRecordings,
 } from './schema';
@@ -50,6 +55,10 @@ export interface LocalDatabase {
 const CLINIC_TABLES = [
   patients,
   pendingChanges,
+  deferredRows,
+  refusedDeletions,
+  formDrafts,
+  orphanedPatients,
   orphanedVisits,
   unassignedRecordings,
   recoveredAudio,
@@ -99,6 +108,7 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
       reports: createReportRepository(connection),
       members: createMemberRepository(connection),
       clinic: createClinicRepository(connection),
+      formDrafts: createFormDraftRepository(connection),
       preferences: createPreferenceRepository(connection),
     },
     connection,

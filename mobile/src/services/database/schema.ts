@@ -48,6 +48,10 @@ const rejectionJson = createJsonType(errorResponseSchema);
 /** One row: the clinic that every other row belongs to. */
 export const clinic = sqliteTable('clinic', {
   id: text('id').primaryKey(),
+  /** The highest revision that the server has told this phone. */
+  lastRevision: integer('last_revision').notNull().default(0),
+  /** The server's time when this phone last had nothing to send. */
+  lastSyncedAtMs: integer('last_synced_at_ms').notNull().default(0),
   details: clinicDetailsJson('details'),
   pendingEdits: clinicEditsJson('pending_edits'),
 });
@@ -145,7 +149,34 @@ export const syncCursors = sqliteTable('sync_cursors', {
   cursor: integer('cursor').notNull(),
 });
 
-/** Unsent recordings and notes whose visit or patient was deleted on another phone. */
+/** The server's rows that cannot be stored yet, kept as received. */
+export const deferredRows = sqliteTable('deferred_rows', {
+  tableName: text('table_name').$type<SyncedTableName>().notNull(),
+  id: text('id').notNull(),
+  revision: integer('revision').notNull(),
+  /** The patient that a visit waits for. Null for a record that this release cannot read. */
+  patientId: text('patient_id'),
+  record: text('record', { mode: 'json' }).notNull(),
+});
+
+/** Deletions that the server did not apply, until their author has answered. */
+export const refusedDeletions = sqliteTable('refused_deletions', {
+  tableName: text('table_name').$type<SyncedTableName>().notNull(),
+  id: text('id').notNull(),
+});
+
+export const formDrafts = sqliteTable('form_drafts', {
+  key: text('key').primaryKey(),
+  draft: text('draft', { mode: 'json' }).notNull(),
+});
+
+/** Patients with unsent edits that were deleted on another phone. */
+export const orphanedPatients = sqliteTable('orphaned_patients', {
+  id: text('id').primaryKey(),
+  patient: patientJson('patient').notNull(),
+});
+
+/** Visits with unsent work that were deleted on another phone, alone or with their patient. */
 export const orphanedVisits = sqliteTable('orphaned_visits', {
   id: text('id').primaryKey(),
   patientId: text('patient_id').notNull(),

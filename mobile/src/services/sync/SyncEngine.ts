@@ -1,34 +1,36 @@
-import { isSameValue } from '@thrum/core/sync';
+import type { User } from '@thrum/core/records';
+import { CLOCK_TOLERANCE_MS, isSameValue } from '@thrum/core/sync';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
-import { syncClinic } from '../clinic/syncClinic';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../database/Connection';
+import { StorageFullError } from '../database/errors';
 import type { LocalDatabase } from '../database/openLocalDatabase';
+import { refusedDeletions } from '../database/schema';
+import { logError } from '../diagnostics/log';
+import { isTransientError } from '../http/httpErrors';
 import { ListenerSet } from '../ListenerSet';
 import type { NetworkMonitor } from '../network/NetworkMonitor';
-import { classifyFailure } from './classifyFailure';
+import { releaseUnreadableRows } from './deferredRows';
 import { UnsentChangesError } from './errors';
-import { deleteOrphanedRecordings, restoreOrphanedRecordings } from './orphanedRecordings';
-import { pullChanges } from './pullChanges';
-import { pushChanges } from './pushChanges';
 import { readQueueStatus } from './readQueueStatus';
 import { clearRejections, revertRejectedChange } from './rejectedChanges';
-import { requeueLostRecords } from './requeueLostRecords';
-import { patientResource, visitResource, type SyncContext } from './syncResources';
+import { runSync } from './runSync';
+import { deleteOrphanedWork, restoreOrphanedWork } from './settleOrphanedWork';
+import { readSyncState } from './syncState';
 import type { RejectedChange, SyncStatus } from './SyncStatus';
-import { uploadAudio } from './uploadAudio';
 
 const POLL_INTERVAL_MS = 15_000;
 
-/** Longer than the client's default, because a page or a recording can reach a megabyte. */
-const REQUEST_TIMEOUT_MS = 60_000;
-
 const INITIAL_STATUS: SyncStatus = {
   isRestoring: false,
+  isClockWrong: false,
   failure: null,
   unsentCount: 0,
+  unreadableCount: 0,
   rejectedChanges: [],
-  orphanedRecordings: [],
+  orphanedWork: [],
+  refusedDeletions: [],
 };
 
 interface SyncEngineOptions {
@@ -39,21 +41,25 @@ interface SyncEngineOptions {
   userId: string;
 }
 
+/** Needs no server, so it also tells of a clock that was reset while the phone is offline. */
+async function isClockBeforeLastSync({ orm, getNow }: Transaction): Promise<boolean> {
+  const { lastSyncedAtMs } = await readSyncState(orm);
+  return getNow().getTime() < lastSyncedAtMs - CLOCK_TOLERANCE_MS;
+}
+
 /** Decides when one account syncs, and reports the outcome. */
 export class SyncEngine {
-  private readonly context: SyncContext;
   private readonly abortController = new AbortController();
   private readonly runMutex = new Mutex();
   private readonly listeners = new ListenerSet();
+  private readonly uploadAttemptCounts = new Map<string, number>();
   private unsubscribeCallbacks: (() => void)[] = [];
   private pollTimer: ReturnType<typeof setInterval> | undefined;
   private queuedRun: Promise<void> | null = null;
+  private isFirstRun = true;
   private status = INITIAL_STATUS;
 
-  constructor(private readonly options: SyncEngineOptions) {
-    const requestConfig = { signal: this.abortController.signal, timeout: REQUEST_TIMEOUT_MS };
-    this.context = { database: options.database, http: options.http, requestConfig };
-  }
+  constructor(private readonly options: SyncEngineOptions) {}
 
   readonly getStatus = (): SyncStatus => this.status;
 
@@ -96,7 +102,7 @@ export class SyncEngine {
   syncRecords(): Promise<void> {
     this.queuedRun ??= this.runMutex.runExclusive(() => {
       this.queuedRun = null;
-      return this.runSync();
+      return this.runAndReport();
     });
     return this.queuedRun;
   }
@@ -117,29 +123,32 @@ export class SyncEngine {
     return this.updateQueue((transaction) => revertRejectedChange(transaction, change));
   }
 
-  keepOrphanedRecordings(patientId: string): Promise<void> {
-    const { userId } = this.options;
-    return this.updateQueue((transaction) =>
-      restoreOrphanedRecordings(transaction, patientId, userId),
+  keepOrphanedWork(patientId: string, user: User): Promise<void> {
+    return this.updateQueue((transaction) => restoreOrphanedWork(transaction, patientId, user));
+  }
+
+  discardOrphanedWork(patientId: string): Promise<void> {
+    return this.updateQueue((transaction) => deleteOrphanedWork(transaction, patientId));
+  }
+
+  /** recordId is the id of the patient or the visit. */
+  dismissRefusedDeletion(recordId: string): Promise<void> {
+    return this.updateQueue(({ orm }) =>
+      orm.delete(refusedDeletions).where(eq(refusedDeletions.id, recordId)),
     );
   }
 
-  discardOrphanedRecordings(patientId: string): Promise<void> {
-    return this.updateQueue((transaction) => deleteOrphanedRecordings(transaction, patientId));
-  }
-
-  private async runSync(): Promise<void> {
-    if (this.abortController.signal.aborted) return;
+  private async runAndReport(): Promise<void> {
+    const { signal } = this.abortController;
+    if (signal.aborted) return;
     try {
-      await this.refreshClinic();
-      do {
-        // Pushing first leaves no unanswered push when a pull skips the rows with queued changes.
-        await pushChanges(this.context, patientResource);
-        await pushChanges(this.context, visitResource);
-        await pullChanges(this.context, () =>
-          this.updateStatus({ isRestoring: true, failure: null }),
-        );
-      } while (await uploadAudio(this.context));
+      if (this.isFirstRun) await this.recoverAfterLaunch();
+      await runSync({
+        ...this.options,
+        signal,
+        uploadAttemptCounts: this.uploadAttemptCounts,
+        updateStatus: (changedFields) => this.updateStatus(changedFields),
+      });
       this.updateStatus({ failure: null });
     } catch (error) {
       await this.reportFailure(error);
@@ -148,23 +157,12 @@ export class SyncEngine {
     this.updateStatus({ isRestoring: false });
   }
 
-  /** As the first request of a run, it keeps the default timeout to detect a dead network early. */
-  private async refreshClinic(): Promise<void> {
-    const { database, http, userId } = this.options;
-    const { signal } = this.abortController;
-    const { repositories } = database;
-    const { lostRevisions } = await syncClinic({
-      repositories,
-      http,
-      userId,
-      requestConfig: { signal },
-    });
-    for (const range of lostRevisions) {
-      await database.connection.runTransaction(
-        (transaction) => requeueLostRecords(transaction, range, userId),
-        'sync',
-      );
-    }
+  /** Since the last launch, the app may have been updated or the clock reset. */
+  private async recoverAfterLaunch(): Promise<void> {
+    const { connection } = this.options.database;
+    await connection.runTransaction(releaseUnreadableRows, 'sync');
+    this.updateStatus({ isClockWrong: await connection.runTransaction(isClockBeforeLastSync) });
+    this.isFirstRun = false;
   }
 
   private async updateQueue(work: (transaction: Transaction) => Promise<unknown>): Promise<void> {
@@ -180,11 +178,16 @@ export class SyncEngine {
     }
   }
 
+  private async classifyFailure(error: unknown): Promise<SyncStatus['failure']> {
+    if (error instanceof StorageFullError) return 'storage_full';
+    if (!isTransientError(error)) return 'unexpected';
+    return (await this.options.network.isConnected()) ? 'server_unavailable' : 'offline';
+  }
+
   private async reportFailure(error: unknown): Promise<void> {
     if (this.abortController.signal.aborted) return;
-    const failure = await classifyFailure(error, this.options.network);
-    // Only the message is logged: an axios error holds the token and the request body.
-    if (failure === 'unexpected') console.warn(`sync failed: ${String(error)}`);
+    const failure = await this.classifyFailure(error);
+    if (failure === 'unexpected') logError('sync', error);
     this.updateStatus({ failure });
   }
 

@@ -1,71 +1,126 @@
 import type { ErrorResponse, PushResult, SyncRow } from '@thrum/core/api';
-import { isSameValue, type PendingChange } from '@thrum/core/sync';
+import type { SyncedRecord } from '@thrum/core/records';
+import { isSameValue, listNewContent, type PendingChange } from '@thrum/core/sync';
 import type { Transaction } from '../database/Connection';
+import { refusedDeletions } from '../database/schema';
 import {
   deletePendingChanges,
   readPendingChanges,
   writePendingChange,
 } from '../database/tables/pendingChanges';
 import { applyTombstones } from './applyTombstones';
+import { parseOrDeferRows } from './deferredRows';
 import type { SyncResource } from './syncResources';
+import { raiseLastRevision } from './syncState';
 
 export const TOO_LARGE_REJECTION: ErrorResponse = {
   code: 'record_too_large',
   message: 'record exceeds a size limit',
 };
 
-/** Merges change into the server's row, and keeps it queued only if the server lacks something. */
-async function rebaseChange<TRecord>(
-  transaction: Transaction,
-  resource: SyncResource<TRecord>,
-  change: PendingChange<TRecord>,
-  { id, revision, record: remote }: SyncRow<TRecord>,
+interface PushResultContext<TRecord> {
+  transaction: Transaction;
+  resource: SyncResource<TRecord>;
+  authorName: string;
+}
+
+/** The server's row, and the version that it and the local record both descend from. */
+interface RemoteVersion<TRecord> {
+  base: TRecord;
+  remote: TRecord;
+  revision: number;
+}
+
+/** Brings back a record that has changed since its deletion was made, so that its author is asked. */
+async function refuseDeletion<TRecord extends SyncedRecord>(
+  { transaction, resource: { table } }: PushResultContext<TRecord>,
+  { remote, revision }: Omit<RemoteVersion<TRecord>, 'base'>,
 ): Promise<void> {
   const { orm } = transaction;
-  const { table, schemas } = resource;
-  if (remote === null) return applyTombstones(transaction, resource, [id]);
+  await table.writeRows(transaction, [{ record: remote, revision }]);
+  await deletePendingChanges(orm, table.name, [remote.id]);
+  await orm
+    .insert(refusedDeletions)
+    .values({ tableName: table.name, id: remote.id })
+    .onConflictDoNothing();
+}
 
-  const { baseRecord: base, record: local } = change;
-  const rebased = { ...change, baseRevision: revision, baseRecord: remote };
-  if (local === null) return writePendingChange(orm, table, rebased);
+/** Merges change into the server's row, and keeps it queued only if the server lacks something. */
+async function rebaseChange<TRecord extends SyncedRecord>(
+  context: PushResultContext<TRecord>,
+  change: PendingChange<TRecord>,
+  remoteVersion: RemoteVersion<TRecord>,
+): Promise<void> {
+  const { transaction, resource, authorName } = context;
+  const { orm, createId, getNow } = transaction;
+  const { table } = resource;
+  const { base, remote, revision } = remoteVersion;
+  const local = change.record;
+  const rebasedChange = { ...change, baseRevision: revision, baseRecord: remote, sentChange: null };
 
-  const merged = isSameValue(local, base)
+  if (local === null) {
+    // A deletion that is stale at its own revision has failed on a change to one of its visits.
+    const hasUnseenVisit = change.sentChange?.record === null && revision === change.baseRevision;
+    return hasUnseenVisit || listNewContent(base, remote, resource.mergeRules).length > 0
+      ? refuseDeletion(context, remoteVersion)
+      : writePendingChange(orm, table, rebasedChange);
+  }
+
+  const mergeContext = { authorName, now: getNow(), createId };
+  const record = isSameValue(local, base)
     ? remote
-    : resource.mergeVersions({ base, local, remote });
-  const { data: record } = schemas.record.safeParse(merged);
-  if (record === undefined) return writePendingChange(orm, table, change, TOO_LARGE_REJECTION);
-  if (change.isEmptied && resource.isEmpty(record)) {
-    return writePendingChange(orm, table, { ...rebased, record });
+    : resource.schema.safeParse(resource.mergeVersions({ base, local, remote }, mergeContext)).data;
+  if (record === undefined) {
+    const unmergedChange = { ...change, baseRecord: base, sentChange: null };
+    return writePendingChange(orm, table, unmergedChange, TOO_LARGE_REJECTION);
   }
 
   await table.writeRows(transaction, [{ record, revision }]);
-  if (isSameValue(record, remote)) return deletePendingChanges(orm, table, [id]);
-  return writePendingChange(orm, table, { ...rebased, record, isEmptied: false });
+  if (isSameValue(record, remote)) return deletePendingChanges(orm, table.name, [change.id]);
+  // The merge may have dated a replaced value by this phone's clock.
+  const editTimesMs = [...change.editTimesMs, mergeContext.now.getTime()];
+  return writePendingChange(orm, table, { ...rebasedChange, record, editTimesMs });
+}
+
+function getServerRow(
+  result: Exclude<PushResult<unknown>, { outcome: 'rejected' }>,
+  sentRecord: unknown,
+): SyncRow<unknown> {
+  if (result.outcome === 'stale') return result.current;
+  return { id: result.id, revision: result.revision, record: result.record ?? sentRecord };
 }
 
 /** The user may have edited or deleted the record while its request was in flight. */
-export async function applyPushResult<TRecord>(
-  transaction: Transaction,
-  resource: SyncResource<TRecord>,
-  result: PushResult<TRecord>,
+export async function applyPushResult<TRecord extends SyncedRecord>(
+  context: PushResultContext<TRecord>,
+  result: PushResult<unknown>,
 ): Promise<void> {
+  const { transaction, resource } = context;
   const { orm } = transaction;
-  const queuedChange = (await readPendingChanges(orm, resource.table, [result.id])).at(0);
-  if (!queuedChange?.sentChange) return;
-  const { record: sentRecord, isEmptied } = queuedChange.sentChange;
-  const change = { ...queuedChange, sentChange: null };
+  const { table } = resource;
+  const change = (await readPendingChanges(orm, table, [result.id])).at(0);
+  if (!change?.sentChange) return;
+  const { sentChange } = change;
 
-  switch (result.outcome) {
-    case 'accepted': {
-      const storedRow = { ...result, record: result.record ?? (isEmptied ? null : sentRecord) };
-      return rebaseChange(transaction, resource, { ...change, baseRecord: sentRecord }, storedRow);
-    }
-    case 'stale':
-      return rebaseChange(transaction, resource, change, result.current);
-    case 'rejected': {
-      const isSuperseded = !isSameValue(change.record, sentRecord);
-      const rejection = isSuperseded ? null : { code: result.code, message: result.message };
-      return writePendingChange(orm, resource.table, change, rejection);
-    }
+  if (result.outcome === 'rejected') {
+    const isSuperseded = !isSameValue(change.record, sentChange.record);
+    const rejection = isSuperseded ? null : { code: result.code, message: result.message };
+    return writePendingChange(orm, table, { ...change, sentChange: null }, rejection);
   }
+
+  const serverRow = getServerRow(result, sentChange.record);
+  await raiseLastRevision(orm, serverRow.revision);
+  // A deferred row holds its change back as sent, so that the push is repeated once it is readable.
+  const row = (await parseOrDeferRows(orm, resource, [serverRow])).at(0);
+  if (row === undefined) return;
+  if (row.record === null) return applyTombstones(transaction, table.name, [row.id]);
+
+  const base = result.outcome === 'accepted' ? sentChange.record : change.baseRecord;
+  if (base !== null) {
+    return rebaseChange(context, change, { base, remote: row.record, revision: row.revision });
+  }
+  if (sentChange.record === null) return refuseDeletion(context, { ...row, remote: row.record });
+  // A new record that already exists was accepted before a restore, and resent by another phone.
+  const lostChange = { ...sentChange, changeId: transaction.createId(), isLost: true };
+  return writePendingChange(orm, table, { ...change, sentChange: lostChange });
 }

@@ -1,59 +1,63 @@
-import type { PullResponse } from '@thrum/core/api';
+import { envelopeSyncSchemas, type PullResponse } from '@thrum/core/api';
+import type { SyncedRecord } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
 import type { Orm, Transaction } from '../database/Connection';
 import { syncCursors, type SyncedTableName } from '../database/schema';
-import { readPendingChanges } from '../database/tables/pendingChanges';
-import { findMissingPatientIds } from '../database/tables/visitTable';
 import { applyTombstones } from './applyTombstones';
-import {
-  patientResource,
-  visitResource,
-  type SyncContext,
-  type SyncResource,
-} from './syncResources';
+import { parseOrDeferRows, writeUnqueuedRows } from './deferredRows';
+import type { SyncContext, SyncResource } from './syncResources';
+import { raiseLastRevision, sendSyncRequest } from './syncState';
+
+/** A page of long recordings, as compressed for transfer. */
+const MAX_PAGE_TRANSFER_BYTES = 300_000;
+
+/** The event loop runs between chunks, while SQLite executes their statements. */
+const CHUNK_COUNT_PER_PAGE = 2;
 
 async function readCursor(orm: Orm, tableName: SyncedTableName): Promise<number> {
   const rows = await orm.select().from(syncCursors).where(eq(syncCursors.tableName, tableName));
   return rows.at(0)?.cursor ?? 0;
 }
 
-/** Skips rows with a queued change: pushing that change returns the server's row for a merge. */
-async function storePage<TRecord>(
+async function storePage<TRecord extends SyncedRecord>(
   transaction: Transaction,
   resource: SyncResource<TRecord>,
-  { rows, cursor }: PullResponse<TRecord>,
+  { rows, cursor }: PullResponse<unknown>,
 ): Promise<void> {
   const { orm } = transaction;
-  const { table } = resource;
-  const ids = rows.map(({ id }) => id);
-  const queuedIds = new Set((await readPendingChanges(orm, table, ids)).map(({ id }) => id));
+  const tableName = resource.table.name;
   const deletedIds = rows.filter(({ record }) => record === null).map(({ id }) => id);
-  const updatedRows = rows.flatMap(({ id, record, revision }) =>
-    record === null || queuedIds.has(id) ? [] : [{ record, revision }],
-  );
+  await applyTombstones(transaction, tableName, deletedIds);
 
-  await applyTombstones(transaction, resource, deletedIds);
-  await table.writeRows(transaction, updatedRows);
+  const liveRows = rows.filter(({ record }) => record !== null);
+  const chunkSize = Math.ceil(resource.pullPageSize / CHUNK_COUNT_PER_PAGE);
+  for (let index = 0; index < liveRows.length; index += chunkSize) {
+    const chunk = liveRows.slice(index, index + chunkSize);
+    await writeUnqueuedRows(transaction, resource, await parseOrDeferRows(orm, resource, chunk));
+  }
+  await raiseLastRevision(orm, cursor);
   await orm
     .insert(syncCursors)
-    .values({ tableName: table.name, cursor })
+    .values({ tableName, cursor })
     .onConflictDoUpdate({ target: syncCursors.tableName, set: { cursor } });
 }
 
-async function pullResource<TRecord>(
-  { database: { connection }, http, requestConfig }: SyncContext,
+/** Stores each page with its cursor, so that an interrupted pull resumes where it stopped. */
+export async function pullChanges<TRecord extends SyncedRecord>(
+  context: SyncContext,
   resource: SyncResource<TRecord>,
-  onPageReceived: (page: PullResponse<TRecord>) => Promise<void> | void,
+  onMorePages: () => void,
 ): Promise<void> {
-  async function fetchPage(cursor: number): Promise<PullResponse<TRecord>> {
-    const params = { cursor, limit: resource.pullPageSize };
-    const response = await http.get(resource.path, { ...requestConfig, params });
-    return resource.schemas.pullResponse.parse(response.data);
+  const { connection } = context.database;
+
+  async function fetchPage(cursor: number): Promise<PullResponse<unknown>> {
+    const request = { url: resource.path, params: { cursor, limit: resource.pullPageSize } };
+    const response = await sendSyncRequest(context, MAX_PAGE_TRANSFER_BYTES, request);
+    return envelopeSyncSchemas.pullResponse.parse(response.data);
   }
 
-  async function savePage(page: PullResponse<TRecord>): Promise<void> {
-    await onPageReceived(page);
-    await connection.runTransaction(
+  function savePage(page: PullResponse<unknown>): Promise<void> {
+    return connection.runTransaction(
       (transaction) => storePage(transaction, resource, page),
       'sync',
     );
@@ -63,27 +67,11 @@ async function pullResource<TRecord>(
     await connection.runQuery((orm) => readCursor(orm, resource.table.name)),
   );
   while (page.hasMore) {
+    onMorePages();
     // The next page downloads during the write. Both settle first, so that none outlives the run.
     const tasks = [fetchPage(page.cursor), savePage(page)] as const;
     await Promise.allSettled(tasks);
     [page] = await Promise.all(tasks);
   }
   if (page.rows.length > 0) await savePage(page);
-}
-
-/** Stores each page with its cursor, so that an interrupted pull resumes where it stopped. */
-export async function pullChanges(context: SyncContext, onMorePages: () => void): Promise<void> {
-  function reportProgress({ hasMore }: PullResponse<unknown>): void {
-    if (hasMore) onMorePages();
-  }
-
-  await pullResource(context, patientResource, reportProgress);
-  await pullResource(context, visitResource, async (page) => {
-    reportProgress(page);
-    // A visit can belong to a patient that was created after the patients were pulled.
-    const visits = page.rows.flatMap(({ record }) => record ?? []);
-    const { connection } = context.database;
-    const missingIds = await connection.runQuery((orm) => findMissingPatientIds(orm, visits));
-    if (missingIds.size > 0) await pullResource(context, patientResource, reportProgress);
-  });
 }

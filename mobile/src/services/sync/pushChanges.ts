@@ -1,72 +1,122 @@
-import type { PushResult, SyncChange } from '@thrum/core/api';
+import { envelopeSyncSchemas, type PushResult, type SyncChange } from '@thrum/core/api';
+import type { SyncedRecord } from '@thrum/core/records';
+import { correctClockDates, type ClockReading, type PendingChange } from '@thrum/core/sync';
 import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
 import type { Orm, Transaction } from '../database/Connection';
-import { patients, pendingChanges, visits, type SyncedTableName } from '../database/schema';
+import {
+  deferredRows,
+  patients,
+  pendingChanges,
+  visits,
+  type SyncedTableName,
+} from '../database/schema';
 import { writePendingChange } from '../database/tables/pendingChanges';
 import { getErrorStatus } from '../http/httpErrors';
 import { applyPushResult, TOO_LARGE_REJECTION } from './applyPushResult';
 import type { SyncContext, SyncResource } from './syncResources';
+import { sendSyncRequest } from './syncState';
 
 /** Both are far below the server's limits, so that a request completes on a slow connection. */
 const MAX_BATCH_SIZE = 50;
 const MAX_BATCH_JSON_LENGTH = 500_000;
 
-/** Omits rejected changes, and visits whose patient the server does not have yet. */
-async function listSendableChanges(orm: Orm, tableName: SyncedTableName): Promise<unknown[]> {
+interface PushOptions {
+  /** Leaves the deletions in the queue. */
+  omitsDeletions?: boolean;
+}
+
+/** Omits rejected changes, deferred rows, and visits whose patient the server does not have yet. */
+async function listSendableChanges(
+  orm: Orm,
+  tableName: SyncedTableName,
+  { omitsDeletions }: PushOptions,
+): Promise<unknown[]> {
+  const { change, recordId } = pendingChanges;
   const unsentPatients = orm
     .select({ id: patients.id })
     .from(visits)
     .innerJoin(patients, eq(patients.id, visits.patientId))
-    .where(and(eq(visits.id, pendingChanges.recordId), eq(patients.revision, 0)));
+    .where(and(eq(visits.id, recordId), eq(patients.revision, 0)));
+  const deferredVersions = orm
+    .select({ id: deferredRows.id })
+    .from(deferredRows)
+    .where(and(eq(deferredRows.tableName, tableName), eq(deferredRows.id, recordId)));
+  const isWrite = sql`coalesce(${change} ->> '$.record.id', ${change} ->> '$.sentChange.record.id') IS NOT NULL`;
   const rows = await orm
-    .select({ change: pendingChanges.change })
+    .select({ change })
     .from(pendingChanges)
     .where(
       and(
         eq(pendingChanges.tableName, tableName),
         isNull(pendingChanges.rejection),
         notExists(unsentPatients),
+        notExists(deferredVersions),
+        omitsDeletions ? isWrite : undefined,
       ),
     )
     .orderBy(sql`rowid`)
     .limit(MAX_BATCH_SIZE);
-  return rows.map(({ change }) => change);
+  return rows.map((row) => row.change);
 }
 
-/** Stores each change as sent before it is sent: see PendingChange.sentChange. */
-async function prepareBatch<TRecord>(
-  { orm, createId }: Transaction,
+/** Corrects the dates that a wrong clock wrote, and stores the change as sent before it is sent. */
+async function markAsSent<TRecord extends SyncedRecord>(
+  transaction: Transaction,
   { table }: SyncResource<TRecord>,
+  change: PendingChange<TRecord>,
+  clock: ClockReading | null,
+): Promise<NonNullable<PendingChange<TRecord>['sentChange']>> {
+  const record =
+    change.record && clock
+      ? correctClockDates(change.record, change.baseRecord, change.editTimesMs, clock)
+      : change.record;
+  if (record !== null && record !== change.record) {
+    await table.writeRows(transaction, [{ record, revision: change.baseRevision }]);
+  }
+  const sentChange = { changeId: transaction.createId(), record, isLost: false };
+  await writePendingChange(transaction.orm, table, {
+    ...change,
+    record,
+    editTimesMs: [],
+    sentChange,
+  });
+  return sentChange;
+}
+
+async function prepareBatch<TRecord extends SyncedRecord>(
+  transaction: Transaction,
+  resource: SyncResource<TRecord>,
+  clock: ClockReading | null,
+  options: PushOptions,
 ): Promise<SyncChange<TRecord>[]> {
+  const { table } = resource;
   const batch: SyncChange<TRecord>[] = [];
   let jsonLength = 0;
-  for (const storedChange of await listSendableChanges(orm, table.name)) {
+  for (const storedChange of await listSendableChanges(transaction.orm, table.name, options)) {
     const change = table.pendingChangeSchema.parse(storedChange);
-    const { id, baseRevision, record, isEmptied } = change;
-    const sentChange = change.sentChange ?? { changeId: createId(), record, isEmptied };
-    jsonLength += JSON.stringify(sentChange).length;
+    jsonLength += JSON.stringify(change.sentChange?.record ?? change.record).length;
     if (batch.length > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) break;
 
-    await writePendingChange(orm, table, { ...change, sentChange });
-    batch.push({
-      id,
-      baseRevision,
-      changeId: sentChange.changeId,
-      record: sentChange.isEmptied ? null : sentChange.record,
-      isConditional: sentChange.isEmptied,
-    });
+    const { id, baseRevision, seenVisitRevisions } = change;
+    const sentChange =
+      change.sentChange ?? (await markAsSent(transaction, resource, change, clock));
+    const conditions = sentChange.record === null && { isConditional: true, seenVisitRevisions };
+    batch.push({ id, baseRevision, ...sentChange, ...conditions });
   }
   return batch;
 }
 
-async function sendBatch<TRecord>(
-  { http, requestConfig }: SyncContext,
-  { path, schemas }: SyncResource<TRecord>,
-  changes: SyncChange<TRecord>[],
-): Promise<PushResult<TRecord>[]> {
+async function sendBatch(
+  context: SyncContext,
+  path: string,
+  changes: SyncChange<unknown>[],
+): Promise<PushResult<unknown>[]> {
+  const data = JSON.stringify({ changes });
+  const headers = { 'Content-Type': 'application/json' };
   try {
-    const response = await http.put(path, { changes }, requestConfig);
-    const { results } = schemas.pushResponse.parse(response.data);
+    const request = { method: 'put', url: path, data, headers };
+    const response = await sendSyncRequest(context, data.length, request);
+    const { results } = envelopeSyncSchemas.pushResponse.parse(response.data);
     if (changes.some(({ id }, index) => results[index]?.id !== id)) {
       throw new Error(`PUT ${path} must return one result for each of ${changes.length} changes`);
     }
@@ -77,20 +127,25 @@ async function sendBatch<TRecord>(
   }
 }
 
-/** Returns once every change of the resource is accepted or rejected, merging where needed. */
-export async function pushChanges<TRecord>(
+/** Returns once every sendable change is accepted, rejected or deferred, merging where needed. */
+export async function pushChanges<TRecord extends SyncedRecord>(
   context: SyncContext,
   resource: SyncResource<TRecord>,
+  options: PushOptions = {},
 ): Promise<void> {
-  const { connection } = context.database;
+  const { database, authorName, clock } = context;
+  const { connection } = database;
   while (true) {
-    const changes = await connection.runTransaction((transaction) =>
-      prepareBatch(transaction, resource),
+    const changes = await connection.runTransaction(
+      (transaction) => prepareBatch(transaction, resource, clock, options),
+      'sync',
     );
     if (changes.length === 0) return;
-    const results = await sendBatch(context, resource, changes);
+    const results = await sendBatch(context, resource.path, changes);
     await connection.runTransaction(async (transaction) => {
-      for (const result of results) await applyPushResult(transaction, resource, result);
+      for (const result of results) {
+        await applyPushResult({ transaction, resource, authorName }, result);
+      }
     }, 'sync');
   }
 }

@@ -1,9 +1,11 @@
+import type { Visit } from '@thrum/core/records';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Orm, Transaction } from '../database/Connection';
 import { readPatient } from '../database/repositories/patientEdits';
 import { discardRecording } from '../database/repositories/visitEdits';
 import { requireVisit } from '../database/repositories/visitQueries';
 import { audioFiles, pendingChanges } from '../database/schema';
+import { deleteLocalPatient } from '../database/tables/deleteLocalPatient';
 import { patientTable } from '../database/tables/patientTable';
 import {
   deleteLocalRecord,
@@ -12,7 +14,6 @@ import {
 } from '../database/tables/pendingChanges';
 import type { SyncedTable } from '../database/tables/SyncedTable';
 import { visitTable } from '../database/tables/visitTable';
-import type { Visit } from '@thrum/core/records';
 import type { RejectedChange } from './SyncStatus';
 
 type ChangeDescription = Pick<RejectedChange, 'type' | 'patientName' | 'visitDate' | 'isNew'>;
@@ -75,8 +76,9 @@ async function revertRecord<TRecord extends { id: string }>(
   id: string,
 ): Promise<void> {
   for (const { baseRecord } of await readPendingChanges(transaction.orm, table, [id])) {
-    if (baseRecord === null) await deleteLocalRecord(transaction, table, id);
-    else await saveLocalRecord(transaction, table, baseRecord);
+    if (baseRecord !== null) await saveLocalRecord(transaction, table, baseRecord);
+    else if (table.name === 'patients') await deleteLocalPatient(transaction, id);
+    else await deleteLocalRecord(transaction, table, id);
   }
 }
 

@@ -1,17 +1,31 @@
-import { patientSyncSchemas, visitSyncSchemas, type SyncSchemas } from '@thrum/core/api';
-import type { Patient, Visit } from '@thrum/core/records';
-import { isEmptyVisit, mergePatient, mergeVisit, type Versions } from '@thrum/core/sync';
-import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import { patientSchema, visitSchema, type Patient, type Visit } from '@thrum/core/records';
+import {
+  mergePatient,
+  mergeVisit,
+  PATIENT_MERGE_RULES,
+  VISIT_MERGE_RULES,
+  type ClockReading,
+  type MergeContext,
+  type MergeRules,
+  type Versions,
+} from '@thrum/core/sync';
+import type { AxiosInstance } from 'axios';
+import type * as z from 'zod';
 import type { Orm } from '../database/Connection';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import { patientTable } from '../database/tables/patientTable';
 import type { SyncedTable } from '../database/tables/SyncedTable';
-import { listVisitIds, visitTable } from '../database/tables/visitTable';
+import { findMissingPatientIds, visitTable } from '../database/tables/visitTable';
 
+/** What the steps of one sync run share. */
 export interface SyncContext {
   database: LocalDatabase;
   http: AxiosInstance;
-  requestConfig: Pick<AxiosRequestConfig, 'signal' | 'timeout'>;
+  signal: AbortSignal;
+  /** The signed-in user's name, for the conflicts of their edits. */
+  authorName: string;
+  /** Null when the server does not tell the time. */
+  clock: ClockReading | null;
 }
 
 /** Everything that differs between syncing patients and syncing visits. */
@@ -19,21 +33,21 @@ export interface SyncResource<TRecord> {
   path: string;
   pullPageSize: number;
   table: SyncedTable<TRecord>;
-  schemas: SyncSchemas<TRecord>;
-  mergeVersions(versions: Versions<TRecord>): TRecord;
-  isEmpty(record: TRecord): boolean;
-  /** Returns the visits that deleting the given records deletes. */
-  listVisitIds(orm: Orm, ids: string[]): Promise<string[]>;
+  schema: z.ZodType<TRecord>;
+  mergeRules: MergeRules<TRecord>;
+  mergeVersions(versions: Versions<TRecord>, context: MergeContext): TRecord;
+  /** Returns the id of the patient that record needs and this phone lacks, by record id. */
+  findMissingParents(orm: Orm, records: TRecord[]): Promise<Map<string, string>>;
 }
 
 export const patientResource: SyncResource<Patient> = {
   path: '/patients',
-  pullPageSize: 500,
+  pullPageSize: 200,
   table: patientTable,
-  schemas: patientSyncSchemas,
+  schema: patientSchema,
+  mergeRules: PATIENT_MERGE_RULES,
   mergeVersions: mergePatient,
-  isEmpty: () => false,
-  listVisitIds,
+  findMissingParents: () => Promise.resolve(new Map()),
 };
 
 export const visitResource: SyncResource<Visit> = {
@@ -41,8 +55,12 @@ export const visitResource: SyncResource<Visit> = {
   // Screens wait while a page is parsed and stored, and one visit is about 10 KB of JSON.
   pullPageSize: 50,
   table: visitTable,
-  schemas: visitSyncSchemas,
+  schema: visitSchema,
+  mergeRules: VISIT_MERGE_RULES,
   mergeVersions: mergeVisit,
-  isEmpty: isEmptyVisit,
-  listVisitIds: (_orm, ids) => Promise.resolve(ids),
+  async findMissingParents(orm, visits) {
+    const missingIds = await findMissingPatientIds(orm, visits);
+    const blockedVisits = visits.filter(({ patientId }) => missingIds.has(patientId));
+    return new Map(blockedVisits.map(({ id, patientId }) => [id, patientId]));
+  },
 };

@@ -1,4 +1,4 @@
-import type { ErrorResponse } from '@thrum/core/api';
+import { REVISION_HEADER, REVISION_LOST_CODE, type ErrorResponse } from '@thrum/core/api';
 import { getRecordingFilePath } from '@thrum/core/records';
 import { and, eq, isNull, notInArray } from 'drizzle-orm';
 import type { Orm } from '../database/Connection';
@@ -6,17 +6,20 @@ import { audioFiles, pendingChanges } from '../database/schema';
 import { getErrorResponse, getErrorStatus } from '../http/httpErrors';
 import { getAudioUrl } from './RecordingAudioStore';
 import type { SyncContext } from './syncResources';
+import { raiseLastRevision, sendSyncRequest } from './syncState';
 
-/** Records sync between batches, so that a backlog of audio does not delay them. */
-const UPLOAD_BATCH_SIZE = 8;
+/** Records sync between batches of this duration, so that a backlog of audio does not delay them. */
+const BATCH_DURATION_MS = 5_000;
 
 const REJECTION_STATUSES: (number | null)[] = [400, 409, 413, 415, 422];
+
+type UploadOutcome = { revision: number } | { rejection: ErrorResponse } | 'deleted';
 
 /** The server accepts audio only after the visit that lists its recording. */
 async function listUploadableIds(orm: Orm): Promise<string[]> {
   const queuedIds = orm.select({ id: pendingChanges.recordId }).from(pendingChanges);
   const rows = await orm
-    .select()
+    .select({ recordingId: audioFiles.recordingId })
     .from(audioFiles)
     .where(
       and(
@@ -24,46 +27,63 @@ async function listUploadableIds(orm: Orm): Promise<string[]> {
         isNull(audioFiles.rejection),
         notInArray(audioFiles.visitId, queuedIds),
       ),
-    )
-    .limit(UPLOAD_BATCH_SIZE);
+    );
   return rows.map(({ recordingId }) => recordingId);
 }
 
-async function uploadFile(
-  { database: { files }, http, requestConfig }: SyncContext,
-  recordingId: string,
-): Promise<'uploaded' | 'deleted' | ErrorResponse> {
+async function uploadFile(context: SyncContext, recordingId: string): Promise<UploadOutcome> {
   const path = getRecordingFilePath(recordingId);
-  const bytes = await files.readBytes(path).catch(() => null);
-  if (bytes === null) return { code: 'unreadable_audio', message: `cannot read ${path}` };
+  const bytes = await context.database.files.readBytes(path).catch(() => null);
+  if (bytes === null) {
+    return { rejection: { code: 'unreadable_audio', message: `cannot read ${path}` } };
+  }
   try {
-    // axios sends the whole buffer behind a view, so the bytes are copied into one of their own.
-    await http.put(getAudioUrl(recordingId), new Uint8Array(bytes).buffer, {
-      ...requestConfig,
+    const response = await sendSyncRequest(context, bytes.length, {
+      method: 'put',
+      url: getAudioUrl(recordingId),
+      // axios sends the whole buffer behind a view, so the bytes are copied into one of their own.
+      data: new Uint8Array(bytes).buffer,
       headers: { 'Content-Type': 'audio/wav' },
     });
-    return 'uploaded';
+    return { revision: Number(response.headers[REVISION_HEADER] ?? 0) };
   } catch (error) {
     const status = getErrorStatus(error);
     if (status === 404) return 'deleted';
-    if (!REJECTION_STATUSES.includes(status)) throw error;
-    return getErrorResponse(error) ?? { code: 'invalid_audio', message: `HTTP status ${status}` };
+    const rejection = getErrorResponse(error);
+    if (!REJECTION_STATUSES.includes(status) || rejection?.code === REVISION_LOST_CODE) throw error;
+    return { rejection: rejection ?? { code: 'invalid_audio', message: `HTTP status ${status}` } };
   }
 }
 
-/** Uploads one batch of unsent audio. Returns true when another batch may be waiting. */
-export async function uploadAudio(context: SyncContext): Promise<boolean> {
+/**
+ * Uploads one batch of unsent audio, and returns true when more is waiting. attemptCounts lasts
+ * across runs and puts a file that has failed last, so that it blocks no other.
+ */
+export async function uploadAudio(
+  context: SyncContext,
+  attemptCounts: Map<string, number>,
+): Promise<boolean> {
   const { connection } = context.database;
-  let settledCount = 0;
-  for (const recordingId of await connection.runQuery(listUploadableIds)) {
+  const getAttemptCount = (recordingId: string): number => attemptCounts.get(recordingId) ?? 0;
+  const recordingIds = await connection.runQuery(listUploadableIds);
+  recordingIds.sort((first, second) => getAttemptCount(first) - getAttemptCount(second));
+
+  const deadlineMs = performance.now() + BATCH_DURATION_MS;
+  let hasProgressed = false;
+  for (const recordingId of recordingIds) {
+    if (performance.now() > deadlineMs) return hasProgressed;
+    attemptCounts.set(recordingId, getAttemptCount(recordingId) + 1);
     const outcome = await uploadFile(context, recordingId);
     // The next pull brings the deletion.
     if (outcome === 'deleted') continue;
-    const values = outcome === 'uploaded' ? { isUnsent: false } : { rejection: outcome };
-    await connection.runTransaction(({ orm }) =>
-      orm.update(audioFiles).set(values).where(eq(audioFiles.recordingId, recordingId)),
-    );
-    settledCount++;
+
+    await connection.runTransaction(async ({ orm }) => {
+      const values = 'revision' in outcome ? { isUnsent: false } : outcome;
+      await orm.update(audioFiles).set(values).where(eq(audioFiles.recordingId, recordingId));
+      if ('revision' in outcome) await raiseLastRevision(orm, outcome.revision);
+    });
+    attemptCounts.delete(recordingId);
+    hasProgressed = true;
   }
-  return settledCount === UPLOAD_BATCH_SIZE;
+  return false;
 }

@@ -5,8 +5,8 @@ import { countPatients, findNextVisitToReview, listPatients } from '../patientLi
 import { SummaryRefresher } from '../patientList/SummaryRefresher';
 import type { PatientRepository } from '../Repositories';
 import { patients } from '../schema';
-import { getNameAndOwnerKey, patientTable } from '../tables/patientTable';
-import { deleteLocalRecord } from '../tables/pendingChanges';
+import { deleteLocalPatient } from '../tables/deleteLocalPatient';
+import { getNameAndOwnerKey } from '../tables/patientTable';
 import { createPatient, readPatient, savePatientBatch, updatePatient } from './patientEdits';
 
 /** Screens wait for the connection while one batch is read or written. */
@@ -61,9 +61,6 @@ export function createPatientRepository(
       }
     },
 
-    deletePatient: (patientId) =>
-      connection.runTransaction((transaction) =>
-        deleteLocalRecord(transaction, patientTable, patientId),
-      ),
+    deletePatient: connection.bindTransaction(deleteLocalPatient),
   };
 }

@@ -149,6 +149,6 @@ export async function discardRecording(
   const hasReport = (await orm.$count(reports, eq(reports.visitId, visitId))) > 0;
   const visit = await deleteRecording(transaction, visitId, recordingId);
   if (visit === null || hasDecision || hasReport || !isEmptyVisit(visit)) return visit;
-  await deleteLocalRecord(transaction, visitTable, visitId, visit);
+  await deleteLocalRecord(transaction, visitTable, visitId);
   return null;
 }

@@ -3,7 +3,6 @@ import { createPendingChangeSchema } from '@thrum/core/sync';
 import { inArray, sql } from 'drizzle-orm';
 import { patients } from '../schema';
 import { createSearchKey } from '../searchText';
-import { deletePendingChanges } from './pendingChanges';
 import type { SyncedTable } from './SyncedTable';
 import { listVisitIds, visitTable } from './visitTable';
 
@@ -56,8 +55,6 @@ export const patientTable: SyncedTable<Patient> = {
     const { orm, change } = transaction;
     const visitIds = await listVisitIds(orm, ids);
     await visitTable.deleteRows(transaction, visitIds);
-    // The server deletes the visits together with their patient.
-    await deletePendingChanges(orm, visitTable, visitIds);
     await orm.delete(patients).where(inArray(patients.id, ids));
     ids.forEach((id) => change.patientIds.add(id));
   },

@@ -5,6 +5,8 @@ import type { Orm, Transaction } from '../Connection';
 import { pendingChanges, type SyncedTableName } from '../schema';
 import type { SyncedTable } from './SyncedTable';
 
+const EDIT_TIME_RESOLUTION_MS = 600_000;
+
 function matchRecords(tableName: SyncedTableName, ids: string[]): SQL | undefined {
   return and(eq(pendingChanges.tableName, tableName), inArray(pendingChanges.recordId, ids));
 }
@@ -42,16 +44,27 @@ export function writePendingChange<TRecord>(
   return writePendingChanges(orm, table, [change], rejection);
 }
 
-export async function deletePendingChanges<TRecord>(
+export async function deletePendingChanges(
   orm: Orm,
-  table: SyncedTable<TRecord>,
+  tableName: SyncedTableName,
   ids: string[],
 ): Promise<void> {
-  await orm.delete(pendingChanges).where(matchRecords(table.name, ids));
+  await orm.delete(pendingChanges).where(matchRecords(tableName, ids));
+}
+
+/** Drops the unsent edits. The record stays queued: its push returns what pulls have skipped. */
+export async function cancelPendingChange<TRecord>(
+  orm: Orm,
+  table: SyncedTable<TRecord>,
+  change: PendingChange<TRecord>,
+): Promise<void> {
+  if (change.baseRecord === null) return deletePendingChanges(orm, table.name, [change.id]);
+  const sentChange = change.sentChange?.isLost ? change.sentChange : null;
+  await writePendingChange(orm, table, { ...change, record: change.baseRecord, sentChange });
 }
 
 /** Returns each record's queued change, or a new one that is based on the stored row. */
-async function getOrCreateChanges<TRecord extends { id: string }>(
+export async function getOrCreateChanges<TRecord extends { id: string }>(
   orm: Orm,
   table: SyncedTable<TRecord>,
   ids: string[],
@@ -64,8 +77,16 @@ async function getOrCreateChanges<TRecord extends { id: string }>(
   return ids.map((id) => {
     const { record, revision } = rowById.get(id) ?? { record: null, revision: 0 };
     const baseFields = { baseRevision: revision, baseRecord: record };
-    return changeById.get(id) ?? { id, ...baseFields, record, isEmptied: false, sentChange: null };
+    const initialFields = { editTimesMs: [], seenVisitRevisions: {}, sentChange: null };
+    return changeById.get(id) ?? { id, ...baseFields, record, ...initialFields };
   });
+}
+
+function addEditTime(editTimesMs: number[], nowMs: number): number[] {
+  const isCovered = editTimesMs.some(
+    (timeMs) => Math.abs(timeMs - nowMs) < EDIT_TIME_RESOLUTION_MS,
+  );
+  return isCovered ? editTimesMs : [...editTimesMs, nowMs];
 }
 
 /** Stores validated records and queues them for the server. */
@@ -75,13 +96,17 @@ export async function saveLocalRecords<TRecord extends { id: string }>(
   records: TRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
-  const { orm } = transaction;
+  const { orm, getNow } = transaction;
   const ids = records.map(({ id }) => id);
   const changes = await getOrCreateChanges(orm, table, ids);
   await writePendingChanges(
     orm,
     table,
-    changes.map((change, index) => ({ ...change, record: records[index], isEmptied: false })),
+    changes.map((change, index) => ({
+      ...change,
+      record: records[index],
+      editTimesMs: addEditTime(change.editTimesMs, getNow().getTime()),
+    })),
   );
   await table.writeRows(
     transaction,
@@ -97,28 +122,21 @@ export function saveLocalRecord<TRecord extends { id: string }>(
   return saveLocalRecords(transaction, table, [record]);
 }
 
-/**
- * Deletes a record and, if it was ever pushed, queues the deletion. Pass emptiedRecord when the
- * record is deleted only because an edit left it empty: see PendingChange.isEmptied.
- */
+/** Deletes a record and, if it was ever pushed, queues the deletion. */
 export async function deleteLocalRecord<TRecord extends { id: string }>(
   transaction: Transaction,
   table: SyncedTable<TRecord>,
   id: string,
-  emptiedRecord: TRecord | null = null,
+  seenVisitRevisions: Record<string, number> = {},
 ): Promise<void> {
-  const [change] = await getOrCreateChanges(transaction.orm, table, [id]);
-  if (change.record === null || change.isEmptied) return;
+  const { orm } = transaction;
+  const [change] = await getOrCreateChanges(orm, table, [id]);
+  if (change.record === null) return;
 
   await table.deleteRows(transaction, [id]);
-  if (change.baseRevision === 0 && change.sentChange === null) {
-    await deletePendingChanges(transaction.orm, table, [id]);
+  if (change.baseRecord === null && change.sentChange === null) {
+    await deletePendingChanges(orm, table.name, [id]);
   } else {
-    const isEmptied = emptiedRecord !== null;
-    await writePendingChange(transaction.orm, table, {
-      ...change,
-      record: emptiedRecord,
-      isEmptied,
-    });
+    await writePendingChange(orm, table, { ...change, record: null, seenVisitRevisions });
   }
 }

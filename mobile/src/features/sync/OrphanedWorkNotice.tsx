@@ -2,28 +2,27 @@ import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { Notice } from '@/components/molecules/Notice';
 import { useToast } from '@/components/molecules/Toast';
-import type { OrphanedRecordings } from '@/services/sync/SyncStatus';
+import type { OrphanedWork } from '@/services/sync/SyncStatus';
 import { describeSaveError } from '@/store/api';
-import { useAccount } from '@/store/contexts';
-import { DiscardUnsentDataDialog } from './DiscardUnsentDataDialog';
+import { useAccount, useUser } from '@/store/contexts';
+import { DiscardDialog } from './DiscardDialog';
 import { describeDeletion, describeKeepOffer, describeOrphanedContent } from './syncLabels';
 
-interface OrphanedRecordingsNoticeProps {
-  recordings: OrphanedRecordings;
+interface OrphanedWorkNoticeProps {
+  work: OrphanedWork;
 }
 
-export function OrphanedRecordingsNotice({
-  recordings,
-}: OrphanedRecordingsNoticeProps): ReactElement {
+export function OrphanedWorkNotice({ work }: OrphanedWorkNoticeProps): ReactElement {
   const { sync } = useAccount();
+  const user = useUser();
   const showToast = useToast();
   const discardDialog = useDialogControl();
-  const { patientId } = recordings;
-  const contentLabel = describeOrphanedContent(recordings);
+  const { patientId } = work;
+  const contentLabel = describeOrphanedContent(work);
 
-  async function keepRecordings(): Promise<void> {
+  async function keepWork(): Promise<void> {
     try {
-      await sync.keepOrphanedRecordings(patientId);
+      await sync.keepOrphanedWork(patientId, user);
       showToast(`Kept ${contentLabel}`);
     } catch (error) {
       showToast(describeSaveError(error), 'danger');
@@ -34,16 +33,16 @@ export function OrphanedRecordingsNotice({
     <>
       <Notice
         tone="warning"
-        title={describeDeletion(recordings)}
-        message={describeKeepOffer(recordings)}
-        action={{ label: `Keep ${contentLabel}`, onPress: keepRecordings }}
+        title={describeDeletion(work)}
+        message={describeKeepOffer(work)}
+        action={{ label: `Keep ${contentLabel}`, onPress: keepWork }}
         secondaryAction={{ label: 'Discard', onPress: discardDialog.open }}
       />
       {discardDialog.isOpen && (
-        <DiscardUnsentDataDialog
+        <DiscardDialog
           title={`Discard ${contentLabel}?`}
           message="This phone has the only copy."
-          onDiscard={() => sync.discardOrphanedRecordings(patientId)}
+          onDiscard={() => sync.discardOrphanedWork(patientId)}
           onClose={discardDialog.close}
         />
       )}

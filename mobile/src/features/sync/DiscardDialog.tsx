@@ -2,20 +2,22 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { describeSaveError } from '@/store/api';
 
-interface DiscardUnsentDataDialogProps {
+interface DiscardDialogProps {
   title: string;
   message: string;
+  confirmLabel?: string;
   onDiscard: () => Promise<void>;
   /** Called after a cancellation or a successful discard. */
   onClose: () => void;
 }
 
-export function DiscardUnsentDataDialog({
+export function DiscardDialog({
   title,
   message,
+  confirmLabel = 'Discard',
   onDiscard,
   onClose,
-}: DiscardUnsentDataDialogProps): ReactElement {
+}: DiscardDialogProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function confirmDiscard(): Promise<void> {
@@ -32,7 +34,7 @@ export function DiscardUnsentDataDialog({
       isDestructive
       title={title}
       message={`${message} This can’t be undone.`}
-      confirmLabel="Discard"
+      confirmLabel={confirmLabel}
       errorMessage={errorMessage}
       onConfirm={confirmDiscard}
       onClose={onClose}

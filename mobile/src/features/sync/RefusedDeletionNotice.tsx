@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
+import { Notice } from '@/components/molecules/Notice';
+import { useToast } from '@/components/molecules/Toast';
+import { formatDate } from '@/formatting/dates';
+import type { RefusedDeletion } from '@/services/sync/SyncStatus';
+import { describeSaveError } from '@/store/api';
+import { useAccount } from '@/store/contexts';
+import { DiscardDialog } from './DiscardDialog';
+
+interface RefusedDeletionNoticeProps {
+  deletion: RefusedDeletion;
+}
+
+export function RefusedDeletionNotice({ deletion }: RefusedDeletionNoticeProps): ReactElement {
+  const { sync, repositories } = useAccount();
+  const showToast = useToast();
+  const deleteDialog = useDialogControl();
+  const { id, patientName, visitDate } = deletion;
+  const subject =
+    visitDate === null ? patientName : `${patientName}’s visit of ${formatDate(visitDate)}`;
+
+  async function keepRecord(): Promise<void> {
+    try {
+      await sync.dismissRefusedDeletion(id);
+    } catch (error) {
+      showToast(describeSaveError(error), 'danger');
+    }
+  }
+
+  async function deleteRecord(): Promise<void> {
+    if (visitDate === null) await repositories.patients.deletePatient(id);
+    else await repositories.visits.deleteVisit(id);
+    await sync.dismissRefusedDeletion(id);
+  }
+
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={`${subject} wasn’t deleted`}
+        message={`It was changed on another phone before your deletion arrived. Open ${patientName} to see what is new.`}
+        action={{ label: 'Keep', onPress: keepRecord }}
+        secondaryAction={{ label: 'Delete anyway', onPress: deleteDialog.open }}
+      />
+      {deleteDialog.isOpen && (
+        <DiscardDialog
+          title={`Delete ${subject}?`}
+          message="What was added since will be deleted too, on every phone."
+          confirmLabel="Delete"
+          onDiscard={deleteRecord}
+          onClose={deleteDialog.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Patient, ReplacedValue, Visit } from '@thrum/core/records';
+import {
+  canSettleReplacedValue,
+  dismissReplacedValue,
+  restorePatientValue,
+  restoreVisitValue,
+} from '@thrum/core/sync';
+import type { ReactElement } from 'react';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
+import { Notice } from '@/components/molecules/Notice';
+import { useToast } from '@/components/molecules/Toast';
+import { BottomSheet } from '@/components/organisms/BottomSheet';
+import { describeSaveError } from '@/store/api';
+import { useAccount, useClinicSettings, useServices, useUser } from '@/store/contexts';
+import { describeReplacedValue } from './describeReplacedValue';
+import { ReplacedValueCard } from './ReplacedValueCard';
+
+interface ReplacedValuesNoticeProps {
+  record: Patient | Visit;
+}
+
+/** Shows the values that lost a conflict on record, until someone settles each. */
+export function ReplacedValuesNotice({ record }: ReplacedValuesNoticeProps): ReactElement | null {
+  return record.replacedValues.length === 0 ? null : <UnsettledValues record={record} />;
+}
+
+function UnsettledValues({ record }: ReplacedValuesNoticeProps): ReactElement {
+  const { patients, visits } = useAccount().repositories;
+  const { createId } = useServices();
+  const { weightUnit } = useClinicSettings();
+  const user = useUser();
+  const showToast = useToast();
+  const sheet = useDialogControl();
+  const items = record.replacedValues.map((replacedValue) => ({
+    replacedValue,
+    description: describeReplacedValue(record, replacedValue, weightUnit),
+  }));
+
+  async function settleValue(value: ReplacedValue, isRestored: boolean): Promise<void> {
+    const context = { user, now: new Date(), createId };
+    try {
+      if ('patientId' in record) {
+        await visits.updateVisit(record.id, (visit) =>
+          isRestored
+            ? restoreVisitValue(visit, value, context)
+            : dismissReplacedValue(visit, value.id),
+        );
+      } else {
+        await patients.updatePatient(record.id, (patient) =>
+          isRestored
+            ? restorePatientValue(patient, value, context)
+            : dismissReplacedValue(patient, value.id),
+        );
+      }
+    } catch (error) {
+      showToast(describeSaveError(error), 'danger');
+    }
+  }
+
+  const [{ description }] = items;
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon="git-compare"
+        title={
+          items.length === 1 ? 'Two edits conflict' : `${items.length} edits conflict with others`
+        }
+        message={
+          items.length === 1
+            ? `${description.subject}: “${description.currentText}” replaced “${description.replacedText}”.`
+            : [...new Set(items.map((item) => item.description.subject))].join(', ')
+        }
+        action={{ label: 'Compare', onPress: sheet.open }}
+      />
+      {sheet.isOpen && (
+        <BottomSheet
+          title="Conflicting edits"
+          subtitle="These were changed in two places at once. Choose what is right."
+          onClose={sheet.close}
+        >
+          {items.map((item) => (
+            <ReplacedValueCard
+              key={item.replacedValue.id}
+              {...item}
+              canSettle={canSettleReplacedValue(user, record, item.replacedValue)}
+              onKeepCurrent={() => settleValue(item.replacedValue, false)}
+              onRestore={() => settleValue(item.replacedValue, true)}
+            />
+          ))}
+        </BottomSheet>
+      )}
+    </>
+  );
+}

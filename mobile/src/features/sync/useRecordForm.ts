@@ -1,0 +1,96 @@
+import { isSameValue, type MergeContext, type Versions } from '@thrum/core/sync';
+import { useEffect, useRef } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useToast } from '@/components/molecules/Toast';
+import { logError } from '@/services/diagnostics/log';
+import { useAccount, useServices, useSessionManager, useUser } from '@/store/contexts';
+
+type DraftableForm<TValues extends FieldValues> = Pick<
+  UseFormReturn<TValues>,
+  'getValues' | 'reset'
+>;
+
+interface Draft<TValues, TRecord> {
+  values: TValues;
+  /** The version of the record that the values were typed over. */
+  openedRecord: TRecord;
+}
+
+type RecordEdit<TRecord> = (record: TRecord) => TRecord;
+
+interface RecordFormOptions<TValues extends FieldValues, TRecord> {
+  /** Identifies the form and its record among this account's drafts, such as visit:ID. */
+  draftKey: string;
+  form: DraftableForm<TValues>;
+  /** Only the value of the first render is used. */
+  record: TRecord;
+  mergeVersions(versions: Versions<TRecord>, context: MergeContext): TRecord;
+}
+
+/**
+ * Stores what was typed if the session ends while the form is open, and puts it back when the form
+ * next opens. Returns a getter for the version of record that the form's values are based on.
+ */
+export function useFormDraft<TValues extends FieldValues, TRecord = undefined>(
+  draftKey: string,
+  form: DraftableForm<TValues>,
+  record?: TRecord,
+): () => TRecord {
+  const { formDrafts } = useAccount().repositories;
+  const sessionManager = useSessionManager();
+  const showToast = useToast();
+  const openedRecord = useRef(record as TRecord);
+  const { getValues, reset } = form;
+
+  useEffect(() => {
+    const initialJson = JSON.stringify(getValues());
+    let isOpen = true;
+
+    async function restoreDraft(): Promise<void> {
+      const draft = (await formDrafts.getDraft(draftKey)) as Draft<TValues, TRecord> | null;
+      if (draft === null || !isOpen) return;
+      openedRecord.current = draft.openedRecord;
+      reset(draft.values, { keepDefaultValues: true });
+      showToast('Restored what you were typing');
+      await formDrafts.deleteDraft(draftKey);
+    }
+
+    function keepDraft(): Promise<void> {
+      const draft = { values: getValues(), openedRecord: openedRecord.current };
+      const isEdited = !isSameValue(draft.values, JSON.parse(initialJson));
+      const hasSessionEnded = sessionManager.getSession().status !== 'active';
+      return isEdited && hasSessionEnded
+        ? formDrafts.saveDraft(draftKey, draft)
+        : Promise.resolve();
+    }
+
+    restoreDraft().catch((error: unknown) => logError('restore form draft', error));
+    return () => {
+      isOpen = false;
+      keepDraft().catch((error: unknown) => logError('save form draft', error));
+    };
+  }, [draftKey, formDrafts, getValues, reset, sessionManager, showToast]);
+
+  return () => openedRecord.current;
+}
+
+/**
+ * An open form is a stale copy of its record. The returned function turns an edit of that copy into
+ * an edit of the stored record, which keeps whatever has been saved since the form opened.
+ */
+export function useRecordForm<TValues extends FieldValues, TRecord>({
+  draftKey,
+  form,
+  record,
+  mergeVersions,
+}: RecordFormOptions<TValues, TRecord>): (edit: RecordEdit<TRecord>) => RecordEdit<TRecord> {
+  const { displayName: authorName } = useUser();
+  const { createId } = useServices();
+  const getOpenedRecord = useFormDraft(draftKey, form, record);
+
+  return (edit) => (storedRecord) => {
+    const base = getOpenedRecord();
+    const versions = { base, local: edit(base), remote: storedRecord };
+    return mergeVersions(versions, { authorName, now: new Date(), createId });
+  };
+}
