@@ -30,7 +30,7 @@ const NO_DECISIONS: Decisions = {
 };
 
 /** Returns record with the caller as the author of any new decision, or null if it is forbidden. */
-function signDecisions<TRecord extends Decisions>(
+function signDecisions<TRecord extends Analysis | GradeByEar>(
   context: AuthorizationContext,
   path: string,
   record: TRecord,

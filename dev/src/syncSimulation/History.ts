@@ -1,70 +1,43 @@
-import type { PushResult, SyncChange } from '@thrum/core/api';
-import { VET_ONLY_ANALYSIS_FIELDS, type Analysis, type Visit } from '@thrum/core/records';
-import type { AxiosResponse } from 'axios';
+import { getContentDigest } from '@thrum/core/assessment';
+import type { Patient, Visit } from '@thrum/core/records';
+import { listFacts } from './facts';
 
-export interface RecordingEvent {
-  userId: string;
-  /** The ids of the patient and the visit. */
-  parentIds: string[];
-  wavBytes: Uint8Array;
+type ClinicRecord = Patient | Visit;
+
+export function serializeReview(visit: Visit): string {
+  const { reviewedBy, patientId, date, weightKg, clinicianNotes, findings } = visit;
+  const content = [patientId, date, weightKg, clinicianNotes, findings.sleepingBreathsPerMinute];
+  return JSON.stringify([reviewedBy, ...content, getContentDigest(visit)]);
 }
 
-interface NoteEvent {
-  line: string;
-  /** The id of the patient or visit that holds the note. */
-  recordId: string;
-  patientId: string;
-}
-
-interface OverrideEvent {
-  analysisId: string;
-  value: string;
-  replacedValue: string;
-}
-
-export function serializeOverride(analysis: Analysis): string {
-  return JSON.stringify(VET_ONLY_ANALYSIS_FIELDS.map((field) => analysis[field]));
-}
-
-/** What the users of one run did, recorded independently of the code under test. */
+/** What the users of one run did and saw, recorded independently of the code under test. */
 export class History {
-  readonly patientIds = new Set<string>();
-  readonly recordings = new Map<string, RecordingEvent>();
-  readonly recordingIdByAnalysisId = new Map<string, string>();
-  readonly notes: NoteEvent[] = [];
-  readonly overrides: OverrideEvent[] = [];
-  /** The reviewer's id followed by the content on the reviewer's screen. */
+  /** Maps each fact to the step that wrote it. */
+  readonly writtenFacts = new Map<string, string>();
+  /** The facts that someone saw and then overwrote, dismissed or deleted. */
+  readonly removedFacts = new Set<string>();
+  /** The facts that a phone offered back to its user, who then discarded them. */
+  readonly discardedFacts = new Set<string>();
+  /** The facts that a phone offered back to its user. */
+  readonly offeredFacts = new Set<string>();
+  /** Keyed by the token in the recording's inputName. */
+  readonly audioByToken = new Map<string, Uint8Array>();
   readonly reviews = new Set<string>();
-  /** Explicit deletions of patients, visits and recordings. */
-  readonly deletions: { id: string; userId: string }[] = [];
-  /** The serialized overrides that users saw on the recordings that they deleted. */
-  readonly deletedOverrides: string[] = [];
-  /** Lines of notes that a user was asked to keep or discard. */
-  readonly orphanedNoteLines: string[] = [];
-  /** Recordings that a user was asked to keep or discard. */
-  readonly orphanedRecordingIds = new Set<string>();
-  readonly uploadedRecordingIds = new Set<string>();
-  /** The analyses that users saw on the recordings that they deleted. */
-  readonly deletedAnalysisIds: string[] = [];
-  /** The analyses in pushes that the server accepted. */
-  readonly acceptedAnalysisIds = new Set<string>();
+  /** The patients and visits that someone deleted. */
+  readonly deletedIds = new Set<string>();
+  /** The patients and visits whose deleting user was told that the deletion was not applied. */
+  readonly refusedIds = new Set<string>();
+  /** One line for each step, which a failure prints with --verbose. */
+  readonly log: string[] = [];
+  hasRestored = false;
 
-  recordResponse({ config, data }: AxiosResponse): void {
-    if (config.method === 'put' && config.url === '/visits') {
-      this.recordVisitPush(JSON.parse(config.data).changes, data.results);
-    }
-    const recordingId = config.url?.match(/^\/recordings\/(.+)\/audio$/)?.[1];
-    if (config.method === 'put' && recordingId) this.uploadedRecordingIds.add(recordingId);
-  }
-
-  isDeleted(id: string): boolean {
-    return this.deletions.some((deletion) => deletion.id === id);
-  }
-
-  private recordVisitPush(changes: SyncChange<Visit>[], results: PushResult<Visit>[]): void {
-    changes
-      .filter((_change, index) => results[index].outcome === 'accepted')
-      .flatMap(({ record }) => record?.analyses ?? [])
-      .forEach(({ id }) => this.acceptedAnalysisIds.add(id));
+  /** Records that a user who saw seenRecords made editedRecords of them. */
+  recordEdit(step: string, seenRecords: ClinicRecord[], editedRecords: ClinicRecord[]): void {
+    const [seenFacts, editedFacts] = [seenRecords, editedRecords].map(listFacts);
+    const addedFacts = [...editedFacts].filter((fact) => !seenFacts.has(fact));
+    const removedFacts = [...seenFacts].filter((fact) => !editedFacts.has(fact));
+    addedFacts.forEach((fact) => this.writtenFacts.set(fact, step));
+    removedFacts.forEach((fact) => this.removedFacts.add(fact));
+    this.log.push(`${step}: wrote [${addedFacts.join(', ')}], removed [${removedFacts.join(', ')}]`);
   }
 }

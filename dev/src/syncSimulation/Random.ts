@@ -4,6 +4,8 @@ import { createSeededRandom } from '@thrum/core/testing';
 export class Random {
   private readonly getFraction: () => number;
   private idCount = 0;
+  private weightCount = 0;
+  private breathCount = 0;
 
   constructor(private readonly seed: number) {
     this.getFraction = createSeededRandom(seed);
@@ -12,6 +14,21 @@ export class Random {
   /** No id is a prefix of another. */
   createId(): string {
     return `${this.seed}-${String(++this.idCount).padStart(5, '0')}`;
+  }
+
+  /** Returns text that the checker can find again in any field. */
+  createToken(): string {
+    return `token-${this.createId()}`;
+  }
+
+  /** No two calls return the same weight. */
+  createWeightKg(): number {
+    return (500 + ++this.weightCount) / 100;
+  }
+
+  /** No two calls return the same count. */
+  createBreathCount(): number {
+    return 10 + ++this.breathCount;
   }
 
   getBoolean(probability: number): boolean {

@@ -1,150 +1,151 @@
 import assert from 'node:assert/strict';
-import { addMember, createClinic } from '@thrum/server/testing';
-import { orphanedVisits } from '@/services/database/schema';
+import { addMember, createClinic, type startTestServer } from '@thrum/server/testing';
+import { backUpClinic } from '../testing/clinicBackup';
 import { TestPhone, throwNetworkError } from '../testing/TestPhone';
-import { readPhoneRecords, readServerRecords } from './clinicRecords';
+import { readServerRecords } from './clinicRecords';
 import { History } from './History';
 import {
   assertConverged,
-  assertNotesOccurOnce,
-  assertOnlyDeletionsAreAbsent,
-  assertOverridesSurvive,
-  assertReviewsWereSeen,
+  assertDatesAreTrue,
+  assertDeletionsApply,
+  assertNoLineIsDuplicated,
+  assertNothingIsLost,
 } from './invariants';
 import { Random } from './Random';
-import { addPatient, PATIENT_ACTIONS, VISIT_ACTIONS, type ActionContext } from './userActions';
+import { synchronizePhone } from './synchronizePhone';
+import { addPatient, getPhoneTime, performUserAction, saveOpenForm, type Actor } from './userActions';
+
+type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+type Step = (actor: Actor) => Promise<void> | void;
 
 const STEP_COUNT = 100;
-const START_TIME_MS = Date.parse('2027-01-08T09:00:00Z');
-const DAY_MS = 86_400_000;
-const CLOCK_OFFSETS_MS = [0, DAY_MS, -DAY_MS];
+const YEAR_MS = 365 * 86_400_000;
+const CLOCK_OFFSETS_MS = [0, 0, 8 * YEAR_MS, -10 * YEAR_MS];
 const OFFLINE_PROBABILITY = 0.35;
 const LOST_PUSH_RESPONSE_PROBABILITY = 0.2;
 const LOST_PULL_RESPONSE_PROBABILITY = 0.03;
 const IN_FLIGHT_EDIT_PROBABILITY = 0.08;
+const IN_FLIGHT_RESTORE_PROBABILITY = 0.003;
 
-/** Prefers existing visits, so that the phones often edit the same one. */
-async function performUserAction(context: ActionContext): Promise<void> {
-  const { phone, random } = context;
-  const { patients, visits } = await readPhoneRecords(phone);
-  if (visits.length > 0 && random.getBoolean(0.88)) {
-    await random.pickWeightedItem(VISIT_ACTIONS)(context, random.pickItem(visits));
-  } else if (patients.length > 0 && random.getBoolean(0.95)) {
-    await random.pickWeightedItem(PATIENT_ACTIONS)(context, random.pickItem(patients));
-  } else {
-    await addPatient(context);
-  }
+/** Takes and restores backups. Only runs with an odd seed restore, so the others check deletions. */
+class Operator {
+  private restoreLatestBackup: (() => Promise<void>) | null = null;
+
+  constructor(
+    private readonly server: TestServer,
+    private readonly isEnabled: boolean,
+  ) {}
+
+  readonly takeBackup = async ({ phone, history }: Actor): Promise<void> => {
+    if (!this.isEnabled) return;
+    history.log.push('backup');
+    this.restoreLatestBackup = await backUpClinic(this.server.database, phone.user.clinicId);
+  };
+
+  readonly restoreBackup = async ({ history }: Actor): Promise<void> => {
+    if (this.restoreLatestBackup === null) return;
+    history.log.push('restore');
+    history.hasRestored = true;
+    await this.restoreLatestBackup();
+  };
 }
 
-async function resolveOrphanedRecordings({ phone, history, random }: ActionContext): Promise<void> {
-  for (const { patientId } of phone.sync.getStatus().orphanedRecordings) {
-    const rows = await phone.database.connection.runQuery((orm) =>
-      orm.select().from(orphanedVisits),
-    );
-    const visits = rows.filter((row) => row.patientId === patientId).map(({ visit }) => visit);
-    const orphans = visits.flatMap(({ recordings }) => recordings);
-    history.orphanedNoteLines.push(...visits.flatMap((visit) => visit.clinicianNotes.split('\n')));
-    orphans.forEach(({ id }) => history.orphanedRecordingIds.add(id));
-    if (random.getBoolean(0.5)) {
-      await phone.sync.discardOrphanedRecordings(patientId);
-      continue;
-    }
+const switchNetwork: Step = ({ phone, random }) =>
+  phone.network.setAirplaneMode(random.getBoolean(OFFLINE_PROBABILITY));
 
-    await phone.sync.keepOrphanedRecordings(patientId);
-    const keptAudio = new Set<Uint8Array>();
-    for (const visit of (await readPhoneRecords(phone)).visits) {
-      for (const copy of visit.recordings.filter(({ id }) => !history.recordings.has(id))) {
-        const wavBytes = await phone.files.readBytes(copy.filePath);
-        const parentIds = [visit.patientId, visit.id];
-        history.recordings.set(copy.id, { userId: phone.user.id, parentIds, wavBytes });
-        keptAudio.add(wavBytes);
-      }
-    }
-    const expectedAudio = new Set(orphans.map(({ id }) => history.recordings.get(id)?.wavBytes));
-    assert.deepEqual(keptAudio, expectedAudio, `kept recordings of patient ${patientId} were lost`);
-  }
-}
+const setClock: Step = (actor) => {
+  actor.clockOffsetMs = actor.random.pickItem(CLOCK_OFFSETS_MS);
+  actor.history.log.push(`${actor.name} sets the clock to ${getPhoneTime(actor).toISOString()}`);
+};
 
-async function synchronizePhone(context: ActionContext): Promise<void> {
-  const { phone, history } = context;
-  await phone.sync.syncRecords();
-  const { failure, rejectedChanges } = phone.sync.getStatus();
-  assert.notEqual(failure, 'unexpected', 'a sync run threw an unexpected error');
-  assert.deepEqual(rejectedChanges, []);
-  assertReviewsWereSeen(await readPhoneRecords(phone), history);
-  await resolveOrphanedRecordings(context);
-}
-
-const STEPS: [number, (context: ActionContext) => Promise<void> | void][] = [
-  [28, performUserAction],
-  [18, synchronizePhone],
-  [3, ({ phone, random }) => phone.network.setAirplaneMode(random.getBoolean(OFFLINE_PROBABILITY))],
-  [1, ({ phone }) => phone.restartApp()],
-];
-
-function injectFaults(context: ActionContext): void {
-  const { phone, history, random } = context;
-  phone.onResponse = async (response) => {
-    history.recordResponse(response);
-    if (random.getBoolean(IN_FLIGHT_EDIT_PROBABILITY)) await performUserAction(context);
-    const isPush = response.config.method === 'put';
-    const lossProbability = isPush
-      ? LOST_PUSH_RESPONSE_PROBABILITY
-      : LOST_PULL_RESPONSE_PROBABILITY;
+function injectFaults(actor: Actor, operator: Operator): void {
+  const { name, phone, history, random } = actor;
+  phone.onResponse = async ({ config }) => {
+    const isPush = config.method === 'put';
+    if (isPush) history.log.push(`${name} sent ${config.url}`);
+    if (random.getBoolean(IN_FLIGHT_EDIT_PROBABILITY)) await performUserAction(actor);
+    if (random.getBoolean(IN_FLIGHT_RESTORE_PROBABILITY)) await operator.restoreBackup(actor);
+    const lossProbability = isPush ? LOST_PUSH_RESPONSE_PROBABILITY : LOST_PULL_RESPONSE_PROBABILITY;
     if (random.getBoolean(lossProbability)) throwNetworkError();
   };
 }
 
 /** Removes the faults and syncs every phone until a whole round pushes nothing. */
-async function synchronizeUntilConverged(contexts: ActionContext[]): Promise<void> {
+async function synchronizeUntilConverged(actors: Actor[]): Promise<void> {
   let hasPushed = true;
-  for (const { phone, history } of contexts) {
+  for (const { phone } of actors) {
     phone.network.setAirplaneMode(false);
-    phone.onResponse = (response) => {
-      history.recordResponse(response);
-      hasPushed ||= response.config.method === 'put';
-    };
+    phone.onResponse = ({ config }) => (hasPushed ||= config.method === 'put');
   }
   for (let roundCount = 0; hasPushed; roundCount++) {
     assert.ok(roundCount < 10, `phones still push after ${roundCount} rounds`);
     hasPushed = false;
-    for (const context of contexts) await synchronizePhone(context);
+    for (const actor of actors) {
+      await synchronizePhone(actor);
+      hasPushed ||= !actor.isOutdated && actor.phone.sync.getStatus().unsentCount > 0;
+    }
   }
 }
 
-/** Runs two vets and a nurse in a new clinic. Throws when an invariant is violated. */
-export async function runSimulation(serverUrl: string, seed: number): Promise<void> {
+/**
+ * Runs two vets and a nurse in a new clinic, one of them on an outdated app. Throws when an
+ * invariant is violated. history then holds the steps.
+ */
+export async function runSimulation(
+  server: TestServer,
+  seed: number,
+  history = new History(),
+): Promise<void> {
   const random = new Random(seed);
-  const history = new History();
-  const creator = await createClinic(serverUrl);
-  const members = [creator, await addMember(creator, { role: 'vet' }), await addMember(creator)];
-  let timeMs = START_TIME_MS;
-  const contexts = await Promise.all(
-    members.map(async (member, index) => {
-      const clockOffsetMs = CLOCK_OFFSETS_MS[(seed + index) % CLOCK_OFFSETS_MS.length];
-      const phone = await TestPhone.launchApp(member, {
-        createId: () => random.createId(),
-        getNow: () => new Date((timeMs += 1000) + clockOffsetMs),
-      });
-      return { phone, history, random };
-    }),
-  );
+  const operator = new Operator(server, seed % 2 === 1);
+  const creator = await createClinic(server.url, { displayName: 'vet1' });
+  const members = [
+    creator,
+    await addMember(creator, { role: 'vet', displayName: 'vet2' }),
+    await addMember(creator, { displayName: 'nurse' }),
+  ];
+  const actors: Actor[] = [];
+  for (const [index, member] of members.entries()) {
+    const phone = await TestPhone.launchApp(member, {
+      createId: () => random.createId(),
+      getNow: () => getPhoneTime(actors[index] ?? { clockOffsetMs: 0 }),
+    });
+    const state = { clockOffsetMs: 0, isOutdated: index === seed % 3, openRecord: null };
+    actors.push({ name: member.user.displayName, phone, history, random, ...state });
+  }
+  const steps: [number, Step][] = [
+    [56, performUserAction],
+    [8, saveOpenForm],
+    [34, synchronizePhone],
+    [6, switchNetwork],
+    [2, setClock],
+    [2, ({ phone }) => phone.restartApp()],
+    [1, operator.takeBackup],
+    [2, operator.restoreBackup],
+  ];
 
   try {
-    await addPatient(contexts[0]);
-    await synchronizeUntilConverged(contexts);
-    contexts.forEach(injectFaults);
+    history.recordEdit('setup', [], [await addPatient(actors[0])]);
+    await synchronizeUntilConverged(actors);
+    await operator.takeBackup(actors[0]);
+    actors.forEach((actor) => injectFaults(actor, operator));
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
-      await random.pickWeightedItem(STEPS)(random.pickItem(contexts));
+      await random.pickWeightedItem(steps)(random.pickItem(actors));
     }
-    await synchronizeUntilConverged(contexts);
+    await synchronizeUntilConverged(actors);
+    for (const actor of actors.filter(({ isOutdated }) => isOutdated)) {
+      actor.isOutdated = false;
+      await actor.phone.restartApp();
+    }
+    await synchronizeUntilConverged(actors);
 
     const records = await readServerRecords(creator);
-    assertOnlyDeletionsAreAbsent(records, history);
-    assertNotesOccurOnce(records, history);
-    assertOverridesSurvive(records, history);
-    for (const { phone } of contexts) await assertConverged(phone, records, history);
+    assertNothingIsLost(records, history);
+    assertDeletionsApply(records, history);
+    assertNoLineIsDuplicated(records);
+    assertDatesAreTrue(records);
+    for (const { phone } of actors) await assertConverged(phone, records, history);
   } finally {
-    await Promise.all(contexts.map(({ phone }) => phone.close()));
+    await Promise.all(actors.map(({ phone }) => phone.close()));
   }
 }

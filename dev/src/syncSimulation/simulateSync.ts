@@ -1,9 +1,10 @@
 import { parseArgs } from 'node:util';
 import { startTestServer } from '@thrum/server/testing';
+import { History } from './History';
 import { runSimulation } from './runSimulation';
 
 const { values } = parseArgs({
-  options: { seed: { type: 'string', default: '1' }, runs: { type: 'string', default: '20' } },
+  options: { seed: { type: 'string', default: '1' }, runs: { type: 'string', default: '20' }, verbose: { type: 'boolean', default: false } },
 });
 if (!/^\d{1,9}$/.test(values.seed) || !/^[1-9]\d*$/.test(values.runs)) {
   console.error(
@@ -17,11 +18,13 @@ const runCount = Number(values.runs);
 const server = await startTestServer();
 let failureCount = 0;
 for (let seed = firstSeed; seed < firstSeed + runCount; seed++) {
+  const history = new History();
   try {
-    await runSimulation(server.url, seed);
+    await runSimulation(server, seed, history);
     console.log(`seed ${seed} passed`);
   } catch (error) {
     failureCount++;
+    if (values.verbose) console.error(history.log.join('\n'));
     console.error(`seed ${seed} failed: ${String(error)}`);
   }
 }

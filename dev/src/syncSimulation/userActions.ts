@@ -1,154 +1,207 @@
 import { encodeWav } from '@thrum/core/audio';
-import { canDeleteRecording, serializeReviewContent } from '@thrum/core/clinical';
+import { canDeleteRecording } from '@thrum/core/clinical';
 import { SITES, type Patient, type Visit } from '@thrum/core/records';
+import {
+  canSettleReplacedValue,
+  dismissReplacedValue,
+  mergePatient,
+  mergeVisit,
+  restorePatientValue,
+  restoreVisitValue,
+} from '@thrum/core/sync';
 import {
   createAnalysisFixture,
   createPatientFixture,
   createRecordingFixture,
   createUngradedAnalysisFixture,
 } from '@thrum/core/testing';
-import { omitUnfinishedAnalyses } from '@/services/database/tables/unfinishedAnalyses';
 import type { TestPhone } from '../testing/TestPhone';
-import { serializeOverride, type History } from './History';
+import { readPhoneRecords } from './clinicRecords';
+import { serializeReview, type History } from './History';
 import type { Random } from './Random';
+import { PATIENT_EDITS, VISIT_EDITS, type EditContext } from './recordEdits';
 
-export interface ActionContext {
+/** One user with their phone. */
+export interface Actor {
+  name: string;
   phone: TestPhone;
   history: History;
   random: Random;
+  clockOffsetMs: number;
+  /** True until the app on this phone is updated. */
+  isOutdated: boolean;
+  /** The record as it was when the user opened a form on it. */
+  openRecord: Patient | Visit | null;
 }
 
-type Action<TRecord> = (context: ActionContext, record: TRecord) => Promise<void>;
+type Action<TRecord> = (actor: Actor, record: TRecord) => Promise<unknown>;
 
-export async function addPatient({ phone, history }: ActionContext): Promise<void> {
-  history.patientIds.add((await phone.patients.createPatient(createPatientFixture())).id);
+export function getPhoneTime({ clockOffsetMs }: Pick<Actor, 'clockOffsetMs'>): Date {
+  return new Date(Date.now() + clockOffsetMs);
 }
 
-async function saveRecording(
-  context: ActionContext,
-  patientId: string,
-  visitId?: string,
-): Promise<void> {
-  const { phone, history, random } = context;
+function getEditContext(actor: Actor): EditContext {
+  const { random, phone, isOutdated } = actor;
+  return { random, user: phone.user, now: getPhoneTime(actor).toISOString(), isOutdated };
+}
+
+export function addPatient({ phone, random }: Actor): Promise<Patient> {
+  const fields = { ownerLabel: random.createToken(), weightKg: random.createWeightKg() };
+  return phone.patients.createPatient(createPatientFixture({ ...fields, weighedAt: null }));
+}
+
+const addRecording: Action<Patient | Visit> = ({ phone, history, random }, record) => {
   const samples = Float32Array.from({ length: 40 }, () => random.getInteger(-99, 99) / 100);
   const wavBytes = encodeWav({ samples, sampleRateHz: 4000 });
-  const fields = createRecordingFixture({ site: random.pickItem(SITES) });
-  const recording = await phone.visits.saveRecording({ patientId, visitId, fields, wavBytes });
-  const parentIds = [patientId, recording.visitId];
-  history.recordings.set(recording.id, { userId: phone.user.id, parentIds, wavBytes });
-}
-
-const startVisit: Action<Patient> = (context, patient) => saveRecording(context, patient.id);
-
-const editPatient: Action<Patient> = async ({ phone, history, random }, { id, notes }) => {
-  const line = `Note ${random.createId()}`;
-  const weightKg = random.getInteger(5, 8);
-  await phone.patients.updatePatient(id, { weightKg, notes: `${notes}\n${line}` });
-  history.notes.push({ line, recordId: id, patientId: id });
+  const inputName = random.createToken();
+  const fields = createRecordingFixture({ site: random.pickItem(SITES), inputName });
+  history.audioByToken.set(inputName, wavBytes);
+  const ids =
+    'patientId' in record
+      ? { patientId: record.patientId, visitId: record.id }
+      : { patientId: record.id };
+  return phone.visits.saveRecording({ ...ids, fields, wavBytes });
 };
 
-const deletePatient: Action<Patient> = async ({ phone, history }, { id }) => {
-  await phone.patients.deletePatient(id);
-  history.deletions.push({ id, userId: phone.user.id });
-};
-
-const addRecording: Action<Visit> = (context, visit) =>
-  saveRecording(context, visit.patientId, visit.id);
-
-const addAnalysis: Action<Visit> = async ({ phone, history, random }, visit) => {
-  if (visit.recordings.length === 0) return;
-  const ids = { id: random.createId(), recordingId: random.pickItem(visit.recordings).id };
-  const status = random.pickItem([
-    'done',
-    'done',
-    'done',
-    'unreadable',
-    'pending',
-    'failed',
-  ] as const);
-  const analysis =
-    status === 'done'
-      ? createAnalysisFixture(ids)
-      : createUngradedAnalysisFixture({ ...ids, status });
-  await phone.visits.updateVisit(visit.id, () => ({
-    ...visit,
-    analyses: [...visit.analyses, analysis],
-  }));
-  if (status === 'done' || status === 'unreadable') {
-    history.recordingIdByAnalysisId.set(ids.id, ids.recordingId);
-  }
-};
-
-const addVisitNote: Action<Visit> = async ({ phone, history, random }, visit) => {
-  const line = `Note ${random.createId()}`;
-  const clinicianNotes = `${visit.clinicianNotes}\n${line}`;
-  await phone.visits.updateVisit(visit.id, () => ({ ...visit, clinicianNotes }));
-  history.notes.push({ line, recordId: visit.id, patientId: visit.patientId });
-};
-
-const editVisitWeight: Action<Visit> = async ({ phone, random }, visit) => {
-  await phone.visits.updateVisit(visit.id, () => ({ ...visit, weightKg: random.getInteger(5, 8) }));
-};
-
-const overrideGrade: Action<Visit> = async ({ phone, history, random }, visit) => {
-  const finishedAnalyses = omitUnfinishedAnalyses(visit).analyses;
-  if (phone.user.role !== 'vet' || finishedAnalyses.length === 0) return;
-  const previous = random.pickItem(finishedAnalyses);
-  const overridden = {
-    ...previous,
-    overrideGrade: random.getInteger(1, 6),
-    overrideStage: random.pickItem(['B1', 'B2', null] as const),
-    overriddenBy: phone.user.id,
-    // A random instant makes the value unique, and checks that no merge rule compares times.
-    overriddenAt: new Date(random.getInteger(0, 2e12)).toISOString(),
-  };
-  const analyses = visit.analyses.map((analysis) =>
-    analysis === previous ? overridden : analysis,
+const editPatient: Action<Patient> = (actor, { id }) =>
+  actor.phone.patients.updatePatient(id, (patient) =>
+    actor.random.pickWeightedItem(PATIENT_EDITS)(patient, getEditContext(actor)),
   );
+
+const editVisit: Action<Visit> = (actor, { id }) =>
+  actor.phone.visits.updateVisit(id, (visit) =>
+    actor.random.pickWeightedItem(VISIT_EDITS)(visit, getEditContext(actor)),
+  );
+
+const deletePatient: Action<Patient> = ({ phone, history }, { id }) => {
+  history.deletedIds.add(id);
+  return phone.patients.deletePatient(id);
+};
+
+const deleteVisit: Action<Visit> = ({ phone, history }, { id }) => {
+  history.deletedIds.add(id);
+  return phone.visits.deleteVisit(id);
+};
+
+const addAnalysis: Action<Visit> = async (actor, visit) => {
+  const { phone, random } = actor;
+  if (visit.recordings.length === 0) return;
+  const fields = {
+    id: random.createId(),
+    recordingId: random.pickItem(visit.recordings).id,
+    createdAt: getPhoneTime(actor).toISOString(),
+    inputs: null,
+  };
+  const analysis = random.getBoolean(0.7)
+    ? createAnalysisFixture(fields)
+    : createUngradedAnalysisFixture({
+        ...fields,
+        status: random.pickItem(['unreadable', 'pending', 'failed'] as const),
+      });
+  const analyses = [...visit.analyses, analysis];
   await phone.visits.updateVisit(visit.id, () => ({ ...visit, analyses }));
-  history.overrides.push({
-    analysisId: previous.id,
-    value: serializeOverride(overridden),
-    replacedValue: serializeOverride(previous),
-  });
 };
 
 const reviewVisit: Action<Visit> = async ({ phone, history }, visit) => {
   if (phone.user.role !== 'vet' || visit.status !== 'analyzed') return;
-  await phone.visits.reviewVisit(visit, { signer: phone.user });
-  history.reviews.add(phone.user.id + serializeReviewContent(omitUnfinishedAnalyses(visit)));
+  history.reviews.add(serializeReview(await phone.visits.reviewVisit(visit, { signer: phone.user })));
 };
 
-const deleteRecording: Action<Visit> = async ({ phone, history, random }, visit) => {
+const removeRecording: Action<Visit> = async ({ phone, random }, visit) => {
   if (visit.recordings.length === 0) return;
   const { id } = random.pickItem(visit.recordings);
   if (!canDeleteRecording(phone.user, visit, id)) return;
-  await phone.visits.discardRecording(visit.id, id);
-  history.deletions.push({ id, userId: phone.user.id });
-  const analyses = visit.analyses.filter(({ recordingId }) => recordingId === id);
-  history.deletedAnalysisIds.push(...analyses.map((analysis) => analysis.id));
-  history.deletedOverrides.push(...analyses.map(serializeOverride));
+  if (random.getBoolean(0.5)) await phone.visits.deleteRecording(visit.id, id);
+  else await phone.visits.discardRecording(visit.id, id);
 };
 
-const deleteVisit: Action<Visit> = async ({ phone, history }, { id }) => {
-  await phone.visits.deleteVisit(id);
-  history.deletions.push({ id, userId: phone.user.id });
+const moveVisit: Action<Visit> = async ({ phone, random }, { id }) => {
+  const { patients } = await readPhoneRecords(phone);
+  await phone.visits.moveVisit(id, random.pickItem(patients).id);
+};
+
+const openForm: Action<Patient | Visit> = async (actor, record) => {
+  actor.openRecord ??= record;
+};
+
+const settleReplacedValue: Action<Patient | Visit> = async (actor, record) => {
+  const { phone, random } = actor;
+  const value = record.replacedValues.at(0);
+  if (value === undefined || !canSettleReplacedValue(phone.user, record, value)) return;
+  const context = { user: phone.user, now: getPhoneTime(actor), createId: () => random.createId() };
+  const isRestored = random.getBoolean(0.5);
+  if ('patientId' in record) {
+    await phone.visits.updateVisit(record.id, (visit) =>
+      isRestored ? restoreVisitValue(visit, value, context) : dismissReplacedValue(visit, value.id),
+    );
+  } else {
+    await phone.patients.updatePatient(record.id, (patient) =>
+      isRestored ? restorePatientValue(patient, value, context) : dismissReplacedValue(patient, value.id),
+    );
+  }
 };
 
 /** Pairs of a relative frequency and an action. */
-export const PATIENT_ACTIONS: [number, Action<Patient>][] = [
-  [4, startVisit],
-  [6, editPatient],
+const PATIENT_ACTIONS: [number, Action<Patient>][] = [
+  [5, addRecording],
+  [16, editPatient],
+  [4, openForm],
+  [3, settleReplacedValue],
   [1, deletePatient],
 ];
 
-export const VISIT_ACTIONS: [number, Action<Visit>][] = [
-  [8, addRecording],
-  [10, addAnalysis],
-  [5, addVisitNote],
-  [2, editVisitWeight],
-  [8, overrideGrade],
-  [12, reviewVisit],
-  [5, deleteRecording],
+const VISIT_ACTIONS: [number, Action<Visit>][] = [
+  [7, addRecording],
+  [9, addAnalysis],
+  [20, editVisit],
+  [4, openForm],
+  [3, settleReplacedValue],
+  [7, reviewVisit],
+  [4, removeRecording],
+  [1, moveVisit],
   [1, deleteVisit],
 ];
+
+/** Prefers existing records, so that the phones often edit the same one. */
+export async function performUserAction(actor: Actor): Promise<void> {
+  const { name, phone, random, history } = actor;
+  const { patients, visits } = await readPhoneRecords(phone);
+  let step = `${name} addPatient`;
+  if (visits.length > 0 && random.getBoolean(0.6)) {
+    const [action, visit] = [random.pickWeightedItem(VISIT_ACTIONS), random.pickItem(visits)];
+    step = `${name} ${action.name} ${visit.id}`;
+    await action(actor, visit);
+  } else if (patients.length > 0 && random.getBoolean(0.95)) {
+    const [action, patient] = [random.pickWeightedItem(PATIENT_ACTIONS), random.pickItem(patients)];
+    step = `${name} ${action.name} ${patient.id}`;
+    await action(actor, patient);
+  } else {
+    await addPatient(actor);
+  }
+  const records = await readPhoneRecords(phone);
+  history.recordEdit(step, [...patients, ...visits], [...records.patients, ...records.visits]);
+}
+
+/** Saves an edit of the copy that the form opened on, as useRecordForm does. */
+export async function saveOpenForm(actor: Actor): Promise<void> {
+  const { name, phone, random, history, openRecord: base } = actor;
+  actor.openRecord = null;
+  if (base === null) return;
+  const context = {
+    authorName: phone.user.displayName,
+    now: getPhoneTime(actor),
+    createId: () => random.createId(),
+  };
+  const step = `${name} saveOpenForm ${base.id}`;
+  if ('patientId' in base) {
+    if ((await phone.visits.getVisit(base.id)) === null) return;
+    const local = random.pickWeightedItem(VISIT_EDITS)(base, getEditContext(actor));
+    await phone.visits.updateVisit(base.id, (remote) => mergeVisit({ base, local, remote }, context));
+    history.recordEdit(step, [base], [local]);
+  } else {
+    if ((await phone.patients.getPatient(base.id)) === null) return;
+    const local = random.pickWeightedItem(PATIENT_EDITS)(base, getEditContext(actor));
+    await phone.patients.updatePatient(base.id, (remote) => mergePatient({ base, local, remote }, context));
+    history.recordEdit(step, [base], [local]);
+  }
+}

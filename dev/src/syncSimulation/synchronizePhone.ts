@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { visitSchema } from '@thrum/core/records';
+import { eq } from 'drizzle-orm';
+import { orphanedPatients, orphanedVisits } from '@/services/database/schema';
+import { visitResource } from '@/services/sync/syncResources';
+import { readPhoneRecords } from './clinicRecords';
+import { listFacts } from './facts';
+import { assertReviewsWereSeen } from './invariants';
+import type { Actor } from './userActions';
+
+/** The schema of a release that lacks one enum value. */
+const OUTDATED_VISIT_SCHEMA = visitSchema.refine(({ findings }) => findings.rhythm !== 'irregular');
+
+/** Runs a sync with the schema of the phone's own release. */
+async function syncWithOwnSchema({ phone, isOutdated }: Actor): Promise<void> {
+  visitResource.schema = isOutdated ? OUTDATED_VISIT_SCHEMA : visitSchema;
+  try {
+    await phone.sync.syncRecords();
+  } finally {
+    visitResource.schema = visitSchema;
+  }
+}
+
+async function settleOrphanedWork({ name, phone, history, random }: Actor): Promise<void> {
+  for (const { patientId } of phone.sync.getStatus().orphanedWork) {
+    const offeredRecords = await phone.database.connection.runQuery(async (orm) => [
+      ...(await orm.select().from(orphanedPatients).where(eq(orphanedPatients.id, patientId))).map(
+        ({ patient }) => patient,
+      ),
+      ...(await orm.select().from(orphanedVisits).where(eq(orphanedVisits.patientId, patientId))).map(
+        ({ visit }) => visit,
+      ),
+    ]);
+    const offeredFacts = listFacts(offeredRecords);
+    offeredFacts.forEach((fact) => history.offeredFacts.add(fact));
+    const isKept = random.getBoolean(0.5);
+    history.log.push(`${name} ${isKept ? 'keeps' : 'discards'} [${[...offeredFacts].join(', ')}]`);
+    if (isKept) {
+      await phone.sync.keepOrphanedWork(patientId, phone.user);
+    } else {
+      await phone.sync.discardOrphanedWork(patientId);
+      offeredFacts.forEach((fact) => history.discardedFacts.add(fact));
+    }
+  }
+}
+
+/** Syncs, checks the outcome, and answers whatever the phone then asks its user. */
+export async function synchronizePhone(actor: Actor): Promise<void> {
+  const { name, phone, history } = actor;
+  await syncWithOwnSchema(actor);
+  const { failure, rejectedChanges, refusedDeletions } = phone.sync.getStatus();
+  history.log.push(`${name} synced${failure ? `: ${failure}` : ''}`);
+  assert.notEqual(failure, 'unexpected', 'a sync run threw an unexpected error');
+  assert.deepEqual(rejectedChanges, []);
+  assertReviewsWereSeen(await readPhoneRecords(phone), history);
+  await settleOrphanedWork(actor);
+  for (const { id } of refusedDeletions) {
+    history.refusedIds.add(id);
+    await phone.sync.dismissRefusedDeletion(id);
+  }
+}
