@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { mergeNotes } from './mergeNotes';
 
+const NAMES = { local: 'Sam', remote: 'Dr Lee' };
+
 describe('mergeNotes', () => {
   it.each([
     ['a local edit', 'a', 'b', 'a', 'b'],
@@ -8,41 +10,49 @@ describe('mergeNotes', () => {
     ['an uncontested deletion', 'a', '', 'a', ''],
     ['identical edits', 'b', 'a\nb\nc', 'a\nb\nc', 'a\nb\nc'],
     ['two additions', 'a', 'a\nb', 'a\nc', 'a\nc\nb'],
-    ['additions at opposite ends', 'a', 'b\na', 'a\nc', 'a\nc\nb'],
-    ['two rewrites', 'a', 'cough', 'No cough', 'No cough\ncough'],
+    ['two first lines', '', 'a', 'b', 'b\na'],
+    ['additions at opposite ends', 'a', 'b\na', 'a\nc', 'b\na\nc'],
+    ['a correction and an addition', 'a', 'a\nb', 'A', 'A\nb'],
+    ['edits of adjacent lines', 'a\nb', 'a\nB', 'A\nb', 'A\nB'],
     ['a local deletion and a remote edit', 'a', '', 'b', 'b'],
-    ['a remote deletion and a local edit', 'a', 'a\nb', '', 'a\nb'],
+    ['a remote deletion and a local addition', 'a', 'a\nb', '', 'b'],
     ['a repeated line', 'L\nclear', 'L\nclear\nR\nclear', 'L\nclear\nx', 'L\nclear\nx\nR\nclear'],
-    ['texts without an ancestor', null, 'a', 'b', 'b\na'],
-  ])('merges %s', (_description, base, local, remote, expected) => {
-    expect(mergeNotes({ base, local, remote })).toBe(expected);
+  ])('merges %s', (_description, base, local, remote, expectedText) => {
+    expect(mergeNotes({ base, local, remote }, NAMES)).toBe(expectedText);
+  });
+
+  it('marks a line that both sides rewrote, with the name of each author', () => {
+    const versions = {
+      base: 'Cough\nPimobendan 2.5 mg',
+      local: 'Cough\nPimobendan 2.5 mg twice daily',
+      remote: 'Cough\nPimobendan 5 mg',
+    };
+
+    expect(mergeNotes(versions, NAMES).split('\n')).toEqual([
+      'Cough',
+      '[Conflicting edits: keep the right version]',
+      '[Dr Lee’s version]',
+      'Pimobendan 5 mg',
+      '[Sam’s version]',
+      'Pimobendan 2.5 mg twice daily',
+      '[End of conflict]',
+    ]);
   });
 
   it('keeps every line that either side wrote', () => {
-    const linesArbitrary = fc.array(fc.constantFrom('a', 'b', 'ab', 'c d', 'e'), { maxLength: 4 });
-    const property = fc.property(
-      linesArbitrary,
-      linesArbitrary,
-      linesArbitrary,
-      (base, local, remote) => {
-        const merged = mergeNotes({
-          base: base.join('\n'),
-          local: local.join('\n'),
-          remote: remote.join('\n'),
-        });
+    const lines = fc.array(fc.constantFrom('a', 'b', 'ab', 'c d', 'e'), { maxLength: 4 });
+    const property = fc.property(lines, lines, lines, (base, local, remote) => {
+      const versions = {
+        base: base.join('\n'),
+        local: local.join('\n'),
+        remote: remote.join('\n'),
+      };
 
-        const expectedLines = [...local, ...remote].filter((line) => !base.includes(line));
-        expect(merged.split('\n')).toEqual(expect.arrayContaining(expectedLines));
-      },
-    );
+      const expectedLines = [...local, ...remote].filter((line) => !base.includes(line));
+      expect(mergeNotes(versions, NAMES).split('\n')).toEqual(
+        expect.arrayContaining(expectedLines),
+      );
+    });
     fc.assert(property, { seed: 1, numRuns: 500 });
-  });
-});
-
-describe('mergeNotes without a base', () => {
-  it('keeps a line that both sides have once', () => {
-    const merged = mergeNotes({ base: null, local: 'Cough\nTired', remote: 'Cough\nPanting' });
-
-    expect(merged).toBe('Cough\nPanting\nTired');
   });
 });

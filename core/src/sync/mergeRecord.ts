@@ -30,6 +30,9 @@ export interface MergeContext {
   createId(): string;
 }
 
+/** The fields that say who wrote a value and when. */
+const PROVENANCE_FIELD_PATTERN = /^(author\w+|createdAt|writtenAt|weighedAt|ageEstimatedOn)$/;
+
 interface OwnedChange extends RecordChange {
   key: string;
   ownerKey: string;
@@ -55,6 +58,14 @@ function listOwnedChanges<TRecord extends SyncedRecord>(
 function isRemovedBy(change: OwnedChange, removal: OwnedChange): boolean {
   if (removal.type !== 'remove') return false;
   return removal.key === change.ownerKey || isWithinKey(change.key, removal.key);
+}
+
+/** Two people who enter one value at different times are not in conflict. */
+function isSameContent(first: RecordChange, second: RecordChange): boolean {
+  const [firstContent, secondContent] = [first, second].map(({ values }) =>
+    Object.entries(values).filter(([name]) => !PROVENANCE_FIELD_PATTERN.test(name)),
+  );
+  return isSameValue(Object.fromEntries(firstContent), Object.fromEntries(secondContent));
 }
 
 /** Decides what becomes of each local change, given what remote has changed. */
@@ -96,7 +107,8 @@ class ConflictResolver<TRecord extends SyncedRecord> {
 
     const isRemotePreferred = this.rules.isRemotePreferred?.(change, remoteChange) ?? false;
     const appliedChange = isRemotePreferred ? undefined : change;
-    if (this.rules.isMinorChange(change)) return { appliedChange };
+    const isShown = !this.rules.isMinorChange(change) && !isSameContent(change, remoteChange);
+    if (!isShown) return { appliedChange };
     const replacedValue = isRemotePreferred
       ? { ...change, ...this.localAttribution }
       : { ...remoteChange, ...getAttribution(this.versions, change.key) };

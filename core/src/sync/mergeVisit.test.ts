@@ -1,147 +1,247 @@
 import fc from 'fast-check';
-import { clearReview, hasSameReviewContent } from '../clinical';
-import { createAnalysisFixture, createRecordingFixture, createVisitFixture } from '../testing';
+import { applyVisitEdit, decideResult, removeRecording, signVisit } from '../assessment';
+import { createExamFixture, createPatientFixture } from '../testing';
 import { mergeVisit } from './mergeVisit';
+import { restoreVisitValue } from './settleReplacedValue';
 
-const REVIEW = { status: 'reviewed', reviewedBy: 'vet-1', reviewedAt: '2027-01-08T10:00:00.000Z' };
+const NOW = new Date('2027-01-09T10:00:00.000Z');
+const CONTEXT = { authorName: 'Dr Lee', now: NOW, createId: () => 'new-1' };
+const VET = { id: 'vet-1', role: 'vet', displayName: 'Dr Lee' };
 
-function mergeEdits(localFields, remoteFields, baseFields = {}) {
-  return mergeVisit({
-    base: createVisitFixture(baseFields),
-    local: createVisitFixture(localFields),
-    remote: createVisitFixture(remoteFields),
-  });
+const baseVisit = createExamFixture([
+  ['mitral', 3],
+  ['aortic', 1],
+]);
+const [mitralTake, aorticTake] = baseVisit.recordings;
+
+const keepVisit = (visit) => visit;
+const setFields = (fields) => (visit) => ({ ...visit, ...fields });
+const setFindings = (fields) => (visit) => ({
+  ...visit,
+  findings: { ...visit.findings, ...fields },
+});
+const removeMitralTake = (visit) => removeRecording(visit, mitralTake.id);
+
+function editMitralTake(fields) {
+  return setFields({ recordings: [{ ...mitralTake, ...fields }, aorticTake] });
 }
 
-function listRecordingIds(visit) {
-  return visit.recordings.map(({ id }) => id);
+function decide(changes, vetId = 'vet-1', { id: takeId, site } = mitralTake) {
+  const decidedAt = NOW.toISOString();
+  return (visit) => decideResult(visit, { site, takeId, changes, vetId, decidedAt, newId: vetId });
 }
 
-const visitArbitrary = fc
-  .record({
-    weightKg: fc.constantFrom(9, 10),
-    clinicianNotes: fc.constantFrom('', 'Cough'),
-    recordingIds: fc.subarray(['a', 'b', 'c']),
-    overrideGrade: fc.constantFrom(null, 0, 4),
-    isReviewed: fc.boolean(),
-  })
-  .map(({ recordingIds, overrideGrade, isReviewed, ...fields }) => {
-    const recordings = recordingIds.map((id) => createRecordingFixture({ id }));
-    const analyses = recordingIds.map((id) =>
-      createAnalysisFixture({ id, recordingId: id, overrideGrade }),
-    );
-    const visit = clearReview(createVisitFixture({ ...fields, recordings, analyses }));
-    return isReviewed && visit.status === 'analyzed' ? { ...visit, ...REVIEW } : visit;
-  });
-
-function assertForAllVersions(predicate) {
-  const versions = fc.record({
-    base: visitArbitrary,
-    local: visitArbitrary,
-    remote: visitArbitrary,
-  });
-  fc.assert(fc.property(versions, predicate), { seed: 1, numRuns: 200 });
+function sign(id = 'vet-1') {
+  const signing = { signer: { id, displayName: id }, signedAt: NOW.toISOString() };
+  return (visit) => signVisit(createPatientFixture(), visit, [visit], signing);
 }
 
-describe('mergeVisit', () => {
-  it('takes a conflicting override whole from the later push', () => {
-    const localAnalysis = createAnalysisFixture({ overrideGrade: 0, overriddenBy: 'vet-1' });
-    const remoteAnalysis = createAnalysisFixture({ overrideStage: 'C', overriddenBy: 'vet-2' });
+function mergeEdits(editLocal, editRemote, base = baseVisit) {
+  const [local, remote] = [editLocal, editRemote].map((edit) => {
+    const visit = edit(base);
+    return visit.signature === base.signature ? applyVisitEdit(base, visit) : visit;
+  });
+  return mergeVisit({ base, local, remote }, CONTEXT);
+}
 
-    expect(
-      mergeEdits({ analyses: [localAnalysis] }, { analyses: [remoteAnalysis] }).analyses,
-    ).toEqual([localAnalysis]);
+describe('merged fields', () => {
+  it('hold the findings that each side entered', () => {
+    const visit = mergeEdits(setFindings({ hasCough: true }), setFindings({ hasGallop: true }));
+
+    expect(visit.findings).toMatchObject({ hasCough: true, hasGallop: true });
   });
 
   it.each([
-    ['keeps a deleted recording whose override local had not seen', null, ['recording-1']],
-    ['drops a deleted recording whose override local had seen', 4, []],
-  ])('%s', (_description, baseOverrideGrade, expectedIds) => {
-    const merged = mergeEdits(
-      { recordings: [], analyses: [] },
-      { analyses: [createAnalysisFixture({ overrideGrade: 4 })] },
-      { analyses: [createAnalysisFixture({ overrideGrade: baseOverrideGrade })] },
+    ['local', 'refractory', 'current_or_past'],
+    ['remote', 'current_or_past', 'refractory'],
+  ])('hold the more severe heart failure from %s, and show the other', (_side, local, remote) => {
+    const visit = mergeEdits(
+      setFields({ heartFailure: local }),
+      setFields({ heartFailure: remote }),
     );
 
-    expect(listRecordingIds(merged)).toEqual(expectedIds);
-  });
-
-  it('drops a new analysis of a recording that the other side deleted', () => {
-    expect(mergeEdits({}, { recordings: [], analyses: [] }, { analyses: [] })).toMatchObject({
-      status: 'draft',
-      analyses: [],
+    expect(visit).toMatchObject({
+      heartFailure: 'refractory',
+      replacedValues: [{ values: { heartFailure: 'current_or_past' } }],
     });
   });
 
+  it('hold one report text with its own author, and show the other', () => {
+    const writeText = (text, authorId) =>
+      setFields({ reportTexts: [{ id: 'summary', text, authorId }] });
+
+    expect(mergeEdits(writeText('Local', 'vet-1'), writeText('Remote', 'vet-2'))).toMatchObject({
+      reportTexts: [{ text: 'Local', authorId: 'vet-1' }],
+      replacedValues: [{ values: { text: 'Remote' } }],
+    });
+  });
+
+  it('show no conflict between two playback gains', () => {
+    const visit = mergeEdits(editMitralTake({ gain: 5 }), editMitralTake({ gain: 30 }));
+
+    expect(visit.replacedValues).toEqual([]);
+  });
+});
+
+describe('merged decisions', () => {
+  it('hold one vet’s grade beside another’s stage and cause', () => {
+    const visit = mergeEdits(
+      decide({ grade: 0 }),
+      decide({ stage: 'C', etiology: 'other' }, 'vet-2'),
+    );
+
+    expect(visit).toMatchObject({
+      analyses: [{ overrideGrade: 0, overrideStage: 'C', overrideEtiology: 'other' }, {}],
+      replacedValues: [],
+    });
+  });
+
+  it('hold the later of two grades, and show the other', () => {
+    expect(mergeEdits(decide({ grade: 2 }), decide({ grade: 4 }, 'vet-2'))).toMatchObject({
+      analyses: [{ overrideGrade: 2, overriddenBy: 'vet-1' }, {}],
+      replacedValues: [{ values: { overrideGrade: 4 } }],
+    });
+  });
+
+  it('hold one stage when two vets set it on different takes', () => {
+    expect(
+      mergeEdits(decide({ stage: 'B1' }), decide({ stage: 'C' }, 'vet-2', aorticTake)),
+    ).toMatchObject({
+      analyses: [{ overrideStage: 'B1' }, { overrideStage: null }],
+      replacedValues: [{ values: { overrideStage: 'C' } }],
+    });
+  });
+
+  it('hold one grade when two vets grade a site by ear', () => {
+    const site = { id: null, site: 'pulmonic' };
+
+    expect(
+      mergeEdits(decide({ grade: 2 }, 'vet-1', site), decide({ grade: 4 }, 'vet-2', site)),
+    ).toMatchObject({
+      gradesByEar: [{ overrideGrade: 2 }],
+      replacedValues: [{ values: { overrideGrade: 4 } }],
+    });
+  });
+
+  it('keep the remote author when local withdrew its own decision', () => {
+    const base = decide({ grade: 4 })(baseVisit);
+
+    const visit = mergeEdits(decide({ grade: null }), decide({ stage: 'C' }, 'vet-2'), base);
+
+    expect(visit.analyses[0]).toMatchObject({ overrideStage: 'C', overriddenBy: 'vet-2' });
+  });
+
+  it('stay at their site when local moved the recording without seeing them', () => {
+    expect(mergeEdits(editMitralTake({ site: 'pulmonic' }), decide({ grade: 4 }))).toMatchObject({
+      recordings: [{ site: 'mitral' }, {}],
+      replacedValues: [{ values: { site: 'pulmonic' } }],
+    });
+  });
+});
+
+describe('the removal of a recording', () => {
   it.each([
-    ['local', REVIEW, { clinicianNotes: 'Cough' }],
-    ['remote', { clinicianNotes: 'Cough' }, REVIEW],
-  ])('clears a %s review when the other side edited', (_side, localFields, remoteFields) => {
-    expect(mergeEdits(localFields, remoteFields)).toMatchObject({
+    ['nothing', keepVisit],
+    ['only its playback gain', editMitralTake({ gain: 30 })],
+  ])('applies when remote changed %s', (_description, editRemote) => {
+    expect(mergeEdits(removeMitralTake, editRemote).recordings).toEqual([aorticTake]);
+  });
+
+  it('is not applied, and is shown, when remote has decided on it since', () => {
+    expect(mergeEdits(removeMitralTake, decide({ grade: 4 }))).toMatchObject({
+      recordings: baseVisit.recordings,
+      analyses: [{ overrideGrade: 4 }, {}],
+      replacedValues: [{ type: 'remove', path: ['recordings', mitralTake.id] }],
+    });
+  });
+
+  it('by remote offers back the local decision on it', () => {
+    expect(mergeEdits(decide({ grade: 4 }), removeMitralTake)).toMatchObject({
+      recordings: [aorticTake],
+      replacedValues: [{ values: { overrideGrade: 4, site: 'mitral' }, authorName: 'Dr Lee' }],
+    });
+  });
+
+  it('lets a vet restore that decision as a grade by ear', () => {
+    const visit = mergeEdits(decide({ grade: 4 }), removeMitralTake);
+
+    expect(
+      restoreVisitValue(visit, visit.replacedValues[0], { ...CONTEXT, user: VET }),
+    ).toMatchObject({
+      gradesByEar: [{ site: 'mitral', overrideGrade: 4, overriddenBy: 'vet-1' }],
+      replacedValues: [],
+    });
+  });
+});
+
+describe('a merged review', () => {
+  const writeNotes = setFields({ clinicianNotes: 'Cough' });
+
+  it.each([
+    ['local', sign(), writeNotes],
+    ['remote', writeNotes, sign()],
+  ])('from %s ends when the other side edited', (_side, editLocal, editRemote) => {
+    expect(mergeEdits(editLocal, editRemote)).toMatchObject({
       status: 'analyzed',
       reviewedBy: null,
     });
   });
 
-  it('clears the review of an edit that overwrote another', () => {
-    expect(mergeEdits({ ...REVIEW, weightKg: 10 }, { weightKg: 11 })).toMatchObject({
-      status: 'analyzed',
-      weightKg: 10,
+  it.each([
+    ['local', sign(), editMitralTake({ gain: 30 })],
+    ['remote', editMitralTake({ gain: 30 }), sign()],
+  ])('from %s survives a change of playback gain', (_side, editLocal, editRemote) => {
+    expect(mergeEdits(editLocal, editRemote)).toMatchObject({
+      status: 'reviewed',
+      recordings: [{ gain: 30 }, {}],
     });
   });
 
-  it('keeps a local review when the other side made the same edit', () => {
-    expect(mergeEdits({ ...REVIEW, weightKg: 10 }, { weightKg: 10 })).toMatchObject(REVIEW);
-  });
+  it('that has no signature, as 1.0.0 stored it, survives a change of playback gain', () => {
+    const review = { status: 'reviewed', reviewedBy: 'vet-2', reviewedAt: NOW.toISOString() };
+    const local = editMitralTake({ gain: 30 })(baseVisit);
 
-  it('keeps the first of two reviews', () => {
-    expect(mergeEdits({ ...REVIEW, reviewedBy: 'vet-2' }, REVIEW)).toMatchObject(REVIEW);
-  });
-
-  it('returns remote when local is unchanged', () => {
-    assertForAllVersions(({ base, remote }) => {
-      expect(mergeVisit({ base, local: base, remote })).toEqual(remote);
-    });
-  });
-
-  it('returns the local content when remote is unchanged', () => {
-    assertForAllVersions(({ base, local }) =>
-      hasSameReviewContent(mergeVisit({ base, local, remote: base }), local),
+    const visit = mergeVisit(
+      { base: baseVisit, local, remote: { ...baseVisit, ...review } },
+      CONTEXT,
     );
+
+    expect(visit).toMatchObject(review);
   });
 
-  it('changes no content when the same edit is merged twice', () => {
-    assertForAllVersions((versions) => {
-      const merged = mergeVisit(versions);
-      return hasSameReviewContent(mergeVisit({ ...versions, remote: merged }), merged);
-    });
+  it('is the first of two', () => {
+    expect(mergeEdits(sign('vet-1'), sign('vet-2')).reviewedBy).toBe('vet-2');
   });
 
-  it('keeps exactly the recordings that neither side deleted, when remote has no override', () => {
-    assertForAllVersions((versions) => {
-      fc.pre(versions.remote.analyses.every(({ overrideGrade }) => overrideGrade === null));
-      const [base, local, remote] = [versions.base, versions.local, versions.remote].map(
-        listRecordingIds,
-      );
-      const deletedIds = base.filter((id) => !local.includes(id) || !remote.includes(id));
-      const expectedIds = [...new Set([...remote, ...local])].filter(
-        (id) => !deletedIds.includes(id),
-      );
+  it('is the one that covers the merged content', () => {
+    const visit = mergeEdits((base) => sign('vet-1')(writeNotes(base)), sign('vet-2'));
 
-      expect(listRecordingIds(mergeVisit(versions))).toEqual(expectedIds);
-    });
+    expect(visit.reviewedBy).toBe('vet-1');
   });
+});
 
-  it('is reviewed only with content that a vet saw', () => {
-    assertForAllVersions((versions) => {
-      const merged = mergeVisit(versions);
-      const reviewedSides = [versions.local, versions.remote].filter(
-        ({ status }) => status === 'reviewed',
-      );
-      return (
-        merged.status !== 'reviewed' ||
-        reviewedSides.some((side) => hasSameReviewContent(side, merged))
-      );
+describe('mergeVisit', () => {
+  const editArbitrary = fc
+    .subarray([
+      decide({ grade: 4 }),
+      decide({ stage: 'C' }, 'vet-2', aorticTake),
+      setFields({ weightKg: 11 }),
+      setFindings({ hasCough: true }),
+      removeMitralTake,
+      sign(),
+    ])
+    .map((edits) =>
+      edits.reduce((visit, edit) => applyVisitEdit(edit(visit), edit(visit)), baseVisit),
+    );
+
+  it.each([
+    ['remote when local is unchanged', (visit) => ({ local: baseVisit, remote: visit })],
+    ['local when remote is unchanged', (visit) => ({ local: visit, remote: baseVisit })],
+    ['the edit that both sides made', (visit) => ({ local: visit, remote: visit })],
+  ])('returns %s', (_description, getVersions) => {
+    const property = fc.property(editArbitrary, (visit) => {
+      expect(mergeVisit({ base: baseVisit, ...getVersions(visit) }, CONTEXT)).toEqual(visit);
     });
+    fc.assert(property, { seed: 1, numRuns: 60 });
   });
 });

@@ -38,6 +38,8 @@ export class History {
     const removedFacts = [...seenFacts].filter((fact) => !editedFacts.has(fact));
     addedFacts.forEach((fact) => this.writtenFacts.set(fact, step));
     removedFacts.forEach((fact) => this.removedFacts.add(fact));
-    this.log.push(`${step}: wrote [${addedFacts.join(', ')}], removed [${removedFacts.join(', ')}]`);
+    this.log.push(
+      `${step}: wrote [${addedFacts.join(', ')}], removed [${removedFacts.join(', ')}]`,
+    );
   }
 }

@@ -31,7 +31,10 @@ export function assertDeletionsApply({ patients, visits }: ClinicRecords, histor
 }
 
 export function assertNoLineIsDuplicated({ patients, visits }: ClinicRecords): void {
-  const texts = [...patients.map(({ notes }) => notes), ...visits.map((visit) => visit.clinicianNotes)];
+  const texts = [
+    ...patients.map(({ notes }) => notes),
+    ...visits.map((visit) => visit.clinicianNotes),
+  ];
   for (const tokens of texts.map(listTokens)) {
     assert.equal(new Set(tokens).size, tokens.length, `notes repeat a line: ${tokens.join(', ')}`);
   }
@@ -43,7 +46,10 @@ export function assertDatesAreTrue({ patients, visits }: ClinicRecords): void {
       createdAt,
       ...cardiacRecord.map(({ date }) => date),
     ]),
-    ...visits.flatMap(({ date, recordings }) => [date, ...recordings.map((item) => item.createdAt)]),
+    ...visits.flatMap(({ date, recordings }) => [
+      date,
+      ...recordings.map((item) => item.createdAt),
+    ]),
   ];
   for (const date of dates) {
     assert.ok(Math.abs(Date.parse(date) - Date.now()) < MAX_DATE_ERROR_MS, `${date} is not today`);

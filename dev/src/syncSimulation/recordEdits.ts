@@ -25,7 +25,8 @@ export type RecordEdit<TRecord> = (record: TRecord, context: EditContext) => TRe
 /** Appends a line, or rewrites one. */
 function editNotes(notes: string, random: Random): string {
   const tokens = listTokens(notes);
-  if (tokens.length === 0 || random.getBoolean(0.6)) return `${notes}\n${random.createToken()}`.trim();
+  if (tokens.length === 0 || random.getBoolean(0.6))
+    return `${notes}\n${random.createToken()}`.trim();
   return notes.replace(random.pickItem(tokens), random.createToken());
 }
 
@@ -64,7 +65,8 @@ const changeEntry: RecordEdit<Patient> = (patient, { random, user, now }) => {
   }
   if (random.getBoolean(0.25)) return removeCardiacEntry(patient, entry.id);
   const text = random.createToken();
-  const fields = entry.kind === 'medication' ? { dose: text, ...getConfirmation(user) } : { note: text };
+  const fields =
+    entry.kind === 'medication' ? { dose: text, ...getConfirmation(user) } : { note: text };
   return saveCardiacEntry(patient, { ...entry, ...fields });
 };
 
@@ -104,8 +106,18 @@ const writeNewerFields: RecordEdit<Visit> = (visit, { random, isOutdated }) => {
 };
 
 export const VISIT_EDITS: [number, RecordEdit<Visit>][] = [
-  [4, (visit, { random }) => ({ ...visit, clinicianNotes: editNotes(visit.clinicianNotes, random) })],
-  [2, (visit, { random }) => ({ ...visit, weightKg: random.createWeightKg(), isWeightMeasured: true })],
+  [
+    4,
+    (visit, { random }) => ({ ...visit, clinicianNotes: editNotes(visit.clinicianNotes, random) }),
+  ],
+  [
+    2,
+    (visit, { random }) => ({
+      ...visit,
+      weightKg: random.createWeightKg(),
+      isWeightMeasured: true,
+    }),
+  ],
   [
     1,
     (visit, { random }) => ({

@@ -13,7 +13,7 @@ import {
 } from './invariants';
 import { Random } from './Random';
 import { synchronizePhone } from './synchronizePhone';
-import { addPatient, getPhoneTime, performUserAction, saveOpenForm, type Actor } from './userActions';
+import { addPatient, performUserAction, saveOpenForm, type Actor } from './userActions';
 
 type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 type Step = (actor: Actor) => Promise<void> | void;
@@ -53,9 +53,9 @@ class Operator {
 const switchNetwork: Step = ({ phone, random }) =>
   phone.network.setAirplaneMode(random.getBoolean(OFFLINE_PROBABILITY));
 
-const setClock: Step = (actor) => {
-  actor.clockOffsetMs = actor.random.pickItem(CLOCK_OFFSETS_MS);
-  actor.history.log.push(`${actor.name} sets the clock to ${getPhoneTime(actor).toISOString()}`);
+const setClock: Step = ({ name, phone, random, history }) => {
+  phone.clockOffsetMs = random.pickItem(CLOCK_OFFSETS_MS);
+  history.log.push(`${name} sets the clock to ${phone.getNow().toISOString()}`);
 };
 
 function injectFaults(actor: Actor, operator: Operator): void {
@@ -65,7 +65,9 @@ function injectFaults(actor: Actor, operator: Operator): void {
     if (isPush) history.log.push(`${name} sent ${config.url}`);
     if (random.getBoolean(IN_FLIGHT_EDIT_PROBABILITY)) await performUserAction(actor);
     if (random.getBoolean(IN_FLIGHT_RESTORE_PROBABILITY)) await operator.restoreBackup(actor);
-    const lossProbability = isPush ? LOST_PUSH_RESPONSE_PROBABILITY : LOST_PULL_RESPONSE_PROBABILITY;
+    const lossProbability = isPush
+      ? LOST_PUSH_RESPONSE_PROBABILITY
+      : LOST_PULL_RESPONSE_PROBABILITY;
     if (random.getBoolean(lossProbability)) throwNetworkError();
   };
 }
@@ -108,9 +110,8 @@ export async function runSimulation(
   for (const [index, member] of members.entries()) {
     const phone = await TestPhone.launchApp(member, {
       createId: () => random.createId(),
-      getNow: () => getPhoneTime(actors[index] ?? { clockOffsetMs: 0 }),
     });
-    const state = { clockOffsetMs: 0, isOutdated: index === seed % 3, openRecord: null };
+    const state = { isOutdated: index === seed % 3, openRecord: null };
     actors.push({ name: member.user.displayName, phone, history, random, ...state });
   }
   const steps: [number, Step][] = [

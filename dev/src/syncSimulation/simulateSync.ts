@@ -4,7 +4,11 @@ import { History } from './History';
 import { runSimulation } from './runSimulation';
 
 const { values } = parseArgs({
-  options: { seed: { type: 'string', default: '1' }, runs: { type: 'string', default: '20' }, verbose: { type: 'boolean', default: false } },
+  options: {
+    seed: { type: 'string', default: '1' },
+    runs: { type: 'string', default: '20' },
+    verbose: { type: 'boolean', default: false },
+  },
 });
 if (!/^\d{1,9}$/.test(values.seed) || !/^[1-9]\d*$/.test(values.runs)) {
   console.error(

@@ -27,9 +27,9 @@ async function settleOrphanedWork({ name, phone, history, random }: Actor): Prom
       ...(await orm.select().from(orphanedPatients).where(eq(orphanedPatients.id, patientId))).map(
         ({ patient }) => patient,
       ),
-      ...(await orm.select().from(orphanedVisits).where(eq(orphanedVisits.patientId, patientId))).map(
-        ({ visit }) => visit,
-      ),
+      ...(
+        await orm.select().from(orphanedVisits).where(eq(orphanedVisits.patientId, patientId))
+      ).map(({ visit }) => visit),
     ]);
     const offeredFacts = listFacts(offeredRecords);
     offeredFacts.forEach((fact) => history.offeredFacts.add(fact));

@@ -27,7 +27,6 @@ export interface Actor {
   phone: TestPhone;
   history: History;
   random: Random;
-  clockOffsetMs: number;
   /** True until the app on this phone is updated. */
   isOutdated: boolean;
   /** The record as it was when the user opened a form on it. */
@@ -36,13 +35,9 @@ export interface Actor {
 
 type Action<TRecord> = (actor: Actor, record: TRecord) => Promise<unknown>;
 
-export function getPhoneTime({ clockOffsetMs }: Pick<Actor, 'clockOffsetMs'>): Date {
-  return new Date(Date.now() + clockOffsetMs);
-}
-
 function getEditContext(actor: Actor): EditContext {
   const { random, phone, isOutdated } = actor;
-  return { random, user: phone.user, now: getPhoneTime(actor).toISOString(), isOutdated };
+  return { random, user: phone.user, now: phone.getNow().toISOString(), isOutdated };
 }
 
 export function addPatient({ phone, random }: Actor): Promise<Patient> {
@@ -89,7 +84,7 @@ const addAnalysis: Action<Visit> = async (actor, visit) => {
   const fields = {
     id: random.createId(),
     recordingId: random.pickItem(visit.recordings).id,
-    createdAt: getPhoneTime(actor).toISOString(),
+    createdAt: phone.getNow().toISOString(),
     inputs: null,
   };
   const analysis = random.getBoolean(0.7)
@@ -104,7 +99,9 @@ const addAnalysis: Action<Visit> = async (actor, visit) => {
 
 const reviewVisit: Action<Visit> = async ({ phone, history }, visit) => {
   if (phone.user.role !== 'vet' || visit.status !== 'analyzed') return;
-  history.reviews.add(serializeReview(await phone.visits.reviewVisit(visit, { signer: phone.user })));
+  history.reviews.add(
+    serializeReview(await phone.visits.reviewVisit(visit, { signer: phone.user })),
+  );
 };
 
 const removeRecording: Action<Visit> = async ({ phone, random }, visit) => {
@@ -128,7 +125,7 @@ const settleReplacedValue: Action<Patient | Visit> = async (actor, record) => {
   const { phone, random } = actor;
   const value = record.replacedValues.at(0);
   if (value === undefined || !canSettleReplacedValue(phone.user, record, value)) return;
-  const context = { user: phone.user, now: getPhoneTime(actor), createId: () => random.createId() };
+  const context = { user: phone.user, now: phone.getNow(), createId: () => random.createId() };
   const isRestored = random.getBoolean(0.5);
   if ('patientId' in record) {
     await phone.visits.updateVisit(record.id, (visit) =>
@@ -136,7 +133,9 @@ const settleReplacedValue: Action<Patient | Visit> = async (actor, record) => {
     );
   } else {
     await phone.patients.updatePatient(record.id, (patient) =>
-      isRestored ? restorePatientValue(patient, value, context) : dismissReplacedValue(patient, value.id),
+      isRestored
+        ? restorePatientValue(patient, value, context)
+        : dismissReplacedValue(patient, value.id),
     );
   }
 };
@@ -189,19 +188,23 @@ export async function saveOpenForm(actor: Actor): Promise<void> {
   if (base === null) return;
   const context = {
     authorName: phone.user.displayName,
-    now: getPhoneTime(actor),
+    now: phone.getNow(),
     createId: () => random.createId(),
   };
   const step = `${name} saveOpenForm ${base.id}`;
   if ('patientId' in base) {
     if ((await phone.visits.getVisit(base.id)) === null) return;
     const local = random.pickWeightedItem(VISIT_EDITS)(base, getEditContext(actor));
-    await phone.visits.updateVisit(base.id, (remote) => mergeVisit({ base, local, remote }, context));
+    await phone.visits.updateVisit(base.id, (remote) =>
+      mergeVisit({ base, local, remote }, context),
+    );
     history.recordEdit(step, [base], [local]);
   } else {
     if ((await phone.patients.getPatient(base.id)) === null) return;
     const local = random.pickWeightedItem(PATIENT_EDITS)(base, getEditContext(actor));
-    await phone.patients.updatePatient(base.id, (remote) => mergePatient({ base, local, remote }, context));
+    await phone.patients.updatePatient(base.id, (remote) =>
+      mergePatient({ base, local, remote }, context),
+    );
     history.recordEdit(step, [base], [local]);
   }
 }

@@ -26,6 +26,8 @@ export class TestPhone {
   readonly network = new SimulatedNetwork();
   readonly http: AxiosInstance;
   readonly user: User;
+  /** Added to the time that the database reads. */
+  clockOffsetMs = 0;
   /** Runs after the server handled a request and before the app sees the response. */
   onResponse: (response: AxiosResponse) => unknown = () => undefined;
 
@@ -61,6 +63,10 @@ export class TestPhone {
     return this.database.repositories.visits;
   }
 
+  getNow(): Date {
+    return new Date(Date.now() + this.clockOffsetMs);
+  }
+
   async restartApp(): Promise<void> {
     await this.close();
     await this.openAccount();
@@ -78,6 +84,7 @@ export class TestPhone {
       driver,
       files: this.files,
       clinicId,
+      getNow: () => this.getNow(),
       ...this.databaseOptions,
     });
     const options = { database: this.database, http: this.http, network: this.network };

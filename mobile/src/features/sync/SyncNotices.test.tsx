@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPatientFixture, createRecordingFixture } from '@thrum/core/testing';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
-import {} from '../../../test/visitScreens';
 
 const ACCEPTED = { outcome: 'accepted', revision: 2 };
 const REJECTED = { outcome: 'rejected', code: 'invalid_record', message: 'name is invalid' };

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { createPatientFixture } from '@thrum/core/testing';
+import { encodeWav } from '@thrum/core/audio';
+import { createPatientFixture, createRecordingFixture, WAV_FIXTURE } from '@thrum/core/testing';
 import { startTestServer } from '@thrum/server/testing';
 import { AxiosError } from 'axios';
 import {
@@ -67,33 +68,38 @@ describe('after a lost response and a restart', () => {
   });
 });
 
-describe('a failing server', () => {
-  it.each([
-    ['dies during the request', (request) => request.socket.destroy(), 'server_unavailable'],
-    [
-      'has lost its database',
-      (_request, response) => response.writeHead(503).end(),
-      'server_unavailable',
-    ],
-    ['answers with a web page', (_request, response) => response.end('<html>'), 'unexpected'],
-  ])(
-    'that %s is reported, and the edit is sent later',
-    async (_description, handleRequest, failure) => {
-      const failingServer = createServer(handleRequest).listen(0, '127.0.0.1');
-      await once(failingServer, 'listening');
-      nurse.http.defaults.baseURL = `http://127.0.0.1:${failingServer.address().port}`;
-      await setVisitNotes(nurse, visitId, 'Cough');
+describe.each([
+  ['dies during the request', (request) => request.socket.destroy(), 'server_unavailable'],
+  [
+    'has lost its database',
+    (_request, response) => response.writeHead(503).end(),
+    'server_unavailable',
+  ],
+  ['answers with a web page', (_request, response) => response.end('<html>'), 'unexpected'],
+])('a server that %s', (_description, handleRequest, failure) => {
+  beforeEach(async () => {
+    const failingServer = createServer(handleRequest).listen(0, '127.0.0.1');
+    await once(failingServer, 'listening');
+    nurse.http.defaults.baseURL = `http://127.0.0.1:${failingServer.address().port}`;
+    await setVisitNotes(nurse, visitId, 'Cough');
+    await nurse.sync.syncRecords();
+    failingServer.close();
+  });
 
-      await nurse.sync.syncRecords();
-      failingServer.close();
+  it('is reported', () => {
+    expect(nurse.sync.getStatus()).toMatchObject({ failure, unsentCount: 1 });
+  });
 
-      expect(nurse.sync.getStatus()).toMatchObject({ failure, unsentCount: 1 });
-      nurse.http.defaults.baseURL = server.url;
-      await synchronizeInOrder(nurse, vet);
-      expect(await readNotes(vet)).toBe('Cough');
-    },
-  );
+  it('gets the edit once it has recovered', async () => {
+    nurse.http.defaults.baseURL = server.url;
 
+    await synchronizeInOrder(nurse, vet);
+
+    expect(await readNotes(vet)).toBe('Cough');
+  });
+});
+
+describe('a missing network', () => {
   it('makes sendPendingChanges throw', async () => {
     nurse.network.setAirplaneMode(true);
     await setVisitNotes(nurse, visitId, 'Cough');
@@ -109,16 +115,23 @@ describe('a full disk', () => {
     );
   }
 
-  it('is reported, and the pull resumes once space is free', async () => {
-    const notes = 'x'.repeat(50_000);
+  const notes = 'x'.repeat(50_000);
+
+  beforeEach(async () => {
     await setVisitNotes(nurse, visitId, notes);
     await setMaxPageCount(vet, 1);
-
     await synchronizeInOrder(nurse, vet);
+  });
 
+  it('is reported', () => {
     expect(vet.sync.getStatus().failure).toBe('storage_full');
+  });
+
+  it('lets the pull resume once space is free', async () => {
     await setMaxPageCount(vet, 10_000);
+
     await vet.sync.syncRecords();
+
     expect(await readNotes(vet)).toBe(notes);
   });
 });
@@ -154,8 +167,9 @@ describe('a rejected visit', () => {
   });
 
   it('is replaced by the newest server version when discarded', async () => {
-    const expectedVisit = await setVisitNotes(vet, visitId, 'Cough');
+    await setVisitNotes(vet, visitId, 'Cough');
     await synchronizeInOrder(vet, nurse);
+    const expectedVisit = await vet.visits.getVisit(visitId);
 
     await nurse.sync.discardRejectedChange(nurse.sync.getStatus().rejectedChanges[0]);
 
@@ -185,6 +199,42 @@ describe('rejected audio', () => {
   });
 });
 
+describe('a slow link', () => {
+  const BYTES_PER_MS = 100_000 / 8 / 1000;
+  let longRecording, shortRecording;
+
+  /** Fails each request that shouldTimeOut selects, without the wait. */
+  function injectTimeouts(shouldTimeOut) {
+    nurse.http.interceptors.request.use((config) => {
+      if (!shouldTimeOut(config)) return config;
+      throw new AxiosError('timeout exceeded', AxiosError.ETIMEDOUT);
+    });
+  }
+
+  beforeEach(async () => {
+    const wavBytes = encodeWav({ samples: new Float32Array(120 * 4000), sampleRateHz: 4000 });
+    const fields = createRecordingFixture({ durationSec: 120 });
+    longRecording = await nurse.visits.saveRecording({ patientId, fields, wavBytes });
+    shortRecording = await saveTestRecording(nurse, patientId);
+  });
+
+  it('of 100 kbit/s carries a 120 s import and the audio after it', async () => {
+    injectTimeouts(({ data, timeout }) => data?.byteLength / BYTES_PER_MS > timeout);
+
+    await nurse.sync.syncRecords();
+
+    expect(nurse.sync.getStatus()).toMatchObject({ failure: null, unsentCount: 0 });
+  });
+
+  it('carries later audio when one file always times out', async () => {
+    injectTimeouts(({ url }) => url.includes(longRecording.id));
+
+    await synchronizeInOrder(nurse, nurse, vet);
+
+    expect(await vet.audioStore.getRecordingAudio(shortRecording.id)).toEqual(WAV_FIXTURE);
+  });
+});
+
 describe('a new patient whose push is too large', () => {
   let newPatient;
 
@@ -194,8 +244,11 @@ describe('a new patient whose push is too large', () => {
     const error = new AxiosError('Payload Too Large', undefined, undefined, undefined, {
       status: 413,
     });
-    vi.spyOn(nurse.http, 'put').mockRejectedValueOnce(error);
+    const interceptorId = nurse.http.interceptors.request.use((config) =>
+      config.method === 'put' ? Promise.reject(error) : config,
+    );
     await nurse.sync.syncRecords();
+    nurse.http.interceptors.request.eject(interceptorId);
   });
 
   it('is rejected while its visit waits', () => {
