@@ -59,12 +59,12 @@ describe('syncRecords', () => {
     expect((await nurse.visits.getVisit(visitId)).clinicianNotes).toBe('Panting');
   });
 
-  it('stores a visit whose patient was created after the patients were pulled', async () => {
+  it('stores a visit that arrived before its patient, once the patient arrives', async () => {
     const patient = await nurse.patients.createPatient(createPatientFixture());
     await saveTestRecording(nurse, patient.id);
     vet.onResponse = ({ config }) => config.url === '/patients' && nurse.sync.syncRecords();
 
-    await vet.sync.syncRecords();
+    await synchronizeInOrder(vet, vet);
 
     expect(await vet.visits.listVisits(patient.id)).toHaveLength(1);
   });
