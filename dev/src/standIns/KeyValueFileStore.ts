@@ -1,4 +1,4 @@
-import type { FileStore } from '@/services/files/FileStore';
+import type { DownloadOptions, FileStore } from '@/services/files/FileStore';
 
 /** The subset of Map that a backing store implements, synchronously or not. */
 export interface FileEntries {
@@ -25,6 +25,16 @@ export class KeyValueFileStore implements FileStore {
 
   async writeBytes(path: string, bytes: Uint8Array): Promise<void> {
     await this.entries.set(path, new Uint8Array(bytes));
+  }
+
+  async downloadFile(
+    path: string,
+    url: string,
+    { headers, signal }: DownloadOptions,
+  ): Promise<void> {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`response has status: ${response.status}`);
+    await this.writeBytes(path, new Uint8Array(await response.arrayBuffer()));
   }
 
   async deleteFile(path: string): Promise<void> {

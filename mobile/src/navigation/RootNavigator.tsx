@@ -19,6 +19,7 @@ import { ActivityScreen } from '@/screens/settings/ActivityScreen';
 import { ClinicScreen } from '@/screens/settings/ClinicScreen';
 import { MembersScreen } from '@/screens/settings/MembersScreen';
 import { ProfileScreen } from '@/screens/settings/ProfileScreen';
+import { SecondOpinionsScreen } from '@/screens/settings/SecondOpinionsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { StethoscopeScreen } from '@/screens/stethoscope/StethoscopeScreen';
 import { VisitDetailScreen } from '@/screens/visitDetail/VisitDetailScreen';
@@ -65,6 +66,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         <Stack.Screen name="Clinic" component={ClinicScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />
+        <Stack.Screen name="SecondOpinions" component={SecondOpinionsScreen} />
         <Stack.Screen name="AboutAnalysis" component={AboutAnalysisScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -37,6 +37,7 @@ export type RouteParams = {
   Clinic: undefined;
   Members: undefined;
   Activity: undefined;
+  SecondOpinions: undefined;
   AboutAnalysis: undefined;
 };
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/layout';
 import { Button } from '../atoms/Button';
@@ -23,6 +23,8 @@ interface ConfirmDialogProps {
   /** The dialog stays open until the caller unmounts it. */
   onConfirm: () => unknown;
   onClose: () => void;
+  /** An alternative to offer below the message. */
+  children?: ReactNode;
 }
 
 export function ConfirmDialog({
@@ -36,6 +38,7 @@ export function ConfirmDialog({
   errorMessage,
   onConfirm,
   onClose,
+  children,
 }: ConfirmDialogProps): ReactElement {
   const actions = (
     <ButtonRow>
@@ -63,6 +66,7 @@ export function ConfirmDialog({
         <Text color="textSecondary" align="center">
           {message}
         </Text>
+        {children}
         {!!errorMessage && (
           <Text role="alert" variant="captionStrong" color="dangerText" align="center">
             {errorMessage}

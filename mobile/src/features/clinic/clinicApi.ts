@@ -14,7 +14,7 @@ interface ActivityRowPage {
 }
 
 /** Makes the text for users the message, which is all that survives the store's serialization. */
-function throwWithUserMessage(error: unknown): never {
+export function throwWithUserMessage(error: unknown): never {
   throw new Error(describeRequestError(error), { cause: error });
 }
 

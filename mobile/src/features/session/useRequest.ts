@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StorageFullError } from '@/services/database/errors';
 import { logError } from '@/services/diagnostics/log';
 import { getErrorResponse, getErrorStatus } from '@/services/http/httpErrors';
+import { ExportDownloadError } from '@/services/sharing/exportRecords';
 import { UnsentChangesError } from '@/services/sync/errors';
 import { describeSaveError } from '@/store/api';
 
@@ -23,6 +24,9 @@ const MESSAGE_BY_CODE: Partial<Record<string, string>> = {
 export function describeRequestError(error: unknown): string {
   if (error instanceof UnsentChangesError) {
     return 'Some changes have not reached the clinic yet. Send or discard them from Patients first.';
+  }
+  if (error instanceof ExportDownloadError) {
+    return 'The export didn’t finish. Check your connection and this phone’s free space, then try again.';
   }
   if (error instanceof StorageFullError) return describeSaveError(error);
   if (!isAxiosError(error)) return 'That didn’t work. If it happens again, share the diagnostics.';

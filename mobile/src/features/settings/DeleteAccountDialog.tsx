@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Button } from '@/components/atoms/Button';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { useClinicRequests } from '@/features/clinic/useClinicRequests';
 import { useRequest } from '@/features/session/useRequest';
@@ -6,11 +7,14 @@ import { useAccount, useSessionManager, useUser } from '@/store/contexts';
 
 interface DeleteAccountDialogProps {
   isLastMember: boolean;
+  /** Absent when the user may not export. */
+  onExport?: () => void;
   onClose: () => void;
 }
 
 export function DeleteAccountDialog({
   isLastMember,
+  onExport,
   onClose,
 }: DeleteAccountDialogProps): ReactElement {
   const { clinicName } = useUser();
@@ -42,6 +46,15 @@ export function DeleteAccountDialog({
       errorMessage={errorMessage}
       onConfirm={() => runRequest(deleteAccount)}
       onClose={onClose}
-    />
+    >
+      {onExport && (
+        <Button
+          label="Export the records first"
+          variant="secondary"
+          icon="download-outline"
+          onPress={onExport}
+        />
+      )}
+    </ConfirmDialog>
   );
 }

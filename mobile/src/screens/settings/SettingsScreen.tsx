@@ -1,4 +1,4 @@
-import { canViewActivity } from '@thrum/core/clinic';
+import { canManageClinic, canViewActivity } from '@thrum/core/clinic';
 import { ROLE_LABELS } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,6 +24,7 @@ import {
 } from '@/features/settings/preferencesApi';
 import { RecoveryCodeSheet } from '@/features/settings/RecoveryCodeSheet';
 import { SignOutDialog } from '@/features/settings/SignOutDialog';
+import { ExportSheet } from '@/features/sharing/ExportSheet';
 import { describeConnection } from '@/features/stethoscope/stethoscopeLabels';
 import { useStethoscopeState } from '@/features/stethoscope/useConnection';
 import { joinDetails } from '@/formatting/text';
@@ -45,6 +46,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const recoveryCodeSheet = useDialogControl();
   const signOutDialog = useDialogControl();
   const deletionDialog = useDialogControl();
+  const exportSheet = useDialogControl();
+  const canExport = canManageClinic(user);
 
   function saveRecordingLength(recordingLengthSec: number): Promise<boolean> {
     return awaitMutation(updatePreferences({ recordingLengthSec }));
@@ -93,6 +96,22 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           )}
         </ListCard>
       </Section>
+      {canExport && (
+        <Section label="Records">
+          <ListCard>
+            <ListRow
+              icon="download-outline"
+              title="Export all records"
+              onPress={exportSheet.open}
+            />
+            <ListRow
+              icon="chatbubbles-outline"
+              title="Second opinions"
+              onPress={() => navigation.navigate('SecondOpinions')}
+            />
+          </ListCard>
+        </Section>
+      )}
       <Section label="Recording">
         <ListCard>
           <ListRow
@@ -150,8 +169,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       {passwordSheet.isOpen && <ChangePasswordSheet onClose={passwordSheet.close} />}
       {recoveryCodeSheet.isOpen && <RecoveryCodeSheet onClose={recoveryCodeSheet.close} />}
       {signOutDialog.isOpen && <SignOutDialog onClose={signOutDialog.close} />}
+      {exportSheet.isOpen && <ExportSheet onClose={exportSheet.close} />}
       {deletionDialog.isOpen && (
-        <DeleteAccountDialog isLastMember={members.length === 1} onClose={deletionDialog.close} />
+        <DeleteAccountDialog
+          isLastMember={members.length === 1}
+          onExport={canExport ? () => deletionDialog.close(exportSheet.open) : undefined}
+          onClose={deletionDialog.close}
+        />
       )}
     </Screen>
   );

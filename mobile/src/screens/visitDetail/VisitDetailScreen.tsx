@@ -16,6 +16,7 @@ import { SiteTiles } from '@/components/molecules/SiteTiles';
 import { Screen } from '@/components/templates/Screen';
 import { AdjustSheet } from '@/features/analysis/adjust/AdjustSheet';
 import { SavedReports } from '@/features/reports/SavedReports';
+import { VisitSharing } from '@/features/sharing/VisitSharing';
 import { FindingsRow } from '@/features/visits/FindingsRow';
 import { ReviewSheet } from '@/features/visits/review/ReviewSheet';
 import { ActionFooter, ActionList } from '@/features/visits/VisitActions';
@@ -107,6 +108,7 @@ function VisitView({ assessedVisit, isReviewQueue }: VisitViewProps): ReactEleme
         </Text>
       </LabeledCard>
       <ActionList actions={linkActions} />
+      <VisitSharing {...assessedVisit} />
       <SavedReports
         visitId={visitId}
         onOpen={(reportId) => navigation.navigate('ReportBuilder', { visitId, reportId })}

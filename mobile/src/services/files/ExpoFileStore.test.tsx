@@ -25,6 +25,19 @@ describe('ExpoFileStore', () => {
     expect(await files.getDirectoryByteCount('reports')).toBe(0);
   });
 
+  it('downloads into the account’s directory, over an earlier file', async () => {
+    const download = jest.spyOn(File, 'downloadFileAsync').mockResolvedValue(null);
+    const headers = { Authorization: 'Bearer token-1' };
+
+    await files.downloadFile('temporary/a.zip', 'https://thrum.test/a', { headers });
+
+    expect(download).toHaveBeenCalledWith(
+      'https://thrum.test/a',
+      expect.objectContaining({ uri: await files.getUri('temporary/a.zip') }),
+      expect.objectContaining({ headers, idempotent: true }),
+    );
+  });
+
   it('replaces an existing file', async () => {
     await files.writeBytes('audio/a.wav', Uint8Array.of(9));
     await files.writeBytes('audio/a.wav', BYTES);

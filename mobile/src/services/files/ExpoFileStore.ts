@@ -1,7 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { StorageFullError } from '../database/errors';
-import { TEMPORARY_DIRECTORY, type FileStore, type NativeUploadPart } from './FileStore';
+import {
+  TEMPORARY_DIRECTORY,
+  type DownloadOptions,
+  type FileStore,
+  type NativeUploadPart,
+} from './FileStore';
 
 export class ExpoFileStore implements FileStore {
   private readonly root: Directory;
@@ -34,6 +39,20 @@ export class ExpoFileStore implements FileStore {
     } finally {
       await this.deleteFile(partialPath);
     }
+  }
+
+  async downloadFile(
+    path: string,
+    url: string,
+    { onProgress, ...options }: DownloadOptions,
+  ): Promise<void> {
+    const file = this.getFile(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await File.downloadFileAsync(url, file, {
+      ...options,
+      idempotent: true,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
   }
 
   async deleteFile(path: string): Promise<void> {

@@ -5,12 +5,20 @@ export interface NativeUploadPart {
   type: string;
 }
 
+export interface DownloadOptions {
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress(byteCount: number): void;
+}
+
 /** One account's file directory. Every path is relative to it, such as audio/ID.wav. */
 export interface FileStore {
   hasFile(path: string): Promise<boolean>;
   readBytes(path: string): Promise<Uint8Array>;
   /** Creates parent directories. A failed write leaves no partial file at path. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Streams url to path. Rejects unless the status is 2xx, and can then leave a partial file. */
+  downloadFile(path: string, url: string, options: DownloadOptions): Promise<void>;
   /** Succeeds when the file does not exist. */
   deleteFile(path: string): Promise<void>;
   /** Returns the paths of all files under directoryPath, at any depth. */

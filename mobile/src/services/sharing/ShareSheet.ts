@@ -1,4 +1,4 @@
-export type SharedFileType = 'pdf' | 'txt' | 'wav';
+export type SharedFileType = 'pdf' | 'txt' | 'wav' | 'zip';
 
 export interface SharedFile {
   uri: string;

@@ -7,6 +7,7 @@ const TYPE_OPTIONS: Record<SharedFileType, SharingOptions> = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
   wav: { mimeType: 'audio/wav', UTI: 'com.microsoft.waveform-audio' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };
 
 export const expoShareSheet: ShareSheet = {

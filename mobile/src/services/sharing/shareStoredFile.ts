@@ -13,7 +13,7 @@ interface StoredFile {
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 
 /** Joins the words of title with hyphens, which drops separators, dots and control characters. */
-function createFileName(title: string, type: SharedFileType): string {
+export function createFileName(title: string, type: SharedFileType): string {
   const words = title.replace(/['’]/g, '').match(WORD_PATTERN) ?? ['Thrum'];
   return `${words.join('-')}.${type}`;
 }
