@@ -1,10 +1,10 @@
 import { clinicSettingsSchema } from '@thrum/core/clinic';
 import { clinicNameSchema } from '@thrum/core/records';
-import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { useRequest } from '@/features/session/useRequest';
+import { useFormDraft } from '@/features/sync/useRecordForm';
 import { useClinic } from '@/store/contexts';
 import { useClinicRequests } from './useClinicRequests';
 
@@ -34,13 +34,13 @@ export function useClinicForm(): ClinicForm {
   const { user, settings } = useClinic();
   const { saveEdits } = useClinicRequests();
   const { errorMessage, runRequest } = useRequest();
-  const [initialValues] = useState<ClinicValues>({ ...settings, clinicName: user.clinicName });
-  const { control, handleSubmit, formState } = useSchemaForm(clinicFormSchema, {
-    defaultValues: initialValues,
-  });
+  const defaultValues: ClinicValues = { ...settings, clinicName: user.clinicName };
+  const form = useSchemaForm(clinicFormSchema, { defaultValues });
+  const { control, handleSubmit, formState } = form;
+  const getInitialValues = useFormDraft('clinic', form, defaultValues);
 
   function saveChangedFields(values: ClinicValues): Promise<void> {
-    const initialValueByName = new Map(Object.entries(initialValues));
+    const initialValueByName = new Map(Object.entries(getInitialValues()));
     const changedEntries = Object.entries(values).filter(
       ([name, value]) => value !== initialValueByName.get(name),
     );

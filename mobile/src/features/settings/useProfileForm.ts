@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { useClinicRequests } from '@/features/clinic/useClinicRequests';
 import { useRequest } from '@/features/session/useRequest';
+import { useFormDraft } from '@/features/sync/useRecordForm';
 import { putProfile } from '@/services/auth/accountRequests';
 import { useAccount, useClinic } from '@/store/contexts';
 
@@ -25,9 +26,11 @@ export function useProfileForm(): ProfileForm {
   const { http } = useAccount();
   const { refreshClinic, saveEdits } = useClinicRequests();
   const { isRunning, errorMessage, runRequest } = useRequest();
-  const { control, handleSubmit, formState } = useSchemaForm(profileFormSchema, {
+  const form = useSchemaForm(profileFormSchema, {
     defaultValues: { displayName: user.displayName, role: user.role },
   });
+  useFormDraft('profile', form);
+  const { control, handleSubmit, formState } = form;
   const { isDirty, dirtyFields } = formState;
 
   /** The name can change offline. The server must approve a role. */

@@ -308,6 +308,15 @@ describe('a membership that a restore of the server lost', () => {
     expect(getSession().formerClinic).toMatchObject({ name: vet.user.clinicName, reason: 'lost' });
   });
 
+  it('leaves the database open, so that an open form can store its text', async () => {
+    const { formDrafts } = getSession().account.repositories;
+    await reconnect();
+
+    await formDrafts.saveDraft('clinic', { phone: '555 0100' });
+
+    expect(await formDrafts.getDraft('clinic')).toEqual({ phone: '555 0100' });
+  });
+
   it('keeps the records through a sign-in, and sends them once the member is back', async () => {
     await reconnect();
     await sessionManager.signOut();
@@ -326,16 +335,6 @@ describe('a membership that a restore of the server lost', () => {
     await joinWithInvite();
 
     expect(await countServerPatients()).toBe(1);
-  });
-
-  it('keeps the records when the clinic was lost too, and is set up again', async () => {
-    await server.database.runQuery('delete from clinics where id = $1', [vet.user.clinicId]);
-    await reconnect();
-
-    await sessionManager.joinClinic({ ...nurse.user, lostClinicId: getSession().formerClinic.id });
-    await getSession().account.sync.syncRecords();
-
-    expect((await nurse.pullPage('patients')).rows).toHaveLength(1);
   });
 
   it('keeps the records when the account was lost too, and is created again', async () => {
@@ -362,6 +361,23 @@ describe('a membership that a restore of the server lost', () => {
     await joinWithInvite();
 
     expect(await countServerPatients()).toBe(1);
+  });
+});
+
+describe('a clinic that a restore of the server lost', () => {
+  it('receives its synced and unsent records when it is set up again', async () => {
+    await vet.pushRecord('patients', createPatientFixture());
+    await signIn(vet);
+    await getSession().account.sync.syncRecords();
+    await addPatientOffline();
+    await server.database.runQuery('delete from clinics where id = $1', [vet.user.clinicId]);
+    services.network.setAirplaneMode(false);
+    await waitForStatus('onboarding');
+
+    await sessionManager.joinClinic({ ...vet.user, lostClinicId: getSession().formerClinic.id });
+    await getSession().account.sync.syncRecords();
+
+    expect((await vet.pullPage('patients')).rows).toHaveLength(2);
   });
 });
 

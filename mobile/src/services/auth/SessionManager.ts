@@ -52,7 +52,7 @@ function getSignOutReason(unauthorizedError: unknown): SignOutReason {
 export class SessionManager {
   private session: Session = { status: 'loading' };
   private credentials: Credentials | null = null;
-  /** Stays open after a sign-out, so that a capture or an analysis in progress is still stored. */
+  /** Outlives the active session, so that a capture, an analysis or an open form is still stored. */
   private account: Account | null = null;
   private readonly revocationQueue: RevocationQueue;
   private readonly listeners = new ListenerSet();
@@ -184,10 +184,11 @@ export class SessionManager {
       return this.session;
     }
 
-    await this.closeAccount();
     if (profile.clinicId === null) {
+      await this.account?.sync.stopSyncing();
       return { status: 'onboarding', formerClinic: await this.findFormerClinic(credentials) };
     }
+    await this.closeAccount();
     this.account = await openAccount(this.services, profile, this.createSessionClient(token));
     this.account.sync.startSyncing();
     return { status: 'active', clinicId: profile.clinicId, account: this.account };
