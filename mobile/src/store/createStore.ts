@@ -27,22 +27,6 @@ const rootReducer = combineSlices(api);
 
 type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, QueryContext, UnknownAction>;
-type AppThunk = (dispatch: AppDispatch, getState: () => RootState) => Promise<void>;
-
-/** Resolves when the queries that a change of the visit invalidated have their new data. */
-export function waitForVisitQueries(visitId: string): AppThunk {
-  return async (dispatch, getState) => {
-    const queries = api.util.selectInvalidatedBy(getState(), [{ type: 'Visit', id: visitId }]);
-    const cacheKeys = queries.map(({ queryCacheKey }) => queryCacheKey);
-    const runningQueries = dispatch(api.util.getRunningQueriesThunk()).filter(({ queryCacheKey }) =>
-      cacheKeys.includes(queryCacheKey),
-    );
-    if (runningQueries.length === 0) return;
-    await Promise.all(runningQueries);
-    // A query that was already running at the change runs once more.
-    await waitForVisitQueries(visitId)(dispatch, getState);
-  };
-}
 
 /** Each open account has its own store, so no cached row outlives a sign-out. */
 export function createStore(context: QueryContext): Store<RootState> {

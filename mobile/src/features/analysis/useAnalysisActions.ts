@@ -1,14 +1,12 @@
-import { useDispatch } from 'react-redux';
 import { useToast } from '@/components/molecules/Toast';
 import type { RecordingKey } from '@/services/database/Repositories';
 import { describeSaveError } from '@/store/api';
 import { useAccount } from '@/store/contexts';
-import { waitForVisitQueries, type AppDispatch } from '@/store/createStore';
 
 interface AnalysisActions {
   /**
-   * Resolves true once the visit's queries show the analysis as pending; its request continues
-   * after the caller unmounts. Resolves false, after showing the error, when it could not be stored.
+   * Resolves true once the analysis is pending; its request continues after the caller unmounts.
+   * Resolves false, after showing the error, when the recording could not be read.
    */
   startAnalysis(recordingKey: RecordingKey): Promise<boolean>;
   /** Runs one request at a time, so that uploads on a slow link do not share one timeout. */
@@ -17,7 +15,6 @@ interface AnalysisActions {
 
 export function useAnalysisActions(): AnalysisActions {
   const { analysisQueue } = useAccount();
-  const dispatch = useDispatch<AppDispatch>();
   const showToast = useToast();
 
   function showError(error: unknown): void {
@@ -25,15 +22,14 @@ export function useAnalysisActions(): AnalysisActions {
   }
 
   return {
-    async startAnalysis({ visitId, recordingId }) {
+    async startAnalysis({ recordingId }) {
       try {
         await analysisQueue.startAnalysis(recordingId);
+        return true;
       } catch (error) {
         showError(error);
         return false;
       }
-      await dispatch(waitForVisitQueries(visitId));
-      return true;
     },
     async analyzeInSequence(recordingKeys) {
       for (const { recordingId } of recordingKeys) {

@@ -1,6 +1,6 @@
 import { getVisitAssessment, type VisitAssessment } from '@thrum/core/assessment';
 import type { Recording, Visit } from '@thrum/core/records';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import type {
   NewRecording,
   RecordingKey,
@@ -8,7 +8,9 @@ import type {
   VisitRecords,
   VisitToReview,
 } from '@/services/database/Repositories';
+import { addAnalysis } from '@/services/database/tables/unfinishedAnalyses';
 import { api, createQueryFn } from '@/store/api';
+import { useAccount } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 type VisitEdit = (visit: Visit) => Visit;
@@ -115,14 +117,21 @@ export function useAssessedVisit(visitId: string): AssessedVisitQuery {
   const { records, isError, refetch } = getVisitRecords.useQuery(visitId, {
     selectFromResult: (query) => ({ records: query.currentData, isError: query.isError }),
   });
-  const assessedVisit = useMemo(
-    () =>
-      records && {
-        ...records,
-        assessment: getVisitAssessment(records.patient, records.visit, records.visits),
-      },
-    [records],
-  );
+  // An analysis shows as soon as it starts or ends, before it has been stored and read back.
+  const { subscribe, getLatestAnalysis } = useAccount().analysisQueue;
+  const analysis = useSyncExternalStore(subscribe, () => {
+    const latestAnalysis = getLatestAnalysis();
+    const isInVisit = records?.visit.recordings.some(
+      ({ id }) => id === latestAnalysis?.recordingId,
+    );
+    return isInVisit ? latestAnalysis : null;
+  });
+  const assessedVisit = useMemo(() => {
+    if (!records) return records;
+    const visit = analysis === null ? records.visit : addAnalysis(records.visit, analysis);
+    const assessment = getVisitAssessment(records.patient, visit, records.visits);
+    return { ...records, visit, assessment };
+  }, [records, analysis]);
   return { assessedVisit, isError, refetch };
 }
 

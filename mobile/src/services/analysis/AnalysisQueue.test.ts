@@ -38,6 +38,7 @@ beforeEach(async () => {
     files,
     http,
     network,
+    createId: services.createId,
     downloadAudio,
   });
 });
@@ -97,6 +98,15 @@ describe('the request', () => {
     await analyzeRecording();
 
     expect(server.history.post[0].timeout).toBeGreaterThan(77_000);
+  });
+
+  it('is pending, in memory and in storage, when startAnalysis resolves', async () => {
+    server.onPost('/analysis').reply(() => new Promise(() => undefined));
+
+    await queue.startAnalysis('recording-1');
+
+    expect(queue.getLatestAnalysis().status).toBe('pending');
+    expect(await listAnalyses()).toMatchObject([{ status: 'pending' }]);
   });
 
   it('is sent once for concurrent calls', async () => {
@@ -176,11 +186,29 @@ describe('the outcome', () => {
 
   it('is reported by getSaveError when it cannot be stored', async () => {
     const error = new Error('disk is full');
-    vi.spyOn(repositories.analyses, 'saveOutcome').mockRejectedValue(error);
+    vi.spyOn(repositories.analyses, 'saveAnalysis').mockRejectedValue(error);
 
     await analyzeRecording();
 
     expect(queue.getSaveError('recording-1')).toBe(error);
+  });
+
+  it('is published before it is stored', async () => {
+    server.onPost('/analysis').reply(200, DONE_RESPONSE);
+    vi.spyOn(repositories.analyses, 'saveAnalysis').mockReturnValue(new Promise(() => undefined));
+
+    await queue.startAnalysis('recording-1');
+
+    await vi.waitFor(() => expect(queue.getLatestAnalysis()).toMatchObject(DONE_RESPONSE));
+  });
+
+  it('is withdrawn when it cannot be stored', async () => {
+    server.onPost('/analysis').reply(200, DONE_RESPONSE);
+    vi.spyOn(repositories.analyses, 'saveAnalysis').mockRejectedValue(new Error('disk is full'));
+
+    await analyzeRecording();
+
+    expect(queue.getLatestAnalysis().status).toBe('pending');
   });
 
   it('is stored with an unassigned recording', async () => {

@@ -1,4 +1,5 @@
-import type { AnalysisOutcome } from '@thrum/core/clinical';
+import { createPendingAnalysis, type AnalysisOutcome } from '@thrum/core/clinical';
+import type { Analysis } from '@thrum/core/records';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 import type { AnalysisRepository, AnalysisRequest } from '../database/Repositories';
@@ -15,6 +16,7 @@ interface AnalysisQueueOptions {
   files: FileStore;
   http: AxiosInstance;
   network: NetworkMonitor;
+  createId: () => string;
   /** Stores the audio of a recording that another phone made. */
   downloadAudio: (recordingId: string) => Promise<unknown>;
 }
@@ -27,6 +29,7 @@ export class AnalysisQueue {
   private readonly retryMutex = new Mutex();
   private readonly listeners = new ListenerSet();
   private readonly unsubscribeFromReconnection: () => void;
+  private latestAnalysis: Analysis | null = null;
 
   constructor(private readonly options: AnalysisQueueOptions) {
     this.unsubscribeFromReconnection = subscribeToReconnection(
@@ -36,8 +39,11 @@ export class AnalysisQueue {
     );
   }
 
-  /** Reports each change of getSaveError. */
+  /** Reports each change of getLatestAnalysis and getSaveError. */
   readonly subscribe = this.listeners.subscribe;
+
+  /** Returns the analysis that changed last, so that a screen need not wait until it is stored. */
+  readonly getLatestAnalysis = (): Analysis | null => this.latestAnalysis;
 
   /**
    * Returns the error with which storing the last outcome failed, as on a full disk, or undefined.
@@ -47,9 +53,9 @@ export class AnalysisQueue {
     return this.saveErrorByRecordingId.get(recordingId);
   }
 
-  /** Resolves once the analysis is stored as pending; the request continues. It is idempotent. */
+  /** Resolves once the analysis is pending; the request continues. It is idempotent. */
   async startAnalysis(recordingId: string): Promise<void> {
-    const request = await this.options.repository.queueAnalysis(recordingId);
+    const request = await this.options.repository.getRequest(recordingId);
     if (request === null || this.requestByRecordingId.has(recordingId)) return;
     this.requestByRecordingId.set(
       recordingId,
@@ -102,23 +108,43 @@ export class AnalysisQueue {
     );
   }
 
+  private publishAnalysis(analysis: Analysis): void {
+    this.latestAnalysis = analysis;
+    this.listeners.notifyAll();
+  }
+
   private async completeRequest(request: AnalysisRequest): Promise<void> {
+    const { repository, createId } = this.options;
     const recordingId = request.recording.id;
-    if (this.saveErrorByRecordingId.delete(recordingId)) this.listeners.notifyAll();
+    const pendingAnalysis = createPendingAnalysis({
+      id: createId(),
+      recordingId,
+      inputs: request.inputs,
+      createdAt: new Date().toISOString(),
+    });
+    this.saveErrorByRecordingId.delete(recordingId);
+    this.publishAnalysis(pendingAnalysis);
+    // The request does not wait for this write, which lets the next launch retry it after a crash.
+    repository
+      .saveAnalysis(pendingAnalysis)
+      .catch((error: unknown) => logError('queue analysis', error));
+
+    const analysis = { ...pendingAnalysis, ...(await this.fetchOutcome(request)) };
+    this.publishAnalysis(analysis);
     try {
-      await this.options.repository.saveOutcome(request, await this.fetchOutcome(request));
+      await repository.saveAnalysis(analysis);
     } catch (error) {
       logError('save analysis', error);
       this.saveErrorByRecordingId.set(recordingId, error);
-      this.listeners.notifyAll();
+      this.publishAnalysis(pendingAnalysis);
     }
   }
 
-  private async fetchOutcome({ recording, analysis }: AnalysisRequest): Promise<AnalysisOutcome> {
+  private async fetchOutcome({ recording, inputs }: AnalysisRequest): Promise<AnalysisOutcome> {
     const { http, files, network, downloadAudio } = this.options;
     try {
       if (!(await files.hasFile(recording.filePath))) await downloadAudio(recording.id);
-      return await requestAnalysis(http, files, recording, analysis.inputs);
+      return await requestAnalysis(http, files, recording, inputs);
     } catch (error) {
       logError('request analysis', error);
       const isConnected = await network.isConnected();

@@ -5,7 +5,7 @@ import {
   getTransferTimeoutMs,
   type AnalysisResponse,
 } from '@thrum/core/api';
-import { MAX_RECORDING_SEC, type Analysis, type Recording } from '@thrum/core/records';
+import { MAX_RECORDING_SEC, type AnalysisInputs, type Recording } from '@thrum/core/records';
 import type { AxiosInstance } from 'axios';
 import type { FileStore } from '../files/FileStore';
 
@@ -18,7 +18,7 @@ export async function requestAnalysis(
   http: AxiosInstance,
   files: FileStore,
   { filePath, durationSec, sampleRate, gain, filterMode }: Recording,
-  inputs: Analysis['inputs'],
+  inputs: AnalysisInputs,
 ): Promise<AnalysisResponse> {
   const form = new FormData();
   for (const [name, value] of Object.entries({ sampleRate, gain, filterMode, ...inputs })) {

@@ -50,6 +50,7 @@ export async function openAccount(
     files,
     http,
     network: services.network,
+    createId: services.createId,
     downloadAudio: (recordingId) => audioStore.getRecordingAudio(recordingId),
   });
 

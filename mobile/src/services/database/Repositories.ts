@@ -1,7 +1,7 @@
 import type { VisitAssessment } from '@thrum/core/assessment';
-import type { AnalysisOutcome } from '@thrum/core/clinical';
 import type {
   Analysis,
+  AnalysisInputs,
   ClinicMember,
   Patient,
   RecheckEntry,
@@ -188,19 +188,15 @@ export interface UnassignedRecordingRepository {
 
 export interface AnalysisRequest {
   recording: Recording;
-  /** Its status is pending. */
-  analysis: Analysis;
+  inputs: AnalysisInputs;
 }
 
 /** The storage of AnalysisQueue, for recordings in a visit and unassigned ones alike. */
 export interface AnalysisRepository {
-  /**
-   * Replaces the recording's failed analysis, if any, with a pending one. Returns null when the
-   * analyzer has already answered, since no correction changes what it measures.
-   */
-  queueAnalysis(recordingId: string): Promise<AnalysisRequest | null>;
-  /** Stores nothing when the recording was deleted meanwhile. */
-  saveOutcome(request: AnalysisRequest, outcome: AnalysisOutcome): Promise<void>;
+  /** Returns null when the analyzer has already answered: no correction changes what it measures. */
+  getRequest(recordingId: string): Promise<AnalysisRequest | null>;
+  /** Replaces the recording's pending or failed analysis. Stores nothing for a deleted recording. */
+  saveAnalysis(analysis: Analysis): Promise<void>;
   listFailedRecordingIds(): Promise<string[]>;
 }
 

@@ -1,23 +1,23 @@
 import { getVisitAssessment, isFinishedAnalysis } from '@thrum/core/assessment';
-import { createPendingAnalysis, updateAnalysis, type AnalysisOutcome } from '@thrum/core/clinical';
 import {
   analysisInputsSchema,
   type Analysis,
   type AnalysisInputs,
   type Recording,
+  type Visit,
 } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
 import type { Connection, Orm, Transaction } from '../Connection';
 import { RecordNotFoundError } from '../errors';
 import type { AnalysisRepository, AnalysisRequest } from '../Repositories';
 import { audioFiles, unfinishedAnalyses } from '../schema';
-import { replaceUnfinishedAnalyses } from '../tables/unfinishedAnalyses';
+import { addAnalysis } from '../tables/unfinishedAnalyses';
 import {
   listUnassignedRecordings,
   readUnassignedRecording,
   writeUnassignedRecording,
 } from './unassignedRecordingRepository';
-import { getTimestampAfter, updateVisit } from './visitEdits';
+import { updateVisit } from './visitEdits';
 import { requireVisit, requireVisitRecords } from './visitQueries';
 
 async function findVisitId(orm: Orm, recordingId: string): Promise<string | null> {
@@ -25,99 +25,60 @@ async function findVisitId(orm: Orm, recordingId: string): Promise<string | null
   return rows.at(0)?.visitId ?? null;
 }
 
-/** The inputs hold no thrill, so that the stored grade is the audible one. */
-function createInputs(
-  { site, noiseCancel }: Recording,
-  dogFacts: Partial<AnalysisInputs> = {},
-): AnalysisInputs {
-  return analysisInputsSchema.parse({ site, noiseCancel, ...dogFacts });
-}
-
 /** A request of 1.0.0 could include a thrill, which hides the audible grade. */
-function isMeasurement(analysis: Analysis): boolean {
-  return isFinishedAnalysis(analysis) && (analysis.inputs?.precordialThrill ?? 'none') === 'none';
+function isMeasurement(analysis: Analysis | null): boolean {
+  const thrill = analysis?.inputs?.precordialThrill ?? 'none';
+  return analysis !== null && isFinishedAnalysis(analysis) && thrill === 'none';
 }
 
-/** Returns null when analyses, those of one recording, include a measurement. */
-function getPendingAnalysis(
-  { createId, getNow }: Transaction,
-  { id: recordingId }: Recording,
-  analyses: Analysis[],
-  inputs: AnalysisInputs,
-): Analysis | null {
-  if (analyses.some(isMeasurement)) return null;
-  return (
-    analyses.find(({ status }) => status === 'pending') ??
-    createPendingAnalysis({
-      id: createId(),
-      recordingId,
-      inputs,
-      createdAt: getTimestampAfter(analyses, getNow().toISOString()),
-    })
+function hasMeasurement({ analyses }: Visit, recordingId: string): boolean {
+  return analyses.some(
+    (analysis) => analysis.recordingId === recordingId && isMeasurement(analysis),
   );
 }
 
-async function queueInVisit(
-  transaction: Transaction,
-  visitId: string,
-  recordingId: string,
-): Promise<AnalysisRequest | null> {
-  const { patient, visit, visits } = await requireVisitRecords(transaction.orm, visitId);
+/** The inputs hold no thrill, so that the stored grade is the audible one. */
+function createRequest(
+  recording: Recording,
+  dogFacts: Partial<AnalysisInputs> = {},
+): AnalysisRequest {
+  const { site, noiseCancel } = recording;
+  return { recording, inputs: analysisInputsSchema.parse({ site, noiseCancel, ...dogFacts }) };
+}
+
+async function readRequest(orm: Orm, recordingId: string): Promise<AnalysisRequest | null> {
+  const visitId = await findVisitId(orm, recordingId);
+  if (visitId === null) {
+    const record = await readUnassignedRecording(orm, recordingId);
+    if (record === null) throw new RecordNotFoundError('recording', recordingId);
+    return isMeasurement(record.analysis) ? null : createRequest(record.recording);
+  }
+
+  const { patient, visit, visits } = await requireVisitRecords(orm, visitId);
+  if (hasMeasurement(visit, recordingId)) return null;
   const [recording] = visit.recordings.filter(({ id }) => id === recordingId);
-  const ownAnalyses = visit.analyses.filter((analysis) => analysis.recordingId === recordingId);
-  const otherAnalyses = visit.analyses.filter((analysis) => analysis.recordingId !== recordingId);
-
   const { ageYears, weightKg, heartFailure } = getVisitAssessment(patient, visit, visits).dogFacts;
-  const inputs = createInputs(recording, { ageYears, weightKg, heartFailure });
-  const analysis = getPendingAnalysis(transaction, recording, ownAnalyses, inputs);
-  const analyses = analysis === null ? otherAnalyses : [...otherAnalyses, analysis];
-  await replaceUnfinishedAnalyses(transaction, { ...visit, analyses });
-  return analysis && { recording, analysis };
+  return createRequest(recording, { ageYears, weightKg, heartFailure });
 }
 
-async function queueUnassigned(
-  transaction: Transaction,
-  recordingId: string,
-): Promise<AnalysisRequest | null> {
-  const unassigned = await readUnassignedRecording(transaction.orm, recordingId);
-  if (unassigned === null) throw new RecordNotFoundError('recording', recordingId);
-  const { recording } = unassigned;
-  const analyses = unassigned.analysis === null ? [] : [unassigned.analysis];
-
-  const analysis = getPendingAnalysis(transaction, recording, analyses, createInputs(recording));
-  if (analysis === null) return null;
-  await writeUnassignedRecording(transaction, { ...unassigned, analysis });
-  return { recording, analysis };
-}
-
-/** The recording is looked up again, because it may have been assigned or deleted meanwhile. */
-async function saveOutcome(
-  transaction: Transaction,
-  { recording, analysis }: AnalysisRequest,
-  outcome: AnalysisOutcome,
-): Promise<void> {
-  const visitId = await findVisitId(transaction.orm, recording.id);
+/** The recording is looked up each time, because it may have been assigned or deleted meanwhile. */
+async function saveAnalysis(transaction: Transaction, analysis: Analysis): Promise<void> {
+  const visitId = await findVisitId(transaction.orm, analysis.recordingId);
   if (visitId !== null) {
-    await updateVisit(transaction, visitId, (visit) => updateAnalysis(visit, analysis.id, outcome));
+    await updateVisit(transaction, visitId, (visit) => addAnalysis(visit, analysis));
     return;
   }
-  const unassigned = await readUnassignedRecording(transaction.orm, recording.id);
-  if (unassigned === null) return;
-  await writeUnassignedRecording(transaction, {
-    ...unassigned,
-    analysis: { ...analysis, ...outcome },
-  });
+  const record = await readUnassignedRecording(transaction.orm, analysis.recordingId);
+  if (record !== null) await writeUnassignedRecording(transaction, { ...record, analysis });
 }
 
 async function listFailedRecordingIds(orm: Orm): Promise<string[]> {
-  const rows = await orm.select().from(unfinishedAnalyses);
   const recordingIds: string[] = [];
-  for (const { visitId, recordingId, record } of rows) {
+  for (const { visitId, recordingId, record } of await orm.select().from(unfinishedAnalyses)) {
     if (record.status !== 'failed') continue;
     // Another phone may have analyzed the recording since.
-    const { analyses } = await requireVisit(orm, visitId);
-    const ownAnalyses = analyses.filter((analysis) => analysis.recordingId === recordingId);
-    if (!ownAnalyses.some(isMeasurement)) recordingIds.push(recordingId);
+    if (!hasMeasurement(await requireVisit(orm, visitId), recordingId))
+      recordingIds.push(recordingId);
   }
   for (const { recording, analysis } of await listUnassignedRecordings(orm)) {
     if (analysis?.status === 'failed') recordingIds.push(recording.id);
@@ -127,15 +88,8 @@ async function listFailedRecordingIds(orm: Orm): Promise<string[]> {
 
 export function createAnalysisRepository(connection: Connection): AnalysisRepository {
   return {
-    queueAnalysis: (recordingId) =>
-      connection.runTransaction(async (transaction) => {
-        const visitId = await findVisitId(transaction.orm, recordingId);
-        return visitId === null
-          ? queueUnassigned(transaction, recordingId)
-          : queueInVisit(transaction, visitId, recordingId);
-      }),
-
-    saveOutcome: connection.bindTransaction(saveOutcome),
+    getRequest: connection.bindQuery(readRequest),
+    saveAnalysis: connection.bindTransaction(saveAnalysis),
     listFailedRecordingIds: connection.bindQuery(listFailedRecordingIds),
   };
 }

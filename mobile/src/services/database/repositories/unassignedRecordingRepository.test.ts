@@ -1,9 +1,10 @@
 import {
+  createAnalysisFixture,
+  createUngradedAnalysisFixture,
   createPatientFixture,
   createRecordingFixture,
   createVisitFixture,
 } from '@thrum/core/testing';
-import { DONE_RESPONSE } from '../../../../../dev/src/server/analysisStandIn';
 import { LibsqlDatabases } from '../../../../../dev/src/standIns/LibsqlDatabases';
 import { insertSyncedRecords, openTestDatabase } from '../../../../../dev/src/testing/testDatabase';
 import { RecordNotFoundError } from '../errors';
@@ -53,7 +54,9 @@ describe('an unassigned recording', () => {
   });
 
   it('has a failed analysis after a restart during the request', async () => {
-    await database.repositories.analyses.queueAnalysis(recording.id);
+    await database.repositories.analyses.saveAnalysis(
+      createUngradedAnalysisFixture({ recordingId: recording.id, status: 'pending' }),
+    );
 
     const { analyses } = await restartApp();
 
@@ -71,7 +74,8 @@ describe('an unassigned recording', () => {
 describe('assignRecording', () => {
   it('creates a visit at the time of the recording, with its analysis', async () => {
     const { analyses, visits } = database.repositories;
-    await analyses.saveOutcome(await analyses.queueAnalysis(recording.id), DONE_RESPONSE);
+    const analysis = createAnalysisFixture({ recordingId: recording.id });
+    await analyses.saveAnalysis(analysis);
 
     await assignRecording();
 
@@ -80,7 +84,7 @@ describe('assignRecording', () => {
         date: RECORDED_AT,
         status: 'analyzed',
         recordings: [{ id: recording.id }],
-        analyses: [DONE_RESPONSE],
+        analyses: [analysis],
       },
     ]);
     expect(await repository.listRecordings()).toEqual([]);

@@ -11,6 +11,20 @@ export function omitUnfinishedAnalyses(visit: Visit): Visit {
   return { ...visit, analyses: visit.analyses.filter(isFinishedAnalysis) };
 }
 
+/**
+ * Returns visit with analysis in place of its recording's pending or failed one. Returns visit
+ * itself when it lacks that recording, or already holds the analysis as finished.
+ */
+export function addAnalysis(visit: Visit, analysis: Analysis): Visit {
+  const { id, recordingId } = analysis;
+  const otherAnalyses = visit.analyses.filter(
+    (other) => other.recordingId !== recordingId || isFinishedAnalysis(other),
+  );
+  const hasRecording = visit.recordings.some((recording) => recording.id === recordingId);
+  if (!hasRecording || otherAnalyses.some((other) => other.id === id)) return visit;
+  return { ...visit, analyses: [...otherAnalyses, analysis] };
+}
+
 export async function attachUnfinishedAnalyses(orm: Orm, records: Visit[]): Promise<Visit[]> {
   const visitIds = records.map(({ id }) => id);
   const rows = await orm
