@@ -114,12 +114,12 @@ test('result before an analysis', async ({ phone, vet }) => {
   await phone.captureScreenshots('result-failed');
   await phone.tapButton('Back');
   await phone.captureScreenshots('visit-draft');
-  await phone.setControl('Airplane mode', 'off');
   await openResult(phone, 'Tricuspid');
   await phone.captureScreenshots('result-too-short');
 
   await phone.tapButton('Back');
   await openResult(phone);
+  await phone.setControl('Airplane mode', 'off');
   await phone.setControl('Analysis', 'delayed');
   await phone.tapButton('Retry');
   await phone.captureScreenshots('result-pending');

@@ -9,7 +9,7 @@ export const RECORDING_STEP_LABELS = {
   correct_thrill: 'No thrill? Correct the exam findings',
   wait_for_panting: 'Wait for panting to settle',
   quiet_room: 'Move to a cool, quiet room',
-  cancel_noise: 'Record again with noise cancellation on',
+  cancel_noise: 'Record with noise cancellation on',
   record_longer: 'Record for longer',
   count_rate: 'Count the heart rate yourself',
   listen_by_ear: 'Listen by ear as well',

@@ -4,11 +4,16 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/molecules/ListRow';
 import { joinDetails } from '@/formatting/text';
 
+function formatAnswer(label: string, answer: string): string {
+  if (answer === 'Yes') return label;
+  return answer === 'No' ? `No ${label.toLowerCase()}` : `${label}: ${answer.toLowerCase()}`;
+}
+
 function describeFindings(findings: ExamFindings): string {
   const answers = listFindingAnswers(findings);
   const answerTexts = answers
     .filter(([, answer]) => answer !== NOT_ASSESSED)
-    .map(([label, answer]) => `${label}: ${answer}`);
+    .map(([label, answer]) => formatAnswer(label, answer));
   const missingCount = answers.length - answerTexts.length;
   if (answerTexts.length === 0) return NOT_ASSESSED;
   return joinDetails([...answerTexts, missingCount > 0 && `${missingCount} not assessed`]);

@@ -164,5 +164,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  grade: { minWidth: 72 },
+  grade: { minWidth: 78 },
 });

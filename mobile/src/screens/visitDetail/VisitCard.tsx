@@ -30,7 +30,7 @@ import { spacing } from '@/theme/layout';
 
 function describeSites({ grade, sites, loudestTake }: AssessedVisit['assessment']): string {
   const gradedCount = sites.filter(({ result }) => result).length;
-  if (loudestTake === null) return 'Analyze a recording, or have a vet grade by ear.';
+  if (loudestTake === null) return 'No site has been graded';
   if (grade === 0) return `${formatCount(gradedCount, 'site')} graded`;
   return `${gradedCount > 1 ? 'Loudest' : 'Heard'} at ${loudestTake.site}`;
 }

@@ -105,7 +105,7 @@ export function AdjustSheet({
   return (
     <BottomSheet
       title={estimatedGrade === null ? 'Grade by ear' : 'Adjust result'}
-      subtitle={`Reports mark what you change as “${ADJUSTED_LABEL}”.`}
+      subtitle={`Changes read “${ADJUSTED_LABEL}”.`}
       hasDisclaimer
       onClose={onClose}
       footer={footer}

@@ -34,7 +34,7 @@ interface ResultCardProps {
 export function ResultCard(props: ResultCardProps): ReactElement {
   const { take, leadingFlags, onAdjust } = props;
   const { recording, gradeSource, isLowConfidence } = take;
-  const advice = getLowConfidenceAdvice(take.lowConfidenceReason);
+  const caution = getCaution(props);
   const murmurHeadline = take.grade > 0 ? 'Murmur detected' : 'No murmur detected';
 
   return (
@@ -64,13 +64,13 @@ export function ResultCard(props: ResultCardProps): ReactElement {
         </View>
       )}
       <MainValue {...props} />
-      {isLowConfidence && (
-        <Notice tone="warning" title={advice.title} message={advice.explanation} />
+      {caution ? (
+        <View style={styles.caution}>
+          <Notice tone="warning" {...caution} />
+        </View>
+      ) : (
+        <Divider />
       )}
-      {leadingFlags.map((flag) => (
-        <Notice key={flag.code} tone="warning" message={flag.advice} />
-      ))}
-      {!isLowConfidence && leadingFlags.length === 0 && <Divider />}
       {recording && (
         <TracePlayer
           take={take}
@@ -81,6 +81,19 @@ export function ResultCard(props: ResultCardProps): ReactElement {
       )}
     </Card>
   );
+}
+
+/** A rhythm flag follows a rate flag, and its advice, an ECG, covers both. */
+function getCaution({
+  take,
+  leadingFlags,
+}: ResultCardProps): { title?: string; message: string } | undefined {
+  if (take.isLowConfidence) {
+    const { title, explanation } = getLowConfidenceAdvice(take.lowConfidenceReason);
+    return { title, message: explanation };
+  }
+  const lastFlag = leadingFlags.at(-1);
+  return lastFlag && { message: lastFlag.advice };
 }
 
 function MainValue({ take, leadingFlags, isClear }: ResultCardProps): ReactElement {
@@ -127,6 +140,7 @@ function describeConfidence({ confidence, estimatedGrade, gradeSource }: GradedT
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  caution: { marginTop: spacing.sm },
   headline: { flex: 1 },
   link: {
     flexDirection: 'row',

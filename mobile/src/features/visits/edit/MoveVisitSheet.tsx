@@ -25,8 +25,8 @@ export function MoveVisitSheet({ patient, visit, onClose }: MoveVisitSheetProps)
     return (
       <ConfirmDialog
         icon="paw-outline"
-        title={`Move this visit to ${formatPatientLabel(dialog.value)}?`}
-        message={`Its recordings, findings and notes go with it, and it needs review. Tests, medication and rechecks stay in ${patient.name}’s record.`}
+        title={`Move this visit to ${dialog.value.name}?`}
+        message={`Its recordings, findings and notes go to ${formatPatientLabel(dialog.value)}, and it needs review. Tests, medication and rechecks stay in ${patient.name}’s record.`}
         confirmLabel="Move"
         onConfirm={() => confirmMove(dialog.value)}
         onClose={dialog.close}
