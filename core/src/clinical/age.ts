@@ -12,7 +12,12 @@ export type PatientAge = Pick<
 
 const PUPPY_AGE_LIMIT_YEARS = 1;
 const YOUNG_AGE_LIMIT_YEARS = 2;
-const WEEKS_PER_YEAR = 365.25 / 7;
+
+export const AGE_UNITS_PER_YEAR = { years: 1, months: 12, weeks: 365.25 / 7 };
+export type AgeUnit = keyof typeof AGE_UNITS_PER_YEAR;
+
+/** Keeps an age that was typed in weeks or months from rounding down to the unit before. */
+const FLOAT_TOLERANCE = 1e-9;
 
 /** Returns fractional years that reach each integer exactly on the anniversary of startDate. */
 function getElapsedYears(startDate: Date, endDate: Date): number {
@@ -36,9 +41,10 @@ export function getAgeYears(patient: PatientAge, date: Date): number | null {
 
 /** Formats completed weeks below 3 months, completed months below 2 years, then completed years. */
 export function formatAge(ageYears: number): string {
-  if (ageYears >= YOUNG_AGE_LIMIT_YEARS) return `${Math.floor(ageYears)} y`;
-  if (ageYears >= 0.25) return `${Math.floor(ageYears * 12)} mo`;
-  return `${Math.floor(ageYears * WEEKS_PER_YEAR)} wk`;
+  const countUnits = (unit: AgeUnit): number =>
+    Math.floor(ageYears * AGE_UNITS_PER_YEAR[unit] + FLOAT_TOLERANCE);
+  if (ageYears >= YOUNG_AGE_LIMIT_YEARS) return `${countUnits('years')} y`;
+  return ageYears >= 0.25 ? `${countUnits('months')} mo` : `${countUnits('weeks')} wk`;
 }
 
 /** An unknown age counts as adult. */

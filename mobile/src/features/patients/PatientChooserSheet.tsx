@@ -125,7 +125,7 @@ function NewPatientSheet({
       onClose={isDirty ? discardDialog.open : onClose}
       footer={<Button label="Save patient" isLoading={isSubmitting} onPress={savePatient} />}
     >
-      <ProfileFields formState={formState} isNew onSaveDuplicate={savePatient} />
+      <ProfileFields formState={formState} isNew />
       {discardDialog.isOpen && (
         <UnsavedChangesDialog onDiscard={onClose} onClose={discardDialog.close} />
       )}

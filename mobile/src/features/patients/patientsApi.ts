@@ -1,50 +1,56 @@
-import { getResultWarning } from '@thrum/core/clinical';
 import type { Patient, Visit } from '@thrum/core/records';
 import type {
   PatientCounts,
+  PatientEdit,
   PatientFields,
   PatientListPage,
   PatientListQuery,
 } from '@/services/database/Repositories';
 import { api, createQueryFn } from '@/store/api';
-import { summarizeVisit, type VisitSummary } from './detail/summarizeVisit';
 
 const PAGE_SIZE = 40;
 
-type PatientFilter = Pick<PatientListQuery, 'searchText' | 'filter'>;
-
-export interface VisitHistoryEntry
-  extends Pick<Visit, 'id' | 'date' | 'status' | 'weightKg'>, VisitSummary {
-  warning: string | null;
+/** today is only part of the cache key: due dates and flags change at midnight. */
+interface PatientSearch {
+  searchText: string;
+  today: string;
 }
 
-function createHistoryEntry(patient: Patient, visit: Visit): VisitHistoryEntry {
-  const { id, date, status, weightKg } = visit;
-  const { result, trace } = summarizeVisit(visit);
-  const warning = result && getResultWarning(patient, result);
-  return { id, date, status, weightKg, result, trace, warning };
+export interface PatientRecords {
+  patient: Patient;
+  /** Newest first. */
+  visits: Visit[];
 }
 
 export const {
   useListPatientsInfiniteQuery,
   useCountPatientsQuery,
   useGetPatientQuery,
-  useGetVisitHistoryQuery,
+  useGetPatientRecordsQuery,
   useLazyFindDuplicatePatientsQuery,
   useCreatePatientMutation,
   useUpdatePatientMutation,
   useDeletePatientMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    listPatients: build.infiniteQuery<PatientListPage, PatientFilter, number>({
+    listPatients: build.infiniteQuery<
+      PatientListPage,
+      PatientSearch & Pick<PatientListQuery, 'filter'>,
+      number
+    >({
       infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
-      queryFn: createQueryFn(({ repositories }, { queryArg, pageParam }) =>
-        repositories.patients.listPatients({ ...queryArg, offset: pageParam, limit: PAGE_SIZE }),
+      queryFn: createQueryFn(({ repositories }, { queryArg: { searchText, filter }, pageParam }) =>
+        repositories.patients.listPatients({
+          searchText,
+          filter,
+          offset: pageParam,
+          limit: PAGE_SIZE,
+        }),
       ),
       providesTags: ['PatientList'],
     }),
-    countPatients: build.query<PatientCounts, string>({
-      queryFn: createQueryFn(({ repositories }, searchText) =>
+    countPatients: build.query<PatientCounts, PatientSearch>({
+      queryFn: createQueryFn(({ repositories }, { searchText }) =>
         repositories.patients.countPatients(searchText),
       ),
       providesTags: ['PatientList'],
@@ -55,32 +61,30 @@ export const {
       ),
       providesTags: (_patient, _error, id) => [{ type: 'Patient', id }],
     }),
-    /** Orders newest first. */
-    getVisitHistory: build.query<VisitHistoryEntry[], string>({
+    getPatientRecords: build.query<PatientRecords | null, string>({
       queryFn: createQueryFn(async ({ repositories }, patientId) => {
         const patient = await repositories.patients.getPatient(patientId);
-        if (patient === null) return [];
-        const visits = await repositories.visits.listVisits(patientId);
-        return visits.map((visit) => createHistoryEntry(patient, visit));
+        return patient && { patient, visits: await repositories.visits.listVisits(patientId) };
       }),
-      providesTags: (_history, _error, id) => [{ type: 'Patient', id }],
+      providesTags: (_records, _error, id) => [{ type: 'Patient', id }],
     }),
-    findDuplicatePatients: build.query<Patient[], Pick<Patient, 'name' | 'ownerLabel'>>({
-      queryFn: createQueryFn(({ repositories }, fields) =>
-        repositories.patients.findByNameAndOwner(fields),
-      ),
+    findDuplicatePatients: build.query<
+      Patient[],
+      Pick<Patient, 'name' | 'ownerLabel' | 'practiceId'>
+    >({
+      queryFn: createQueryFn(async ({ repositories: { patients } }, fields) => [
+        ...(await patients.findByPracticeId(fields.practiceId)),
+        ...(await patients.findByNameAndOwner(fields)),
+      ]),
     }),
     createPatient: build.mutation<Patient, PatientFields>({
       queryFn: createQueryFn(({ repositories }, fields) =>
         repositories.patients.createPatient(fields),
       ),
     }),
-    updatePatient: build.mutation<
-      Patient,
-      { patientId: string; changedFields: Partial<PatientFields> }
-    >({
-      queryFn: createQueryFn(({ repositories }, { patientId, changedFields }) =>
-        repositories.patients.updatePatient(patientId, changedFields),
+    updatePatient: build.mutation<Patient, { patientId: string; edit: PatientEdit }>({
+      queryFn: createQueryFn(({ repositories }, { patientId, edit }) =>
+        repositories.patients.updatePatient(patientId, edit),
       ),
     }),
     deletePatient: build.mutation<null, string>({

@@ -1,46 +1,101 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Patient } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { LoadingState } from '@/components/molecules/LoadingState';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { Button } from '@/components/atoms/Button';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { useToast } from '@/components/molecules/Toast';
 import { Screen } from '@/components/templates/Screen';
-import { PatientNotFound } from '@/features/patients/PatientNotFound';
-import { useGetPatientQuery } from '@/features/patients/patientsApi';
-import type { ScreenProps } from '@/navigation/routes';
-import { PatientForm } from './PatientForm';
-
-const SKELETON_HEIGHTS = [84, 84, 76, 84, 84];
+import { DeletePatientDialog } from '@/features/patients/form/DeletePatientDialog';
+import { getLittermateValues } from '@/features/patients/form/patientFormSchema';
+import { ProfileFields } from '@/features/patients/form/ProfileFields';
+import { usePatientForm } from '@/features/patients/form/usePatientForm';
+import { PatientLoader, type AssessedPatient } from '@/features/patients/PatientLoader';
+import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
+import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
+import { spacing } from '@/theme/layout';
 
 export function PatientFormScreen({ navigation, route }: ScreenProps<'PatientForm'>): ReactElement {
   const { patientId } = route.params;
-  const { data, isError, isLoading, refetch } = useGetPatientQuery(patientId ?? skipToken);
+  if (patientId === undefined) return <PatientForm dog={null} />;
+  return (
+    <PatientLoader patientId={patientId} title="Edit patient" isForm onBack={navigation.goBack}>
+      {(dog) => <PatientForm dog={dog} />}
+    </PatientLoader>
+  );
+}
 
-  // The form keeps the first loaded version, so a synced change never clears typed text.
-  const [patient, setPatient] = useState<Patient | null>(null);
-  if (data && patient === null) setPatient(data);
+/** Adds a patient when dog is null. */
+function PatientForm({ dog }: { dog: AssessedPatient | null }): ReactElement {
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const formState = usePatientForm(dog);
+  const { form, submitForm } = formState;
+  const { isDirty, isSubmitting } = form.formState;
+  const guard = useUnsavedChangesGuard(isDirty);
+  const deletionDialog = useDialogControl();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
-  if (patientId !== undefined && patient === null) {
-    return (
-      <Screen header={<NavigationBar onBack={navigation.goBack} title="Edit patient" />}>
-        {isLoading && <LoadingState heights={SKELETON_HEIGHTS} />}
-        {isError && <ErrorState title="Couldn’t load this patient" onRetry={refetch} />}
-        {data === null && <PatientNotFound />}
-      </Screen>
-    );
-  }
-
-  function showPatient(savedPatientId: string): void {
-    if (patientId === undefined) navigation.replace('PatientDetail', { patientId: savedPatientId });
+  function showPatient({ id }: Patient): void {
+    guard.allowNavigation();
+    if (dog === null) navigation.replace('PatientDetail', { patientId: id });
     else navigation.goBack();
   }
 
+  function startLittermate({ name }: Patient): void {
+    showToast(`${name} saved`);
+    form.reset(getLittermateValues(form.getValues()), { keepFieldsRef: true });
+    scrollRef.current?.scrollTo({ y: 0 });
+    form.setFocus('name');
+  }
+
+  function showPatientList(): void {
+    guard.allowNavigation();
+    navigation.popTo('Patients');
+  }
+
+  const action = dog
+    ? { label: 'Delete', isDestructive: true, onPress: deletionDialog.open }
+    : { label: 'Import', onPress: () => navigation.navigate('PatientImport') };
+
   return (
-    <PatientForm
-      patient={patient}
-      onBack={navigation.goBack}
-      onSaved={showPatient}
-      onDeleted={() => navigation.popTo('Patients')}
-    />
+    <Screen
+      header={
+        <NavigationBar
+          onBack={navigation.goBack}
+          title={dog ? 'Edit patient' : 'Add patient'}
+          action={action}
+        />
+      }
+      footer={
+        <Button
+          label="Save patient"
+          isLoading={isSubmitting}
+          onPress={() => submitForm(showPatient)}
+        />
+      }
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
+    >
+      <ProfileFields formState={formState} isNew={dog === null} />
+      {dog === null && (
+        <Button
+          label="Save and add another"
+          variant="secondary"
+          icon="add"
+          disabled={isSubmitting}
+          onPress={() => submitForm(startLittermate)}
+        />
+      )}
+      {dog && deletionDialog.isOpen && (
+        <DeletePatientDialog {...dog} onDeleted={showPatientList} onClose={deletionDialog.close} />
+      )}
+      {guard.dialog}
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingTop: spacing.sm },
+});

@@ -80,6 +80,8 @@ export interface PatientRepository {
   listAllPatients(): Promise<Patient[]>;
   /** Compares name and ownerLabel ignoring case, accents, punctuation and spacing. */
   findByNameAndOwner(fields: Pick<Patient, 'name' | 'ownerLabel'>): Promise<Patient[]>;
+  /** Ignores the case of ASCII letters. An empty practiceId matches no patient. */
+  findByPracticeId(practiceId: string): Promise<Patient[]>;
   getPatient(patientId: string): Promise<Patient | null>;
   /** weighedAt defaults to now. */
   createPatient(fields: PatientFields): Promise<Patient>;

@@ -1,45 +1,72 @@
+import type { AgeUnit } from '@thrum/core/clinical';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextLink } from '@/components/atoms/TextLink';
 import { FormTextField } from '@/components/molecules/FormTextField';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { useClinicSettings } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
-import { BirthDateField } from './BirthDateField';
-import type { PatientFormControl } from './patientFormSchema';
+import { useToday } from '../useToday';
+import { DateField } from './DateField';
+import { getPastDateRange, type PatientFormControl } from './patientFormSchema';
+
+const AGE_UNITS: AgeUnit[] = ['weeks', 'months', 'years'];
+const AGE_UNIT_LABELS = { weeks: 'Weeks', months: 'Months', years: 'Years' };
 
 export function AgeAndWeightFields({ control }: { control: PatientFormControl }): ReactElement {
-  const { field } = useController({ control, name: 'isAgeEstimated' });
-  const isAgeEstimated = field.value;
+  const { field: isAgeEstimated } = useController({ control, name: 'isAgeEstimated' });
+  const { field: ageUnit } = useController({ control, name: 'ageUnit' });
+  const { weightUnit } = useClinicSettings();
+  const today = useToday();
 
   return (
     <View style={styles.fields}>
       <View style={styles.row}>
         <View style={styles.column}>
-          {isAgeEstimated ? (
+          {isAgeEstimated.value ? (
             <FormTextField
               control={control}
-              name="estAgeYears"
+              name="estimatedAge"
               label="Estimated age"
-              suffix="years"
+              suffix={ageUnit.value}
               inputMode="decimal"
             />
           ) : (
-            <BirthDateField control={control} />
+            <DateField
+              control={control}
+              name="birthDate"
+              label="Date of birth"
+              placeholder="Unknown"
+              {...getPastDateRange(today)}
+            />
           )}
         </View>
         <View style={styles.column}>
           <FormTextField
             control={control}
-            name="weightKg"
+            name="weight"
             label="Weight"
-            suffix="kg"
+            suffix={weightUnit}
             inputMode="decimal"
           />
         </View>
       </View>
+      {isAgeEstimated.value && (
+        <View style={styles.units}>
+          <SegmentedControl
+            label="Age in"
+            size="inline"
+            options={AGE_UNITS}
+            optionLabels={AGE_UNIT_LABELS}
+            value={ageUnit.value}
+            onChange={ageUnit.onChange}
+          />
+        </View>
+      )}
       <TextLink
-        label={isAgeEstimated ? 'Enter date of birth instead' : 'Estimate age instead'}
-        onPress={() => field.onChange(!isAgeEstimated)}
+        label={isAgeEstimated.value ? 'Enter date of birth instead' : 'Estimate age instead'}
+        onPress={() => isAgeEstimated.onChange(!isAgeEstimated.value)}
       />
     </View>
   );
@@ -50,4 +77,5 @@ const styles = StyleSheet.create({
   fields: { marginBottom: -spacing.md },
   row: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1 },
+  units: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

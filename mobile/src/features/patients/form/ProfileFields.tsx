@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { spacing } from '@/theme/layout';
-import { formatNameWithOwner } from '../patientLabels';
 import { AgeAndWeightFields } from './AgeAndWeightFields';
 import { BreedField } from './BreedField';
 import { SexFields } from './SexFields';
@@ -12,14 +11,11 @@ import type { PatientFormState } from './usePatientForm';
 interface ProfileFieldsProps {
   formState: PatientFormState;
   isNew: boolean;
-  /** Called when the user saves despite the duplicate warning. */
-  onSaveDuplicate: () => unknown;
 }
 
 export function ProfileFields({
-  formState: { form, duplicate, dismissDuplicate },
+  formState: { form, duplicateWarning, dismissDuplicate },
   isNew,
-  onSaveDuplicate,
 }: ProfileFieldsProps): ReactElement {
   const { control } = form;
   return (
@@ -38,14 +34,9 @@ export function ProfileFields({
       <BreedField control={control} />
       <SexFields control={control} />
       <AgeAndWeightFields control={control} />
-      <FormTextField
-        control={control}
-        name="ownerLabel"
-        label="Owner label"
-        placeholder="Surname or client number"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+<View style={styles.row}><View style={styles.column}>
+<FormTextField control={control} name="ownerLabel" label="Owner label" placeholder="Surname" autoCapitalize="words" autoCorrect={false} /></View>
+<View style={styles.column}><FormTextField control={control} name="practiceId" label="Practice ID" placeholder="Optional" autoCapitalize="characters" autoCorrect={false} /></View></View>
       <FormTextField
         control={control}
         name="notes"
@@ -53,13 +44,13 @@ export function ProfileFields({
         placeholder="Optional"
         multiline
       />
-      {duplicate && (
+      {duplicateWarning && (
         <ConfirmDialog
           icon="copy-outline"
           title="Already a patient?"
-          message={`${formatNameWithOwner(duplicate)} is already on your list. Save only if this is a different dog.`}
+          message={`${duplicateWarning.message} Save only if this is a different dog.`}
           confirmLabel="Save anyway"
-          onConfirm={onSaveDuplicate}
+          onConfirm={duplicateWarning.saveAnyway}
           onClose={dismissDuplicate}
         />
       )}
@@ -69,4 +60,6 @@ export function ProfileFields({
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
 });

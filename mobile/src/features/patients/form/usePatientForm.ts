@@ -1,70 +1,104 @@
 import type { Patient } from '@thrum/core/records';
+import { mergePatient } from '@thrum/core/sync';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { useToast } from '@/components/molecules/Toast';
-import type { PatientFields } from '@/services/database/Repositories';
+import { useRecordForm } from '@/features/sync/useRecordForm';
 import { describeSaveError } from '@/store/api';
+import { useClinicSettings } from '@/store/contexts';
 import { playHaptic } from '@/theme/haptics';
+import { formatNameWithOwner } from '../patientLabels';
+import type { AssessedPatient } from '../PatientLoader';
 import {
   useCreatePatientMutation,
   useLazyFindDuplicatePatientsQuery,
   useUpdatePatientMutation,
 } from '../patientsApi';
+import { useToday } from '../useToday';
 import {
   createPatientFormSchema,
-  EMPTY_FORM_VALUES,
   getFormValues,
-  pickChangedFields,
+  type PatientFormContext,
   type PatientFormValues,
+  type ProfileValues,
 } from './patientFormSchema';
 
+type SaveHandler = (patient: Patient) => unknown;
+
 export interface PatientFormState {
-  form: UseFormReturn<PatientFormValues, unknown, PatientFields>;
-  /** Another patient with the entered name and owner, which stopped the last save. */
-  duplicate: Patient | null;
+  form: UseFormReturn<PatientFormValues, unknown, ProfileValues>;
+  /** Set when another patient with the same practice ID, or name and owner, stopped a save. */
+  duplicateWarning: { message: string; saveAnyway: () => Promise<void> } | null;
   dismissDuplicate: () => void;
-  /** Validates and saves. While duplicate is set, it saves despite the duplicate. */
-  submitForm: (onSaved: (patient: Patient) => void) => Promise<void>;
+  submitForm: (onSaved: SaveHandler) => Promise<void>;
 }
 
-/** Edits patient, or adds a new one when patient is null. */
-export function usePatientForm(patient: Patient | null): PatientFormState {
+/** Edits dog, or adds a patient when dog is null. */
+export function usePatientForm(dog: AssessedPatient | null): PatientFormState {
   const showToast = useToast();
   const [createPatient] = useCreatePatientMutation();
   const [updatePatient] = useUpdatePatientMutation();
   const [findDuplicatePatients] = useLazyFindDuplicatePatientsQuery();
-  const [duplicate, setDuplicate] = useState<Patient | null>(null);
+  const [duplicateWarning, setDuplicateWarning] =
+    useState<PatientFormState['duplicateWarning']>(null);
 
-  const [schema] = useState(() => createPatientFormSchema(new Date(), patient?.notes ?? ''));
-  const form = useSchemaForm(schema, {
-    defaultValues: patient ? getFormValues(patient, new Date()) : EMPTY_FORM_VALUES,
-    mode: 'onTouched',
+  const [context] = useState<PatientFormContext>({
+    opened: dog && { patient: dog.patient, lastWeightKg: dog.assessment.lastWeighing.weightKg },
+    weightUnit: useClinicSettings().weightUnit,
+    today: useToday(),
   });
-  const { dirtyFields } = form.formState;
+  const [schema] = useState(() => createPatientFormSchema(context));
+  const form = useSchemaForm(schema, { defaultValues: getFormValues(context), mode: 'onTouched' });
+  const mergeEdit = useRecordForm({
+    draftKey: `patient:${dog?.patient.id ?? 'new'}`,
+    form,
+    record: dog?.patient ?? null,
+    mergeVersions: mergePatient,
+  });
 
-  async function findDuplicate({ name, ownerLabel }: PatientFields): Promise<Patient | null> {
-    if (!dirtyFields.name && !dirtyFields.ownerLabel) return null;
-    const matches = await findDuplicatePatients({ name, ownerLabel }).unwrap();
-    return matches.find(({ id }) => id !== patient?.id) ?? null;
+  async function describeDuplicate(values: ProfileValues): Promise<string | null> {
+    const { name, ownerLabel, practiceId } = values;
+    const openedPatient = context.opened?.patient;
+    const isSameIdentity =
+      name === openedPatient?.name &&
+      ownerLabel === openedPatient.ownerLabel &&
+      practiceId === openedPatient.practiceId;
+    if (isSameIdentity) return null;
+
+    const matches = await findDuplicatePatients({ name, ownerLabel, practiceId }).unwrap();
+    const hasSameId = (patient: Patient): boolean =>
+      practiceId !== '' && patient.practiceId.toLowerCase() === practiceId.toLowerCase();
+    const duplicate = matches
+      .filter(({ id }) => id !== openedPatient?.id)
+      .find((patient) => hasSameId(patient) || !patient.practiceId || !practiceId);
+    if (duplicate === undefined) return null;
+    return hasSameId(duplicate)
+      ? `${formatNameWithOwner(duplicate)} already has the ID ${duplicate.practiceId}.`
+      : `${formatNameWithOwner(duplicate)} is already on your list.`;
   }
 
-  function writePatient(fields: PatientFields): Promise<Patient> {
-    if (patient === null) return createPatient(fields).unwrap();
-    const changedFields = pickChangedFields(fields, dirtyFields);
-    return updatePatient({ patientId: patient.id, changedFields }).unwrap();
+  function writePatient(values: ProfileValues): Promise<Patient> {
+    if (dog === null) return createPatient(values).unwrap();
+    const edit = mergeEdit((openedPatient) => ({ ...openedPatient, ...values }));
+    return updatePatient({ patientId: dog.patient.id, edit }).unwrap();
   }
 
-  async function saveFields(
-    fields: PatientFields,
-    onSaved: (patient: Patient) => void,
+  async function saveValues(
+    values: ProfileValues,
+    onSaved: SaveHandler,
+    allowsDuplicate: boolean,
   ): Promise<void> {
     try {
-      const unconfirmedDuplicate = duplicate === null ? await findDuplicate(fields) : null;
-      setDuplicate(unconfirmedDuplicate);
-      if (unconfirmedDuplicate !== null) return;
-      onSaved(await writePatient(fields));
+      const message = allowsDuplicate ? null : await describeDuplicate(values);
+      if (message !== null) {
+        setDuplicateWarning({ message, saveAnyway: () => saveValues(values, onSaved, true) });
+        return;
+      }
+      const patient = await writePatient(values);
+      setDuplicateWarning(null);
       playHaptic('success');
+      await onSaved(patient);
     } catch (error) {
       showToast(describeSaveError(error), 'danger');
     }
@@ -72,11 +106,11 @@ export function usePatientForm(patient: Patient | null): PatientFormState {
 
   return {
     form,
-    duplicate,
-    dismissDuplicate: () => setDuplicate(null),
+    duplicateWarning,
+    dismissDuplicate: () => setDuplicateWarning(null),
     submitForm: async (onSaved) => {
       await form.handleSubmit(
-        (fields) => saveFields(fields, onSaved),
+        (values) => saveValues(values, onSaved, false),
         () => playHaptic('error'),
       )();
     },

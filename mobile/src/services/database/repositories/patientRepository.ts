@@ -1,5 +1,5 @@
 import type { Patient } from '@thrum/core/records';
-import { eq, gt } from 'drizzle-orm';
+import { eq, gt, sql } from 'drizzle-orm';
 import type { Connection, Orm } from '../Connection';
 import { countPatients, findNextVisitToReview, listPatients } from '../patientList/patientList';
 import { SummaryRefresher } from '../patientList/SummaryRefresher';
@@ -18,6 +18,13 @@ async function findByNameAndOwner(
 ): Promise<Patient[]> {
   const key = getNameAndOwnerKey(fields);
   const rows = await orm.select().from(patients).where(eq(patients.nameAndOwner, key));
+  return rows.map(({ record }) => record);
+}
+
+async function findByPracticeId(orm: Orm, practiceId: string): Promise<Patient[]> {
+  if (practiceId === '') return [];
+  const isMatch = sql`json_extract(${patients.record}, '$.practiceId') = ${practiceId} COLLATE NOCASE`;
+  const rows = await orm.select().from(patients).where(isMatch);
   return rows.map(({ record }) => record);
 }
 
@@ -49,6 +56,7 @@ export function createPatientRepository(
 
     listAllPatients: () => listAllPatients(connection),
     findByNameAndOwner: connection.bindQuery(findByNameAndOwner),
+    findByPracticeId: connection.bindQuery(findByPracticeId),
     getPatient: connection.bindQuery(readPatient),
     createPatient: connection.bindTransaction(createPatient),
     updatePatient: connection.bindTransaction(updatePatient),

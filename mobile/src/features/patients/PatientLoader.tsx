@@ -1,0 +1,63 @@
+import { getPatientAssessment, type PatientAssessment } from '@thrum/core/assessment';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ErrorState } from '@/components/molecules/ErrorState';
+import { LoadingState } from '@/components/molecules/LoadingState';
+import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { StateView } from '@/components/molecules/StateView';
+import { Screen } from '@/components/templates/Screen';
+import { useGetPatientRecordsQuery, type PatientRecords } from './patientsApi';
+import { useToday } from './useToday';
+
+const SKELETON_HEIGHTS = [72, 180, 160, 120];
+
+export interface AssessedPatient extends PatientRecords {
+  assessment: PatientAssessment;
+  /** The calendar date of assessment. */
+  today: string;
+}
+
+interface PatientLoaderProps {
+  patientId: string;
+  title?: string;
+  /** Keeps the last loaded records after an error or a deletion, so that a form keeps its text. */
+  isForm?: boolean;
+  onBack: () => void;
+  children: (dog: AssessedPatient) => ReactElement;
+}
+
+/** Renders children once the dog is loaded, and until then a whole screen that says why not. */
+export function PatientLoader({
+  patientId,
+  title,
+  isForm = false,
+  onBack,
+  children,
+}: PatientLoaderProps): ReactElement {
+  const { currentData, isError, refetch } = useGetPatientRecordsQuery(patientId);
+  const [lastRecords, setLastRecords] = useState(currentData);
+  if (currentData && currentData !== lastRecords) setLastRecords(currentData);
+  const currentRecords = isError ? undefined : currentData;
+  const records = isForm ? lastRecords : currentRecords;
+
+  const today = useToday();
+  const assessment = useMemo(
+    () => records && getPatientAssessment(records.patient, records.visits, today),
+    [records, today],
+  );
+  if (records && assessment) return children({ ...records, assessment, today });
+
+  return (
+    <Screen header={<NavigationBar onBack={onBack} title={title} />}>
+      {isError && <ErrorState title="Couldn’t load this patient" onRetry={refetch} />}
+      {!isError && currentData === undefined && <LoadingState heights={SKELETON_HEIGHTS} />}
+      {!isError && currentData === null && (
+        <StateView
+          icon="paw-outline"
+          tone="neutral"
+          title="This patient was deleted"
+          message="Go back to see the clinic’s other patients."
+        />
+      )}
+    </Screen>
+  );
+}
