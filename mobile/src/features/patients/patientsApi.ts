@@ -34,19 +34,16 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     listPatients: build.infiniteQuery<
-      PatientListPage,
+      PatientListPage & Pick<PatientListQuery, 'filter'>,
       PatientSearch & Pick<PatientListQuery, 'filter'>,
       number
     >({
       infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
-      queryFn: createQueryFn(({ repositories }, { queryArg: { searchText, filter }, pageParam }) =>
-        repositories.patients.listPatients({
-          searchText,
-          filter,
-          offset: pageParam,
-          limit: PAGE_SIZE,
-        }),
-      ),
+      queryFn: createQueryFn(async ({ repositories }, { queryArg, pageParam: offset }) => {
+        const { searchText, filter } = queryArg;
+        const query = { searchText, filter, offset, limit: PAGE_SIZE };
+        return { ...(await repositories.patients.listPatients(query)), filter };
+      }),
       providesTags: ['PatientList'],
     }),
     countPatients: build.query<PatientCounts, PatientSearch>({

@@ -1,93 +1,147 @@
-import { useState, type ReactElement } from 'react';
+import { listCardiacEntries } from '@thrum/core/assessment';
+import { formatWeight } from '@thrum/core/clinic';
+import { formatSex } from '@thrum/core/clinical';
+import type { Archive } from '@thrum/core/records';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/atoms/Button';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { LoadingState } from '@/components/molecules/LoadingState';
-import { NavigationBar } from '@/components/molecules/NavigationBar';
-import { StateView } from '@/components/molecules/StateView';
+import { Text } from '@/components/atoms/Text';
+import { useDialogControl } from '@/components/hooks/useDialogControl';
+import { ButtonRow } from '@/components/molecules/ButtonRow';
+import { ListCard } from '@/components/molecules/ListCard';
+import { ListRow } from '@/components/molecules/ListRow';
+import { Notice } from '@/components/molecules/Notice';
 import { Screen } from '@/components/templates/Screen';
+import type { EntryKind } from '@/features/cardiacRecord/entryEdits';
+import { Timeline } from '@/features/cardiacRecord/history/Timeline';
+import { TrendCard } from '@/features/cardiacRecord/history/TrendCard';
+import { RecordCard } from '@/features/cardiacRecord/RecordCard';
+import { ArchiveSheet } from '@/features/patients/detail/ArchiveSheet';
+import { PatientHeader } from '@/features/patients/detail/PatientHeader';
 import { PatientNotes } from '@/features/patients/detail/PatientNotes';
-import { PatientProfile } from '@/features/patients/detail/PatientProfile';
-import { TrendCard } from '@/features/patients/detail/TrendCard';
-import { VisitList } from '@/features/patients/detail/VisitList';
-import { PatientNotFound } from '@/features/patients/PatientNotFound';
-import { useGetPatientQuery, useGetVisitHistoryQuery } from '@/features/patients/patientsApi';
-import type { ScreenProps } from '@/navigation/routes';
-
-const SKELETON_HEIGHTS = [72, 62, 220, 180];
-
-/** The scroll offset at which the profile's name has left the screen. */
-const NAME_HIDDEN_OFFSET = 48;
+import { formatArchive, formatPatientAge } from '@/features/patients/patientLabels';
+import { PatientLoader, type AssessedPatient } from '@/features/patients/PatientLoader';
+import { useUpdatePatientMutation } from '@/features/patients/patientsApi';
+import { ReplacedValuesNotice } from '@/features/sync/ReplacedValuesNotice';
+import { joinDetails } from '@/formatting/text';
+import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
+import { useClinicSettings } from '@/store/contexts';
+import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 export function PatientDetailScreen({
   navigation,
   route,
 }: ScreenProps<'PatientDetail'>): ReactElement {
-  const { patientId } = route.params;
-  const patientQuery = useGetPatientQuery(patientId);
-  const historyQuery = useGetVisitHistoryQuery(patientId);
-  const patient = patientQuery.currentData;
-  const visits = historyQuery.currentData;
-  const [isNameHidden, setIsNameHidden] = useState(false);
-  const backBar = <NavigationBar onBack={navigation.goBack} />;
+  return (
+    <PatientLoader patientId={route.params.patientId} onBack={navigation.goBack}>
+      {(dog) => <PatientDetail dog={dog} />}
+    </PatientLoader>
+  );
+}
 
-  if (patientQuery.isError || historyQuery.isError) {
-    return (
-      <Screen header={backBar}>
-        <ErrorState
-          title="Couldn’t load this patient"
-          onRetry={() => Promise.all([patientQuery.refetch(), historyQuery.refetch()])}
-        />
-      </Screen>
-    );
-  }
-  if (!patient || !visits) {
-    return (
-      <Screen header={backBar}>
-        {patient === null ? <PatientNotFound /> : <LoadingState heights={SKELETON_HEIGHTS} />}
-      </Screen>
-    );
-  }
+function PatientDetail({ dog }: { dog: AssessedPatient }): ReactElement {
+  const { patient, visits, assessment, today } = dog;
+  const patientId = patient.id;
+  const navigation = useStackNavigation();
+  const { weightUnit } = useClinicSettings();
+  const awaitMutation = useMutationFeedback();
+  const [updatePatient] = useUpdatePatientMutation();
+  const archiveSheet = useDialogControl();
 
-  const editAction = {
-    label: 'Edit',
-    onPress: () => navigation.navigate('PatientForm', { patientId }),
-  };
+  const openRecord = (): void => navigation.navigate('CardiacRecord', { patientId });
+  const openVisit = (visitId: string): void => navigation.navigate('VisitDetail', { visitId });
+  const openEntry = (kind: EntryKind, entryId?: string): void =>
+    navigation.navigate('CardiacEntry', { patientId, kind, entryId });
+
+  async function saveArchive(archive: Archive | null): Promise<void> {
+    const mutation = updatePatient({ patientId, edit: (stored) => ({ ...stored, archive }) });
+    const message = `${patient.name} ${archive === null ? 'restored' : 'archived'}`;
+    if (await awaitMutation(mutation, message)) archiveSheet.close();
+  }
 
   return (
     <Screen
       header={
-        <NavigationBar
+        <PatientHeader
+          patient={patient}
           onBack={navigation.goBack}
-          title={isNameHidden ? patient.name : undefined}
-          action={editAction}
+          onEdit={() => navigation.navigate('PatientForm', { patientId })}
         />
       }
-      onScroll={(offsetY) => setIsNameHidden(offsetY > NAME_HIDDEN_OFFSET)}
       footer={
-        <Button
-          label="New visit"
-          icon="add"
-          onPress={() => navigation.navigate('Record', { patientId })}
-        />
+        <ButtonRow>
+          <Button
+            label="Add test"
+            icon="clipboard-outline"
+            variant="secondary"
+            size="large"
+            onPress={() => openEntry('test')}
+          />
+          <Button
+            label="New visit"
+            icon="add"
+            onPress={() => navigation.navigate('Record', { patientId })}
+          />
+        </ButtonRow>
       }
+      contentStyle={styles.content}
     >
-      <PatientProfile patient={patient} />
+      <Text variant="caption" color="textSecondary">
+        {joinDetails([
+          patient.breed,
+          formatPatientAge(patient),
+          patient.sex !== 'unknown' && formatSex(patient),
+          formatWeight(assessment.lastWeighing.weightKg, weightUnit),
+        ])}
+      </Text>
+      <ReplacedValuesNotice record={patient} />
+      {patient.archive && (
+        <Notice
+          icon="archive"
+          message={formatArchive(patient.archive)}
+          action={{ label: 'Restore', onPress: () => saveArchive(null) }}
+        />
+      )}
+      <RecordCard
+        assessment={assessment}
+        today={today}
+        onOpenRecord={openRecord}
+        onOpenEntry={openEntry}
+        onOpenVisit={openVisit}
+      />
       {patient.notes !== '' && <PatientNotes notes={patient.notes} />}
       {visits.length === 0 ? (
-        <StateView
-          icon="pulse-outline"
+        <Notice
+          icon="pulse"
           title="No visits yet"
           message="Start a visit to record heart sounds. Grade and weight are charted here."
         />
       ) : (
-        <>
-          <TrendCard visits={visits} />
-          <VisitList
-            visits={visits}
-            onOpenVisit={(visitId) => navigation.navigate('VisitDetail', { visitId })}
-          />
-        </>
+        <TrendCard visits={assessment.visits} entries={listCardiacEntries(patient, visits)} />
+      )}
+      <Timeline dog={dog} onOpenVisit={openVisit} onOpenEntry={openEntry} />
+      <ListCard>
+        <ListRow icon="heart-outline" title="Cardiac record" onPress={openRecord} />
+        <ListRow
+          icon="create-outline"
+          title="Visit without a recording"
+          onPress={() => navigation.navigate('ExamFindings', { patientId })}
+        />
+        {patient.archive === null && (
+          <ListRow icon="archive-outline" title="Archive this dog" onPress={archiveSheet.open} />
+        )}
+      </ListCard>
+      {archiveSheet.isOpen && (
+        <ArchiveSheet
+          patient={patient}
+          onArchive={(reason) => saveArchive({ reason, date: today })}
+          onClose={archiveSheet.close}
+        />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+});

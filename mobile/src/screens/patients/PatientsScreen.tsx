@@ -1,39 +1,76 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
-import { Entrance } from '@/components/atoms/Entrance';
+import { IconButton } from '@/components/atoms/IconButton';
+import { Text } from '@/components/atoms/Text';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
+import { SectionLabel } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { FailedAnalysesNotice } from '@/features/analysis/FailedAnalysesNotice';
-import { UnassignedRecordingsNotice } from '@/features/exam/UnassignedRecordingsNotice';
-import { PatientCard } from '@/features/patients/list/PatientCard';
 import { PatientListFilters } from '@/features/patients/list/PatientListFilters';
 import { PatientListPlaceholder } from '@/features/patients/list/PatientListPlaceholder';
-import { PatientListTitle } from '@/features/patients/list/PatientListTitle';
-import { usePatientList } from '@/features/patients/list/usePatientList';
+import { PatientRow } from '@/features/patients/list/PatientRow';
+import {
+  groupRows,
+  usePatientList,
+  type PatientListItem,
+} from '@/features/patients/list/usePatientList';
 import { SyncNotices } from '@/features/sync/SyncNotices';
 import { usePullToRefresh } from '@/features/sync/useSyncStatus';
 import type { ScreenProps } from '@/navigation/routes';
+import type { PatientListRow } from '@/services/database/Repositories';
 import { spacing } from '@/theme/layout';
 
 export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactElement {
   const list = usePatientList();
-  const rows = list.isError ? [] : (list.rows ?? []);
+  const { rowFilter, today } = list;
+  const items = list.isError ? [] : groupRows(list);
   const refreshProps = usePullToRefresh();
-  const openPatient = useCallback(
-    (patientId: string) => navigation.navigate('PatientDetail', { patientId }),
-    [navigation],
+
+  const openRow = useCallback(
+    ({ patient, summary }: PatientListRow) => {
+      const visitId = rowFilter === 'needsReview' ? summary.visitIdsToReview.at(0) : undefined;
+      if (visitId === undefined) navigation.navigate('PatientDetail', { patientId: patient.id });
+      else navigation.navigate('VisitDetail', { visitId, isReviewQueue: true });
+    },
+    [navigation, rowFilter],
   );
+
+  function renderItem({ item, index }: ListRenderItemInfo<PatientListItem>): ReactElement {
+    if (typeof item === 'string') {
+      return (
+        <View style={styles.groupHeading}>
+          <SectionLabel>{item}</SectionLabel>
+        </View>
+      );
+    }
+    return (
+      <PatientRow
+        row={item}
+        filter={rowFilter}
+        today={today}
+        isFirst={typeof items[index - 1] !== 'object'}
+        isLast={typeof items[index + 1] !== 'object'}
+        onOpen={openRow}
+      />
+    );
+  }
 
   const listHeader = (
     <View style={styles.header}>
-      <PatientListTitle
-        patientCount={list.totalCount}
-        onOpenSettings={() => navigation.navigate('Settings')}
-      />
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="title" style={styles.title}>
+          Patients
+        </Text>
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          variant="outlined"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
       <SyncNotices />
-      <UnassignedRecordingsNotice />
       <FailedAnalysesNotice />
       {list.totalCount !== 0 && <PatientListFilters list={list} />}
     </View>
@@ -42,7 +79,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
   return (
     <Screen
       body="fullBleed"
-      hasFooterBorder={rows.length > 0}
+      hasFooterBorder={items.length > 0}
       footer={
         <ButtonRow>
           <Button
@@ -52,21 +89,21 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
             size="large"
             onPress={() => navigation.navigate('PatientForm', {})}
           />
-          <Button label="Listen" icon="mic" onPress={() => navigation.navigate('Listen')} />
         </ButtonRow>
       }
     >
       <FlashList
-        data={rows}
-        keyExtractor={(row) => row.patient.id}
-        getItemType={(row) => (row.summary.lastVisitDate === null ? 'withoutVisit' : 'withVisit')}
-        renderItem={({ item, index }) => (
-          <Entrance index={index} style={styles.row}>
-            <PatientCard row={item} onOpen={openPatient} />
-          </Entrance>
-        )}
+        data={items}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.patient.id)}
+        getItemType={(item) => typeof item}
+        renderItem={renderItem}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={<PatientListPlaceholder list={list} />}
+        ListEmptyComponent={
+          <PatientListPlaceholder
+            list={list}
+            onImport={() => navigation.navigate('PatientImport')}
+          />
+        }
         {...refreshProps}
         onEndReached={list.loadNextPage}
         onEndReachedThreshold={2}
@@ -83,5 +120,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
-  row: { paddingBottom: spacing.cardGap },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
+  title: { flex: 1 },
+  groupHeading: { paddingVertical: spacing.sm },
 });

@@ -7,24 +7,26 @@ import type { ColorName } from '@/theme/colors';
 import { borderWidths, spacing } from '@/theme/layout';
 import { textStyles } from '@/theme/typography';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
-import { selectLabelIndices } from './trendLayout';
+import { getPointOffset, selectLabelIndices } from './trendLayout';
 
 /** LineChart's padding around its plot, given Y_AXIS_LABEL_WIDTH and hidden x labels. */
-const CHART_PADDING = { top: 16, right: 18, bottom: 12, left: 40 };
+export const CHART_PADDING = { top: 16, right: 18, bottom: 12, left: 40 };
 const Y_AXIS_LABEL_WIDTH = 22;
 
 /** Distances from the component's edges to the first and last points. */
-export const PLOT_INSETS = { left: CHART_PADDING.left, right: 28 };
+export const PLOT_INSETS = { left: CHART_PADDING.left, right: 24 };
 
 const LABEL_CHARACTER_WIDTH = 7;
+const GAP_LABEL_WIDTH = 76;
 const CHART_THEME = { background: 'transparent', plotBackground: 'transparent' };
 
-type TrendPoint = {
+export type TrendPoint = {
   id: string;
   /** Null keeps the visit's position on the x axis and draws no point. */
   value: number | null;
   valueLabel: string;
   color: ColorName;
+  isHollow: boolean;
 };
 
 interface TrendChartProps {
@@ -35,6 +37,7 @@ interface TrendChartProps {
   /** Labels of evenly spaced grid lines, lowest first. */
   gridLabels: string[];
   lineColor: ColorName;
+  isStepped?: boolean;
   plotWidth: number;
   plotHeight: number;
 }
@@ -45,6 +48,7 @@ export function TrendChart({
   domain,
   gridLabels,
   lineColor,
+  isStepped = false,
   plotWidth,
   plotHeight,
 }: TrendChartProps): ReactElement {
@@ -57,6 +61,8 @@ export function TrendChart({
   const labelIndices = selectLabelIndices(points.length, plotWidth, labelWidth);
   const valueListLabel = points.map(({ valueLabel }) => valueLabel).join(', ');
 
+  const hasGapLabels = points.length === 1 || plotWidth / (points.length - 1) >= GAP_LABEL_WIDTH * 0.8;
+
   function renderPoint({
     x,
     y,
@@ -66,12 +72,12 @@ export function TrendChart({
     y: number;
     dataIndex: number;
   }): ReactElement {
-    const { valueLabel, color } = points[dataIndex];
+    const { valueLabel, color, isHollow } = points[dataIndex];
     const hasLabel = labelIndices.includes(dataIndex);
     return (
       <G testID={`${seriesName.toLowerCase()}-point`}>
         {hasLabel && <Circle cx={x} cy={y} r={6} fill={colors.surface} />}
-        <Circle cx={x} cy={y} r={hasLabel ? 4 : 2.5} fill={colors[color]} />
+        <Circle cx={x} cy={y} r={hasLabel ? 3.25 : 2} fill={isHollow ? colors.surface : colors[color]} stroke={colors[color]} strokeWidth={1.5} />
         {hasLabel && (
           <SvgText
             x={x}
@@ -109,7 +115,8 @@ export function TrendChart({
         accessibilityLabel={`${seriesName} by visit, oldest first: ${valueListLabel}`}
         data={points}
         xKey="id"
-        series={[{ yKey: 'value', color: colors[lineColor], strokeWidth: 2, area: true }]}
+        series={[{ yKey: 'value', color: colors[lineColor], strokeWidth: 2, area: isStepped }]}
+ curve={isStepped ? 'step' : 'linear'}
         areaFill={{ fromOpacity: 0.22, toOpacity: 0 }}
         yDomain={domain}
         width={CHART_PADDING.left + plotWidth + CHART_PADDING.right}
@@ -122,6 +129,12 @@ export function TrendChart({
         formatYLabel={() => ''}
         renderDot={renderPoint}
       />
+      {hasGapLabels && points.map(({ id, value, valueLabel }, index) => value === null && (
+        <Text key={id} aria-hidden variant="axisLabel" color="textSecondary" align="center" allowFontScaling={false}
+          style={[styles.gapLabel, { left: getPointOffset(index, points.length, plotWidth) }]}>
+          {valueLabel}
+        </Text>
+      ))}
     </View>
   );
 }
@@ -129,7 +142,7 @@ export function TrendChart({
 const GRID_ROW_HEIGHT = textStyles.axisLabel.lineHeight;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { marginBottom: spacing.xs, overflow: 'hidden' },
+  chart: { marginBottom: spacing.xs, },
   grid: {
     position: 'absolute',
     top: CHART_PADDING.top - GRID_ROW_HEIGHT / 2,
@@ -138,6 +151,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'column-reverse',
     justifyContent: 'space-between',
   },
+  gapLabel: { position: 'absolute', top: 0, width: GAP_LABEL_WIDTH, marginLeft: PLOT_INSETS.left - GAP_LABEL_WIDTH / 2 },
   gridRow: { flexDirection: 'row', alignItems: 'center', height: GRID_ROW_HEIGHT },
   gridLabel: { width: spacing.lg },
   gridLine: { flex: 1, height: borderWidths.regular, backgroundColor: colors.border },

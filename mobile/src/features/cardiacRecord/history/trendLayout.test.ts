@@ -1,7 +1,8 @@
 import {
   formatAxisDates,
+  getDateOffset,
   getPointOffset,
-  getWeightDomain,
+  placeLabels,
   selectLabelIndices,
 } from './trendLayout';
 
@@ -21,9 +22,23 @@ describe('selectLabelIndices', () => {
   });
 });
 
-describe('getWeightDomain', () => {
-  it('returns a non-empty domain for equal weights', () => {
-    expect(getWeightDomain([10, 10])).toEqual([9.25, 10.75]);
+describe('getDateOffset', () => {
+  const visitDates = ['2026-01-01', '2026-01-11', '2026-01-11'];
+
+  it.each([
+    ['before the first visit', '2025-06-01', -12],
+    ['midway between two visits', '2026-01-06', 50],
+    ['of the last visits', '2026-01-11', 212],
+  ])('positions a date %s', (_name, date, expectedOffset) => {
+    expect(getDateOffset(date, visitDates, 200)).toBe(expectedOffset);
+  });
+});
+
+describe('placeLabels', () => {
+  it('keeps the later of two labels that overlap, inside the bounds', () => {
+    const labels = [170, 195].map((x) => ({ x, width: 60 }));
+
+    expect(placeLabels(labels, 0, 200)).toEqual([{ x: 195, width: 60, left: 140 }]);
   });
 });
 

@@ -1,34 +1,39 @@
+import type { AssessedVisit } from '@thrum/core/assessment';
 import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chevron } from '@/components/atoms/Chevron';
-import { PeaksTrace } from '@/components/atoms/PeaksTrace';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
 import { useIsLargeText } from '@/components/hooks/windowSize';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
+import { RecordingTrace } from '@/components/molecules/RecordingTrace';
 import { formatRelativeDate } from '@/formatting/dates';
-import { describeGrade } from '@/formatting/text';
+import { describeGrade, joinDetails } from '@/formatting/text';
 import { sizes, spacing } from '@/theme/layout';
-import type { VisitHistoryEntry } from '../patientsApi';
 
 const TRACE_DURATION_SEC = 1.6;
 
-interface VisitRowProps {
-  visit: VisitHistoryEntry;
+interface VisitRowProps extends AssessedVisit {
+  today: string;
   onPress: () => void;
 }
 
-export function VisitRow({ visit, onPress }: VisitRowProps): ReactElement {
+export function VisitRow({ visit, assessment, today, onPress }: VisitRowProps): ReactElement {
   const isTraceShown = !useIsLargeText();
-  const grade = visit.result?.grade ?? null;
-  const date = formatRelativeDate(visit.date);
-  const status = VISIT_STATUS_LABELS[visit.status];
-  const needsReview = visit.status === 'analyzed';
+  const { grade, isClear, loudestTake, review, sites, flags } = assessment;
+  const take = loudestTake ?? sites.flatMap(({ takes }) => takes).at(0);
+  const date = formatRelativeDate(visit.date, parseISO(today));
+  const needsReview = review === null && sites.some(({ isRecorded }) => isRecorded);
+  const unrecordedStatus = take === undefined ? 'No recording' : VISIT_STATUS_LABELS.draft;
+  const status = needsReview || review ? VISIT_STATUS_LABELS[review ? 'reviewed' : 'analyzed'] : unrecordedStatus;
+  // The dog's history is on the record card, so only this visit's own flags are listed.
+  const warnings = joinDetails(flags.map(({ kind, label }) => kind !== 'history' && label));
 
   return (
     <Pressable
-      aria-label={[date, status, describeGrade(grade), visit.warning].filter(Boolean).join(', ')}
+      aria-label={[date, status, describeGrade(grade), warnings].filter(Boolean).join(', ')}
       feedback="opacity"
       onPress={onPress}
       style={styles.container}
@@ -44,18 +49,18 @@ export function VisitRow({ visit, onPress }: VisitRowProps): ReactElement {
           </Text>
         </View>
         <View style={styles.trace}>
-          {isTraceShown && visit.trace && (
-            <PeaksTrace {...visit.trace} maxDurationSec={TRACE_DURATION_SEC} />
+          {isTraceShown && take?.recording && (
+<RecordingTrace recording={take.recording} take={take} maxDurationSec={TRACE_DURATION_SEC} />
           )}
         </View>
         <View style={styles.grade}>
-          <GradeSummary grade={grade} />
+          <GradeSummary grade={grade} isClear={isClear} />
         </View>
         <Chevron />
       </View>
-      {visit.warning !== null && (
+      {warnings !== '' && (
         <Text variant="captionStrong" color="warningText">
-          {visit.warning}
+          {warnings}
         </Text>
       )}
     </Pressable>

@@ -1,0 +1,83 @@
+import { formatDiagnosis } from '@thrum/core/assessment';
+import type { WeightUnit } from '@thrum/core/clinic';
+import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
+import type { CardiacEntry, DiagnosisEntry, MedicationEntry, TestEntry } from '@thrum/core/records';
+import { formatTestValues, joinParts } from '@thrum/core/summary';
+import { formatDate } from '@/formatting/dates';
+import type { EntryKind } from './entryEdits';
+
+export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
+  diagnosis: 'Diagnosis',
+  heart_failure: 'Heart failure',
+  medication: 'Medication',
+  test: 'Test result',
+  recheck: 'Recheck',
+};
+
+export function formatAddLabel(kind: EntryKind): string {
+  return `Add ${ENTRY_KIND_LABELS[kind].toLowerCase()}`;
+}
+
+export function hasEcho({ laAo, lviddCm }: TestEntry): boolean {
+  return laAo !== null || lviddCm !== null;
+}
+
+export function hasRadiograph({ vhs, vlas }: TestEntry): boolean {
+  return vhs !== null || vlas !== null;
+}
+
+/** Returns text such as "Echo, X-ray". */
+export function formatTestNames(test: TestEntry): string {
+  const names = [
+    hasEcho(test) && 'Echo',
+    hasRadiograph(test) && 'X-ray',
+    test.ntProBnpPmolL !== null && 'Blood test',
+  ];
+  return joinParts(names, ', ') || ENTRY_KIND_LABELS.test;
+}
+
+/** Returns text such as "MMVD, stage B2". */
+export function formatStagedDiagnosis(entry: DiagnosisEntry): string {
+  return joinParts([formatDiagnosis(entry), entry.stage && `stage ${entry.stage}`], ', ');
+}
+
+export function formatAuthor({ authorId, authorName }: CardiacEntry): string {
+  return authorId === null ? 'From a visit' : `By ${authorName}`;
+}
+
+export function formatConfirmation({ confirmedBy, confirmedByName }: MedicationEntry): string {
+  return confirmedBy === null ? 'Not confirmed by a vet' : `Confirmed by ${confirmedByName}`;
+}
+
+export function describeEntry(
+  entry: CardiacEntry,
+  weightUnit: WeightUnit,
+): { title: string; details: string } {
+  switch (entry.kind) {
+    case 'test':
+      return {
+        title: formatTestNames(entry),
+        details: joinParts([formatTestValues(entry, weightUnit), entry.note]),
+      };
+    case 'diagnosis':
+      return {
+        title: formatStagedDiagnosis(entry),
+        details: entry.diagnosis === 'other' ? '' : entry.note,
+      };
+    case 'heart_failure':
+      return {
+        title: `${HEART_FAILURE_LABELS[entry.status]} heart failure`,
+        details: entry.retractedAt === null ? '' : `Retracted ${formatDate(entry.retractedAt)}`,
+      };
+    case 'medication':
+      return {
+        title: entry.name,
+        details: joinParts([entry.dose, entry.stopDate && `Stop date ${formatDate(entry.stopDate)}`]),
+      };
+    case 'recheck':
+      return {
+        title: entry.dueDate === null ? 'No date set' : `Due ${formatDate(entry.dueDate)}`,
+        details: joinParts([entry.isAwaitingImaging && 'Imaging requested', entry.plan]),
+      };
+  }
+}

@@ -1,0 +1,81 @@
+import { toCalendarDate } from '@thrum/core/assessment';
+import type { RecheckEntry } from '@thrum/core/records';
+import { add } from 'date-fns/add';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Text } from '@/components/atoms/Text';
+import { useSchemaForm } from '@/components/hooks/useSchemaForm';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import { ListCard } from '@/components/molecules/ListCard';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { SwitchRow } from '@/components/molecules/SwitchRow';
+import { buildRecheck } from '@/features/cardiacRecord/entryEdits';
+import { getPlanDateRange, recheckFormSchema } from '@/features/cardiacRecord/forms/entrySchemas';
+import { DateField } from '@/features/patients/form/DateField';
+import { EntryForm, type EntryProps } from './EntryForm';
+
+const MONTH_COUNTS = ['0', '1', '3', '6', '12'] as const;
+const MONTH_COUNT_LABELS = { 0: 'None', 1: '1 mo', 3: '3 mo', 6: '6 mo', 12: '12 mo' };
+
+function getDueDate(today: string, monthCount: string): string | null {
+  if (monthCount === '0') return null;
+  return toCalendarDate(add(parseISO(today), { months: Number(monthCount) }));
+}
+
+/** The newest entry's wait for imaging is over once a test result follows it. */
+function isImagingAwaited(entry: RecheckEntry | null, { assessment }: EntryProps<'recheck'>['dog']): boolean {
+  const { recheck, awaitingImagingSince } = assessment.history;
+  if (entry === null || entry.id === recheck?.id) return awaitingImagingSince !== null;
+  return entry.isAwaitingImaging;
+}
+
+export function RecheckForm({ dog, entry }: EntryProps<'recheck'>): ReactElement {
+  const { today } = dog;
+  const [wasAwaitingImaging] = useState(() => isImagingAwaited(entry, dog));
+  const form = useSchemaForm(recheckFormSchema, {
+    defaultValues: {
+      dueDate: entry?.dueDate ?? null,
+      plan: entry?.plan ?? '',
+      isAwaitingImaging: wasAwaitingImaging,
+    },
+  });
+  const { control } = form;
+  const { field: dueDate } = useController({ control, name: 'dueDate' });
+  const { field: isAwaitingImaging } = useController({ control, name: 'isAwaitingImaging' });
+
+  return (
+    <EntryForm
+      kind="recheck"
+      {...{ dog, entry, form }}
+      buildEntries={(values, author) => [buildRecheck(entry, wasAwaitingImaging, values, author)]}
+    >
+      <DateField
+        control={control}
+        name="dueDate"
+        label="Due"
+        placeholder="No date"
+        {...getPlanDateRange(today)}
+      />
+      <SegmentedControl
+        label="Due in"
+        options={MONTH_COUNTS}
+        optionLabels={MONTH_COUNT_LABELS}
+        value={MONTH_COUNTS.find((count) => getDueDate(today, count) === dueDate.value) ?? null}
+        onChange={(monthCount) => dueDate.onChange(getDueDate(today, monthCount))}
+      />
+      <FormTextField control={control} name="plan" label="Plan" placeholder="Optional" />
+      <ListCard>
+        <SwitchRow
+          label="Awaiting imaging"
+          size="regular"
+          value={isAwaitingImaging.value}
+          onChange={isAwaitingImaging.onChange}
+        />
+      </ListCard>
+      <Text variant="caption" color="textSecondary">
+        A dog stays under Awaiting imaging until a test result is added.
+      </Text>
+    </EntryForm>
+  );
+}
