@@ -1,0 +1,130 @@
+import { parseWeightKg, type DateOrder } from '../clinic';
+import {
+  hasVisibleCharacter,
+  MAX_WEIGHT_KG,
+  MIN_WEIGHT_KG,
+  notesSchema,
+  patientSchema,
+  type Patient,
+} from '../records';
+import { findHeadingWeightUnit, isDog, parseAgeYears, parseNeutered, parseSex } from './cellValues';
+import { IMPORT_FIELD_LABELS, IMPORT_FIELDS, type ColumnMatches, type ImportField } from './columns';
+import { readDateInEachOrder } from './dates';
+import { cleanCell, type TableRow } from './readTable';
+
+/** The cleaned text of each field; empty when the cell is blank or the column is not matched. */
+export type RowTexts = Record<ImportField, string>;
+
+/** A value that the row leaves blank is undefined. */
+export type RowValues = Partial<
+  Pick<Patient, 'practiceId' | 'breed' | 'sex' | 'neutered' | 'weightKg' | 'ownerLabel' | 'notes' | 'archive'>
+> & { name: string; thrumId?: string; birthDate?: string; estAgeYears?: number };
+
+export interface RowFormat {
+  headings: RowTexts;
+  dateOrder: DateOrder;
+  /** For a weight that neither its cell, its row nor its heading gives a unit. */
+  weightUnit: string;
+  today: string;
+}
+
+const PLACEHOLDER_PATTERN = /^(?:[-–—?.]+|#?[Nn]\/[Aa]|NULL|\\N)$/;
+/** In these fields, words for "unknown" and a zero cannot be a real value. */
+const MEASURED_FIELDS: ImportField[] = ['weight', 'birthDate', 'age', 'neutered', 'sex'];
+const UNKNOWN_PATTERN = /^(?:na|nan|null|none|unknown)$/i;
+const ZERO_WEIGHT_PATTERN = /^0+(?:[.,]0*)?\s*[a-z]*$/i;
+const MAX_QUOTED_LENGTH = 24;
+
+const TEXT_SCHEMAS = {
+  name: patientSchema.shape.name,
+  practiceId: patientSchema.shape.practiceId,
+  breed: patientSchema.shape.breed,
+  ownerLabel: patientSchema.shape.ownerLabel,
+  notes: notesSchema,
+};
+
+/** Its message is the reason for skipping the row, for users. */
+export class RowError extends Error {}
+
+export function quoteCell(text: string): string {
+  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+}
+
+function isBlank(field: ImportField, text: string): boolean {
+  if (field === 'weight' && ZERO_WEIGHT_PATTERN.test(text)) return true;
+  if (MEASURED_FIELDS.includes(field) && UNKNOWN_PATTERN.test(text)) return true;
+  return field !== 'name' && PLACEHOLDER_PATTERN.test(text);
+}
+
+export function getRowTexts({ cells }: TableRow, matches: ColumnMatches): RowTexts {
+  const texts = {} as RowTexts;
+  for (const field of IMPORT_FIELDS) {
+    const cell = cells[matches[field] ?? -1];
+    const text = cell ? cleanCell(cell) : '';
+    texts[field] = text === '' || isBlank(field, text) ? '' : text;
+  }
+  return texts;
+}
+
+/** Returns the weight with its unit, or as it is when no unit is stated anywhere. */
+export function getWeightText(texts: RowTexts, defaultUnit: string): string {
+  if (!isBareNumber(texts.weight)) return texts.weight;
+  return `${texts.weight} ${texts.weightUnit || defaultUnit}`.trim();
+}
+
+export function isBareNumber(text: string): boolean {
+  return /^[\d.,]+$/.test(text.normalize('NFKC'));
+}
+
+function parseWeight(texts: RowTexts, { headings, weightUnit }: RowFormat): number | null {
+  const text = getWeightText(texts, findHeadingWeightUnit(headings.weight) || weightUnit);
+  const weightKg = parseWeightKg(text, 'kg');
+  if (weightKg !== null && (weightKg < MIN_WEIGHT_KG || weightKg > MAX_WEIGHT_KG)) {
+    throw new RowError(`Weight ${quoteCell(text)} is outside ${MIN_WEIGHT_KG} to ${MAX_WEIGHT_KG} kg`);
+  }
+  return weightKg;
+}
+
+/** Throws RowError for another species, or for a value that cannot be read. */
+export function readRow(texts: RowTexts, format: RowFormat): RowValues {
+  const { headings, dateOrder, today } = format;
+
+  function readField<TValue>(
+    field: ImportField,
+    parseText: (text: string) => TValue | null | undefined,
+    problem = 'was not understood',
+  ): TValue | undefined {
+    if (texts[field] === '') return undefined;
+    const value = parseText(texts[field]);
+    if (value !== null && value !== undefined) return value;
+    throw new RowError(`${IMPORT_FIELD_LABELS[field]} ${quoteCell(texts[field])} ${problem}`);
+  }
+  const readText = (field: keyof typeof TEXT_SCHEMAS): string | undefined =>
+    readField(field, (text) => TEXT_SCHEMAS[field].safeParse(text).data, 'is too long');
+  const readDate = (field: ImportField): string | undefined =>
+    readField(field, (text) => readDateInEachOrder(text, today)[dateOrder], 'is not a possible date');
+
+  if (texts.species !== '' && !isDog(texts.species)) {
+    throw new RowError(`Species ${quoteCell(texts.species)} is not a dog`);
+  }
+  if (!hasVisibleCharacter(texts.name)) throw new RowError('No name');
+
+  const sexValues = readField('sex', parseSex);
+  const birthDate = readDate('birthDate');
+  const archiveDate = readDate('archiveDate');
+  const archiveReason = (['died', 'moved_away'] as const).find((reason) => reason === texts.archiveReason);
+  return {
+    thrumId: texts.thrumId || undefined,
+    practiceId: readText('practiceId'),
+    name: readText('name') ?? '',
+    breed: readText('breed'),
+    sex: sexValues?.sex,
+    neutered: readField('neutered', parseNeutered) ?? sexValues?.neutered,
+    birthDate,
+    estAgeYears: birthDate ? undefined : readField('age', (text) => parseAgeYears(text, headings.age)),
+    weightKg: readField('weight', () => parseWeight(texts, format)),
+    ownerLabel: readText('ownerLabel'),
+    notes: readText('notes'),
+    archive: archiveDate ? { date: archiveDate, reason: archiveReason ?? 'other' } : undefined,
+  };
+}
