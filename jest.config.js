@@ -1,4 +1,5 @@
 const TRANSFORMED_PACKAGES = [
+  '@exodus/bytes',
   'react-native',
   '@react-native',
   'expo',

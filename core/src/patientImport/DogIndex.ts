@@ -4,14 +4,23 @@ import { isEquivalentId, type StoredDog } from './updates';
 
 /** Ignores case, accents, punctuation and spacing. */
 export function getNameKey(name: string): string {
-  return name.normalize('NFKD').toLowerCase().replace(/[\s\u0300-\u036f'‘’.,-]/g, '');
+  return name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\s\u0300-\u036f'‘’.,-]/g, '');
 }
 
-function getNameAndOwnerKey({ name, ownerLabel = '' }: Pick<RowValues, 'name' | 'ownerLabel'>): string {
+function getNameAndOwnerKey({
+  name,
+  ownerLabel = '',
+}: Pick<RowValues, 'name' | 'ownerLabel'>): string {
   return `${getNameKey(name)}/${getNameKey(ownerLabel)}`;
 }
 
-function groupDogs(dogs: StoredDog[], getKey: (patient: Patient) => string): Map<string, StoredDog[]> {
+function groupDogs(
+  dogs: StoredDog[],
+  getKey: (patient: Patient) => string,
+): Map<string, StoredDog[]> {
   const dogsByKey = new Map<string, StoredDog[]>();
   for (const dog of dogs) {
     const key = getKey(dog.patient);
@@ -38,7 +47,9 @@ export class DogIndex {
   }
 
   findById({ thrumId = '', practiceId = '' }: RowValues): StoredDog[] {
-    return this.dogsByThrumId.get(thrumId) ?? this.dogsByPracticeId.get(practiceId.toLowerCase()) ?? [];
+    return (
+      this.dogsByThrumId.get(thrumId) ?? this.dogsByPracticeId.get(practiceId.toLowerCase()) ?? []
+    );
   }
 
   /** Leaves out a dog whose practice ID or birth date shows that it is another one. */

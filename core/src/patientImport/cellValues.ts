@@ -5,7 +5,8 @@ import { MAX_AGE_YEARS, type Patient } from '../records';
 
 type SexValues = Partial<Pick<Patient, 'sex' | 'neutered'>>;
 
-const DOG_PATTERN = /^(?:dogs?|d|canines?|canid|canis|k-?9|pupp(?:y|ies)|hund|hond|chien|perro|cane|cão)(?![a-z])/;
+const DOG_PATTERN =
+  /^(?:dogs?|d|canines?|canid|canis|k-?9|pupp(?:y|ies)|hund|hond|chien|perro|cane|cão)(?![a-z])/;
 
 const NEUTERED: SexValues = { neutered: true };
 const INTACT: SexValues = { neutered: false };
@@ -31,7 +32,11 @@ export function isDog(speciesText: string): boolean {
 
 /** Reads text such as "MN", "Female Spayed" or "M (intact)". Words that disagree give null. */
 export function parseSex(text: string): SexValues | null {
-  const words = text.toLowerCase().replace(/\bnot\s+/, 'not').split(/[\s,./()-]+/).filter(Boolean);
+  const words = text
+    .toLowerCase()
+    .replace(/\bnot\s+/, 'not')
+    .split(/[\s,./()-]+/)
+    .filter(Boolean);
   let values: SexValues = {};
   for (const word of words) {
     const wordValues = SEX_WORDS.find(([pattern]) => pattern.test(word))?.[1];
@@ -56,7 +61,8 @@ export function parseAgeYears(text: string, heading: string): number | null {
   const remainingText = text
     .toLowerCase()
     .replace(AGE_PART_PATTERN, (_part, count: string, unit: string | undefined) => {
-      ageYears += Number(count.replace(',', '.')) / AGE_UNITS_PER_YEAR[AGE_UNITS[unit ?? headingUnit]];
+      ageYears +=
+        Number(count.replace(',', '.')) / AGE_UNITS_PER_YEAR[AGE_UNITS[unit ?? headingUnit]];
       return '';
     });
   return /^~?\s*(?:old)?$/.test(remainingText) && ageYears <= MAX_AGE_YEARS ? ageYears : null;
@@ -64,6 +70,9 @@ export function parseAgeYears(text: string, heading: string): number | null {
 
 /** Returns the unit that a heading such as "Weight (lb)" names, or an empty string. */
 export function findHeadingWeightUnit(heading: string): string {
-  const words = heading.normalize('NFKC').toLowerCase().replace(/weight|wt/, ' ');
+  const words = heading
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/weight|wt/, ' ');
   return /(?:^|[^a-z]|in)(kgs?|kilograms|lbs?|pounds|grams|g)(?![a-z])/.exec(words)?.[1] ?? '';
 }

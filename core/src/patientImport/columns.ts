@@ -35,9 +35,15 @@ const HEADING_PATTERNS: Record<ImportField, string[]> = {
   neutered: ['(?:is)?(?:(?:neuter|spay|desex|alter|castrat)(?:ed)?){1,2}(?:status)?'],
   birthDate: [`(?:${ANIMAL})?(?:dob|dateofbirth|birthdate|birthday|born)(?:[dmy]+)?`],
   age: [`(?:${ANIMAL}|estimated)?age(?:in)?(?:years|yrs|y|months|weeks)?`],
-  weight: [`(?:${ANIMAL}|last|latest|current|body)?(?:weight|wt)(?:in)?(?:kgs?|lbs?|pounds|kilograms|g|grams)?`],
+  weight: [
+    `(?:${ANIMAL}|last|latest|current|body)?(?:weight|wt)(?:in)?(?:kgs?|lbs?|pounds|kilograms|g|grams)?`,
+  ],
   weightUnit: ['(?:weight|wt)(?:units?|uom)', 'units?'],
-  ownerLabel: [`${OWNER}(?:lastname|surname)`, `${OWNER}(?:name|fullname|label)?`, 'surname|lastname'],
+  ownerLabel: [
+    `${OWNER}(?:lastname|surname)`,
+    `${OWNER}(?:name|fullname|label)?`,
+    'surname|lastname',
+  ],
   notes: [`(?:${ANIMAL})?(?:notes?|comments?|remarks?|alerts?)`],
   thrumId: ['thrumid'],
   archiveDate: ['archivedon'],

@@ -26,9 +26,16 @@ function buildDate(yearText: string, month: number, day: number, today: string):
 }
 
 function splitDate(text: string): string[] {
-  const dateText = text.normalize('NFKC').toLowerCase().replace(TIME_PATTERN, '').replace(WEEKDAY_PATTERN, '');
+  const dateText = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(TIME_PATTERN, '')
+    .replace(WEEKDAY_PATTERN, '');
   if (/^\d{5}([.,]\d+)?$/.test(dateText)) {
-    return new Date(SERIAL_EPOCH_MS + parseInt(dateText) * DAY_MS).toISOString().slice(0, 10).split('-');
+    return new Date(SERIAL_EPOCH_MS + parseInt(dateText) * DAY_MS)
+      .toISOString()
+      .slice(0, 10)
+      .split('-');
   }
   return /^(\d{4})(\d\d)(\d\d)$/.exec(dateText)?.slice(1) ?? dateText.match(PART_PATTERN) ?? [];
 }
@@ -36,11 +43,17 @@ function splitDate(text: string): string[] {
 /** Returns the calendar date that text means in each order; null where it is no possible birth date. */
 export function readDateInEachOrder(text: string, today: string): Record<DateOrder, string | null> {
   const parts = splitDate(text);
-  const inEveryOrder = (date: string | null): Record<DateOrder, string | null> => ({ dmy: date, mdy: date, ymd: date });
+  const inEveryOrder = (date: string | null): Record<DateOrder, string | null> => ({
+    dmy: date,
+    mdy: date,
+    ymd: date,
+  });
   if (parts.length !== 3) return inEveryOrder(null);
 
   const monthIndices = parts.map((part) => MONTH_NAMES.indexOf(part.slice(0, 3)));
-  const [first, second, third] = parts.map((part, index) => monthIndices[index] + 1 || parseInt(part));
+  const [first, second, third] = parts.map(
+    (part, index) => monthIndices[index] + 1 || parseInt(part),
+  );
   const readYearFirst = (): string | null => buildDate(parts[0], second, third, today);
   const readDayFirst = (): string | null => buildDate(parts[2], second, first, today);
   const readMonthFirst = (): string | null => buildDate(parts[2], first, second, today);

@@ -1,5 +1,9 @@
-export { IMPORT_FIELD_LABELS, IMPORT_FIELDS, type ColumnMatches, type ImportField } from './columns';
-export { planImport, type ImportPlan, type ImportRequest, type SkippedRow } from './planImport';
+export {
+  IMPORT_FIELD_LABELS,
+  IMPORT_FIELDS,
+  type ColumnMatches,
+  type ImportField,
+} from './columns';
+export { planImport, type ImportPlan } from './planImport';
 export type { ImportAnswers, ImportQuestion } from './questions';
 export { assertPatientListSize, PatientListError, readTable, type Table } from './readTable';
-export type { StoredDog } from './updates';

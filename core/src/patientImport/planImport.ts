@@ -16,7 +16,7 @@ import { getRowTexts, readRow, RowError, type RowFormat, type RowValues } from '
 import type { Table } from './readTable';
 import { createPatientFields, getChanges, type NewPatient, type StoredDog } from './updates';
 
-export interface ImportRequest {
+interface ImportRequest {
   table: Table;
   matches: ColumnMatches;
   answers: ImportAnswers;
@@ -24,7 +24,7 @@ export interface ImportRequest {
   today: string;
 }
 
-export interface SkippedRow {
+interface SkippedRow {
   rowNumber: number;
   name: string;
   /** For users. */
@@ -117,9 +117,15 @@ function matchRows(
   const searches = rows.map((row) => {
     const dogsWithId = index.findById(row.values);
     const isMatchedById = dogsWithId.length > 0;
-    return { row, isMatchedById, dogs: isMatchedById ? dogsWithId : index.findByNameAndOwner(row.values) };
+    return {
+      row,
+      isMatchedById,
+      dogs: isMatchedById ? dogsWithId : index.findByNameAndOwner(row.values),
+    };
   });
-  const dogsWithListedId = new Set(searches.flatMap(({ isMatchedById, dogs }) => (isMatchedById ? dogs : [])));
+  const dogsWithListedId = new Set(
+    searches.flatMap(({ isMatchedById, dogs }) => (isMatchedById ? dogs : [])),
+  );
   const claimedDogs = new Set<StoredDog>();
   const listCandidates = ({ dogs, isMatchedById }: (typeof searches)[number]): StoredDog[] =>
     dogs.filter((dog) => !claimedDogs.has(dog) && (isMatchedById || !dogsWithListedId.has(dog)));
@@ -135,8 +141,14 @@ function matchRows(
 
   for (const search of changedSearches) {
     const { rowNumber, values, lacksSpecies } = search.row;
-    const skipRow = (reason: string): unknown => plan.skippedRows.push({ rowNumber, name: values.name, reason });
-    const match = matchChangedRow(search.row, listCandidates(search), search.isMatchedById, answers);
+    const skipRow = (reason: string): unknown =>
+      plan.skippedRows.push({ rowNumber, name: values.name, reason });
+    const match = matchChangedRow(
+      search.row,
+      listCandidates(search),
+      search.isMatchedById,
+      answers,
+    );
     if ('question' in match) return match.question;
     if ('skipReason' in match) skipRow(match.skipReason);
     else if (match.dog !== null) {
@@ -155,7 +167,9 @@ function matchRows(
 }
 
 /** Returns what importing would do, or the next question that must be answered first. */
-export function planImport(request: ImportRequest): { plan: ImportPlan } | { question: ImportQuestion } {
+export function planImport(
+  request: ImportRequest,
+): { plan: ImportPlan } | { question: ImportQuestion } {
   const { table, matches, answers, today } = request;
   const { headingRow, suggestedMatches } = table;
   if (Object.keys(suggestedMatches).length === 0 && answers.firstRow === undefined) {
@@ -171,9 +185,14 @@ export function planImport(request: ImportRequest): { plan: ImportPlan } | { que
       hasExtraCells: row.cells.slice(headingRow.cells.length).some((cell) => cell.trim() !== ''),
     }))
     // A printed list repeats its headings on each page.
-    .filter(({ texts }) => !hasHeadings || texts.name !== headings.name || texts.weight !== headings.weight);
+    .filter(
+      ({ texts }) =>
+        !hasHeadings || texts.name !== headings.name || texts.weight !== headings.weight,
+    );
 
-  const dogRows = rows.filter(({ texts }) => texts.name !== '' && (texts.species === '' || isDog(texts.species)));
+  const dogRows = rows.filter(
+    ({ texts }) => texts.name !== '' && (texts.species === '' || isDog(texts.species)),
+  );
   const weightQuestion = answers.weightUnit ? null : askWeightUnit(dogRows, headings.weight);
   if (weightQuestion !== null) return { question: weightQuestion };
   const dateOrder = answers.dateOrder ?? findDateOrder(rows, today);

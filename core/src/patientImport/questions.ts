@@ -58,12 +58,16 @@ export function findDateOrder(rows: TextRow[], today: string): DateOrder | Impor
     .filter(({ texts }) => texts.birthDate !== '')
     .map((row) => ({ row, dates: readDateInEachOrder(row.texts.birthDate, today) }))
     .filter(({ dates }) => dates.dmy !== dates.mdy || dates.dmy !== dates.ymd);
-  const fittingOrders = DATE_ORDERS.filter((order) => readings.every(({ dates }) => dates[order] !== null));
+  const fittingOrders = DATE_ORDERS.filter((order) =>
+    readings.every(({ dates }) => dates[order] !== null),
+  );
   const orders =
     fittingOrders.length > 0
       ? fittingOrders
       : DATE_ORDERS.filter((order) => readings.some(({ dates }) => dates[order] !== null));
-  const example = readings.find(({ dates }) => orders.some((order) => dates[order] !== dates[orders[0]]));
+  const example = readings.find(({ dates }) =>
+    orders.some((order) => dates[order] !== dates[orders[0]]),
+  );
   if (example === undefined) return orders[0];
 
   return {
@@ -71,7 +75,8 @@ export function findDateOrder(rows: TextRow[], today: string): DateOrder | Impor
     details: `Row ${example.row.rowNumber} has ${quoteCell(example.row.texts.birthDate)}.`,
     options: orders.map((dateOrder) => {
       const date = example.dates[dateOrder];
-      const meaning = date === null ? 'that row is skipped' : formatDateInOrder(date, dateOrder, 'longDate');
+      const meaning =
+        date === null ? 'that row is skipped' : formatDateInOrder(date, dateOrder, 'longDate');
       return { label: `${DATE_ORDER_LABELS[dateOrder]}: ${meaning}`, answer: { dateOrder } };
     }),
   };

@@ -8,7 +8,12 @@ import {
   type Patient,
 } from '../records';
 import { findHeadingWeightUnit, isDog, parseAgeYears, parseNeutered, parseSex } from './cellValues';
-import { IMPORT_FIELD_LABELS, IMPORT_FIELDS, type ColumnMatches, type ImportField } from './columns';
+import {
+  IMPORT_FIELD_LABELS,
+  IMPORT_FIELDS,
+  type ColumnMatches,
+  type ImportField,
+} from './columns';
 import { readDateInEachOrder } from './dates';
 import { cleanCell, type TableRow } from './readTable';
 
@@ -17,7 +22,10 @@ export type RowTexts = Record<ImportField, string>;
 
 /** A value that the row leaves blank is undefined. */
 export type RowValues = Partial<
-  Pick<Patient, 'practiceId' | 'breed' | 'sex' | 'neutered' | 'weightKg' | 'ownerLabel' | 'notes' | 'archive'>
+  Pick<
+    Patient,
+    'practiceId' | 'breed' | 'sex' | 'neutered' | 'weightKg' | 'ownerLabel' | 'notes' | 'archive'
+  >
 > & { name: string; thrumId?: string; birthDate?: string; estAgeYears?: number };
 
 export interface RowFormat {
@@ -80,7 +88,9 @@ function parseWeight(texts: RowTexts, { headings, weightUnit }: RowFormat): numb
   const text = getWeightText(texts, findHeadingWeightUnit(headings.weight) || weightUnit);
   const weightKg = parseWeightKg(text, 'kg');
   if (weightKg !== null && (weightKg < MIN_WEIGHT_KG || weightKg > MAX_WEIGHT_KG)) {
-    throw new RowError(`Weight ${quoteCell(text)} is outside ${MIN_WEIGHT_KG} to ${MAX_WEIGHT_KG} kg`);
+    throw new RowError(
+      `Weight ${quoteCell(text)} is outside ${MIN_WEIGHT_KG} to ${MAX_WEIGHT_KG} kg`,
+    );
   }
   return weightKg;
 }
@@ -102,7 +112,11 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
   const readText = (field: keyof typeof TEXT_SCHEMAS): string | undefined =>
     readField(field, (text) => TEXT_SCHEMAS[field].safeParse(text).data, 'is too long');
   const readDate = (field: ImportField): string | undefined =>
-    readField(field, (text) => readDateInEachOrder(text, today)[dateOrder], 'is not a possible date');
+    readField(
+      field,
+      (text) => readDateInEachOrder(text, today)[dateOrder],
+      'is not a possible date',
+    );
 
   if (texts.species !== '' && !isDog(texts.species)) {
     throw new RowError(`Species ${quoteCell(texts.species)} is not a dog`);
@@ -112,7 +126,9 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
   const sexValues = readField('sex', parseSex);
   const birthDate = readDate('birthDate');
   const archiveDate = readDate('archiveDate');
-  const archiveReason = (['died', 'moved_away'] as const).find((reason) => reason === texts.archiveReason);
+  const archiveReason = (['died', 'moved_away'] as const).find(
+    (reason) => reason === texts.archiveReason,
+  );
   return {
     thrumId: texts.thrumId || undefined,
     practiceId: readText('practiceId'),
@@ -121,7 +137,9 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
     sex: sexValues?.sex,
     neutered: readField('neutered', parseNeutered) ?? sexValues?.neutered,
     birthDate,
-    estAgeYears: birthDate ? undefined : readField('age', (text) => parseAgeYears(text, headings.age)),
+    estAgeYears: birthDate
+      ? undefined
+      : readField('age', (text) => parseAgeYears(text, headings.age)),
     weightKg: readField('weight', () => parseWeight(texts, format)),
     ownerLabel: readText('ownerLabel'),
     notes: readText('notes'),

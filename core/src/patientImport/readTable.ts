@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { matchColumns, type ColumnMatches } from './columns';
 
@@ -31,7 +31,9 @@ export interface Table {
 
 export function assertPatientListSize(byteCount: number): void {
   if (byteCount > MAX_SIZE_MIB * 1024 * 1024) {
-    throw new PatientListError(`This file is over the limit of ${MAX_SIZE_MIB} MiB. Split it into smaller files.`);
+    throw new PatientListError(
+      `This file is over the limit of ${MAX_SIZE_MIB} MiB. Split it into smaller files.`,
+    );
   }
 }
 
@@ -39,8 +41,11 @@ export function assertPatientListSize(byteCount: number): void {
 function decodeText(bytes: Uint8Array): string {
   if (bytes[1] === 0 && bytes[0] !== 0) return legacyHookDecode(bytes, 'utf-16le');
   if (bytes[0] === 0 && bytes[1] !== 0) return legacyHookDecode(bytes, 'utf-16be');
-  const text = legacyHookDecode(bytes, 'utf-8');
-  return text.includes('\uFFFD') ? legacyHookDecode(bytes, 'windows-1252') : text;
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return legacyHookDecode(bytes, 'windows-1252');
+  }
 }
 
 /** Removes invisible characters, and the two ways of keeping a spreadsheet from evaluating a cell. */
@@ -81,9 +86,12 @@ function parseRows(text: string, delimiter: string, firstIndex: number): TableRo
     step({ data: cells, errors }) {
       rowNumber += 1;
       if (errors.length > 0) {
-        throw new PatientListError(`Row ${rowNumber} has a quotation mark that is never closed. ${SAVE_AS_CSV}`);
+        throw new PatientListError(
+          `Row ${rowNumber} has a quotation mark that is never closed. ${SAVE_AS_CSV}`,
+        );
       }
-      if (rowNumber > firstIndex && cells.some((cell) => cell.trim() !== '')) rows.push({ rowNumber, cells });
+      if (rowNumber > firstIndex && cells.some((cell) => cell.trim() !== ''))
+        rows.push({ rowNumber, cells });
       if (rows.length > MAX_ROW_COUNT + 1) {
         throw new PatientListError(
           `This file is over the limit of ${MAX_ROW_COUNT.toLocaleString('en')} rows. Split it into smaller files.`,

@@ -10,13 +10,20 @@ export interface StoredDog {
   lastWeightKg: number;
 }
 
-export type NewPatient = Omit<Patient, 'id' | 'createdAt' | 'updatedAt' | 'cardiacRecord' | 'weighedAt'>;
+export type NewPatient = Omit<
+  Patient,
+  'id' | 'createdAt' | 'updatedAt' | 'cardiacRecord' | 'weighedAt'
+>;
 
 /** A listed age grows stale, so it replaces an estimate only when they differ by this much. */
 const MIN_AGE_CHANGE_YEARS = 1;
 const MIN_WEIGHT_CHANGE_KG = 0.005;
 
-export function createPatientFields(values: RowValues, weightKg: number, today: string): NewPatient {
+export function createPatientFields(
+  values: RowValues,
+  weightKg: number,
+  today: string,
+): NewPatient {
   const { estAgeYears = null } = values;
   return {
     name: values.name,
@@ -43,11 +50,15 @@ export function isEquivalentId(firstId: string, secondId: string): boolean {
 function getAgeChanges(patient: Patient, values: RowValues, today: string): Partial<Patient> {
   const { birthDate, estAgeYears } = values;
   if (birthDate !== undefined) {
-    return birthDate === patient.birthDate ? {} : { birthDate, estAgeYears: null, ageEstimatedOn: null };
+    return birthDate === patient.birthDate
+      ? {}
+      : { birthDate, estAgeYears: null, ageEstimatedOn: null };
   }
   if (estAgeYears === undefined || patient.birthDate !== null) return {};
   const ageYears = getAgeYears(patient, parseISO(today)) ?? Infinity;
-  return Math.abs(ageYears - estAgeYears) < MIN_AGE_CHANGE_YEARS ? {} : { estAgeYears, ageEstimatedOn: today };
+  return Math.abs(ageYears - estAgeYears) < MIN_AGE_CHANGE_YEARS
+    ? {}
+    : { estAgeYears, ageEstimatedOn: today };
 }
 
 /** Imported notes are added to the stored ones, and never replace them. */
@@ -57,20 +68,31 @@ function getNotesChange(storedNotes: string, notes = ''): Partial<Patient> {
 }
 
 /** Returns the fields in which a row differs from a stored dog. A blank cell changes nothing. */
-export function getChanges({ patient, lastWeightKg }: StoredDog, values: RowValues, today: string): Partial<Patient> {
+export function getChanges(
+  { patient, lastWeightKg }: StoredDog,
+  values: RowValues,
+  today: string,
+): Partial<Patient> {
   const { practiceId, sex, neutered, weightKg, archive } = values;
-  const changes = { ...getAgeChanges(patient, values, today), ...getNotesChange(patient.notes, values.notes) };
+  const changes = {
+    ...getAgeChanges(patient, values, today),
+    ...getNotesChange(patient.notes, values.notes),
+  };
   for (const field of ['name', 'breed', 'ownerLabel'] as const) {
     const text = values[field];
-    if (text !== undefined && text !== patient[field] && text !== cleanCell(patient[field])) changes[field] = text;
+    if (text !== undefined && text !== patient[field] && text !== cleanCell(patient[field]))
+      changes[field] = text;
   }
-  if (practiceId !== undefined && !isEquivalentId(practiceId, patient.practiceId)) changes.practiceId = practiceId;
+  if (practiceId !== undefined && !isEquivalentId(practiceId, patient.practiceId))
+    changes.practiceId = practiceId;
   if (sex !== undefined && sex !== patient.sex) changes.sex = sex;
   if (neutered !== undefined && neutered !== patient.neutered) changes.neutered = neutered;
   if (archive && patient.archive === null) changes.archive = archive;
 
   const isNewWeight =
     weightKg !== undefined &&
-    [patient.weightKg, lastWeightKg].every((knownKg) => Math.abs(knownKg - weightKg) >= MIN_WEIGHT_CHANGE_KG);
+    [patient.weightKg, lastWeightKg].every(
+      (knownKg) => Math.abs(knownKg - weightKg) >= MIN_WEIGHT_CHANGE_KG,
+    );
   return isNewWeight ? { ...changes, weightKg } : changes;
 }

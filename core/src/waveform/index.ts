@@ -3,3 +3,4 @@ export { createIntervalStrip, type IntervalStrip } from './intervalStrip';
 export { selectBeatWindow } from './selectBeatWindow';
 export { getTimeTicks, type Size, type TimeSpan } from './timeAxis';
 export { createPeaksTrace, createTrace, type Trace } from './trace';
+export { getWeightDomain } from './weightAxis';

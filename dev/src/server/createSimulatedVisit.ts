@@ -1,6 +1,7 @@
 import { analysisResponseSchema } from '@thrum/core/api';
+import { applySignature } from '@thrum/core/assessment';
 import { encodeWav, extractWaveformPeaks } from '@thrum/core/audio';
-import { clearReview, createPendingAnalysis, getAnalysisInputs } from '@thrum/core/clinical';
+import { createPendingAnalysis, getAnalysisInputs } from '@thrum/core/clinical';
 import {
   getRecordingFilePath,
   visitSchema,
@@ -24,7 +25,10 @@ interface RecordingPlan extends Partial<Pick<Recording, 'durationSec' | 'precord
 }
 
 export interface VisitPlan extends Partial<
-  Pick<Visit, 'id' | 'date' | 'weightKg' | 'heartFailure' | 'clinicianNotes'>
+  Pick<
+    Visit,
+    'id' | 'date' | 'weightKg' | 'isWeightMeasured' | 'findings' | 'heartFailure' | 'clinicianNotes'
+  >
 > {
   recordings: RecordingPlan[];
   /** Also seeds the synthesizer, so equal plans give equal audio. */
@@ -68,6 +72,7 @@ export async function createSimulatedVisit(
     patientId: patient.id,
     date: addMinutes(new Date(), -plans.length).toISOString(),
     weightKg: patient.weightKg,
+    isWeightMeasured: true,
     status: 'draft',
     clinicianNotes: '',
     heartFailure: 'none',
@@ -117,7 +122,7 @@ export async function createSimulatedVisit(
       );
     }
   }
-  return { visit: clearReview(visit), wavBytesByRecordingId };
+  return { visit: applySignature(visit, null), wavBytesByRecordingId };
 }
 
 /** Stores whatever the server lacks of a visit and its audio. Its patient must be stored already. */

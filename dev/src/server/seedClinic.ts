@@ -1,85 +1,144 @@
+import { applyVisitEdit, decideResult, signVisit, toCalendarDate } from '@thrum/core/assessment';
 import {
-  applyOverride,
-  clearReview,
-  getAnalysisInputs,
-  markVisitReviewed,
-  prefillFindings,
-} from '@thrum/core/clinical';
-import { patientSchema, type Patient, type User, type Visit } from '@thrum/core/records';
+  cardiacEntrySchema,
+  patientSchema,
+  type CardiacEntry,
+  type Patient,
+  type User,
+  type Visit,
+} from '@thrum/core/records';
 import { addMember, createClinic, signIn, type ApiClient } from '@thrum/server/testing';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sub } from 'date-fns/sub';
-import { formatCalendarDate } from '@/formatting/dates';
 import { createSimulatedVisit, uploadVisit } from './createSimulatedVisit';
-import { SEED_PATIENTS, type SeedPatient, type SeedVisit } from './seedPatients';
+import { SEED_PATIENTS, type SeedEntry, type SeedPatient, type SeedVisit } from './seedPatients';
 import { TEST_LOGINS } from './testLogins';
 
 const REVIEW_DELAY_MINUTES = 8;
+
+const NO_MEASUREMENTS = {
+  weightKg: null,
+  laAo: null,
+  lviddCm: null,
+  vhs: null,
+  vlas: null,
+  ntProBnpPmolL: null,
+};
 
 function getPastTimestamp(daysAgo: number): string {
   return sub(new Date(), { days: daysAgo, minutes: 2 * REVIEW_DELAY_MINUTES }).toISOString();
 }
 
+function getPastDate(daysAgo: number): string {
+  return toCalendarDate(getPastTimestamp(daysAgo));
+}
+
+/** Returns the fields of its kind that seedEntry states, with defaults for the others. */
+function getEntryContent(
+  { daysAgo, ...seedEntry }: SeedEntry,
+  vet: User,
+  testEntryId: string | null,
+): object {
+  switch (seedEntry.kind) {
+    case 'test':
+      return { ...NO_MEASUREMENTS, note: '', ...seedEntry };
+    case 'diagnosis':
+      return { ...seedEntry, testEntryId, note: '' };
+    case 'heart_failure':
+      return { ...seedEntry, status: 'current_or_past', retractedBy: null, retractedAt: null };
+    case 'medication':
+      return {
+        ...seedEntry,
+        stopDate: null,
+        confirmedBy: vet.id,
+        confirmedByName: vet.displayName,
+      };
+    case 'recheck': {
+      const { dueInDays, ...fields } = seedEntry;
+      return { isAwaitingImaging: false, ...fields, dueDate: getPastDate(-dueInDays) };
+    }
+  }
+}
+
+function createEntries(seedEntries: SeedEntry[], vet: User): CardiacEntry[] {
+  return seedEntries.map((seedEntry, index) => {
+    const { daysAgo } = seedEntry;
+    const testIndex = seedEntries.findIndex(
+      (entry) => entry.kind === 'test' && entry.daysAgo === daysAgo,
+    );
+    return cardiacEntrySchema.parse({
+      id: `entry-${index}`,
+      date: getPastDate(daysAgo),
+      authorId: vet.id,
+      authorName: vet.displayName,
+      createdAt: getPastTimestamp(daysAgo),
+      ...getEntryContent(seedEntry, vet, testIndex === -1 ? null : `entry-${testIndex}`),
+    });
+  });
+}
+
 function applyVetDecisions(
-  vetId: string,
+  vet: User,
   patient: Patient,
-  analyzedVisit: Visit,
+  [analyzedVisit, ...earlierVisits]: Visit[],
   { adjustedGrade, isReviewed = true }: SeedVisit,
 ): Visit {
   const decidedAt = addMinutes(analyzedVisit.date, REVIEW_DELAY_MINUTES).toISOString();
   let visit = analyzedVisit;
   if (adjustedGrade !== undefined) {
-    const [analysis] = visit.analyses;
-    const findings = prefillFindings(
-      analysis,
-      adjustedGrade,
-      getAnalysisInputs(patient, visit, visit.recordings[0]),
-    );
-    visit = clearReview(
-      applyOverride(visit, analysis, { findings, overriddenBy: vetId, overriddenAt: decidedAt }),
+    const [{ id: takeId, site }] = visit.recordings;
+    const decision = { site, takeId, vetId: vet.id, decidedAt, newId: `${takeId}-grade` };
+    visit = applyVisitEdit(
+      visit,
+      decideResult(visit, { ...decision, changes: { grade: adjustedGrade } }),
     );
   }
   return isReviewed && visit.status === 'analyzed'
-    ? markVisitReviewed(visit, vetId, decidedAt)
+    ? signVisit(patient, visit, earlierVisits, { signer: vet, signedAt: decidedAt })
     : visit;
 }
 
 async function seedPatient(
-  vet: ApiClient,
-  vetId: string,
+  client: ApiClient,
+  vet: User,
   patientId: string,
-  { ageMonths, visits, ...fields }: SeedPatient,
+  { ageMonths, visits, entries = [], ...fields }: SeedPatient,
 ): Promise<void> {
-  const createdAt = getPastTimestamp(visits.at(0)?.daysAgo ?? 2);
+  const createdAt = getPastTimestamp(visits.at(0)?.daysAgo ?? 20);
   const patient = patientSchema.parse({
     id: patientId,
-    birthDate: formatCalendarDate(sub(new Date(), { months: ageMonths, days: 9 })),
+    birthDate: toCalendarDate(sub(new Date(), { months: ageMonths, days: 9 })),
     estAgeYears: null,
-    ageEstimatedOn: null,
     notes: '',
+    cardiacRecord: createEntries(entries, vet),
     createdAt,
     updatedAt: createdAt,
     ...fields,
   });
-  await vet.pushRecord('patients', patient);
+  await client.pushRecord('patients', patient);
 
+  const earlierVisits: Visit[] = [];
   for (const [index, seedVisit] of visits.entries()) {
     const { daysAgo, isReviewed, adjustedGrade, ...plan } = seedVisit;
-    const simulated = await createSimulatedVisit(vet, patient, {
+    const simulation = await createSimulatedVisit(client, patient, {
       ...plan,
       id: `${patientId}-${index}`,
       date: getPastTimestamp(daysAgo),
+      isWeightMeasured: plan.weightKg !== undefined,
     });
-    const visit = applyVetDecisions(vetId, patient, simulated.visit, seedVisit);
-    await uploadVisit(vet, { ...simulated, visit });
+    const visit = applyVetDecisions(vet, patient, [simulation.visit, ...earlierVisits], seedVisit);
+    await uploadVisit(client, { ...simulation, visit });
+    earlierVisits.push(visit);
   }
 }
 
 /** Adds SEED_PATIENTS to the vet's clinic. Ids are deterministic, so a rerun adds only what is missing. */
-export async function seedClinicRecords(vet: ApiClient): Promise<void> {
-  const { id: vetId, clinicId } = await vet.fetchJson<User>('GET', '/me');
+export async function seedClinicRecords(client: ApiClient): Promise<void> {
+  const vet = await client.fetchJson<User>('GET', '/me');
   await Promise.all(
-    SEED_PATIENTS.map((patient, index) => seedPatient(vet, vetId, `${clinicId}-${index}`, patient)),
+    SEED_PATIENTS.map((patient, index) =>
+      seedPatient(client, vet, `${vet.clinicId}-${index}`, patient),
+    ),
   );
 }
 

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { CardiacEntryScreen } from '@/screens/cardiacEntry/CardiacEntryScreen';
+import { CardiacRecordScreen } from '@/screens/cardiacRecord/CardiacRecordScreen';
 import { CompareScreen } from '@/screens/compare/CompareScreen';
 import { EditVisitScreen } from '@/screens/editVisit/EditVisitScreen';
 import { ExamFindingsScreen } from '@/screens/examFindings/ExamFindingsScreen';
@@ -9,6 +11,7 @@ import { ListenScreen } from '@/screens/listen/ListenScreen';
 import { ListenResultScreen } from '@/screens/listenResult/ListenResultScreen';
 import { PatientDetailScreen } from '@/screens/patientDetail/PatientDetailScreen';
 import { PatientFormScreen } from '@/screens/patientForm/PatientFormScreen';
+import { PatientImportScreen } from '@/screens/patientImport/PatientImportScreen';
 import { PatientsScreen } from '@/screens/patients/PatientsScreen';
 import { RecordScreen } from '@/screens/record/RecordScreen';
 import { ReportBuilderScreen } from '@/screens/reportBuilder/ReportBuilderScreen';
@@ -49,6 +52,9 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         <Stack.Screen name="Patients" component={PatientsScreen} />
         <Stack.Screen name="PatientForm" component={PatientFormScreen} />
         <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+        <Stack.Screen name="PatientImport" component={PatientImportScreen} />
+        <Stack.Screen name="CardiacRecord" component={CardiacRecordScreen} />
+        <Stack.Screen name="CardiacEntry" component={CardiacEntryScreen} />
         <Stack.Screen name="Stethoscope" component={StethoscopeScreen} />
         <Stack.Screen name="Record" component={RecordScreen} />
         <Stack.Screen name="GuidedExam" component={GuidedExamScreen} />

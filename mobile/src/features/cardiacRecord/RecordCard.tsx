@@ -72,7 +72,10 @@ export function RecordCard({
         </RecordRow>
       )}
       {heartFailure && (
-        <RecordRow label="Heart failure" onPress={() => onOpenEntry('heart_failure', heartFailure.id)}>
+        <RecordRow
+          label="Heart failure"
+          onPress={() => onOpenEntry('heart_failure', heartFailure.id)}
+        >
           <Value
             text={HEART_FAILURE_LABELS[heartFailure.status]}
             details={`since ${formatDate(heartFailure.date)}`}
@@ -150,7 +153,11 @@ interface ValueProps {
 function Value({ text, details, isWarning = false }: ValueProps): ReactElement {
   return (
     <View style={styles.value}>
-      <Text variant="bodyStrong" color={isWarning ? 'warningText' : 'textPrimary'} style={styles.text}>
+      <Text
+        variant="bodyStrong"
+        color={isWarning ? 'warningText' : 'textPrimary'}
+        style={styles.text}
+      >
         {text}
       </Text>
       {!!details && (

@@ -10,9 +10,16 @@ interface Headline {
   confirmation: string | null;
 }
 
-function describeEstimate({ stage, etiology, lastGradedVisit }: PatientAssessment): Omit<Headline, 'confirmation'> {
+function describeEstimate({
+  stage,
+  etiology,
+  lastGradedVisit,
+}: PatientAssessment): Omit<Headline, 'confirmation'> {
   const grade = lastGradedVisit?.assessment.grade;
-  const cause = etiology.value !== 'unknown' && etiology.value !== 'other' && `Likely ${etiology.label.toLowerCase()}`;
+  const cause =
+    etiology.value !== 'unknown' &&
+    etiology.value !== 'other' &&
+    `Likely ${etiology.label.toLowerCase()}`;
   if (stage.value !== 'indeterminate') {
     return { title: `Probable stage ${stage.value}`, details: joinParts([cause, 'Not confirmed']) };
   }
@@ -33,9 +40,13 @@ export function describeHeadline(assessment: PatientAssessment): Headline {
   const stageText = `${isStageEstimated ? 'probable stage' : 'stage'} ${stage.value}`;
   const test = history.tests.find(({ id }) => id === diagnosis.testEntryId);
   const method = test && ((hasEcho(test) && 'echo') || (hasRadiograph(test) && 'X-ray'));
-  const subject = isStageEstimated && diagnosis.stage ? `${diagnosis.stage} confirmed` : 'Confirmed';
+  const subject =
+    isStageEstimated && diagnosis.stage ? `${diagnosis.stage} confirmed` : 'Confirmed';
   return {
-    title: joinParts([formatDiagnosis(diagnosis), stage.value !== 'indeterminate' && stageText], ', '),
+    title: joinParts(
+      [formatDiagnosis(diagnosis), stage.value !== 'indeterminate' && stageText],
+      ', ',
+    ),
     details: diagnosis.authorName,
     confirmation: `${subject}${method ? ` by ${method},` : ''} ${formatDate(diagnosis.date)}`,
   };

@@ -1,6 +1,12 @@
 import { removeCardiacEntry, saveCardiacEntry, toCalendarDate } from '@thrum/core/assessment';
 import { canReviewVisits } from '@thrum/core/clinical';
-import type { CardiacEntry, MedicationEntry, Patient, RecheckEntry, User } from '@thrum/core/records';
+import type {
+  CardiacEntry,
+  MedicationEntry,
+  Patient,
+  RecheckEntry,
+  User,
+} from '@thrum/core/records';
 import { isSameValue } from '@thrum/core/sync';
 
 export type EntryKind = CardiacEntry['kind'];
@@ -55,7 +61,11 @@ export function buildMedication(
   const entry =
     storedEntry?.name === name && storedEntry.dose === dose
       ? { ...storedEntry, ...dates }
-      : buildEntry(storedEntry, { kind: 'medication', name, dose, ...dates, ...unconfirmed }, author);
+      : buildEntry(
+          storedEntry,
+          { kind: 'medication', name, dose, ...dates, ...unconfirmed },
+          author,
+        );
   const { user } = author;
   return entry.confirmedBy === null && canReviewVisits(user)
     ? { ...entry, confirmedBy: user.id, confirmedByName: user.displayName }
@@ -76,8 +86,15 @@ export function buildRecheck(
     const date = toCalendarDate(author.now);
     return buildEntry<RecheckEntry>(null, { kind: 'recheck', date, ...values }, author);
   }
-  const isAwaitingImaging = wasAwaitingImaging ? values.isAwaitingImaging : storedEntry.isAwaitingImaging;
-  const content = { kind: 'recheck' as const, date: storedEntry.date, ...values, isAwaitingImaging };
+  const isAwaitingImaging = wasAwaitingImaging
+    ? values.isAwaitingImaging
+    : storedEntry.isAwaitingImaging;
+  const content = {
+    kind: 'recheck' as const,
+    date: storedEntry.date,
+    ...values,
+    isAwaitingImaging,
+  };
   return buildEntry(storedEntry, content, author);
 }
 

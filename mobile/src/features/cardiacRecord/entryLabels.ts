@@ -72,7 +72,10 @@ export function describeEntry(
     case 'medication':
       return {
         title: entry.name,
-        details: joinParts([entry.dose, entry.stopDate && `Stop date ${formatDate(entry.stopDate)}`]),
+        details: joinParts([
+          entry.dose,
+          entry.stopDate && `Stop date ${formatDate(entry.stopDate)}`,
+        ]),
       };
     case 'recheck':
       return {

@@ -42,7 +42,9 @@ interface ColumnMatcherProps {
 
 export function ColumnMatcher({ table, matches, onChange }: ColumnMatcherProps): ReactElement {
   const sheet = useDialogControl<ImportField>();
-  const fields = IMPORT_FIELDS.filter((field) => !RARE_FIELDS.includes(field) || field in table.suggestedMatches);
+  const fields = IMPORT_FIELDS.filter(
+    (field) => !RARE_FIELDS.includes(field) || field in table.suggestedMatches,
+  );
 
   function matchColumn(field: ImportField, columnIndex: number | undefined): void {
     const otherMatches = Object.entries(matches).filter(([, index]) => index !== columnIndex);
@@ -60,14 +62,20 @@ export function ColumnMatcher({ table, matches, onChange }: ColumnMatcherProps):
               key={field}
               title={IMPORT_FIELD_LABELS[field]}
               subtitle={columnIndex === undefined ? undefined : formatExamples(table, columnIndex)}
-              value={columnIndex === undefined ? NO_COLUMN_LABEL : formatHeading(table, columnIndex)}
+              value={
+                columnIndex === undefined ? NO_COLUMN_LABEL : formatHeading(table, columnIndex)
+              }
               onPress={() => sheet.open(field)}
             />
           );
         })}
       </ListCard>
       {sheet.isOpen && (
-        <BottomSheet title={IMPORT_FIELD_LABELS[sheet.value]} subtitle="Choose its column in the file." onClose={sheet.close}>
+        <BottomSheet
+          title={IMPORT_FIELD_LABELS[sheet.value]}
+          subtitle="Choose its column in the file."
+          onClose={sheet.close}
+        >
           <ListCard>
             <RadioRow
               title={NO_COLUMN_LABEL}

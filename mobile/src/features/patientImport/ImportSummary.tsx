@@ -36,7 +36,13 @@ function describeFields(fields: Partial<Patient>, weightUnit: WeightUnit): strin
 }
 
 /** The counts of an import with its rows. Once it is done, only the skipped rows are listed. */
-export function ImportSummary({ plan, isDone }: { plan: ImportPlan; isDone: boolean }): ReactElement {
+export function ImportSummary({
+  plan,
+  isDone,
+}: {
+  plan: ImportPlan;
+  isDone: boolean;
+}): ReactElement {
   const { weightUnit } = useClinicSettings();
   const { additions, updates, unchangedCount, skippedRows } = plan;
   const counts = [
@@ -94,7 +100,11 @@ interface PagedSectionProps<TItem> {
   describeItem: (item: TItem) => { title: string; subtitle: string };
 }
 
-function PagedSection<TItem>({ label, items, describeItem }: PagedSectionProps<TItem>): ReactElement | null {
+function PagedSection<TItem>({
+  label,
+  items,
+  describeItem,
+}: PagedSectionProps<TItem>): ReactElement | null {
   const [rowCount, setRowCount] = useState(FIRST_PAGE_SIZE);
   if (items.length === 0) return null;
   return (

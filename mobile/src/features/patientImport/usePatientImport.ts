@@ -19,13 +19,13 @@ import { useAccount, useServices } from '@/store/contexts';
 /** Lets the spinner draw before work that blocks the JavaScript thread. */
 const PAINT_DELAY_MS = 32;
 
-export interface ImportSource {
+interface ImportSource {
   fileName: string;
   table: Table;
   matches: ColumnMatches;
 }
 
-export type ImportStep =
+type ImportStep =
   | { name: 'columns' }
   | { name: 'question'; question: ImportQuestion; answers: ImportAnswers }
   | { name: 'preview'; plan: ImportPlan }
@@ -82,9 +82,19 @@ export function usePatientImport(): PatientImport {
   async function planStep(answers: ImportAnswers): Promise<void> {
     if (source === null) return;
     const [rows] = await Promise.all([patients.listAllPatients(), waitForMs(PAINT_DELAY_MS)]);
-    const storedDogs = rows.map(({ patient, summary }) => ({ patient, lastWeightKg: summary.lastWeightKg }));
-    const result = planImport({ ...source, answers, storedDogs, today: toCalendarDate(new Date()) });
-    setStep('plan' in result ? { name: 'preview', ...result } : { name: 'question', ...result, answers });
+    const storedDogs = rows.map(({ patient, summary }) => ({
+      patient,
+      lastWeightKg: summary.lastWeightKg,
+    }));
+    const result = planImport({
+      ...source,
+      answers,
+      storedDogs,
+      today: toCalendarDate(new Date()),
+    });
+    setStep(
+      'plan' in result ? { name: 'preview', ...result } : { name: 'question', ...result, answers },
+    );
   }
 
   async function runImport(plan: ImportPlan): Promise<void> {

@@ -121,7 +121,9 @@ export function EntryForm<TInput extends FieldValues, TOutput>({
           title={entry === null ? formatAddLabel(kind) : kindLabel}
           subtitle={formatPatientLabel(patient)}
           action={
-            entry ? { label: removeLabel, isDestructive: true, onPress: removalDialog.open } : undefined
+            entry
+              ? { label: removeLabel, isDestructive: true, onPress: removalDialog.open }
+              : undefined
           }
         />
       }

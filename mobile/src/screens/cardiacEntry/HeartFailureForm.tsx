@@ -42,7 +42,12 @@ export function HeartFailureForm({
         value={status.value}
         onChange={status.onChange}
       />
-      <DateField control={form.control} name="date" label="Since" {...getPastDateRange(dog.today)} />
+      <DateField
+        control={form.control}
+        name="date"
+        label="Since"
+        {...getPastDateRange(dog.today)}
+      />
       <Text variant="caption" color="textSecondary">
         Refractory means that signs persist despite standard treatment. Heart failure applies to
         every visit from this date, and only a vet can correct or retract it.

@@ -9,7 +9,10 @@ import { Notice } from '@/components/molecules/Notice';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { buildMedication } from '@/features/cardiacRecord/entryEdits';
 import { formatConfirmation } from '@/features/cardiacRecord/entryLabels';
-import { getPlanDateRange, medicationFormSchema } from '@/features/cardiacRecord/forms/entrySchemas';
+import {
+  getPlanDateRange,
+  medicationFormSchema,
+} from '@/features/cardiacRecord/forms/entrySchemas';
 import { DateField } from '@/features/patients/form/DateField';
 import { useUser } from '@/store/contexts';
 import { EntryForm, type EntryProps } from './EntryForm';
@@ -17,7 +20,11 @@ import { EntryForm, type EntryProps } from './EntryForm';
 const VET_MESSAGE = 'Saving confirms this name and dose, and the Owner report prints them.';
 const STAFF_MESSAGE = 'The Owner report prints a new name or dose once a vet confirms it.';
 
-export function MedicationForm({ dog, entry, initialDate }: EntryProps<'medication'>): ReactElement {
+export function MedicationForm({
+  dog,
+  entry,
+  initialDate,
+}: EntryProps<'medication'>): ReactElement {
   const isVet = canReviewVisits(useUser());
   const form = useSchemaForm(medicationFormSchema, {
     defaultValues: {

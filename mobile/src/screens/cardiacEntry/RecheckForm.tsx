@@ -24,7 +24,10 @@ function getDueDate(today: string, monthCount: string): string | null {
 }
 
 /** The newest entry's wait for imaging is over once a test result follows it. */
-function isImagingAwaited(entry: RecheckEntry | null, { assessment }: EntryProps<'recheck'>['dog']): boolean {
+function isImagingAwaited(
+  entry: RecheckEntry | null,
+  { assessment }: EntryProps<'recheck'>['dog'],
+): boolean {
   const { recheck, awaitingImagingSince } = assessment.history;
   if (entry === null || entry.id === recheck?.id) return awaitingImagingSince !== null;
   return entry.isAwaitingImaging;

@@ -53,16 +53,16 @@ export function TestForm({ dog, entry, initialDate }: EntryProps<'test'>): React
   function buildEntries({ test, diagnosis }: TestFormOutput, author: EntryAuthor): CardiacEntry[] {
     const testEntry = buildEntry<TestEntry>(entry, { kind: 'test', ...test }, author);
     if (diagnosis === null) return [testEntry];
-    const content = { ...getDiagnosisContent(diagnosis), date: test.date, testEntryId: testEntry.id };
+    const content = {
+      ...getDiagnosisContent(diagnosis),
+      date: test.date,
+      testEntryId: testEntry.id,
+    };
     return [testEntry, buildEntry<DiagnosisEntry>(null, content, author)];
   }
 
   return (
-    <EntryForm
-      kind="test"
-      {...{ dog, entry, form, buildEntries }}
-      saveLabel={getSaveLabel(values)}
-    >
+    <EntryForm kind="test" {...{ dog, entry, form, buildEntries }} saveLabel={getSaveLabel(values)}>
       <View style={styles.row}>
         <View style={styles.date}>
           <DateField control={control} name="date" label="Date" {...getPastDateRange(today)} />

@@ -40,7 +40,11 @@ export function CardiacRecordScreen({
                   {entries
                     .filter((entry) => entry.kind === kind)
                     .map((entry) => (
-                      <EntryRow key={entry.id} entry={entry} onPress={() => openEntry(kind, entry.id)} />
+                      <EntryRow
+                        key={entry.id}
+                        entry={entry}
+                        onPress={() => openEntry(kind, entry.id)}
+                      />
                     ))}
                   {canAddEntry(user, kind) ? (
                     <ListRow
@@ -50,7 +54,11 @@ export function CardiacRecordScreen({
                       onPress={() => openEntry(kind)}
                     />
                   ) : (
-                    <ListRow icon="lock-closed" title="A vet confirms the diagnosis" titleVariant="body" />
+                    <ListRow
+                      icon="lock-closed"
+                      title="A vet confirms the diagnosis"
+                      titleVariant="body"
+                    />
                   )}
                 </ListCard>
               </Section>

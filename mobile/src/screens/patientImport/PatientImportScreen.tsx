@@ -52,7 +52,14 @@ function renderAction(
   onDone: () => void,
 ): ReactElement | null {
   if (source === null) {
-    return <Button label="Choose a CSV file" icon="document-outline" isLoading={isBusy} onPress={chooseFile} />;
+    return (
+      <Button
+        label="Choose a CSV file"
+        icon="document-outline"
+        isLoading={isBusy}
+        onPress={chooseFile}
+      />
+    );
   }
   if (step.name === 'columns') {
     const isNameMissing = source.matches.name === undefined;
@@ -79,7 +86,14 @@ function renderAction(
   );
 }
 
-function StepContent({ source, step, isBusy, chooseFile, setMatches, previewImport }: PatientImport): ReactElement {
+function StepContent({
+  source,
+  step,
+  isBusy,
+  chooseFile,
+  setMatches,
+  previewImport,
+}: PatientImport): ReactElement {
   if (source === null) {
     return (
       <StateView
@@ -131,7 +145,10 @@ function StepContent({ source, step, isBusy, chooseFile, setMatches, previewImpo
       return (
         <>
           {source.matches.species === undefined && step.plan.additions.length > 0 && (
-            <Notice tone="warning" message="No Species column is matched, so every row counts as a dog." />
+            <Notice
+              tone="warning"
+              message="No Species column is matched, so every row counts as a dog."
+            />
           )}
           <ImportSummary plan={step.plan} isDone={false} />
         </>
@@ -141,7 +158,12 @@ function StepContent({ source, step, isBusy, chooseFile, setMatches, previewImpo
     case 'done':
       return (
         <>
-          <Notice icon="checkmark-circle" tone="accent" title="Import complete" message="The dogs are on this phone, and sync to your clinic." />
+          <Notice
+            icon="checkmark-circle"
+            tone="accent"
+            title="Import complete"
+            message="The dogs are on this phone, and sync to your clinic."
+          />
           <ImportSummary plan={step.plan} isDone />
         </>
       );

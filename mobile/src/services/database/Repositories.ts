@@ -20,11 +20,8 @@ type WithOptional<TRecord, TKey extends keyof TRecord> = Omit<TRecord, TKey> &
   Partial<Pick<TRecord, TKey>>;
 
 export type PatientFields = WithOptional<
-  Omit<
-    Patient,
-    'id' | 'createdAt' | 'updatedAt' | 'cardiacRecord' | 'archive' | 'edits' | 'replacedValues'
-  >,
-  'practiceId' | 'weighedAt'
+  Omit<Patient, 'id' | 'createdAt' | 'updatedAt' | 'cardiacRecord' | 'edits' | 'replacedValues'>,
+  'practiceId' | 'weighedAt' | 'archive'
 >;
 
 /** The fields that the user changed, or a function of the stored patient. */
@@ -77,7 +74,7 @@ export interface PatientRepository {
   countPatients(searchText?: string): Promise<PatientCounts>;
   /** Continues through needsReview from the dog of currentVisitId, and then from its start. */
   findNextVisitToReview(currentVisitId: string): Promise<VisitToReview | null>;
-  listAllPatients(): Promise<Patient[]>;
+  listAllPatients(): Promise<PatientListRow[]>;
   /** Compares name and ownerLabel ignoring case, accents, punctuation and spacing. */
   findByNameAndOwner(fields: Pick<Patient, 'name' | 'ownerLabel'>): Promise<Patient[]>;
   /** Ignores the case of ASCII letters. An empty practiceId matches no patient. */

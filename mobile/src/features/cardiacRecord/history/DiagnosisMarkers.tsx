@@ -34,18 +34,33 @@ export function DiagnosisMarkers({ markers, width }: DiagnosisMarkersProps): Rea
       <Svg aria-hidden width={width} height={PLOT_BOTTOM + CHART_PADDING.bottom}>
         {markers.map(({ id, x }) => (
           <G key={id} testID="diagnosis-marker">
-            <Line x1={x} x2={x} y1={2} y2={PLOT_BOTTOM} stroke={colors.accent} strokeDasharray="3 3" />
+            <Line
+              x1={x}
+              x2={x}
+              y1={2}
+              y2={PLOT_BOTTOM}
+              stroke={colors.accent}
+              strokeDasharray="3 3"
+            />
             <Path d={`M${x} ${PLOT_BOTTOM - 5}l5 5l-5 5l-5 -5z`} fill={colors.accent} />
           </G>
         ))}
       </Svg>
-      {placeLabels(sizedMarkers, MIN_LABEL_LEFT, width).map(({ id, label, left, width: labelWidth }) => (
-        <View key={id} style={[styles.label, { left, width: labelWidth }]}>
-          <Text variant="axisLabel" color="accentText" align="center" numberOfLines={1} allowFontScaling={false}>
-            {label}
-          </Text>
-        </View>
-      ))}
+      {placeLabels(sizedMarkers, MIN_LABEL_LEFT, width).map(
+        ({ id, label, left, width: labelWidth }) => (
+          <View key={id} style={[styles.label, { left, width: labelWidth }]}>
+            <Text
+              variant="axisLabel"
+              color="accentText"
+              align="center"
+              numberOfLines={1}
+              allowFontScaling={false}
+            >
+              {label}
+            </Text>
+          </View>
+        ),
+      )}
     </View>
   );
 }

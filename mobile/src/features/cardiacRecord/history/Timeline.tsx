@@ -28,7 +28,10 @@ interface TimelineProps {
   onOpenEntry: (kind: EntryKind, entryId: string) => void;
 }
 
-function findTestDiagnosis(entries: CardiacEntry[], test: CardiacEntry): DiagnosisEntry | undefined {
+function findTestDiagnosis(
+  entries: CardiacEntry[],
+  test: CardiacEntry,
+): DiagnosisEntry | undefined {
   return entries.find(
     (entry): entry is DiagnosisEntry =>
       entry.kind === 'diagnosis' && entry.testEntryId === test.id && entry.date === test.date,
@@ -49,7 +52,9 @@ export function Timeline({ dog, onOpenVisit, onOpenEntry }: TimelineProps): Reac
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const entries = listCardiacEntries(patient, visits).reverse();
   const items: TimelineItem[] = [
-    ...entries.filter((entry) => hasOwnRow(entries, entry)).map((entry) => ({ date: entry.date, entry })),
+    ...entries
+      .filter((entry) => hasOwnRow(entries, entry))
+      .map((entry) => ({ date: entry.date, entry })),
     ...assessment.visits.map((visit) => ({ date: toCalendarDate(visit.visit.date), visit })),
   ].sort((a, b) => Date.parse(b.date) - Date.parse(a.date));
   if (items.length === 0) return null;
@@ -83,7 +88,11 @@ export function Timeline({ dog, onOpenVisit, onOpenEntry }: TimelineProps): Reac
     <Section label={label}>
       <ListCard>{items.slice(0, rowCount).map(renderItem)}</ListCard>
       {items.length > rowCount && (
-        <Button label="Show earlier" variant="text" onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+        <Button
+          label="Show earlier"
+          variant="text"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
       )}
     </Section>
   );

@@ -32,7 +32,8 @@ function createGradePoint({ visit, assessment }: AssessedVisit): TrendPoint {
   return {
     id: visit.id,
     value: grade,
-    valueLabel: grade === null ? getGradeWord(null) : `${grade}${isIncomplete ? FOOTNOTE_MARK : ''}`,
+    valueLabel:
+      grade === null ? getGradeWord(null) : `${grade}${isIncomplete ? FOOTNOTE_MARK : ''}`,
     color: getGradeColors(grade, isClear).fill,
     isHollow: isIncomplete,
   };
@@ -51,14 +52,19 @@ export function TrendCard({ visits, entries }: TrendCardProps): ReactElement {
   const gradePoints = oldestFirst.map(createGradePoint);
   const gradedPoints = gradePoints.filter(({ value }) => value !== null);
   const hasMurmur = gradedPoints.some(({ value }) => value !== 0);
-  const quietLineColor = gradedPoints.every(({ color }) => color === 'success') ? 'success' : 'iconMuted';
-  const weightPoints = oldestFirst.map(({ visit, assessment: { measuredWeightKg } }): TrendPoint => ({
-    id: visit.id,
-    value: measuredWeightKg,
-    valueLabel: measuredWeightKg === null ? 'Not weighed' : formatWeightValue(measuredWeightKg, weightUnit),
-    color: 'accent',
-    isHollow: false,
-  }));
+  const quietLineColor = gradedPoints.every(({ color }) => color === 'success')
+    ? 'success'
+    : 'iconMuted';
+  const weightPoints = oldestFirst.map(
+    ({ visit, assessment: { measuredWeightKg } }): TrendPoint => ({
+      id: visit.id,
+      value: measuredWeightKg,
+      valueLabel:
+        measuredWeightKg === null ? 'Not weighed' : formatWeightValue(measuredWeightKg, weightUnit),
+      color: 'accent',
+      isHollow: false,
+    }),
+  );
   const weightsKg = weightPoints.flatMap(({ value }) => value ?? []);
   const markers = entries
     .filter((entry) => entry.kind === 'diagnosis')

@@ -61,7 +61,8 @@ export function TrendChart({
   const labelIndices = selectLabelIndices(points.length, plotWidth, labelWidth);
   const valueListLabel = points.map(({ valueLabel }) => valueLabel).join(', ');
 
-  const hasGapLabels = points.length === 1 || plotWidth / (points.length - 1) >= GAP_LABEL_WIDTH * 0.8;
+  const hasGapLabels =
+    points.length === 1 || plotWidth / (points.length - 1) >= GAP_LABEL_WIDTH * 0.8;
 
   function renderPoint({
     x,
@@ -77,7 +78,14 @@ export function TrendChart({
     return (
       <G testID={`${seriesName.toLowerCase()}-point`}>
         {hasLabel && <Circle cx={x} cy={y} r={6} fill={colors.surface} />}
-        <Circle cx={x} cy={y} r={hasLabel ? 3.25 : 2} fill={isHollow ? colors.surface : colors[color]} stroke={colors[color]} strokeWidth={1.5} />
+        <Circle
+          cx={x}
+          cy={y}
+          r={hasLabel ? 3.25 : 2}
+          fill={isHollow ? colors.surface : colors[color]}
+          stroke={colors[color]}
+          strokeWidth={1.5}
+        />
         {hasLabel && (
           <SvgText
             x={x}
@@ -116,7 +124,7 @@ export function TrendChart({
         data={points}
         xKey="id"
         series={[{ yKey: 'value', color: colors[lineColor], strokeWidth: 2, area: isStepped }]}
- curve={isStepped ? 'step' : 'linear'}
+        curve={isStepped ? 'step' : 'linear'}
         areaFill={{ fromOpacity: 0.22, toOpacity: 0 }}
         yDomain={domain}
         width={CHART_PADDING.left + plotWidth + CHART_PADDING.right}
@@ -129,12 +137,23 @@ export function TrendChart({
         formatYLabel={() => ''}
         renderDot={renderPoint}
       />
-      {hasGapLabels && points.map(({ id, value, valueLabel }, index) => value === null && (
-        <Text key={id} aria-hidden variant="axisLabel" color="textSecondary" align="center" allowFontScaling={false}
-          style={[styles.gapLabel, { left: getPointOffset(index, points.length, plotWidth) }]}>
-          {valueLabel}
-        </Text>
-      ))}
+      {hasGapLabels &&
+        points.map(
+          ({ id, value, valueLabel }, index) =>
+            value === null && (
+              <Text
+                key={id}
+                aria-hidden
+                variant="axisLabel"
+                color="textSecondary"
+                align="center"
+                allowFontScaling={false}
+                style={[styles.gapLabel, { left: getPointOffset(index, points.length, plotWidth) }]}
+              >
+                {valueLabel}
+              </Text>
+            ),
+        )}
     </View>
   );
 }
@@ -142,7 +161,7 @@ export function TrendChart({
 const GRID_ROW_HEIGHT = textStyles.axisLabel.lineHeight;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { marginBottom: spacing.xs, },
+  chart: { marginBottom: spacing.xs },
   grid: {
     position: 'absolute',
     top: CHART_PADDING.top - GRID_ROW_HEIGHT / 2,
@@ -151,7 +170,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'column-reverse',
     justifyContent: 'space-between',
   },
-  gapLabel: { position: 'absolute', top: 0, width: GAP_LABEL_WIDTH, marginLeft: PLOT_INSETS.left - GAP_LABEL_WIDTH / 2 },
+  gapLabel: {
+    position: 'absolute',
+    top: 0,
+    width: GAP_LABEL_WIDTH,
+    marginLeft: PLOT_INSETS.left - GAP_LABEL_WIDTH / 2,
+  },
   gridRow: { flexDirection: 'row', alignItems: 'center', height: GRID_ROW_HEIGHT },
   gridLabel: { width: spacing.lg },
   gridLine: { flex: 1, height: borderWidths.regular, backgroundColor: colors.border },

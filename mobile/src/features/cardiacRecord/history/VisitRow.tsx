@@ -27,7 +27,10 @@ export function VisitRow({ visit, assessment, today, onPress }: VisitRowProps): 
   const date = formatRelativeDate(visit.date, parseISO(today));
   const needsReview = review === null && sites.some(({ isRecorded }) => isRecorded);
   const unrecordedStatus = take === undefined ? 'No recording' : VISIT_STATUS_LABELS.draft;
-  const status = needsReview || review ? VISIT_STATUS_LABELS[review ? 'reviewed' : 'analyzed'] : unrecordedStatus;
+  const status =
+    needsReview || review
+      ? VISIT_STATUS_LABELS[review ? 'reviewed' : 'analyzed']
+      : unrecordedStatus;
   // The dog's history is on the record card, so only this visit's own flags are listed.
   const warnings = joinDetails(flags.map(({ kind, label }) => kind !== 'history' && label));
 
@@ -50,7 +53,11 @@ export function VisitRow({ visit, assessment, today, onPress }: VisitRowProps): 
         </View>
         <View style={styles.trace}>
           {isTraceShown && take?.recording && (
-<RecordingTrace recording={take.recording} take={take} maxDurationSec={TRACE_DURATION_SEC} />
+            <RecordingTrace
+              recording={take.recording}
+              take={take}
+              maxDurationSec={TRACE_DURATION_SEC}
+            />
           )}
         </View>
         <View style={styles.grade}>

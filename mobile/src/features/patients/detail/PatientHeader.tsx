@@ -43,7 +43,11 @@ export function PatientHeader({ patient, onBack, onEdit }: PatientHeaderProps): 
         </Text>
       </View>
       <Pressable feedback="opacity" onPress={onEdit} style={styles.action}>
-        <Text variant="bodyStrong" color="accentText" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <Text
+          variant="bodyStrong"
+          color="accentText"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           Edit
         </Text>
       </Pressable>

@@ -34,9 +34,28 @@ export function ProfileFields({
       <BreedField control={control} />
       <SexFields control={control} />
       <AgeAndWeightFields control={control} />
-<View style={styles.row}><View style={styles.column}>
-<FormTextField control={control} name="ownerLabel" label="Owner label" placeholder="Surname" autoCapitalize="words" autoCorrect={false} /></View>
-<View style={styles.column}><FormTextField control={control} name="practiceId" label="Practice ID" placeholder="Optional" autoCapitalize="characters" autoCorrect={false} /></View></View>
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <FormTextField
+            control={control}
+            name="ownerLabel"
+            label="Owner label"
+            placeholder="Surname"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        </View>
+        <View style={styles.column}>
+          <FormTextField
+            control={control}
+            name="practiceId"
+            label="Practice ID"
+            placeholder="Optional"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </View>
+      </View>
       <FormTextField
         control={control}
         name="notes"

@@ -81,7 +81,11 @@ function getAgeValues(patient: Patient, today: string): AgeValues {
   };
 }
 
-export function getFormValues({ opened, weightUnit, today }: PatientFormContext): PatientFormValues {
+export function getFormValues({
+  opened,
+  weightUnit,
+  today,
+}: PatientFormContext): PatientFormValues {
   if (opened === null) return EMPTY_FORM_VALUES;
   const { name, practiceId, breed, sex, neutered, ownerLabel, notes } = opened.patient;
   return {

@@ -54,7 +54,11 @@ export function PatientListFilters({ list }: { list: PatientList }): ReactElemen
                 onPress={() => list.setFilter(filter)}
                 style={[styles.tile, isSelected && styles.selected]}
               >
-                <Text variant="button" color={isSelected ? 'onPrimary' : unselectedColor} style={styles.count}>
+                <Text
+                  variant="button"
+                  color={isSelected ? 'onPrimary' : unselectedColor}
+                  style={styles.count}
+                >
                   {count?.toLocaleString('en') ?? '–'}
                 </Text>
                 <Text variant="axisLabel" color={isSelected ? 'onPrimary' : 'textPrimary'}>

@@ -1,7 +1,7 @@
 import { toCalendarDate } from '@thrum/core/assessment';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
-import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Orm } from '../Connection';
 import type {
   PatientCounts,
@@ -101,6 +101,22 @@ export async function listPatients(
     limit: limit + 1,
   });
   return { rows: rows.slice(0, limit), nextOffset: rows.length > limit ? offset + limit : null };
+}
+
+/** Returns the next limit patients in the order of their ids, archived ones included. */
+export function listPatientsAfterId(
+  orm: Orm,
+  today: string,
+  lastId: string,
+  limit: number,
+): Promise<PatientListRow[]> {
+  const order = [sql`${summaries.patientId}`];
+  return selectRows(orm, today, {
+    condition: gt(summaries.patientId, lastId),
+    order,
+    offset: 0,
+    limit,
+  });
 }
 
 function countWhere(condition: SQL): SQL<number> {

@@ -6,7 +6,7 @@ import {
 import type { Patient, Visit } from '@thrum/core/records';
 
 /** Increase it with any change to PatientSummary, so that stored summaries are rebuilt. */
-const SUMMARY_FORMAT_VERSION = 1;
+const SUMMARY_FORMAT_VERSION = 2;
 
 export const SUMMARY_VERSION = `${ASSESSMENT_RULES_VERSION}.${SUMMARY_FORMAT_VERSION}`;
 
@@ -19,6 +19,7 @@ export interface PatientSummary extends Pick<
   /** Of the newest graded visit. */
   grade: number | null;
   gradeDate: string | null;
+  lastWeightKg: number;
   recheckDueDate: string | null;
   awaitingImagingSince: string | null;
 }
@@ -38,6 +39,7 @@ export function summarizePatient(patient: Patient, visits: Visit[], today: strin
     lastVisitDate: assessment.visits.at(0)?.visit.date ?? null,
     grade: lastGradedVisit?.assessment.grade ?? null,
     gradeDate: lastGradedVisit?.visit.date ?? null,
+    lastWeightKg: assessment.lastWeighing.weightKg,
     recheckDueDate: history.recheckDueDate,
     awaitingImagingSince: history.awaitingImagingSince,
   };

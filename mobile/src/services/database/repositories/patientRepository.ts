@@ -1,9 +1,14 @@
 import type { Patient } from '@thrum/core/records';
-import { eq, gt, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Connection, Orm } from '../Connection';
-import { countPatients, findNextVisitToReview, listPatients } from '../patientList/patientList';
+import {
+  countPatients,
+  findNextVisitToReview,
+  listPatients,
+  listPatientsAfterId,
+} from '../patientList/patientList';
 import { SummaryRefresher } from '../patientList/SummaryRefresher';
-import type { PatientRepository } from '../Repositories';
+import type { PatientListRow, PatientRepository } from '../Repositories';
 import { patients } from '../schema';
 import { deleteLocalPatient } from '../tables/deleteLocalPatient';
 import { getNameAndOwnerKey } from '../tables/patientTable';
@@ -28,15 +33,15 @@ async function findByPracticeId(orm: Orm, practiceId: string): Promise<Patient[]
   return rows.map(({ record }) => record);
 }
 
-async function listAllPatients(connection: Connection): Promise<Patient[]> {
-  const records: Patient[] = [];
+async function listAllPatients(refresher: SummaryRefresher): Promise<PatientListRow[]> {
+  const allRows: PatientListRow[] = [];
   for (;;) {
-    const isAfterLastId = gt(patients.id, records.at(-1)?.id ?? '');
-    const rows = await connection.runQuery((orm) =>
-      orm.select().from(patients).where(isAfterLastId).orderBy(patients.id).limit(BATCH_SIZE),
+    const lastId = allRows.at(-1)?.patient.id ?? '';
+    const rows = await refresher.runQuery((orm, today) =>
+      listPatientsAfterId(orm, today, lastId, BATCH_SIZE),
     );
-    records.push(...rows.map(({ record }) => record));
-    if (rows.length < BATCH_SIZE) return records;
+    allRows.push(...rows);
+    if (rows.length < BATCH_SIZE) return allRows;
   }
 }
 
@@ -54,7 +59,7 @@ export function createPatientRepository(
     findNextVisitToReview: (visitId) =>
       refresher.runQuery((orm, today) => findNextVisitToReview(orm, today, visitId)),
 
-    listAllPatients: () => listAllPatients(connection),
+    listAllPatients: () => listAllPatients(refresher),
     findByNameAndOwner: connection.bindQuery(findByNameAndOwner),
     findByPracticeId: connection.bindQuery(findByPracticeId),
     getPatient: connection.bindQuery(readPatient),
