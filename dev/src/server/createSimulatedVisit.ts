@@ -1,8 +1,9 @@
 import { analysisResponseSchema } from '@thrum/core/api';
-import { applySignature } from '@thrum/core/assessment';
+import { applySignature, getVisitAssessment } from '@thrum/core/assessment';
 import { encodeWav, extractWaveformPeaks } from '@thrum/core/audio';
-import { createPendingAnalysis, getAnalysisInputs } from '@thrum/core/clinical';
+import { createPendingAnalysis } from '@thrum/core/clinical';
 import {
+  analysisInputsSchema,
   getRecordingFilePath,
   visitSchema,
   type Analysis,
@@ -83,6 +84,9 @@ export async function createSimulatedVisit(
     ...fields,
   });
 
+  const { ageYears, weightKg, heartFailure } = getVisitAssessment(patient, visit, []).dogFacts;
+  const dogInputs = { ageYears, weightKg, heartFailure };
+
   for (const [index, plan] of plans.entries()) {
     const { site, preset, durationSec = 15, precordialThrill = 'none', isAnalyzed = true } = plan;
     const audio = synthesizeHeartbeat({
@@ -112,14 +116,13 @@ export async function createSimulatedVisit(
     visit.recordings.push(recording);
     wavBytesByRecordingId.set(id, wavBytes);
     if (isAnalyzed) {
-      visit.analyses.push(
-        await analyzeRecording(
-          client,
-          recording,
-          wavBytes,
-          getAnalysisInputs(patient, visit, recording),
-        ),
-      );
+      const inputs = analysisInputsSchema.parse({
+        site,
+        noiseCancel: true,
+        precordialThrill,
+        ...dogInputs,
+      });
+      visit.analyses.push(await analyzeRecording(client, recording, wavBytes, inputs));
     }
   }
   return { visit: applySignature(visit, null), wavBytesByRecordingId };

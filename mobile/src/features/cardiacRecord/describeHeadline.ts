@@ -14,6 +14,7 @@ function describeEstimate({
   stage,
   etiology,
   lastGradedVisit,
+  flags,
 }: PatientAssessment): Omit<Headline, 'confirmation'> {
   const grade = lastGradedVisit?.assessment.grade;
   const cause =
@@ -25,7 +26,10 @@ function describeEstimate({
   }
   if (lastGradedVisit === null) return { title: 'No diagnosis', details: 'No graded visit yet' };
   if (grade === 0) {
-    return { title: 'No murmur heard', details: `On ${formatDate(lastGradedVisit.visit.date)}` };
+    const date = formatDate(lastGradedVisit.visit.date);
+    return flags.some(({ kind }) => kind === 'incomplete')
+      ? { title: 'Examination incomplete', details: `No murmur at the sites graded on ${date}` }
+      : { title: 'No murmur heard', details: `On ${date}` };
   }
   const details = cause ? `${cause}. ${stage.explanation}` : etiology.explanation;
   return { title: 'Murmur, not staged', details };

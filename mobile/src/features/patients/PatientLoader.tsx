@@ -3,8 +3,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { LoadingState } from '@/components/molecules/LoadingState';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
-import { StateView } from '@/components/molecules/StateView';
 import { Screen } from '@/components/templates/Screen';
+import { PatientNotFound } from './PatientNotFound';
 import { useGetPatientRecordsQuery, type PatientRecords } from './patientsApi';
 import { useToday } from './useToday';
 
@@ -50,14 +50,7 @@ export function PatientLoader({
     <Screen header={<NavigationBar onBack={onBack} title={title} />}>
       {isError && <ErrorState title="Couldn’t load this patient" onRetry={refetch} />}
       {!isError && currentData === undefined && <LoadingState heights={SKELETON_HEIGHTS} />}
-      {!isError && currentData === null && (
-        <StateView
-          icon="paw-outline"
-          tone="neutral"
-          title="This patient was deleted"
-          message="Go back to see the clinic’s other patients."
-        />
-      )}
+      {!isError && currentData === null && <PatientNotFound />}
     </Screen>
   );
 }

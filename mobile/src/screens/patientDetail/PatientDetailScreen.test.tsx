@@ -1,11 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createAnalysisFixture,
-  createAnalysisInputsFixture,
+  createDiagnosisFixture,
+  createExamFixture,
   createPatientFixture,
   createRecordingFixture,
+  createTestEntryFixture,
   createVisitFixture,
 } from '@thrum/core/testing';
+import { lightColors } from '@/theme/colors';
+import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
 
 /** Returns one visit per grade, oldest first, all on one day and of one weight. Null is ungraded. */
@@ -22,6 +26,7 @@ function createVisits(grades) {
       id,
       date: new Date(2026, 6, 10, 9, index).toISOString(),
       status: levineGrade === null ? 'draft' : 'analyzed',
+      isWeightMeasured: true,
       recordings: [recording],
       analyses: levineGrade === null ? [] : [analysis],
     });
@@ -38,7 +43,7 @@ describe('PatientDetailScreen', () => {
   it('shows the profile and notes', async () => {
     await renderDetail({ patient: createPatientFixture({ notes: 'Nervous on the table.' }) });
 
-    for (const text of ['Rex', 'Male, neutered', '9.0 kg', 'Patel', 'Nervous on the table.']) {
+    for (const text of ['Rex', /Male, neutered · 9 kg$/, 'Patel', 'Nervous on the table.']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });
@@ -74,27 +79,61 @@ describe('PatientDetailScreen', () => {
     );
   });
 
-  it('marks a visit whose weight was corrected after its analysis', async () => {
-    const analysis = createAnalysisFixture({
-      inputs: createAnalysisInputsFixture({ weightKg: 9, ageYears: null }),
-    });
+  it('plots only the weights that were measured', async () => {
+    const [firstVisit, secondVisit] = createVisits([1, 2]);
+    await renderDetail({ visits: [firstVisit, { ...secondVisit, isWeightMeasured: false }] });
+
+    expect(screen.getAllByTestId('weight-point')).toHaveLength(1);
+  });
+
+  it('marks a visit without a mitral grade as incomplete, and not in green', async () => {
+    await renderDetail({ visits: [createExamFixture([['aortic', 0]])] });
+
+    expect(screen.getByLabelText('Grade by visit, oldest first: 0*')).toBeOnTheScreen();
+    expect(screen.getByText('* Incomplete visit')).toBeOnTheScreen();
+    expect(screen.getByText('No murmur')).toHaveStyle({ color: lightColors.textSecondary });
+  });
+
+  it('leads with the confirmed stage, and marks its diagnosis in the trend', async () => {
+    const cardiacRecord = [
+      createTestEntryFixture(),
+      createDiagnosisFixture({ testEntryId: 'test-1' }),
+    ];
     await renderDetail({
-      patient: createPatientFixture({ birthDate: null }),
-      visits: [createVisitFixture({ weightKg: 29, analyses: [analysis] })],
+      patient: createPatientFixture({ cardiacRecord }),
+      visits: createVisits([2]),
     });
 
-    expect(screen.getByText('Out of date')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Grade by visit, oldest first: 3*')).toBeOnTheScreen();
-    expect(screen.getByText('* Out of date')).toBeOnTheScreen();
+    expect(screen.getByText('MMVD, stage B2')).toBeOnTheScreen();
+    expect(screen.getByText('Echo, X-ray · B2 confirmed')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('diagnosis-marker')).toHaveLength(1);
+  });
+
+  it('archives a dog with the chosen reason', async () => {
+    await renderDetail();
+
+    await pressControl('Archive this dog');
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Died' }));
+    await pressControl('Archive');
+
+    expect(await screen.findByText(/^Died · Archived/)).toBeOnTheScreen();
+  });
+
+  it('restores an archived dog', async () => {
+    const archive = { reason: 'moved_away', date: '2026-08-01' };
+    await renderDetail({ patient: createPatientFixture({ archive }) });
+
+    await pressControl('Restore');
+
+    expect(await screen.findByText('Archive this dog')).toBeOnTheScreen();
   });
 
   it('lists earlier visits on request', async () => {
     await renderDetail({ visits: createVisits(Array(13).fill(null)) });
-    expect(screen.getAllByText('Draft')).toHaveLength(12);
 
-    await fireEvent.press(screen.getByText('Show earlier visits'));
+    await fireEvent.press(screen.getByText('Show earlier'));
 
-    expect(screen.getAllByText('Draft')).toHaveLength(13);
+    expect(screen.getAllByText('Needs review')).toHaveLength(13);
   });
 
   it('shows the deleted state for a deleted patient', async () => {

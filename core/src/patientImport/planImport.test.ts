@@ -1,0 +1,242 @@
+import { getPatientAssessment } from '../assessment';
+import { BYTE_ORDER_MARK, EXPORT_TABLES, formatCsvRows } from '../export';
+import { createPatientFixture, createVisitFixture } from '../testing';
+import { planImport } from './planImport';
+import { readTable } from './readTable';
+
+const TODAY = '2027-01-08';
+const rex = createPatientFixture({ practiceId: '0517', notes: 'Shy' });
+
+function planText(text, { patients = [], answers = {}, storedDogs, matches } = {}) {
+  const table = readTable(Buffer.from(text));
+  return planImport({
+    table,
+    matches: matches ?? table.suggestedMatches,
+    answers,
+    storedDogs:
+      storedDogs ?? patients.map((patient) => ({ patient, lastWeightKg: patient.weightKg })),
+    today: TODAY,
+  });
+}
+
+/** Plans one row that holds a valid name and weight unless cells replaces them. */
+function planRow(cells, options) {
+  const row = { Name: 'Bo', Weight: '9 kg', ...cells };
+  return planText(`${Object.keys(row).join(';')}\n${Object.values(row).join(';')}`, options);
+}
+
+function storeAdditions({ plan }) {
+  return plan.additions.map((fields, index) =>
+    createPatientFixture({ ...fields, id: `patient-${index}` }),
+  );
+}
+
+describe('a new dog', () => {
+  it.each([
+    [{ Weight: '9,5 kg' }, { weightKg: 9.5 }],
+    [{ Weight: '28 lb' }, { weightKg: expect.closeTo(12.7, 2) }],
+    [{ Weight: '28', Units: 'lbs' }, { weightKg: expect.closeTo(12.7, 2) }],
+    [{ Sex: 'MN' }, { sex: 'm', neutered: true }],
+    [{ Sex: 'Female Spayed' }, { sex: 'f', neutered: true }],
+    [{ Sex: 'Male (not neutered)' }, { sex: 'm', neutered: false }],
+    [
+      { Sex: 'F', Neutered: 'Y' },
+      { sex: 'f', neutered: true },
+    ],
+    [{ Species: 'CANINE', Breed: 'N/A' }, { breed: '' }],
+    [{ Age: '2 years 6 months' }, { estAgeYears: 2.5, ageEstimatedOn: TODAY }],
+    [{ 'Age (months)': '6' }, { estAgeYears: 0.5 }],
+    [
+      { ID: '="0517"', Notes: "'=1+1" },
+      { practiceId: '0517', notes: '=1+1' },
+    ],
+  ])('reads %j', (cells, expectedFields) => {
+    expect(planRow(cells).plan.additions).toMatchObject([expectedFields]);
+  });
+
+  it.each([
+    '2017-03-14',
+    '2017/3/14',
+    '14/03/2017',
+    '3/14/2017',
+    '14.3.2017',
+    '3/14/17',
+    '14-Mar-17',
+    'March 14th, 2017',
+    'Tue 14 March 2017',
+    '3/14/2017 12:00:00 AM',
+    '2017-03-14T00:00:00',
+    '20170314',
+    '42808',
+  ])('reads the birth date %s', (DOB) => {
+    expect(planRow({ DOB }).plan.additions).toMatchObject([{ birthDate: '2017-03-14' }]);
+  });
+
+  it.each([
+    [{ Species: 'Feline' }, 'Species “Feline” is not a dog'],
+    [{ Species: 'Prairie dog' }, 'Species “Prairie dog” is not a dog'],
+    [{ Species: '' }, 'No species'],
+    [{ Name: '\u3164' }, 'No name'],
+    [{ Name: 'x'.repeat(41) }, `Name “${'x'.repeat(24)}…” is too long`],
+    [{ Weight: '0' }, 'No weight, which a new dog needs'],
+    [{ Weight: '900 kg' }, 'Weight “900 kg” is outside 0.5 to 100 kg'],
+    [{ Sex: 'Male spayed' }, 'Sex “Male spayed” was not understood'],
+    [{ DOB: '2030-01-01' }, 'Date of birth “2030-01-01” is not a possible date'],
+    [{ DOB: '31/02/2020' }, 'Date of birth “31/02/2020” is not a possible date'],
+    [{ Weight: '9 kg;5' }, 'Has more cells than there are headings'],
+  ])('skips %j', (cells, reason) => {
+    expect(planRow(cells).plan).toMatchObject({
+      additions: [],
+      skippedRows: [{ rowNumber: 2, reason }],
+    });
+  });
+
+  it('skips a second row with the same ID', () => {
+    const { plan } = planText('ID,Name,Weight kg\n1,Bo,9\n1,Al,8');
+
+    expect(plan.skippedRows).toEqual([
+      { rowNumber: 3, name: 'Al', reason: 'Has the same ID as row 2' },
+    ]);
+  });
+});
+
+describe('an ambiguous file', () => {
+  it.each([
+    ['Which unit are the weights in?', { Weight: '28' }],
+    ['How are the dates written?', { DOB: '03/04/2020' }],
+    ['Has a dog been renamed?', { ID: '0517' }],
+    [
+      'Are dogs with the same name and owner the same dog?',
+      { Name: 'Rex', Owner: 'Patel', Weight: '30 kg' },
+    ],
+  ])('raises the question "%s"', (expectedTitle, cells) => {
+    expect(planRow(cells, { patients: [rex] }).question.title).toBe(expectedTitle);
+  });
+
+  it('follows the answered date order', () => {
+    const { plan } = planRow({ DOB: '03/04/2020' }, { answers: { dateOrder: 'mdy' } });
+
+    expect(plan.additions[0].birthDate).toBe('2020-03-04');
+  });
+
+  it('takes the date order from another row', () => {
+    const { plan } = planText('Name,Weight kg,DOB\nBo,9,03/04/2020\nAl,8,25/04/2020');
+
+    expect(plan.additions[0].birthDate).toBe('2020-04-03');
+  });
+
+  it('asks when rows have different date orders', () => {
+    const { question } = planText('Name,Weight kg,DOB\nBo,9,04/25/2020\nAl,8,25/04/2020');
+
+    expect(question.title).toBe('How are the dates written?');
+  });
+
+  it('imports the first row of a file without headings once that is answered', () => {
+    const options = { matches: { name: 0, weight: 1 }, answers: { firstRow: 'patient' } };
+
+    expect(planText('Bo,9 kg\nAl,8 kg', options).plan.additions).toHaveLength(2);
+  });
+});
+
+describe('a stored dog', () => {
+  const getChanges = (cells) =>
+    planRow({ ID: '0517', Name: 'Rex', ...cells }, { patients: [rex] }).plan.updates.map(
+      ({ changes }) => changes,
+    );
+
+  it('is updated by practice ID, and a blank cell clears nothing', () => {
+    expect(getChanges({ Weight: '10 kg', Breed: '', Sex: 'Unknown', DOB: '', Owner: '-' })).toEqual(
+      [{ weightKg: 10 }],
+    );
+  });
+
+  it('keeps an ID whose leading zero a spreadsheet dropped', () => {
+    expect(getChanges({ ID: '517', Owner: 'Patel', Weight: '10 kg' })).toEqual([{ weightKg: 10 }]);
+  });
+
+  it('keeps its birth date when the row has only an age', () => {
+    expect(getChanges({ Age: '3' })).toEqual([]);
+  });
+
+  it('keeps notes that were saved after the preview', () => {
+    const [{ edit }] = planRow({ ID: '0517', Name: 'Rex', Notes: 'Bites' }, { patients: [rex] })
+      .plan.updates;
+
+    expect(edit({ ...rex, notes: 'Allergic' }).notes).toBe('Allergic\nBites');
+  });
+
+  it('is not updated by a namesake with another ID', () => {
+    const { plan } = planRow({ ID: '99', Name: 'Rex', Owner: 'Patel' }, { patients: [rex] });
+
+    expect(plan).toMatchObject({ additions: [{ practiceId: '99' }], updates: [] });
+  });
+
+  it('is not duplicated by importing the same file again, with or without an ID', () => {
+    const text =
+      'ID,Name,Owner,Weight lb,Age\n1,Bella,Smith,20,3\n,Bella,Smith,30,\n,Bella,Smith,40,';
+
+    const { plan } = planText(text, { patients: storeAdditions(planText(text)) });
+
+    expect(plan).toEqual({ additions: [], updates: [], unchangedCount: 3, skippedRows: [] });
+  });
+});
+
+describe('the clinic export’s patients.csv', () => {
+  const patients = [
+    { name: '=Rex', ownerLabel: '@Patel', notes: '- one, "two"\r\n+ three', practiceId: '-1' },
+    {
+      name: 'Bella',
+      birthDate: null,
+      estAgeYears: 0.15,
+      ageEstimatedOn: '2026-03-01',
+      sex: 'unknown',
+    },
+    {
+      name: 'Bella',
+      practiceId: '7',
+      weightKg: 12.70058636,
+      archive: { reason: 'died', date: '2026-12-01' },
+    },
+    { name: 'Zoë', practiceId: '7', breed: '', birthDate: null, ownerLabel: '', neutered: false },
+  ].map((fields, index) => createPatientFixture({ ...fields, id: `dog-${index}` }));
+  const visits = [
+    createVisitFixture({ date: '2026-12-01T10:00:00.000Z', weightKg: 11, isWeightMeasured: true }),
+  ];
+  const dogs = patients.map((patient, index) => {
+    const assessment = getPatientAssessment(patient, index === 0 ? visits : [], TODAY);
+    return {
+      patient,
+      assessment,
+      lastWeightKg: assessment.lastWeighing.weightKg,
+      now: new Date(TODAY),
+    };
+  });
+  const { header, listRows } = EXPORT_TABLES.find(({ fileName }) => fileName === 'patients.csv');
+  const text = BYTE_ORDER_MARK + formatCsvRows([header, ...dogs.flatMap(listRows)]);
+  const unchangedPlan = { additions: [], updates: [], unchangedCount: 4, skippedRows: [] };
+
+  it('changes nothing in its own clinic', () => {
+    expect(planText(text, { storedDogs: dogs }).plan).toEqual(unchangedPlan);
+  });
+
+  it('recreates the dogs in another clinic', () => {
+    expect(planText(text).plan.additions).toMatchObject([
+      {
+        name: '=Rex',
+        ownerLabel: '@Patel',
+        notes: '- one, "two"\n+ three',
+        practiceId: '-1',
+        weightKg: 11,
+      },
+      { birthDate: null, estAgeYears: 1.01, sex: 'unknown' },
+      { weightKg: 12.70058636, archive: patients[2].archive },
+      { name: 'Zoë', practiceId: '7', neutered: false },
+    ]);
+  });
+
+  it('changes nothing when that clinic imports it again', () => {
+    expect(planText(text, { patients: storeAdditions(planText(text)) }).plan).toEqual(
+      unchangedPlan,
+    );
+  });
+});
