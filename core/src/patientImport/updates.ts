@@ -12,7 +12,7 @@ export interface StoredDog {
 
 export type NewPatient = Omit<
   Patient,
-  'id' | 'createdAt' | 'updatedAt' | 'cardiacRecord' | 'weighedAt'
+  'id' | 'createdAt' | 'updatedAt' | 'cardiacRecord' | 'weighedAt' | 'edits' | 'replacedValues'
 >;
 
 /** A listed age grows stale, so it replaces an estimate only when they differ by this much. */

@@ -1,5 +1,5 @@
 import { listCardiacEntries } from '@thrum/core/assessment';
-import { formatWeight } from '@thrum/core/clinic';
+import { canManageClinic, formatWeight } from '@thrum/core/clinic';
 import { formatSex } from '@thrum/core/clinical';
 import type { Archive } from '@thrum/core/records';
 import type { ReactElement } from 'react';
@@ -22,10 +22,11 @@ import { PatientNotes } from '@/features/patients/detail/PatientNotes';
 import { formatArchive, formatPatientAge } from '@/features/patients/patientLabels';
 import { PatientLoader, type AssessedPatient } from '@/features/patients/PatientLoader';
 import { useUpdatePatientMutation } from '@/features/patients/patientsApi';
+import { ExportSheet } from '@/features/sharing/ExportSheet';
 import { ReplacedValuesNotice } from '@/features/sync/ReplacedValuesNotice';
 import { joinDetails } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
-import { useClinicSettings } from '@/store/contexts';
+import { useClinicSettings, useUser } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 
 export function PatientDetailScreen({
@@ -47,6 +48,8 @@ function PatientDetail({ dog }: { dog: AssessedPatient }): ReactElement {
   const awaitMutation = useMutationFeedback();
   const [updatePatient] = useUpdatePatientMutation();
   const archiveSheet = useDialogControl();
+  const exportSheet = useDialogControl();
+  const canExport = canManageClinic(useUser());
 
   const openRecord = (): void => navigation.navigate('CardiacRecord', { patientId });
   const openVisit = (visitId: string): void => navigation.navigate('VisitDetail', { visitId });
@@ -127,10 +130,14 @@ function PatientDetail({ dog }: { dog: AssessedPatient }): ReactElement {
           title="Visit without a recording"
           onPress={() => navigation.navigate('ExamFindings', { patientId })}
         />
+        {canExport && (
+          <ListRow icon="share-outline" title="Export this dog" onPress={exportSheet.open} />
+        )}
         {patient.archive === null && (
           <ListRow icon="archive-outline" title="Archive this dog" onPress={archiveSheet.open} />
         )}
       </ListCard>
+      {exportSheet.isOpen && <ExportSheet patient={patient} onClose={exportSheet.close} />}
       {archiveSheet.isOpen && (
         <ArchiveSheet
           patient={patient}

@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { SectionLabel } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { FailedAnalysesNotice } from '@/features/analysis/FailedAnalysesNotice';
+import { UnassignedRecordingsNotice } from '@/features/exam/UnassignedRecordingsNotice';
 import { PatientListFilters } from '@/features/patients/list/PatientListFilters';
 import { PatientListPlaceholder } from '@/features/patients/list/PatientListPlaceholder';
 import { PatientRow } from '@/features/patients/list/PatientRow';
@@ -71,6 +72,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
         />
       </View>
       <SyncNotices />
+      <UnassignedRecordingsNotice />
       <FailedAnalysesNotice />
       {list.totalCount !== 0 && <PatientListFilters list={list} />}
     </View>
@@ -89,6 +91,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
             size="large"
             onPress={() => navigation.navigate('PatientForm', {})}
           />
+          <Button label="Listen" icon="pulse" onPress={() => navigation.navigate('Listen')} />
         </ButtonRow>
       }
     >

@@ -50,10 +50,11 @@ export function usePatientForm(dog: AssessedPatient | null): PatientFormState {
   });
   const [schema] = useState(() => createPatientFormSchema(context));
   const form = useSchemaForm(schema, { defaultValues: getFormValues(context), mode: 'onTouched' });
+  // A new patient has no record: it uses the draft only, and never calls mergeEdit.
   const mergeEdit = useRecordForm({
     draftKey: `patient:${dog?.patient.id ?? 'new'}`,
     form,
-    record: dog?.patient ?? null,
+    record: dog?.patient as Patient,
     mergeVersions: mergePatient,
   });
 
