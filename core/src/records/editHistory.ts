@@ -12,6 +12,8 @@ const editSchema = createRecordSchema({
   editedAt: timestampSchema,
   /** The changed paths that no later push has changed, joined by slashes. '' is the whole record. */
   keys: z.array(z.string()),
+  /** After a restore, what this edit changed that only its author's phone may send again. */
+  omittedKeys: z.array(z.string()).optional(),
 });
 export type Edit = z.infer<typeof editSchema>;
 

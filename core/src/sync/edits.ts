@@ -3,12 +3,18 @@ import { isWithinKey } from './recordChanges';
 
 export type Attribution = Pick<ReplacedValue, 'authorName' | 'writtenAt'>;
 
-/** Returns the newest edit that wrote key, a part of it or the whole that contains it. */
-export function findLastEdit({ edits }: Pick<SyncedRecord, 'edits'>, key: string): Edit | null {
-  const matchingEdits = edits.filter(({ keys }) =>
+/** A wholly overwritten edit is kept for a while, since it tells a restore what has been seen. */
+const MAX_OVERWRITTEN_EDIT_COUNT = 30;
+
+/** Returns the edits that wrote key, a part of it or the whole that contains it, oldest first. */
+export function listEdits({ edits }: SyncedRecord, key: string): Edit[] {
+  return edits.filter(({ keys }) =>
     keys.some((editedKey) => isWithinKey(key, editedKey) || isWithinKey(editedKey, key)),
   );
-  return matchingEdits.at(-1) ?? null;
+}
+
+export function findLastEdit(record: SyncedRecord, key: string): Edit | null {
+  return listEdits(record, key).at(-1) ?? null;
 }
 
 /** Returns who wrote remote's value at key. An edit that base already had did not write it. */
@@ -28,10 +34,12 @@ export function compactEdits(edits: Edit[]): Edit[] {
   const newestFirst = [...edits].sort((first, second) => second.revision - first.revision);
   const laterKeys: string[] = [];
   const compactedEdits: Edit[] = [];
+  let overwrittenCount = 0;
   for (const edit of newestFirst) {
     const keys = edit.keys.filter((key) => !laterKeys.some((later) => isWithinKey(key, later)));
     laterKeys.push(...keys);
-    if (keys.length > 0) compactedEdits.unshift({ ...edit, keys });
+    const isKept = keys.length > 0 || ++overwrittenCount <= MAX_OVERWRITTEN_EDIT_COUNT;
+    if (isKept) compactedEdits.unshift({ ...edit, keys });
   }
   return compactedEdits;
 }

@@ -1,7 +1,7 @@
 import type { RevisionRange } from '../api';
 import type { Edit, RecordChange, SyncedRecord } from '../records';
-import { compactEdits, findLastEdit } from './edits';
-import { addReplacedValues, type MergeRules } from './mergeRecord';
+import { compactEdits, findLastEdit, listEdits } from './edits';
+import { addReplacedValues, type MergeRules, type Resolution } from './mergeRecord';
 import {
   applyChanges,
   getChangeKey,
@@ -11,16 +11,14 @@ import {
 } from './recordChanges';
 
 /** A version that the server once stored and then lost in a restore, as a phone kept it. */
-export interface LostVersion<TRecord> {
+interface LostVersion<TRecord> {
   record: TRecord;
   revision: number;
 }
 
-export interface LostMergeOptions<TRecord> {
+interface LostMergeOptions<TRecord> {
   rules: MergeRules<TRecord>;
   lostRanges: RevisionRange[];
-  /** The highest lost revision of this record that an earlier merge recovered whole, or 0. */
-  recoveredRevision: number;
   /** Returns record without what the sender may not write over the stored one. */
   authorizeRecord(record: TRecord): TRecord;
   createId(): string;
@@ -33,78 +31,138 @@ export function findRange(ranges: RevisionRange[], revision: number): RevisionRa
   return ranges.find(({ first, last }) => first <= revision && revision <= last);
 }
 
-/** Returns the last edit of the item at key itself. The record's creation does not count. */
-function findItemEdit({ edits }: SyncedRecord, key: string): Edit | null {
-  const itemEdits = edits.filter(({ keys }) => !keys.includes(''));
-  return findLastEdit({ edits: itemEdits }, key);
+function isWithinAnyKey(key: string, parentKeys: string[]): boolean {
+  return parentKeys.some((parentKey) => isWithinKey(key, parentKey));
 }
 
-/** Compares, for each difference, the revisions at which the two versions wrote it. */
-class LostChangeSelector<TRecord extends SyncedRecord> {
+/** Returns the last edit of the item at key. The record's creation does not count. */
+function findItemEdit(record: SyncedRecord, key: string): Edit | undefined {
+  return listEdits(record, key)
+    .filter(({ keys }) => !keys.includes(''))
+    .at(-1);
+}
+
+/**
+ * Decides each difference between two versions that have no known ancestor. A value wins when its
+ * version has seen the edit that wrote the other. If neither has, the higher revision wins.
+ */
+class LostChangeResolver<TRecord extends SyncedRecord> {
+  private readonly lostRecord: TRecord;
+
   constructor(
     private readonly storedRecord: TRecord,
     private readonly lostVersion: LostVersion<TRecord>,
     private readonly options: LostMergeOptions<TRecord>,
-  ) {}
-
-  isNewer(change: RecordChange): boolean {
-    if (change.type !== 'remove') {
-      return this.getLostRevision(change) >= this.getStoredRevision(change);
-    }
-    const removal = findItemEdit(this.lostVersion.record, getChangeKey(change));
-    if (removal === null || UNREMOVABLE_LISTS.includes(change.path[0])) return false;
-    return removal.revision >= this.getStoredRevision(change);
+  ) {
+    this.lostRecord = lostVersion.record;
   }
 
-  /** Returns true when an edit after the restore overwrote change without its author seeing it. */
-  isOverwrittenUnseen(change: RecordChange): boolean {
-    const { lostRanges, recoveredRevision, rules } = this.options;
-    if (change.type === 'remove' || change.path[0] === 'signature') return false;
-    const revision = this.getLostRevision(change);
-    const range = findRange(lostRanges, revision);
-    if (range === undefined || rules.isMinorChange(change)) return false;
-    const wasRecovered = revision <= recoveredRevision && recoveredRevision <= range.last;
-    return this.getStoredRevision(change) > range.last && !wasRecovered;
+  resolveChange(change: RecordChange): Resolution {
+    if (change.type === 'remove')
+      return this.isRemovalNewer(change) ? { appliedChange: change } : {};
+
+    const key = getChangeKey(change);
+    const lostRevision = this.getLostRevision(key);
+    const storedRevision = this.getStoredRevision(change);
+    const isLostSeen = this.isInStoredHistory(lostRevision, key);
+    const isStoredSeen = this.isInLostHistory(storedRevision);
+    if (isStoredSeen && (!isLostSeen || lostRevision >= storedRevision)) {
+      return { appliedChange: change };
+    }
+    if (isLostSeen) return {};
+
+    if (change.type === 'add' || lostRevision < storedRevision) {
+      return { replacedValue: this.describeLoser(change, this.lostRecord) };
+    }
+    const storedChange = listChanges(this.lostRecord, this.storedRecord, this.options.rules).find(
+      (reverseChange) => getChangeKey(reverseChange) === key,
+    );
+    const replacedValue = storedChange && this.describeLoser(storedChange, this.storedRecord);
+    return { appliedChange: change, replacedValue };
+  }
+
+  private isRemovalNewer(change: RecordChange): boolean {
+    const key = getChangeKey(change);
+    return (
+      !UNREMOVABLE_LISTS.includes(change.path[0]) &&
+      findItemEdit(this.lostRecord, key) !== undefined &&
+      listEdits(this.storedRecord, key).every(({ revision }) => this.isInLostHistory(revision))
+    );
+  }
+
+  private describeLoser(change: RecordChange, record: TRecord): Resolution['replacedValue'] {
+    const { rules } = this.options;
+    if (change.path[0] === 'signature' || rules.isMinorChange(change)) return undefined;
+    const shownChange = change.type === 'add' ? rules.getOrphanedChange(change, record) : change;
+    if (shownChange === null) return undefined;
+    const { authorName = null, editedAt = null } = findLastEdit(record, getChangeKey(change)) ?? {};
+    return { ...shownChange, authorName, writtenAt: editedAt };
   }
 
   /** A record with no edits was stored by a release that did not write them. */
-  private getLostRevision(change: RecordChange): number {
-    const { record, revision } = this.lostVersion;
-    if (record.edits.length === 0) return revision;
-    return findLastEdit(record, getChangeKey(change))?.revision ?? 0;
+  private getLostRevision(key: string): number {
+    if (this.lostRecord.edits.length === 0) return this.lostVersion.revision;
+    return findLastEdit(this.lostRecord, key)?.revision ?? 0;
   }
 
+  /** For an item that the stored record lacks, returns the revision that removed it or its owner. */
   private getStoredRevision(change: RecordChange): number {
     const { storedRecord } = this;
     const key = getChangeKey(change);
-    if (change.type !== 'add') return findLastEdit(storedRecord, key)?.revision ?? 0;
+    if (change.type === 'set') return findLastEdit(storedRecord, key)?.revision ?? 0;
 
-    const ownerKey = this.options.rules.getOwnerKey(change, this.lostVersion.record);
+    const ownerKey = this.options.rules.getOwnerKey(change, this.lostRecord);
     const isOwnerStored = getValueAtPath(storedRecord, ownerKey.split('/')) !== undefined;
     return findItemEdit(storedRecord, isOwnerStored ? key : ownerKey)?.revision ?? 0;
   }
+
+  private isInStoredHistory(revision: number, key: string): boolean {
+    const edit = this.storedRecord.edits.find((storedEdit) => storedEdit.revision === revision);
+    return revision === 0 || (edit !== undefined && !isWithinAnyKey(key, edit.omittedKeys ?? []));
+  }
+
+  /** An earlier revision that was never lost is in the backup, from which the lost version grew. */
+  private isInLostHistory(revision: number): boolean {
+    const isInBackup =
+      revision <= this.lostVersion.revision && !findRange(this.options.lostRanges, revision);
+    return isInBackup || this.lostRecord.edits.some((edit) => edit.revision === revision);
+  }
 }
 
-/** Returns storedEdits and the lost edits whose values record now holds. */
+/** Returns the history of record, which was merged from a stored version and lostRecord. */
 function mergeEdits<TRecord extends SyncedRecord>(
   record: TRecord,
   storedEdits: Edit[],
   lostRecord: TRecord,
+  refusedKeys: string[],
   { rules, lostRanges }: LostMergeOptions<TRecord>,
 ): Edit[] {
   const differingKeys = listChanges(record, lostRecord, rules).map(getChangeKey);
-  const recoveredEdits = lostRecord.edits
-    .filter(({ revision }) => findRange(lostRanges, revision) !== undefined)
-    .map((edit) => ({
+  const editsByRevision = new Map(storedEdits.map((edit) => [edit.revision, edit]));
+  for (const lostEdit of lostRecord.edits) {
+    const { revision } = lostEdit;
+    if (findRange(lostRanges, revision) === undefined) continue;
+    const storedEdit = editsByRevision.get(revision);
+    const recoveredKeys = lostEdit.keys.filter((key) => !isWithinAnyKey(key, differingKeys));
+    const omittedKeys = [
+      ...(lostEdit.omittedKeys ?? []),
+      ...refusedKeys.filter((key) => findLastEdit(lostRecord, key) === lostEdit),
+    ].filter((key) => !storedEdit || isWithinAnyKey(key, storedEdit.omittedKeys ?? []));
+
+    const { omittedKeys: _previousKeys, ...edit } = storedEdit ?? lostEdit;
+    const keys = [...new Set([...(storedEdit?.keys ?? []), ...recoveredKeys])];
+    editsByRevision.set(revision, {
       ...edit,
-      keys: edit.keys.filter((key) => !differingKeys.some((parent) => isWithinKey(key, parent))),
-    }));
-  return compactEdits([...storedEdits, ...recoveredEdits]);
+      keys,
+      ...(omittedKeys.length > 0 && { omittedKeys }),
+    });
+  }
+  return compactEdits([...editsByRevision.values()]);
 }
 
 /**
- * Returns the record that holds the newer of each value, by server revision. The two versions have
- * no known ancestor. A lost value that a newer edit overwrote unseen is added to replacedValues.
+ * Returns the record that holds the newer of each value. Where neither version had seen the other's
+ * value, the loser is added to replacedValues.
  */
 export function mergeLostRecord<TRecord extends SyncedRecord>(
   storedRecord: TRecord | null,
@@ -113,24 +171,16 @@ export function mergeLostRecord<TRecord extends SyncedRecord>(
 ): TRecord {
   const { rules, authorizeRecord, createId } = options;
   const lostRecord = lostVersion.record;
-  if (storedRecord === null) {
-    const record = authorizeRecord(lostRecord);
-    return { ...record, edits: mergeEdits(record, [], lostRecord, options) };
-  }
+  const resolver = new LostChangeResolver(storedRecord ?? lostRecord, lostVersion, options);
+  const resolutions = listChanges(storedRecord ?? lostRecord, lostRecord, rules).map((change) =>
+    resolver.resolveChange(change),
+  );
+  const appliedChanges = resolutions.flatMap(({ appliedChange }) => appliedChange ?? []);
+  const replacedValues = resolutions.flatMap(({ replacedValue }) => replacedValue ?? []);
 
-  const selector = new LostChangeSelector(storedRecord, lostVersion, options);
-  const changes = listChanges(storedRecord, lostRecord, rules);
-  const newerChanges = changes.filter((change) => selector.isNewer(change));
-  const replacedValues = changes
-    .filter((change) => selector.isOverwrittenUnseen(change))
-    .flatMap((change) => {
-      const edit = findLastEdit(lostRecord, getChangeKey(change));
-      const shownChange =
-        change.type === 'add' ? rules.getOrphanedChange(change, lostRecord) : change;
-      const [authorName, writtenAt] = [edit?.authorName ?? null, edit?.editedAt ?? null];
-      return shownChange === null ? [] : [{ ...shownChange, authorName, writtenAt }];
-    });
-  const record = authorizeRecord(applyChanges(storedRecord, newerChanges));
-  const edits = mergeEdits(record, storedRecord.edits, lostRecord, options);
+  const mergedRecord = applyChanges(storedRecord ?? lostRecord, appliedChanges);
+  const record = authorizeRecord(mergedRecord);
+  const refusedKeys = listChanges(record, mergedRecord, rules).map(getChangeKey);
+  const edits = mergeEdits(record, storedRecord?.edits ?? [], lostRecord, refusedKeys, options);
   return addReplacedValues({ ...record, edits }, replacedValues, createId);
 }

@@ -38,7 +38,7 @@ interface OwnedChange extends RecordChange {
   ownerKey: string;
 }
 
-interface Resolution {
+export interface Resolution {
   appliedChange?: RecordChange;
   replacedValue?: RecordChange & Attribution;
 }

@@ -1,12 +1,6 @@
 import { hasOverride } from '../assessment';
-import {
-  hasVetOnlyValue,
-  type Analysis,
-  type GradeByEar,
-  type RecordChange,
-  type Site,
-  type Visit,
-} from '../records';
+import { canEditRecording } from '../clinical';
+import type { Analysis, GradeByEar, RecordChange, Site, Visit } from '../records';
 import { getAttribution } from './edits';
 import type { Versions } from './mergeNotes';
 import { addReplacedValues } from './mergeRecord';
@@ -24,10 +18,9 @@ interface Decision {
   change: RecordChange;
 }
 
+/** Returns true when a vet has decided on the recording, so that staff may not move it. */
 export function hasDecision(visit: Visit, recordingId: string): boolean {
-  return [...visit.analyses, ...visit.gradesByEar].some(
-    (record) => record.recordingId === recordingId && hasVetOnlyValue(record),
-  );
+  return !canEditRecording({ role: 'staff' }, visit, recordingId);
 }
 
 /** Returns the local moves to another site of recordings on which remote has since decided. */

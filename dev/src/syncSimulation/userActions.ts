@@ -1,5 +1,6 @@
 import { encodeWav } from '@thrum/core/audio';
-import { hasVetOnlyValue, SITES, type Patient, type Visit } from '@thrum/core/records';
+import { canEditRecording } from '@thrum/core/clinical';
+import { SITES, type Patient, type Visit } from '@thrum/core/records';
 import {
   canSettleReplacedValue,
   dismissReplacedValue,
@@ -106,10 +107,7 @@ const reviewVisit: Action<Visit> = async ({ phone, history }, visit) => {
 const removeRecording: Action<Visit> = async ({ phone, random }, visit) => {
   if (visit.recordings.length === 0) return;
   const { id } = random.pickItem(visit.recordings);
-  const hasDecision = visit.analyses.some(
-    (item) => item.recordingId === id && hasVetOnlyValue(item),
-  );
-  if (hasDecision && phone.user.role !== 'vet') return;
+  if (!canEditRecording(phone.user, visit, id)) return;
   if (random.getBoolean(0.5)) await phone.visits.deleteRecording(visit.id, id);
   else await phone.visits.discardRecording(visit.id, id);
 };

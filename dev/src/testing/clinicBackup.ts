@@ -2,7 +2,7 @@ import type { startTestServer } from '@thrum/server/testing';
 
 type TestDatabase = Awaited<ReturnType<typeof startTestServer>>['database'];
 
-const SYNC_COLUMNS = 'clinic_id, id, revision, accepted_changes, recovered_revision, record';
+const SYNC_COLUMNS = 'clinic_id, id, revision, accepted_changes, record';
 
 /** In an order that satisfies the foreign keys. A generated column cannot be inserted. */
 const COLUMNS_BY_TABLE = {

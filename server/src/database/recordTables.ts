@@ -26,8 +26,6 @@ export interface StoredRow {
   id: string;
   revision: number;
   acceptedChanges: AcceptedChange[];
-  /** The highest lost revision that a phone has sent again and that was recovered whole, or 0. */
-  recoveredRevision: number;
 }
 
 /** Phones choose ids, so an id is unique only together with clinicId. */
@@ -38,7 +36,6 @@ const syncColumns = {
   id: text().notNull(),
   revision: bigint({ mode: 'number' }).notNull(),
   acceptedChanges: json().$type<AcceptedChange[]>().notNull(),
-  recoveredRevision: bigint({ mode: 'number' }).notNull().default(0),
   byteCount: integer()
     .notNull()
     .generatedAlwaysAs(sql`coalesce(octet_length(record::text), 0)`),

@@ -141,14 +141,17 @@ export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: 
     const { user } = this.context;
     const authorization = { user, now: this.now, reportViolation: rejectChange };
     const record = this.rules.authorizeRecord(pushedRecord, current, authorization);
+    const keys = current.record
+      ? listChanges(current.record, record, this.rules.mergeRules).map(getChangeKey)
+      : [''];
+    if (keys.length === 0) return this.buildRow(record, current);
+
     const edit: Edit = {
       revision: this.nextRevision,
       authorId: user.id,
       authorName: user.displayName,
       editedAt: this.now.toISOString(),
-      keys: current.record
-        ? listChanges(current.record, record, this.rules.mergeRules).map(getChangeKey)
-        : [''],
+      keys,
     };
     return this.buildRow({ ...record, edits: compactEdits([...record.edits, edit]) }, current);
   }
@@ -160,11 +163,10 @@ export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: 
     current: StoredRow & TContent,
   ): StoredRow & TContent {
     const { user, lostRanges } = this.context;
-    let isRecoveredWhole = true;
     const authorization = {
       user,
       now: this.now,
-      reportViolation: () => (isRecoveredWhole = false),
+      reportViolation: () => undefined,
     };
     const mergedRecord = mergeLostRecord(
       current.record,
@@ -172,15 +174,11 @@ export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: 
       {
         rules: this.rules.mergeRules,
         lostRanges,
-        recoveredRevision: current.recoveredRevision,
         authorizeRecord: (record) => this.rules.authorizeRecord(record, current, authorization),
         createId: randomUUID,
       },
     );
-    return {
-      ...this.buildRow(parseRecord(this.rules.schema, mergedRecord), current),
-      recoveredRevision: Math.max(current.recoveredRevision, isRecoveredWhole ? revision : 0),
-    };
+    return this.buildRow(parseRecord(this.rules.schema, mergedRecord), current);
   }
 
   private buildRow(record: TRecord, current: StoredRow & TContent): StoredRow & TContent {
@@ -205,7 +203,7 @@ export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: 
   }
 
   private createEmptyRow(id: string): StoredRow & TContent {
-    return { ...this.rules.tombstone, id, revision: 0, acceptedChanges: [], recoveredRevision: 0 };
+    return { ...this.rules.tombstone, id, revision: 0, acceptedChanges: [] };
   }
 
   private storeTombstone(id: string): StoredRow & TContent {

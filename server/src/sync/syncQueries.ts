@@ -13,7 +13,6 @@ export const SYNC_COLUMN_UPDATES = {
   revision: sql`excluded.revision`,
   record: sql`excluded.record`,
   acceptedChanges: sql`excluded.accepted_changes`,
-  recoveredRevision: sql`excluded.recovered_revision`,
 };
 
 /** Binds ids as one array parameter. inArray binds each, and a statement has at most 65,535. */

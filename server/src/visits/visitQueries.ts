@@ -97,7 +97,6 @@ export async function deleteVisits(
     id,
     revision: firstRevision + index,
     acceptedChanges: [],
-    recoveredRevision: 0,
   }));
 
   for (let offset = 0; offset < tombstones.length; offset += MAX_SYNC_PAGE_SIZE) {

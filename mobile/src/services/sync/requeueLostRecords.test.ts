@@ -100,6 +100,22 @@ describe('after a restore that nobody announces', () => {
     });
   });
 
+  it('two histories that were lost by restoring one backup twice are both shown', async () => {
+    await nurse.patients.updatePatient(patientId, { weightKg: 10 });
+    await nurse.sync.syncRecords();
+    await restoreBackup();
+    await vet.patients.updatePatient(patientId, { weightKg: 11 });
+    await vet.sync.syncRecords();
+    await restoreBackup();
+
+    await synchronizeInOrder(vet, nurse);
+
+    expect(await nurse.patients.getPatient(patientId)).toMatchObject({
+      weightKg: 11,
+      replacedValues: [{ values: { weightKg: 10 } }],
+    });
+  });
+
   it('an unsent edit does not delete a recording that the backup lacks', async () => {
     await saveTestRecording(nurse, patientId, visitId);
     await nurse.sync.syncRecords();
