@@ -1,4 +1,5 @@
 import type { SyncChange } from '@thrum/core/api';
+import { createMedicationFixture } from '@thrum/core/testing';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import {
@@ -7,7 +8,7 @@ import {
   startVisit,
   waitForReview,
 } from '../support/recordingSteps';
-import { seedPatient } from '../support/seedRecords';
+import { seedPatient, seedVisit } from '../support/seedRecords';
 
 const LONGEST_NAME = 'Sir Bartholomew Wigglesworth of Aberdeen';
 
@@ -32,7 +33,8 @@ test('offline line and rejected changes', async ({ phone, vet }) => {
   await expect(phone.getText('Offline · 1 unsent change')).toBeVisible();
   await phone.captureScreenshots('sync-offline');
 
-  await phone.page.route('**/visits', (route) => {
+  await phone.page.route('**/visits?*', (route) => {
+    if (route.request().method() !== 'PUT') return route.continue();
     const { changes }: { changes: SyncChange<object>[] } = route.request().postDataJSON();
     const invalidChanges = changes.map((change) => ({
       ...change,
@@ -68,4 +70,67 @@ test('recordings of a deleted dog', async ({ phone, vet }) => {
   await phone.tapButton('Keep 1 recording');
   await expect(phone.getText(LONGEST_NAME)).toBeVisible();
   await phone.captureScreenshots('sync-recordings-kept');
+});
+
+test('conflicting edits', async ({ phone, vet }) => {
+  const attribution = { authorName: 'Sam Ortiz', writtenAt: new Date().toISOString() };
+  const medication = createMedicationFixture({ authorId: vet.user.id, confirmedBy: vet.user.id });
+  const path = ['cardiacRecord', medication.id];
+  await seedPatient(vet, {
+    cardiacRecord: [medication],
+    replacedValues: [
+      { ...attribution, id: 'weight', type: 'set', path: ['weightKg'], values: { weightKg: 9.6 } },
+      {
+        ...attribution,
+        id: 'dose',
+        type: 'set',
+        path: [...path, 'name'],
+        values: { name: medication.name, dose: '5 mg twice daily', confirmedByName: '' },
+      },
+      { ...attribution, id: 'removal', type: 'remove', path, values: medication },
+    ],
+  });
+  await phone.launchApp(vet);
+  await phone.tapButton(/^Rex,/);
+  await expect(phone.getButton('Compare edits')).toBeVisible();
+  await phone.captureScreenshots('sync-conflict-notice');
+
+  await phone.tapButton('Compare edits');
+  await phone.captureScreenshots('sync-conflict-sheet');
+});
+
+test('a deletion that was not applied', async ({ phone, vet }) => {
+  const patient = await seedPatient(vet);
+  await phone.launchApp(vet);
+  await phone.tapButton(/^Rex,/);
+  await phone.setControl('Airplane mode', 'on');
+  await phone.tapButton('Edit');
+  await phone.tapButton(/^Delete/);
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+  await seedVisit(vet, patient);
+  await phone.setControl('Airplane mode', 'off');
+  await expect(phone.getText('Rex wasn’t deleted')).toBeVisible();
+  await phone.captureScreenshots('sync-deletion-refused');
+
+  await phone.tapButton('Delete anyway');
+  await phone.captureScreenshots('sync-delete-anyway');
+});
+
+test('a wrong clock and an outdated app', async ({ phone, vet }) => {
+  await seedPatient(vet);
+  await seedPatient(vet, { name: 'Juno', sex: 'unknown' });
+  await phone.page.route('**/patients?*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: (await response.text()).replace('"unknown"', '"later"'),
+    });
+  });
+  await phone.page.clock.setSystemTime(new Date('2035-03-01T10:15:00'));
+  await phone.launchApp(vet);
+  await expect(phone.getText('Update Thrum')).toBeVisible();
+  await phone.captureScreenshots('sync-clock-and-update');
 });

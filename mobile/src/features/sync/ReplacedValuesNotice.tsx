@@ -71,7 +71,7 @@ function UnsettledValues({ record }: ReplacedValuesNoticeProps): ReactElement {
             ? `${description.subject}: “${description.currentText}” replaced “${description.replacedText}”.`
             : [...new Set(items.map((item) => item.description.subject))].join(', ')
         }
-        action={{ label: 'Compare', onPress: sheet.open }}
+        action={{ label: 'Compare edits', onPress: sheet.open }}
       />
       {sheet.isOpen && (
         <BottomSheet

@@ -101,6 +101,65 @@ describe('a rejected change', () => {
   });
 });
 
+describe('a deletion that was not applied', () => {
+  async function renderRefusedDeletion() {
+    const app = await renderApp({ patients: [createPatientFixture()] });
+    await app.repositories.patients.deletePatient('patient-1');
+    const record = createPatientFixture({ notes: 'Bites' });
+    stubPushResponses(app.services.server, (id) => ({
+      outcome: 'stale',
+      current: { id, revision: 2, record },
+    }));
+    await reconnectNetwork(app.services);
+    await screen.findByText('Rex wasn’t deleted');
+    app.services.server.reset();
+    return app;
+  }
+
+  it('leaves the dog after Keep', async () => {
+    const { repositories } = await renderRefusedDeletion();
+
+    await pressControl('Keep');
+
+    await waitFor(() => expect(screen.queryByText('Rex wasn’t deleted')).toBeNull());
+    expect((await repositories.patients.getPatient('patient-1')).notes).toBe('Bites');
+  });
+
+  it('is repeated after Delete anyway is confirmed', async () => {
+    const { repositories } = await renderRefusedDeletion();
+
+    await pressControl('Delete anyway');
+    await pressControl('Delete');
+
+    await waitFor(async () =>
+      expect(await repositories.patients.getPatient('patient-1')).toBeNull(),
+    );
+  });
+});
+
+describe('a notice', () => {
+  it('asks for an update when a record cannot be read', async () => {
+    const { services } = await renderApp();
+    stubPushResponses(services.server, () => ACCEPTED);
+    const rows = [{ id: 'patient-1', revision: 1, record: createPatientFixture({ sex: 'later' }) }];
+    services.server.onGet('/patients').reply(200, { rows, cursor: 1, hasMore: false });
+
+    await reconnectNetwork(services);
+
+    expect(await screen.findByText('Update Thrum')).toBeOnTheScreen();
+  });
+
+  it('tells of a wrong clock', async () => {
+    const { services } = await renderApp();
+    const serverTime = '2017-01-01T00:00:00Z';
+    services.server.onGet('/clinic/members').reply(200, { members: [], serverTime });
+
+    await reconnectNetwork(services);
+
+    expect(await screen.findByText('This phone’s clock is wrong')).toBeOnTheScreen();
+  });
+});
+
 describe('an orphaned recording', () => {
   it('is saved in a new visit by Keep', async () => {
     const { repositories } = await renderOrphanedRecording();

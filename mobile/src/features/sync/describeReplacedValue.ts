@@ -35,6 +35,7 @@ export interface ReplacedValueDescription {
 }
 
 const DELETED_TEXT = 'Deleted';
+const UNKNOWN_TEXT = 'Update Thrum to see it';
 
 const ARCHIVE_REASONS: Record<Archive['reason'], string> = {
   died: 'Died',
@@ -117,7 +118,7 @@ function formatFields(fields: Fields, names: string[], weightUnit: WeightUnit): 
     if (name === 'diagnosis') return formatDiagnosis({ ...fields, note: '' } as never);
     return FIELDS[name]?.[1](value as never, weightUnit);
   });
-  return joinDetails(texts) || 'Not set';
+  return joinDetails(texts) || (names.some((name) => FIELDS[name]) ? 'Not set' : UNKNOWN_TEXT);
 }
 
 /** Names the list item that a value belongs to, or returns null for a field of the record itself. */

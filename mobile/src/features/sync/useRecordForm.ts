@@ -22,8 +22,8 @@ interface RecordFormOptions<TValues extends FieldValues, TRecord> {
   /** Identifies the form and its record among this account's drafts, such as visit:ID. */
   draftKey: string;
   form: DraftableForm<TValues>;
-  /** Only the value of the first render is used. */
-  record: TRecord;
+  /** Only the value of the first render is used. Undefined when saving creates the record. */
+  record: TRecord | undefined;
   mergeVersions(versions: Versions<TRecord>, context: MergeContext): TRecord;
 }
 
@@ -89,7 +89,7 @@ export function useRecordForm<TValues extends FieldValues, TRecord>({
   const getOpenedRecord = useFormDraft(draftKey, form, record);
 
   return (edit) => (storedRecord) => {
-    const base = getOpenedRecord();
+    const base = getOpenedRecord() ?? storedRecord;
     const versions = { base, local: edit(base), remote: storedRecord };
     return mergeVersions(versions, { authorName, now: new Date(), createId });
   };

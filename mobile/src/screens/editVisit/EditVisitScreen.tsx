@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@thrum/core/assessment';
 import { notesSchema, type Visit } from '@thrum/core/records';
+import { mergeVisit } from '@thrum/core/sync';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { min } from 'date-fns/min';
@@ -18,6 +19,7 @@ import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Notice } from '@/components/molecules/Notice';
 import { PickerField } from '@/components/molecules/PickerField';
 import { Screen } from '@/components/templates/Screen';
+import { useRecordForm } from '@/features/sync/useRecordForm';
 import { DeleteVisitDialog } from '@/features/visits/edit/DeleteVisitDialog';
 import { MoveVisitSheet } from '@/features/visits/edit/MoveVisitSheet';
 import { VisitLoader } from '@/features/visits/VisitLoader';
@@ -58,6 +60,8 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
     defaultValues,
     mode: 'onTouched',
   });
+  const draftKey = `visit:${visit.id}`;
+  const mergeEdit = useRecordForm({ draftKey, form, record: visit, mergeVersions: mergeVisit });
   const { control, formState } = form;
   const { value: date, onChange: setDate } = useController({ control, name: 'date' }).field;
   const guard = useUnsavedChangesGuard(formState.isDirty);
@@ -66,7 +70,7 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
   const deletionDialog = useDialogControl();
 
   async function saveVisit(values: Pick<Visit, 'date' | 'clinicianNotes'>): Promise<void> {
-    if (!(await editVisit((storedVisit) => ({ ...storedVisit, ...values })))) return;
+    if (!(await editVisit(mergeEdit((openedVisit) => ({ ...openedVisit, ...values }))))) return;
     guard.allowNavigation();
     navigation.goBack();
   }

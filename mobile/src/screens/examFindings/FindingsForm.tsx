@@ -8,6 +8,7 @@ import { formatWeight } from '@thrum/core/clinic';
 import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
 import { NO_EXAM_FINDINGS, type Patient, type Visit } from '@thrum/core/records';
 import { NOT_ASSESSED } from '@thrum/core/summary';
+import { mergeVisit } from '@thrum/core/sync';
 import { isToday } from 'date-fns/isToday';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -33,6 +34,7 @@ import {
   getFormValues,
   type VisitFindings,
 } from '@/features/examFindings/findingsFormSchema';
+import { useRecordForm } from '@/features/sync/useRecordForm';
 import { useCreateVisitMutation, useUpdateVisitMutation } from '@/features/visits/visitsApi';
 import { formatDate } from '@/formatting/dates';
 import { formatPatientLabel, joinDetails } from '@/formatting/text';
@@ -70,6 +72,8 @@ export function FindingsForm({
     defaultValues: getFormValues(initialFindings, weightUnit),
     mode: 'onTouched',
   });
+  const draftKey = `findings:${visit?.id ?? patient.id}`;
+  const mergeEdit = useRecordForm({ draftKey, form, record: visit, mergeVersions: mergeVisit });
   const { control, formState } = form;
   const [hasThrill, breathsText] = useWatch({ control, name: ['hasThrill', 'sleepingBreaths'] });
   const guard = useUnsavedChangesGuard(formState.isDirty);
@@ -82,11 +86,12 @@ export function FindingsForm({
 
   async function saveFindings(values: VisitFindings): Promise<void> {
     if (!formState.isDirty && (visit || isAboveRecord)) return navigation.goBack();
-    const edit = (storedVisit: Visit): Visit =>
-      applyFindings(storedVisit, values, {
+    const edit = mergeEdit((openedVisit) =>
+      applyFindings(openedVisit, values, {
         initialWeightKg: initialFindings.weightKg,
         carriedWeightKg: lastWeighing.weightKg,
-      });
+      }),
+    );
     const saving = visit
       ? updateVisit({ visitId: visit.id, edit })
       : createVisit({ patientId: patient.id, edit });

@@ -10,6 +10,7 @@ import { Screen } from '@/components/templates/Screen';
 import { AdjustSheet } from '@/features/analysis/adjust/AdjustSheet';
 import { RecordingResult } from '@/features/analysis/result/RecordingResult';
 import { useDisplayedTake } from '@/features/analysis/analysisApi';
+import { ReplacedValuesNotice } from '@/features/sync/ReplacedValuesNotice';
 import { ReviewSheet } from '@/features/visits/review/ReviewSheet';
 import { ReviewStatus } from '@/features/visits/review/ReviewStatus';
 import { ActionFooter } from '@/features/visits/VisitActions';
@@ -81,6 +82,7 @@ function ResultView(storedRecording: AssessedRecording): ReactElement {
           <ReviewStatus assessment={assessment} />
         </Card>
       )}
+      <ReplacedValuesNotice record={visit} />
       <RecordingResult
         take={take}
         flags={flags}

@@ -17,6 +17,7 @@ import { Screen } from '@/components/templates/Screen';
 import { AdjustSheet } from '@/features/analysis/adjust/AdjustSheet';
 import { SavedReports } from '@/features/reports/SavedReports';
 import { VisitSharing } from '@/features/sharing/VisitSharing';
+import { ReplacedValuesNotice } from '@/features/sync/ReplacedValuesNotice';
 import { FindingsRow } from '@/features/visits/FindingsRow';
 import { ReviewSheet } from '@/features/visits/review/ReviewSheet';
 import { ActionFooter, ActionList } from '@/features/visits/VisitActions';
@@ -88,6 +89,7 @@ function VisitView({ assessedVisit, isReviewQueue }: VisitViewProps): ReactEleme
       }
       footer={<ActionFooter {...footerActions} />}
     >
+      <ReplacedValuesNotice record={visit} />
       <NewerDiagnosisNotice {...assessedVisit} onSign={isVet ? reviewSheet.open : undefined} />
       <VisitCard {...assessedVisit} />
       <TakeList assessment={assessment} getTakeAction={getTakeAction} />

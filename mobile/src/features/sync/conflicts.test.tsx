@@ -1,0 +1,67 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createUserFixture } from '@thrum/core/testing';
+import { pressControl } from '../../../test/pressControl';
+import { renderVisitScreens } from '../../../test/visitScreens';
+
+const ATTRIBUTION = {
+  id: 'replaced-1',
+  authorName: 'Sam Ortiz',
+  writtenAt: '2027-01-08T10:00:00Z',
+};
+const REPLACED_WEIGHT = {
+  ...ATTRIBUTION,
+  type: 'set',
+  path: ['weightKg'],
+  values: { weightKg: 11 },
+};
+const REPLACED_GRADE = {
+  ...ATTRIBUTION,
+  type: 'set',
+  path: ['analyses', 'analysis-1', 'overrideGrade'],
+  values: { overrideGrade: 4 },
+};
+
+async function openConflict(replacedValue, options = {}) {
+  const visit = { replacedValues: [replacedValue] };
+  const app = await renderVisitScreens(['VisitDetail'], { visit, ...options });
+  await pressControl('Compare edits');
+  await screen.findByText(/^Sam Ortiz · /);
+  return app;
+}
+
+describe('a replaced value', () => {
+  it.each([
+    ['Keep current', 9],
+    ['Use replaced', 11],
+  ])('is settled by %s', async (label, weightKg) => {
+    const { readVisit } = await openConflict(REPLACED_WEIGHT);
+
+    await pressControl(label);
+
+    await waitFor(() => expect(screen.queryByText('Conflicting edits')).toBeNull());
+    expect(await readVisit()).toMatchObject({ weightKg, replacedValues: [] });
+  });
+
+  it('that is a vet’s decision cannot be settled by staff', async () => {
+    await openConflict(REPLACED_GRADE, { user: createUserFixture({ role: 'staff' }) });
+
+    expect(screen.getByText('A veterinarian needs to choose.')).toBeOnTheScreen();
+  });
+});
+
+describe('text in an open form', () => {
+  it('is back in the form after the session ends and its user signs in again', async () => {
+    const { services } = await renderVisitScreens(['VisitDetail', 'EditVisit']);
+    await fireEvent.changeText(await screen.findByLabelText('Notes'), 'Coughs at night.');
+    services.server.onGet('/clinic/members').replyOnce(401, { code: 'unauthorized', message: '' });
+    await act(async () => services.network.setAirplaneMode(false));
+    services.server
+      .onPost('/auth/session')
+      .reply(200, { access_token: 'token-2', token_type: 'Bearer' });
+    services.server.onGet('/me').reply(200, createUserFixture());
+
+    await pressControl('Sign in');
+
+    expect(await screen.findByDisplayValue('Coughs at night.')).toBeOnTheScreen();
+  });
+});
