@@ -1,10 +1,18 @@
+import { createPatientFixture } from '@thrum/core/testing';
 import { addMember, signUp } from '@thrum/server/testing';
 import { expect, test } from '../support/fixtures';
-import { seedPatient } from '../support/seedRecords';
 
 test('sign-in', async ({ phone }) => {
   await phone.launchApp();
   await phone.captureScreenshots('sign-in');
+});
+
+test('sign-in failure', async ({ phone, vet }) => {
+  await phone.launchApp();
+  await phone.setControl('Airplane mode', 'on');
+  await phone.signIn(vet.credentials);
+  await expect(phone.getButton('Share diagnostics')).toBeVisible();
+  await phone.captureScreenshots('sign-in-failed');
 });
 
 test('onboarding', async ({ phone, serverUrl }) => {
@@ -114,6 +122,20 @@ test('clinic', async ({ phone, secondPhone, vet, nurse }) => {
   await secondPhone.captureScreenshots('clinic-staff');
 });
 
+test('refused clinic changes', async ({ phone, vet }) => {
+  const locum = await addMember(vet, { role: 'vet' });
+  await phone.launchApp(locum);
+  await phone.tapButton('Settings');
+  await phone.setControl('Airplane mode', 'on');
+  await phone.tapButton(/Kilograms/);
+  await phone.fillField('Phone', '020 7946 0000');
+  await phone.tapButton('Save clinic');
+  await vet.fetchJson('PUT', `/clinic/members/${locum.user.id}`, { role: 'staff' });
+  await phone.setControl('Airplane mode', 'off');
+  await expect(phone.getButton('Dismiss')).toBeVisible();
+  await phone.captureScreenshots('settings-changes-refused');
+});
+
 test('members', async ({ phone, vet, nurse }) => {
   await addMember(vet, { role: 'vet', displayName: 'Dr Maximiliana Okonkwo-Featherstonehaugh' });
   await phone.launchApp(vet);
@@ -141,20 +163,31 @@ test('joining another clinic', async ({ phone, vet }) => {
   await phone.launchApp(vet);
   await phone.tapButton('Settings');
   await phone.tapButton(/Members and invites/);
+  await expect(phone.getButton(/Join another clinic/)).toBeVisible();
   await phone.captureScreenshots('members-alone');
   await phone.tapButton(/Join another clinic/);
   await phone.captureScreenshots('members-join-another');
 });
 
 test('activity', async ({ phone, vet, nurse }) => {
-  const patient = await seedPatient(vet);
-  await nurse.pushChanges('patients', [{ id: patient.id, baseRevision: 1, record: null }]);
+  const patient = createPatientFixture();
+  const result = await vet.pushRecord('patients', patient);
+  const baseRevision = result.outcome === 'accepted' ? result.revision : 0;
+  await nurse.pushChanges('patients', [{ id: patient.id, baseRevision, record: null }]);
   await vet.fetchJson('PUT', `/clinic/members/${nurse.user.id}`, { role: 'vet' });
   await phone.launchApp(vet);
   await phone.tapButton('Settings');
   await phone.tapButton(/Activity/);
   await expect(phone.getText(/made Sam Ortiz a veterinarian/)).toBeVisible();
   await phone.captureScreenshots('activity');
+
+  await phone.tapButton('Back');
+  await phone.page.route('**/clinic/activity', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { activities: [], nextBefore: null } }),
+  );
+  await phone.tapButton(/Activity/);
+  await expect(phone.getText('No activity yet')).toBeVisible();
+  await phone.captureScreenshots('activity-empty');
 
   await phone.tapButton('Back');
   await phone.setControl('Airplane mode', 'on');

@@ -15,7 +15,7 @@ export interface Credentials {
 }
 
 /** Returns the user id, or null when the email is unknown or the password is wrong. */
-export async function verifyCredentials(
+async function verifyCredentials(
   database: Database,
   { email, password }: Credentials,
 ): Promise<string | null> {

@@ -13,7 +13,7 @@ const INVITE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 const IS_OPEN = sql`(${invites.expiresAt} > now() and ${invites.databaseFingerprint} = ${CURRENT_DATABASE_FINGERPRINT})`;
 
-export type InviteRow = typeof invites.$inferSelect;
+type InviteRow = typeof invites.$inferSelect;
 
 export function createInvalidInviteError(): HttpError {
   const message = 'That invite code is wrong, used or expired. Ask for a new one.';

@@ -5,7 +5,6 @@ import type { z } from 'zod';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { useRequest } from '@/features/session/useRequest';
 import { useFormDraft } from '@/features/sync/useRecordForm';
-import { useFormDraft } from '@/features/sync/useRecordForm';
 import { useClinic } from '@/store/contexts';
 import { useClinicRequests } from './useClinicRequests';
 

@@ -1,7 +1,7 @@
 import { html } from '@thrum/core/html';
 import { renderLayout } from './renderLayout';
 
-export interface RecoveryCodeNotice {
+interface RecoveryCodeNotice {
   title: string;
   message: string;
   recoveryCode: string;
