@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { CardiacEntry, Site } from '@thrum/core/records';
 import type { Interruption } from '@/features/recording/interruptions';
+import type { CaptureSettings } from '@/features/recording/useCaptureSettings';
 
 export type RouteParams = {
   Patients: undefined;
@@ -18,7 +19,7 @@ export type RouteParams = {
   Stethoscope: undefined;
   /** Without visitId, or with that of an earlier day, the first saved recording creates a visit. */
   Record: { patientId: string; visitId?: string; site?: Site; noiseCancel?: boolean };
-  GuidedExam: { patientId: string; visitId?: string };
+  GuidedExam: { patientId: string; visitId?: string; settings: CaptureSettings };
   Listen: { site?: Site; noiseCancel?: boolean } | undefined;
   /** Shows a recording that belongs to no dog. */
   ListenResult: { recordingId: string; interruption?: Interruption };

@@ -1,7 +1,7 @@
 import type { Site } from '@thrum/core/records';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { Vibration } from 'react-native';
-import { getStoredSettings } from '@/features/recording/useCaptureSettings';
+import type { CaptureSettings } from '@/features/recording/useCaptureSettings';
 import { useLiveInput, type LiveInput } from '@/features/recording/useLiveInput';
 import { encodeAudio, useRemovalBlock } from '@/features/recording/useRecordingPhase';
 import { logError } from '@/services/diagnostics/log';
@@ -32,11 +32,11 @@ async function playCue(): Promise<void> {
 /** Stores and analyzes each take of an exam. Calls onVisitSaved with the visit of each take. */
 export function useGuidedExam(
   records: ExamRecords,
+  settings: Omit<CaptureSettings, 'site'>,
   onVisitSaved: (visitId: string) => void,
 ): GuidedExamControls {
   const { stethoscope } = useServices();
   const { repositories, analysisQueue } = useAccount();
-  const [settings] = useState(() => getStoredSettings(records.preferences, records.patient.id));
   const input = useLiveInput(settings, true);
   const visitIdRef = useRef(records.visit?.id);
   const [recordingIdBySite, setRecordingIdBySite] = useState<Partial<Record<Site, string>>>({});

@@ -1,10 +1,11 @@
 import { useEffect, useTransition, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import type { IconName } from '@/components/atoms/Icon';
 import { IconTile } from '@/components/atoms/IconTile';
+import { Text } from '@/components/atoms/Text';
+import { useIsShortWindow } from '@/components/hooks/windowSize';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
-import { RowContent } from '@/components/molecules/RowContent';
 import { useToast } from '@/components/molecules/Toast';
 import { INPUT_KINDS } from '@/features/stethoscope/stethoscopeLabels';
 import { useConnection } from '@/features/stethoscope/useConnection';
@@ -12,10 +13,11 @@ import { useStackNavigation } from '@/navigation/routes';
 import type { StethoscopeInput, StreamEndReason } from '@/services/stethoscope/Stethoscope';
 import { useServices } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
-import { createThemedStyles } from '@/theme/useTheme';
 import { INTERRUPTION_TITLES } from './interruptions';
 import type { Recorder } from './Recorder';
 import { useRecorderField } from './useLiveInput';
+
+const ICON_TILE_SIZE = 56;
 
 interface Prompt {
   icon: IconName;
@@ -44,7 +46,7 @@ function describeFirstInput(suggestedInput: StethoscopeInput | undefined): Promp
 
 /** Offers the shortest way to a stream. */
 export function ConnectionPrompt({ recorder }: { recorder: Recorder }): ReactElement {
-  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const navigation = useStackNavigation();
   const { stethoscope } = useServices();
   const { state, lastInputId, connectInput } = useConnection();
@@ -68,15 +70,18 @@ export function ConnectionPrompt({ recorder }: { recorder: Recorder }): ReactEle
   }
 
   return (
-    <View
-      role={lastInputId ? 'alert' : undefined}
-      style={[styles.prompt, !!lastInputId && styles.warning]}
-    >
-      <RowContent
-        title={title}
-        subtitle={message}
-        leading={<IconTile name={icon} tone={lastInputId ? 'neutral' : 'accent'} />}
-      />
+    <View role={lastInputId ? 'alert' : undefined} style={styles.prompt}>
+      <View style={styles.texts}>
+        {!isShortWindow && (
+          <IconTile name={icon} size={ICON_TILE_SIZE} tone={lastInputId ? 'warning' : 'accent'} />
+        )}
+        <Text variant="subtitle" align="center">
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {message}
+        </Text>
+      </View>
       <ButtonRow>
         <Button
           label={inputId ? 'Choose input' : 'Find stethoscope'}
@@ -97,7 +102,7 @@ export function ConnectionPrompt({ recorder }: { recorder: Recorder }): ReactEle
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  prompt: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.cardPadding },
-  warning: { backgroundColor: colors.banner },
-}));
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.cardPadding },
+  texts: { alignItems: 'center', gap: spacing.xs },
+});

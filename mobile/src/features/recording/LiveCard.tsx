@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { Divider } from '@/components/atoms/Divider';
 import { Dot } from '@/components/atoms/Dot';
@@ -8,6 +8,7 @@ import { MeasuredView } from '@/components/atoms/MeasuredView';
 import { Text } from '@/components/atoms/Text';
 import { spacing, traceHeights } from '@/theme/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
+import { createThemedStyles } from '@/theme/useTheme';
 import { ConnectionPrompt } from './ConnectionPrompt';
 import { LiveHeartRate } from './LiveHeartRate';
 import { LiveTrace } from './LiveTrace';
@@ -34,6 +35,7 @@ interface LiveCardProps {
  * stream. It keeps the screen awake, because a capture has no touch input.
  */
 export function LiveCard({ input, header, children }: LiveCardProps): ReactElement {
+  const styles = useStyles();
   const { recorder, inputName, needsConnection } = input;
   const isStreaming = useRecorderField(recorder, 'quality') !== null;
 
@@ -69,22 +71,21 @@ function WakeLock(): null {
 
 interface LiveStatusRowProps {
   input: LiveInput;
-  title?: string;
   hasHeartRate?: boolean;
 }
 
 export function LiveStatusRow({
   input: { recorder },
-  title = 'Live',
   hasHeartRate = true,
 }: LiveStatusRowProps): ReactElement {
+  const styles = useStyles();
   const isStreaming = useRecorderField(recorder, 'quality') !== null;
   return (
     <View style={styles.statusRow}>
       <View style={styles.status}>
         <Dot color={isStreaming ? 'accent' : 'iconMuted'} />
         <Text variant="overline" {...COMPACT_TEXT_PROPS}>
-          {isStreaming ? title : 'Waiting…'}
+          {isStreaming ? 'Live' : 'Waiting…'}
         </Text>
         {hasHeartRate && isStreaming && <LiveHeartRate recorder={recorder} size="inline" />}
       </View>
@@ -93,7 +94,7 @@ export function LiveStatusRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexGrow: 1 },
   statusRow: {
     flexDirection: 'row',
@@ -108,5 +109,10 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   traceArea: { flexGrow: 1 },
   trace: { flexGrow: 1, minHeight: traceHeights.ready },
-  inputName: { position: 'absolute', top: 2, left: spacing.sm, right: spacing.xxl },
-});
+  inputName: {
+    position: 'absolute',
+    maxWidth: '80%',
+    paddingHorizontal: spacing.cardPadding,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -19,8 +19,7 @@ export interface CaptureSettingsEditor {
   storeLength(lengthSec: number): void;
 }
 
-/** patientId is null when no dog is chosen. */
-export function getStoredSettings(
+function getStoredSettings(
   { gain, filterMode, noiseCancel, recordingLengthSec, visitLength }: Preferences,
   patientId: string | null,
 ): Omit<CaptureSettings, 'site'> {

@@ -45,7 +45,7 @@ export function CurrentSitePanel({ site, controls }: CurrentSitePanelProps): Rea
         <Text role="heading" variant="title">
           {SITE_LABELS[site]}
         </Text>
-        <SignalChip recorder={recorder} />
+        {phase !== 'awaitingLift' && <SignalChip recorder={recorder} />}
       </View>
       <Text variant="captionStrong" color="textSecondary">
         {side}, {landmark}

@@ -34,7 +34,9 @@ function LoadedExamScreen({
   records,
 }: ScreenProps<'GuidedExam'> & { records: ExamRecords }): ReactElement {
   const { permissions } = useServices();
-  const controls = useGuidedExam(records, (visitId) => navigation.setParams({ visitId }));
+  const controls = useGuidedExam(records, params.settings, (visitId) =>
+    navigation.setParams({ visitId }),
+  );
   const { exam, input, phase, interruption } = controls;
   const site = controls.remainingSites.at(0);
   const rows = listExamRows(records, controls);

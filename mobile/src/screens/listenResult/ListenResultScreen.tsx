@@ -101,6 +101,11 @@ function LoadedResultScreen({
     saveSheet.close(() => navigation.replace('AnalysisResult', { visitId, recordingId: id }));
   }
 
+  const listenAgainRow = (
+    <ListCard>
+      <ListRow icon="mic-outline" title="Listen again" onPress={listenAgain} />
+    </ListCard>
+  );
   const leadingAction = needsAnalysis
     ? { label: take.status === 'failed' ? 'Retry' : 'Analyze', onPress: analyzeRecording }
     : needsRetake && { label: 'Listen again', onPress: listenAgain };
@@ -154,12 +159,9 @@ function LoadedResultScreen({
             They depend on age, weight and history.
           </Text>
         </LabeledCard>
+        {!needsRetake && listenAgainRow}
       </RecordingResult>
-      {!needsRetake && take.status !== 'pending' && (
-        <ListCard>
-          <ListRow icon="mic-outline" title="Listen again" onPress={listenAgain} />
-        </ListCard>
-      )}
+      {needsAnalysis && listenAgainRow}
       <ClinicalNotes />
       {saveSheet.isOpen && saveSheet.value === null && (
         <PatientChooserSheet

@@ -79,7 +79,7 @@ function LoadedRecordScreen({
         sideAction={{
           label: 'Guided exam',
           icon: 'list',
-          onPress: () => navigation.replace('GuidedExam', destination),
+          onPress: () => navigation.replace('GuidedExam', { ...destination, settings }),
         }}
       >
         <VisitTiles
