@@ -1,6 +1,5 @@
 import type { Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';
-import { useDispatch } from 'react-redux';
 import { SiteTiles } from '@/components/molecules/SiteTiles';
 import { ExamLoader, listSitesToRecord, type ExamRecords } from '@/features/exam/ExamLoader';
 import { CaptureSettingsPanel } from '@/features/recording/CaptureSettingsPanel';
@@ -13,10 +12,9 @@ import { useCaptureSettings } from '@/features/recording/useCaptureSettings';
 import { useImport } from '@/features/recording/useImport';
 import { useLiveInput } from '@/features/recording/useLiveInput';
 import { useRecordingPhase } from '@/features/recording/useRecordingPhase';
-import { useSaveRecordingMutation } from '@/features/visits/visitsApi';
+import { getVisitRecords, useSaveRecordingMutation } from '@/features/visits/visitsApi';
 import { joinDetails } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
-import { waitForVisitQueries, type AppDispatch } from '@/store/createStore';
 import { VisitTiles } from './VisitTiles';
 
 export function RecordScreen(screenProps: ScreenProps<'Record'>): ReactElement {
@@ -36,7 +34,7 @@ function LoadedRecordScreen({
   const { patient, visit, sites, preferences } = records;
   const destination = { patientId: patient.id, visitId: visit?.id };
   const [saveRecording] = useSaveRecordingMutation();
-  const dispatch = useDispatch<AppDispatch>();
+  const [fetchVisitRecords] = getVisitRecords.useLazyQuery();
   const editor = useCaptureSettings(preferences, patient.id, {
     site: params.site ?? listSitesToRecord(records)[0],
     noiseCancel: params.noiseCancel ?? preferences.noiseCancel,
@@ -58,7 +56,7 @@ function LoadedRecordScreen({
     interruption?: Interruption,
   ): Promise<void> {
     // Review would otherwise open on the cached visit, which lacks the new recording.
-    await dispatch(waitForVisitQueries(visitId));
+    await fetchVisitRecords(visitId);
     if (!navigation.isFocused()) return;
     navigation.replace('ReviewRecording', { visitId, recordingId: id, interruption });
   }
