@@ -4,7 +4,9 @@ import {
   createRecordingFixture,
   createVisitFixture,
 } from '@thrum/core/testing';
+import fc from 'fast-check';
 import { insertSyncedRecords, openTestDatabase } from '../../../../../dev/src/testing/testDatabase';
+import { packWords, unpackWords } from './packWords';
 import { decodeVisit, encodeVisit } from './visitEncoding';
 
 const EVERY_PEAK = Array.from({ length: 101 }, (_value, index) => index / 100);
@@ -43,19 +45,20 @@ describe('a stored visit', () => {
     expect(await storeAndReadVisit(visit)).toEqual(visit);
   });
 
-  it('keeps a visitId and a filePath that do not follow from the ids', async () => {
-    const recordings = [createRecordingFixture({ visitId: 'other', filePath: 'uploads/a.wav' })];
-    const visit = createVisitFixture({ recordings });
-
-    expect(await storeAndReadVisit(visit)).toEqual(visit);
-  });
-
   it('keeps the keys of a later release', async () => {
     const laterFields = { position: { side: 'left' }, comment: null };
     const visit = createVisitFixture({
       ...laterFields,
       recordings: [createRecordingFixture(laterFields)],
       analyses: [createAnalysisFixture(laterFields)],
+    });
+
+    expect(await storeAndReadVisit(visit)).toEqual(visit);
+  });
+
+  it('keeps notes with repeated words, control characters and emoji', async () => {
+    const visit = createVisitFixture({
+      clinicianNotes: 'Murmur \u0001 murmur\nmurmur 🐕 "visit-1" murmur',
     });
 
     expect(await storeAndReadVisit(visit)).toEqual(visit);
@@ -82,5 +85,29 @@ describe('decodeVisit', () => {
     const json = encodeVisit({ ...createVisitFixture(), analyses });
 
     expect(() => decodeVisit(json)).toThrow('levineGrade');
+  });
+});
+
+describe('unpackWords', () => {
+  it('restores any JSON text', () => {
+    const fragment = fc.oneof(
+      fc.constantFrom('murmur', 'visit-1', '\u0001', ' '),
+      fc.string({ unit: 'binary' }),
+    );
+
+    fc.assert(
+      fc.property(fc.array(fragment, { size: 'large' }), (fragments) => {
+        const json = JSON.stringify([fragments.join(''), ...fragments]);
+        return unpackWords(packWords(json)) === json;
+      }),
+      { seed: 1, numRuns: 50 },
+    );
+  });
+
+  it('restores more distinct words than references can name', () => {
+    const words = Array.from({ length: 60_000 }, (_value, index) => `word-${index}x`);
+    const json = JSON.stringify([words, words]);
+
+    expect(unpackWords(packWords(json)) === json).toBe(true);
   });
 });

@@ -1,11 +1,6 @@
-import {
-  getRecordingFilePath,
-  visitSchema,
-  type Analysis,
-  type Recording,
-  type Visit,
-} from '@thrum/core/records';
+import { visitSchema, type Analysis, type Recording, type Visit } from '@thrum/core/records';
 import { packBeats, packPeaks, unpackBeats, unpackPeaks } from './packNumbers';
+import { packWords, unpackWords } from './packWords';
 
 // Stored rows depend on the order of these keys: append to a list, and change nothing else.
 
@@ -72,12 +67,6 @@ type Fields = Record<string, unknown>;
 /** The fields that have no position, then the values of a leading run of keys. */
 type PackedFields = [otherFields: Fields, ...values: unknown[]];
 
-interface PackedVisit {
-  id: string;
-  recordings: PackedFields[];
-  analyses: PackedFields[];
-}
-
 /** The run ends at the first key that fields lacks, so that an absent key stays absent. */
 function packFields(fields: Fields, keys: string[]): PackedFields {
   const absentIndex = keys.findIndex((key) => fields[key] === undefined);
@@ -94,23 +83,9 @@ function unpackFields(packedFields: PackedFields, keys: string[]): Fields {
   return fields;
 }
 
-/** visitId and filePath become null when they follow from the ids. */
-function packRecording(recording: Recording, parentId: string): PackedFields {
-  const { id, visitId, filePath, waveformPeaks } = recording;
-  const fields = {
-    ...recording,
-    visitId: visitId === parentId ? null : visitId,
-    filePath: filePath === getRecordingFilePath(id) ? null : filePath,
-    waveformPeaks: packPeaks(waveformPeaks),
-  };
-  return packFields(fields, RECORDING_KEYS);
-}
-
-function unpackRecording(packedFields: PackedFields, parentId: string): Fields {
-  const fields = unpackFields(packedFields, RECORDING_KEYS);
-  fields.visitId ??= parentId;
-  fields.filePath ??= getRecordingFilePath(String(fields.id));
-  return fields;
+function packRecording(recording: Recording): PackedFields {
+  const waveformPeaks = packPeaks(recording.waveformPeaks);
+  return packFields({ ...recording, waveformPeaks }, RECORDING_KEYS);
 }
 
 function packAnalysis(analysis: Analysis): PackedFields {
@@ -124,13 +99,14 @@ function unpackAnalysis(packedFields: PackedFields): Fields {
   return fields;
 }
 
-/** Returns JSON in which recordings and analyses are arrays, and peaks and beats are text. */
+/** Recordings and analyses become arrays, peaks and beats text, and repeated words references. */
 export function encodeVisit(visit: Visit): string {
-  return JSON.stringify({
+  const packedVisit = {
     ...visit,
-    recordings: visit.recordings.map((recording) => packRecording(recording, visit.id)),
+    recordings: visit.recordings.map(packRecording),
     analyses: visit.analyses.map(packAnalysis),
-  });
+  };
+  return packWords(JSON.stringify(packedVisit));
 }
 
 function omitPackedText(fields: Fields, key: string): Fields {
@@ -138,11 +114,10 @@ function omitPackedText(fields: Fields, key: string): Fields {
 }
 
 /** Validates the visit, except packed peaks and beats, which would take most of the time. */
-export function decodeVisit(json: string): Visit {
-  const packedVisit = JSON.parse(json) as PackedVisit;
-  const recordings = packedVisit.recordings.map((fields) =>
-    unpackRecording(fields, packedVisit.id),
-  );
+export function decodeVisit(text: string): Visit {
+  const json = unpackWords(text);
+  const packedVisit = JSON.parse(json) as Record<'recordings' | 'analyses', PackedFields[]>;
+  const recordings = packedVisit.recordings.map((fields) => unpackFields(fields, RECORDING_KEYS));
   const analyses = packedVisit.analyses.map(unpackAnalysis);
   const visit = visitSchema.parse({
     ...packedVisit,
