@@ -11,7 +11,9 @@ import {
   launchFrozenPhone,
   startFrozenServer,
 } from '../../../../dev/src/testing/frozenData';
+import { synchronizeInOrder } from '../../../../dev/src/testing/clinicPhones';
 import { insertSyncedRecords } from '../../../../dev/src/testing/testDatabase';
+import { DAMAGE_MARKER_PATH } from './Connection';
 import { DatabaseDamagedError } from './errors';
 import { openAccountDatabase } from './openAccountDatabase';
 import { pendingChanges } from './schema';
@@ -35,7 +37,7 @@ function openDriver() {
   return { ...driver, close };
 }
 
-function openDatabase() {
+function openDatabase(options) {
   return openAccountDatabase({
     databases: {
       openDatabase: async () => openDriver(),
@@ -47,6 +49,7 @@ function openDatabase() {
     clinicId: 'clinic-1',
     createId: randomUUID,
     getNow: () => new Date(),
+    ...options,
   });
 }
 
@@ -136,13 +139,42 @@ describe('a phone that has its audio and an empty database', () => {
     const phone = await launchFrozenPhone(server.url, { files: copyFrozenPhone().files });
 
     await phone.sync.syncRecords();
-    await phone.database.reconcileAudioFiles();
 
     const { unassignedRecordings, visits } = phone.database.repositories;
     expect(await visits.getVisit(FROZEN_CLINIC.visits[0].visitId)).not.toBeNull();
     // The recordings of Kira, Luna and Milo were never sent.
     expect(await unassignedRecordings.listRecordings()).toHaveLength(3);
     expect(await phone.database.files.listFiles('audio')).toHaveLength(14);
+  });
+});
+
+describe('a phone whose damaged database still holds its queue', () => {
+  it('sends its unsent dogs, notes and audio', async () => {
+    const server = await startFrozenServer();
+    const { driver: damagedDriver, ...storage } = copyFrozenPhone();
+    await storage.files.writeBytes(DAMAGE_MARKER_PATH, Uint8Array.of(1));
+    let driver = damagedDriver;
+    const databases = {
+      openDatabase: async () => driver,
+      deleteDatabase: async () => (driver = openDriver()),
+    };
+    await (await openDatabase({ ...storage, databases })).close();
+    const phone = await launchFrozenPhone(server.url, { ...storage, driver });
+    const otherPhone = await launchFrozenPhone(server.url, {});
+
+    // The first run finds the audio that the second uploads.
+    await synchronizeInOrder(phone, phone, otherPhone);
+
+    const readVisit = (name) =>
+      otherPhone.visits.getVisit(
+        FROZEN_CLINIC.visits.find((visit) => visit.patientName === name).visitId,
+      );
+    const [recording] = (await readVisit('Kira')).recordings;
+    expect(phone.sync.getStatus()).toMatchObject({ failure: null, unsentCount: 0 });
+    expect((await readVisit('Jasper')).clinicianNotes).toBe('Recheck in a year.');
+    expect(await otherPhone.audioStore.getRecordingAudio(recording.id)).toEqual(
+      await storage.files.readBytes(recording.filePath),
+    );
   });
 });
 

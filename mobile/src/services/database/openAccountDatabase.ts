@@ -30,7 +30,7 @@ async function readUnsentRows(options: LocalDatabaseOptions): Promise<UnsentRows
   const connection = new Connection(options);
   try {
     return await connection.runQuery(async (orm) => {
-      const clinicRows = await orm.select().from(clinic).catch(logUnreadableRows);
+      const clinicRows = await orm.select({ id: clinic.id }).from(clinic).catch(logUnreadableRows);
       if (clinicRows.at(0)?.id !== options.clinicId) return { changeRows: [], unassignedRows: [] };
       return {
         changeRows: await orm.select().from(pendingChanges).catch(logUnreadableRows),

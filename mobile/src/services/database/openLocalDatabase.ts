@@ -25,7 +25,6 @@ import {
   recoveredAudio,
   refusedDeletions,
   syncCursors,
-  unassignedRecordings,
 } from './schema';
 import { evictAudio } from './storedFiles/audioEviction';
 import { deleteUnreferencedFiles } from './storedFiles/deleteUnreferencedFiles';
@@ -52,6 +51,7 @@ export interface LocalDatabase {
   close(): Promise<void>;
 }
 
+/** Unassigned recordings belong to no dog, so they stay when the account joins another clinic. */
 const CLINIC_TABLES = [
   patients,
   pendingChanges,
@@ -60,7 +60,6 @@ const CLINIC_TABLES = [
   formDrafts,
   orphanedPatients,
   orphanedVisits,
-  unassignedRecordings,
   recoveredAudio,
   syncCursors,
   members,

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../database/Connection';
 import { readPatient } from '../database/repositories/patientEdits';
 import { orphanedPatients, orphanedVisits } from '../database/schema';
-import { markAudioUnsent } from '../database/tables/markAudioUnsent';
+import { markAudioUnsent } from '../database/tables/dependentFiles';
 import { patientTable } from '../database/tables/patientTable';
 import { saveLocalRecord } from '../database/tables/pendingChanges';
 import { visitTable } from '../database/tables/visitTable';

@@ -10,6 +10,13 @@ import { packWords, unpackWords } from './packWords';
 import { decodeVisit, encodeVisit } from './visitEncoding';
 
 const EVERY_PEAK = Array.from({ length: 101 }, (_value, index) => index / 100);
+const EDIT = {
+  revision: 7,
+  authorId: 'user-1',
+  authorName: 'Dr Lee',
+  editedAt: '2027-01-08T10:00:00.000Z',
+  keys: [''],
+};
 
 function createBeat(s1StartSec, s1EndSec, s2StartSec, s2EndSec) {
   return { s1StartSec, s1EndSec, s2StartSec, s2EndSec };
@@ -51,6 +58,7 @@ describe('a stored visit', () => {
       ...laterFields,
       recordings: [createRecordingFixture(laterFields)],
       analyses: [createAnalysisFixture(laterFields)],
+      edits: [{ ...EDIT, ...laterFields }],
     });
 
     expect(await storeAndReadVisit(visit)).toEqual(visit);

@@ -62,6 +62,8 @@ const INPUT_KEYS = [
   'heartFailure',
 ];
 
+const EDIT_KEYS = ['revision', 'authorId', 'authorName', 'editedAt', 'keys'];
+
 type Fields = Record<string, unknown>;
 
 /** The fields that have no position, then the values of a leading run of keys. */
@@ -99,12 +101,19 @@ function unpackAnalysis(packedFields: PackedFields): Fields {
   return fields;
 }
 
-/** Recordings and analyses become arrays, peaks and beats text, and repeated words references. */
-export function encodeVisit(visit: Visit): string {
+/**
+ * Recordings, analyses and edits become arrays, peaks and beats become text, and repeated words
+ * become references. A visit of 1.0.0 has no edits.
+ */
+export function encodeVisit({
+  edits = [],
+  ...visit
+}: Omit<Visit, 'edits'> & Partial<Visit>): string {
   const packedVisit = {
     ...visit,
     recordings: visit.recordings.map(packRecording),
     analyses: visit.analyses.map(packAnalysis),
+    edits: edits.map((edit) => packFields(edit, EDIT_KEYS)),
   };
   return packWords(JSON.stringify(packedVisit));
 }
@@ -116,13 +125,17 @@ function omitPackedText(fields: Fields, key: string): Fields {
 /** Validates the visit, except packed peaks and beats, which would take most of the time. */
 export function decodeVisit(text: string): Visit {
   const json = unpackWords(text);
-  const packedVisit = JSON.parse(json) as Record<'recordings' | 'analyses', PackedFields[]>;
+  const packedVisit = JSON.parse(json) as Record<
+    'recordings' | 'analyses' | 'edits',
+    PackedFields[]
+  >;
   const recordings = packedVisit.recordings.map((fields) => unpackFields(fields, RECORDING_KEYS));
   const analyses = packedVisit.analyses.map(unpackAnalysis);
   const visit = visitSchema.parse({
     ...packedVisit,
     recordings: recordings.map((fields) => omitPackedText(fields, 'waveformPeaks')),
     analyses: analyses.map((fields) => omitPackedText(fields, 'beats')),
+    edits: packedVisit.edits.map((fields) => unpackFields(fields, EDIT_KEYS)),
   });
 
   recordings.forEach(({ waveformPeaks }, index) => {

@@ -11,7 +11,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import type { Transaction } from '../Connection';
 import { RecordingLimitError } from '../errors';
 import type { CapturedAudio, NewRecording, RecordingDestination } from '../Repositories';
-import { markAudioUnsent } from '../tables/markAudioUnsent';
+import { markAudioUnsent } from '../tables/dependentFiles';
 import { UNASSIGNED_VISIT_ID } from '../unassignedRecording';
 import { createEmptyVisit, getTimestampAfter, saveVisitEdit } from './visitEdits';
 import { readVisit } from './visitQueries';

@@ -26,9 +26,9 @@ beforeEach(async () => {
   });
 });
 
-async function restartApp() {
+async function restartApp(options) {
   await database.close();
-  return (await openTestDatabase({ driver, files: database.files })).repositories;
+  return (await openTestDatabase({ driver, files: database.files, ...options })).repositories;
 }
 
 function assignRecording(fields) {
@@ -51,6 +51,12 @@ describe('an unassigned recording', () => {
       { recording, analysis: null, isRecovered: false },
     ]);
     expect(await database.files.hasFile(recording.filePath)).toBe(true);
+  });
+
+  it('stays when the account joins another clinic', async () => {
+    const { unassignedRecordings } = await restartApp({ clinicId: 'clinic-2' });
+
+    expect(await unassignedRecordings.listRecordings()).toHaveLength(1);
   });
 
   it('has a failed analysis after a restart during the request', async () => {

@@ -5,7 +5,7 @@ import {
 } from '@thrum/core/testing';
 import { KeyValueFileStore } from '../../../../../dev/src/standIns/KeyValueFileStore';
 import { insertSyncedRecords, openTestDatabase } from '../../../../../dev/src/testing/testDatabase';
-import { markAudioUnsent } from '../tables/markAudioUnsent';
+import { markAudioUnsent } from '../tables/dependentFiles';
 import { MAX_AUDIO_BYTE_COUNT } from './audioEviction';
 
 /** Two files reach the limit. */

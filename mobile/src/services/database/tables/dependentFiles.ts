@@ -1,7 +1,7 @@
-import { getRecordingFilePath } from '@thrum/core/records';
-import type { SQL } from 'drizzle-orm';
+import { getRecordingFilePath, type Recording } from '@thrum/core/records';
+import { inArray, type SQL } from 'drizzle-orm';
 import { SHARED_COPY_DIRECTORY } from '../../files/FileStore';
-import type { Transaction } from '../Connection';
+import type { Orm, Transaction } from '../Connection';
 import { audioFiles, reports } from '../schema';
 
 /** Deletes every shared copy after the commit, since no row says which record a copy came from. */
@@ -31,4 +31,9 @@ export async function deleteReportRows(transaction: Transaction, filter: SQL): P
     obsoletePaths.add(pdfPath);
   }
   if (rows.length > 0) await deleteSharedCopies(transaction);
+}
+
+export async function markAudioUnsent(orm: Orm, recordings: Recording[]): Promise<void> {
+  const ids = recordings.map(({ id }) => id);
+  await orm.update(audioFiles).set({ isUnsent: true }).where(inArray(audioFiles.recordingId, ids));
 }
