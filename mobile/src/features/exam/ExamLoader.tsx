@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { assessSites, getExamOrder, type SiteAssessment } from '@thrum/core/assessment';
+import { getExamOrder, type SiteAssessment } from '@thrum/core/assessment';
 import { getAgeYears } from '@thrum/core/clinical';
 import type { Patient, Site, Visit } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
@@ -10,7 +10,7 @@ import { Screen } from '@/components/templates/Screen';
 import { PatientNotFound } from '@/features/patients/PatientNotFound';
 import { useGetPatientQuery } from '@/features/patients/patientsApi';
 import { useGetPreferencesQuery } from '@/features/settings/preferencesApi';
-import { useGetVisitQuery } from '@/features/visits/visitsApi';
+import { useAssessedVisit } from '@/features/visits/visitsApi';
 import { useStackNavigation } from '@/navigation/routes';
 import type { Preferences } from '@/services/database/preferences';
 import { acceptsRecording } from '@/services/database/repositories/saveRecording';
@@ -40,17 +40,18 @@ export function ExamLoader({ patientId, visitId, children }: ExamLoaderProps): R
   const [openedAt] = useState(() => new Date());
   const [initialVisitId] = useState(visitId);
   const patientQuery = useGetPatientQuery(patientId);
-  const visitQuery = useGetVisitQuery(visitId ?? skipToken);
+  const visitQuery = useAssessedVisit(visitId ?? skipToken);
   const preferencesQuery = useGetPreferencesQuery();
   const patient = patientQuery.data;
   const preferences = preferencesQuery.data;
-  const storedVisit = visitQuery.currentData;
+  const { assessedVisit } = visitQuery;
   const isInitialVisit = visitId !== undefined && visitId === initialVisitId;
 
-  if (patient && preferences && !(isInitialVisit && storedVisit === undefined)) {
-    const visit =
-      storedVisit && acceptsRecording(storedVisit, openedAt.toISOString()) ? storedVisit : null;
-    const sites = visit ? assessSites(visit) : [];
+  if (patient && preferences && !(isInitialVisit && assessedVisit === undefined)) {
+    const isCurrent =
+      assessedVisit && acceptsRecording(assessedVisit.visit, openedAt.toISOString());
+    const visit = isCurrent ? assessedVisit.visit : null;
+    const sites = isCurrent ? assessedVisit.assessment.sites : [];
     const examOrder = getExamOrder(getAgeYears(patient, openedAt));
     return children({ patient, visit, sites, examOrder, preferences });
   }

@@ -1,3 +1,4 @@
+import type { SkipToken } from '@reduxjs/toolkit/query/react';
 import { getVisitAssessment, type VisitAssessment } from '@thrum/core/assessment';
 import type { Recording, Visit } from '@thrum/core/records';
 import { useMemo, useSyncExternalStore } from 'react';
@@ -20,7 +21,6 @@ export interface AssessedVisit extends VisitRecords {
 }
 
 export const {
-  useGetVisitQuery,
   useListVisitsQuery,
   useFindNextVisitToReviewQuery,
   useCreateVisitMutation,
@@ -34,10 +34,6 @@ export const {
   endpoints: { getVisitRecords },
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    getVisit: build.query<Visit | null, string>({
-      queryFn: createQueryFn(({ repositories }, visitId) => repositories.visits.getVisit(visitId)),
-      providesTags: (_visit, _error, id) => [{ type: 'Visit', id }],
-    }),
     listVisits: build.query<Visit[], string>({
       queryFn: createQueryFn(({ repositories }, patientId) =>
         repositories.visits.listVisits(patientId),
@@ -112,7 +108,7 @@ interface AssessedVisitQuery {
   refetch: () => unknown;
 }
 
-export function useAssessedVisit(visitId: string): AssessedVisitQuery {
+export function useAssessedVisit(visitId: string | SkipToken): AssessedVisitQuery {
   // Without the fetching flags, a refetch that changes nothing renders nothing.
   const { records, isError, refetch } = getVisitRecords.useQuery(visitId, {
     selectFromResult: (query) => ({ records: query.currentData, isError: query.isError }),

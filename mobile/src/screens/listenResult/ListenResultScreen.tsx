@@ -1,7 +1,7 @@
 import { getRecordingAssessment } from '@thrum/core/assessment';
 import { SITE_LABELS } from '@thrum/core/clinical';
 import type { Patient, Recording } from '@thrum/core/records';
-import { useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { Chip } from '@/components/atoms/Chip';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
@@ -63,7 +63,7 @@ function LoadedResultScreen({
   route,
   navigation,
   recording,
-  analysis,
+  analysis: storedAnalysis,
   isRecovered,
 }: ScreenProps<'ListenResult'> & UnassignedRecording): ReactElement {
   const { interruption } = route.params;
@@ -74,6 +74,12 @@ function LoadedResultScreen({
   /** Its value is null until a dog is chosen. */
   const saveSheet = useDialogControl<Patient | null>();
   const discardDialog = useDialogControl();
+  // An analysis shows as soon as it starts or ends, before it has been stored and read back.
+  const latestAnalysis = useSyncExternalStore(
+    analysisQueue.subscribe,
+    analysisQueue.getLatestAnalysis,
+  );
+  const analysis = latestAnalysis?.recordingId === recording.id ? latestAnalysis : storedAnalysis;
   const assessment = getRecordingAssessment(recording, analysis ? [analysis] : []);
   const take = useDisplayedTake(assessment.take);
   const needsAnalysis = take.status === 'failed' || take.status === 'not_analyzed';
