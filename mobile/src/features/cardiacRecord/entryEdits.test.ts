@@ -79,11 +79,14 @@ describe('buildMedication', () => {
     expect(buildMedication(medication, { ...values, dose: '5 mg' }, staff).confirmedBy).toBeNull();
   });
 
-  it('keeps the confirmation when staff stop the medicine', () => {
-    expect(buildMedication(medication, { ...values, stopDate: TODAY }, staff)).toEqual({
-      ...medication,
-      stopDate: TODAY,
-    });
+  it('withdraws the confirmation when staff set a stop date', () => {
+    expect(
+      buildMedication(medication, { ...values, stopDate: TODAY }, staff).confirmedBy,
+    ).toBeNull();
+  });
+
+  it('keeps the confirmation when staff save it untouched', () => {
+    expect(buildMedication(medication, values, staff)).toEqual(medication);
   });
 });
 

@@ -49,7 +49,7 @@ export function buildEntry<TEntry extends CardiacEntry>(
 }
 
 /**
- * A vet's save confirms the name and dose, and another member's change to either withdraws that.
+ * A vet's save confirms the entry, and any change by another member withdraws the confirmation.
  * The author is whoever wrote the name and dose.
  */
 export function buildMedication(
@@ -67,7 +67,9 @@ export function buildMedication(
           author,
         );
   const { user } = author;
-  return entry.confirmedBy === null && canReviewVisits(user)
+  if (!canReviewVisits(user))
+    return isSameValue(entry, storedEntry) ? entry : { ...entry, ...unconfirmed };
+  return entry.confirmedBy === null
     ? { ...entry, confirmedBy: user.id, confirmedByName: user.displayName }
     : entry;
 }

@@ -18,7 +18,7 @@ import { useUser } from '@/store/contexts';
 import { EntryForm, type EntryProps } from './EntryForm';
 
 const VET_MESSAGE = 'Saving confirms this name and dose, and the Owner report prints them.';
-const STAFF_MESSAGE = 'The Owner report prints a new name or dose once a vet confirms it.';
+const STAFF_MESSAGE = 'The Owner report prints a new or changed medicine once a vet confirms it.';
 
 export function MedicationForm({
   dog,

@@ -106,13 +106,15 @@ describe('PatientDetailScreen', () => {
 
     expect(screen.getByText('MMVD, stage B2')).toBeOnTheScreen();
     expect(screen.getByText('Echo, X-ray · B2 confirmed')).toBeOnTheScreen();
-    expect(screen.getAllByTestId('diagnosis-marker')).toHaveLength(1);
+    expect(screen.getAllByTestId('diagnosis-marker', { includeHiddenElements: true })).toHaveLength(
+      1,
+    );
   });
 
   it('archives a dog with the chosen reason', async () => {
     await renderDetail();
 
-    await pressControl('Archive this dog');
+    await pressControl(/Archive this dog/);
     await fireEvent.press(await screen.findByRole('radio', { name: 'Died' }));
     await pressControl('Archive');
 

@@ -16,6 +16,17 @@ import { lightColors } from '@/theme/colors';
 import { renderApp } from '../../../test/renderApp';
 import { setAppState } from '../../../test/setAppState';
 
+const TIMER_FUNCTIONS = [
+  'setTimeout',
+  'clearTimeout',
+  'setInterval',
+  'clearInterval',
+  'setImmediate',
+  'clearImmediate',
+  'nextTick',
+  'queueMicrotask',
+];
+
 const rex = createPatientFixture();
 const zoe = createPatientFixture({
   id: 'patient-2',
@@ -109,7 +120,7 @@ describe('PatientsScreen', () => {
       visits: [createVisitFixture({ date: new Date().toISOString() })],
     });
     await screen.findByText('Seen today');
-    jest.useFakeTimers({ now: addDays(new Date(), 1), advanceTimers: true });
+    jest.useFakeTimers({ now: addDays(new Date(), 1), doNotFake: TIMER_FUNCTIONS });
 
     await setAppState('active');
 
