@@ -1,10 +1,4 @@
-import {
-  combineSlices,
-  configureStore,
-  type Store,
-  type ThunkDispatch,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import type { DatabaseChange } from '@/services/database/DatabaseChange';
 import { api, type QueryContext } from './api';
 
@@ -26,7 +20,6 @@ function getChangedTags(change: DatabaseChange): Tags {
 const rootReducer = combineSlices(api);
 
 type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, QueryContext, UnknownAction>;
 
 /** Each open account has its own store, so no cached row outlives a sign-out. */
 export function createStore(context: QueryContext): Store<RootState> {

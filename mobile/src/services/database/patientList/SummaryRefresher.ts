@@ -70,30 +70,45 @@ async function refreshBatch(orm: Orm, today: string): Promise<boolean> {
  * ordinary edit. The rest follow in the background, and a change event reports their completion.
  */
 export class SummaryRefresher {
-  private isRefreshing = false;
+  /** Null unless a background run is in progress. */
+  private runId: number | null = null;
+  private runCount = 0;
 
   constructor(
     private readonly connection: Connection,
     private readonly getNow: () => Date,
-  ) {}
+  ) {
+    // A write ends the run, so that a first sync or an import finishes first. It also makes the
+    // list query again, which starts the next run.
+    connection.subscribe(({ patientIds }) => {
+      if (patientIds.size > 0) this.runId = null;
+    });
+  }
 
   async runQuery<TResult>(query: (orm: Orm, today: string) => Promise<TResult>): Promise<TResult> {
-    if (!this.isRefreshing && (await this.refreshNextBatch())) void this.refreshRemaining();
-    return this.connection.runQuery((orm) => query(orm, toCalendarDate(this.getNow())));
+    const hasMore = this.runId === null && (await this.refreshNextBatch(null));
+    const resultPromise = this.connection.runQuery((orm) =>
+      query(orm, toCalendarDate(this.getNow())),
+    );
+    if (hasMore && this.runId === null) void this.refreshRemaining();
+    return resultPromise;
   }
 
   private async refreshRemaining(): Promise<void> {
-    if (this.isRefreshing) return;
-    this.isRefreshing = true;
-    while (this.isRefreshing) this.isRefreshing = await this.refreshNextBatch();
+    const runId = ++this.runCount;
+    this.runId = runId;
+    let hasMore = true;
+    while (hasMore) hasMore = await this.refreshNextBatch(runId);
+    if (this.runId === runId) this.runId = null;
   }
 
-  /** A failure, as on a full disk, only leaves summaries stale. */
-  private async refreshNextBatch(): Promise<boolean> {
+  /** Returns true when more may remain. A failure, as on a full disk, only leaves summaries stale. */
+  private async refreshNextBatch(runId: number | null): Promise<boolean> {
     try {
       return await this.connection.runTransaction(async ({ orm, change }) => {
+        if (runId !== null && runId !== this.runId) return false;
         const hasMore = await refreshBatch(orm, toCalendarDate(this.getNow()));
-        change.hasSummaryChange = this.isRefreshing && !hasMore;
+        change.hasSummaryChange = runId !== null && !hasMore;
         return hasMore;
       }, 'sync');
     } catch (error) {

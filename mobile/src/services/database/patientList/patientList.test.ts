@@ -284,6 +284,17 @@ describe('more stale summaries than one batch', () => {
     expect(rows.map(({ summary }) => summary.grade)).toEqual(Array(60).fill(3));
   });
 
+  it('completes the counts after a write has interrupted the background run', async () => {
+    await Promise.all([
+      repository.countPatients(),
+      repository.updatePatient('Dog0', { name: 'Rex' }),
+    ]);
+
+    await vi.waitFor(async () =>
+      expect((await repository.countPatients()).countByFilter.needsReview).toBe(60),
+    );
+  });
+
   it('reports a change once the counts are complete', async () => {
     const changePromise = new Promise((resolve) => database.subscribe(resolve));
 
