@@ -26,11 +26,7 @@ function buildDate(yearText: string, month: number, day: number, today: string):
 }
 
 function splitDate(text: string): string[] {
-  const dateText = text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(TIME_PATTERN, '')
-    .replace(WEEKDAY_PATTERN, '');
+  const dateText = text.toLowerCase().replace(TIME_PATTERN, '').replace(WEEKDAY_PATTERN, '');
   if (/^\d{5}([.,]\d+)?$/.test(dateText)) {
     return new Date(SERIAL_EPOCH_MS + parseInt(dateText) * DAY_MS)
       .toISOString()

@@ -44,6 +44,7 @@ describe('a new dog', () => {
       { sex: 'f', neutered: true },
     ],
     [{ Species: 'CANINE', Breed: 'N/A' }, { breed: '' }],
+    [{ Species: 'Ｄｏｇ', ID: '517.0' }, { practiceId: '517' }],
     [{ Age: '2 years 6 months' }, { estAgeYears: 2.5, ageEstimatedOn: TODAY }],
     [{ 'Age (months)': '6' }, { estAgeYears: 0.5 }],
     [
@@ -78,6 +79,7 @@ describe('a new dog', () => {
     [{ Species: '' }, 'No species'],
     [{ Name: '\u3164' }, 'No name'],
     [{ Name: 'x'.repeat(41) }, `Name “${'x'.repeat(24)}…” is too long`],
+    [{ ID: '9.85E+14' }, 'A spreadsheet rounded the ID to “9.85E+14”'],
     [{ Weight: '0' }, 'No weight, which a new dog needs'],
     [{ Weight: '900 kg' }, 'Weight “900 kg” is outside 0.5 to 100 kg'],
     [{ Sex: 'Male spayed' }, 'Sex “Male spayed” was not understood'],

@@ -41,6 +41,11 @@ const PLACEHOLDER_PATTERN = /^(?:[-–—?.]+|#?[Nn]\/[Aa]|NULL|\\N)$/;
 const MEASURED_FIELDS: ImportField[] = ['weight', 'birthDate', 'age', 'neutered', 'sex'];
 const UNKNOWN_PATTERN = /^(?:na|nan|null|none|unknown)$/i;
 const ZERO_WEIGHT_PATTERN = /^0+(?:[.,]0*)?\s*[a-z]*$/i;
+/** These are kept as typed. The others are codes and numbers, whose full-width forms are folded. */
+const FREE_TEXT_FIELDS: ImportField[] = ['name', 'breed', 'ownerLabel', 'notes', 'practiceId'];
+/** What a spreadsheet makes of an ID that it takes for a number. */
+const DECIMAL_ID_PATTERN = /^(\d+)[.,]0$/;
+const ROUNDED_ID_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 const MAX_QUOTED_LENGTH = 24;
 
 const TEXT_SCHEMAS = {
@@ -68,7 +73,9 @@ export function getRowTexts({ cells }: TableRow, matches: ColumnMatches): RowTex
   const texts = {} as RowTexts;
   for (const field of IMPORT_FIELDS) {
     const cell = cells[matches[field] ?? -1];
-    const text = cell ? cleanCell(cell) : '';
+    const text = cell
+      ? cleanCell(FREE_TEXT_FIELDS.includes(field) ? cell : cell.normalize('NFKC'))
+      : '';
     texts[field] = text === '' || isBlank(field, text) ? '' : text;
   }
   return texts;
@@ -81,7 +88,7 @@ export function getWeightText(texts: RowTexts, defaultUnit: string): string {
 }
 
 export function isBareNumber(text: string): boolean {
-  return /^[\d.,]+$/.test(text.normalize('NFKC'));
+  return /^[\d.,]+$/.test(text);
 }
 
 function parseWeight(texts: RowTexts, { headings, weightUnit }: RowFormat): number | null {
@@ -122,6 +129,9 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
     throw new RowError(`Species ${quoteCell(texts.species)} is not a dog`);
   }
   if (!hasVisibleCharacter(texts.name)) throw new RowError('No name');
+  if (ROUNDED_ID_PATTERN.test(texts.practiceId)) {
+    throw new RowError(`A spreadsheet rounded the ID to ${quoteCell(texts.practiceId)}`);
+  }
 
   const sexValues = readField('sex', parseSex);
   const birthDate = readDate('birthDate');
@@ -131,7 +141,7 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
   );
   return {
     thrumId: texts.thrumId || undefined,
-    practiceId: readText('practiceId'),
+    practiceId: readText('practiceId')?.replace(DECIMAL_ID_PATTERN, '$1'),
     name: readText('name') ?? '',
     breed: readText('breed'),
     sex: sexValues?.sex,
