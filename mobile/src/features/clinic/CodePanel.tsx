@@ -18,7 +18,7 @@ export function CodePanel({ code, caption }: CodePanelProps): ReactElement {
   const variant = code.length > MAX_TITLE_LENGTH ? 'headline' : 'title';
   return (
     <View style={styles.panel}>
-      <Text selectable variant={variant} align="center" style={styles.code}>
+      <Text selectable variant={variant} align="center">
         {code}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">
@@ -36,5 +36,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,
   },
-  code: { letterSpacing: 1 },
 }));

@@ -52,7 +52,14 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
       {form.isRoleEditable ? (
         <RoleSelector label="Role" value={role.value} onChange={role.onChange} />
       ) : (
-        <Field label="Role" hint="Another veterinarian can change it, under Members.">
+        <Field
+          label="Role"
+          hint={
+            user.isClinicCreator && user.role === 'vet'
+              ? 'The clinic’s creator stays a veterinarian.'
+              : 'A colleague who manages the clinic can change it, under Members.'
+          }
+        >
           <Text variant="bodyStrong">{ROLE_LABELS[user.role]}</Text>
         </Field>
       )}
