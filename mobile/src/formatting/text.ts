@@ -11,6 +11,14 @@ export function joinDetails(details: (string | false | null | undefined)[]): str
   return details.filter(Boolean).join(' · ');
 }
 
+/** Replaces each space that is not beside a middle dot, so that a line breaks only between details. */
+export function preventBreaksInDetails(text: string): string {
+  return text
+    .split(' · ')
+    .map((detail) => detail.replace(/ /g, '\u00A0'))
+    .join(' · ');
+}
+
 const HONORIFIC_PATTERN = /^(dr|prof|mr|mrs|ms|mx)\.?\s+/i;
 
 /** One initial is the name's first character. Two are a person's first and last initials. */

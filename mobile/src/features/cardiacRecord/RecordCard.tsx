@@ -16,12 +16,13 @@ import {
   formatTimeUntilDue,
 } from '@/features/patients/patientLabels';
 import { formatDate } from '@/formatting/dates';
+import { preventBreaksInDetails } from '@/formatting/text';
 import { sizes, spacing } from '@/theme/layout';
-import { describeHeadline } from './describeHeadline';
+import { describeHeadline, listCurrentNotes } from './describeHeadline';
 import type { EntryKind } from './entryEdits';
 import { formatConfirmation } from './entryLabels';
 
-const LABEL_WIDTH = 84;
+const LABEL_WIDTH = 88;
 
 interface RecordCardProps {
   assessment: PatientAssessment;
@@ -61,8 +62,13 @@ export function RecordCard({
               <Icon name="checkmark-circle" size={14} color="accent" /> {confirmation}
             </Text>
           )}
-          {confirmation === null ? details : ` · ${details}`}
+          {confirmation === null ? details : ` · ${preventBreaksInDetails(details)}`}
         </Text>
+        {listCurrentNotes(assessment).map(({ code, text }) => (
+          <Text key={code} variant="caption" color="textSecondary">
+            {text}
+          </Text>
+        ))}
       </RecordRow>
       {flaggedVisitId !== undefined && (
         <RecordRow label="Flags" onPress={() => onOpenVisit(flaggedVisitId)}>

@@ -11,6 +11,7 @@ describe('describeHeadline', () => {
   it.each([
     ['No diagnosis', null, []],
     ['No murmur heard', 0, []],
+    ['Heart failure', 0, [createHeartFailureFixture()]],
     ['Probable stage B2', 3, []],
     ['MMVD, stage B1', 3, [createDiagnosisFixture({ stage: 'B1' })]],
     [

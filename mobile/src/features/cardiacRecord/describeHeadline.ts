@@ -1,4 +1,9 @@
-import { formatDiagnosis, type PatientAssessment } from '@thrum/core/assessment';
+import {
+  formatDiagnosis,
+  getFlagHeadline,
+  type ClinicalNote,
+  type PatientAssessment,
+} from '@thrum/core/assessment';
 import { joinParts } from '@thrum/core/summary';
 import { formatDate } from '@/formatting/dates';
 import { hasEcho, hasRadiograph } from './entryLabels';
@@ -27,9 +32,12 @@ function describeEstimate({
   if (lastGradedVisit === null) return { title: 'No diagnosis', details: 'No graded visit yet' };
   if (grade === 0) {
     const date = formatDate(lastGradedVisit.visit.date);
-    return flags.some(({ kind }) => kind === 'incomplete')
-      ? { title: 'Examination incomplete', details: `No murmur at the sites graded on ${date}` }
-      : { title: 'No murmur heard', details: `On ${date}` };
+    if (flags.length === 0) return { title: 'No murmur heard', details: `On ${date}` };
+    const findingHeadline = getFlagHeadline(flags.filter(({ kind }) => kind !== 'incomplete'));
+    return {
+      title: findingHeadline ?? 'Examination incomplete',
+      details: `No murmur at the sites graded on ${date}`,
+    };
   }
   const details = cause ? `${cause}. ${stage.explanation}` : etiology.explanation;
   return { title: 'Murmur, not staged', details };
@@ -54,4 +62,15 @@ export function describeHeadline(assessment: PatientAssessment): Headline {
     details: diagnosis.authorName,
     confirmation: `${subject}${method ? ` by ${method},` : ''} ${formatDate(diagnosis.date)}`,
   };
+}
+
+/** Returns the cautions of the last graded visit, unless a diagnosis has been confirmed since. */
+export function listCurrentNotes({
+  lastGradedVisit,
+  diagnosis,
+}: PatientAssessment): ClinicalNote[] {
+  const visitAssessment = lastGradedVisit?.assessment;
+  return visitAssessment && visitAssessment.diagnosis?.id === diagnosis?.id
+    ? visitAssessment.notes
+    : [];
 }

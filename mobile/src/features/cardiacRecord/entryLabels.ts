@@ -4,6 +4,7 @@ import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
 import type { CardiacEntry, DiagnosisEntry, MedicationEntry, TestEntry } from '@thrum/core/records';
 import { formatTestValues, joinParts } from '@thrum/core/summary';
 import { formatDate } from '@/formatting/dates';
+import { preventBreaksInDetails } from '@/formatting/text';
 import type { EntryKind } from './entryEdits';
 
 export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
@@ -57,7 +58,10 @@ export function describeEntry(
     case 'test':
       return {
         title: formatTestNames(entry),
-        details: joinParts([formatTestValues(entry, weightUnit), entry.note]),
+        details: joinParts([
+          preventBreaksInDetails(formatTestValues(entry, weightUnit)),
+          entry.note,
+        ]),
       };
     case 'diagnosis':
       return {

@@ -31,7 +31,7 @@ function formatHeading({ headingRow }: Table, columnIndex: number): string {
 
 function formatExamples({ rows }: Table, columnIndex: number): string {
   const texts = rows.slice(0, EXAMPLE_ROW_COUNT).map(({ cells }) => cells[columnIndex]?.trim());
-  return shortenText([...new Set(texts)].filter(Boolean).slice(0, 3).join(', '));
+  return shortenText([...new Set(texts)].filter(Boolean).slice(0, 3).join(' · '));
 }
 
 interface ColumnMatcherProps {

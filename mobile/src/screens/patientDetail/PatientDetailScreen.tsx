@@ -24,7 +24,7 @@ import { PatientLoader, type AssessedPatient } from '@/features/patients/Patient
 import { useUpdatePatientMutation } from '@/features/patients/patientsApi';
 import { ExportSheet } from '@/features/sharing/ExportSheet';
 import { ReplacedValuesNotice } from '@/features/sync/ReplacedValuesNotice';
-import { joinDetails } from '@/formatting/text';
+import { joinDetails, preventBreaksInDetails } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
 import { useClinicSettings, useUser } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
@@ -94,7 +94,7 @@ function PatientDetail({ dog }: { dog: AssessedPatient }): ReactElement {
           patient.breed,
           formatPatientAge(patient),
           patient.sex !== 'unknown' && formatSex(patient),
-          formatWeight(assessment.lastWeighing.weightKg, weightUnit),
+          preventBreaksInDetails(formatWeight(assessment.lastWeighing.weightKg, weightUnit)),
         ])}
       </Text>
       <ReplacedValuesNotice record={patient} />

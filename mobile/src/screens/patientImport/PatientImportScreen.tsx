@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { Spinner } from '@/components/atoms/Spinner';
 import { Text } from '@/components/atoms/Text';
@@ -19,6 +20,7 @@ import {
 } from '@/features/patientImport/usePatientImport';
 import { formatCount } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/layout';
 
 export function PatientImportScreen({ navigation }: ScreenProps<'PatientImport'>): ReactElement {
   const patientImport = usePatientImport();
@@ -32,6 +34,7 @@ export function PatientImportScreen({ navigation }: ScreenProps<'PatientImport'>
   return (
     <Screen
       key={step.name}
+      contentStyle={styles.content}
       header={
         <NavigationBar
           onBack={isImporting ? undefined : navigation.goBack}
@@ -169,3 +172,7 @@ function StepContent({
       );
   }
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.md },
+});

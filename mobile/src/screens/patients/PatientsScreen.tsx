@@ -108,7 +108,8 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
           />
         }
         {...refreshProps}
-        onEndReached={list.loadNextPage}
+        // Under another screen the list can have no height, and would then load every page.
+        onEndReached={() => navigation.isFocused() && list.loadNextPage()}
         onEndReachedThreshold={2}
         // The default would scroll past a patient who has just moved to the top.
         maintainVisibleContentPosition={{ disabled: true }}

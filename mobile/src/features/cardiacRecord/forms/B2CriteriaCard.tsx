@@ -67,7 +67,7 @@ export function B2CriteriaCard({ measurements, date, visits }: B2CriteriaCardPro
         <CriterionRow key={criterion.id} criterion={criterion} hint={hints[criterion.id]} />
       ))}
       <Text variant="caption" color="textSecondary" style={styles.footnote}>
-        Normal values vary by breed. A vet confirms the stage.
+        Normals vary by breed. A vet sets the stage.
       </Text>
     </ListCard>
   );

@@ -113,7 +113,13 @@ const styles = StyleSheet.create({
   texts: { flex: 1, flexDirection: 'row', alignSelf: 'stretch' },
   // The input fills the box under the label, so that the whole box takes a tap.
   label: { position: 'absolute', top: 6, left: spacing.md },
-  input: { paddingTop: 23, paddingBottom: 7, paddingHorizontal: spacing.md, fontWeight: '600' },
+  input: {
+    paddingTop: 23,
+    paddingBottom: 7,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    fontWeight: '600',
+  },
   unit: { alignSelf: 'flex-end', marginRight: spacing.md, marginBottom: spacing.sm },
   unitButton: {
     flexDirection: 'row',

@@ -35,7 +35,7 @@ export function PatientHeader({ patient, onBack, onEdit }: PatientHeaderProps): 
         <Text
           variant="caption"
           color="textSecondary"
-          numberOfLines={2}
+          numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.text}
         >
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.navigationBar,
+    paddingVertical: 2,
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },

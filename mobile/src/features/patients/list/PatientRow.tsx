@@ -8,7 +8,7 @@ import { Text } from '@/components/atoms/Text';
 import { useIsLargeText } from '@/components/hooks/windowSize';
 import { describeGrade, joinDetails } from '@/formatting/text';
 import type { PatientFilter, PatientListRow } from '@/services/database/Repositories';
-import { borderWidths, radii, spacing } from '@/theme/layout';
+import { borderWidths, radii, sizes, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 import { formatPatientAge } from '../patientLabels';
 import {
@@ -72,7 +72,13 @@ export const PatientRow = memo(function PatientRow({
             <Text variant="subtitle" numberOfLines={1} style={styles.shrinking}>
               {name}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.minor}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              ellipsizeMode="head"
+              style={styles.minor}
+            >
               {practiceId}
             </Text>
           </View>
@@ -90,12 +96,20 @@ export const PatientRow = memo(function PatientRow({
               {breed && ageAndOwner ? `\u00A0· ${ageAndOwner}` : ageAndOwner}
             </Text>
           </View>
-          {seenText && <Text {...EMPHASIS_PROPS.none}>{seenText}</Text>}
+          {seenText && (
+            <Text {...EMPHASIS_PROPS.none} style={styles.fixed}>
+              {seenText}
+            </Text>
+          )}
         </View>
         {(conditions.length > 0 || nextStep !== null) && (
           <View style={lineStyle}>
             <ConditionLine conditions={conditions} />
-            {nextStep && <Text {...EMPHASIS_PROPS[nextStep.emphasis]}>{nextStep.text}</Text>}
+            {nextStep && (
+              <Text {...EMPHASIS_PROPS[nextStep.emphasis]} style={styles.fixed}>
+                {nextStep.text}
+              </Text>
+            )}
           </View>
         )}
       </Pressable>
@@ -141,7 +155,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  row: { paddingTop: 7, paddingBottom: spacing.sm },
+  row: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: 7 },
   divided: { borderTopWidth: borderWidths.regular, borderColor: colors.border },
   line: {
     flexDirection: 'row',
@@ -154,6 +168,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The grade's line box is taller than the name's.
   grade: { marginVertical: -2 },
   shrinking: { flexShrink: 1 },
+  fixed: { flexShrink: 0 },
   minor: { flexShrink: 0, maxWidth: 96 },
   details: { flexShrink: 0, maxWidth: 150 },
 }));

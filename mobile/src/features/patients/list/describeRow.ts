@@ -48,7 +48,7 @@ export function describeCondition({ patient, summary }: PatientListRow): StatusT
     (code === 'heart_disease' || code === 'medication');
   const flagTexts = describeFlags(summary.flags.filter((flag) => !isImplied(flag)));
   const texts = [...flagTexts, ...describeStage(summary, flagTexts.length === 0)];
-  if (summary.awaitingImagingSince !== null) {
+  if (summary.awaitingImagingSince !== null && flagTexts.length === 0) {
     texts.push({ text: AWAITING_IMAGING_LABEL, emphasis: 'warning' });
   }
   if (gradeDate !== null && gradeDate !== lastVisitDate) {

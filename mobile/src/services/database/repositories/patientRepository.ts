@@ -8,7 +8,7 @@ import {
   listPatientsAfterId,
 } from '../patientList/patientList';
 import { SummaryRefresher } from '../patientList/SummaryRefresher';
-import type { PatientListRow, PatientRepository } from '../Repositories';
+import type { PatientImportEntry, PatientListRow, PatientRepository } from '../Repositories';
 import { patients } from '../schema';
 import { deleteLocalPatient } from '../tables/deleteLocalPatient';
 import { getNameAndOwnerKey } from '../tables/patientTable';
@@ -45,6 +45,30 @@ async function listAllPatients(refresher: SummaryRefresher): Promise<PatientList
   }
 }
 
+/** Publishes one change at the end, so that no list refetch or sync runs between the batches. */
+async function importPatients(
+  connection: Connection,
+  entries: PatientImportEntry[],
+  onProgress?: (storedCount: number) => void,
+): Promise<void> {
+  const changedIds: string[] = [];
+  try {
+    for (let index = 0; index < entries.length; index += BATCH_SIZE) {
+      const batch = entries.slice(index, index + BATCH_SIZE);
+      await connection.runTransaction(async (transaction) => {
+        await savePatientBatch(transaction, batch);
+        changedIds.push(...transaction.change.patientIds);
+        transaction.change.patientIds.clear();
+      });
+      onProgress?.(index + batch.length);
+    }
+  } finally {
+    await connection.runTransaction(async ({ change }) => {
+      change.patientIds = new Set(changedIds);
+    });
+  }
+}
+
 export function createPatientRepository(
   connection: Connection,
   getNow: () => Date,
@@ -66,13 +90,7 @@ export function createPatientRepository(
     createPatient: connection.bindTransaction(createPatient),
     updatePatient: connection.bindTransaction(updatePatient),
 
-    async importPatients(entries, onProgress) {
-      for (let index = 0; index < entries.length; index += BATCH_SIZE) {
-        const batch = entries.slice(index, index + BATCH_SIZE);
-        await connection.runTransaction((transaction) => savePatientBatch(transaction, batch));
-        onProgress?.(index + batch.length);
-      }
-    },
+    importPatients: (entries, onProgress) => importPatients(connection, entries, onProgress),
 
     deletePatient: connection.bindTransaction(deleteLocalPatient),
   };
