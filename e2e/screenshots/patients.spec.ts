@@ -43,6 +43,14 @@ test('adding a patient', async ({ phone, vet }) => {
   await phone.tapButton('Save patient');
   await expect(phone.getButton('Save anyway')).toBeVisible();
   await phone.captureScreenshots('patient-form-duplicate');
+
+  await phone.tapButton('Cancel');
+  await phone.fillField('Name', 'Ant');
+  await phone.getButton('Save and add another').scrollIntoViewIfNeeded();
+  await phone.captureScreenshots('patient-form-add-another');
+  await phone.tapButton('Save and add another');
+  await expect(phone.getText('Ant saved')).toBeVisible();
+  await phone.captureScreenshots('patient-form-littermate');
 });
 
 test('patients of a clinic', async ({ phone, vet }) => {
@@ -198,7 +206,7 @@ test('a failing or blocked database', async ({ phone, vet }) => {
       const driver = await openDatabase(userId);
       const executeStatement = async (sql, parameters) => {
         const getFault = () =>
-          /^select.* from "patients"/i.test(sql) && sessionStorage.getItem('databaseFault');
+          /^select.* (from|join) "patients"/i.test(sql) && sessionStorage.getItem('databaseFault');
         while (getFault() === 'blocked') await new Promise(requestAnimationFrame);
         if (getFault() === 'error') throw new Error('disk I/O error');
         return driver.executeStatement(sql, parameters);

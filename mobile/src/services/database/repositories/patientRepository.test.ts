@@ -100,6 +100,16 @@ describe('importPatients', () => {
     expect(storedCounts).toEqual([100, 200, 250]);
   });
 
+  it('publishes all of its batches as one change', async () => {
+    const { database, repository } = await createRepository();
+    const changedCounts = [];
+    database.connection.subscribe(({ patientIds }) => changedCounts.push(patientIds.size));
+
+    await repository.importPatients(createEntries(250));
+
+    expect(changedCounts).toEqual([250]);
+  });
+
   it('applies each edit of an existing patient', async () => {
     const { repository } = await createRepository();
 
