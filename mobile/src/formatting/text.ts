@@ -21,16 +21,14 @@ export function preventBreaksInDetails(text: string): string {
 
 const HONORIFIC_PATTERN = /^(dr|prof|mr|mrs|ms|mx)\.?\s+/i;
 
-/** One initial is the name's first character. Two are a person's first and last initials. */
-export function getInitials(name: string, initialCount: 1 | 2): string {
-  const significantName = initialCount === 1 ? name : name.replace(HONORIFIC_PATTERN, '');
-  const initials = significantName
+/** Returns a person's first and last initials, without an honorific. */
+export function getInitials(name: string): string {
+  const initials = name
+    .replace(HONORIFIC_PATTERN, '')
     .trim()
     .split(/\s+/)
     .map(([firstCharacter = '']) => firstCharacter.toUpperCase());
-  return initialCount === 1 || initials.length === 1
-    ? initials[0]
-    : `${initials[0]}${initials.at(-1)}`;
+  return initials.length === 1 ? initials[0] : `${initials[0]}${initials.at(-1)}`;
 }
 
 export function formatGrade(grade: number): string {

@@ -5,7 +5,6 @@ export const durationsMs = {
   press: 90,
   toggle: 160,
   entrance: 420,
-  entranceStagger: 45,
   overlayOpen: 330,
   overlayClose: 210,
   skeletonPulse: 850,

@@ -10,10 +10,9 @@ const LARGE_AVATAR_SIZE = 64;
 interface AvatarProps {
   name: string;
   size?: number;
-  initialCount?: 1 | 2;
 }
 
-export function Avatar({ name, size = 52, initialCount = 2 }: AvatarProps): ReactElement {
+export function Avatar({ name, size = 52 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
   return (
     <LinearGradient
@@ -28,7 +27,7 @@ export function Avatar({ name, size = 52, initialCount = 2 }: AvatarProps): Reac
         color="onBrand"
         allowFontScaling={false}
       >
-        {getInitials(name, initialCount)}
+        {getInitials(name)}
       </Text>
     </LinearGradient>
   );

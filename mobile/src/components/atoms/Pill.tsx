@@ -7,18 +7,17 @@ import { Text } from './Text';
 
 interface PillProps {
   label: string;
-  count?: number;
   /** When defined, the pill is a radio button; otherwise it is a plain button. */
   isSelected?: boolean;
   onPress: () => unknown;
 }
 
-export function Pill({ label, count, isSelected, onPress }: PillProps): ReactElement {
+export function Pill({ label, isSelected, onPress }: PillProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={count === undefined ? label : `${label}, ${count}`}
+      aria-label={label}
       aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
@@ -28,11 +27,6 @@ export function Pill({ label, count, isSelected, onPress }: PillProps): ReactEle
         <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'textPrimary'}>
           {label}
         </Text>
-        {count !== undefined && (
-          <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'accent'} isTabular>
-            {count}
-          </Text>
-        )}
       </View>
     </Pressable>
   );

@@ -28,7 +28,7 @@ export function hasRadiograph({ vhs, vlas }: TestEntry): boolean {
 }
 
 /** Returns text such as "Echo, X-ray". */
-export function formatTestNames(test: TestEntry): string {
+function formatTestNames(test: TestEntry): string {
   const names = [
     hasEcho(test) && 'Echo',
     hasRadiograph(test) && 'X-ray',

@@ -20,7 +20,6 @@ import {
 import { SyncNotices } from '@/features/sync/SyncNotices';
 import { usePullToRefresh } from '@/features/sync/useSyncStatus';
 import type { ScreenProps } from '@/navigation/routes';
-import type { PatientListRow } from '@/services/database/Repositories';
 import { spacing } from '@/theme/layout';
 
 export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactElement {
@@ -30,7 +29,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
   const refreshProps = usePullToRefresh();
 
   const openRow = useCallback(
-    ({ patient, summary }: PatientListRow) => {
+    ({ patient, summary }: Exclude<PatientListItem, string>) => {
       const visitId = rowFilter === 'needsReview' ? summary.visitIdsToReview.at(0) : undefined;
       if (visitId === undefined) navigation.navigate('PatientDetail', { patientId: patient.id });
       else navigation.navigate('VisitDetail', { visitId, isReviewQueue: true });

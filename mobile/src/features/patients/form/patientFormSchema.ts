@@ -44,7 +44,7 @@ export interface PatientFormContext {
   today: string;
 }
 
-export const EMPTY_FORM_VALUES: PatientFormValues = {
+const EMPTY_FORM_VALUES: PatientFormValues = {
   name: '',
   practiceId: '',
   breed: '',
