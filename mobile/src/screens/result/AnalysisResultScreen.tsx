@@ -1,5 +1,5 @@
 import { canReviewVisits, SITE_LABELS } from '@thrum/core/clinical';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Card } from '@/components/atoms/Card';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
@@ -48,6 +48,9 @@ function ResultView(storedRecording: AssessedRecording): ReactElement {
     onReview: reviewSheet.open,
   });
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isScrolledRef = useRef(false);
+  // The links are below the fold, so the first frame of a new result does not wait for them.
+  const hasLinks = useDeferredValue(take.status !== 'pending');
 
   const isCounted = assessment.sites.some((site) => site.result?.id === take.id);
   const isClear = isCounted && assessment.isClear;
@@ -56,15 +59,16 @@ function ResultView(storedRecording: AssessedRecording): ReactElement {
     navigation.navigate('ExamFindings', { patientId: patient.id, visitId: visit.id });
   }
 
-  // Actions far down the screen change what is shown at its top.
+  // Actions far down the screen change what is shown at its top. Scrolling forces a layout.
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0 });
+    if (isScrolledRef.current) scrollRef.current?.scrollTo({ y: 0 });
   }, [take.grade, take.site, status]);
 
   return (
     <Screen
       hasDisclaimer
       scrollRef={scrollRef}
+      onScroll={(offsetY) => (isScrolledRef.current = offsetY > 0)}
       backdrop={isCounted && !take.isLowConfidence && <GlowBackdrop isClear={isClear} />}
       header={
         <NavigationBar
@@ -94,7 +98,7 @@ function ResultView(storedRecording: AssessedRecording): ReactElement {
         {isCounted && <CauseCard assessment={assessment} site={take.site} />}
       </RecordingResult>
       <DecisionCard take={take} />
-      {take.status !== 'pending' && (
+      {hasLinks && (
         <ResultLinks result={result} actions={linkActions} onOpenFindings={openFindings} />
       )}
       <ClinicalNotes />
