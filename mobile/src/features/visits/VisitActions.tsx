@@ -15,7 +15,7 @@ export interface VisitAction {
   onPress: () => unknown;
 }
 
-export interface FooterActions {
+interface FooterActions {
   primary: VisitAction;
   secondary?: VisitAction;
 }
