@@ -10,11 +10,11 @@ export const reportSchema = z.object({
   template: reportTemplateSchema,
   sections: z.array(z.string()),
   summary: notesSchema,
-  /** False when summary is the suggested text, which a rebuild replaces. */
+  /** False when summary is the suggested text. */
   isSummaryEdited: z.boolean(),
   /** Relative to the account's file directory. */
   pdfPath: z.string(),
-  /** Digest of the data that the PDF was built from; a mismatch marks the report out of date. */
+  /** Digest of what the PDF states; a mismatch marks the report as an earlier version. */
   contentDigest: z.string(),
   createdAt: timestampSchema,
 });

@@ -28,6 +28,8 @@ const reportTextSchema = createRecordSchema({
   authorName: labelSchema,
   authorRole: roleSchema,
   writtenAt: timestampSchema,
+  /** Identifies the result that text was written for, so that a later change prompts a check. */
+  resultDigest: labelSchema.optional(),
 });
 export type ReportText = z.infer<typeof reportTextSchema>;
 

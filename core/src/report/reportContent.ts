@@ -1,134 +1,137 @@
-import { compareAsc } from 'date-fns/compareAsc';
-import { isBefore } from 'date-fns/isBefore';
 import {
-  compareByCreation,
-  getAgeYears,
-  getLatestAnalysis,
-  getMemberName,
-  getSiteResult,
-  getVisitResult,
-  listOutOfDateSites,
-  type DisplayedResult,
-  type VisitResult,
-} from '../clinical';
-import {
-  SITES,
-  type Analysis,
-  type ClinicMember,
-  type Patient,
-  type PrecordialThrill,
-  type Recording,
-  type Site,
-  type Visit,
-} from '../records';
+  findLastGrade,
+  getPatientAssessment,
+  toCalendarDate,
+  type AssessedVisit,
+  type CardiacHistory,
+  type ExplainedCauseAndStage,
+  type ClinicalNote,
+  type Flag,
+  type FlagCode,
+  type VisitAssessment,
+} from '../assessment';
+import type { ResolvedSettings } from '../clinic';
+import { getMemberName } from '../clinical';
+import type { ClinicMember, DiagnosisEntry, Patient, Visit } from '../records';
 
 const MAX_TREND_POINT_COUNT = 5;
 
 export interface ReportSource {
   patient: Patient;
   visit: Visit;
-  /** The patient's visits in any order. Those dated after visit are ignored. */
+  /** The patient's visits in any order. */
   visits: Visit[];
+  /** Includes former members. */
   members: ClinicMember[];
   clinicName: string;
-}
-
-export interface ReportSite {
-  site: Site;
-  /** The graded recording, else the newest one; null when the site was not recorded. */
-  recording: Recording | null;
-  analysis: Analysis | null;
-  /** Null when the site has no grade or its analysis is out of date. */
-  result: DisplayedResult | null;
-  isOutOfDate: boolean;
-  /** Noted on recording, or on a newer recording of the site that has no grade. */
-  thrill: PrecordialThrill;
-}
-
-export interface RecordedSite extends ReportSite {
-  recording: Recording;
+  settings: ResolvedSettings;
+  /** A calendar date (YYYY-MM-DD). */
+  today: string;
 }
 
 export interface TrendPoint {
   date: string;
-  weightKg: number;
-  /** Null when the visit has no grade, or when the report withholds it. */
+  /** Null when the dog was not weighed at the visit. */
+  weightKg: number | null;
   grade: number | null;
   isGradeAdjusted: boolean;
-  isOutOfDate: boolean;
+  isIncomplete: boolean;
+  isClear: boolean;
 }
 
-/** Everything that a report states. Both templates read only this and the audio. */
-export interface ReportContent {
+/**
+ * Everything that a report states. A field that assessment also has follows the cardiac record on
+ * recordDate; templates read those here, and only the examination from assessment.
+ */
+export interface ReportContent extends ExplainedCauseAndStage {
   patient: Patient;
   visit: Visit;
   clinicName: string;
-  ageYears: number | null;
-  /** Null when no site is graded or isOutOfDate is true. */
-  result: VisitResult | null;
-  /** True when any graded site was analyzed with inputs that have since been corrected. */
-  isOutOfDate: boolean;
-  /** All four sites, in examination order. */
-  sites: ReportSite[];
+  settings: ResolvedSettings;
+  assessment: VisitAssessment;
+  isLatestVisit: boolean;
+  /** Today for the dog's latest visit, and otherwise the visit's calendar date. */
+  recordDate: string;
+  /** The diagnosis that etiology and stage follow from, if any does. */
+  diagnosis: DiagnosisEntry | null;
+  history: CardiacHistory;
+  flags: Flag[];
+  notes: ClinicalNote[];
+  isClear: boolean;
+  /** True when a newer entry makes etiology or stage differ from those of assessment. */
+  isUpdatedByRecord: boolean;
+  /** The grade of the last visit up to each test result, keyed by the entry's id. */
+  testGrades: Record<string, number | null>;
   /** Oldest first; the last point is this visit. */
   trend: TrendPoint[];
-  review: { reviewerName: string; reviewedAt: string } | null;
+  review: { signerName: string; signedAt: string } | null;
 }
 
-function getReportSite(patient: Patient, visit: Visit, site: Site): ReportSite {
-  const graded = getSiteResult(visit, site);
-  const recordings = visit.recordings.filter((recording) => recording.site === site);
-  const newest = recordings.sort(compareByCreation).at(-1) ?? null;
-  const thrills = [newest?.precordialThrill, graded?.recording.precordialThrill];
-  const thrill = thrills.find((value) => value !== 'none') ?? 'none';
-  if (graded === null) {
-    const analysis = newest && getLatestAnalysis(visit, newest.id);
-    return { site, recording: newest, analysis, result: null, isOutOfDate: false, thrill };
-  }
-  const { recording, analysis, result } = graded;
-  const isOutOfDate = listOutOfDateSites(patient, visit).some((entry) => entry.site === site);
-  return { site, recording, analysis, result: isOutOfDate ? null : result, isOutOfDate, thrill };
-}
-
-function getTrendPoint(patient: Patient, visit: Visit, result: VisitResult | null): TrendPoint {
+function getTrendPoint({ visit, assessment }: AssessedVisit): TrendPoint {
   return {
     date: visit.date,
-    weightKg: visit.weightKg,
-    grade: result?.grade ?? null,
-    isGradeAdjusted: result?.isGradeAdjusted ?? false,
-    isOutOfDate: listOutOfDateSites(patient, visit).length > 0,
+    weightKg: assessment.measuredWeightKg,
+    grade: assessment.grade,
+    isGradeAdjusted: assessment.loudestTake?.gradeSource === 'adjusted',
+    isIncomplete: assessment.isIncomplete,
+    isClear: assessment.isClear,
   };
 }
 
-function getTrend(
-  { patient, visit, visits }: ReportSource,
-  result: VisitResult | null,
-): TrendPoint[] {
-  const earlierPoints = visits
-    .filter(({ id, date }) => id !== visit.id && isBefore(date, visit.date))
-    .sort((first, second) => compareAsc(first.date, second.date))
-    .slice(1 - MAX_TREND_POINT_COUNT)
-    .map((earlierVisit) => getTrendPoint(patient, earlierVisit, getVisitResult(earlierVisit)));
-  return [...earlierPoints, getTrendPoint(patient, visit, result)];
+function getGradeOn(visits: Visit[], calendarDate: string): number | null {
+  const earlierVisits = visits.filter(({ date }) => toCalendarDate(date) <= calendarDate);
+  return findLastGrade(earlierVisits)?.grade ?? null;
 }
 
 export function getReportContent(source: ReportSource): ReportContent {
-  const { patient, visit, members, clinicName } = source;
-  const { status, reviewedBy, reviewedAt } = visit;
-  const sites = SITES.map((site) => getReportSite(patient, visit, site));
-  const isOutOfDate = sites.some((site) => site.isOutOfDate);
-  const result = isOutOfDate ? null : getVisitResult(visit);
-  const isReviewed = status === 'reviewed' && reviewedAt !== null && !isOutOfDate;
+  const { patient, visit, members, clinicName, settings, today } = source;
+  const otherVisits = source.visits.filter(({ id }) => id !== visit.id);
+  const earlierVisits = otherVisits.filter(({ date }) => Date.parse(date) < Date.parse(visit.date));
+  const isLatestVisit = earlierVisits.length === otherVisits.length;
+  const visitDate = toCalendarDate(visit.date);
+  const recordDate = isLatestVisit && today > visitDate ? today : visitDate;
+  const visits = [...earlierVisits, visit];
+
+  const record = getPatientAssessment(patient, visits, recordDate);
+  const [{ assessment }] = record.visits;
+  const { review } = assessment;
+  // For a visit with no grade, record holds the estimates and flags of an earlier visit.
+  const { etiology, stage, diagnosis } =
+    assessment.grade === null && record.diagnosis === null ? assessment : record;
+  const flags = record.flags.filter(
+    ({ kind, label }) => kind === 'history' || assessment.flags.some((flag) => flag.label === label),
+  );
 
   return {
     patient,
     visit,
     clinicName,
-    ageYears: getAgeYears(patient, new Date(visit.date)),
-    result,
-    isOutOfDate,
-    sites,
-    trend: getTrend(source, result),
-    review: isReviewed ? { reviewerName: getMemberName(members, reviewedBy), reviewedAt } : null,
+    settings,
+    assessment,
+    isLatestVisit,
+    recordDate,
+    etiology,
+    stage,
+    diagnosis,
+    history: record.history,
+    flags,
+    notes: assessment.notes.filter(
+      ({ code }) => code !== 'repeat_imaging' || diagnosis?.id === assessment.diagnosis?.id,
+    ),
+    isClear: assessment.isClear && record.isClear,
+    isUpdatedByRecord:
+      etiology.label !== assessment.etiology.label || stage.label !== assessment.stage.label,
+    testGrades: Object.fromEntries(
+      record.history.tests.map(({ id, date }) => [id, getGradeOn(visits, date)]),
+    ),
+    trend: record.visits.slice(0, MAX_TREND_POINT_COUNT).map(getTrendPoint).reverse(),
+    review: review && {
+      signerName: review.signerName || getMemberName(members, review.signerId),
+      signedAt: review.signedAt,
+    },
   };
+}
+
+export function findFlag({ flags }: ReportContent, code: FlagCode): Flag | undefined {
+  return flags.find((flag) => flag.code === code);
 }

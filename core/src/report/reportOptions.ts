@@ -1,13 +1,14 @@
 import type { ReportTemplate } from '../records';
+import { needsBreathTable } from './owner/ownerWording';
 import type { ReportContent } from './reportContent';
+import { listGraphedTakes } from './reportTakes';
 
-export type ReportSection = 'graph' | 'loudness' | 'nextSteps' | 'trend' | 'notes';
+export type ReportSection = 'graph' | 'loudness' | 'nextSteps' | 'breaths' | 'trend' | 'notes';
 
-/** What the user chooses. The disclaimer, the imaging note and the review line are not options. */
+/** What the user chooses. Caveats, flags, the record and the review line are not options. */
 export interface ReportOptions {
   template: ReportTemplate;
   sections: ReportSection[];
-  summary: string;
 }
 
 interface SectionChoice {
@@ -25,6 +26,7 @@ export const SECTION_CHOICES: Record<ReportTemplate, SectionChoice[]> = {
     { section: 'graph', label: 'Heart sound graph' },
     { section: 'loudness', label: 'Loudness scale' },
     { section: 'nextSteps', label: 'Next steps' },
+    { section: 'breaths', label: 'Sleeping breaths table' },
     { section: 'trend', label: 'Trend' },
   ],
   colleague: [
@@ -34,18 +36,27 @@ export const SECTION_CHOICES: Record<ReportTemplate, SectionChoice[]> = {
   ],
 };
 
-export const DEFAULT_SECTIONS: Record<ReportTemplate, ReportSection[]> = {
-  owner: ['graph', 'loudness', 'nextSteps'],
-  colleague: ['graph', 'trend', 'notes'],
-};
+export function getDefaultOptions(content: ReportContent, template: ReportTemplate): ReportOptions {
+  if (template === 'colleague') return { template, sections: ['graph', 'notes'] };
+  const sections: ReportSection[] = ['graph', 'loudness', 'nextSteps'];
+  return { template, sections: needsBreathTable(content) ? [...sections, 'breaths'] : sections };
+}
+
+/** Returns the options for the names in sectionNames that template has, in the template's order. */
+export function createOptions(template: ReportTemplate, sectionNames: string[]): ReportOptions {
+  const sections = SECTION_CHOICES[template].map(({ section }) => section);
+  return { template, sections: sections.filter((section) => sectionNames.includes(section)) };
+}
 
 /** Returns why section has nothing to show, in users' words, or null when it has content. */
 export function getEmptySectionReason(
-  { visit, result, trend }: ReportContent,
+  content: ReportContent,
+  template: ReportTemplate,
   section: ReportSection,
 ): string | null {
-  if (section === 'graph' && visit.recordings.length === 0) return 'No recording';
-  if (section === 'loudness' && result === null) return 'No grade';
+  const { visit, assessment, trend } = content;
+  if (section === 'graph' && listGraphedTakes(content, template).length === 0) return 'No recording';
+  if (section === 'loudness' && assessment.grade === null) return 'No grade';
   if (section === 'trend' && trend.length < 2) return 'First visit';
   if (section === 'notes' && visit.clinicianNotes === '') return 'No notes';
   return null;

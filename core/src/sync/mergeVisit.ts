@@ -38,7 +38,7 @@ export const VISIT_MERGE_RULES: MergeRules<Visit> = {
     analyses: () => DECISION_RULES,
     gradesByEar: () => DECISION_RULES,
     reportTexts: () => ({
-      linkedFields: [['text', 'authorId', 'authorName', 'authorRole', 'writtenAt']],
+      linkedFields: [['text', 'authorId', 'authorName', 'authorRole', 'writtenAt', 'resultDigest']],
     }),
     replacedValues: () => ({}),
   },

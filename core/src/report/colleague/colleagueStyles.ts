@@ -3,88 +3,91 @@ import { PALETTE } from '../layout/palette';
 
 export const COLLEAGUE_STYLES = html`<style>
   .signalment {
-    display: grid;
-    justify-content: space-between;
-    row-gap: 6px;
-    padding: 10px 12px;
+    padding: 8px 12px;
   }
-  .signalment dd {
-    font-size: 12.5px;
+  .fields {
+    display: flex;
+    justify-content: space-between;
+    white-space: nowrap;
+  }
+  .fields dd {
+    font-size: 12px;
     font-weight: 600;
     line-height: 18px;
   }
+  .unanswered {
+    font-weight: 400;
+  }
+  .summary {
+    padding: 7px 12px;
+    border-color: ${PALETTE.accent};
+  }
+  .summary-line {
+    font-weight: 600;
+    line-height: 19px;
+  }
+  .summary .line {
+    margin: 0;
+  }
   .tiles {
-    display: grid;
-    grid-template-columns: 200px 204px 164px 113px;
+    display: flex;
     gap: 8px;
-    margin-bottom: 5px;
+    margin-bottom: 4px;
   }
   .tile {
     padding: 8px 12px;
-  }
-  .tile-value {
-    height: 26px;
-    font-size: 13px;
-    font-weight: 600;
-    line-height: 30px;
     white-space: nowrap;
   }
-  .tile-value b,
-  .tile-value strong {
-    font-size: 22px;
+  .tile-value {
+    font-size: 21px;
     font-weight: 800;
-    line-height: 0;
+    line-height: 26px;
     letter-spacing: -0.4px;
   }
-  .tile-value strong {
-    font-size: 15px;
+  .tile-value.small {
+    font-size: 14px;
+    line-height: 22px;
+    letter-spacing: 0;
+  }
+  .tile-detail {
+    font-size: 10.5px;
+    font-weight: 600;
+    line-height: 15px;
   }
   .tone-stage {
     --panel: ${PALETTE.stagePanel};
     color: ${PALETTE.stageText};
   }
-  .sites,
-  .sites tbody {
-    display: block;
-  }
-  .sites tr {
+  .criterion {
     display: grid;
-    grid-template-columns: 78px 102px 1fr 140px 68px;
-    height: 26px;
-    padding: 0 12px;
-    border-bottom: 1px solid ${PALETTE.rule};
+    grid-template-columns: 66px 48px 1fr 92px;
+    font-size: 12px;
     white-space: nowrap;
   }
-  .sites .overline {
-    background: ${PALETTE.panel};
-  }
-  .sites th,
-  .sites td {
+  .site {
     display: flex;
     align-items: center;
-    gap: 7px;
   }
-  .numeric {
-    justify-content: flex-end;
+  .site + .site {
+    border-top: 1px solid ${PALETTE.rule};
   }
-  .strip {
-    display: flex;
-    align-items: center;
-    margin-bottom: 4px;
-    border-radius: 9px;
-  }
-  .strip text {
-    font-size: 10px;
-  }
-  .strip-label {
+  .site-label {
     flex: 1;
     padding-left: 11px;
     font-size: 10.5px;
     line-height: 14px;
     white-space: nowrap;
   }
-  .strip-label h3 {
-    font-size: 13.3px;
-    line-height: 18px;
+  .site-name b {
+    font-size: 13px;
+  }
+  .text-only .site-label {
+    display: grid;
+    grid-template-columns: 222px 240px 1fr;
+    align-items: baseline;
+  }
+  .rhythm {
+    display: flex;
+    justify-content: space-between;
   }
 </style>`;

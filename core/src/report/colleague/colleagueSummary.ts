@@ -1,43 +1,30 @@
-import type { VisitResult } from '../../clinical';
-import { hasUngradedThrill } from '../contentSelectors';
+import { joinParts } from '../../summary';
 import type { ReportContent } from '../reportContent';
 
-function describeMurmur({ loudest, sites }: VisitResult): string {
-  const { murmurTiming } = loudest.analysis;
-  const murmur = murmurTiming ? `A ${murmurTiming} murmur` : 'A murmur';
-  const location = `${sites.length > 1 ? 'loudest' : 'recorded'} at the ${loudest.site} site`;
-  const continuous = sites.find(
-    ({ analysis, result }) => result.murmurPresent && analysis.murmurTiming === 'continuous',
-  );
-  return continuous && murmurTiming !== 'continuous'
-    ? `${murmur}, ${location}, and a continuous murmur at the ${continuous.site} site.`
-    : `${murmur}, ${location}.`;
-}
-
-function describeFinding(result: VisitResult | null): string {
-  if (result === null) return 'No graded recording.';
-  return result.murmurPresent ? describeMurmur(result) : 'No murmur detected at the graded sites.';
-}
-
-function getAdvice(content: ReportContent): string {
-  const { result, visit } = content;
-  const hasExamFinding = visit.heartFailure !== 'none' || hasUngradedThrill(content);
-  if (!hasExamFinding) {
-    if (result === null) return 'Repeat auscultation advised.';
-    if (!result.murmurPresent) return 'This does not exclude heart disease.';
-    if (result.etiology === 'flow_innocent') {
-      return 'Echocardiography advised if it persists or grows louder.';
-    }
+function describeMurmur({ assessment }: ReportContent): string {
+  const { loudestTake, sites, isIncomplete } = assessment;
+  if (loudestTake === null) return 'No graded recording.';
+  if (loudestTake.timing === null) {
+    return isIncomplete ? 'Auscultation is incomplete.' : 'No murmur detected at the graded sites.';
   }
-  return 'Echocardiography advised.';
+  const results = sites.flatMap(({ result }) => result ?? []);
+  const location = `${results.length > 1 ? 'loudest' : 'heard'} at the ${loudestTake.site} site`;
+  const otherMurmurs = results
+    .filter(({ timing }) => timing !== null && timing !== 'systolic' && timing !== loudestTake.timing)
+    .map(({ timing, site }) => `, and a ${timing} murmur at the ${site} site`);
+  return `A ${loudestTake.timing} murmur, ${location}${otherMurmurs.join('')}.`;
 }
 
 /**
- * Describes timing and location only. Grade, cause and stage stay in the tiles, where an
- * overridden or uncertain value carries its label.
+ * Describes timing and location only. Grade, cause and stage stay in the tiles, where an adjusted
+ * or uncertain value carries its label.
  */
 export function suggestColleagueSummary(content: ReportContent): string {
-  return content.isOutOfDate
-    ? 'The recordings need to be analyzed again with the corrected details.'
-    : `${describeFinding(content.result)} ${getAdvice(content)}`;
+  const findingLabels = content.flags
+    .filter(({ kind }) => kind !== 'history' && kind !== 'incomplete')
+    .map(({ label }) => label.toLowerCase());
+  return joinParts(
+    [describeMurmur(content), findingLabels.length > 0 && `Findings: ${findingLabels.join(', ')}.`],
+    ' ',
+  );
 }

@@ -1,75 +1,98 @@
-import { VALIDATION_NOTE } from '../../clinical';
+import { FILTER_MODE_LABELS, VALIDATION_NOTE } from '../../clinical';
 import { html } from '../../html';
-import { formatInputNames, listGraphedSites } from '../contentSelectors';
+import { joinParts } from '../../summary';
 import type { ReportAudio } from '../graphs/audioExcerpt';
-import { createHalfTrendBlock, createTrendBlock } from '../graphs/trendBlocks';
+import { createTrendBlock } from '../graphs/trendBlock';
+import { CONTENT_WIDTH_PX, type Block, type FlowItem } from '../layout/blocks';
 import {
-  BODY_FONT_SIZE_PX,
-  getStackHeight,
-  HALF_WIDTH_PX,
-  type Block,
-  type FlowItem,
-  type TextSection,
-} from '../layout/blocks';
-import {
-  createCaptionBlock,
-  createTextBlock,
+  createBodyRows,
+  createCaptionRows,
+  createCreditRows,
+  createFlagRow,
+  createLineRows,
+  joinBlocks,
   MISSING_VALUE,
-  renderBlocks,
 } from '../layout/elements';
-import { wrapText } from '../layout/wrapText';
-import type { ReportContent, TrendPoint } from '../reportContent';
-import type { ReportOptions } from '../reportOptions';
-import { createPhonocardiograms } from './phonocardiograms';
+import type { ReportContent } from '../reportContent';
+import type { ReportSection } from '../reportOptions';
+import { formatInputs, listGraphedTakes, type RecordedTake } from '../reportTakes';
+import { getEditableText } from '../reportTexts';
+import { createFindingsBlock, createSignalmentBlock } from './fieldBlocks';
+import { listRecordItems } from './recordBlocks';
 import { createResultBlock } from './resultBlock';
-import { createSignalmentBlock } from './signalmentBlock';
+import { listRhythmBlocks } from './rhythmBlock';
 import { createSiteTable } from './siteTable';
 
-const COLUMN_BOX = { widthPx: HALF_WIDTH_PX, fontSizePx: BODY_FONT_SIZE_PX };
-const MAX_COLUMN_HEIGHT_PX = 240;
+const STRIP_HEIGHTS_PX = [84, 60, 46];
+const SUMMARY_BOX = { widthPx: CONTENT_WIDTH_PX - 40, fontSizePx: 13.3, isBold: true };
+const SUMMARY_LINE_HEIGHT_PX = 19;
+const MAX_BOXED_LINE_COUNT = 8;
+/** The box's borders, padding and title. */
+const SUMMARY_FRAME_HEIGHT_PX = 32;
 
-/** Sets short texts in a column beside the trend, and long ones at full width after it. */
-function arrangeTrendAndTexts(trend: TrendPoint[], texts: TextSection[]): FlowItem[] {
-  const column = texts.map(({ title, text }) => createTextBlock(title, wrapText(text, COLUMN_BOX)));
-  const columnHeightPx = getStackHeight(column);
-  if (texts.length === 0 || columnHeightPx > MAX_COLUMN_HEIGHT_PX) {
-    return [createTrendBlock(trend), ...texts];
+function createSummaryItem(content: ReportContent): FlowItem {
+  const { text, storedText } = getEditableText(content, 'colleague-summary');
+  const title = text.includes('?') ? 'Question for a colleague' : 'Summary';
+  const lineRows = createLineRows(text, SUMMARY_BOX, SUMMARY_LINE_HEIGHT_PX, 'summary-line');
+  const creditRows = createCreditRows(content, storedText, SUMMARY_BOX.widthPx);
+  if (lineRows.length > MAX_BOXED_LINE_COUNT) {
+    return { title, rows: [...createBodyRows(text), ...creditRows] };
   }
-  const trendBlock = createHalfTrendBlock(trend);
-  const markup = html`<div class="halves">
-    <div>${trendBlock.markup}</div>
-    <div>${renderBlocks(column)}</div>
-  </div>`;
-  return [{ markup, heightPx: Math.max(trendBlock.heightPx, columnHeightPx) }];
+  const body = joinBlocks([...lineRows, ...creditRows]);
+  return {
+    markup: html`<div class="summary frame">
+      <h2 class="overline tone-accent">${title}</h2>
+      ${body.markup}
+    </div>`,
+    heightPx: SUMMARY_FRAME_HEIGHT_PX + body.heightPx,
+  };
 }
 
-function createMethodBlock(content: ReportContent): Block {
-  const versions = new Set(content.sites.flatMap(({ analysis }) => analysis?.modelVersion ?? []));
-  const modelVersions = [...versions].join(', ') || MISSING_VALUE;
-  const inputNames = formatInputNames(content) || MISSING_VALUE;
-  return createCaptionBlock(
-    `Analysis model: ${modelVersions} · Input: ${inputNames}\n${VALIDATION_NOTE}`,
-  );
+function describeProcessing({ recording }: RecordedTake, audio: ReportAudio): string {
+  if (audio[recording.id] === undefined) return 'Envelope only';
+  const filterLabel = `${FILTER_MODE_LABELS[recording.filterMode]} filter`;
+  return recording.noiseCancel ? `${filterLabel}, denoised` : filterLabel;
 }
 
-export function listColleagueItems(
+/** audio is null when the report has no phonocardiograms. */
+function createMethodBlock(content: ReportContent, audio: ReportAudio | null): Block {
+  const takes = listGraphedTakes(content, 'colleague');
+  const joinDistinct = (labels: (string | null | undefined)[]): string =>
+    joinParts([...new Set(labels)], '; ');
+  const versions = joinDistinct(takes.map(({ analysis }) => analysis?.modelVersion));
+  const method = joinParts([
+    `Analysis model: ${versions || MISSING_VALUE}`,
+    `Input: ${formatInputs(content) || MISSING_VALUE}`,
+    audio && joinDistinct(takes.map((take) => describeProcessing(take, audio))),
+  ]);
+  return joinBlocks(createCaptionRows(`${method}\n${VALIDATION_NOTE}`));
+}
+
+export function listColleagueLayouts(
   content: ReportContent,
-  { sections, summary }: ReportOptions,
+  sections: ReportSection[],
   audio: ReportAudio,
-): FlowItem[] {
-  const graphedSites = sections.includes('graph') ? listGraphedSites(content, 'colleague') : [];
-  const notes = sections.includes('notes') ? content.visit.clinicianNotes : '';
-  const texts = [
-    { title: 'Summary', text: summary },
-    { title: 'Clinician notes', text: notes },
-  ].filter(({ text }) => text.trim() !== '');
-
-  return [
+): FlowItem[][] {
+  const hasGraphs = sections.includes('graph');
+  const openingItems = [
     createSignalmentBlock(content),
+    createSummaryItem(content),
     createResultBlock(content),
-    createSiteTable(content.sites),
-    createMethodBlock(content),
-    ...(graphedSites.length > 0 ? [createPhonocardiograms(graphedSites, audio)] : []),
-    ...(sections.includes('trend') ? arrangeTrendAndTexts(content.trend, texts) : texts),
+    { title: 'Flags', rows: content.flags.map(createFlagRow) },
+    ...listRecordItems(content),
+    createFindingsBlock(content),
   ];
+  const closingItems: FlowItem[] = [
+    ...listRhythmBlocks(content),
+    createMethodBlock(content, hasGraphs ? audio : null),
+  ];
+  if (sections.includes('trend')) closingItems.push(createTrendBlock(content));
+  if (sections.includes('notes')) {
+    closingItems.push({ title: 'Clinician notes', rows: createBodyRows(content.visit.clinicianNotes) });
+  }
+  return (hasGraphs ? STRIP_HEIGHTS_PX : [null]).map((stripHeightPx) => [
+    ...openingItems,
+    createSiteTable(content, audio, stripHeightPx),
+    ...closingItems,
+  ]);
 }

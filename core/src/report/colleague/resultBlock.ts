@@ -1,119 +1,152 @@
-import {
-  describeEtiologyReason,
-  describeStageReason,
-  ETIOLOGY_LABELS,
-  getGradeWord,
-  STAGE_LABELS,
-  type VisitResult,
-} from '../../clinical';
-import { html, type Html, type HtmlValue } from '../../html';
+import { formatDiagnosis, type FindingSource } from '../../assessment';
+import { formatDateInOrder } from '../../clinic';
+import { getGradeWord, LOW_CONFIDENCE_LABEL, RHYTHM_LABELS } from '../../clinical';
+import { html, type Html } from '../../html';
 import { MAX_LEVINE_GRADE } from '../../records';
-import { isCauseLowConfidence } from '../contentSelectors';
+import { joinParts } from '../../summary';
 import { CHIP_HEIGHT_PX, type Block } from '../layout/blocks';
 import {
   ADJUSTED_CHIP,
-  createCaptionBlock,
+  createCaptionRows,
+  createLineRows,
   getGradeClass,
-  LOW_CONFIDENCE_CHIP,
+  joinBlocks,
   MISSING_VALUE,
-  MITRAL_NOT_ASSESSED_CHIP,
+  renderWarningChip,
 } from '../layout/elements';
+import { countLines } from '../layout/wrapText';
 import type { ReportContent } from '../reportContent';
 
-const TILE_HEIGHT_PX = 58;
-const REASONS_GAP_PX = 5;
+const TILE_PADDING_PX = 24;
+/** A tile's padding and label. */
+const TILE_FRAME_HEIGHT_PX = 32;
+const CAPTION_GAP_PX = 4;
 
 interface Tile {
   label: string;
   className: string;
-  value: HtmlValue;
-  chips: (Html | false)[];
+  widthPx: number;
+  value: string;
+  detail: string;
+  chips: (Html | false | undefined)[];
 }
 
-function listTiles(result: VisitResult): Tile[] {
-  const { grade, stage, heartRateBpm } = result;
-  const siteSuffix = result.murmurPresent ? `, ${result.loudest.site}` : '';
-  const causeConfidenceChip = isCauseLowConfidence(result) && LOW_CONFIDENCE_CHIP;
+function describeSource(content: ReportContent, source: FindingSource): string {
+  const { diagnosis, settings } = content;
+  if (source === 'agreed') return 'A vet agrees';
+  if (source !== 'diagnosis' || diagnosis === null) return '';
+  return `Confirmed ${formatDateInOrder(diagnosis.date, settings.dateOrder)}`;
+}
+
+function describeGrade({ assessment }: ReportContent): string {
+  const { loudestTake, isIncomplete } = assessment;
+  if (loudestTake === null) return '';
+  if (loudestTake.grade === 0) return isIncomplete ? 'At the graded sites' : getGradeWord(0);
+  return `${getGradeWord(loudestTake.grade)}, ${loudestTake.site}`;
+}
+
+function listTiles(content: ReportContent): Tile[] {
+  const { etiology, stage, isClear } = content;
+  const { grade, loudestTake, isIncomplete, heartRateBpm, rhythm } = content.assessment;
   return [
     {
+      label: etiology.source === 'diagnosis' ? 'Diagnosis' : 'Likely cause',
+      className: 'tone-accent',
+      widthPx: 204,
+      value: etiology.label,
+      detail: describeSource(content, etiology.source),
+      chips: [etiology.source === 'adjusted' && ADJUSTED_CHIP],
+    },
+    {
+      label: 'ACVIM stage',
+      className: 'tone-stage',
+      widthPx: 171,
+      value: stage.label,
+      detail: describeSource(content, stage.source),
+      chips: [stage.source === 'adjusted' && ADJUSTED_CHIP],
+    },
+    {
       label: 'Levine grade',
-      className: getGradeClass(grade),
-      value: html`<b>${grade}/${MAX_LEVINE_GRADE}</b> ${getGradeWord(grade)}${siteSuffix}`,
+      className: getGradeClass(grade, isClear),
+      widthPx: 156,
+      value: grade === null ? getGradeWord(grade) : `${grade}/${MAX_LEVINE_GRADE}`,
+      detail: describeGrade(content),
       chips: [
-        result.isGradeAdjusted && ADJUSTED_CHIP,
-        result.isLowConfidence && LOW_CONFIDENCE_CHIP,
-        !result.isMitralAssessed && MITRAL_NOT_ASSESSED_CHIP,
+        loudestTake?.gradeSource === 'adjusted' && ADJUSTED_CHIP,
+        loudestTake?.isLowConfidence && renderWarningChip(LOW_CONFIDENCE_LABEL),
+        isIncomplete && renderWarningChip('Incomplete'),
       ],
     },
     {
-      label: 'Likely cause',
-      className: 'tone-accent',
-      value: html`<strong
-        >${result.murmurPresent ? ETIOLOGY_LABELS[result.etiology] : MISSING_VALUE}</strong
-      >`,
-      chips: [result.isEtiologyAdjusted && ADJUSTED_CHIP, causeConfidenceChip],
-    },
-    {
-      label: 'Probable stage',
-      className: 'tone-stage',
-      value:
-        stage === 'indeterminate'
-          ? html`<strong>${STAGE_LABELS[stage]}</strong>`
-          : html`<b>${STAGE_LABELS[stage]}</b> ACVIM`,
-      chips: [result.isStageAdjusted && ADJUSTED_CHIP, causeConfidenceChip],
-    },
-    {
-      label: 'Heart rate',
+      label: 'Rate, rhythm',
       className: '',
-      value: heartRateBpm === null ? MISSING_VALUE : html`<b>${heartRateBpm}</b> bpm`,
+      widthPx: 150,
+      value: heartRateBpm === null ? MISSING_VALUE : `${heartRateBpm} bpm`,
+      detail: rhythm === null ? '' : RHYTHM_LABELS[rhythm],
       chips: [],
     },
   ];
 }
 
-function describeReasons({ causeSource }: VisitResult): string {
-  const etiologyReason = describeEtiologyReason(causeSource.analysis);
-  const stageReason = describeStageReason(causeSource.analysis);
-  return [etiologyReason && `Cause: ${etiologyReason}`, stageReason && `Stage: ${stageReason}`]
-    .filter(Boolean)
-    .join(' ');
-}
-
-function renderTile({ label, className, value, chips }: Tile): Html {
-  return html`<div class="tile panel ${className}">
-    <h2 class="overline">${label}</h2>
-    <p class="tile-value">${value}</p>
-    ${chips}
-  </div>`;
-}
-
-const UNGRADED_TILE: Tile = {
-  label: 'No grade',
-  className: getGradeClass(null),
-  value:
-    'No recording from this visit has been graded. This does not mean that there is no murmur.',
-  chips: [],
-};
-
-const OUT_OF_DATE_TILE: Tile = {
-  label: 'Result out of date',
-  className: 'tone-murmur',
-  value:
-    'Details were corrected after the analysis. The result is withheld until it is analyzed again.',
-  chips: [],
-};
-
-export function createResultBlock({ result, isOutOfDate }: ReportContent): Block {
-  if (result === null) {
-    const tile = isOutOfDate ? OUT_OF_DATE_TILE : UNGRADED_TILE;
-    return { markup: renderTile(tile), heightPx: TILE_HEIGHT_PX };
-  }
-  const tiles = listTiles(result);
-  const chipCount = Math.max(...tiles.map(({ chips }) => chips.filter(Boolean).length));
-  const reasons = createCaptionBlock(describeReasons(result));
+function createTile({ label, className, widthPx, value, detail, chips }: Tile): Block {
+  const box = { widthPx: widthPx - TILE_PADDING_PX, isBold: true };
+  const largeBox = { ...box, fontSizePx: 21 };
+  const body = joinBlocks([
+    ...(countLines(value, largeBox) === 1
+      ? createLineRows(value, largeBox, 26, 'tile-value')
+      : createLineRows(value, { ...box, fontSizePx: 14 }, 22, 'tile-value small')),
+    ...(detail ? createLineRows(detail, { ...box, fontSizePx: 10.5 }, 15, 'tile-detail') : []),
+  ]);
   return {
-    markup: html`<div class="tiles">${tiles.map(renderTile)}</div>
-      ${reasons.markup}`,
-    heightPx: TILE_HEIGHT_PX + chipCount * CHIP_HEIGHT_PX + REASONS_GAP_PX + reasons.heightPx,
+    markup: html`<div class="tile panel ${className}" style="width: ${widthPx}px">
+      <h2 class="overline">${label}</h2>
+      ${body.markup}${chips}
+    </div>`,
+    heightPx: TILE_FRAME_HEIGHT_PX + body.heightPx + chips.filter(Boolean).length * CHIP_HEIGHT_PX,
   };
+}
+
+function describeReasons({ etiology, stage, assessment }: ReportContent): string {
+  const needsExplanation = (reason: string): boolean => !['no_murmur', 'diagnosis'].includes(reason);
+  return joinParts(
+    [
+      assessment.grade === null && 'No grade does not mean that there is no murmur.',
+      assessment.grade === 0 && etiology.source !== 'diagnosis' && 'This does not exclude heart disease.',
+      needsExplanation(etiology.reason) && `Cause: ${etiology.explanation}`,
+      needsExplanation(stage.reason) && `Stage: ${stage.explanation}`,
+    ],
+    ' ',
+  );
+}
+
+function describeDiagnosis({ history: { diagnosis }, settings }: ReportContent): string | null {
+  if (diagnosis === null) return null;
+  const name = joinParts([formatDiagnosis(diagnosis), diagnosis.stage && `stage ${diagnosis.stage}`], ', ');
+  const date = formatDateInOrder(diagnosis.date, settings.dateOrder);
+  return `${joinParts([`${name}: confirmed ${date}`, diagnosis.authorName], ' by ')}.`;
+}
+
+/** No edit or switch removes these. */
+function describeCaveats(content: ReportContent): string {
+  const { assessment, isUpdatedByRecord, isLatestVisit } = content;
+  return joinParts(
+    [
+      describeDiagnosis(content),
+      describeReasons(content),
+      ...content.notes.map(({ text }) => text),
+      isUpdatedByRecord &&
+        `Updated from the record; the visit itself states ${assessment.etiology.label}, ${assessment.stage.label}.`,
+      !isLatestVisit && 'The dog has been seen since; the record is as on this date.',
+    ],
+    ' ',
+  );
+}
+
+export function createResultBlock(content: ReportContent): Block {
+  const tiles = listTiles(content).map(createTile);
+  const tileRow = {
+    markup: html`<div class="tiles">${tiles.map(({ markup }) => markup)}</div>`,
+    heightPx: Math.max(...tiles.map(({ heightPx }) => heightPx)) + CAPTION_GAP_PX,
+  };
+  return joinBlocks([tileRow, ...createCaptionRows(describeCaveats(content))]);
 }

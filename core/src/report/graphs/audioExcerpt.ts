@@ -1,6 +1,6 @@
 import { filterRecording, STORED_SAMPLE_RATE_HZ, type PcmAudio } from '../../audio';
 import { selectBeatWindow } from '../../waveform';
-import type { RecordedSite } from '../reportContent';
+import type { RecordedTake } from '../reportTakes';
 
 /** The most time that a full-width graph spans. */
 export const GRAPH_DURATION_SEC = 4;
@@ -20,7 +20,7 @@ export type ReportAudio = Partial<Record<string, AudioExcerpt>>;
 /** Returns the cleanest GRAPH_DURATION_SEC of storedSamples. The rest is not filtered. */
 export function extractAudioExcerpt(
   storedSamples: Float32Array,
-  { recording, analysis }: Pick<RecordedSite, 'recording' | 'analysis'>,
+  { recording, analysis }: Pick<RecordedTake, 'recording' | 'analysis'>,
 ): AudioExcerpt {
   const sampleRateHz = STORED_SAMPLE_RATE_HZ;
   const { startSec, endSec } = selectBeatWindow(

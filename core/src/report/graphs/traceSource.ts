@@ -1,4 +1,3 @@
-import { getMarkedMurmurTiming } from '../../clinical';
 import { WAVEFORM_PEAK_SEC, type Beat } from '../../records';
 import {
   createPeaksTrace,
@@ -8,7 +7,7 @@ import {
   type TimeSpan,
   type Trace,
 } from '../../waveform';
-import type { RecordedSite } from '../reportContent';
+import type { RecordedTake } from '../reportTakes';
 import { GRAPH_DURATION_SEC, type AudioExcerpt, type ReportAudio } from './audioExcerpt';
 
 /** Sizes a trace of waveformPeaks that is requested in beats. */
@@ -17,7 +16,7 @@ const PEAKS_PER_BEAT = 38;
 type TraceLength = { durationSec: number } | { beatCount: number };
 
 /** Returns GRAPH_DURATION_SEC, or less when the audio or the stored peaks are shorter. */
-export function getGraphDurationSec({ recording }: RecordedSite, audio: ReportAudio): number {
+export function getGraphDurationSec({ recording }: RecordedTake, audio: ReportAudio): number {
   const peaksDurationSec = recording.waveformPeaks.length * WAVEFORM_PEAK_SEC;
   return Math.min(
     GRAPH_DURATION_SEC,
@@ -44,14 +43,13 @@ function selectWindow(excerpt: AudioExcerpt, beats: Beat[], length: TraceLength)
 }
 
 /** Returns a trace of the given length, with the murmur marked. */
-export function createSiteTrace(
-  { recording, analysis, result }: RecordedSite,
+export function createTakeTrace(
+  { recording, analysis, timing: murmurTiming }: RecordedTake,
   audio: ReportAudio,
   length: TraceLength,
   size: Size,
 ): Trace {
   const beats = analysis?.beats ?? [];
-  const murmurTiming = result && analysis && getMarkedMurmurTiming(analysis);
   const excerpt = audio[recording.id];
   if (excerpt !== undefined) {
     const excerptBeats = beats.map((beat) => shiftBeat(beat, -excerpt.startSec));

@@ -62,9 +62,8 @@ export const BASE_STYLES = html`<style>
   .heading {
     display: flex;
     justify-content: space-between;
-    height: 22px;
-    margin-bottom: 8px;
-    padding-top: 1px;
+    height: 20px;
+    margin-bottom: 6px;
     border-bottom: 1px solid ${PALETTE.rule};
   }
   .halves {
@@ -95,6 +94,36 @@ export const BASE_STYLES = html`<style>
   .tone-accent {
     --panel: ${PALETTE.accentPanel};
     color: ${PALETTE.accentText};
+  }
+  .tone-ink {
+    color: ${PALETTE.ink};
+  }
+  .row {
+    display: flex;
+    justify-content: space-between;
+  }
+  .row > :last-child:not(:first-child) {
+    text-align: right;
+  }
+  .row .line {
+    margin: 0;
+    white-space: nowrap;
+  }
+  .row + .row {
+    margin-top: -1px;
+    border-top: 1px solid ${PALETTE.rule};
+  }
+  .flag {
+    display: flex;
+    gap: 7px;
+    font-size: 12px;
+    line-height: 18px;
+  }
+  .flag .icon {
+    margin-top: 2px;
+  }
+  svg .date {
+    font-size: 10px;
   }
   svg text[class] {
     fill: currentColor;

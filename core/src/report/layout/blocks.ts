@@ -1,10 +1,10 @@
 import type { Html } from '../../html';
 
-/** A4 is 794 px wide, less two 44 px margins. */
+/** A4 is 794 px wide, less two 44 px margins. Letter has wider margins. */
 export const CONTENT_WIDTH_PX = 705;
 export const HALF_WIDTH_PX = 340;
-export const BLOCK_GAP_PX = 12;
-export const HEADING_HEIGHT_PX = 30;
+export const BLOCK_GAP_PX = 8;
+export const HEADING_HEIGHT_PX = 26;
 /** A chip in a panel, with its margin. */
 export const CHIP_HEIGHT_PX = 20;
 export const BODY_FONT_SIZE_PX = 13.3;
@@ -19,14 +19,15 @@ export interface Block {
   heightPx: number;
 }
 
-/** Users' text, which continues on as many pages as it needs. */
-export interface TextSection {
+/** Rows under a heading, which continue on as many pages as they need. */
+export interface RowSection {
   title: string;
-  text: string;
+  caption?: string;
+  rows: Block[];
 }
 
-export type FlowItem = Block | TextSection;
+export type FlowItem = Block | RowSection;
 
-export function getStackHeight(blocks: Block[]): number {
-  return blocks.reduce((sum, { heightPx }) => sum + BLOCK_GAP_PX + heightPx, -BLOCK_GAP_PX);
+export function sumHeights(blocks: Block[]): number {
+  return blocks.reduce((sum, { heightPx }) => sum + heightPx, 0);
 }

@@ -1,14 +1,9 @@
 import { html } from '../../html';
-import { BLOCK_GAP_PX, CONTENT_WIDTH_PX } from './blocks';
+import { CONTENT_WIDTH_PX } from './blocks';
 import { PALETTE } from './palette';
 
 export const PAGE_STYLES = html`<style>
-  @page {
-    size: A4;
-    margin: 0;
-  }
   .page {
-    width: 210mm;
     background: ${PALETTE.paper};
   }
   .page + .page {
@@ -22,7 +17,7 @@ export const PAGE_STYLES = html`<style>
   header {
     display: flex;
     align-items: center;
-    padding: 0 44px;
+    padding: 0 calc((100% - ${CONTENT_WIDTH_PX}px) / 2);
     border-bottom: 3px solid ${PALETTE.accent};
     background: ${PALETTE.ink};
     color: ${PALETTE.onHeader};
@@ -33,7 +28,7 @@ export const PAGE_STYLES = html`<style>
     color: ${PALETTE.paper};
   }
   .header-titles {
-    width: 380px;
+    width: 410px;
     margin: 0 auto 0 12px;
   }
   .header-title {
@@ -42,8 +37,12 @@ export const PAGE_STYLES = html`<style>
     line-height: 28px;
     letter-spacing: -0.4px;
   }
+  .header-contact {
+    font-size: 10.5px;
+    line-height: 15px;
+  }
   .header-patient {
-    width: 240px;
+    width: 220px;
     font-size: 12px;
     line-height: 18px;
     text-align: right;
@@ -57,13 +56,10 @@ export const PAGE_STYLES = html`<style>
   main {
     display: flex;
     flex-direction: column;
-    padding: 20px 0 12px;
-  }
-  .block-gap {
-    height: ${BLOCK_GAP_PX}px;
+    padding: 16px 0 10px;
   }
   /* The gaps absorb a block that is taller or shorter than its heightPx. */
-  main > .block-gap {
+  .block-gap {
     flex: 1 0 2px;
     max-height: 22px;
   }

@@ -1,37 +1,33 @@
 import {
   BLOCK_GAP_PX,
-  BODY_FONT_SIZE_PX,
-  BODY_LINE_HEIGHT_PX,
-  CONTENT_WIDTH_PX,
   HEADING_HEIGHT_PX,
+  sumHeights,
   type Block,
   type FlowItem,
-  type TextSection,
+  type RowSection,
 } from './blocks';
-import { createTextBlock } from './elements';
-import { wrapText } from './wrapText';
+import { createSectionBlock } from './elements';
 
-/** A section that would start with fewer lines at the foot of a page starts on the next page. */
-const MIN_OPENING_LINE_COUNT = 3;
+/** A section that would start with fewer rows at the foot of a page starts on the next page. */
+const MIN_OPENING_ROW_COUNT = 3;
 
-function getLineCapacity(heightPx: number): number {
-  return Math.floor((heightPx - HEADING_HEIGHT_PX) / BODY_LINE_HEIGHT_PX);
+/** Returns how many leading rows fit under a heading in heightPx, and at least 1. */
+function countFittingRows(rows: Block[], heightPx: number): number {
+  let usedHeightPx = HEADING_HEIGHT_PX;
+  const overflowIndex = rows.findIndex((row) => (usedHeightPx += row.heightPx) > heightPx);
+  return overflowIndex === -1 ? rows.length : Math.max(1, overflowIndex);
 }
 
-function splitTextSection(
-  { title, text }: TextSection,
-  freeHeightPx: number,
-  pageHeightPx: number,
-): Block[] {
-  const lines = wrapText(text, { widthPx: CONTENT_WIDTH_PX, fontSizePx: BODY_FONT_SIZE_PX });
-  const startsOnThisPage = getLineCapacity(freeHeightPx) >= MIN_OPENING_LINE_COUNT;
+function splitSection(section: RowSection, freeHeightPx: number, pageHeightPx: number): Block[] {
+  const rows = [...section.rows];
+  const openingHeightPx = HEADING_HEIGHT_PX + sumHeights(rows.slice(0, MIN_OPENING_ROW_COUNT));
+  const firstHeightPx = openingHeightPx <= freeHeightPx ? freeHeightPx : pageHeightPx;
   const blocks: Block[] = [];
-  while (lines.length > 0) {
+  while (rows.length > 0) {
     const isFirst = blocks.length === 0;
-    const lineCount = getLineCapacity(isFirst && startsOnThisPage ? freeHeightPx : pageHeightPx);
-    const heading = isFirst ? title : `${title}, continued`;
-    blocks.push(createTextBlock(heading, lines.splice(0, lineCount)));
-    if (lines.at(0)?.text === '') lines.shift();
+    const rowCount = countFittingRows(rows, isFirst ? firstHeightPx : pageHeightPx);
+    const title = isFirst ? section.title : `${section.title}, continued`;
+    blocks.push(createSectionBlock({ ...section, title, rows: rows.splice(0, rowCount) }));
   }
   return blocks;
 }
@@ -44,7 +40,7 @@ export function paginateItems(items: FlowItem[], pageHeightPx: number): Block[][
   const pages: Block[][] = [];
   let freeHeightPx = 0;
   for (const item of items) {
-    const blocks = 'text' in item ? splitTextSection(item, freeHeightPx, pageHeightPx) : [item];
+    const blocks = 'rows' in item ? splitSection(item, freeHeightPx, pageHeightPx) : [item];
     for (const block of blocks) {
       if (block.heightPx > freeHeightPx) {
         pages.push([]);

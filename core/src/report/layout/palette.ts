@@ -21,12 +21,12 @@ export const PALETTE = {
   clear: '#22A45D',
   clearText: '#00764B',
   clearPanel: '#E4F4EC',
+  tableRule: '#A9BEDF',
   logoAccent: '#F0B84A',
 };
 
-/** Indexed by Levine grade. */
-export const GRADE_FILLS = [
-  PALETTE.clearPanel,
+/** For Levine grades 1 to 6. */
+export const MURMUR_FILLS = [
   '#F7EBD5',
   '#F3E1BF',
   '#F0D7AA',

@@ -1,21 +1,28 @@
 import { html, type Html } from '../../html';
+import type { MurmurTiming } from '../../records';
 import type { Trace } from '../../waveform';
 import type { ReportAudio } from '../graphs/audioExcerpt';
 import { createNormalBeatTrace } from '../graphs/normalBeat';
 import { renderTrace } from '../graphs/traceShapes';
-import { createSiteTrace } from '../graphs/traceSource';
+import { createTakeTrace } from '../graphs/traceSource';
 import type { Block } from '../layout/blocks';
 import { renderSvg } from '../layout/elements';
 import { PALETTE } from '../layout/palette';
-import type { RecordedSite } from '../reportContent';
+import type { RecordedTake } from '../reportTakes';
 import { getInlineName, insertName } from './patientName';
 
-const TRACE_SIZE = { width: 312, height: 88 };
+const TRACE_SIZE = { width: 312, height: 72 };
 const LABEL_HEIGHT_PX = 22;
 const FIGURE_HEIGHT_PX = TRACE_SIZE.height + 2 * LABEL_HEIGHT_PX;
 const CARD_HEIGHT_PX = FIGURE_HEIGHT_PX + 64;
 const SOUND_WORDS = { S1: 'lub', S2: 'dub' };
 const LABEL_CHARACTER_WIDTH_PX = 8;
+
+const MURMUR_DESCRIPTIONS: Record<MurmurTiming, string> = {
+  systolic: 'A whoosh fills the gap between them.',
+  diastolic: 'A whoosh follows the second sound.',
+  continuous: 'A whoosh runs through the whole beat.',
+};
 
 interface BeatCard {
   title: Html;
@@ -62,43 +69,41 @@ function renderCard({ title, dotColor, trace, gapLabels, description }: BeatCard
 function renderNormalCard(): Html {
   const trace = createNormalBeatTrace(TRACE_SIZE);
   const gapLabels = trace.soundMarkers.flatMap(({ sound, x }, index, markers) =>
-    sound === 'S2' ? renderGapLabel('quiet', (markers[index - 1].x + x) / 2, 'tone-clear') : [],
+    sound === 'S2' ? renderGapLabel('quiet', (markers[index - 1].x + x) / 2, 'tone-accent') : [],
   );
   return renderCard({
     title: html`A normal heartbeat <span class="illustration-label caption">Illustration</span>`,
-    dotColor: PALETTE.clear,
+    dotColor: PALETTE.accent,
     trace,
     gapLabels,
     description: 'Two clear sounds with quiet between.',
   });
 }
 
-function describeBeat({ result, analysis }: RecordedSite, trace: Trace): string {
-  if (!result?.murmurPresent) return 'We heard no whoosh between the sounds.';
+function describeBeat({ timing }: RecordedTake, trace: Trace): string {
+  if (timing === null) return 'We heard no whoosh between the sounds.';
   if (trace.murmurBands.length === 0) return 'The murmur is not marked in this picture.';
-  return analysis?.murmurTiming === 'continuous'
-    ? 'A whoosh runs through the whole beat.'
-    : 'A whoosh fills the gap between them.';
+  return MURMUR_DESCRIPTIONS[timing];
 }
 
-function renderMurmurLabels({ analysis }: RecordedSite, { murmurBands }: Trace): Html[] {
-  const isContinuous = analysis?.murmurTiming === 'continuous' && murmurBands.length > 0;
+function renderMurmurLabels({ timing }: RecordedTake, { murmurBands }: Trace): Html[] {
+  const isContinuous = timing === 'continuous' && murmurBands.length > 0;
   const bands = isContinuous ? [{ x: 0, width: TRACE_SIZE.width }] : murmurBands;
   return bands.map(({ x, width }) => renderGapLabel('murmur', x + width / 2, 'tone-murmur'));
 }
 
 export function createBeatComparison(
   patientName: string,
-  site: RecordedSite,
+  take: RecordedTake,
   audio: ReportAudio,
 ): Block {
-  const trace = createSiteTrace(site, audio, { beatCount: 2 }, TRACE_SIZE);
+  const trace = createTakeTrace(take, audio, { beatCount: 2 }, TRACE_SIZE);
   const patientCard = renderCard({
     title: insertName('{name}’s heartbeat', getInlineName(patientName, 'Your dog')),
-    dotColor: site.result?.murmurPresent ? PALETTE.murmur : PALETTE.clear,
+    dotColor: take.timing === null ? PALETTE.clear : PALETTE.murmur,
     trace,
-    gapLabels: renderMurmurLabels(site, trace),
-    description: describeBeat(site, trace),
+    gapLabels: renderMurmurLabels(take, trace),
+    description: describeBeat(take, trace),
   });
   return {
     markup: html`<div class="beat-cards">${renderNormalCard()}${patientCard}</div>`,

@@ -4,7 +4,7 @@ import { PALETTE } from '../layout/palette';
 export const OWNER_STYLES = html`<style>
   .headline {
     display: grid;
-    grid-template-columns: 545px 144px;
+    grid-template-columns: 535px 160px;
     align-items: start;
     justify-content: space-between;
   }
@@ -17,24 +17,19 @@ export const OWNER_STYLES = html`<style>
   }
   .lead {
     font-size: 14.5px;
-    line-height: 22px;
+    line-height: 21px;
   }
   .fact-line {
     display: flex;
-    align-items: flex-end;
-    gap: 16px;
-    height: 22px;
-    font-size: 12px;
-    line-height: 18px;
+    gap: 8px;
+    font-size: 12.5px;
+    line-height: 20px;
   }
-  .fact {
-    display: flex;
-    flex: none;
-    gap: 5px;
-  }
-  .fact b,
-  .when-to-call p {
+  .fact-line b {
     color: ${PALETTE.ink};
+  }
+  .fact-line .chip {
+    align-self: center;
   }
   .grade-tile {
     display: flex;
@@ -101,45 +96,78 @@ export const OWNER_STYLES = html`<style>
     padding: 3px 10px;
     border: 2px solid ${PALETTE.ink};
   }
-  .next-steps {
-    display: grid;
-    grid-template-columns: 368px 321px;
-    justify-content: space-between;
-  }
   .next-step {
     display: grid;
-    grid-template-columns: 24px 1fr;
-    gap: 12px;
-  }
-  .next-step + .next-step {
-    margin-top: 6px;
+    grid-template-columns: 30px 1fr;
+    align-items: center;
   }
   .step-number {
-    height: 24px;
-    border-radius: 12px;
+    width: 20px;
+    border-radius: 10px;
     background: ${PALETTE.ink};
     color: ${PALETTE.paper};
-    line-height: 24px;
+    font-size: 11px;
     text-align: center;
   }
-  .when-to-call {
-    padding: 13px 12px 13px 16px;
+  .cards {
+    display: flex;
+    gap: 12px;
   }
-  .when-to-call h2 {
+  .card {
+    flex: 1;
+    padding: 10px 16px;
+  }
+  .card.narrow {
+    flex: 0 0 270px;
+  }
+  .card h2 {
     display: flex;
     align-items: center;
     gap: 8px;
+    margin-bottom: 2px;
+    color: ${PALETTE.accentText};
   }
-  .breath-limit {
-    height: 38px;
-    font-size: 29px;
+  .card-figure {
+    height: 34px;
+    font-size: 24px;
     font-weight: 800;
-    line-height: 38px;
+    line-height: 32px;
     letter-spacing: -0.6px;
+    white-space: nowrap;
   }
-  .breath-limit small {
+  .card-figure small {
     font-size: 13.3px;
     font-weight: 600;
     letter-spacing: 0;
+  }
+  .breath-table {
+    display: grid;
+    flex: 1;
+    grid-template-columns: 72px repeat(7, 1fr);
+    align-items: stretch;
+    border-color: ${PALETTE.tableRule};
+    font-size: 11px;
+    font-weight: 600;
+  }
+  .breath-table p {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    margin: -1px 0 0 -1px;
+    border: solid ${PALETTE.tableRule};
+    border-width: 1px 0 0 1px;
+  }
+  .breath-table .muted {
+    background: ${PALETTE.panel};
+  }
+  .when-to-call {
+    display: grid;
+    grid-template-columns: 460px 235px;
+    justify-content: space-between;
+  }
+  .phone {
+    font-size: 19px;
+    font-weight: 800;
+    line-height: 24px;
   }
 </style>`;

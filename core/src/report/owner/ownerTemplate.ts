@@ -1,36 +1,71 @@
-import { formatInputNames } from '../contentSelectors';
+import type { FlagCode } from '../../assessment';
 import type { ReportAudio } from '../graphs/audioExcerpt';
-import { createTrendBlock } from '../graphs/trendBlocks';
-import type { FlowItem } from '../layout/blocks';
-import { createCaptionBlock } from '../layout/elements';
+import { createTrendBlock } from '../graphs/trendBlock';
+import type { Block, FlowItem } from '../layout/blocks';
+import {
+  createBodyRows,
+  createCaptionRows,
+  createCreditRows,
+  createFlagRow,
+  joinBlocks,
+} from '../layout/elements';
 import type { ReportContent } from '../reportContent';
-import type { ReportOptions } from '../reportOptions';
-import { createGraphBlocks } from './graphBlocks';
+import type { ReportSection } from '../reportOptions';
+import { formatInputs } from '../reportTakes';
+import { getEditableText } from '../reportTexts';
+import { listGraphLayouts } from './graphBlocks';
 import { canFitUnderHeadline, createHeadlineBlock } from './headlineBlock';
+import { createBreathsBlock, createWhenToCallBlock } from './homeCareBlocks';
 import { createLoudnessBlock } from './loudnessBlock';
-import { createNextStepsBlock } from './nextStepsBlock';
+import { listOwnerCaveats, listOwnerFlags } from './ownerCaveats';
+import { getStatedDiagnosis } from './ownerWording';
+import { createNextStepsSection, hasMedicineList, hasNextCheck, listPlanItems } from './planBlocks';
 
-const LONG_SUMMARY_LEAD = 'Please read our summary at the end of this report.';
+/** The medicines, and a diagnosis with its next check, state their flags in full. */
+function createFlagSection(content: ReportContent): FlowItem {
+  const statedCodes: FlagCode[] = [];
+  if (hasMedicineList(content)) statedCodes.push('medication');
+  if (getStatedDiagnosis(content) && hasNextCheck(content)) statedCodes.push('heart_disease');
+  return {
+    title: 'What needs attention',
+    caption: content.assessment.isIncomplete ? 'This result is incomplete' : '',
+    rows: listOwnerFlags(content, statedCodes).map(createFlagRow),
+  };
+}
 
-export function listOwnerItems(
+export function listOwnerLayouts(
   content: ReportContent,
-  { sections, summary }: ReportOptions,
+  sections: ReportSection[],
   audio: ReportAudio,
-): FlowItem[] {
-  const { patient, result, trend } = content;
-  const isSummaryShort = canFitUnderHeadline(summary);
-  const inputNames = formatInputNames(content);
+): FlowItem[][] {
+  const summary = getEditableText(content, 'owner-summary');
+  const caveatRows = listOwnerCaveats(content).flatMap((caveat) => createBodyRows(caveat));
+  const inputs = formatInputs(content);
+  const sourceRows = inputs ? createCaptionRows(`Sound source: ${inputs}`) : [];
 
-  const items: FlowItem[] = [
-    createHeadlineBlock(content, isSummaryShort ? summary : LONG_SUMMARY_LEAD),
+  const openingItems = [
+    createHeadlineBlock(content, summary),
+    ...(caveatRows.length > 0 ? [joinBlocks(caveatRows)] : []),
+    createFlagSection(content),
+    ...listPlanItems(content),
   ];
-  if (sections.includes('graph')) items.push(...createGraphBlocks(content, audio));
-  if (inputNames) items.push(createCaptionBlock(`Sound source: ${inputNames}`));
-  if (sections.includes('loudness') && result) {
-    items.push(createLoudnessBlock(patient.name, result));
+  const closingItems: FlowItem[] = [];
+  if (sections.includes('loudness')) closingItems.push(createLoudnessBlock(content));
+  if (sections.includes('nextSteps')) {
+    closingItems.push(createNextStepsSection(content, getEditableText(content, 'owner-next-steps')));
   }
-  if (sections.includes('nextSteps')) items.push(createNextStepsBlock(content));
-  if (sections.includes('trend')) items.push(createTrendBlock(trend));
-  if (!isSummaryShort) items.push({ title: 'Summary', text: summary });
-  return items;
+  if (sections.includes('breaths')) closingItems.push(createBreathsBlock(content));
+  closingItems.push(createWhenToCallBlock(content));
+  if (sections.includes('trend')) closingItems.push(createTrendBlock(content));
+  if (!canFitUnderHeadline(summary.text)) {
+    const rows = [...createBodyRows(summary.text), ...createCreditRows(content, summary.storedText)];
+    closingItems.push({ title: 'Summary', rows });
+  }
+
+  const graphLayouts: Block[][] = sections.includes('graph') ? listGraphLayouts(content, audio) : [[]];
+  return graphLayouts.map(([graph, ...otherBlocks]) => {
+    const graphRows = graph ? [graph, ...sourceRows] : sourceRows;
+    const graphBlocks = graphRows.length > 0 ? [joinBlocks(graphRows), ...otherBlocks] : [];
+    return [...openingItems, ...graphBlocks, ...closingItems];
+  });
 }

@@ -1,0 +1,91 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import type { ReportTemplate, ReportText, User, Visit } from '../records';
+import { suggestColleagueSummary } from './colleague/colleagueSummary';
+import { suggestNextSteps, suggestOwnerSummary } from './owner/ownerWording';
+import type { ReportContent } from './reportContent';
+
+const TEXT_SUGGESTIONS = {
+  'owner-summary': suggestOwnerSummary,
+  'owner-next-steps': suggestNextSteps,
+  'colleague-summary': suggestColleagueSummary,
+};
+export type ReportTextId = keyof typeof TEXT_SUGGESTIONS;
+
+/** The first id of each template is its summary. */
+export const TEMPLATE_TEXT_IDS: Record<ReportTemplate, ReportTextId[]> = {
+  owner: ['owner-summary', 'owner-next-steps'],
+  colleague: ['colleague-summary'],
+};
+
+/** A part of a report that users can rewrite. No caveat is part of one. */
+export interface EditableText {
+  id: ReportTextId;
+  text: string;
+  suggestedText: string;
+  /** Null when text is the suggestion. */
+  storedText: ReportText | null;
+  /** True when the result or the record changed after storedText was written. */
+  needsCheck: boolean;
+}
+
+export function getDigest(values: unknown[]): string {
+  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(values))));
+}
+
+function getResultDigest({ assessment, etiology, stage, flags, history }: ReportContent): string {
+  return getDigest([
+    assessment.grade,
+    etiology.label,
+    stage.label,
+    flags.map(({ label }) => label),
+    history.medications.map(({ name, dose }) => [name, dose]),
+  ]);
+}
+
+export function getEditableText(content: ReportContent, id: ReportTextId): EditableText {
+  const storedText = content.visit.reportTexts.find((text) => text.id === id) ?? null;
+  const suggestedText = TEXT_SUGGESTIONS[id](content);
+  const resultDigest = storedText?.resultDigest;
+  return {
+    id,
+    text: storedText?.text ?? suggestedText,
+    suggestedText,
+    storedText,
+    needsCheck: resultDigest !== undefined && resultDigest !== getResultDigest(content),
+  };
+}
+
+interface TextEdit {
+  id: ReportTextId;
+  text: string;
+  author: Pick<User, 'id' | 'displayName' | 'role'>;
+  writtenAt: string;
+}
+
+/**
+ * Returns visit with text credited to author. Empty or suggested text restores the suggestion, and
+ * another member's unchanged text keeps its author. content is what author saw while writing.
+ */
+export function writeReportText(
+  visit: Visit,
+  content: ReportContent,
+  { id, text, author, writtenAt }: TextEdit,
+): Visit {
+  const storedText = visit.reportTexts.find((reportText) => reportText.id === id);
+  const otherTexts = visit.reportTexts.filter((reportText) => reportText !== storedText);
+  if (text === '' || text === TEXT_SUGGESTIONS[id](content)) {
+    return { ...visit, reportTexts: otherTexts };
+  }
+  if (storedText?.text === text && storedText.authorId !== author.id) return visit;
+  const reportText = {
+    id,
+    text,
+    authorId: author.id,
+    authorName: author.displayName,
+    authorRole: author.role,
+    writtenAt,
+    resultDigest: getResultDigest(content),
+  };
+  return { ...visit, reportTexts: [...otherTexts, reportText] };
+}
