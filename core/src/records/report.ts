@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, notesSchema, timestampSchema } from './fields';
+import { idSchema, storedNotesSchema, timestampSchema } from './fields';
 
 export const reportTemplateSchema = z.enum(['owner', 'colleague']);
 export type ReportTemplate = z.infer<typeof reportTemplateSchema>;
@@ -9,7 +9,7 @@ export const reportSchema = z.object({
   visitId: idSchema,
   template: reportTemplateSchema,
   sections: z.array(z.string()),
-  summary: notesSchema,
+  summary: storedNotesSchema,
   /** False when summary is the suggested text. */
   isSummaryEdited: z.boolean(),
   /** Relative to the account's file directory. */

@@ -40,7 +40,9 @@ export function getReportTitle(
 
 function renderBody(content: ReportContent, options: ReportOptions, audio: ReportAudio): Html {
   const { heading, listLayouts } = TEMPLATES[options.template];
-  const sections = options.sections.filter((section) => !getEmptySectionReason(content, options.template, section));
+  const sections = options.sections.filter(
+    (section) => !getEmptySectionReason(content, options.template, section),
+  );
   return html`${renderPages(content, heading, listLayouts(content, sections, audio))}`;
 }
 

@@ -99,7 +99,8 @@ export function getReportContent(source: ReportSource): ReportContent {
   const { etiology, stage, diagnosis } =
     assessment.grade === null && record.diagnosis === null ? assessment : record;
   const flags = record.flags.filter(
-    ({ kind, label }) => kind === 'history' || assessment.flags.some((flag) => flag.label === label),
+    ({ kind, label }) =>
+      kind === 'history' || assessment.flags.some((flag) => flag.label === label),
   );
 
   return {

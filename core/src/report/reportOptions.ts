@@ -55,7 +55,8 @@ export function getEmptySectionReason(
   section: ReportSection,
 ): string | null {
   const { visit, assessment, trend } = content;
-  if (section === 'graph' && listGraphedTakes(content, template).length === 0) return 'No recording';
+  if (section === 'graph' && listGraphedTakes(content, template).length === 0)
+    return 'No recording';
   if (section === 'loudness' && assessment.grade === null) return 'No grade';
   if (section === 'trend' && trend.length < 2) return 'First visit';
   if (section === 'notes' && visit.clinicianNotes === '') return 'No notes';

@@ -25,6 +25,8 @@ export interface EditableText {
   suggestedText: string;
   /** Null when text is the suggestion. */
   storedText: ReportText | null;
+  /** Identifies the current result and record. */
+  resultDigest: string;
   /** True when the result or the record changed after storedText was written. */
   needsCheck: boolean;
 }
@@ -46,13 +48,14 @@ function getResultDigest({ assessment, etiology, stage, flags, history }: Report
 export function getEditableText(content: ReportContent, id: ReportTextId): EditableText {
   const storedText = content.visit.reportTexts.find((text) => text.id === id) ?? null;
   const suggestedText = TEXT_SUGGESTIONS[id](content);
-  const resultDigest = storedText?.resultDigest;
+  const resultDigest = getResultDigest(content);
   return {
     id,
     text: storedText?.text ?? suggestedText,
     suggestedText,
     storedText,
-    needsCheck: resultDigest !== undefined && resultDigest !== getResultDigest(content),
+    resultDigest,
+    needsCheck: (storedText?.resultDigest ?? resultDigest) !== resultDigest,
   };
 }
 

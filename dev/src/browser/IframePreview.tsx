@@ -1,4 +1,3 @@
-import { PAGE_WIDTH_PX } from '@thrum/core/report';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HtmlPreviewProps } from '@/services/htmlPreview/HtmlPreview';
@@ -6,8 +5,9 @@ import { addPreviewFont } from './addPreviewFont';
 
 /** An iframe ignores the viewport meta tag, so a transform does the scaling. */
 export function IframePreview({ html, isInteractive }: HtmlPreviewProps): ReactElement {
-  const [{ width, height }, setLayout] = useState({ width: PAGE_WIDTH_PX, height: 0 });
-  const scale = width / PAGE_WIDTH_PX;
+  const pageWidthPx = Number(/content="width=(\d+)/.exec(html)?.[1]);
+  const [{ width, height }, setLayout] = useState({ width: pageWidthPx, height: 0 });
+  const scale = width / pageWidthPx;
 
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
@@ -18,7 +18,7 @@ export function IframePreview({ html, isInteractive }: HtmlPreviewProps): ReactE
         inert={!isInteractive}
         style={{
           position: 'absolute',
-          width: PAGE_WIDTH_PX,
+          width: pageWidthPx,
           height: height && height / scale,
           border: 0,
           transform: `scale(${scale})`,

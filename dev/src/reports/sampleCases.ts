@@ -3,12 +3,21 @@ import {
   MAX_LABEL_LENGTH,
   MAX_NOTES_LENGTH,
   MAX_PATIENT_NAME_LENGTH,
+  NO_EXAM_FINDINGS,
+  SITES,
+  type ReportText,
 } from '@thrum/core/records';
-import { createAnalysisInputsFixture } from '@thrum/core/testing';
+import {
+  createDiagnosisFixture,
+  createHeartFailureFixture,
+  createMedicationFixture,
+  createRecheckFixture,
+  createTestEntryFixture,
+} from '@thrum/core/testing';
 import type { SampleSite } from './sampleRecording';
 import type { SampleCase } from './sampleReport';
 
-const UNREVIEWED = { status: 'analyzed', reviewedBy: null, reviewedAt: null } as const;
+const MANY_MEDICINES_COUNT = 30;
 const PUPPY = { name: 'Pip', breed: 'Border Collie', birthDate: '2026-10-20', neutered: false };
 
 const PARAGRAPH =
@@ -17,68 +26,145 @@ const PARAGRAPH =
   'little slower on hills. We talked about counting breaths during sleep and keeping a diary of ' +
   'the numbers until the scan.\n\n';
 
+const TREATED_RECORD = [
+  createTestEntryFixture(),
+  createDiagnosisFixture({ testEntryId: 'test-1' }),
+  createMedicationFixture(),
+  createMedicationFixture({ id: 'medication-2', name: 'Benazepril', dose: '5 mg once daily' }),
+  createRecheckFixture(),
+];
+
+const FOUR_SITES = {
+  mitral: { grade: 3 },
+  pulmonic: { grade: 0 },
+  aortic: { grade: 0 },
+  tricuspid: { grade: 2 },
+};
+
+export function createReportText(id: string, text: string, authorName = 'Dr Anna Lee'): ReportText {
+  const writtenAt = '2027-01-08T09:35:00.000Z';
+  return { id, text, authorId: 'user-1', authorName, authorRole: 'vet', writtenAt };
+}
+
 /** Returns a case with every label and section, and pattern repeated to each field's limit. */
 export function createLongestTextCase(pattern: string): SampleCase {
   const createText = (length: number): string => ''.padEnd(length, pattern).toWellFormed();
+  const label = createText(MAX_LABEL_LENGTH);
+  const line = createText(200);
+  const notes = createText(MAX_NOTES_LENGTH);
   const createSite = (grade: number): SampleSite => ({
     grade,
-    recording: {
-      inputName: createText(MAX_INPUT_NAME_LENGTH - grade),
-      precordialThrill: 'audible_off_chest',
-    },
+    recording: { inputName: createText(MAX_INPUT_NAME_LENGTH - grade) },
     analysis: {
       confidence: 0.51,
-      overrideGrade: 6,
-      overrideStage: 'indeterminate',
+      heartRateBpm: 230,
+      rhythm: 'irregular',
+      overrideGrade: grade === 4 ? 6 : null,
+      overrideStage: 'D',
       overrideEtiology: 'tricuspid_regurgitation',
-      modelVersion: createText(MAX_LABEL_LENGTH),
+      isOverrideExplicit: true,
+      modelVersion: label,
     },
   });
-  const label = createText(MAX_LABEL_LENGTH);
+  const medications = Array.from({ length: MANY_MEDICINES_COUNT }, (_, index) =>
+    createMedicationFixture({
+      id: `medication-${index}`,
+      name: label,
+      dose: line,
+      confirmedByName: label,
+    }),
+  );
   return {
-    sites: {
-      mitral: createSite(4),
-      tricuspid: createSite(3),
-      pulmonic: createSite(2),
-      aortic: createSite(1),
+    sites: Object.fromEntries(SITES.map((site, index) => [site, createSite(4 - index)])),
+    patient: {
+      name: createText(MAX_PATIENT_NAME_LENGTH),
+      practiceId: createText(40),
+      breed: label,
+      ownerLabel: label,
+      cardiacRecord: [
+        ...medications,
+        createTestEntryFixture({ note: notes }),
+        createDiagnosisFixture({ diagnosis: 'other', stage: null, note: line, authorName: label }),
+        createHeartFailureFixture(),
+        createRecheckFixture({ dueDate: '2027-09-30', plan: line }),
+      ],
     },
-    patient: { name: createText(MAX_PATIENT_NAME_LENGTH), breed: label, ownerLabel: label },
-    visit: { clinicianNotes: createText(MAX_NOTES_LENGTH), heartFailure: 'current_or_past' },
+    visit: {
+      clinicianNotes: notes,
+      findings: {
+        thrills: SITES.map((site) => ({ site, strength: 'audible_off_chest' })),
+        rhythm: 'sinus_arrhythmia',
+        hasGallop: true,
+        hasPulseDeficit: true,
+        hasCough: true,
+        hasFainting: true,
+        sleepingBreathsPerMinute: 150,
+      },
+      reportTexts: ['owner-summary', 'owner-next-steps', 'colleague-summary'].map((id) =>
+        createReportText(id, notes, label),
+      ),
+    },
+    settings: { phone: createText(40), address: line, email: createText(254) },
     reviewer: { displayName: label, clinicName: label },
-    options: {
-      summary: createText(MAX_NOTES_LENGTH),
-      sections: ['graph', 'loudness', 'nextSteps', 'trend', 'notes'],
-    },
+    sections: ['graph', 'loudness', 'nextSteps', 'breaths', 'trend', 'notes'],
   };
 }
 
 export const SAMPLE_CASES = {
-  reviewed: {
-    sites: {
-      mitral: { grade: 3 },
-      tricuspid: { grade: 1, analysis: { overrideGrade: 2, confidence: 0.64 } },
-      pulmonic: { grade: 0 },
-      aortic: { grade: 0 },
+  'treated-b2': {
+    sites: FOUR_SITES,
+    patient: { name: 'Charlie', ownerLabel: 'Whitaker', cardiacRecord: TREATED_RECORD },
+    visit: {
+      weightKg: 9.4,
+      findings: {
+        ...NO_EXAM_FINDINGS,
+        thrills: [],
+        rhythm: 'regular',
+        hasGallop: false,
+        hasCough: false,
+        hasFainting: false,
+        sleepingBreathsPerMinute: 24,
+      },
+      reportTexts: [
+        createReportText(
+          'colleague-summary',
+          'Well at home, with an unchanged murmur. Would you repeat the echo before July?',
+        ),
+      ],
     },
-    visit: { clinicianNotes: 'Bright, no cough, exercising normally. Louder than in July.' },
   },
-  'no-murmur': {
-    sites: { mitral: { grade: 0 }, aortic: { grade: 0 } },
-    patient: { name: 'Bella', breed: 'Labrador Retriever', sex: 'f', ownerLabel: 'Nguyen' },
-    visit: { weightKg: 28.4 },
+  'heart-failure': {
+    sites: { mitral: { grade: 4 }, tricuspid: { grade: 3 } },
+    patient: {
+      name: 'Coco',
+      sex: 'f',
+      cardiacRecord: [
+        ...TREATED_RECORD,
+        createHeartFailureFixture({ date: '2026-12-02' }),
+        createMedicationFixture({
+          id: 'medication-3',
+          name: 'Furosemide',
+          dose: '20 mg twice daily',
+        }),
+        createRecheckFixture({
+          id: 'recheck-2',
+          date: '2027-01-08',
+          dueDate: '2027-04-08',
+          plan: 'Kidney blood test',
+        }),
+      ],
+    },
+    visit: { findings: { ...NO_EXAM_FINDINGS, hasCough: true, sleepingBreathsPerMinute: 34 } },
+  },
+  'large-dog': {
+    sites: { mitral: { grade: 3, analysis: { heartRateBpm: 173, rhythm: 'irregular' } } },
+    patient: { name: 'Duke', breed: 'Doberman Pinscher', weightKg: 40 },
+    visit: { weightKg: 40 },
+    settings: { weightUnit: 'lb', paperSize: 'letter', dateOrder: 'mdy' },
     isFirstVisit: true,
   },
-  adjusted: {
-    sites: {
-      mitral: { grade: 3, analysis: { overrideGrade: 4, overrideStage: 'C', confidence: 0.55 } },
-      tricuspid: { grade: 2 },
-      pulmonic: { grade: null },
-      aortic: { grade: null, analysis: { overrideGrade: 0 } },
-    },
-  },
-  draft: { sites: { mitral: { grade: 2 } }, visit: UNREVIEWED },
   puppy: {
-    sites: { pulmonic: { grade: 1 } },
+    sites: { pulmonic: { grade: 1 }, mitral: { grade: 0 } },
     patient: PUPPY,
     visit: { weightKg: 4.2 },
     isFirstVisit: true,
@@ -92,22 +178,31 @@ export const SAMPLE_CASES = {
     visit: { weightKg: 4.2 },
     isFirstVisit: true,
   },
-  ungraded: { sites: { mitral: { grade: null } }, visit: { ...UNREVIEWED, status: 'draft' } },
-  'out-of-date': {
-    sites: { mitral: { grade: 2, analysis: { inputs: createAnalysisInputsFixture() } } },
-    visit: { ...UNREVIEWED, heartFailure: 'current_or_past' },
+  'first-murmur': {
+    sites: FOUR_SITES,
+    visit: { clinicianNotes: 'Bright, no cough, exercising normally.' },
+    isFirstVisit: true,
   },
-  'heart-failure': {
+  'no-murmur': {
+    sites: { mitral: { grade: 0 }, aortic: { grade: 0 } },
+    patient: { name: 'Bella', breed: 'Labrador Retriever', sex: 'f', ownerLabel: 'Nguyen' },
+    visit: { weightKg: 28.4 },
+    isFirstVisit: true,
+  },
+  adjusted: {
     sites: {
-      tricuspid: { grade: 4 },
-      pulmonic: { grade: 2, analysis: { murmurTiming: 'continuous', confidence: 0.5 } },
+      mitral: {
+        grade: 3,
+        analysis: { overrideGrade: 4, isOverrideExplicit: true, confidence: 0.55 },
+      },
+      tricuspid: { grade: 2 },
+      pulmonic: { grade: null },
+      aortic: { grade: null, analysis: { overrideGrade: 0 } },
     },
-    visit: { heartFailure: 'refractory' },
+    sections: ['graph', 'loudness', 'nextSteps', 'trend'],
   },
-  incomplete: {
-    sites: { mitral: { grade: null }, aortic: { grade: 0 } },
-    visit: UNREVIEWED,
-  },
-  'audio-missing': { sites: { mitral: { grade: 4 }, aortic: { grade: 0 } }, isAudioMissing: true },
+  ungraded: { sites: { mitral: { grade: null } }, isDraft: true },
+  incomplete: { sites: { mitral: { grade: 0 }, aortic: { grade: null } }, isDraft: true },
+  'audio-missing': { sites: { mitral: { grade: 2 }, aortic: { grade: 0 } }, isAudioMissing: true },
   'longest-text': createLongestTextCase(PARAGRAPH),
 } satisfies Record<string, SampleCase>;

@@ -1,13 +1,5 @@
 import { extractWaveformPeaks } from '@thrum/core/audio';
-import { estimateEtiology, estimateStage, getAnalysisInputs } from '@thrum/core/clinical';
-import {
-  SITES,
-  type Analysis,
-  type Patient,
-  type Recording,
-  type Site,
-  type Visit,
-} from '@thrum/core/records';
+import { SITES, type Analysis, type Recording, type Site } from '@thrum/core/records';
 import {
   createAnalysisFixture,
   createRecordingFixture,
@@ -39,19 +31,14 @@ interface SampleRecording {
   samples: Float32Array;
 }
 
-/** Returns synthetic audio and the analysis that the clinical rules give for sampleSite.grade. */
-export function createSampleRecording(
-  patient: Patient,
-  visit: Visit,
-  site: Site,
-  sampleSite: SampleSite,
-): SampleRecording {
+/** Returns synthetic audio and an analysis of it with sampleSite.grade. */
+export function createSampleRecording(site: Site, sampleSite: SampleSite): SampleRecording {
   const { grade } = sampleSite;
   const siteIndex = SITES.indexOf(site);
   const heartbeat = {
     preset: grade === null ? 'noise' : GRADE_PRESETS[grade],
     durationSec: sampleSite.recording?.durationSec ?? 15,
-    heartRateBpm: 111 - 2 * siteIndex,
+    heartRateBpm: sampleSite.analysis?.heartRateBpm ?? 111 - 2 * siteIndex,
     seed: siteIndex + 1,
   };
   const { samples } = synthesizeHeartbeat(heartbeat);
@@ -62,8 +49,7 @@ export function createSampleRecording(
     ...extractWaveformPeaks(samples),
     ...sampleSite.recording,
   });
-  const inputs = getAnalysisInputs(patient, visit, recording);
-  const identity = { id: `analysis-${site}`, recordingId: recording.id, inputs };
+  const identity = { id: `analysis-${site}`, recordingId: recording.id };
   if (grade === null) {
     const analysis = createUngradedAnalysisFixture({
       ...identity,
@@ -74,11 +60,9 @@ export function createSampleRecording(
   }
 
   const murmurTiming = grade > 0 ? (sampleSite.analysis?.murmurTiming ?? 'systolic') : null;
-  const cause = estimateEtiology({ grade, timing: murmurTiming }, inputs);
   const analysis = createAnalysisFixture({
     ...identity,
-    ...cause,
-    ...estimateStage(grade, cause.etiology, inputs),
+    rhythm: 'regular',
     murmurPresent: grade > 0,
     levineGrade: grade,
     murmurTiming,

@@ -1,3 +1,5 @@
+import { signVisit } from '@thrum/core/assessment';
+import type { ResolvedSettings } from '@thrum/core/clinic';
 import {
   SITES,
   type Patient,
@@ -7,29 +9,27 @@ import {
   type Visit,
 } from '@thrum/core/records';
 import {
-  DEFAULT_SECTIONS,
   extractAudioExcerpt,
+  getDefaultOptions,
   getReportContent,
   renderReport,
-  suggestSummary,
   type ReportAudio,
-  type ReportOptions,
+  type ReportSection,
   type ReportSource,
 } from '@thrum/core/report';
-import {
-  createAnalysisFixture,
-  createPatientFixture,
-  createUserFixture,
-  createVisitFixture,
-} from '@thrum/core/testing';
+import { createExamFixture, createUserFixture } from '@thrum/core/testing';
+import { createSourceFixture } from '@thrum/core/testing/reports';
 import { createSampleRecording, type SampleSite } from './sampleRecording';
 
 export interface SampleCase {
   sites: Partial<Record<Site, SampleSite>>;
   patient?: Partial<Patient>;
   visit?: Partial<Visit>;
+  settings?: Partial<ResolvedSettings>;
   reviewer?: Partial<User>;
-  options?: Partial<ReportOptions>;
+  /** Defaults to those of each template. */
+  sections?: ReportSection[];
+  isDraft?: boolean;
   isFirstVisit?: boolean;
   isAudioMissing?: boolean;
 }
@@ -37,67 +37,56 @@ export interface SampleCase {
 interface SampleData {
   source: ReportSource;
   audio: ReportAudio;
-  options?: Partial<ReportOptions>;
+  sections?: ReportSection[];
 }
 
 const EARLIER_VISITS = [
-  { date: '2025-07-11T10:00:00.000Z', weightKg: 8.6, levineGrade: 0 },
-  { date: '2026-01-09T10:00:00.000Z', weightKg: 9.1, levineGrade: 1 },
-  { date: '2026-07-10T10:00:00.000Z', weightKg: 9.3, levineGrade: 2 },
-].map(({ levineGrade, ...fields }) =>
-  createVisitFixture({
-    ...fields,
-    id: `earlier-visit-${levineGrade}`,
-    analyses: [createAnalysisFixture({ levineGrade, murmurPresent: levineGrade > 0 })],
-  }),
+  { date: '2025-07-11T10:00:00.000Z', weightKg: 8.6, grade: 1 },
+  { date: '2026-01-09T10:00:00.000Z', weightKg: 9.1, grade: 2 },
+  { date: '2026-07-10T10:00:00.000Z', weightKg: 9.3, grade: 3 },
+].map(({ grade, ...fields }) =>
+  createExamFixture([['mitral', grade]], { ...fields, id: `earlier-visit-${grade}` }),
 );
 
 export function createSampleData(sampleCase: SampleCase): SampleData {
-  const reviewer = createUserFixture(sampleCase.reviewer);
-  const patient = createPatientFixture(sampleCase.patient);
-  const visit = createVisitFixture({
-    status: 'reviewed',
-    reviewedBy: reviewer.id,
-    reviewedAt: '2027-01-08T09:38:00.000Z',
-    ...sampleCase.visit,
-  });
-  const recordings = SITES.flatMap((site) => {
+  const signer = createUserFixture(sampleCase.reviewer);
+  const samples = SITES.flatMap((site) => {
     const sampleSite = sampleCase.sites[site];
-    return sampleSite ? createSampleRecording(patient, visit, site, sampleSite) : [];
+    return sampleSite ? createSampleRecording(site, sampleSite) : [];
   });
-  const availableRecordings = sampleCase.isAudioMissing ? [] : recordings;
+  const source = createSourceFixture({
+    patient: { practiceId: '10482', ...sampleCase.patient },
+    visit: {
+      ...sampleCase.visit,
+      recordings: samples.map(({ recording }) => recording),
+      analyses: samples.map(({ analysis }) => analysis),
+    },
+    visits: sampleCase.isFirstVisit ? [] : EARLIER_VISITS,
+    settings: sampleCase.settings,
+    clinicName: signer.clinicName,
+  });
+  const review = { signer, signedAt: '2027-01-08T09:38:00.000Z' };
+  const visit = sampleCase.isDraft
+    ? source.visit
+    : signVisit(source.patient, source.visit, source.visits, review);
 
   return {
-    source: {
-      patient,
-      visit: {
-        ...visit,
-        recordings: recordings.map(({ recording }) => recording),
-        analyses: recordings.map(({ analysis }) => analysis),
-      },
-      visits: sampleCase.isFirstVisit ? [] : EARLIER_VISITS,
-      members: [reviewer],
-      clinicName: reviewer.clinicName,
-    },
+    source: { ...source, visit },
     audio: Object.fromEntries(
-      availableRecordings.map(({ samples, ...site }) => [
-        site.recording.id,
-        extractAudioExcerpt(samples, site),
+      (sampleCase.isAudioMissing ? [] : samples).map((sample) => [
+        sample.recording.id,
+        extractAudioExcerpt(sample.samples, sample),
       ]),
     ),
-    options: sampleCase.options,
+    sections: sampleCase.sections,
   };
 }
 
 export function renderSampleReport(
-  { source, audio, options }: SampleData,
+  { source, audio, sections }: SampleData,
   template: ReportTemplate,
 ): string {
   const content = getReportContent(source);
-  const summary = suggestSummary(content, template);
-  return renderReport(
-    content,
-    { template, sections: DEFAULT_SECTIONS[template], summary, ...options },
-    audio,
-  );
+  const options = sections ? { template, sections } : getDefaultOptions(content, template);
+  return renderReport(content, options, audio);
 }

@@ -10,7 +10,9 @@ function describeMurmur({ assessment }: ReportContent): string {
   const results = sites.flatMap(({ result }) => result ?? []);
   const location = `${results.length > 1 ? 'loudest' : 'heard'} at the ${loudestTake.site} site`;
   const otherMurmurs = results
-    .filter(({ timing }) => timing !== null && timing !== 'systolic' && timing !== loudestTake.timing)
+    .filter(
+      ({ timing }) => timing !== null && timing !== 'systolic' && timing !== loudestTake.timing,
+    )
     .map(({ timing, site }) => `, and a ${timing} murmur at the ${site} site`);
   return `A ${loudestTake.timing} murmur, ${location}${otherMurmurs.join('')}.`;
 }

@@ -88,7 +88,10 @@ export function listColleagueLayouts(
   ];
   if (sections.includes('trend')) closingItems.push(createTrendBlock(content));
   if (sections.includes('notes')) {
-    closingItems.push({ title: 'Clinician notes', rows: createBodyRows(content.visit.clinicianNotes) });
+    closingItems.push({
+      title: 'Clinician notes',
+      rows: createBodyRows(content.visit.clinicianNotes),
+    });
   }
   return (hasGraphs ? STRIP_HEIGHTS_PX : [null]).map((stripHeightPx) => [
     ...openingItems,

@@ -49,7 +49,10 @@ function describeWeight({ assessment, settings: { weightUnit } }: ReportContent)
   const { measuredWeightKg, dogFacts } = assessment;
   if (measuredWeightKg !== null) return formatWeight(measuredWeightKg, weightUnit);
   const { weightKg } = dogFacts;
-  return joinParts(['Not weighed', weightKg !== null && `Last ${formatWeight(weightKg, weightUnit)}`], '\n');
+  return joinParts(
+    ['Not weighed', weightKg !== null && `Last ${formatWeight(weightKg, weightUnit)}`],
+    '\n',
+  );
 }
 
 function describeHeartFailure(content: ReportContent): string {
@@ -80,7 +83,10 @@ function describeEarlierGrades({ trend }: ReportContent): string {
     .slice(0, -1)
     .filter(({ grade }) => grade !== null)
     .slice(-MAX_EARLIER_GRADE_COUNT)
-    .map(({ grade, date, isIncomplete }) => `${grade} (${format(date, 'MMM yyyy')}${isIncomplete ? ', incomplete' : ''})`);
+    .map(
+      ({ grade, date, isIncomplete }) =>
+        `${grade} (${format(date, 'MMM yyyy')}${isIncomplete ? ', incomplete' : ''})`,
+    );
   return grades.length === 0 ? '' : `Earlier grades: ${grades.join(', ')}`;
 }
 

@@ -64,7 +64,11 @@ function createTestSection(content: ReportContent, widthPx: number): RowSection 
   const createTestRows = (test: TestEntry): Block[] => {
     const isStagingTest = test === stagingTest;
     const otherValues = isStagingTest ? { ...test, laAo: null, vhs: null } : test;
-    const text = joinParts([formatDate(test), formatTestValues(otherValues, settings.weightUnit), test.note]);
+    const text = joinParts([
+      formatDate(test),
+      formatTestValues(otherValues, settings.weightUnit),
+      test.note,
+    ]);
     return isStagingTest
       ? [...createCaptionRows(text, widthPx), ...createCriteriaRows(content, test)]
       : createBodyRows(text, widthPx);
@@ -88,7 +92,9 @@ function createPlanSection({ history, settings }: ReportContent, widthPx: number
     '; ',
   );
   if (schedule) {
-    rows.push(createNameValueRow('Recheck', joinParts([schedule, recheck?.plan], '; '), widthPx, 1));
+    rows.push(
+      createNameValueRow('Recheck', joinParts([schedule, recheck?.plan], '; '), widthPx, 1),
+    );
   }
   return { title: 'Medication and plan', rows };
 }
@@ -105,6 +111,8 @@ export function listRecordItems(content: ReportContent): FlowItem[] {
   if (heightPx > MAX_COLUMN_HEIGHT_PX || columnSections.some(({ rows }) => rows.length === 0)) {
     return listSections(CONTENT_WIDTH_PX);
   }
-  const markup = html`<div class="halves">${columns.map((column) => html`<div>${column.markup}</div>`)}</div>`;
+  const markup = html`<div class="halves">
+    ${columns.map((column) => html`<div>${column.markup}</div>`)}
+  </div>`;
   return [{ markup, heightPx }];
 }

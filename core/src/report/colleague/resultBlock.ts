@@ -107,11 +107,14 @@ function createTile({ label, className, widthPx, value, detail, chips }: Tile): 
 }
 
 function describeReasons({ etiology, stage, assessment }: ReportContent): string {
-  const needsExplanation = (reason: string): boolean => !['no_murmur', 'diagnosis'].includes(reason);
+  const needsExplanation = (reason: string): boolean =>
+    !['no_murmur', 'diagnosis'].includes(reason);
   return joinParts(
     [
       assessment.grade === null && 'No grade does not mean that there is no murmur.',
-      assessment.grade === 0 && etiology.source !== 'diagnosis' && 'This does not exclude heart disease.',
+      assessment.grade === 0 &&
+        etiology.source !== 'diagnosis' &&
+        'This does not exclude heart disease.',
       needsExplanation(etiology.reason) && `Cause: ${etiology.explanation}`,
       needsExplanation(stage.reason) && `Stage: ${stage.explanation}`,
     ],
@@ -121,7 +124,10 @@ function describeReasons({ etiology, stage, assessment }: ReportContent): string
 
 function describeDiagnosis({ history: { diagnosis }, settings }: ReportContent): string | null {
   if (diagnosis === null) return null;
-  const name = joinParts([formatDiagnosis(diagnosis), diagnosis.stage && `stage ${diagnosis.stage}`], ', ');
+  const name = joinParts(
+    [formatDiagnosis(diagnosis), diagnosis.stage && `stage ${diagnosis.stage}`],
+    ', ',
+  );
   const date = formatDateInOrder(diagnosis.date, settings.dateOrder);
   return `${joinParts([`${name}: confirmed ${date}`, diagnosis.authorName], ' by ')}.`;
 }

@@ -17,11 +17,15 @@ const FIGURE_HEIGHT_PX = PLOT_SIZE.height + 2 * PLOT_INSET_PX;
 /** Draws the take whose rhythm the visit states, else the loudest. Returns none without beats. */
 export function listRhythmBlocks(content: ReportContent): Block[] {
   const { rhythm, loudestTake } = content.assessment;
-  const takes = listGraphedTakes(content, 'colleague').filter(({ analysis }) => analysis?.beats.length);
+  const takes = listGraphedTakes(content, 'colleague').filter(
+    ({ analysis }) => analysis?.beats.length,
+  );
   const matchingTakes = takes.filter((take) => take.rhythm === rhythm);
   const candidates = matchingTakes.length > 0 ? matchingTakes : takes;
   const take = candidates.find(({ id }) => id === loudestTake?.id) ?? candidates.at(0);
-  const strip = take?.analysis && createIntervalStrip(take.analysis.beats, take.recording.durationSec, PLOT_SIZE);
+  const strip =
+    take?.analysis &&
+    createIntervalStrip(take.analysis.beats, take.recording.durationSec, PLOT_SIZE);
   if (!take || !strip) return [];
 
   const { bars, intervalTicks, timeTicks, beatCount, shortestMs, longestMs } = strip;
@@ -32,7 +36,9 @@ export function listRhythmBlocks(content: ReportContent): Block[] {
         html`<path d="M0 ${y}h${PLOT_SIZE.width}" stroke="${PALETTE.rule}" />
           <text x="${-AXIS_WIDTH_PX / 2}" y="${y + 4}">${intervalMs}</text>`,
     );
-  const barsPath = bars.map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`);
+  const barsPath = bars.map(
+    ({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`,
+  );
   const shapes = html`<g transform="translate(${AXIS_WIDTH_PX} ${PLOT_INSET_PX})">
     ${axis}<path d="${barsPath.join('')}" fill="${PALETTE.tableRule}" />
   </g>`;

@@ -38,7 +38,11 @@ function renderSiteLabel(site: SiteAssessment, isClear: boolean): Html {
       <b class="tone-ink">${SITE_LABELS[site.site]}</b>
       ${joinParts([SITE_POSITIONS[site.site], rateBpm !== null && `${rateBpm} bpm`])}
     </p>
-    <p><b class="${getGradeClass(result?.grade ?? null, isClear && result !== null)}">${formatSiteResult(site)}</b></p>
+    <p>
+      <b class="${getGradeClass(result?.grade ?? null, isClear && result !== null)}"
+        >${formatSiteResult(site)}</b
+      >
+    </p>
     <p class="muted">${source}</p>
   </div>`;
 }
@@ -80,7 +84,10 @@ export function createSiteTable(
       const take = getReportedTake(site);
       const hasStrip = stripHeightPx !== null && isRecorded(take);
       const heightPx = hasStrip ? stripHeightPx + 1 : TEXT_ROW_HEIGHT_PX;
-      const markup = html`<div class="site ${hasStrip ? '' : 'text-only'}" style="height: ${heightPx}px">
+      const markup = html`<div
+        class="site ${hasStrip ? '' : 'text-only'}"
+        style="height: ${heightPx}px"
+      >
         ${renderSiteLabel(site, isClear)}${hasStrip && renderStrip(take, audio, stripHeightPx)}
       </div>`;
       return { markup, heightPx };

@@ -1,4 +1,10 @@
-import { convertWeight, formatDateInOrder, formatWeightValue, type DateOrder, type WeightUnit } from '../../clinic';
+import {
+  convertWeight,
+  formatDateInOrder,
+  formatWeightValue,
+  type DateOrder,
+  type WeightUnit,
+} from '../../clinic';
 import { ADJUSTED_LABEL } from '../../clinical';
 import { html, type Html } from '../../html';
 import { MAX_LEVINE_GRADE } from '../../records';
@@ -97,7 +103,9 @@ function renderWeightChart(trend: TrendPoint[], unit: WeightUnit): Html {
 function renderDateAxis(trend: TrendPoint[], dateOrder: DateOrder): Html {
   const labels = trend.map(
     ({ date }, index) =>
-      html`<text class="date muted" x="${getPointX(index, trend.length)}" y="12">${formatDateInOrder(date, dateOrder)}</text>`,
+      html`<text class="date muted" x="${getPointX(index, trend.length)}" y="12"
+        >${formatDateInOrder(date, dateOrder)}</text
+      >`,
   );
   return renderSvg(HALF_WIDTH_PX, DATE_AXIS_HEIGHT_PX, 'Visit dates', html`${labels}`);
 }

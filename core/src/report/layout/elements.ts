@@ -51,7 +51,10 @@ export function joinBlocks(blocks: Block[]): Block {
 
 /** Returns section as one block, which is not split across pages. */
 export function createSectionBlock({ title, caption, rows }: RowSection): Block {
-  return joinBlocks([{ markup: renderHeading(title, caption), heightPx: HEADING_HEIGHT_PX }, ...rows]);
+  return joinBlocks([
+    { markup: renderHeading(title, caption), heightPx: HEADING_HEIGHT_PX },
+    ...rows,
+  ]);
 }
 
 /** Returns one row for each line of text. className must give box's font and lineHeightPx. */

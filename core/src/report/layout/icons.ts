@@ -36,7 +36,12 @@ export const MOON_ICON = html`<svg class="icon" width="14" height="14">
   <path d="M5 1.2A6.1 6.1 0 1 0 12.8 9 6.4 6.4 0 0 1 5 1.2z" fill="currentColor" />
 </svg>`;
 
-export const FLAG_ICON = html`<svg class="icon tone-murmur" width="14" height="14" stroke-width="1.5">
+export const FLAG_ICON = html`<svg
+  class="icon tone-murmur"
+  width="14"
+  height="14"
+  stroke-width="1.5"
+>
   <path d="M7 1.5l6 10.5H1z" fill="currentColor" />
   <path d="M7 5v3M7 10.3v.1" stroke="${PALETTE.paper}" />
 </svg>`;

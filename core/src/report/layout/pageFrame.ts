@@ -119,7 +119,11 @@ export function renderPages(content: ReportContent, title: string, layouts: Flow
       html`<article class="page" style="width: ${paper.widthMm}mm">
         ${header.markup}
         <main style="min-height: ${bodyHeightPx}px">
-          ${blocks.map(({ markup }, index) => html`${index > 0 && BLOCK_GAP}<section>${markup}</section>`)}
+          ${blocks.map(
+            ({ markup }, index) =>
+              html`${index > 0 && BLOCK_GAP}
+                <section>${markup}</section>`,
+          )}
         </main>
         ${renderFooter(content, reviewLine, `Page ${pageIndex + 1} of ${pages.length}`)}
       </article>`,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { html } from '../../html';
-import { getStackHeight } from './blocks';
+import { BLOCK_GAP_PX, sumHeights } from './blocks';
 import { paginateItems } from './paginateItems';
 
 const PAGE_HEIGHT_PX = 300;
@@ -9,8 +9,8 @@ function createBlock(heightPx) {
   return { markup: html``, heightPx };
 }
 
-function createSection(lineCount) {
-  return { title: 'Notes', text: 'entry\n'.repeat(lineCount) };
+function createSection(rowCount) {
+  return { title: 'Notes', rows: Array(rowCount).fill({ markup: html`entry`, heightPx: 20 }) };
 }
 
 function countEntriesPerPage(items) {
@@ -21,10 +21,10 @@ function countEntriesPerPage(items) {
 
 describe('paginateItems', () => {
   it('fills the rest of a page with text and continues it on the next pages', () => {
-    expect(countEntriesPerPage([createBlock(158), createSection(20)])).toEqual([5, 13, 2]);
+    expect(countEntriesPerPage([createBlock(166), createSection(20)])).toEqual([5, 13, 2]);
   });
 
-  it('starts a text on the next page when fewer than three lines would fit', () => {
+  it('starts a text on the next page when fewer than three rows would fit', () => {
     expect(countEntriesPerPage([createBlock(210), createSection(4)])).toEqual([0, 4]);
   });
 
@@ -35,7 +35,9 @@ describe('paginateItems', () => {
     );
     const property = fc.property(fc.array(arbitraryItem), (items) =>
       paginateItems(items, PAGE_HEIGHT_PX).every(
-        (blocks) => blocks.length > 0 && getStackHeight(blocks) <= PAGE_HEIGHT_PX,
+        (blocks) =>
+          blocks.length > 0 &&
+          sumHeights(blocks) + (blocks.length - 1) * BLOCK_GAP_PX <= PAGE_HEIGHT_PX,
       ),
     );
     fc.assert(property, { seed: 1 });

@@ -26,11 +26,4 @@ export const PALETTE = {
 };
 
 /** For Levine grades 1 to 6. */
-export const MURMUR_FILLS = [
-  '#F7EBD5',
-  '#F3E1BF',
-  '#F0D7AA',
-  '#ECCC95',
-  '#E8C280',
-  '#E4B86B',
-];
+export const MURMUR_FILLS = ['#F7EBD5', '#F3E1BF', '#F0D7AA', '#ECCC95', '#E8C280', '#E4B86B'];

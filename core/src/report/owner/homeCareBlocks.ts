@@ -29,7 +29,9 @@ function createBreathTable({ recordDate, settings }: ReportContent): Block {
   });
   const headings = ['Week of', ...WEEKDAYS].map((label) => html`<p class="muted">${label}</p>`);
   return {
-    markup: html`<div class="breath-table frame" style="min-height: ${TABLE_HEIGHT_PX}px">${headings}${rows}</div>`,
+    markup: html`<div class="breath-table frame" style="min-height: ${TABLE_HEIGHT_PX}px">
+      ${headings}${rows}
+    </div>`,
     heightPx: TABLE_HEIGHT_PX,
   };
 }
@@ -44,7 +46,9 @@ export function createBreathsBlock(content: ReportContent): Block {
     '\n',
   );
   const card = createCard('narrow tone-accent', MOON_ICON, 'Sleeping breaths', [
-    createCardFigure(html`Up to ${MAX_SLEEPING_BREATHS_PER_MINUTE} <small class="muted">a minute</small>`),
+    createCardFigure(
+      html`Up to ${MAX_SLEEPING_BREATHS_PER_MINUTE} <small class="muted">a minute</small>`,
+    ),
     ...createBodyRows(instructions, NARROW_CARD_WIDTH_PX),
   ]);
   return createSectionBlock({
@@ -58,8 +62,14 @@ export function createWhenToCallBlock(content: ReportContent): Block {
   const { clinicName, settings } = content;
   const cough = findFlag(content, 'cough') ? 'the cough gets worse' : 'a cough starts';
   const contact = joinBlocks([
-    ...(settings.phone ? createLineRows(settings.phone, PHONE_BOX, PHONE_LINE_HEIGHT_PX, 'phone') : []),
-    ...createBodyRows(joinParts([clinicName, formatAddress(settings.address)], '\n'), CONTACT_WIDTH_PX, 'muted'),
+    ...(settings.phone
+      ? createLineRows(settings.phone, PHONE_BOX, PHONE_LINE_HEIGHT_PX, 'phone')
+      : []),
+    ...createBodyRows(
+      joinParts([clinicName, formatAddress(settings.address)], '\n'),
+      CONTACT_WIDTH_PX,
+      'muted',
+    ),
   ]);
   const markup = html`<div class="when-to-call">
     <div>

@@ -14,32 +14,64 @@ const ECG_ADVICE = 'An ECG, a painless tracing of the heartbeat, can tell us why
 const LISTEN_AGAIN_ADVICE = 'We need to listen there again.';
 
 const OWNER_FLAGS: Record<FlagCode, [label: string, advice: string]> = {
-  heart_failure: ['Heart failure, now or in the past', 'Follow the treatment plan, and count sleeping breaths every day.'],
-  fast_rate: ['Fast heartbeat', 'We will count again when your dog is calm. If it stays fast, an ECG (heart tracing) is next.'],
-  slow_rate: ['Slow heartbeat', 'We will count again after a short walk. If it stays slow, an ECG (heart tracing) is next.'],
+  heart_failure: [
+    'Heart failure, now or in the past',
+    'Follow the treatment plan, and count sleeping breaths every day.',
+  ],
+  fast_rate: [
+    'Fast heartbeat',
+    'We will count again when your dog is calm. If it stays fast, an ECG (heart tracing) is next.',
+  ],
+  slow_rate: [
+    'Slow heartbeat',
+    'We will count again after a short walk. If it stays slow, an ECG (heart tracing) is next.',
+  ],
   irregular_rhythm: ['Uneven heartbeat', ECG_ADVICE],
-  fainting: ['Fainting', 'We advise an ECG (heart tracing) and a heart scan. Call us at once if it happens again.'],
-  thrill: ['A vibration on the chest', `It usually goes with a loud murmur. ${LISTEN_AGAIN_ADVICE}`],
+  fainting: [
+    'Fainting',
+    'We advise an ECG (heart tracing) and a heart scan. Call us at once if it happens again.',
+  ],
+  thrill: [
+    'A vibration on the chest',
+    `It usually goes with a loud murmur. ${LISTEN_AGAIN_ADVICE}`,
+  ],
   gallop: ['An extra heart sound', 'We advise a heart scan.'],
   pulse_deficit: ['Some beats make no pulse', ECG_ADVICE],
   sleeping_breaths: [
     `Over ${MAX_SLEEPING_BREATHS_PER_MINUTE} sleeping breaths a minute`,
     'Count again during sleep, and call us if it is still over. X-rays may be needed.',
   ],
-  cough: ['Cough', 'It can come from the airways or the heart. Finding out may take X-rays or a scan.'],
-  louder_retake: ['Another recording sounded louder', 'A vet will decide which one counts, so the grade may rise.'],
+  cough: [
+    'Cough',
+    'It can come from the airways or the heart. Finding out may take X-rays or a scan.',
+  ],
+  louder_retake: [
+    'Another recording sounded louder',
+    'A vet will decide which one counts, so the grade may rise.',
+  ],
   ungraded_site: ['A recording was not clear enough to grade', LISTEN_AGAIN_ADVICE],
   unanalyzed_site: ['A recording has no result yet', 'Ask us for the result.'],
   low_confidence: ['A recording gave an uncertain result', LISTEN_AGAIN_ADVICE],
-  base_not_assessed: ['No result from the top of the heart', `A puppy’s murmur is often loudest there. ${LISTEN_AGAIN_ADVICE}`],
-  mitral_not_assessed: ['No result from the mitral valve', `Most murmurs in dogs are heard there. ${LISTEN_AGAIN_ADVICE}`],
+  base_not_assessed: [
+    'No result from the top of the heart',
+    `A puppy’s murmur is often loudest there. ${LISTEN_AGAIN_ADVICE}`,
+  ],
+  mitral_not_assessed: [
+    'No result from the mitral valve',
+    `Most murmurs in dogs are heard there. ${LISTEN_AGAIN_ADVICE}`,
+  ],
   heart_disease: ['Known heart disease', 'Keep every check, however the heart sounds.'],
-  medication: ['On heart medicine', 'Give it as your vet prescribed. Ask us before you stop or change it.'],
+  medication: [
+    'On heart medicine',
+    'Give it as your vet prescribed. Ask us before you stop or change it.',
+  ],
 };
 
 const NOTE_TEXTS: Record<ClinicalNote['code'], string> = {
-  repeat_imaging: 'The murmur has grown louder since the stage was confirmed, so another scan may be needed.',
-  silent_cardiomyopathy: 'Large dogs can get a weak heart muscle (cardiomyopathy), which often makes no murmur.',
+  repeat_imaging:
+    'The murmur has grown louder since the stage was confirmed, so another scan may be needed.',
+  silent_cardiomyopathy:
+    'Large dogs can get a weak heart muscle (cardiomyopathy), which often makes no murmur.',
 };
 
 const STAGE_CAVEATS: Partial<Record<VisitStageReason, string>> = {
@@ -73,14 +105,17 @@ function getResultCaveat(content: ReportContent): string | null {
   if (getStatedDiagnosis(content) === null) {
     return 'Sound alone cannot show the cause or the size of the heart. Only a scan can.';
   }
-  return isFollowUp(content) ? null : 'That finding describes its date. A louder murmur needs a new look.';
+  return isFollowUp(content)
+    ? null
+    : 'That finding describes its date. A louder murmur needs a new look.';
 }
 
 /** Returns the limits of the result. No edit or switch removes them. */
 export function listOwnerCaveats(content: ReportContent): string[] {
   const { stage, notes, isLatestVisit, isUpdatedByRecord } = content;
   return [
-    !isLatestVisit && 'This report describes an earlier visit. Ask us for the current medicines and plan.',
+    !isLatestVisit &&
+      'This report describes an earlier visit. Ask us for the current medicines and plan.',
     getResultCaveat(content),
     STAGE_CAVEATS[stage.estimatedReason],
     ...notes.map(({ code }) => NOTE_TEXTS[code]),

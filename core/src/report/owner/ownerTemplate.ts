@@ -52,17 +52,24 @@ export function listOwnerLayouts(
   const closingItems: FlowItem[] = [];
   if (sections.includes('loudness')) closingItems.push(createLoudnessBlock(content));
   if (sections.includes('nextSteps')) {
-    closingItems.push(createNextStepsSection(content, getEditableText(content, 'owner-next-steps')));
+    closingItems.push(
+      createNextStepsSection(content, getEditableText(content, 'owner-next-steps')),
+    );
   }
   if (sections.includes('breaths')) closingItems.push(createBreathsBlock(content));
   closingItems.push(createWhenToCallBlock(content));
   if (sections.includes('trend')) closingItems.push(createTrendBlock(content));
   if (!canFitUnderHeadline(summary.text)) {
-    const rows = [...createBodyRows(summary.text), ...createCreditRows(content, summary.storedText)];
+    const rows = [
+      ...createBodyRows(summary.text),
+      ...createCreditRows(content, summary.storedText),
+    ];
     closingItems.push({ title: 'Summary', rows });
   }
 
-  const graphLayouts: Block[][] = sections.includes('graph') ? listGraphLayouts(content, audio) : [[]];
+  const graphLayouts: Block[][] = sections.includes('graph')
+    ? listGraphLayouts(content, audio)
+    : [[]];
   return graphLayouts.map(([graph, ...otherBlocks]) => {
     const graphRows = graph ? [graph, ...sourceRows] : sourceRows;
     const graphBlocks = graphRows.length > 0 ? [joinBlocks(graphRows), ...otherBlocks] : [];

@@ -9,7 +9,8 @@ export interface OwnerTopic {
   steps: string[];
 }
 
-export const SCAN_STEP = 'Book a heart scan. An ultrasound shows the cause and the size of the heart.';
+export const SCAN_STEP =
+  'Book a heart scan. An ultrasound shows the cause and the size of the heart.';
 export const EARLY_SCAN_STEP = 'Book a heart scan soon. We may refer you to a heart specialist.';
 export const OPTIONAL_SCAN_STEP = 'Ask us about a heart scan. It is the only way to be sure.';
 const CHECKUP_STEP = 'Keep up regular check-ups. We will listen again each time.';

@@ -17,7 +17,8 @@ const MIN_THRILL_GRADE = 5;
 const FADING_AGE_LIMIT_YEARS = 0.5;
 
 const SCAN_STEPS = [SCAN_STEP, EARLY_SCAN_STEP, OPTIONAL_SCAN_STEP];
-const TEST_RESULTS_STEP = 'Ask us about the test results. We will say whether more tests are needed.';
+const TEST_RESULTS_STEP =
+  'Ask us about the test results. We will say whether more tests are needed.';
 const BOOK_CHECK_STEP = 'Ask us when to come back. Regular checks show changes early.';
 
 const CAUSE_TOPICS: Partial<Record<CauseReason, OwnerTopic>> = {

@@ -93,22 +93,30 @@ function createMedicineSection(content: ReportContent, widthPx: number): RowSect
 function createNextCheckCard(content: ReportContent, isNarrow: boolean): Block {
   const { history, settings, recordDate, isLatestVisit } = content;
   const { recheck, recheckDueDate, awaitingImagingSince } = history;
-  const formatDate = (date: string): string => formatDateInOrder(date, settings.dateOrder, 'longDate');
+  const formatDate = (date: string): string =>
+    formatDateInOrder(date, settings.dateOrder, 'longDate');
   const isOverdue = recheckDueDate !== null && recheckDueDate < recordDate;
   const details = joinParts(
     [
       isOverdue && `It was due on ${formatDate(recheckDueDate)}.`,
-      recheckDueDate !== null && awaitingImagingSince !== null && 'A heart scan is still to be done.',
+      recheckDueDate !== null &&
+        awaitingImagingSince !== null &&
+        'A heart scan is still to be done.',
       recheck?.plan && `Plan: ${recheck.plan}`,
       settings.phone ? `To book, call ${settings.phone}.` : 'Contact us to book.',
     ],
     '\n',
   );
   const dueText = recheckDueDate === null ? 'A heart scan' : formatDate(recheckDueDate);
-  return createCard(isNarrow ? 'narrow' : '', CALENDAR_ICON, isLatestVisit ? 'Next check' : 'Check planned then', [
-    createCardFigure(isOverdue ? 'Due now' : dueText),
-    ...createBodyRows(details, isNarrow ? NARROW_CARD_WIDTH_PX : FULL_CARD_WIDTH_PX, 'muted'),
-  ]);
+  return createCard(
+    isNarrow ? 'narrow' : '',
+    CALENDAR_ICON,
+    isLatestVisit ? 'Next check' : 'Check planned then',
+    [
+      createCardFigure(isOverdue ? 'Due now' : dueText),
+      ...createBodyRows(details, isNarrow ? NARROW_CARD_WIDTH_PX : FULL_CARD_WIDTH_PX, 'muted'),
+    ],
+  );
 }
 
 /** Returns the medicines that a vet entered or confirmed, and the next check. */
@@ -135,7 +143,9 @@ function createStepRows(step: string, stepNumber: number): Block[] {
     const heightPx = BODY_LINE_HEIGHT_PX + (isFirstLine ? STEP_GAP_PX : 0);
     const markup = html`<div class="next-step" style="height: ${heightPx}px">
       ${isFirstLine ? html`<b class="step-number">${stepNumber}</b>` : html`<span></span>`}
-      <p class="line" dir="${direction}"><b>${text.slice(0, titleLength)}</b>${text.slice(titleLength)}</p>
+      <p class="line" dir="${direction}">
+        <b>${text.slice(0, titleLength)}</b>${text.slice(titleLength)}
+      </p>
     </div>`;
     return { markup, heightPx };
   });

@@ -12,7 +12,7 @@ interface SavedReportsProps {
 
 /** Renders nothing when the visit has no saved report. */
 export function SavedReports({ visitId, onOpen }: SavedReportsProps): ReactElement | null {
-  const { visitReports, isFetching } = useVisitReports(visitId);
+  const { visitReports } = useVisitReports(visitId);
   if (!visitReports?.savedReports.length) return null;
 
   return (
@@ -23,7 +23,6 @@ export function SavedReports({ visitId, onOpen }: SavedReportsProps): ReactEleme
             key={report.id}
             report={report}
             visitReports={visitReports}
-            isFetching={isFetching}
             onOpen={() => onOpen(report.id)}
           />
         ))}

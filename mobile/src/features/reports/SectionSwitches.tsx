@@ -23,7 +23,7 @@ export function SectionSwitches({
   return (
     <ListCard>
       {SECTION_CHOICES[options.template].map(({ section, label }) => {
-        const emptyReason = getEmptySectionReason(content, section);
+        const emptyReason = getEmptySectionReason(content, options.template, section);
         return (
           <SwitchRow
             key={section}
@@ -34,7 +34,12 @@ export function SectionSwitches({
           />
         );
       })}
-      <SwitchRow label="Disclaimer" value lockedLabel="Always on" />
+      <SwitchRow
+        label="Disclaimer"
+        subtitle="With flags and caveats"
+        value
+        lockedLabel="Always on"
+      />
     </ListCard>
   );
 }

@@ -1,33 +1,37 @@
+import type { ReportTextId } from '@thrum/core/report';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
+import { TEXT_LABELS } from './ReportTextCard';
 
 interface ShareActionsProps {
-  isReady: boolean;
   isSharing: boolean;
-  /** Replaces Share until the user has saved the summary again. */
-  isSummaryUnchecked: boolean;
+  /** Replaces Share until the user has saved that text again. */
+  uncheckedTextId: ReportTextId | undefined;
   errorMessage: string | null;
   onShare: () => unknown;
-  onCheckSummary: () => void;
+  onCheckText: (id: ReportTextId) => void;
 }
 
 export function ShareActions({
-  isReady,
   isSharing,
-  isSummaryUnchecked,
+  uncheckedTextId,
   errorMessage,
   onShare,
-  onCheckSummary,
+  onCheckText,
 }: ShareActionsProps): ReactElement {
-  if (isSummaryUnchecked) {
+  if (uncheckedTextId !== undefined) {
     return (
       <>
         <Notice
           tone="warning"
-          message="The visit changed after this summary was written. Check that it still fits before you share."
+          message="The result changed after this text was written. Check that it still fits before you share."
         />
-        <Button label="Check summary" icon="create-outline" onPress={onCheckSummary} />
+        <Button
+          label={`Check ${TEXT_LABELS[uncheckedTextId].toLowerCase()}`}
+          icon="create-outline"
+          onPress={() => onCheckText(uncheckedTextId)}
+        />
       </>
     );
   }
@@ -38,7 +42,6 @@ export function ShareActions({
         label={isSharing ? 'Preparing PDF…' : 'Share PDF'}
         icon="share-outline"
         isLoading={isSharing}
-        disabled={!isReady && !isSharing}
         onPress={onShare}
       />
     </>

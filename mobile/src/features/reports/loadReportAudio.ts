@@ -1,7 +1,7 @@
 import type { ReportTemplate } from '@thrum/core/records';
 import {
   extractAudioExcerpt,
-  listGraphedSites,
+  listGraphedTakes,
   type ReportAudio,
   type ReportContent,
 } from '@thrum/core/report';
@@ -17,9 +17,9 @@ export function loadReportAudio(
   template: ReportTemplate,
 ): Promise<ReportAudio> {
   const audio: ReportAudio = {};
-  const loads = listGraphedSites(content, template).map(async (site) => {
-    const storedSamples = await loadStoredSamples(audioStore, site.recording.id);
-    audio[site.recording.id] = extractAudioExcerpt(storedSamples, site);
+  const loads = listGraphedTakes(content, template).map(async (take) => {
+    const storedSamples = await loadStoredSamples(audioStore, take.recording.id);
+    audio[take.recording.id] = extractAudioExcerpt(storedSamples, take);
   });
   return new Promise((resolve) => {
     const timeoutId = setTimeout(() => resolve({ ...audio }), LOAD_TIMEOUT_MS);

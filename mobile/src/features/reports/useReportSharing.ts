@@ -1,63 +1,70 @@
 import type { Report } from '@thrum/core/records';
-import { getReportTitle } from '@thrum/core/report';
+import {
+  getEditableText,
+  getReportDigest,
+  getReportTitle,
+  renderReport,
+  TEMPLATE_TEXT_IDS,
+  type ReportAudio,
+  type ReportContent,
+  type ReportOptions,
+} from '@thrum/core/report';
+import { useRef } from 'react';
+import { logError } from '@/services/diagnostics/log';
 import { shareStoredFile } from '@/services/sharing/shareStoredFile';
-import { useAccount, useServices, useUser } from '@/store/contexts';
-import { loadReportAudio } from './loadReportAudio';
-import { getDraftOptions, renderDraft, restoreDraft, type ReportDraft } from './reportDraft';
+import { useAccount, useServices } from '@/store/contexts';
 import { usePrintReportMutation } from './reportsApi';
-import type { VisitReports } from './useVisitReports';
 
-const PRINT_ERROR_MESSAGE = 'Couldn’t create the PDF. Check the phone’s storage, then try again.';
+export const PRINT_ERROR_MESSAGE =
+  'Couldn’t create the PDF. Check the phone’s storage, then try again.';
 const SHARE_ERROR_MESSAGE = 'The report is saved, but sharing didn’t start. Try again.';
 
-interface ShareOutcome {
-  /** Null when the PDF could not be created. */
-  report: Report | null;
-  errorMessage: string | null;
-}
-
+/** Each function resolves to a message for the user when it fails, and otherwise to null. */
 interface ReportSharing {
-  /** Prints html, saves it as the draft's report and opens the share sheet. */
-  shareDraft(draft: ReportDraft, html: string): Promise<ShareOutcome>;
-  /** Rebuilds the report first when it is out of date or its file is missing. */
-  shareSavedReport(report: Report): Promise<ShareOutcome>;
+  /** Saves a new PDF and shares it. A repeated call for the same document shares the same file. */
+  shareNewReport(
+    content: ReportContent,
+    options: ReportOptions,
+    audio: ReportAudio,
+  ): Promise<string | null>;
+  shareSavedReport(content: ReportContent, report: Report): Promise<string | null>;
 }
 
-export function useReportSharing({ content, contentDigest }: VisitReports): ReportSharing {
+export function useReportSharing(): ReportSharing {
   const { shareSheet } = useServices();
-  const { files, audioStore } = useAccount();
-  const user = useUser();
+  const { files } = useAccount();
   const [printReport] = usePrintReportMutation();
+  const reportsByHtml = useRef(new Map<string, Report>());
 
-  async function openShareSheet(report: Report): Promise<ShareOutcome> {
+  async function shareSavedReport(content: ReportContent, report: Report): Promise<string | null> {
     const title = getReportTitle(content, report.template);
     try {
       await shareStoredFile(files, shareSheet, { path: report.pdfPath, title, type: 'pdf' });
-      return { report, errorMessage: null };
-    } catch {
-      return { report, errorMessage: SHARE_ERROR_MESSAGE };
+      return null;
+    } catch (error) {
+      logError('share report', error);
+      return SHARE_ERROR_MESSAGE;
     }
   }
 
-  async function shareDraft(draft: ReportDraft, html: string): Promise<ShareOutcome> {
-    const fields = {
-      ...getDraftOptions(draft, content),
-      visitId: content.visit.id,
-      isSummaryEdited: draft.editedSummary !== null,
-      contentDigest,
-    };
-    const { data: report } = await printReport({ html, fields, reportId: draft.savedReport?.id });
-    return report ? openShareSheet(report) : { report: null, errorMessage: PRINT_ERROR_MESSAGE };
-  }
-
-  async function shareSavedReport(report: Report): Promise<ShareOutcome> {
-    if (report.contentDigest === contentDigest && (await files.hasFile(report.pdfPath))) {
-      return openShareSheet(report);
-    }
-    const draft = restoreDraft(report);
-    const audio = await loadReportAudio(audioStore, content, report.template);
-    return shareDraft(draft, renderDraft(draft, content, user, audio));
-  }
-
-  return { shareDraft, shareSavedReport };
+  return {
+    shareSavedReport,
+    async shareNewReport(content, options, audio) {
+      const html = renderReport(content, options, audio);
+      const summary = getEditableText(content, TEMPLATE_TEXT_IDS[options.template][0]);
+      const fields = {
+        ...options,
+        visitId: content.visit.id,
+        summary: summary.text,
+        isSummaryEdited: summary.storedText !== null,
+        contentDigest: getReportDigest(content, options),
+      };
+      const { paperSize } = content.settings;
+      const report =
+        reportsByHtml.current.get(html) ?? (await printReport({ html, paperSize, fields })).data;
+      if (report === undefined) return PRINT_ERROR_MESSAGE;
+      reportsByHtml.current.set(html, report);
+      return shareSavedReport(content, report);
+    },
+  };
 }

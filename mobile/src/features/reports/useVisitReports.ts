@@ -1,14 +1,21 @@
 import type { Report } from '@thrum/core/records';
-import { getContentDigest, getReportContent, type ReportContent } from '@thrum/core/report';
+import {
+  createOptions,
+  getReportContent,
+  getReportDigest,
+  type ReportContent,
+} from '@thrum/core/report';
 import { useMemo } from 'react';
 import { useMembers } from '@/features/clinic/useMembers';
-import { useUser } from '@/store/contexts';
+import { useToday } from '@/features/patients/useToday';
+import { useAccount, useClinicSettings, useUser } from '@/store/contexts';
 import { useGetReportRecordsQuery } from './reportsApi';
 
 export interface VisitReports {
-  /** What a report built now would state. */
+  /** What a report built now would state. It lags a database change until the query refetches. */
   content: ReportContent;
-  contentDigest: string;
+  /** Reads the database again. Rejects when the visit no longer exists. */
+  loadContent: () => Promise<ReportContent>;
   /** Newest first. */
   savedReports: Report[];
 }
@@ -16,23 +23,37 @@ export interface VisitReports {
 interface VisitReportsQuery {
   /** Undefined while loading or after an error; null when the visit was deleted. */
   visitReports: VisitReports | null | undefined;
-  /** True while visitReports may predate a database change, so it must not be shared. */
-  isFetching: boolean;
   isError: boolean;
   refetch(): unknown;
 }
 
+/** Returns true when report states what content does. */
+export function isReportCurrent(report: Report, content: ReportContent): boolean {
+  const options = createOptions(report.template, report.sections);
+  return report.contentDigest === getReportDigest(content, options);
+}
+
 export function useVisitReports(visitId: string): VisitReportsQuery {
-  const { data: records, isFetching, isError, refetch } = useGetReportRecordsQuery(visitId);
+  const { data: records, isError, refetch } = useGetReportRecordsQuery(visitId);
+  const { repositories } = useAccount();
   const members = useMembers();
+  const settings = useClinicSettings();
+  const today = useToday();
   const { clinicName } = useUser();
 
   const visitReports = useMemo(() => {
-    if (records === undefined || members === undefined) return undefined;
-    if (records === null) return null;
-    const content = getReportContent({ ...records, members, clinicName });
-    return { content, contentDigest: getContentDigest(content), savedReports: records.reports };
-  }, [records, members, clinicName]);
+    if (!records) return records;
+    const clinic = { members, clinicName, settings, today };
 
-  return { visitReports, isFetching, isError, refetch };
+    async function loadContent(): Promise<ReportContent> {
+      const storedRecords = await repositories.visits.getVisitRecords(visitId);
+      if (storedRecords === null) throw new Error(`visitId ${visitId} does not exist`);
+      return getReportContent({ ...storedRecords, ...clinic });
+    }
+
+    const content = getReportContent({ ...records, ...clinic });
+    return { content, loadContent, savedReports: records.reports };
+  }, [records, members, clinicName, settings, today, repositories, visitId]);
+
+  return { visitReports, isError, refetch };
 }

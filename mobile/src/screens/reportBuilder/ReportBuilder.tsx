@@ -1,93 +1,65 @@
 import { reportTemplateSchema } from '@thrum/core/records';
 import { TEMPLATE_LABELS } from '@thrum/core/report';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
+import { FlagList } from '@/components/molecules/FlagList';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Overlay } from '@/components/templates/Overlay';
 import { Screen } from '@/components/templates/Screen';
 import { DeleteReportDialog } from '@/features/reports/DeleteReportDialog';
-import { isSummaryUnreviewed, needsSummaryCheck } from '@/features/reports/reportDraft';
-import { ReportNotices } from '@/features/reports/ReportNotices';
+import { EarlierVersionNotice, ReportNotices } from '@/features/reports/ReportNotices';
 import { ReportPreviewPanel } from '@/features/reports/ReportPreviewPanel';
+import { ReportTextCard } from '@/features/reports/ReportTextCard';
+import { ReportTextSheet, type TextToEdit } from '@/features/reports/ReportTextSheet';
 import { ReportThumbnail } from '@/features/reports/ReportThumbnail';
 import { SectionSwitches } from '@/features/reports/SectionSwitches';
 import { ShareActions } from '@/features/reports/ShareActions';
-import { SummaryCard } from '@/features/reports/SummaryCard';
-import { SummarySheet } from '@/features/reports/SummarySheet';
-import { useReportDraft } from '@/features/reports/useReportDraft';
-import { useReportHtml } from '@/features/reports/useReportHtml';
-import { useReportSharing } from '@/features/reports/useReportSharing';
 import type { VisitReports } from '@/features/reports/useVisitReports';
 import { formatDate } from '@/formatting/dates';
-import { abbreviateName, joinDetails } from '@/formatting/text';
-import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
-import { useUser } from '@/store/contexts';
-import { playHaptic } from '@/theme/haptics';
+import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { useReportBuilder } from './useReportBuilder';
 
 interface ReportBuilderProps {
   visitReports: VisitReports;
-  isFetching: boolean;
-  initialReportId: string | undefined;
+  /** The saved report whose template and sections the builder starts from. */
+  reportId: string | undefined;
   onBack: () => void;
 }
 
 export function ReportBuilder({
   visitReports,
-  isFetching,
-  initialReportId,
+  reportId,
   onBack,
 }: ReportBuilderProps): ReactElement {
-  const { content, contentDigest } = visitReports;
-  const { draft, options, ...editor } = useReportDraft(visitReports, initialReportId);
-  const { html, isAudioMissing } = useReportHtml(visitReports, draft);
-  const { shareDraft } = useReportSharing(visitReports);
-  const user = useUser();
-  const isReviewWithheld = content.review !== null && isSummaryUnreviewed(draft, user);
-  const guard = useUnsavedChangesGuard(editor.hasUnsavedSummary);
+  const { content, savedReports } = visitReports;
+  const openedReport = savedReports.find(({ id }) => id === reportId);
+  const { options, html, ...builder } = useReportBuilder(visitReports, openedReport);
   const preview = useDialogControl();
-  const summarySheet = useDialogControl();
-  const deletionDialog = useDialogControl();
-  const [isSharing, setIsSharing] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const textSheet = useDialogControl<TextToEdit>();
+  const deletionDialog = useDialogControl<string>();
 
-  async function handleShare(): Promise<void> {
-    if (html === null) return;
-    setErrorMessage(null);
-    setIsSharing(true);
-    const outcome = await shareDraft(draft, html);
-    setIsSharing(false);
-    setErrorMessage(outcome.errorMessage);
-    if (outcome.errorMessage) playHaptic('error');
-    if (outcome.report) editor.setSavedReport(outcome.report);
-  }
-
-  function handleDeleted(): void {
-    guard.allowNavigation();
-    deletionDialog.close(onBack);
-  }
-
-  const deleteAction = {
-    label: 'Delete',
-    isDestructive: true,
-    onPress: deletionDialog.open,
-  };
   const header = (
     <NavigationBar
       title="Report"
-      subtitle={joinDetails([abbreviateName(content.patient.name), formatDate(content.visit.date)])}
-      action={draft.savedReport === null ? undefined : deleteAction}
+      subtitle={joinDetails([formatPatientLabel(content.patient), formatDate(content.visit.date)])}
+      action={
+        openedReport && {
+          label: 'Delete',
+          isDestructive: true,
+          onPress: () => deletionDialog.open(openedReport.id),
+        }
+      }
       onBack={onBack}
     />
   );
   const footer = (
     <ShareActions
-      isReady={html !== null && !isFetching}
-      isSharing={isSharing}
-      isSummaryUnchecked={needsSummaryCheck(draft, contentDigest)}
-      errorMessage={errorMessage}
-      onShare={handleShare}
-      onCheckSummary={() => preview.close(summarySheet.open)}
+      isSharing={builder.isSharing}
+      uncheckedTextId={builder.uncheckedTextId}
+      errorMessage={builder.errorMessage}
+      onShare={builder.shareNewReport}
+      onCheckText={(id) => preview.close(() => textSheet.open({ id }))}
     />
   );
 
@@ -97,44 +69,52 @@ export function ReportBuilder({
         label="Template"
         options={reportTemplateSchema.options}
         optionLabels={TEMPLATE_LABELS}
-        value={draft.template}
-        onChange={editor.setTemplate}
+        value={options.template}
+        onChange={builder.setTemplate}
       />
-      <ReportNotices
-        isOutOfDate={content.isOutOfDate}
-        isReviewWithheld={isReviewWithheld}
-        isAudioMissing={isAudioMissing}
-      />
-      <ReportThumbnail
-        html={html}
-        isDraft={content.review === null || isReviewWithheld}
-        onPress={preview.open}
-      />
-      <SectionSwitches content={content} options={options} onChange={editor.setSectionIncluded} />
-      <SummaryCard summary={options.summary} onPress={summarySheet.open} />
+      {openedReport?.template === options.template && (
+        <EarlierVersionNotice
+          report={openedReport}
+          content={content}
+          onShare={() => builder.shareSavedReport(openedReport)}
+          onEditText={textSheet.open}
+        />
+      )}
+      <ReportNotices content={content} isAudioMissing={builder.isAudioMissing} />
+      <ReportThumbnail html={html} isDraft={content.review === null} onPress={preview.open} />
+      <FlagList flags={content.flags} />
+      {builder.texts.map((editableText) => (
+        <ReportTextCard
+          key={editableText.id}
+          editableText={editableText}
+          onPress={() => textSheet.open({ id: editableText.id })}
+        />
+      ))}
+      <SectionSwitches content={content} options={options} onChange={builder.setSectionIncluded} />
 
       {preview.isOpen && html !== null && (
         <Overlay onDismiss={preview.close}>
           <ReportPreviewPanel html={html} footer={footer} onClose={preview.close} />
         </Overlay>
       )}
-      {summarySheet.isOpen && (
-        <SummarySheet
-          summary={options.summary}
-          suggestedSummary={editor.suggestedSummary}
+      {textSheet.isOpen && (
+        <ReportTextSheet
+          {...textSheet.value}
           content={content}
-          onSave={editor.setSummary}
-          onClose={summarySheet.close}
+          onSaved={() => {
+            builder.markTextChecked(textSheet.value.id);
+            textSheet.close();
+          }}
+          onClose={textSheet.close}
         />
       )}
-      {deletionDialog.isOpen && draft.savedReport !== null && (
+      {deletionDialog.isOpen && (
         <DeleteReportDialog
-          reportId={draft.savedReport.id}
-          onDeleted={handleDeleted}
+          reportId={deletionDialog.value}
+          onDeleted={() => deletionDialog.close(onBack)}
           onClose={deletionDialog.close}
         />
       )}
-      {guard.dialog}
     </Screen>
   );
 }

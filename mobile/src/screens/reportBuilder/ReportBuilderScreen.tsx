@@ -13,17 +13,12 @@ export function ReportBuilderScreen({
   route,
 }: ScreenProps<'ReportBuilder'>): ReactElement {
   const { visitId, reportId } = route.params;
-  const { visitReports, isFetching, isError, refetch } = useVisitReports(visitId);
+  const { visitReports, isError, refetch } = useVisitReports(visitId);
 
   if (visitReports === null) return <DeletedView title="Report" recordType="visit" />;
   if (visitReports) {
     return (
-      <ReportBuilder
-        visitReports={visitReports}
-        isFetching={isFetching}
-        initialReportId={reportId}
-        onBack={navigation.goBack}
-      />
+      <ReportBuilder visitReports={visitReports} reportId={reportId} onBack={navigation.goBack} />
     );
   }
   return (

@@ -139,7 +139,7 @@ export function NewerDiagnosisNotice({
         formatDiagnosis(diagnosis),
         diagnosis.stage && `stage ${diagnosis.stage}`,
       ])}
-      message="Confirmed after this review. The visit and its reports show it once a veterinarian signs again."
+      message="Confirmed after this review. Reports include it, and the visit shows it once a veterinarian signs again."
       action={onSign && { label: 'Sign again', onPress: onSign }}
     />
   );

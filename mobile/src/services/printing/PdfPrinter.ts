@@ -1,4 +1,6 @@
+import type { PaperSize } from '@thrum/core/clinic';
+
 export interface PdfPrinter {
-  /** Returns the bytes of a PDF with A4 pages and no margins. */
-  printToPdf(html: string): Promise<Uint8Array>;
+  /** Returns the bytes of a PDF with no margins. */
+  printToPdf(html: string, paperSize: PaperSize): Promise<Uint8Array>;
 }

@@ -2,14 +2,14 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import type { PdfPrinter } from './PdfPrinter';
 
-/** In points. expo-print defaults to US Letter. */
-const A4_SIZE = { width: 595.28, height: 841.89 };
+/** In points. */
+const PAGE_SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
 
 export const expoPdfPrinter: PdfPrinter = {
-  async printToPdf(html) {
+  async printToPdf(html, paperSize) {
     const { uri } = await printToFileAsync({
       html,
-      ...A4_SIZE,
+      ...PAGE_SIZES[paperSize],
       margins: { top: 0, right: 0, bottom: 0, left: 0 },
       // Android otherwise applies the system font scale, which would overflow the pages.
       textZoom: 100,
