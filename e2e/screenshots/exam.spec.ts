@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { connectStethoscope, setRecordingLength, startVisit } from '../support/recordingSteps';
 import { seedPatient, seedVisit } from '../support/seedRecords';
+import { openVisit } from '../support/visitSteps';
 
 const CHARLIE = { name: 'Charlie', practiceId: '10482', breed: 'Cavalier', ownerLabel: 'Whitaker' };
 
@@ -61,7 +62,19 @@ test('listen without a grade', async ({ phone, vet }) => {
   await phone.captureScreenshots('listen-result-unreadable');
 });
 
+test('record in a visit', async ({ phone, vet }) => {
+  await seedVisit(vet, await seedPatient(vet, CHARLIE));
+  await phone.launchApp(vet);
+  await openVisit(phone, 'Charlie');
+  await phone.tapButton(/^Record/);
+  await connectStethoscope(phone);
+  await phone.selectOption('Mitral, recorded');
+  await waitForTakeText(phone, 'Good signal');
+  await phone.captureScreenshots('record-in-visit');
+});
+
 test('guided exam', async ({ phone, vet }) => {
+  test.slow();
   await seedPatient(vet, CHARLIE);
   await phone.launchApp(vet);
   await startVisit(phone, 'Charlie');

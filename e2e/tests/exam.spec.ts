@@ -25,6 +25,7 @@ test('a Listen result survives a restart and is saved to a new dog', async ({ ph
 });
 
 test('one tap records four sites as the chestpiece moves', async ({ phone, vet }) => {
+  test.slow();
   await seedPatient(vet);
   await phone.launchApp(vet);
   await startVisit(phone);

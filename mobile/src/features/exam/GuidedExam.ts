@@ -79,8 +79,8 @@ export class GuidedExam {
 
   /** Records site again, directly after the current one. */
   queueRetake(site: Site): void {
-    const { phase, remainingSites } = this.state;
-    if (phase === 'complete') return this.awaitSites([site]);
+    const { remainingSites } = this.state;
+    if (remainingSites.length === 0) return this.awaitSites([site]);
     if (remainingSites.includes(site)) return;
     const [currentSite, ...laterSites] = remainingSites;
     this.updateState({ remainingSites: [currentSite, site, ...laterSites] });

@@ -14,6 +14,8 @@ import { GuidedExam, type ExamState, type ExamTake } from './GuidedExam';
 
 /** The fixed length of a vibration on iOS. A haptic tap is too faint to notice from a table. */
 const CUE_MS = 400;
+/** More than one vibration on either platform, which tells it apart from the cue. */
+const ALERT_PATTERN_MS = [0, CUE_MS, CUE_MS, CUE_MS];
 
 export interface GuidedExamControls extends ExamState {
   exam: GuidedExam;
@@ -72,6 +74,10 @@ export function useGuidedExam(
   const state = useSyncExternalStore(exam.subscribe, exam.getState);
 
   useEffect(() => exam.followInput(), [exam]);
+  useEffect(() => {
+    if (!input.needsConnection) return;
+    void stethoscope.waitUntilInactive().then(() => Vibration.vibrate(ALERT_PATTERN_MS));
+  }, [stethoscope, input.needsConnection]);
   useHapticsSuspension(true);
   useRemovalBlock(['recording', 'saving', 'saveFailed'].includes(state.phase));
 

@@ -37,7 +37,8 @@ interface LiveCardProps {
 export function LiveCard({ input, header, children }: LiveCardProps): ReactElement {
   const styles = useStyles();
   const { recorder, inputName, needsConnection } = input;
-  const isStreaming = useRecorderField(recorder, 'quality') !== null;
+  // Deactivation rejects on Android once the activity is gone.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <Card padding="none" style={styles.card}>
@@ -58,15 +59,8 @@ export function LiveCard({ input, header, children }: LiveCardProps): ReactEleme
         </>
       )}
       {children}
-      {isStreaming && <WakeLock />}
     </Card>
   );
-}
-
-function WakeLock(): null {
-  // Deactivation rejects on Android once the activity is gone.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 interface LiveStatusRowProps {

@@ -151,6 +151,16 @@ it('keeps an interrupted take and repeats its site after reconnecting', async ()
   expect(await listVisits()).toMatchObject([{ recordings: [{ site: 'mitral' }] }]);
 });
 
+it('vibrates repeatedly when the stethoscope disconnects', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
+  const { stethoscope, startTake } = await startExam();
+  await startTake();
+
+  await act(() => stethoscope.setAvailable(false));
+
+  await waitFor(() => expect(vibrate.mock.calls).toEqual([[expect.any(Array)]]));
+});
+
 it('holds a take that could not be saved, and continues once it is', async () => {
   const { files, recordSite, listVisits } = await startExam();
   jest.spyOn(files, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
