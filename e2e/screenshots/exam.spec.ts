@@ -66,7 +66,7 @@ test('record in a visit', async ({ phone, vet }) => {
   await seedVisit(vet, await seedPatient(vet, CHARLIE));
   await phone.launchApp(vet);
   await openVisit(phone, 'Charlie');
-  await phone.tapButton(/^Record/);
+  await phone.tapButton(/Add a site/);
   await connectStethoscope(phone);
   await phone.selectOption('Mitral, recorded');
   await waitForTakeText(phone, 'Good signal');

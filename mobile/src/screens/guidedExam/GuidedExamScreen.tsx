@@ -81,6 +81,7 @@ function LoadedExamScreen({
       <Button
         label="Skip site"
         icon="play-skip-forward"
+        disabled={phase === 'saving'}
         onPress={() => exam.skipSite()}
         {...secondaryProps}
       />
