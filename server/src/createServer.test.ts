@@ -37,6 +37,18 @@ describe('migrateDatabase', () => {
   it('succeeds on both of two concurrent instances', () => {
     expect(migrationResults).toMatchObject([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
   });
+
+  it('refuses a LATIN1 database', async () => {
+    const url = new URL(database.url);
+    url.pathname += '_latin1';
+    const name = url.pathname.slice(1);
+    await database.runQuery(
+      `create database ${name} template template0 encoding 'LATIN1' locale 'C'`,
+    );
+    onTestFinished(() => database.runQuery(`drop database ${name}`));
+
+    await expect(migrateDatabase(url.href)).rejects.toThrow('must be UTF8, received LATIN1');
+  });
 });
 
 describe('the routes in the OpenAPI document', () => {
@@ -99,7 +111,43 @@ describe('a database outage', () => {
   });
 });
 
+describe('a paused database', () => {
+  it('gives 503 from the health check', async () => {
+    await Promise.all([fetch(`${server.url}/health`), vet.sendRequest('GET', '/me')]);
+    proxy.pauseConnections();
+    onTestFinished(async () => {
+      await proxy.stopListening();
+      await proxy.startListening();
+      await vi.waitUntil(async () => (await fetch(`${server.url}/health`)).ok, 10_000);
+    });
+
+    expect((await fetch(`${server.url}/health`)).status).toBe(503);
+  });
+});
+
+describe('a clinic whose row is locked', () => {
+  it('leaves connections for other clinics while its pushes wait', async () => {
+    const otherVet = await createClinic(server.url);
+    const lock = await TableLock.lockClinicRow(database.url, vet.user.clinicId);
+    const pendingResponses = Array.from({ length: 12 }, (_, index) =>
+      sendPatient({ id: `waiting-${index}` }),
+    );
+    onTestFinished(() => Promise.all([lock.unlockTable(), ...pendingResponses]));
+    await lock.waitForBlockedQuery();
+
+    expect(await otherVet.pushRecord('patients', createPatientFixture())).toMatchObject({
+      outcome: 'accepted',
+    });
+  });
+});
+
 describe('the log', () => {
+  it('names the caller’s user and clinic', async () => {
+    await vet.sendRequest('GET', '/me');
+
+    expect(logText).toContain(`"userId":"${vet.user.id}","clinicId":"${vet.user.clinicId}","res"`);
+  });
+
   it('names the route, and holds no credentials or query string', async () => {
     await new AuthorizationFlow(server.url, { state: 'private-state' }).submitForm(
       'authorize',

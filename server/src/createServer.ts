@@ -1,6 +1,6 @@
 import helmet from '@fastify/helmet';
 import { APP_REDIRECT_URI, getTransferTimeoutMs, type Profile } from '@thrum/core/api';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { AudioAnalyzer } from './analysis/analyzerPool';
 import { analysisRoutes } from './analysis/routes';
@@ -26,6 +26,7 @@ import { secondOpinionRoutes } from './secondOpinions/routes';
 import { visitRoutes } from './visits/routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+const UPLOAD_IDLE_TIMEOUT_MS = 15_000;
 /** The longest recording that the app stores: 120 s of 16-bit samples at 4000 Hz, as 1 MB. */
 const MAX_STORED_AUDIO_BYTES = 1_000_000;
 /** A connection that sends and receives nothing for this long is closed. */
@@ -37,6 +38,7 @@ declare module 'fastify' {
   interface FastifyInstance {
     database: Database;
     attemptLimiter: AttemptLimiter;
+    uploadIdleTimeoutMs: number;
   }
   interface FastifyRequest {
     /** The caller. Set in onRequest, on the routes that require a session token. */
@@ -55,6 +57,8 @@ export interface ServerOptions {
   /** Named on the privacy page. */
   operator?: Operator;
   maxPendingAnalyses?: number;
+  /** An upload that sends nothing for this long is closed. */
+  uploadIdleTimeoutMs?: number;
   rateLimits?: Partial<RateLimits>;
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies?: string[];
@@ -84,6 +88,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     'attemptLimiter',
     new AttemptLimiter(database, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits }),
   );
+  server.decorate('uploadIdleTimeoutMs', options.uploadIdleTimeoutMs ?? UPLOAD_IDLE_TIMEOUT_MS);
   server.decorateRequest('profile');
   server.addHook('onClose', async () => {
     await analyzer.close?.();
@@ -107,18 +112,21 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   await options.registerPlugins?.(server);
 
   const authenticateToken = createTokenAuthenticator(database);
-  async function authenticateRequest(request: FastifyRequest): Promise<void> {
+  async function authenticateRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     request.profile = await authenticateToken(getBearerToken(request));
+    const { id: userId, clinicId } = request.profile;
+    request.log = request.log.child({ userId, clinicId });
+    reply.log = request.log;
   }
 
   server.register(healthRoutes);
   server.register(opinionPageRoutes);
   server.register(authRoutes, { redirectUris, isSignUpClosed, operator });
-  server.register(analysisRoutes, { analyzer, authenticateRequest, maxPendingAnalyses });
   server.register(async (authenticated) => {
     authenticated.addHook('onRequest', authenticateRequest);
     await authenticated.register(meRoutes, { isSignUpClosed });
     await authenticated.register(clinicRoutes);
+    await authenticated.register(analysisRoutes, { analyzer, maxPendingAnalyses });
     await authenticated.register(patientRoutes);
     await authenticated.register(visitRoutes);
     await authenticated.register(recordingRoutes);

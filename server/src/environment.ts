@@ -8,6 +8,7 @@ function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<stri
 }
 
 const countSchema = z.coerce.number().int().min(1);
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 const proxySchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'expected an IP address or a CIDR range',
@@ -18,7 +19,9 @@ const environmentSchema = z.object({
     .string('required, as postgres://USER:PASSWORD@HOST:5432/DATABASE')
     .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   REDIRECT_URIS: createListSchema(z.url()).optional(),
   TRUSTED_PROXIES: createListSchema(proxySchema).optional(),

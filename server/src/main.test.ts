@@ -5,7 +5,7 @@ import { TableLock } from './testing/TableLock';
 const database = await createTestDatabase();
 // Both instances migrate the empty database at the same time.
 const [instance, secondInstance] = await Promise.all([
-  startServerProcess(database.url, { ANALYSIS_WORKERS: '1' }),
+  startServerProcess(database.url, { ANALYSIS_WORKERS: '1', METRICS_PORT: '0' }),
   startServerProcess(database.url, { ANALYSIS_WORKERS: '1' }),
 ]);
 afterAll(async () => {
@@ -50,6 +50,22 @@ describe('the server process', () => {
     expect(await failure).toMatchObject({ message: 'fetch failed' });
     expect((await vet.pullPage('visits')).rows).toEqual([]);
     expect(await vet.pushRecord('visits', visit)).toMatchObject({ outcome: 'accepted' });
+  });
+
+  it('serves no metrics on the public address', async () => {
+    expect((await fetch(`${instance.url}/metrics`)).status).toBe(404);
+  });
+
+  it('serves metrics by route pattern on METRICS_PORT', async () => {
+    expect(await (await fetch(`${instance.metricsUrl}/metrics`)).text()).toContain(
+      'http_request_duration_seconds_count{method="PUT",route="/patients",status_code="200"}',
+    );
+  });
+
+  it('exits with 0 on SIGTERM while its workers are loading', async () => {
+    const newInstance = await startServerProcess(database.url);
+
+    expect(await newInstance.stopProcess('SIGTERM')).toBe(0);
   });
 
   it('finishes a request in progress after SIGTERM, then exits with 0', async () => {

@@ -11,8 +11,8 @@ let runOnWorker;
 let pool;
 
 beforeEach(() => {
-  runOnWorker = vi.spyOn(Piscina.prototype, 'run').mockResolvedValue(RESULT);
   pool = createAnalyzerPool(1);
+  runOnWorker = vi.spyOn(Piscina.prototype, 'run').mockResolvedValue(RESULT);
 });
 
 afterEach(async () => {

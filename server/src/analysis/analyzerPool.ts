@@ -34,6 +34,13 @@ export function createAnalyzerPool(
     maxThreads: workerCount,
     resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
   });
+  // Ending a thread while it loads ONNX Runtime aborts the process. Each idle worker takes one of
+  // these empty files, and refuses it only once it has loaded.
+  const workersLoaded = Promise.allSettled(
+    Array.from({ length: workerCount }, () =>
+      pool.run({ fileBytes: new Uint8Array(), inputs: null }),
+    ),
+  );
   let largeTaskQueue: Promise<unknown> = Promise.resolve();
 
   function runOnWorker(task: AudioTask): Promise<AudioTaskResult> {
@@ -57,6 +64,6 @@ export function createAnalyzerPool(
   return {
     analyzeAudio: (fileBytes, inputs) => runTask({ fileBytes, inputs }),
     convertAudio: (fileBytes) => runTask({ fileBytes, inputs: null }),
-    close: () => pool.close(),
+    close: () => workersLoaded.then(() => pool.close()),
   };
 }

@@ -2,7 +2,7 @@ import { analysisInputsSchema, type AnalysisInputs } from '@thrum/core/records';
 import type { FastifyRequest } from 'fastify';
 import { formatFirstIssue } from '../http/formatFirstIssue';
 import { HttpError } from '../http/HttpError';
-import { readUpload, throwBodyError } from '../http/uploads';
+import { readBody, readUpload } from '../http/uploads';
 import { analysisFieldsSchema } from './analysisFields';
 
 /** readUpload limits the file, because the parser's fileSize fails only after the whole body. */
@@ -38,7 +38,9 @@ export async function readMultipartForm(
   request: FastifyRequest,
   maxByteCount?: number,
 ): Promise<MultipartForm> {
-  const { fileBytes, fields = {} } = await readParts(request, maxByteCount).catch(throwBodyError);
+  const { fileBytes, fields = {} } = await readBody(request, () =>
+    readParts(request, maxByteCount),
+  );
   if (fileBytes === undefined) {
     throw new HttpError(422, 'invalid_request', 'the body has no file part');
   }

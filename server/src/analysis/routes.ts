@@ -8,7 +8,6 @@ import {
 } from '@thrum/core/api';
 import { AudioInputError } from '@thrum/core/audio';
 import { MAX_IMPORT_BYTES } from '@thrum/core/records';
-import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { AdmissionControl } from '../http/AdmissionControl';
@@ -26,7 +25,6 @@ const MAX_CONVERSION_BYTES = MAX_IMPORT_BYTES + 4096;
 
 interface AnalysisRouteOptions {
   analyzer: AudioAnalyzer;
-  authenticateRequest(request: FastifyRequest): Promise<void>;
   maxPendingAnalyses?: number;
 }
 
@@ -36,16 +34,10 @@ function throwAudioError(error: unknown): never {
 
 export const analysisRoutes: FastifyPluginAsyncZod<AnalysisRouteOptions> = async (
   server,
-  { analyzer, authenticateRequest, maxPendingAnalyses = DEFAULT_MAX_PENDING_ANALYSES },
+  { analyzer, maxPendingAnalyses = DEFAULT_MAX_PENDING_ANALYSES },
 ) => {
   const admissionControl = new AdmissionControl(maxPendingAnalyses);
-  // Node buffers up to 64 KiB of each body while its token is looked up. This bound is separate,
-  // so that a request with an invalid token reserves nothing in admissionControl.
-  const authenticationControl = new AdmissionControl(maxPendingAnalyses);
-  server.addHook('onRequest', async (request) => {
-    await authenticationControl.runTask(0, () => authenticateRequest(request));
-    requireMember(request.profile);
-  });
+  server.addHook('onRequest', async ({ profile }) => void requireMember(profile));
   server.removeAllContentTypeParsers();
   await server.register(multipart);
 
@@ -61,7 +53,7 @@ export const analysisRoutes: FastifyPluginAsyncZod<AnalysisRouteOptions> = async
     },
     // The body is read only after admission, so a refused request allocates no buffer for it.
     async (request) =>
-      admissionControl.runTask(getUploadByteCount(request), async () => {
+      admissionControl.runTask(request.profile.id, getUploadByteCount(request), async () => {
         const { fileBytes, fields } = await readMultipartForm(request);
         return analyzer.analyzeAudio(fileBytes, parseAnalysisInputs(fields)).catch(throwAudioError);
       }),
@@ -83,10 +75,14 @@ export const analysisRoutes: FastifyPluginAsyncZod<AnalysisRouteOptions> = async
         getUploadByteCount(request, MAX_CONVERSION_BYTES),
         MAX_UPLOAD_BYTES,
       );
-      const { wavBytes, isTruncated } = await admissionControl.runTask(byteCount, async () => {
-        const { fileBytes } = await readMultipartForm(request, MAX_CONVERSION_BYTES);
-        return analyzer.convertAudio(fileBytes).catch(throwAudioError);
-      });
+      const { wavBytes, isTruncated } = await admissionControl.runTask(
+        request.profile.id,
+        byteCount,
+        async () => {
+          const { fileBytes } = await readMultipartForm(request, MAX_CONVERSION_BYTES);
+          return analyzer.convertAudio(fileBytes).catch(throwAudioError);
+        },
+      );
       return reply
         .headers(audioConversionHeadersSchema.encode({ 'x-audio-truncated': isTruncated }))
         .type('audio/wav')

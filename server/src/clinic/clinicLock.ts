@@ -1,12 +1,35 @@
 import type { User } from '@thrum/core/records';
+import { Mutex, withTimeout } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 import {
   createAccountDeletedError,
   createMembershipRevokedError,
 } from '../auth/unauthorizedErrors';
 import { clinics } from '../database/accountTables';
-import { runTransaction, type Database, type Queryable } from '../database/connection';
+import {
+  LOCK_TIMEOUT_MS,
+  runTransaction,
+  type Database,
+  type Queryable,
+} from '../database/connection';
+import { createBusyError } from '../http/AdmissionControl';
 import { findProfile } from '../me/profile';
+
+const mutexByClinicId = new Map<string, Mutex>();
+
+/** Queues a clinic's writes in this process, so that only one holds a connection while it waits. */
+async function runInClinicQueue<TResult>(
+  clinicId: string,
+  task: () => Promise<TResult>,
+): Promise<TResult> {
+  const mutex = mutexByClinicId.get(clinicId) ?? new Mutex();
+  mutexByClinicId.set(clinicId, mutex);
+  try {
+    return await withTimeout(mutex, LOCK_TIMEOUT_MS, createBusyError()).runExclusive(task);
+  } finally {
+    if (!mutex.isLocked()) mutexByClinicId.delete(clinicId);
+  }
+}
 
 /**
  * Serializes the writes of one clinic until the transaction ends. Revisions therefore commit in
@@ -22,11 +45,13 @@ export function runClinicTransaction<TResult>(
   caller: User,
   operation: (transaction: Queryable, user: User) => Promise<TResult>,
 ): Promise<TResult> {
-  return runTransaction(database, async (transaction) => {
-    await lockClinic(transaction, caller.clinicId);
-    const profile = await findProfile(transaction, caller.id);
-    if (profile === null) throw createAccountDeletedError();
-    if (profile.clinicId !== caller.clinicId) throw createMembershipRevokedError();
-    return operation(transaction, profile);
-  });
+  return runInClinicQueue(caller.clinicId, () =>
+    runTransaction(database, async (transaction) => {
+      await lockClinic(transaction, caller.clinicId);
+      const profile = await findProfile(transaction, caller.id);
+      if (profile === null) throw createAccountDeletedError();
+      if (profile.clinicId !== caller.clinicId) throw createMembershipRevokedError();
+      return operation(transaction, profile);
+    }),
+  );
 }

@@ -8,6 +8,9 @@ const QUERY_TIMEOUT_MS = 60_000;
 /** Releases the clinic lock of an instance that disappeared without closing its connection. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
+/** Under the app's request timeout, so that the app gets a 503 and the connection is freed. */
+export const LOCK_TIMEOUT_MS = 15_000;
+
 export type Database = NodePgDatabase & { $client: Pool };
 
 /** The database, or a transaction on it. */
@@ -18,7 +21,11 @@ export function connectDatabase(databaseUrl: string, logger: FastifyBaseLogger):
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // PgBouncer refuses these as startup parameters.
+    onConnect: (client) =>
+      client.query(
+        `set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}; set lock_timeout = ${LOCK_TIMEOUT_MS}`,
+      ),
   });
   // An error event with no listener ends the process. The pool listens only to idle clients.
   const logConnectionError = (error: Error): void =>

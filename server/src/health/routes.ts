@@ -1,6 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { createDatabaseOutageError } from '../http/errorHandler';
+
+const HEALTH_TIMEOUT_MS = 2_000;
 
 export const healthRoutes: FastifyPluginAsyncZod = async (server) => {
   server.get(
@@ -14,7 +18,9 @@ export const healthRoutes: FastifyPluginAsyncZod = async (server) => {
       },
     },
     async () => {
-      await server.database.execute(sql`select 1`);
+      const timeout = setTimeout(HEALTH_TIMEOUT_MS, null, { ref: false });
+      const result = await Promise.race([server.database.execute(sql`select 1`), timeout]);
+      if (result === null) throw createDatabaseOutageError();
       return { status: 'ok' as const };
     },
   );

@@ -2,31 +2,54 @@ import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import { HttpError } from './HttpError';
 
 const MAX_PENDING_BYTES = 2 * MAX_UPLOAD_BYTES;
+/** The part of each bound that one account may hold, which leaves the rest to the others. */
+const ACCOUNT_SHARE = 0.5;
+
+interface Reservation {
+  accountId: string;
+  byteCount: number;
+}
+
+export function createBusyError(): HttpError {
+  return new HttpError(503, 'server_busy', 'The server is busy. Try again in a moment.', {
+    'retry-after': 2,
+  });
+}
 
 /** Bounds the number and the total size of the uploads that are held in memory. */
 export class AdmissionControl {
-  private pendingCount = 0;
-  private pendingBytes = 0;
+  private readonly reservations = new Set<Reservation>();
 
   constructor(private readonly maxPendingCount: number) {}
 
   /** Runs task, or throws 503 without running it when byteCount more would exceed a bound. */
-  async runTask<TResult>(byteCount: number, task: () => Promise<TResult>): Promise<TResult> {
+  async runTask<TResult>(
+    accountId: string,
+    byteCount: number,
+    task: () => Promise<TResult>,
+  ): Promise<TResult> {
+    const reservation = { accountId, byteCount };
+    const reservations = [...this.reservations, reservation];
+    const accountReservations = reservations.filter((other) => other.accountId === accountId);
     if (
-      this.pendingCount >= this.maxPendingCount ||
-      this.pendingBytes + byteCount > MAX_PENDING_BYTES
+      !this.isWithinBounds(reservations, 1) ||
+      !this.isWithinBounds(accountReservations, ACCOUNT_SHARE)
     ) {
-      throw new HttpError(503, 'server_busy', 'The server is busy. Try again in a moment.', {
-        'retry-after': 2,
-      });
+      throw createBusyError();
     }
-    this.pendingCount += 1;
-    this.pendingBytes += byteCount;
+    this.reservations.add(reservation);
     try {
       return await task();
     } finally {
-      this.pendingCount -= 1;
-      this.pendingBytes -= byteCount;
+      this.reservations.delete(reservation);
     }
+  }
+
+  private isWithinBounds(reservations: Reservation[], share: number): boolean {
+    const byteCount = reservations.reduce((sum, reservation) => sum + reservation.byteCount, 0);
+    return (
+      reservations.length <= Math.ceil(share * this.maxPendingCount) &&
+      byteCount <= share * MAX_PENDING_BYTES
+    );
   }
 }

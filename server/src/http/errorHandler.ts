@@ -3,14 +3,20 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { getRootCause } from './getRootCause';
 import { HttpError } from './HttpError';
 
-/** Socket errors, and the SQLSTATE classes for connections, resources and shutdown. */
-const OUTAGE_CODE_PATTERN = /^(ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|08|53|57)/;
+/** Socket errors, and the SQLSTATE codes for connections, resources, lock timeouts and shutdown. */
+const OUTAGE_CODE_PATTERN =
+  /^(ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|08|53|55P03|57)/;
 /** The errors that pg raises for a lost connection have no code. */
 const OUTAGE_MESSAGE_PATTERN = /Connection terminated|not queryable|trying to connect|read timeout/;
 
 function isDatabaseOutage(error: Error): boolean {
   const { code, message } = getRootCause(error);
   return OUTAGE_CODE_PATTERN.test(code ?? '') || OUTAGE_MESSAGE_PATTERN.test(message);
+}
+
+export function createDatabaseOutageError(): HttpError {
+  const message = 'The server is temporarily unavailable. Try again in a moment.';
+  return new HttpError(503, 'database_unavailable', message, { 'retry-after': 5 });
 }
 
 function convertToHttpError(error: FastifyError | HttpError): HttpError {
@@ -30,10 +36,7 @@ function convertToHttpError(error: FastifyError | HttpError): HttpError {
       error.message,
     );
   }
-  if (isDatabaseOutage(error)) {
-    const message = 'The server is temporarily unavailable. Try again in a moment.';
-    return new HttpError(503, 'database_unavailable', message, { 'retry-after': 5 });
-  }
+  if (isDatabaseOutage(error)) return createDatabaseOutageError();
   return new HttpError(500, 'internal_error', 'Something went wrong on the server. Try again.');
 }
 

@@ -23,11 +23,25 @@ export function getUploadByteCount(
   return byteCount;
 }
 
-/** Throws error as 400, because a body that cannot be read is a failure of the client. */
-export function throwBodyError(error: Error): never {
-  throw error instanceof HttpError
-    ? error
-    : new HttpError(400, 'bad_request', `invalid body: ${error.message}`);
+/**
+ * Runs read, which consumes the body of request, and closes the connection if the client stalls.
+ * Throws 400 when read fails, because a body that cannot be read is a failure of the client.
+ */
+export async function readBody<TBody>(
+  request: FastifyRequest,
+  read: () => Promise<TBody>,
+): Promise<TBody> {
+  const { socket } = request;
+  const previousTimeoutMs = socket.timeout ?? 0;
+  socket.setTimeout(request.server.uploadIdleTimeoutMs);
+  try {
+    return await read();
+  } catch (error) {
+    if (error instanceof HttpError) throw error;
+    throw new HttpError(400, 'bad_request', `invalid body: ${(error as Error).message}`);
+  } finally {
+    socket.setTimeout(previousTimeoutMs);
+  }
 }
 
 /** Reads stream, which is the body of request or a part of it, into one allocation. */

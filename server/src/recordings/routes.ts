@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { runClinicTransaction } from '../clinic/clinicLock';
 import { AdmissionControl } from '../http/AdmissionControl';
 import { HttpError } from '../http/HttpError';
-import { getUploadByteCount, readUpload, throwBodyError } from '../http/uploads';
+import { getUploadByteCount, readBody, readUpload } from '../http/uploads';
 import { requireMember } from '../me/profile';
 import { assertRevisionIsIssued, reserveRevisions } from '../sync/revisions';
 import { getAudio, listMissingAudioIds, saveAudio } from './recordingQueries';
@@ -18,7 +18,7 @@ const paramsSchema = z.object({ id: idSchema });
 const wavSchema = z.custom<Buffer>().meta({ type: 'string', format: 'binary' });
 
 async function readWavBody(request: FastifyRequest): Promise<Uint8Array> {
-  const bytes = await readUpload(request, request.raw).catch(throwBodyError);
+  const bytes = await readBody(request, () => readUpload(request, request.raw));
   if (!/^RIFF.{4}WAVE$/s.test(String.fromCharCode(...bytes.subarray(0, 12)))) {
     throw new HttpError(422, 'invalid_request', 'body: expected a WAV file');
   }
@@ -45,15 +45,23 @@ export const recordingRoutes: FastifyPluginAsyncZod = async (server) => {
     },
     async (request, reply) => {
       const caller = requireMember(request.profile);
-      const revision = await admissionControl.runTask(getUploadByteCount(request), async () => {
-        const audio = await readWavBody(request);
-        await assertRevisionIsIssued(server.database, caller, request.query.lastRevision);
-        return runClinicTransaction(server.database, caller, async (transaction, { clinicId }) => {
-          await saveAudio(transaction, clinicId, request.params.id, audio);
-          // With this revision, the uploader notices a restore that has lost only the audio.
-          return reserveRevisions(transaction, clinicId, 1);
-        });
-      });
+      const revision = await admissionControl.runTask(
+        caller.id,
+        getUploadByteCount(request),
+        async () => {
+          const audio = await readWavBody(request);
+          await assertRevisionIsIssued(server.database, caller, request.query.lastRevision);
+          return runClinicTransaction(
+            server.database,
+            caller,
+            async (transaction, { clinicId }) => {
+              await saveAudio(transaction, clinicId, request.params.id, audio);
+              // With this revision, the uploader notices a restore that has lost only the audio.
+              return reserveRevisions(transaction, clinicId, 1);
+            },
+          );
+        },
+      );
       return reply.code(204).header(REVISION_HEADER, revision).send();
     },
   );

@@ -1,6 +1,5 @@
 import { decodeWav, encodeWav, getPeak } from '@thrum/core/audio';
 import { createExamFixture, createPatientFixture } from '@thrum/core/testing';
-import { Client } from 'pg';
 import { addMember, createClinic, startTestServer } from '../testing';
 
 const QUIET_WAV = encodeWav({
@@ -9,12 +8,6 @@ const QUIET_WAV = encodeWav({
 });
 const logLines = [];
 let server, vet, link;
-
-async function runSql(text) {
-  const client = new Client(server.database.url);
-  await client.connect();
-  return client.query(text).finally(() => client.end());
-}
 
 const createLink = (client, fields = {}) =>
   client.sendRequest('POST', '/second-opinions', {
@@ -87,7 +80,7 @@ describe('a second-opinion page', () => {
 
   it('keeps its token out of the log and the database', async () => {
     await Promise.all(['', '/visit-1-0', '/other-0', '/a/b'].map(fetchLink));
-    const { rows } = await runSql('select * from second_opinions');
+    const rows = await server.database.runQuery('select * from second_opinions');
 
     expect(JSON.stringify([logLines, rows])).not.toContain(link.path.split('/').at(-1));
   });
@@ -96,11 +89,14 @@ describe('a second-opinion page', () => {
     ['it is revoked', () => vet.sendRequest('DELETE', `/second-opinions/${link.id}`)],
     [
       'it expires',
-      () => runSql(`update second_opinions set expires_at = now() - interval '1 second'`),
+      () =>
+        server.database.runQuery(
+          `update second_opinions set expires_at = now() - interval '1 second'`,
+        ),
     ],
     [
       'a backup is restored',
-      () => runSql(`update second_opinions set database_fingerprint = 'before'`),
+      () => server.database.runQuery(`update second_opinions set database_fingerprint = 'before'`),
     ],
     [
       'its visit is deleted',
@@ -121,9 +117,10 @@ describe('a second-opinion page', () => {
   it('loses its question with its visit', async () => {
     await vet.pushChanges('visits', [{ id: 'visit-1', baseRevision: 0, record: null }]);
 
-    expect((await runSql(`select 1 from second_opinions where id = '${link.id}'`)).rowCount).toBe(
-      0,
-    );
+    expect(
+      (await server.database.runQuery(`select 1 from second_opinions where id = '${link.id}'`))
+        .length,
+    ).toBe(0);
   });
 });
 

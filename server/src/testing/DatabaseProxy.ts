@@ -26,6 +26,11 @@ export class DatabaseProxy {
     await once(this.server.close(), 'close');
   }
 
+  /** Stops reading from every connection, as a paused database does. */
+  pauseConnections(): void {
+    for (const socket of this.sockets) socket.unpipe();
+  }
+
   private forwardConnection(socket: Socket): void {
     // An unconnected Client resolves the address with pg's own defaults.
     const { host, port } = new Client(this.databaseUrl);

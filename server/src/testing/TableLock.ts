@@ -19,6 +19,15 @@ export class TableLock {
     return new TableLock(client);
   }
 
+  static async lockClinicRow(databaseUrl: string, clinicId: string): Promise<TableLock> {
+    const client = new Client(databaseUrl);
+    await client.connect();
+    await client.query(
+      `begin; select from clinics where id = ${client.escapeLiteral(clinicId)} for update`,
+    );
+    return new TableLock(client);
+  }
+
   async waitForBlockedQuery(): Promise<void> {
     const statement = 'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))';
     while ((await this.client.query(statement)).rowCount === 0) await setTimeout(POLL_INTERVAL_MS);

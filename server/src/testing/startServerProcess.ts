@@ -9,6 +9,8 @@ const MAIN_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
 
 export interface ServerProcess {
   url: string;
+  /** Set when the environment has METRICS_PORT. */
+  metricsUrl?: string;
   processId: number;
   /** Sends signal and returns the exit code, which is null when the signal ended the process. */
   stopProcess(signal?: NodeJS.Signals): Promise<number | null>;
@@ -32,12 +34,14 @@ export async function startServerProcess(
   });
   const exitCode = once(child, 'exit').then(() => child.exitCode);
 
+  let metricsUrl: string | undefined;
   const url = await new Promise<string>((resolve, reject) => {
     exitCode.then(
       (code) => reject(new Error(`the server exited with code ${code} before listening`)),
       reject,
     );
     createInterface(child.stdout).on('line', (line) => {
+      metricsUrl ??= /metrics at (http:[^"]+)/.exec(line)?.[1];
       const match = /listening at (http:[^"]+)/.exec(line);
       if (match) resolve(match[1]);
     });
@@ -45,6 +49,7 @@ export async function startServerProcess(
 
   return {
     url,
+    metricsUrl,
     processId: Number(child.pid),
     stopProcess: (signal = 'SIGTERM') => {
       child.kill(signal);
