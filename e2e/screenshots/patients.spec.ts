@@ -206,7 +206,7 @@ test('a failing or blocked database', async ({ phone, vet }) => {
       const driver = await openDatabase(userId);
       const executeStatement = async (sql, parameters) => {
         const getFault = () =>
-          /^select.* (from|join) "patients"/i.test(sql) && sessionStorage.getItem('databaseFault');
+          /^select.* (from|join) "patients"/is.test(sql) && sessionStorage.getItem('databaseFault');
         while (getFault() === 'blocked') await new Promise(requestAnimationFrame);
         if (getFault() === 'error') throw new Error('disk I/O error');
         return driver.executeStatement(sql, parameters);

@@ -46,7 +46,7 @@ function PatientForm({ dog }: { dog: AssessedPatient | null }): ReactElement {
   function startLittermate({ name }: Patient): void {
     showToast(`${name} saved`);
     form.reset(getLittermateValues(form.getValues()), { keepFieldsRef: true });
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
     form.setFocus('name');
   }
 
