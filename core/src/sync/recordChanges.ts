@@ -17,7 +17,9 @@ export interface ObjectRules {
 
 /** Compares JSON values, ignoring the order of object keys. */
 export function isSameValue(first: unknown, second: unknown): boolean {
-  return first === second || stringify(first) === stringify(second);
+  if (typeof first !== 'object' || typeof second !== 'object') return first === second;
+  // The native serializer is several times faster, and settles the usual case of an equal order.
+  return JSON.stringify(first) === JSON.stringify(second) || stringify(first) === stringify(second);
 }
 
 export function getChangeKey({ path }: Pick<RecordChange, 'path'>): string {

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { visitSchema } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
 import { orphanedPatients, orphanedVisits } from '@/services/database/schema';
 import { visitResource } from '@/services/sync/syncResources';
@@ -8,16 +7,20 @@ import { listFacts } from './facts';
 import { assertReviewsWereSeen } from './invariants';
 import type { Actor } from './userActions';
 
+const CURRENT_VISIT_SCHEMA = visitResource.serverRecordSchema;
+
 /** The schema of a release that lacks one enum value. */
-const OUTDATED_VISIT_SCHEMA = visitSchema.refine(({ findings }) => findings.rhythm !== 'irregular');
+const OUTDATED_VISIT_SCHEMA = CURRENT_VISIT_SCHEMA.refine(
+  ({ findings }) => findings.rhythm !== 'irregular',
+);
 
 /** Runs a sync with the schema of the phone's own release. */
 async function syncWithOwnSchema({ phone, isOutdated }: Actor): Promise<void> {
-  visitResource.schema = isOutdated ? OUTDATED_VISIT_SCHEMA : visitSchema;
+  visitResource.serverRecordSchema = isOutdated ? OUTDATED_VISIT_SCHEMA : CURRENT_VISIT_SCHEMA;
   try {
     await phone.sync.syncRecords();
   } finally {
-    visitResource.schema = visitSchema;
+    visitResource.serverRecordSchema = CURRENT_VISIT_SCHEMA;
   }
 }
 

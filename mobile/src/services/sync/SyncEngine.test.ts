@@ -70,12 +70,12 @@ describe('syncRecords', () => {
   });
 
   it('transfers a backlog of more than one batch and one page', async () => {
-    for (let index = 0; index < 51; index++) await saveTestRecording(nurse, patientId);
+    for (let index = 0; index < 101; index++) await saveTestRecording(nurse, patientId);
 
     await synchronizeInOrder(nurse, vet);
 
     expect(nurse.sync.getStatus().unsentCount).toBe(0);
-    expect(await vet.visits.listVisits(patientId)).toHaveLength(52);
+    expect(await vet.visits.listVisits(patientId)).toHaveLength(102);
   });
 });
 

@@ -30,11 +30,14 @@ function setRhythm(phone, rhythm) {
 describe('a phone one schema behind', () => {
   /** Its schemas lack the rhythm irregular and the sex unknown. */
   async function syncOutdatedPhone() {
-    visitResource.schema = visitSchema.refine(({ findings }) => findings.rhythm !== 'irregular');
-    patientResource.schema = patientSchema.refine(({ sex }) => sex !== 'unknown');
+    vi.spyOn(visitResource, 'serverRecordSchema', 'get').mockReturnValue(
+      visitSchema.refine(({ findings }) => findings.rhythm !== 'irregular'),
+    );
+    vi.spyOn(patientResource, 'serverRecordSchema', 'get').mockReturnValue(
+      patientSchema.refine(({ sex }) => sex !== 'unknown'),
+    );
     await nurse.sync.syncRecords();
-    visitResource.schema = visitSchema;
-    patientResource.schema = patientSchema;
+    vi.restoreAllMocks();
   }
 
   async function updateApp() {

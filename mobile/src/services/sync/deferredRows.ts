@@ -7,8 +7,6 @@ import { deleteDeferredRows, writeDeferredRows } from '../database/tables/deferr
 import { readPendingChanges } from '../database/tables/pendingChanges';
 import { patientResource, visitResource, type SyncResource } from './syncResources';
 
-const RELEASE_BATCH_SIZE = 25;
-
 /**
  * Returns the rows that this phone can store, parsed. It defers the others: those that a later
  * release wrote in a form that this one cannot read, and visits whose patient is not here.
@@ -18,7 +16,7 @@ export async function parseOrDeferRows<TRecord extends SyncedRecord>(
   resource: SyncResource<TRecord>,
   rows: SyncRow<unknown>[],
 ): Promise<SyncRow<TRecord>[]> {
-  const { table, schema } = resource;
+  const { table, serverRecordSchema: schema } = resource;
   const records = rows.map(({ record }) =>
     record === null ? null : schema.safeParse(record).data,
   );
@@ -69,8 +67,8 @@ async function releaseRows<TRecord extends SyncedRecord>(
     .from(deferredRows)
     .where(and(isInTable, filter));
   let releasedCount = 0;
-  for (let index = 0; index < idRows.length; index += RELEASE_BATCH_SIZE) {
-    const ids = idRows.slice(index, index + RELEASE_BATCH_SIZE).map(({ id }) => id);
+  for (let index = 0; index < idRows.length; index += resource.chunkSize) {
+    const ids = idRows.slice(index, index + resource.chunkSize).map(({ id }) => id);
     const rows = await orm
       .select()
       .from(deferredRows)

@@ -11,9 +11,6 @@ import { raiseLastRevision, sendSyncRequest } from './syncState';
 /** A page of long recordings, as compressed for transfer. */
 const MAX_PAGE_TRANSFER_BYTES = 300_000;
 
-/** The event loop runs between chunks, while SQLite executes their statements. */
-const CHUNK_COUNT_PER_PAGE = 2;
-
 async function readCursor(orm: Orm, tableName: SyncedTableName): Promise<number> {
   const rows = await orm.select().from(syncCursors).where(eq(syncCursors.tableName, tableName));
   return rows.at(0)?.cursor ?? 0;
@@ -30,7 +27,7 @@ async function storePage<TRecord extends SyncedRecord>(
   await applyTombstones(transaction, tableName, deletedIds);
 
   const liveRows = rows.filter(({ record }) => record !== null);
-  const chunkSize = Math.ceil(resource.pullPageSize / CHUNK_COUNT_PER_PAGE);
+  const { chunkSize } = resource;
   for (let index = 0; index < liveRows.length; index += chunkSize) {
     const chunk = liveRows.slice(index, index + chunkSize);
     await writeUnqueuedRows(transaction, resource, await parseOrDeferRows(orm, resource, chunk));

@@ -1,4 +1,12 @@
-import { patientSchema, visitSchema, type Patient, type Visit } from '@thrum/core/records';
+import {
+  analysisSchema,
+  patientSchema,
+  recordingSchema,
+  visitSchema,
+  type Beat,
+  type Patient,
+  type Visit,
+} from '@thrum/core/records';
 import {
   mergePatient,
   mergeVisit,
@@ -10,7 +18,7 @@ import {
   type Versions,
 } from '@thrum/core/sync';
 import type { AxiosInstance } from 'axios';
-import type * as z from 'zod';
+import { z } from 'zod';
 import type { Orm } from '../database/Connection';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import { patientTable } from '../database/tables/patientTable';
@@ -32,19 +40,35 @@ export interface SyncContext {
 export interface SyncResource<TRecord> {
   path: string;
   pullPageSize: number;
+  /** How many rows are parsed and stored without a turn of the event loop. */
+  chunkSize: number;
   table: SyncedTable<TRecord>;
   schema: z.ZodType<TRecord>;
+  /** Reads a record from the server. A record that fails it needs a later release. */
+  serverRecordSchema: z.ZodType<TRecord>;
   mergeRules: MergeRules<TRecord>;
   mergeVersions(versions: Versions<TRecord>, context: MergeContext): TRecord;
   /** Returns the id of the patient that record needs and this phone lacks, by record id. */
   findMissingParents(orm: Orm, records: TRecord[]): Promise<Map<string, string>>;
 }
 
+/** Skips the elements of peaks and beats. The server has validated them, and they take longest. */
+const serverVisitSchema = visitSchema.extend({
+  recordings: z
+    .array(recordingSchema.extend({ waveformPeaks: z.custom<number[]>(Array.isArray) }))
+    .default([]),
+  analyses: z
+    .array(analysisSchema.extend({ beats: z.custom<Beat[]>(Array.isArray).default([]) }))
+    .default([]),
+});
+
 export const patientResource: SyncResource<Patient> = {
   path: '/patients',
-  pullPageSize: 200,
+  pullPageSize: 500,
+  chunkSize: 50,
   table: patientTable,
   schema: patientSchema,
+  serverRecordSchema: patientSchema,
   mergeRules: PATIENT_MERGE_RULES,
   mergeVersions: mergePatient,
   findMissingParents: () => Promise.resolve(new Map()),
@@ -53,9 +77,11 @@ export const patientResource: SyncResource<Patient> = {
 export const visitResource: SyncResource<Visit> = {
   path: '/visits',
   // Screens wait while a page is parsed and stored, and one visit is about 10 KB of JSON.
-  pullPageSize: 50,
+  pullPageSize: 100,
+  chunkSize: 20,
   table: visitTable,
   schema: visitSchema,
+  serverRecordSchema: serverVisitSchema,
   mergeRules: VISIT_MERGE_RULES,
   mergeVersions: mergeVisit,
   async findMissingParents(orm, visits) {
