@@ -6,6 +6,7 @@ import {
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
+import { visitResource } from './syncResources';
 
 let server, vet, nurse, patientId, visitId, recordingId;
 
@@ -70,12 +71,14 @@ describe('syncRecords', () => {
   });
 
   it('transfers a backlog of more than one batch and one page', async () => {
-    for (let index = 0; index < 101; index++) await saveTestRecording(nurse, patientId);
+    vi.spyOn(visitResource, 'pullPageSize', 'get').mockReturnValue(20);
+    onTestFinished(() => vi.restoreAllMocks());
+    for (let index = 0; index < 51; index++) await saveTestRecording(nurse, patientId);
 
     await synchronizeInOrder(nurse, vet);
 
     expect(nurse.sync.getStatus().unsentCount).toBe(0);
-    expect(await vet.visits.listVisits(patientId)).toHaveLength(102);
+    expect(await vet.visits.listVisits(patientId)).toHaveLength(52);
   });
 });
 
