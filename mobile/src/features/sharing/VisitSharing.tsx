@@ -9,6 +9,7 @@ import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useToast } from '@/components/molecules/Toast';
 import { useMembers } from '@/features/clinic/useMembers';
+import { useFormDraft } from '@/features/sync/useRecordForm';
 import type { AssessedVisit } from '@/features/visits/visitsApi';
 import { useClinicSettings, useUser } from '@/store/contexts';
 import { SecondOpinionSheet } from './SecondOpinionSheet';
@@ -22,6 +23,7 @@ export function VisitSharing({ patient, visit, assessment }: AssessedVisit): Rea
   const isVet = canReviewVisits(useUser());
   const opinionSheet = useDialogControl();
   const form = useSchemaForm(questionFormSchema, { defaultValues: { question: '' } });
+  useFormDraft(`question:${visit.id}`, form);
 
   async function copyText(): Promise<void> {
     await setStringAsync(formatVisitText({ patient, visit, assessment, members, settings }));
