@@ -58,7 +58,7 @@ describe('text in an open form', () => {
     services.server
       .onPost('/auth/session')
       .reply(200, { access_token: 'token-2', token_type: 'Bearer' });
-async function openOnboarding({ removals = [], ...serviceOverrides } = {}) {
+    services.server.onGet('/me/removals').reply(200, { removals: [] });
     services.server.onGet('/me').reply(200, createUserFixture());
 
     await pressControl('Sign in');
