@@ -30,7 +30,8 @@ export function ReplacedValueCard({
   const styles = useStyles();
   const isDeletion = type === 'remove';
   const attribution = joinDetails([
-    authorName ?? 'An earlier edit',
+    !isDeletion && 'Replaced',
+    authorName,
     writtenAt && `${formatDate(writtenAt)}, ${formatTime(writtenAt)}`,
   ]);
 

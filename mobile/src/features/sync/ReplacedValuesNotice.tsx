@@ -12,8 +12,10 @@ import { useToast } from '@/components/molecules/Toast';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { describeSaveError } from '@/store/api';
 import { useAccount, useClinicSettings, useServices, useUser } from '@/store/contexts';
-import { describeReplacedValue } from './describeReplacedValue';
+import { describeReplacedValue, type ReplacedValueDescription } from './describeReplacedValue';
 import { ReplacedValueCard } from './ReplacedValueCard';
+
+const MAX_SUMMARY_LENGTH = 90;
 
 interface ReplacedValuesNoticeProps {
   record: Patient | Visit;
@@ -22,6 +24,14 @@ interface ReplacedValuesNoticeProps {
 /** Shows the values that lost a conflict on record, until someone settles each. */
 export function ReplacedValuesNotice({ record }: ReplacedValuesNoticeProps): ReactElement | null {
   return record.replacedValues.length === 0 ? null : <UnsettledValues record={record} />;
+}
+
+/** Quotes both values of a single conflict when they fit on about two lines. */
+function summarizeConflicts(descriptions: ReplacedValueDescription[]): string {
+  const [{ subject, currentText, replacedText }] = descriptions;
+  const sentence = `${subject}: “${currentText}” or “${replacedText}”?`;
+  if (descriptions.length === 1 && sentence.length <= MAX_SUMMARY_LENGTH) return sentence;
+  return [...new Set(descriptions.map((description) => description.subject))].join(', ');
 }
 
 function UnsettledValues({ record }: ReplacedValuesNoticeProps): ReactElement {
@@ -57,7 +67,6 @@ function UnsettledValues({ record }: ReplacedValuesNoticeProps): ReactElement {
     }
   }
 
-  const [{ description }] = items;
   return (
     <>
       <Notice
@@ -66,11 +75,7 @@ function UnsettledValues({ record }: ReplacedValuesNoticeProps): ReactElement {
         title={
           items.length === 1 ? 'Two edits conflict' : `${items.length} edits conflict with others`
         }
-        message={
-          items.length === 1
-            ? `${description.subject}: “${description.currentText}” replaced “${description.replacedText}”.`
-            : [...new Set(items.map((item) => item.description.subject))].join(', ')
-        }
+        message={summarizeConflicts(items.map(({ description }) => description))}
         action={{ label: 'Compare edits', onPress: sheet.open }}
       />
       {sheet.isOpen && (

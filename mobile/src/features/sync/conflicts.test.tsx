@@ -25,7 +25,7 @@ async function openConflict(replacedValue, options = {}) {
   const visit = { replacedValues: [replacedValue] };
   const app = await renderVisitScreens(['VisitDetail'], { visit, ...options });
   await pressControl('Compare edits');
-  await screen.findByText(/^Sam Ortiz · /);
+  await screen.findByText(/^Replaced · Sam Ortiz · /);
   return app;
 }
 

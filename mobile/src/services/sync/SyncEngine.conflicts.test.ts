@@ -1,4 +1,5 @@
 import { dismissReplacedValue } from '@thrum/core/sync';
+import { createAnalysisFixture } from '@thrum/core/testing';
 import { startTestServer } from '@thrum/server/testing';
 import {
   openClinicPhones,
@@ -6,6 +7,7 @@ import {
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
+import { throwNetworkError } from '../../../../dev/src/testing/TestPhone';
 
 let server, vet, nurse, patientId, visitId;
 
@@ -119,6 +121,24 @@ describe.each([8, -10])('a clock that is off by %d years', (yearCount) => {
     await nurse.sync.syncRecords();
 
     await expectVisitDatedNow(nurse);
+  });
+});
+
+describe('a visit that was signed under a wrong date', () => {
+  it('needs review as soon as its date is corrected, even if the push is not answered', async () => {
+    vet.clockOffsetMs = 8 * YEAR_MS;
+    const recording = await saveTestRecording(vet, patientId);
+    const analyses = [createAnalysisFixture({ recordingId: recording.id })];
+    const visit = await vet.visits.updateVisit(recording.visitId, (draft) => ({
+      ...draft,
+      analyses,
+    }));
+    await vet.visits.reviewVisit(visit, { signer: vet.user });
+    vet.onResponse = ({ config }) => config.method === 'put' && throwNetworkError();
+
+    await vet.sync.syncRecords();
+
+    expect((await vet.visits.getVisit(visit.id)).status).toBe('analyzed');
   });
 });
 

@@ -62,15 +62,15 @@ async function listSendableChanges(
 /** Corrects the dates that a wrong clock wrote, and stores the change as sent before it is sent. */
 async function markAsSent<TRecord extends SyncedRecord>(
   transaction: Transaction,
-  { table }: SyncResource<TRecord>,
+  { table, deriveFields }: SyncResource<TRecord>,
   change: PendingChange<TRecord>,
   clock: ClockReading | null,
 ): Promise<NonNullable<PendingChange<TRecord>['sentChange']>> {
-  const record =
-    change.record && clock
-      ? correctClockDates(change.record, change.baseRecord, change.editTimesMs, clock)
-      : change.record;
-  if (record !== null && record !== change.record) {
+  let { record } = change;
+  const correctedRecord =
+    clock && correctClockDates(record, change.baseRecord, change.editTimesMs, clock);
+  if (correctedRecord !== null && correctedRecord !== record) {
+    record = deriveFields(correctedRecord);
     await table.writeRows(transaction, [{ record, revision: change.baseRevision }]);
   }
   const sentChange = { changeId: transaction.createId(), record, isLost: false };

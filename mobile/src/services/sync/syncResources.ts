@@ -1,3 +1,4 @@
+import { applySignature } from '@thrum/core/assessment';
 import {
   analysisSchema,
   patientSchema,
@@ -48,6 +49,8 @@ export interface SyncResource<TRecord> {
   serverRecordSchema: z.ZodType<TRecord>;
   mergeRules: MergeRules<TRecord>;
   mergeVersions(versions: Versions<TRecord>, context: MergeContext): TRecord;
+  /** Returns record with the fields that follow from its content, such as a visit's status. */
+  deriveFields(record: TRecord): TRecord;
   /** Returns the id of the patient that record needs and this phone lacks, by record id. */
   findMissingParents(orm: Orm, records: TRecord[]): Promise<Map<string, string>>;
 }
@@ -71,6 +74,7 @@ export const patientResource: SyncResource<Patient> = {
   serverRecordSchema: patientSchema,
   mergeRules: PATIENT_MERGE_RULES,
   mergeVersions: mergePatient,
+  deriveFields: (patient) => patient,
   findMissingParents: () => Promise.resolve(new Map()),
 };
 
@@ -84,6 +88,7 @@ export const visitResource: SyncResource<Visit> = {
   serverRecordSchema: serverVisitSchema,
   mergeRules: VISIT_MERGE_RULES,
   mergeVersions: mergeVisit,
+  deriveFields: (visit) => applySignature(visit, visit.signature),
   async findMissingParents(orm, visits) {
     const missingIds = await findMissingPatientIds(orm, visits);
     const blockedVisits = visits.filter(({ patientId }) => missingIds.has(patientId));
