@@ -1,5 +1,5 @@
 import type { Edit, ReplacedValue, SyncedRecord } from '../records';
-import { isWithinKey } from './recordChanges';
+import { isOverlappingKey, isWithinKey } from './recordChanges';
 
 export type Attribution = Pick<ReplacedValue, 'authorName' | 'writtenAt'>;
 
@@ -8,9 +8,7 @@ const MAX_OVERWRITTEN_EDIT_COUNT = 30;
 
 /** Returns the edits that wrote key, a part of it or the whole that contains it, oldest first. */
 export function listEdits({ edits }: SyncedRecord, key: string): Edit[] {
-  return edits.filter(({ keys }) =>
-    keys.some((editedKey) => isWithinKey(key, editedKey) || isWithinKey(editedKey, key)),
-  );
+  return edits.filter(({ keys }) => keys.some((editedKey) => isOverlappingKey(key, editedKey)));
 }
 
 export function findLastEdit(record: SyncedRecord, key: string): Edit | null {

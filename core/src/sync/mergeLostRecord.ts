@@ -6,6 +6,7 @@ import {
   applyChanges,
   getChangeKey,
   getValueAtPath,
+  isOverlappingKey,
   isWithinKey,
   listChanges,
 } from './recordChanges';
@@ -64,7 +65,12 @@ class LostChangeResolver<TRecord extends SyncedRecord> {
     const key = getChangeKey(change);
     const lostRevision = this.getLostRevision(key);
     const storedRevision = this.getStoredRevision(change);
-    const isLostSeen = this.isInStoredHistory(lostRevision, key);
+    // An added item brings the edits of all its fields along.
+    const itemRevisions =
+      change.type === 'add' ? listEdits(this.lostRecord, key).map(({ revision }) => revision) : [];
+    const isLostSeen = [lostRevision, ...itemRevisions].every((revision) =>
+      this.isInStoredHistory(revision, key),
+    );
     const isStoredSeen = this.isInLostHistory(storedRevision);
     if (isStoredSeen && (!isLostSeen || lostRevision >= storedRevision)) {
       return { appliedChange: change };
@@ -118,7 +124,8 @@ class LostChangeResolver<TRecord extends SyncedRecord> {
 
   private isInStoredHistory(revision: number, key: string): boolean {
     const edit = this.storedRecord.edits.find((storedEdit) => storedEdit.revision === revision);
-    return revision === 0 || (edit !== undefined && !isWithinAnyKey(key, edit.omittedKeys ?? []));
+    if (edit === undefined) return revision === 0;
+    return !edit.omittedKeys?.some((omittedKey) => isOverlappingKey(key, omittedKey));
   }
 
   /** An earlier revision that was never lost is in the backup, from which the lost version grew. */

@@ -31,6 +31,10 @@ export function isWithinKey(key: string, parentKey: string): boolean {
   return parentKey === '' || key === parentKey || key.startsWith(`${parentKey}/`);
 }
 
+export function isOverlappingKey(first: string, second: string): boolean {
+  return isWithinKey(first, second) || isWithinKey(second, first);
+}
+
 function listItemChanges(
   previousItems: Item[],
   nextItems: Item[],

@@ -168,6 +168,20 @@ describe('after a restore that nobody announces', () => {
     expect(nurse.sync.getStatus().unsentCount).toBe(0);
   });
 
+  it('a vet’s lost adjustment is shown when staff have deleted its recording since', async () => {
+    const { analyses } = await overrideGrade(vet, visitId, 4);
+    await synchronizeInOrder(vet, nurse);
+    await restoreBackup();
+    await nurse.sync.syncRecords();
+    await nurse.visits.deleteRecording(visitId, analyses[0].recordingId);
+
+    await synchronizeInOrder(nurse, vet);
+
+    expect((await vet.visits.getVisit(visitId)).replacedValues).toMatchObject([
+      { values: { overrideGrade: 4 }, authorName: 'Dr Anna Lee' },
+    ]);
+  });
+
   it('a phone shows a patient whose deletion the server lost', async () => {
     await vet.patients.deletePatient(patientId);
     await vet.sync.syncRecords();
