@@ -7,9 +7,11 @@ import {
   createSimulationControls,
 } from '../controls/controls';
 import { SimulatedNetwork } from '../controls/SimulatedNetwork';
+import { FakeIncomingShares } from '../standIns/FakeIncomingShares';
 import { FakePdfPrinter } from '../standIns/FakePdfPrinter';
 import { FakePermissions } from '../standIns/FakePermissions';
 import { FakeStethoscope } from '../stethoscope/FakeStethoscope';
+import { chooseFiles } from './browserDocumentPicker';
 import { BrowserShareSheet } from './BrowserShareSheet';
 import { ControlPanel } from './ControlPanel';
 import { createBrowserServices } from './createBrowserServices';
@@ -19,12 +21,14 @@ import type { PreviewApi } from './previewApi';
 const stethoscope = new FakeStethoscope();
 const permissions = new FakePermissions();
 const network = new SimulatedNetwork(expoNetworkMonitor);
+const incomingShares = new FakeIncomingShares();
 const pdfPrinter = new FakePdfPrinter();
 const shareSheet = new BrowserShareSheet();
 const services = createBrowserServices({
   stethoscope,
   permissions,
   network,
+  incomingShares,
   pdfPrinter,
   shareSheet,
 });
@@ -39,8 +43,13 @@ const controls = [
   createFailureControl('Sharing', shareSheet),
 ];
 
+async function shareFiles(): Promise<void> {
+  incomingShares.shareFiles(await chooseFiles(true));
+}
+
 window.thrum = {
   services,
+  shareFiles,
   setControl(label, option) {
     const control = controls.find((candidate) => candidate.label === label);
     if (!control?.options.includes(option)) {
@@ -56,7 +65,7 @@ export default function BrowserApp(): ReactElement {
       <PhoneFrame>
         <ThrumApp services={services} />
       </PhoneFrame>
-      <ControlPanel controls={controls} />
+      <ControlPanel controls={controls} onShareFiles={shareFiles} />
     </>
   );
 }

@@ -6,7 +6,12 @@ import { TEST_LOGINS } from '../server/testLogins';
 /** Equals the breakpoint in preview.css, below which the app fills the window. */
 const MIN_WINDOW_WIDTH = 800;
 
-export function ControlPanel({ controls }: { controls: Control[] }): ReactElement | null {
+interface ControlPanelProps {
+  controls: Control[];
+  onShareFiles: () => unknown;
+}
+
+export function ControlPanel({ controls, onShareFiles }: ControlPanelProps): ReactElement | null {
   if (useWindowDimensions().width < MIN_WINDOW_WIDTH) return null;
 
   return (
@@ -22,6 +27,7 @@ export function ControlPanel({ controls }: { controls: Control[] }): ReactElemen
           </select>
         </label>
       ))}
+      <button onClick={onShareFiles}>Share files with Thrum…</button>
       <h2>Test logins</h2>
       {Object.values(TEST_LOGINS).map(({ email, password }) => (
         <p key={email}>

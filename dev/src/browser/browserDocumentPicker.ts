@@ -1,26 +1,32 @@
-import type { DocumentPicker, PickFile } from '@/services/documentPicker/DocumentPicker';
+import type { DocumentPicker, PickedFile } from '@/services/documentPicker/DocumentPicker';
+import { createIncomingFiles } from '../standIns/FakeIncomingShares';
 
-function chooseFile(accept: string): Promise<File | null> {
-  return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = accept;
-    input.addEventListener('change', () => resolve(input.files?.item(0) ?? null));
-    input.addEventListener('cancel', () => resolve(null));
+/** Resolves to an empty list when the user cancels. */
+export async function chooseFiles(isMultiple: boolean): Promise<PickedFile[]> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.multiple = isMultiple;
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
     input.click();
   });
-}
-
-function createPicker(accept: string): PickFile {
-  return async (assertSize) => {
-    const file = await chooseFile(accept);
-    if (file === null) return null;
-    assertSize(file.size);
-    return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
-  };
+  return Promise.all(
+    Array.from(input.files ?? [], async (file) => ({
+      name: file.name,
+      bytes: new Uint8Array(await file.arrayBuffer()),
+    })),
+  );
 }
 
 export const browserDocumentPicker: DocumentPicker = {
-  pickAudioFile: createPicker('audio/*'),
-  pickCsvFile: createPicker(''),
+  async pickAudioFiles() {
+    const files = await chooseFiles(true);
+    return files.length === 0 ? null : createIncomingFiles(files);
+  },
+  async pickCsvFile(assertSize) {
+    const file = (await chooseFiles(false)).at(0) ?? null;
+    if (file) assertSize(file.bytes.length);
+    return file;
+  },
 };

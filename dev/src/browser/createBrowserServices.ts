@@ -13,7 +13,7 @@ import { IframePreview } from './IframePreview';
 
 interface ControlledServices extends Pick<
   Services,
-  'stethoscope' | 'permissions' | 'pdfPrinter' | 'shareSheet'
+  'stethoscope' | 'permissions' | 'incomingShares' | 'pdfPrinter' | 'shareSheet'
 > {
   network: SimulatedNetwork;
 }

@@ -1,17 +1,18 @@
-import type {
-  DocumentPicker,
-  PickedFile,
-  PickFile,
-} from '@/services/documentPicker/DocumentPicker';
+import type { IncomingFiles } from '@/services/audioImport/IncomingFiles';
+import type { DocumentPicker, PickedFile } from '@/services/documentPicker/DocumentPicker';
+import { createIncomingFiles } from './FakeIncomingShares';
 
 export class FakeDocumentPicker implements DocumentPicker {
-  /** Null cancels the picker. */
-  nextFile: PickedFile | null = null;
+  /** An empty list cancels the picker. */
+  nextFiles: PickedFile[] = [];
 
-  pickAudioFile: PickFile = async (assertSize) => {
-    if (this.nextFile) assertSize(this.nextFile.bytes.length);
-    return this.nextFile;
-  };
+  async pickAudioFiles(): Promise<IncomingFiles | null> {
+    return this.nextFiles.length === 0 ? null : createIncomingFiles(this.nextFiles);
+  }
 
-  pickCsvFile = this.pickAudioFile;
+  async pickCsvFile(assertSize: (byteCount: number) => void): Promise<PickedFile | null> {
+    const file = this.nextFiles.at(0) ?? null;
+    if (file) assertSize(file.bytes.length);
+    return file;
+  }
 }

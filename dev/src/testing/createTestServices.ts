@@ -7,6 +7,7 @@ import type { Services } from '@/services/Services';
 import type { TokenStorage } from '@/services/tokens/TokenStorage';
 import { SimulatedNetwork } from '../controls/SimulatedNetwork';
 import { FakeDocumentPicker } from '../standIns/FakeDocumentPicker';
+import { FakeIncomingShares } from '../standIns/FakeIncomingShares';
 import { FakePdfPrinter } from '../standIns/FakePdfPrinter';
 import { FakePermissions } from '../standIns/FakePermissions';
 import { FakePlayer } from '../standIns/FakePlayer';
@@ -23,6 +24,7 @@ export interface TestServices extends Services {
   stethoscope: FakeStethoscope;
   player: FakePlayer;
   documentPicker: FakeDocumentPicker;
+  incomingShares: FakeIncomingShares;
   shareSheet: FakeShareSheet;
 }
 
@@ -73,6 +75,7 @@ export function createTestServices(user: User | null): TestServices {
     stethoscope: new FakeStethoscope({ isRealTime: false }),
     player: new FakePlayer(),
     documentPicker: new FakeDocumentPicker(),
+    incomingShares: new FakeIncomingShares(),
     pdfPrinter: new FakePdfPrinter(),
     HtmlPreview: () => null,
     shareSheet: new FakeShareSheet(),

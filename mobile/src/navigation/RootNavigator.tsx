@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AudioImportScreen } from '@/screens/audioImport/AudioImportScreen';
 import { CardiacEntryScreen } from '@/screens/cardiacEntry/CardiacEntryScreen';
 import { CardiacRecordScreen } from '@/screens/cardiacRecord/CardiacRecordScreen';
 import { CompareScreen } from '@/screens/compare/CompareScreen';
@@ -60,6 +61,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         <Stack.Screen name="GuidedExam" component={GuidedExamScreen} />
         <Stack.Screen name="Listen" component={ListenScreen} />
         <Stack.Screen name="ListenResult" component={ListenResultScreen} />
+        <Stack.Screen name="AudioImport" component={AudioImportScreen} />
         <Stack.Screen name="ReviewRecording" component={ReviewRecordingScreen} />
         <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />

@@ -23,6 +23,8 @@ export type RouteParams = {
   Listen: { site?: Site; noiseCancel?: boolean } | undefined;
   /** Shows a recording that belongs to no dog. */
   ListenResult: { recordingId: string; interruption?: Interruption };
+  /** Shows one batch of the account's ImportInbox. */
+  AudioImport: { batchId: string };
   ReviewRecording: { visitId: string; recordingId: string; interruption?: Interruption };
   AnalysisResult: { visitId: string; recordingId: string };
   Compare: { visitId: string; recordingId: string };

@@ -1,5 +1,6 @@
 import type { DeviceLocale } from '@thrum/core/clinic';
 import type { AxiosInstance } from 'axios';
+import type { IncomingShares } from './audioImport/IncomingFiles';
 import type { AuthorizationGrant } from './auth/accountRequests';
 import type { SqliteDatabases } from './database/SqliteDriver';
 import type { DatePicker } from './datePicker/DatePicker';
@@ -31,6 +32,7 @@ export interface Services {
   stethoscope: Stethoscope;
   player: AudioPlayer;
   documentPicker: DocumentPicker;
+  incomingShares: IncomingShares;
   pdfPrinter: PdfPrinter;
   shareSheet: ShareSheet;
   DatePicker: DatePicker;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { createExpoIncomingShares } from './audioImport/createExpoIncomingShares';
 import { requestAuthorization } from './auth/requestAuthorization';
 import { expoSqliteDatabases } from './database/expoSqliteDatabases';
 import { SystemDatePicker } from './datePicker/SystemDatePicker';
@@ -31,6 +32,7 @@ export function createDeviceServices(apiUrl: string): Services {
     stethoscope: createDeviceStethoscope(),
     player: expoAudioPlayer,
     documentPicker: expoDocumentPicker,
+    incomingShares: createExpoIncomingShares(),
     pdfPrinter: expoPdfPrinter,
     shareSheet: expoShareSheet,
     DatePicker: SystemDatePicker,

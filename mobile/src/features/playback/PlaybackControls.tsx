@@ -15,9 +15,14 @@ interface PlaybackControlsProps {
   /** Null while loading. */
   audio: PcmAudio | null;
   playback: Playback;
+  isZoomedOut: boolean;
 }
 
-export function PlaybackControls({ audio, playback }: PlaybackControlsProps): ReactElement {
+export function PlaybackControls({
+  audio,
+  playback,
+  isZoomedOut,
+}: PlaybackControlsProps): ReactElement {
   const { isPlaying, isLoading, playheadSec, durationSec, togglePlayback, seekToPosition } =
     playback;
   const wholeSec = usePlayheadStep(playheadSec, 1) ?? 0;
@@ -44,7 +49,11 @@ export function PlaybackControls({ audio, playback }: PlaybackControlsProps): Re
           aria-valuetext={`${wholeSec} of ${Math.floor(durationSec)} seconds`}
           style={styles.scrubber}
         >
-          {(size) => audio && <Scrubber audio={audio} playback={playback} {...size} />}
+          {(size) =>
+            audio && (
+              <Scrubber audio={audio} playback={playback} isZoomedOut={isZoomedOut} {...size} />
+            )
+          }
         </MeasuredView>
         <View aria-hidden style={styles.times}>
           <Text variant="axisLabel" isTabular>

@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import type { PcmAudio } from '@thrum/core/audio';
 import type { Recording } from '@thrum/core/records';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
@@ -31,10 +32,35 @@ export interface Playback {
   seekToPosition(positionSec: number): void;
 }
 
-/** Loads nothing before the first togglePlayback. A change of gain resumes at the playhead. */
-export function usePlayback(recording: Recording, gain = recording.gain): Playback {
+interface PlaybackSource {
+  loadAudio(): Promise<PcmAudio>;
+  durationSec: number;
+  gain: number;
+  /** Changes whenever loadAudio would resolve to differently filtered audio. */
+  filterKey?: string;
+}
+
+/** Plays recording with its playback settings. */
+export function usePlayback(recording: Recording): Playback {
+  const { audioStore } = useAccount();
+  const { durationSec, gain, filterMode, noiseCancel } = recording;
+  return useAudioPlayback({
+    loadAudio: () => loadRecordingAudio(audioStore, recording),
+    durationSec,
+    gain,
+    filterKey: `${filterMode} ${noiseCancel}`,
+  });
+}
+
+/** Loads nothing before the first togglePlayback. A new gain or filterKey resumes at the playhead. */
+export function useAudioPlayback({
+  loadAudio,
+  durationSec,
+  gain,
+  filterKey,
+}: PlaybackSource): Playback {
   const { player } = useServices();
-  const { files, audioStore } = useAccount();
+  const { files } = useAccount();
   const showToast = useToast();
   const playheadSec = useSharedValue(0);
   const [status, setStatus] = useState<'paused' | 'loading' | 'playing'>('paused');
@@ -52,7 +78,7 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
   }, [suspendPlayback]);
 
   function advancePlayhead(positionSec: number): void {
-    const targetSec = Math.min(positionSec + LOOKAHEAD_SEC, recording.durationSec);
+    const targetSec = Math.min(positionSec + LOOKAHEAD_SEC, durationSec);
     playheadSec.set(animateClock(targetSec, Math.max(0, targetSec - positionSec)));
   }
 
@@ -68,7 +94,7 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
     stopPlaybackRef.current = startPlayback({
       player,
       files,
-      loadAudio: () => loadRecordingAudio(audioStore, recording),
+      loadAudio,
       gain,
       startSec,
       onStart(isSpeaker) {
@@ -82,7 +108,7 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
 
   function togglePlayback(): void {
     if (status !== 'paused') return pausePlayback();
-    const isAtEnd = playheadSec.get() > recording.durationSec - LOOKAHEAD_SEC;
+    const isAtEnd = playheadSec.get() > durationSec - LOOKAHEAD_SEC;
     const startSec = isAtEnd ? 0 : playheadSec.get();
     setStatus('loading');
     playFrom(startSec);
@@ -97,7 +123,7 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
   const resumeAtPlayhead = useEffectEvent(() => {
     if (status !== 'paused') playFrom(playheadSec.get());
   });
-  useEffect(() => resumeAtPlayhead(), [gain]);
+  useEffect(() => resumeAtPlayhead(), [gain, filterKey]);
 
   // The cleanup runs on blur and on unmount.
   useFocusEffect(useCallback(() => pausePlayback, [pausePlayback]));
@@ -107,7 +133,7 @@ export function usePlayback(recording: Recording, gain = recording.gain): Playba
     isLoading: status === 'loading',
     isOutputLimited: status === 'playing' && isSpeakerOutput,
     playheadSec,
-    durationSec: recording.durationSec,
+    durationSec,
     togglePlayback,
     pausePlayback,
     suspendPlayback,

@@ -1,23 +1,26 @@
-import type { Recording } from '@thrum/core/records';
+import { renderListeningWav } from '@thrum/core/audio';
+import type { Patient, Recording } from '@thrum/core/records';
 import { useToast } from '@/components/molecules/Toast';
 import { formatCalendarDate } from '@/formatting/dates';
-import { shareStoredFile } from '@/services/sharing/shareStoredFile';
+import { logError } from '@/services/diagnostics/log';
+import { shareBytes } from '@/services/sharing/shareStoredFile';
+import { loadStoredSamples } from '@/services/sync/RecordingAudioStore';
 import { useAccount, useServices } from '@/store/contexts';
 import { describeAudioError } from './loadRecordingAudio';
 
-/** Returns the function that shares a recording's unprocessed WAV file. It never rejects. */
-export function useShareRecording(): (recording: Recording, patientName: string) => Promise<void> {
+/** Returns the function that shares a recording at listening volume. It never rejects. */
+export function useShareRecording(): (recording: Recording, patient: Patient) => Promise<void> {
   const { shareSheet } = useServices();
   const { files, audioStore } = useAccount();
   const showToast = useToast();
 
-  return async ({ id, site, filePath, createdAt }, patientName) => {
+  return async ({ id, site, createdAt }, { name, practiceId }) => {
     try {
-      // Downloads the file when another phone made the recording.
-      await audioStore.getRecordingAudio(id);
-      const title = `${patientName} ${site} ${formatCalendarDate(new Date(createdAt))}`;
-      await shareStoredFile(files, shareSheet, { path: filePath, title, type: 'wav' });
+      const bytes = renderListeningWav(await loadStoredSamples(audioStore, id));
+      const title = `${name} ${practiceId} ${site} ${formatCalendarDate(new Date(createdAt))}`;
+      await shareBytes(files, shareSheet, { bytes, title, type: 'wav' });
     } catch (error) {
+      logError('share recording', error);
       showToast(describeAudioError(error), 'danger');
     }
   };

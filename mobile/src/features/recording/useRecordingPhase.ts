@@ -13,7 +13,7 @@ import type { LiveInput } from './useLiveInput';
 export interface UnsavedAudio {
   /** Unprocessed, at STORED_SAMPLE_RATE_HZ. */
   samples: Float32Array;
-  settings: CaptureSettings;
+  settings: Omit<CaptureSettings, 'lengthSec'>;
   inputName: string;
   interruption?: Interruption;
 }

@@ -11,8 +11,10 @@ export const TAKE_STATUS_LABELS: Record<Exclude<TakeStatus, 'graded'>, string> =
   unreadable: 'Unreadable',
 };
 
+export type TakeOutline = Pick<Take, 'id' | 'createdAt' | 'status' | 'grade'>;
+
 /** Tells the takes of a site apart: "9:30 · 3/6". */
-export function describeTake({ createdAt, status, grade }: Take): string {
+export function describeTake({ createdAt, status, grade }: TakeOutline): string {
   const outcome = status === 'graded' ? formatGrade(grade ?? 0) : TAKE_STATUS_LABELS[status];
   return joinDetails([formatTime(createdAt), outcome]);
 }

@@ -7,15 +7,14 @@ import { LoadingState } from '@/components/molecules/LoadingState';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Screen } from '@/components/templates/Screen';
+import { useImportAction } from '@/features/audioImport/useImportInbox';
 import { useSaveUnassignedRecordingMutation } from '@/features/exam/unassignedRecordingsApi';
 import { PatientChooserSheet } from '@/features/patients/PatientChooserSheet';
 import { CaptureSettingsPanel } from '@/features/recording/CaptureSettingsPanel';
-import { ImportSheet } from '@/features/recording/ImportSheet';
 import type { Interruption } from '@/features/recording/interruptions';
 import { LiveCard } from '@/features/recording/LiveCard';
 import { RecorderLayout } from '@/features/recording/RecorderLayout';
 import { useCaptureSettings } from '@/features/recording/useCaptureSettings';
-import { useImport } from '@/features/recording/useImport';
 import { useLiveInput } from '@/features/recording/useLiveInput';
 import { useRecordingPhase } from '@/features/recording/useRecordingPhase';
 import { useGetPreferencesQuery } from '@/features/settings/preferencesApi';
@@ -51,11 +50,8 @@ function LoadedListenScreen({
   const { settings } = editor;
   const chooser = useDialogControl();
   const recording = useRecordingPhase((audio) => saveRecording(audio).unwrap(), openResult);
-  const importControls = useImport(recording.saveAudio);
-  const input = useLiveInput(
-    settings,
-    recording.needsInput && importControls.state.status === 'idle',
-  );
+  const importAction = useImportAction({ site: settings.site });
+  const input = useLiveInput(settings, recording.needsInput && !importAction.isLoading);
 
   async function openResult(
     { id, durationSec }: Recording,
@@ -77,7 +73,7 @@ function LoadedListenScreen({
         input={input}
         recording={recording}
         settings={settings}
-        importAction={{ isLoading: importControls.isPicking, onPress: importControls.pickFile }}
+        importAction={importAction}
         sideAction={{
           label: 'Choose a dog',
           icon: 'paw-outline',
@@ -95,9 +91,6 @@ function LoadedListenScreen({
           onChange={(site) => editor.changeSettings({ site })}
         />
       </RecorderLayout>
-      {recording.phase.name === 'ready' && (
-        <ImportSheet controls={importControls} editor={editor} />
-      )}
       {chooser.isOpen && (
         <PatientChooserSheet
           title="Choose a dog"

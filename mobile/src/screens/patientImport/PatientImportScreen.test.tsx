@@ -8,7 +8,7 @@ async function chooseFile(bytes, patients = []) {
     routes: [{ name: 'PatientImport' }],
     patients,
   });
-  services.documentPicker.nextFile = { name: 'patients.csv', bytes };
+  services.documentPicker.nextFiles = [{ name: 'patients.csv', bytes }];
   await pressControl('Choose a CSV file');
   return repositories.patients;
 }

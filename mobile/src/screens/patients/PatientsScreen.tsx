@@ -8,6 +8,8 @@ import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { SectionLabel } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { FailedAnalysesNotice } from '@/features/analysis/FailedAnalysesNotice';
+import { useIncomingShares } from '@/features/audioImport/useImportInbox';
+import { WaitingImportsNotice } from '@/features/audioImport/WaitingImportsNotice';
 import { UnassignedRecordingsNotice } from '@/features/exam/UnassignedRecordingsNotice';
 import { PatientListFilters } from '@/features/patients/list/PatientListFilters';
 import { PatientListPlaceholder } from '@/features/patients/list/PatientListPlaceholder';
@@ -27,6 +29,8 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
   const { rowFilter, today } = list;
   const items = list.isError ? [] : groupRows(list);
   const refreshProps = usePullToRefresh();
+  // This screen stays mounted under every other one.
+  useIncomingShares();
 
   const openRow = useCallback(
     ({ patient, summary }: Exclude<PatientListItem, string>) => {
@@ -72,6 +76,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
       </View>
       <SyncNotices />
       <UnassignedRecordingsNotice />
+      <WaitingImportsNotice />
       <FailedAnalysesNotice />
       {list.totalCount !== 0 && <PatientListFilters list={list} />}
     </View>

@@ -1,15 +1,14 @@
 import type { Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { SiteTiles } from '@/components/molecules/SiteTiles';
+import { useImportAction } from '@/features/audioImport/useImportInbox';
 import { ExamLoader, listSitesToRecord, type ExamRecords } from '@/features/exam/ExamLoader';
 import { CaptureSettingsPanel } from '@/features/recording/CaptureSettingsPanel';
-import { ImportSheet } from '@/features/recording/ImportSheet';
 import type { Interruption } from '@/features/recording/interruptions';
 import { LiveCard, LiveStatusRow } from '@/features/recording/LiveCard';
 import { RecorderLayout } from '@/features/recording/RecorderLayout';
 import { SiteGuide } from '@/features/recording/SiteGuide';
 import { useCaptureSettings } from '@/features/recording/useCaptureSettings';
-import { useImport } from '@/features/recording/useImport';
 import { useLiveInput } from '@/features/recording/useLiveInput';
 import { useRecordingPhase } from '@/features/recording/useRecordingPhase';
 import { getVisitRecords, useSaveRecordingMutation } from '@/features/visits/visitsApi';
@@ -44,11 +43,13 @@ function LoadedRecordScreen({
     (audio) => saveRecording({ ...destination, ...audio }).unwrap(),
     openReview,
   );
-  const importControls = useImport(recording.saveAudio);
-  const input = useLiveInput(
-    settings,
-    recording.needsInput && importControls.state.status === 'idle',
-  );
+  const importAction = useImportAction({
+    patientId: patient.id,
+    visitId: visit?.id ?? null,
+    isNewVisit: true,
+    site: settings.site,
+  });
+  const input = useLiveInput(settings, recording.needsInput && !importAction.isLoading);
   const siteTakes = sites.find(({ site }) => site === settings.site)?.takes ?? [];
 
   async function openReview(
@@ -62,47 +63,42 @@ function LoadedRecordScreen({
   }
 
   return (
-    <>
-      <RecorderLayout
-        title={patient.name}
-        subtitle={joinDetails([
-          patient.practiceId && `ID ${patient.practiceId}`,
-          patient.ownerLabel,
-          patient.breed,
-        ])}
-        input={input}
-        recording={recording}
-        settings={settings}
-        importAction={{ isLoading: importControls.isPicking, onPress: importControls.pickFile }}
-        sideAction={{
-          label: 'Guided exam',
-          icon: 'list',
-          onPress: () => navigation.replace('GuidedExam', { ...destination, settings }),
-        }}
-      >
-        <VisitTiles
-          visit={visit}
-          onOpenFindings={() => navigation.navigate('ExamFindings', destination)}
-        />
-        <SiteTiles
-          value={settings.site}
-          recordedSites={sites.filter(({ isRecorded }) => isRecorded).map(({ site }) => site)}
-          onChange={(site) => editor.changeSettings({ site })}
-        />
-        <SiteGuide
-          site={settings.site}
-          takeTimestamps={siteTakes
-            .filter((take) => take.recording !== null && take.status !== 'too_short')
-            .map(({ createdAt }) => createdAt)
-            .reverse()}
-        />
-        <LiveCard input={input} header={<LiveStatusRow input={input} />}>
-          <CaptureSettingsPanel editor={editor} />
-        </LiveCard>
-      </RecorderLayout>
-      {recording.phase.name === 'ready' && (
-        <ImportSheet controls={importControls} editor={editor} />
-      )}
-    </>
+    <RecorderLayout
+      title={patient.name}
+      subtitle={joinDetails([
+        patient.practiceId && `ID ${patient.practiceId}`,
+        patient.ownerLabel,
+        patient.breed,
+      ])}
+      input={input}
+      recording={recording}
+      settings={settings}
+      importAction={importAction}
+      sideAction={{
+        label: 'Guided exam',
+        icon: 'list',
+        onPress: () => navigation.replace('GuidedExam', { ...destination, settings }),
+      }}
+    >
+      <VisitTiles
+        visit={visit}
+        onOpenFindings={() => navigation.navigate('ExamFindings', destination)}
+      />
+      <SiteTiles
+        value={settings.site}
+        recordedSites={sites.filter(({ isRecorded }) => isRecorded).map(({ site }) => site)}
+        onChange={(site) => editor.changeSettings({ site })}
+      />
+      <SiteGuide
+        site={settings.site}
+        takeTimestamps={siteTakes
+          .filter((take) => take.recording !== null && take.status !== 'too_short')
+          .map(({ createdAt }) => createdAt)
+          .reverse()}
+      />
+      <LiveCard input={input} header={<LiveStatusRow input={input} />}>
+        <CaptureSettingsPanel editor={editor} />
+      </LiveCard>
+    </RecorderLayout>
   );
 }

@@ -5,6 +5,7 @@ import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { NormalHeartbeatRow } from '@/features/playback/NormalHeartbeatRow';
 import { useShareRecording } from '@/features/playback/useShareRecording';
 import { SiteSheet } from '@/features/visits/edit/SiteSheet';
 import { FindingsRow } from '@/features/visits/FindingsRow';
@@ -42,6 +43,7 @@ export function ResultLinks({ result, actions, onOpenFindings }: ResultLinksProp
   return (
     <>
       <ListCard>
+        <NormalHeartbeatRow heartRateBpm={result.take.heartRateBpm} />
         <FindingsRow findings={assessment.findings} onPress={onOpenFindings} />
       </ListCard>
       <ActionList actions={actions} />
@@ -54,7 +56,7 @@ export function ResultLinks({ result, actions, onOpenFindings }: ResultLinksProp
             icon="share-outline"
             title="Share as WAV"
             hasChevron={false}
-            onPress={() => shareRecording(recording, patient.name)}
+            onPress={() => shareRecording(recording, patient)}
           />
           {isEditable && (
             <ListRow

@@ -19,6 +19,7 @@ interface PhonocardiogramCardProps {
   recordingAudio: RecordingAudio;
   gain: number;
   playback: Playback;
+  isZoomedOut: boolean;
 }
 
 /** Takes the free height of its parent. */
@@ -27,6 +28,7 @@ export function PhonocardiogramCard({
   recordingAudio,
   gain,
   playback,
+  isZoomedOut,
 }: PhonocardiogramCardProps): ReactElement {
   const { audio, errorMessage, retryLoading } = recordingAudio;
   return (
@@ -58,7 +60,13 @@ export function PhonocardiogramCard({
         >
           {(size) =>
             audio ? (
-              <Phonocardiogram audio={audio} gain={gain} playback={playback} {...size} />
+              <Phonocardiogram
+                audio={audio}
+                gain={gain}
+                playback={playback}
+                isZoomedOut={isZoomedOut}
+                {...size}
+              />
             ) : (
               <Skeleton height={size.height} radius={0} />
             )

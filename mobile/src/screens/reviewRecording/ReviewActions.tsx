@@ -1,4 +1,5 @@
-import { canEditRecording, getLatestAnalysis } from '@thrum/core/clinical';
+import type { Take } from '@thrum/core/assessment';
+import { canEditRecording } from '@thrum/core/clinical';
 import { MIN_ANALYSIS_SEC, type Recording, type Visit } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
@@ -14,9 +15,10 @@ import { useDiscardRecording } from './useDiscardRecording';
 interface ReviewActionsProps {
   visit: Visit;
   recording: Recording;
+  take: Take;
 }
 
-export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactElement {
+export function ReviewActions({ visit, recording, take }: ReviewActionsProps): ReactElement {
   const navigation = useStackNavigation();
   const user = useUser();
   const { startAnalysis } = useAnalysisActions();
@@ -58,7 +60,7 @@ export function ReviewActions({ visit, recording }: ReviewActionsProps): ReactEl
       </ButtonRow>
       {discardDialog.isOpen && (
         <DiscardRecordingDialog
-          hasAnalysis={getLatestAnalysis(visit, recording.id) !== null}
+          hasAnalysis={take.analysis !== null}
           onConfirm={discardRecording}
           onClose={discardDialog.close}
         />

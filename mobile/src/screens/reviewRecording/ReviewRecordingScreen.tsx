@@ -1,9 +1,12 @@
+import type { AudioSettings } from '@thrum/core/audio';
 import { SITE_LABELS } from '@thrum/core/clinical';
 import { useState, type ReactElement } from 'react';
 import { GainRow } from '@/components/molecules/GainRow';
 import { ListCard } from '@/components/molecules/ListCard';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
+import { SettingCells } from '@/components/molecules/SettingCells';
 import { Screen } from '@/components/templates/Screen';
+import { NormalHeartbeatRow } from '@/features/playback/NormalHeartbeatRow';
 import { PlaybackControls } from '@/features/playback/PlaybackControls';
 import { usePlayback } from '@/features/playback/usePlayback';
 import { useRecordingAudio } from '@/features/playback/useRecordingAudio';
@@ -39,23 +42,27 @@ function ReviewView({
   visit,
   assessment,
   recording,
+  take,
   interruption,
 }: ReviewViewProps): ReactElement {
   const navigation = useStackNavigation();
   const shareRecording = useShareRecording();
   const editVisit = useVisitEditor(visit.id);
-  const recordingAudio = useRecordingAudio(recording);
+  // A change is heard at once, before it has been stored and read back.
+  const [changedSettings, setChangedSettings] = useState<Partial<AudioSettings>>({});
+  const playedRecording = { ...recording, ...changedSettings };
+  const recordingAudio = useRecordingAudio(playedRecording);
+  const playback = usePlayback(playedRecording);
   // The trace follows a drag of the slider; the audio is rendered again on release.
   const [traceGain, setTraceGain] = useState(recording.gain);
-  const [playbackGain, setPlaybackGain] = useState(recording.gain);
-  const playback = usePlayback(recording, playbackGain);
+  const [isZoomedOut, setIsZoomedOut] = useState(false);
 
-  function commitGain(gain: number): void {
-    setPlaybackGain(gain);
+  function storeSettings(changes: Partial<AudioSettings>): void {
+    setChangedSettings({ ...changedSettings, ...changes });
     void editVisit((storedVisit) => ({
       ...storedVisit,
       recordings: storedVisit.recordings.map((entry) =>
-        entry.id === recording.id ? { ...entry, gain } : entry,
+        entry.id === recording.id ? { ...entry, ...changes } : entry,
       ),
     }));
   }
@@ -69,12 +76,15 @@ function ReviewView({
         formatLength(recording.durationSec),
       ])}
       onBack={navigation.goBack}
-      action={{ label: 'Share', onPress: () => shareRecording(recording, patient.name) }}
+      action={{ label: 'Share', onPress: () => shareRecording(recording, patient) }}
     />
   );
 
   return (
-    <Screen header={header} footer={<ReviewActions visit={visit} recording={recording} />}>
+    <Screen
+      header={header}
+      footer={<ReviewActions visit={visit} recording={recording} take={take} />}
+    >
       {interruption && (
         <InterruptionNotice
           interruption={interruption}
@@ -87,12 +97,31 @@ function ReviewView({
         recordingAudio={recordingAudio}
         gain={traceGain}
         playback={playback}
+        isZoomedOut={isZoomedOut}
       />
       <ListCard>
-        <PlaybackControls audio={recordingAudio.audio} playback={playback} />
-        <GainRow value={traceGain} onChange={setTraceGain} onChangeEnd={commitGain} />
+        <PlaybackControls
+          audio={recordingAudio.audio}
+          playback={playback}
+          isZoomedOut={isZoomedOut}
+        />
+        <GainRow
+          value={traceGain}
+          onChange={setTraceGain}
+          onChangeEnd={(gain) => storeSettings({ gain })}
+        />
+        <SettingCells
+          settings={playedRecording}
+          onChange={storeSettings}
+          lastCell={{
+            label: 'Zoom',
+            value: isZoomedOut ? 'Whole' : 'Beats',
+            onPress: () => setIsZoomedOut(!isZoomedOut),
+          }}
+        />
       </ListCard>
       <ListCard>
+        <NormalHeartbeatRow heartRateBpm={take.heartRateBpm} />
         <FindingsRow
           findings={assessment.findings}
           onPress={() =>

@@ -2,6 +2,7 @@ import { getLocaleDefaults } from '@thrum/core/clinic';
 import type { User } from '@thrum/core/records';
 import type { AxiosInstance } from 'axios';
 import { AnalysisQueue } from '../analysis/AnalysisQueue';
+import { ImportInbox } from '../audioImport/ImportInbox';
 import { ClinicStore } from '../clinic/ClinicStore';
 import type { DatabaseChangeListener } from '../database/DatabaseChange';
 import { openAccountDatabase } from '../database/openAccountDatabase';
@@ -22,6 +23,7 @@ export interface Account {
   sync: SyncEngine;
   audioStore: RecordingAudioStore;
   analysisQueue: AnalysisQueue;
+  importInbox: ImportInbox;
   subscribeToChanges(listener: DatabaseChangeListener): () => void;
   close(): Promise<void>;
 }
@@ -53,6 +55,12 @@ export async function openAccount(
     createId: services.createId,
     downloadAudio: (recordingId) => audioStore.getRecordingAudio(recordingId),
   });
+  const importInbox = await ImportInbox.open({
+    files,
+    http,
+    network: services.network,
+    createId: services.createId,
+  });
 
   return {
     repositories: database.repositories,
@@ -62,10 +70,11 @@ export async function openAccount(
     sync,
     audioStore,
     analysisQueue,
+    importInbox,
     subscribeToChanges: (listener) => database.subscribe(listener),
     async close() {
       analysisQueue.stopRetrying();
-      await Promise.all([sync.stopSyncing(), audioStore.close()]);
+      await Promise.all([sync.stopSyncing(), audioStore.close(), importInbox.close()]);
       await database.close();
     },
   };

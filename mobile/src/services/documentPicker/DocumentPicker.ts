@@ -1,15 +1,13 @@
+import type { IncomingFiles } from '../audioImport/IncomingFiles';
+
 export interface PickedFile {
   name: string;
   bytes: Uint8Array;
 }
 
-/**
- * Resolves to null when the user cancels. assertSize runs before the file is read, and what it
- * throws rejects the promise.
- */
-export type PickFile = (assertSize: (byteCount: number) => void) => Promise<PickedFile | null>;
-
+/** Each method resolves to null when the user cancels. */
 export interface DocumentPicker {
-  pickAudioFile: PickFile;
-  pickCsvFile: PickFile;
+  pickAudioFiles(): Promise<IncomingFiles | null>;
+  /** assertSize runs before the file is read, and what it throws rejects the promise. */
+  pickCsvFile(assertSize: (byteCount: number) => void): Promise<PickedFile | null>;
 }

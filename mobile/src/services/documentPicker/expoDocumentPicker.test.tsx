@@ -15,11 +15,24 @@ async function selectFile() {
   return cachedCopy;
 }
 
-describe('expoDocumentPicker', () => {
+describe('pickAudioFiles', () => {
+  it('offers several files of any type', async () => {
+    await selectFile();
+
+    const { files } = await expoDocumentPicker.pickAudioFiles();
+
+    expect(files).toMatchObject([{ name: 'rex.wav', byteCount: 3 }]);
+    expect(getDocumentAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ type: '*/*', multiple: true }),
+    );
+  });
+});
+
+describe('pickCsvFile', () => {
   it('returns the file and deletes its cached copy', async () => {
     const cachedCopy = await selectFile();
 
-    expect(await expoDocumentPicker.pickAudioFile(() => {})).toEqual({
+    expect(await expoDocumentPicker.pickCsvFile(() => {})).toEqual({
       name: 'rex.wav',
       bytes: BYTES,
     });
@@ -30,7 +43,7 @@ describe('expoDocumentPicker', () => {
     await selectFile();
     const readBytes = jest.spyOn(File.prototype, 'bytes');
 
-    const result = expoDocumentPicker.pickAudioFile((byteCount) => {
+    const result = expoDocumentPicker.pickCsvFile((byteCount) => {
       throw new Error(`refused ${byteCount} bytes`);
     });
 
@@ -41,6 +54,6 @@ describe('expoDocumentPicker', () => {
   it('returns null when the user cancels', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
-    expect(await expoDocumentPicker.pickAudioFile(() => {})).toBeNull();
+    expect(await expoDocumentPicker.pickCsvFile(() => {})).toBeNull();
   });
 });

@@ -1,30 +1,42 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import type { DocumentPicker, PickFile } from './DocumentPicker';
+import type { IncomingFiles } from '../audioImport/IncomingFiles';
+import type { DocumentPicker } from './DocumentPicker';
 
-/** Mail and cloud storage apps often label a WAV file as application/octet-stream. */
-const AUDIO_MIME_TYPES = ['audio/*', 'application/octet-stream'];
+/**
+ * Offers every file, since its content is judged instead: apps label M4A as video, Ogg as
+ * application/ogg and CSV as Excel, and a file without an extension has no type.
+ */
+async function pickFiles(isMultiple: boolean): Promise<IncomingFiles | null> {
+  const result = await getDocumentAsync({
+    type: '*/*',
+    multiple: isMultiple,
+    copyToCacheDirectory: true,
+  });
+  if (result.canceled) return null;
 
-/** Apps label a CSV file with many types, Excel's among them, so its content is judged instead. */
-const CSV_MIME_TYPES = ['*/*'];
-
-function createPicker(mimeTypes: string[]): PickFile {
-  return async (assertSize) => {
-    const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
-    if (result.canceled) return null;
-
-    const [{ name, uri }] = result.assets;
-    const cachedCopy = new File(uri);
-    try {
-      assertSize(cachedCopy.size);
-      return { name, bytes: await cachedCopy.bytes() };
-    } finally {
-      cachedCopy.delete();
-    }
+  const copies = result.assets.map(({ name, uri }) => ({ name, copy: new File(uri) }));
+  return {
+    files: copies.map(({ name, copy }) => ({
+      name,
+      byteCount: copy.size,
+      readBytes: () => copy.bytes(),
+    })),
+    deleteCopies: () => copies.forEach(({ copy }) => copy.delete()),
   };
 }
 
 export const expoDocumentPicker: DocumentPicker = {
-  pickAudioFile: createPicker(AUDIO_MIME_TYPES),
-  pickCsvFile: createPicker(CSV_MIME_TYPES),
+  pickAudioFiles: () => pickFiles(true),
+  async pickCsvFile(assertSize) {
+    const incoming = await pickFiles(false);
+    if (incoming === null) return null;
+    const [{ name, byteCount, readBytes }] = incoming.files;
+    try {
+      assertSize(byteCount);
+      return { name, bytes: await readBytes() };
+    } finally {
+      incoming.deleteCopies();
+    }
+  },
 };

@@ -18,14 +18,23 @@ export function createFileName(title: string, type: SharedFileType): string {
   return `${words.join('-')}.${type}`;
 }
 
-/** Shares a renamed copy, because both platforms take the shared name from the file itself. */
-export async function shareStoredFile(
+/** Shares bytes as a file, because both platforms take the shared name from the file itself. */
+export async function shareBytes(
   files: FileStore,
   shareSheet: ShareSheet,
-  { path, title, type }: StoredFile,
+  { bytes, title, type }: Omit<StoredFile, 'path'> & { bytes: Uint8Array },
 ): Promise<void> {
   const fileName = createFileName(title, type);
   const copyPath = `${SHARED_COPY_DIRECTORY}/${fileName}`;
-  await files.writeBytes(copyPath, await files.readBytes(path));
+  await files.writeBytes(copyPath, bytes);
   await shareSheet.shareFile({ uri: await files.getUri(copyPath), fileName, type });
+}
+
+/** Shares a renamed copy. */
+export async function shareStoredFile(
+  files: FileStore,
+  shareSheet: ShareSheet,
+  { path, ...naming }: StoredFile,
+): Promise<void> {
+  await shareBytes(files, shareSheet, { ...naming, bytes: await files.readBytes(path) });
 }

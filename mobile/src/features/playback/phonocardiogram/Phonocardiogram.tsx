@@ -11,7 +11,7 @@ import type { Playback } from '../usePlayback';
 import { PhonocardiogramCanvas } from './PhonocardiogramCanvas';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 import { useScrubGesture } from './useScrubGesture';
-import { getWindowStartSec, POINTS_PER_SEC } from './viewport';
+import { getPointsPerSec, getWindowStartSec } from './viewport';
 
 const MAX_SPECTROGRAM_FRACTION = 0.33;
 
@@ -19,6 +19,8 @@ interface PhonocardiogramProps extends Size {
   audio: PcmAudio;
   gain: number;
   playback: Playback;
+  /** Fits the whole recording into width. */
+  isZoomedOut: boolean;
 }
 
 /** A trace, a spectrogram and a time axis that follow the playhead. Dragging them moves it. */
@@ -26,11 +28,13 @@ export function Phonocardiogram({
   audio,
   gain,
   playback,
+  isZoomedOut,
   width,
   height,
 }: PhonocardiogramProps): ReactElement {
   const styles = useStyles();
   const { playheadSec, durationSec } = playback;
+  const pointsPerSec = getPointsPerSec(width, durationSec, isZoomedOut);
   const deferredGain = useDeferredValue(gain);
   const canvasHeight = height - TIME_AXIS_HEIGHT;
   const spectrogramHeight = Math.min(
@@ -40,12 +44,11 @@ export function Phonocardiogram({
   const traceHeight = canvasHeight - spectrogramHeight;
 
   const scrollX = useDerivedValue(
-    () =>
-      POINTS_PER_SEC * getWindowStartSec(playheadSec.get(), width / POINTS_PER_SEC, durationSec),
+    () => pointsPerSec * getWindowStartSec(playheadSec.get(), width / pointsPerSec, durationSec),
   );
-  const gesture = useScrubGesture(playback, ({ changeX }) => {
+  const gesture = useScrubGesture(playback, ({ x, changeX }) => {
     'worklet';
-    return playheadSec.get() - changeX / POINTS_PER_SEC;
+    return isZoomedOut ? x / pointsPerSec : playheadSec.get() - changeX / pointsPerSec;
   });
 
   return (
@@ -59,11 +62,17 @@ export function Phonocardiogram({
           spectrogramHeight={spectrogramHeight}
           playheadSec={playheadSec}
           scrollX={scrollX}
+          pointsPerSec={pointsPerSec}
         />
         <View style={[styles.frequencyLabel, { top: traceHeight }]}>
           <Text variant="axisLabel" color="onBrand">{`0–${SPECTROGRAM_MAX_HZ} Hz`}</Text>
         </View>
-        <TimeAxis durationSec={durationSec} playheadSec={playheadSec} scrollX={scrollX} />
+        <TimeAxis
+          durationSec={durationSec}
+          playheadSec={playheadSec}
+          scrollX={scrollX}
+          pointsPerSec={pointsPerSec}
+        />
       </View>
     </GestureDetector>
   );

@@ -14,10 +14,9 @@ import { spacing } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 import { createSpectrogramImage } from './createSpectrogramImage';
 import { useTraceTiles } from './useTraceTiles';
-import { POINTS_PER_SEC } from './viewport';
+import { getTickStepSec } from './viewport';
 
-const GRID_CELL_SIZE = 0.05 * POINTS_PER_SEC;
-const GRID_PERIOD = 0.25 * POINTS_PER_SEC;
+const GRID_CELLS_PER_TICK = 10;
 const PLAYHEAD_WIDTH = 2;
 const TRACE_TRANSFORM = [{ translateY: spacing.sm }];
 
@@ -29,6 +28,7 @@ interface PhonocardiogramCanvasProps {
   spectrogramHeight: number;
   playheadSec: SharedValue<number>;
   scrollX: DerivedValue<number>;
+  pointsPerSec: number;
 }
 
 /** Draws the whole recording once. Following the playhead only changes transforms. */
@@ -40,26 +40,28 @@ export const PhonocardiogramCanvas = memo(function PhonocardiogramCanvas({
   spectrogramHeight,
   playheadSec,
   scrollX,
+  pointsPerSec,
 }: PhonocardiogramCanvasProps): ReactElement {
   const { colors } = useTheme();
-  const tiles = useTraceTiles(audio, gain, traceHeight - 2 * spacing.sm);
+  const tiles = useTraceTiles(audio, gain, traceHeight - 2 * spacing.sm, pointsPerSec);
+  const tickSpacing = getTickStepSec(pointsPerSec) * pointsPerSec;
   const spectrogram = useMemo(() => createSpectrogramImage(audio.samples), [audio]);
-  const contentWidth = (audio.samples.length / audio.sampleRateHz) * POINTS_PER_SEC;
+  const contentWidth = (audio.samples.length / audio.sampleRateHz) * pointsPerSec;
   const spectrogramBand = { x: 0, y: traceHeight, height: spectrogramHeight };
 
-  const gridTransform = useDerivedValue(() => [{ translateX: -(scrollX.get() % GRID_PERIOD) }]);
+  const gridTransform = useDerivedValue(() => [{ translateX: -(scrollX.get() % tickSpacing) }]);
   const contentTransform = useDerivedValue(() => [{ translateX: -scrollX.get() }]);
   const playheadTransform = useDerivedValue(() => [
-    { translateX: playheadSec.get() * POINTS_PER_SEC - scrollX.get() - PLAYHEAD_WIDTH },
+    { translateX: playheadSec.get() * pointsPerSec - scrollX.get() - PLAYHEAD_WIDTH },
   ]);
 
   return (
     <Canvas style={{ width, height: traceHeight + spectrogramHeight, pointerEvents: 'none' }}>
       <Group transform={gridTransform}>
         <TraceGrid
-          width={width + GRID_PERIOD}
+          width={width + tickSpacing}
           height={traceHeight}
-          cellSize={GRID_CELL_SIZE}
+          cellSize={tickSpacing / GRID_CELLS_PER_TICK}
           colors={colors}
         />
       </Group>

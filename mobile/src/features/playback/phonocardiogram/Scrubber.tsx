@@ -23,13 +23,22 @@ const MARKER_STROKE = borderWidths.selected;
 interface ScrubberProps extends Size {
   audio: PcmAudio;
   playback: Playback;
+  isZoomedOut: boolean;
 }
 
 /** The whole recording, with a marker around the part that the phonocardiogram shows. */
-export function Scrubber({ audio, playback, width, height }: ScrubberProps): ReactElement {
+export function Scrubber({
+  audio,
+  playback,
+  isZoomedOut,
+  width,
+  height,
+}: ScrubberProps): ReactElement {
   const { colors } = useTheme();
   const { playheadSec, durationSec, seekToPosition } = playback;
-  const windowSec = (useSafeAreaFrame().width - 2 * spacing.gutter) / POINTS_PER_SEC;
+  const windowSec = isZoomedOut
+    ? durationSec
+    : (useSafeAreaFrame().width - 2 * spacing.gutter) / POINTS_PER_SEC;
   const markerWidth = clamp((width * windowSec) / durationSec, MIN_MARKER_WIDTH, width);
   const marker = {
     x: MARKER_STROKE / 2,

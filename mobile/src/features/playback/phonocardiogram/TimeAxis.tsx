@@ -8,30 +8,39 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Text } from '@/components/atoms/Text';
 import { usePlayheadStep } from '../usePlayback';
-import { POINTS_PER_SEC } from './viewport';
+import { getTickStepSec } from './viewport';
 
 export const TIME_AXIS_HEIGHT = 30;
 
-const TICK_STEP_SEC = 0.5;
 const LABEL_WIDTH = 64;
-/** Only labels this close to the playhead are mounted. */
-const MOUNTED_RANGE_SEC = 4;
+/** Only labels within this many points of the playhead are mounted. */
+const MOUNTED_RANGE = 800;
 /** A label closer than this to either end of the recording would be cut off. */
-const EDGE_MARGIN_SEC = 0.1;
+const EDGE_MARGIN = 20;
 
 interface TimeAxisProps {
   durationSec: number;
   playheadSec: SharedValue<number>;
   scrollX: DerivedValue<number>;
+  pointsPerSec: number;
 }
 
-export function TimeAxis({ durationSec, playheadSec, scrollX }: TimeAxisProps): ReactElement {
+export function TimeAxis({
+  durationSec,
+  playheadSec,
+  scrollX,
+  pointsPerSec,
+}: TimeAxisProps): ReactElement {
   const wholeSec = usePlayheadStep(playheadSec, 1) ?? 0;
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
-  const width = durationSec * POINTS_PER_SEC;
-  const firstSec = Math.max(EDGE_MARGIN_SEC, wholeSec - MOUNTED_RANGE_SEC);
-  const lastSec = Math.min(durationSec - EDGE_MARGIN_SEC, wholeSec + MOUNTED_RANGE_SEC);
-  const ticks = getTimeTicks({ startSec: 0, endSec: durationSec }, width, TICK_STEP_SEC).filter(
+  const width = durationSec * pointsPerSec;
+  const stepSec = getTickStepSec(pointsPerSec);
+  const firstSec = Math.max(EDGE_MARGIN / pointsPerSec, wholeSec - MOUNTED_RANGE / pointsPerSec);
+  const lastSec = Math.min(
+    durationSec - EDGE_MARGIN / pointsPerSec,
+    wholeSec + MOUNTED_RANGE / pointsPerSec,
+  );
+  const ticks = getTimeTicks({ startSec: 0, endSec: durationSec }, width, stepSec).filter(
     ({ timeSec }) => timeSec >= firstSec && timeSec <= lastSec,
   );
 
@@ -45,7 +54,7 @@ export function TimeAxis({ durationSec, playheadSec, scrollX }: TimeAxisProps): 
           align="center"
           style={[styles.label, { left: x - LABEL_WIDTH / 2 }]}
         >
-          {`${timeSec.toFixed(1)} s`}
+          {`${timeSec.toFixed(stepSec < 1 ? 1 : 0)} s`}
         </Text>
       ))}
     </Animated.View>

@@ -2,7 +2,6 @@ import { Skia, type SkPath } from '@shopify/react-native-skia';
 import type { PcmAudio } from '@thrum/core/audio';
 import { computeColumns, createColumnsPath } from '@thrum/core/waveform';
 import { useMemo } from 'react';
-import { POINTS_PER_SEC } from './viewport';
 
 const COLUMNS_PER_TILE = 200;
 /** Neighbors overlap, which hides the antialiased seam between them. */
@@ -14,8 +13,9 @@ export function useTraceTiles(
   { samples, sampleRateHz }: PcmAudio,
   gain: number,
   height: number,
+  pointsPerSec: number,
 ): SkPath[] {
-  const width = (samples.length / sampleRateHz) * POINTS_PER_SEC;
+  const width = (samples.length / sampleRateHz) * pointsPerSec;
   const columns = useMemo(
     () => computeColumns(samples, width, MIN_COLUMN_SEC * sampleRateHz),
     [samples, width, sampleRateHz],

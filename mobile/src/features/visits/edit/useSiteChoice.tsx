@@ -1,4 +1,4 @@
-import type { SiteAssessment, Take } from '@thrum/core/assessment';
+import type { SiteAssessment } from '@thrum/core/assessment';
 import { canReviewVisits } from '@thrum/core/clinical';
 import type { Site } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
@@ -6,7 +6,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { RadioList } from '@/components/molecules/RadioList';
 import { SiteTiles } from '@/components/molecules/SiteTiles';
 import { useUser } from '@/store/contexts';
-import { describeTake } from '../visitLabels';
+import { describeTake, type TakeOutline } from '../visitLabels';
 
 interface SiteChoice {
   /** Null until a site is chosen and, if that site has a take, also the take that counts. */
@@ -20,18 +20,22 @@ interface SiteChoice {
 
 /** Asks where take belongs. otherSites are those of the visit that do not hold it. */
 export function useSiteChoice(
-  take: Take,
+  take: TakeOutline,
   otherSites: SiteAssessment[],
   initialSite: Site | null,
 ): SiteChoice {
   const user = useUser();
   const [site, setSite] = useState(initialSite);
-  const [chosenTakeId, setChosenTakeId] = useState<string | null>(null);
+  const [selectedTakeId, setChosenTakeId] = useState<string | null>(null);
 
   const vetId = canReviewVisits(user) ? user.id : null;
   const recordedSites = otherSites.filter(({ isRecorded }) => isRecorded);
   const destination = recordedSites.find((entry) => entry.site === site);
   const existingTake = destination?.result ?? destination?.takes.at(0);
+  // A selection lapses when otherSites changes and no longer holds that take.
+  const isSelectionValid =
+    existingTake && [take.id, existingTake.id].some((id) => id === selectedTakeId);
+  const chosenTakeId = isSelectionValid ? selectedTakeId : null;
 
   function selectSite(selectedSite: Site): void {
     setSite(selectedSite);
