@@ -1,9 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import createReleaseConfig from './app.config';
+import appConfig from './app.json';
+import packageJson from './package.json';
 
+const API_URL = 'https://thrum.example.com';
 const { resolve: resolveModule } = createRequire(import.meta.url);
 
 afterEach(() => vi.unstubAllEnvs());
@@ -17,6 +20,53 @@ describe('createReleaseConfig', () => {
       expect(() => createReleaseConfig({ config: {} })).toThrow('must be an HTTPS URL');
     },
   );
+
+  it.each(['0', '1.5', 'two', '2100000001'])('rejects the build number "%s"', (buildNumber) => {
+    vi.stubEnv('THRUM_API_URL', API_URL);
+    vi.stubEnv('THRUM_BUILD_NUMBER', buildNumber);
+
+    expect(() => createReleaseConfig({ config: appConfig.expo })).toThrow('THRUM_BUILD_NUMBER');
+  });
+
+  it('gives both platforms the build number', () => {
+    vi.stubEnv('THRUM_API_URL', API_URL);
+    vi.stubEnv('THRUM_BUILD_NUMBER', ' 17 ');
+
+    expect(createReleaseConfig({ config: appConfig.expo })).toMatchObject({
+      ios: { buildNumber: '17' },
+      android: { versionCode: 17 },
+    });
+  });
+
+  it('keeps the other keys of extra', () => {
+    vi.stubEnv('THRUM_API_URL', API_URL);
+    const config = { ...appConfig.expo, extra: { eas: { projectId: 'id' } } };
+
+    expect(createReleaseConfig({ config }).extra).toEqual({ ...config.extra, apiUrl: API_URL });
+  });
+});
+
+describe('the privacy manifest', () => {
+  it('declares each API category that a library or the share extension declares', () => {
+    const libraryPaths = Object.keys(packageJson.dependencies)
+      .map((name) => join(import.meta.dirname, '../node_modules', name))
+      .filter(existsSync);
+    const manifestPaths = [...libraryPaths, join(import.meta.dirname, 'plugins')].flatMap(
+      (directory) =>
+        readdirSync(directory, { recursive: true })
+          .filter((path) => path.endsWith('.xcprivacy'))
+          .map((path) => join(directory, path)),
+    );
+
+    const expectedCategories = manifestPaths.flatMap(
+      (path) => readFileSync(path, 'utf8').match(/NSPrivacyAccessedAPICategory\w+/g) ?? [],
+    );
+
+    const entries = appConfig.expo.ios.privacyManifests.NSPrivacyAccessedAPITypes;
+    expect(new Set(entries.map((entry) => entry.NSPrivacyAccessedAPIType))).toEqual(
+      new Set(expectedCategories),
+    );
+  });
 });
 
 describe('generated native configuration', () => {
@@ -28,7 +78,7 @@ describe('generated native configuration', () => {
       [resolveModule('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
       {
         cwd: import.meta.dirname,
-        env: { ...process.env, EXPO_OFFLINE: '1', THRUM_API_URL: 'https://thrum.example.com' },
+        env: { ...process.env, EXPO_OFFLINE: '1', THRUM_API_URL: API_URL },
       },
     );
     modResults = JSON.parse(output)._internal.modResults;
@@ -50,6 +100,34 @@ describe('generated native configuration', () => {
       'MODIFY_AUDIO_SETTINGS',
       'RECORD_AUDIO',
       'VIBRATE',
+    ]);
+  });
+
+  it('holds nothing of the development client', () => {
+    expect(JSON.stringify(modResults)).not.toMatch(/exp\+thrum|_expo\._tcp|Dev Launcher/);
+  });
+
+  it('has the version, the encryption declaration and the local network text on iOS', () => {
+    expect(modResults.ios.infoPlist).toMatchObject({
+      CFBundleShortVersionString: appConfig.expo.version,
+      ITSAppUsesNonExemptEncryption: false,
+      NSLocalNetworkUsageDescription: expect.stringContaining('your clinic’s server'),
+    });
+  });
+
+  it('accepts one or several shared audio files on Android', () => {
+    const [activity] = modResults.android.manifest.manifest.application[0].activity;
+
+    const actions = activity['intent-filter']
+      .filter(({ data }) => data?.some(({ $ }) => $['android:mimeType'] === 'audio/*'))
+      .map(({ action }) => action[0].$['android:name']);
+
+    expect(actions).toEqual(['android.intent.action.SEND', 'android.intent.action.SEND_MULTIPLE']);
+  });
+
+  it('has the app group through which the iOS share extension passes files', () => {
+    expect(modResults.ios.entitlements['com.apple.security.application-groups']).toEqual([
+      `group.${appConfig.expo.ios.bundleIdentifier}`,
     ]);
   });
 

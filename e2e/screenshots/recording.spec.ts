@@ -3,6 +3,7 @@ import {
   connectStethoscope,
   createHeartbeatFile,
   pickFile,
+  setRecordingLength,
   startVisit,
   waitForReview,
 } from '../support/recordingSteps';
@@ -63,25 +64,19 @@ test('capture', async ({ phone }) => {
   await phone.captureScreenshots('recording');
 });
 
-test('import and review', async ({ phone }) => {
-  const mp3Bytes = Buffer.from('ID3'.padEnd(64, '\0'));
-  await pickFile(phone, { name: 'rex.mp3', mimeType: 'audio/mpeg', buffer: mp3Bytes });
-  await phone.captureScreenshots('import-refused');
-
-  await pickFile(
-    phone,
-    createHeartbeatFile({ preset: 'moderate', durationSec: 15 }),
-    'Choose another file',
-  );
-  await phone.captureScreenshots('import');
-
+test('review', async ({ phone }) => {
+  await pickFile(phone, createHeartbeatFile({ preset: 'moderate', durationSec: 15 }));
   await phone.tapButton('Import as mitral');
   await waitForReview(phone);
   await phone.page.getByRole('slider', { name: 'Waveform position' }).click();
   await phone.captureScreenshots('review');
 
+  await phone.tapButton('Zoom, Beats');
+  await phone.captureScreenshots('review-zoomed-out');
+
   await phone.tapButton('Play');
   await phone.captureScreenshots('review-playing');
+  await phone.tapButton('Pause');
 
   await phone.tapButton('Mitral, change site');
   await phone.captureScreenshots('review-site');
@@ -92,13 +87,15 @@ test('full storage', async ({ phone }) => {
   await phone.selectOption('Tricuspid');
   await phone.captureScreenshots('record-no-stethoscope');
 
-  await pickFile(phone, createHeartbeatFile({ preset: 'normal', durationSec: 5 }));
+  await phone.setControl('Stethoscope', 'available');
+  await connectStethoscope(phone);
+  await setRecordingLength(phone, 5);
   await phone.page.evaluate(() => {
     IDBObjectStore.prototype.put = () => {
       throw new Error('ENOSPC: no space left on device');
     };
   });
-  await phone.tapButton('Import as tricuspid');
+  await phone.tapButton('Record');
   await expect(phone.getButton('Save again')).toBeVisible();
   await phone.captureScreenshots('record-save-failed');
 });

@@ -1,10 +1,16 @@
 import { expect } from '@playwright/test';
 import { encodeWav } from '@thrum/core/audio';
+import { join } from 'node:path';
 import { synthesizeHeartbeat } from '../../dev/src/heartbeat';
 import type { Phone } from './Phone';
 
 /** The longest recording, plus time to save it. */
 const RECORDING_TIMEOUT_MS = 50_000;
+
+export const TEST_M4A_PATH = join(
+  import.meta.dirname,
+  '../../analyzer/src/audioFiles/fixtures/aac.m4a',
+);
 
 interface AudioFile {
   name: string;
@@ -61,4 +67,13 @@ export async function pickFile(
     phone.tapButton(buttonName),
   ]);
   await chooser.setFiles(file);
+}
+
+/** Acts as another app that shares files with Thrum. */
+export async function shareFiles(phone: Phone, files: AudioFile[]): Promise<void> {
+  const [chooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    phone.page.evaluate(() => void window.thrum.shareFiles()),
+  ]);
+  await chooser.setFiles(files);
 }

@@ -11,6 +11,7 @@ for (const pickerName of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Mat
 }
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 jest.mock('expo-audio', () => jest.requireActual('./native/expoAudio'));
+jest.mock('expo-sharing', () => jest.requireActual('./native/expoSharing'));
 jest.mock('react-native-ble-plx', () => jest.requireActual('./native/blePlx'));
 jest.mock('../modules/audio-route', () => jest.requireActual('./native/audioRoute'));
 jest.mock('react-native-keyboard-controller', () =>

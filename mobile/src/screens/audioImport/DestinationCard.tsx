@@ -69,7 +69,7 @@ export function DestinationCard({
         <DatePicker
           title="Date recorded"
           initialDate={recordedDate}
-          minimumDate={patient?.dateOfBirth ?? EARLIEST_DATE}
+          minimumDate={EARLIEST_DATE}
           maximumDate={today}
           onPick={handlePick}
           onCancel={picker.close}

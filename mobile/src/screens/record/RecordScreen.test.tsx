@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { decodeWav, encodeWav } from '@thrum/core/audio';
+import { decodeWav } from '@thrum/core/audio';
 import {
   createExamFixture,
   createPatientFixture,
@@ -11,7 +11,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { BackHandler, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { devicePermissions } from '@/services/permissions/devicePermissions';
-import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
 import { FAKE_INPUT } from '../../../../dev/src/stethoscope/FakeStethoscope';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { audioHardware } from '../../../test/native/audioHardware';

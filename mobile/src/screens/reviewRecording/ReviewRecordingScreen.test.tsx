@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { decodeWav, getPeak } from '@thrum/core/audio';
 import { NO_EXAM_FINDINGS } from '@thrum/core/records';
-import { createRecordingFixture, createUserFixture } from '@thrum/core/testing';
+import {
+  createPatientFixture,
+  createRecordingFixture,
+  createUserFixture,
+} from '@thrum/core/testing';
 import { ExpoFileStore } from '@/services/files/ExpoFileStore';
+import { SHARED_COPY_DIRECTORY } from '@/services/files/FileStore';
 import { DONE_RESPONSE } from '../../../../dev/src/server/analysisStandIn';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { pressControl } from '../../../test/pressControl';
@@ -45,7 +51,7 @@ async function startPlayback() {
 async function discardRecording() {
   await pressControl('Discard');
   await fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
-  await screen.findByText('Noise cancellation');
+  await screen.findByText('Length');
 }
 
 describe('actions', () => {
@@ -54,6 +60,17 @@ describe('actions', () => {
 
     expect(screen.getByRole('button', { name: 'Analyze' })).toBeDisabled();
     expect(screen.getByText('Record at least 5 seconds')).toBeOnTheScreen();
+  });
+
+  it('discards a 3-second recording on Record again', async () => {
+    const { readVisit } = await renderReview({
+      recordings: [createRecordingFixture({ durationSec: 3 })],
+    });
+
+    await pressControl('Record again');
+
+    expect(await screen.findByRole('radio', { name: 'Mitral' })).toBeChecked();
+    expect(await readVisit()).toBeNull();
   });
 
   it('analyzes with the corrected site', async () => {
@@ -126,15 +143,39 @@ describe('actions', () => {
 
     expect(screen.getByRole('button', { name: 'Discard' })).toBeDisabled();
   });
+});
 
-  it('shares a WAV file named after the dog and the site', async () => {
-    const { shareSheet } = await renderReview();
-
+describe('sharing', () => {
+  async function shareRecording(options) {
+    const app = await renderReview({}, options);
     await pressControl('Share');
+    await waitFor(() => expect(app.shareSheet.sharedFiles).toHaveLength(1));
+    return { ...app, fileName: app.shareSheet.sharedFiles[0].fileName };
+  }
 
-    await waitFor(() =>
-      expect(shareSheet.sharedFiles[0].fileName).toMatch(/^Rex-mitral-2027-01-0\d\.wav$/),
-    );
+  it('names the file after the dog, its practice ID and the site', async () => {
+    const { fileName } = await shareRecording({
+      patient: createPatientFixture({ practiceId: '10517' }),
+    });
+
+    expect(fileName).toMatch(/^Rex-10517-mitral-2027-01-0\d\.wav$/);
+  });
+
+  it('shares the audio at listening volume', async () => {
+    const { files, fileName } = await shareRecording();
+
+    const audio = decodeWav(await files.readBytes(`${SHARED_COPY_DIRECTORY}/${fileName}`));
+
+    expect(audio.sampleRateHz).toBe(8000);
+    expect(getPeak(audio.samples)).toBeGreaterThan(0.5);
+  });
+
+  it('deletes the shared file with its recording', async () => {
+    const { files } = await shareRecording();
+
+    await discardRecording();
+
+    expect(await files.listFiles(SHARED_COPY_DIRECTORY)).toEqual([]);
   });
 });
 
@@ -150,6 +191,37 @@ describe('playback', () => {
     expect(screen.getByText('0–600 Hz')).toBeOnTheScreen();
   });
 
+  it('labels the whole recording when zoomed out', async () => {
+    await renderReview();
+    await fireEvent(await screen.findByLabelText('Phonocardiogram'), 'layout', {
+      nativeEvent: { layout: { width: 348, height: 320 } },
+    });
+
+    await pressControl('Zoom, Beats');
+
+    expect(screen.getByText('10 s')).toBeOnTheScreen();
+  });
+
+  it('renders again after a filter change', async () => {
+    const { player } = await renderReview();
+    await startPlayback();
+    const firstUri = player.activePlayback.uri;
+
+    await pressControl('Filter, Heart');
+
+    await waitFor(() => expect(player.activePlayback.uri).not.toBe(firstUri));
+  });
+
+  it('pauses the recording to play the illustration of a normal heartbeat', async () => {
+    await renderReview();
+    await startPlayback();
+
+    await pressControl('Play the illustration of a normal heartbeat');
+
+    await screen.findByLabelText('Pause the illustration of a normal heartbeat');
+    expect(screen.getByLabelText('Play')).toBeOnTheScreen();
+  });
+
   it('renders again and resumes at the playhead after a gain change', async () => {
     const { player } = await renderReview();
     await incrementSlider('Waveform position');
@@ -162,15 +234,24 @@ describe('playback', () => {
     expect(player.activePlayback.startSec).toBe(1);
   });
 
-  it('keeps a review when the gain changes', async () => {
+  it('stores playback settings without changing the analysis or the review', async () => {
     const { readVisit } = await renderReview({
       analyses: [createCurrentAnalysis()],
       ...REVIEW_FIELDS,
     });
+    const { analyses } = await readVisit();
 
     await incrementSlider('Gain');
+    await pressControl('Filter, Heart');
+    await pressControl('Noise cancellation', 'switch');
 
-    expect((await readVisit()).status).toBe('reviewed');
+    await waitFor(async () =>
+      expect(await readVisit()).toMatchObject({
+        status: 'reviewed',
+        analyses,
+        recordings: [{ filterMode: 'wide', noiseCancel: false }],
+      }),
+    );
   });
 
   it('shows the speaker hint until headphones are connected', async () => {

@@ -8,6 +8,7 @@ import {
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { logError } from '../diagnostics/log';
+import { DEVICE_STORAGE_ID } from '../files/deviceFiles';
 import { ListenerSet } from '../ListenerSet';
 import type { IncomingFiles, IncomingShares } from './IncomingFiles';
 
@@ -45,7 +46,8 @@ async function readShare(directory: Directory): Promise<IncomingFiles> {
  * library holds only the latest share, and on Android only until the process ends.
  */
 export function createExpoIncomingShares(): IncomingShares {
-  const root = new Directory(Paths.document, 'incoming');
+  // Inside the directory that is excluded from backups.
+  const root = new Directory(Paths.document, 'accounts', DEVICE_STORAGE_ID, 'incoming');
   const mutex = new Mutex();
   const listeners = new ListenerSet();
 
