@@ -105,6 +105,7 @@ describe('actions', () => {
 
   it('returns to Record at the discarded site, in the same visit', async () => {
     await renderReview({
+      date: new Date().toISOString(),
       recordings: [
         createRecordingFixture({ site: 'aortic' }),
         createRecordingFixture({ id: 'recording-2' }),
