@@ -9,6 +9,7 @@ import { useStackNavigation } from '@/navigation/routes';
 import { isAwaitingConversion, type ImportBatch } from '@/services/audioImport/importBatch';
 import { useAccount } from '@/store/contexts';
 import { FileRow } from './FileRows';
+import { useOpenVisit } from './useSaveImport';
 
 interface WaitingStepProps {
   header: ReactNode;
@@ -20,6 +21,7 @@ interface WaitingStepProps {
 /** Lists a batch that has no file to save yet. Leaving it drops the refusals that it showed. */
 export function WaitingStep({ header, batch, children }: WaitingStepProps): ReactElement {
   const navigation = useStackNavigation();
+  const openVisit = useOpenVisit();
   const { importInbox } = useAccount();
   const { files, destination, savedCount } = batch;
   const importAction = useImportAction({
@@ -39,7 +41,7 @@ export function WaitingStep({ header, batch, children }: WaitingStepProps): Reac
 
   function leaveScreen(): void {
     const { visitId } = destination;
-    if (savedCount > 0 && visitId !== null) navigation.popTo('VisitDetail', { visitId });
+    if (savedCount > 0 && visitId !== null) openVisit(visitId);
     else navigation.goBack();
   }
 

@@ -18,9 +18,20 @@ export interface ImportSaver {
   saveFile(batch: ImportBatch, file: ConvertedFile, choice: ImportChoice): Promise<void>;
 }
 
+/** Closes only this screen, since a share can open it above a form or an exam. */
+export function useOpenVisit(): (visitId: string) => void {
+  const navigation = useStackNavigation();
+  return (visitId) => {
+    const isAboveVisit = navigation.getState().routes.at(-2)?.name === 'VisitDetail';
+    if (isAboveVisit) navigation.popTo('VisitDetail', { visitId });
+    else navigation.replace('VisitDetail', { visitId });
+  };
+}
+
 /** A single file opens Review recording. Several are analyzed as they are saved, and open the visit. */
 export function useSaveImport(): ImportSaver {
   const navigation = useStackNavigation();
+  const openVisit = useOpenVisit();
   const showToast = useToast();
   const account = useAccount();
   const [fetchVisitRecords] = getVisitRecords.useLazyQuery();
@@ -46,7 +57,7 @@ export function useSaveImport(): ImportSaver {
     if (!navigation.isFocused()) return;
     if (choice.destination === null) navigation.replace('ListenResult', { recordingId });
     else if (isOnlyFile) navigation.replace('ReviewRecording', { visitId, recordingId });
-    else navigation.popTo('VisitDetail', { visitId });
+    else openVisit(visitId);
   }
 
   return {
