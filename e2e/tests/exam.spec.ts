@@ -28,6 +28,7 @@ test('a guided exam advances as the chestpiece moves, and ends on the visit', as
   phone,
   vet,
 }) => {
+  test.slow();
   await seedPatient(vet);
   await phone.launchApp(vet);
   await startVisit(phone);

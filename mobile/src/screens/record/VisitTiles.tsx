@@ -40,7 +40,7 @@ export function VisitTiles({ visit, onOpenFindings }: VisitTilesProps): ReactEle
         style={styles.tile}
       >
         <Text variant="caption" color="textSecondary" {...TEXT_PROPS}>
-          {weight ? 'Weight today' : 'Weight, findings'}
+          Weight today
         </Text>
         <Text variant="captionStrong" color="accentText" {...TEXT_PROPS}>
           {weight ?? 'Add'}
