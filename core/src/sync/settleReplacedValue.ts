@@ -15,7 +15,7 @@ import { authorizeVisit } from './authorizeVisit';
 import { applyChanges, getValueAtPath, type Fields } from './recordChanges';
 import { DECISION_FIELDS, hasDecision } from './visitDecisions';
 
-export interface SettlementContext {
+interface SettlementContext {
   user: Pick<User, 'id' | 'role' | 'displayName'>;
   now: Date;
   createId(): string;

@@ -21,7 +21,7 @@ import { recordLostRevisions, reserveRevisions } from './revisions';
 const MAX_ACCEPTED_CHANGE_COUNT = 200;
 
 /** What is particular to one resource. TContent is its columns other than those of StoredRow. */
-export interface PushRules<TRecord, TContent> {
+interface PushRules<TRecord, TContent> {
   schema: ZodType<TRecord>;
   /** Like schema, with the checks and limits that untrusted input needs. */
   inputSchema: ZodType<TRecord>;

@@ -18,7 +18,7 @@ import { uploadAudio } from './uploadAudio';
 /** lastSyncedAtMs is written no more often, so that an idle run writes nothing. */
 const SYNC_TIME_RESOLUTION_MS = 600_000;
 
-export interface SyncRunOptions {
+interface SyncRunOptions {
   database: LocalDatabase;
   http: AxiosInstance;
   userId: string;

@@ -81,8 +81,8 @@ export const patientResource: SyncResource<Patient> = {
 export const visitResource: SyncResource<Visit> = {
   path: '/visits',
   // Screens wait while a page is parsed and stored, and one visit is about 10 KB of JSON.
-  pullPageSize: 150,
-  chunkSize: 25,
+  pullPageSize: 100,
+  chunkSize: 20,
   table: visitTable,
   schema: visitSchema,
   serverRecordSchema: serverVisitSchema,
