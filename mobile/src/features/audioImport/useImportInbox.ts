@@ -1,7 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useToast } from '@/components/molecules/Toast';
 import { useStackNavigation } from '@/navigation/routes';
-import type { ImportBatch } from '@/services/audioImport/importBatch';
+import type { ImportBatch, ImportDestination } from '@/services/audioImport/importBatch';
 import type { ImportOrigin } from '@/services/audioImport/ImportInbox';
 import { logError } from '@/services/diagnostics/log';
 import { useAccount, useServices } from '@/store/contexts';
@@ -15,6 +15,19 @@ interface ImportAction {
 export function useImportBatches(): ImportBatch[] {
   const { subscribe, getBatches } = useAccount().importInbox;
   return useSyncExternalStore(subscribe, getBatches);
+}
+
+/** Returns the function that changes a batch's dog or date, which selects its visit anew. */
+export function useDestinationEditor(
+  batchId: string,
+): (changes: Partial<ImportDestination>) => void {
+  const { importInbox } = useAccount();
+  return (changes) => {
+    void importInbox.updateBatch(batchId, (batch) => ({
+      ...batch,
+      destination: { ...batch.destination, visitId: null, isNewVisit: false, ...changes },
+    }));
+  };
 }
 
 /** Returns the action that picks audio files and replaces the screen with their import. */

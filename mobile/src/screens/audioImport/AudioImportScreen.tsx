@@ -6,25 +6,25 @@ import { LoadingState } from '@/components/molecules/LoadingState';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { Screen } from '@/components/templates/Screen';
+import { DestinationCard } from '@/features/audioImport/DestinationCard';
+import { SiteStep } from '@/features/audioImport/SiteStep';
+import { useSaveImport } from '@/features/audioImport/useSaveImport';
+import { WaitingStep } from '@/features/audioImport/WaitingStep';
 import { findDestinationVisit, isConverted } from '@/features/audioImport/saveImportedFile';
-import { useImportBatches } from '@/features/audioImport/useImportInbox';
+import { useDestinationEditor, useImportBatches } from '@/features/audioImport/useImportInbox';
 import { PatientChooserSheet } from '@/features/patients/PatientChooserSheet';
 import { useGetPatientQuery } from '@/features/patients/patientsApi';
 import { useListVisitsQuery } from '@/features/visits/visitsApi';
 import { formatCount } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
-import type { ImportDestination } from '@/services/audioImport/importBatch';
 import { useAccount } from '@/store/contexts';
-import { DestinationCard } from './DestinationCard';
-import { SiteStep } from './SiteStep';
-import { useSaveImport } from './useSaveImport';
-import { WaitingStep } from './WaitingStep';
 
 const SKELETON_HEIGHTS = [128, 72, 56];
 
 export function AudioImportScreen({ route, navigation }: ScreenProps<'AudioImport'>): ReactElement {
   const { batchId } = route.params;
   const { importInbox } = useAccount();
+  const changeDestination = useDestinationEditor(batchId);
   const saver = useSaveImport();
   const chooser = useDialogControl();
   const discardDialog = useDialogControl();
@@ -44,13 +44,6 @@ export function AudioImportScreen({ route, navigation }: ScreenProps<'AudioImpor
       action={batch && { label: 'Discard', isDestructive: true, onPress: discardDialog.open }}
     />
   );
-
-  function changeDestination(changes: Partial<ImportDestination>): void {
-    void importInbox.updateBatch(batchId, (currentBatch) => ({
-      ...currentBatch,
-      destination: { ...currentBatch.destination, visitId: null, isNewVisit: false, ...changes },
-    }));
-  }
 
   function discardBatch(): void {
     navigation.goBack();

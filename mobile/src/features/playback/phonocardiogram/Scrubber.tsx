@@ -11,7 +11,7 @@ import { borderWidths, spacing } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 import type { Playback } from '../usePlayback';
 import { useScrubGesture } from './useScrubGesture';
-import { getWindowStartSec, POINTS_PER_SEC } from './viewport';
+import { getPointsPerSec, getWindowStartSec } from './viewport';
 
 /** Below the peak, so that one handling noise does not flatten every beat. */
 const FULL_SCALE_QUANTILE = 0.98;
@@ -36,9 +36,8 @@ export function Scrubber({
 }: ScrubberProps): ReactElement {
   const { colors } = useTheme();
   const { playheadSec, durationSec, seekToPosition } = playback;
-  const windowSec = isZoomedOut
-    ? durationSec
-    : (useSafeAreaFrame().width - 2 * spacing.gutter) / POINTS_PER_SEC;
+  const chartWidth = useSafeAreaFrame().width - 2 * spacing.gutter;
+  const windowSec = chartWidth / getPointsPerSec(chartWidth, durationSec, isZoomedOut);
   const markerWidth = clamp((width * windowSec) / durationSec, MIN_MARKER_WIDTH, width);
   const marker = {
     x: MARKER_STROKE / 2,

@@ -1,5 +1,5 @@
 /** Horizontal scale of the phonocardiogram unless it is zoomed out. */
-export const POINTS_PER_SEC = 200;
+const POINTS_PER_SEC = 200;
 
 const TICK_STEPS_SEC = [0.5, 1, 2, 5, 10, 15, 30];
 const MAX_TICK_STEP_SEC = 60;

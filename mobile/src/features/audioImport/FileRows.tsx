@@ -5,9 +5,9 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { PlayButton } from '@/components/atoms/PlayButton';
 import { Spinner } from '@/components/atoms/Spinner';
 import { ListRow } from '@/components/molecules/ListRow';
-import { describeFileState } from '@/features/audioImport/importLabels';
-import type { ConvertedFile } from '@/features/audioImport/saveImportedFile';
-import { useAudioPlayback } from '@/features/playback/usePlayback';
+import { describeFileState } from './importLabels';
+import type { ConvertedFile } from './saveImportedFile';
+import { useAudioPlayback } from '../playback/usePlayback';
 import { getImportFilePath, type ImportFile } from '@/services/audioImport/importBatch';
 import { useAccount } from '@/store/contexts';
 

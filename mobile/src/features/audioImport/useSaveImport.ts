@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useToast } from '@/components/molecules/Toast';
-import {
-  saveImportedFile,
-  type ConvertedFile,
-  type ImportChoice,
-} from '@/features/audioImport/saveImportedFile';
-import { getVisitRecords } from '@/features/visits/visitsApi';
+import { saveImportedFile, type ConvertedFile, type ImportChoice } from './saveImportedFile';
+import { getVisitRecords } from '../visits/visitsApi';
 import { useStackNavigation } from '@/navigation/routes';
 import type { ImportBatch } from '@/services/audioImport/importBatch';
 import { logError } from '@/services/diagnostics/log';

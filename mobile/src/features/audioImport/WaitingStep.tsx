@@ -4,7 +4,7 @@ import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { ListCard } from '@/components/molecules/ListCard';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
-import { useImportAction } from '@/features/audioImport/useImportInbox';
+import { useImportAction } from './useImportInbox';
 import { useStackNavigation } from '@/navigation/routes';
 import { isAwaitingConversion, type ImportBatch } from '@/services/audioImport/importBatch';
 import { useAccount } from '@/store/contexts';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
-import { useToday } from '@/features/patients/useToday';
+import { useToday } from '../patients/useToday';
 import { formatRelativeDate } from '@/formatting/dates';
 import { formatPatientLabel, joinDetails } from '@/formatting/text';
 import type { ImportDestination } from '@/services/audioImport/importBatch';
