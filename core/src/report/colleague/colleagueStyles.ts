@@ -83,7 +83,7 @@ export const COLLEAGUE_STYLES = html`<style>
   }
   .text-only .site-label {
     display: grid;
-    grid-template-columns: 222px 240px 1fr;
+    grid-template-columns: 240px 240px 1fr;
     align-items: baseline;
   }
   .rhythm {

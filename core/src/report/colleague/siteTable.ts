@@ -12,7 +12,7 @@ import { createSectionBlock, getGradeClass, joinBlocks, renderSvg } from '../lay
 import type { ReportContent } from '../reportContent';
 import { getReportedTake, isRecorded, type RecordedTake } from '../reportTakes';
 
-export const STRIP_WIDTH_PX = 470;
+export const STRIP_WIDTH_PX = 452;
 const TEXT_ROW_HEIGHT_PX = 24;
 const TRACE_INSET_PX = 3;
 const BORDERS_PX = 2;

@@ -10,8 +10,8 @@ import { getGradeChange, getStatedDiagnosis, isFollowUp } from './ownerWording';
 
 type OwnerFlag = Pick<Flag, 'label' | 'advice'>;
 
-const ECG_ADVICE = 'An ECG, a painless tracing of the heartbeat, can tell us why.';
-const LISTEN_AGAIN_ADVICE = 'We need to listen there again.';
+const ECG_ADVICE = 'We advise an ECG, a painless tracing of the heartbeat.';
+const LISTEN_AGAIN_ADVICE = 'We need to listen at that spot again.';
 
 const OWNER_FLAGS: Record<FlagCode, [label: string, advice: string]> = {
   heart_failure: [
@@ -76,7 +76,7 @@ const NOTE_TEXTS: Record<ClinicalNote['code'], string> = {
 
 const STAGE_CAVEATS: Partial<Record<VisitStageReason, string>> = {
   large_dog:
-    'In a large dog, a weak heart muscle (cardiomyopathy) is possible. An ultrasound scan can tell; an X-ray cannot.',
+    'In a large dog, a weak heart muscle (cardiomyopathy) is possible.\nAn ultrasound scan can tell that from a leaky valve; an X-ray cannot.',
   heart_failure_with_soft_murmur:
     'A murmur this soft rarely explains heart failure, so there may be another cause.',
 };

@@ -26,7 +26,7 @@ export const OWNER_TOPICS = {
   },
   incomplete: {
     headline: '{name}’s result is incomplete',
-    summary: 'We do not have a clear result from every place on the chest that we need.',
+    summary: 'We still need a clear result from another spot on the chest.',
     steps: [LISTEN_AGAIN_STEP],
   },
   otherFinding: {
@@ -51,7 +51,7 @@ export const OWNER_TOPICS = {
   },
   heartFailure: {
     headline: 'Following up {name}’s heart failure',
-    summary: 'Heart failure means that the heart has fallen behind, so fluid can build up.',
+    summary: 'Heart failure means that the heart cannot keep up, so fluid can build up.',
     steps: [],
   },
   refractoryHeartFailure: {
@@ -60,7 +60,7 @@ export const OWNER_TOPICS = {
     steps: ['Talk to us soon about the options. We will plan them with you, with comfort first.'],
   },
   puppyFlow: {
-    summary: 'Soft murmurs like this are common in puppies, and often fade as they grow.',
+    summary: 'Soft murmurs like this are common in puppies.\nThey often fade as the puppy grows.',
     steps: [
       'Let us listen again in a few weeks. Many of these fade by 6 months of age.',
       'Ask us about a heart scan if it stays. Ask sooner if it gets louder.',
@@ -104,7 +104,7 @@ export const OWNER_TOPICS = {
     steps: [SCAN_STEP, BREATHS_STEP],
   },
   unexplained: {
-    summary: 'A murmur is an extra sound in the heartbeat. This one has several possible causes.',
+    summary: 'A murmur is an extra sound in the heartbeat.\nThis one has several possible causes.',
     steps: [SCAN_STEP],
   },
   enlargedHeart: {
