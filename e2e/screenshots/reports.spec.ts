@@ -1,3 +1,4 @@
+import { createReportText } from '../../dev/src/reports/sampleCases';
 import { expect, test } from '../support/fixtures';
 import { selectColleagueTemplate, waitForPreview } from '../support/reportSteps';
 import { seedClinicRecords, seedPatient, seedVisit } from '../support/seedRecords';
@@ -16,9 +17,17 @@ async function shareReport(phone) {
 test('report builder', async ({ phone, vet }) => {
   await seedClinicRecords(vet);
   await phone.launchApp(vet);
-  await openVisit(phone);
+  await phone.fillField('Search name, ID, breed or owner', 'Charlie');
+  await phone.tapButton(/^Charlie,/);
+  await phone
+    .getButton(/Grade 3/)
+    .first()
+    .click();
   await openBuilder(phone);
   await phone.captureScreenshots('report-owner');
+
+  await phone.page.getByRole('switch', { name: 'Disclaimer' }).scrollIntoViewIfNeeded();
+  await phone.captureScreenshots('report-owner-options');
 
   await selectColleagueTemplate(phone);
   await phone.captureScreenshots('report-colleague');
@@ -31,7 +40,7 @@ test('report builder', async ({ phone, vet }) => {
   await phone.captureScreenshots('report-share-sheet');
 });
 
-test('report builder offline, failing and out of date', async ({ phone, vet }) => {
+test('report builder offline, failing and with an earlier version', async ({ phone, vet }) => {
   const name = 'Sir Reginald Fluffington of Marlborough';
   await seedVisit(vet, await seedPatient(vet, { name }));
   await phone.launchApp(vet);
@@ -44,7 +53,7 @@ test('report builder offline, failing and out of date', async ({ phone, vet }) =
   await phone.fillField('Summary', 'The murmur is a little louder. We will call to book the scan.');
   await phone.captureScreenshots('report-summary');
 
-  await phone.tapButton('Save summary');
+  await phone.tapButton('Save text');
   await phone.setControl('Printing', 'fails');
   await phone.tapButton('Share PDF');
   await phone.captureScreenshots('report-print-failure');
@@ -62,25 +71,38 @@ test('report builder offline, failing and out of date', async ({ phone, vet }) =
 
   await phone.tapButton('Share Owner report');
   await waitForPreview(phone);
-  await phone.captureScreenshots('report-check-summary');
+  await phone.captureScreenshots('report-earlier-version');
 
   await phone.tapButton('Delete');
   await phone.captureScreenshots('report-delete');
 });
 
-test('report builder with an out-of-date analysis', async ({ phone, vet }) => {
-  await seedVisit(vet, await seedPatient(vet));
+test('report builder for an incomplete visit', async ({ phone, vet }) => {
+  await seedVisit(vet, await seedPatient(vet), {
+    recordings: [
+      { site: 'mitral', preset: 'normal' },
+      { site: 'aortic', preset: 'noise' },
+    ],
+  });
   await phone.launchApp(vet);
   await openVisit(phone);
   await openBuilder(phone);
-  await shareReport(phone);
-  await phone.tapButton('Back');
-  await phone.tapButton('Edit');
-  await phone.fillField('Weight', '24');
-  await phone.tapButton('Save visit');
-  await phone.tapButton('Share Owner report');
-  await waitForPreview(phone);
-  await phone.captureScreenshots('report-out-of-date-analysis');
+  await phone.captureScreenshots('report-incomplete');
+});
+
+test('report builder with text for another result', async ({ phone, vet }) => {
+  const text = createReportText('owner-next-steps', 'Come back in a year.');
+  await seedVisit(vet, await seedPatient(vet), {}, (visit) => ({
+    ...visit,
+    reportTexts: [{ ...text, authorId: vet.user.id, resultDigest: 'another result' }],
+  }));
+  await phone.launchApp(vet);
+  await openVisit(phone);
+  await openBuilder(phone);
+  await phone.captureScreenshots('report-check-text');
+
+  await phone.tapButton('Check next steps');
+  await phone.captureScreenshots('report-next-steps');
 });
 
 test('report builder with a summary typed by staff', async ({ phone, vet, nurse }) => {
@@ -95,6 +117,9 @@ test('report builder with a summary typed by staff', async ({ phone, vet, nurse 
   await openBuilder(phone);
   await phone.tapButton('Edit summary');
   await phone.fillField('Summary', 'We will call to book the scan.');
-  await phone.tapButton('Save summary');
+  await phone.captureScreenshots('report-staff-warning');
+
+  await phone.tapButton('Save text');
+  await phone.page.getByText(/Until then the report is a draft/).waitFor();
   await phone.captureScreenshots('report-staff-summary');
 });

@@ -1,6 +1,5 @@
 import type { Phone } from './Phone';
 
-/** Share PDF ignores a tap until the report has been built. */
 export function waitForPreview(
   phone: Phone,
   expectedHeading = 'Heart sound report',

@@ -11,6 +11,8 @@ export { formatDiagnosis, type ClinicalNote, type ExplainedCauseAndStage } from 
 export {
   getFlagHeadline,
   listFindingFlags,
+  listHistoryFlags,
+  sortFlags,
   MAX_SLEEPING_BREATHS_PER_MINUTE,
   type Flag,
   type FlagCode,

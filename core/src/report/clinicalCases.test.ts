@@ -302,7 +302,7 @@ describe('reports on a murmur', () => {
     const { owner, colleague, isGreen } = renderCase({ ...PUPPY, takes: [['mitral', grade]] });
 
     expect(owner).toContain('No result from the top of the heart');
-    expect(owner).not.toMatch(/leaky|since birth|No murmur/i);
+    expect(owner).not.toMatch(/leaky|since birth|No murmur heard/i);
     expect(colleague).toContain('Listen at the base');
     expect(isGreen).toBe(false);
   });

@@ -1,6 +1,8 @@
 import {
   findLastGrade,
   getPatientAssessment,
+  listHistoryFlags,
+  sortFlags,
   toCalendarDate,
   type AssessedVisit,
   type CardiacHistory,
@@ -8,6 +10,7 @@ import {
   type ClinicalNote,
   type Flag,
   type FlagCode,
+  type PatientAssessment,
   type VisitAssessment,
 } from '../assessment';
 import type { ResolvedSettings } from '../clinic';
@@ -83,6 +86,18 @@ function getGradeOn(visits: Visit[], calendarDate: string): number | null {
   return findLastGrade(earlierVisits)?.grade ?? null;
 }
 
+/** For a visit with no grade, record holds an earlier visit's estimates, which must not be printed. */
+function selectCauseAndStage(
+  record: PatientAssessment,
+  assessment: VisitAssessment,
+): Pick<ReportContent, 'etiology' | 'stage' | 'diagnosis'> {
+  if (assessment.grade !== null) return record;
+  const hasNewEntry =
+    record.history.diagnosis?.id !== assessment.history.diagnosis?.id ||
+    record.history.heartFailure?.id !== assessment.history.heartFailure?.id;
+  return hasNewEntry && record.diagnosis !== null ? record : assessment;
+}
+
 export function getReportContent(source: ReportSource): ReportContent {
   const { patient, visit, members, clinicName, settings, today } = source;
   const otherVisits = source.visits.filter(({ id }) => id !== visit.id);
@@ -95,13 +110,11 @@ export function getReportContent(source: ReportSource): ReportContent {
   const record = getPatientAssessment(patient, visits, recordDate);
   const [{ assessment }] = record.visits;
   const { review } = assessment;
-  // For a visit with no grade, record holds the estimates and flags of an earlier visit.
-  const { etiology, stage, diagnosis } =
-    assessment.grade === null && record.diagnosis === null ? assessment : record;
-  const flags = record.flags.filter(
-    ({ kind, label }) =>
-      kind === 'history' || assessment.flags.some((flag) => flag.label === label),
-  );
+  const { etiology, stage, diagnosis } = selectCauseAndStage(record, assessment);
+  const flags = sortFlags([
+    ...assessment.flags.filter(({ kind }) => kind !== 'history'),
+    ...listHistoryFlags(record.history, stage.value, assessment.grade),
+  ]);
 
   return {
     patient,

@@ -3,6 +3,8 @@ import type { Recording, ReportTemplate } from '../records';
 import { listInputLabels } from '../summary';
 import type { ReportContent } from './reportContent';
 
+const MAX_INPUT_LABEL_LENGTH = 60;
+
 export type RecordedTake = Take & { recording: Recording };
 
 export function isRecorded(take: Take | null | undefined): take is RecordedTake {
@@ -28,7 +30,9 @@ export function listGraphedTakes(
 /** Returns the distinct inputs, which reveal simulated recordings. It names no file. */
 export function formatInputs(content: ReportContent): string {
   const recordings = listGraphedTakes(content, 'colleague').map(({ recording }) => recording);
-  return listInputLabels(recordings).join(', ');
+  return listInputLabels(recordings)
+    .map((label) => [...label].slice(0, MAX_INPUT_LABEL_LENGTH).join(''))
+    .join(', ');
 }
 
 /** Returns a key that changes when the graphs of template need other audio. */

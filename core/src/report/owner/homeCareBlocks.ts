@@ -17,6 +17,8 @@ const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const WEEK_COUNT = 4;
 const TABLE_HEIGHT_PX = 130;
 const CONTACT_WIDTH_PX = 225;
+/** A longer address is printed only in the header. */
+const MAX_ADDRESS_LINE_COUNT = 3;
 const PHONE_BOX = { widthPx: CONTACT_WIDTH_PX, fontSizePx: 19, isBold: true };
 const PHONE_LINE_HEIGHT_PX = 24;
 
@@ -61,16 +63,14 @@ export function createBreathsBlock(content: ReportContent): Block {
 export function createWhenToCallBlock(content: ReportContent): Block {
   const { clinicName, settings } = content;
   const cough = findFlag(content, 'cough') ? 'the cough gets worse' : 'a cough starts';
-  const contact = joinBlocks([
-    ...(settings.phone
-      ? createLineRows(settings.phone, PHONE_BOX, PHONE_LINE_HEIGHT_PX, 'phone')
-      : []),
-    ...createBodyRows(
-      joinParts([clinicName, formatAddress(settings.address)], '\n'),
-      CONTACT_WIDTH_PX,
-      'muted',
-    ),
-  ]);
+  const phoneRows = settings.phone
+    ? createLineRows(settings.phone, PHONE_BOX, PHONE_LINE_HEIGHT_PX, 'phone')
+    : [];
+  const address = joinParts([clinicName, formatAddress(settings.address)], '\n');
+  const addressRows = createBodyRows(address, CONTACT_WIDTH_PX, 'muted');
+  const contact = joinBlocks(
+    addressRows.length <= MAX_ADDRESS_LINE_COUNT ? [...phoneRows, ...addressRows] : phoneRows,
+  );
   const markup = html`<div class="when-to-call">
     <div>
       <p>If sleeping breaths are repeatedly over ${MAX_SLEEPING_BREATHS_PER_MINUTE} a minute.</p>

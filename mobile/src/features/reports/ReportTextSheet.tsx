@@ -70,7 +70,7 @@ export function ReportTextSheet({
   return (
     <>
       <BottomSheet
-        title={label}
+        title={`Edit ${label.toLowerCase()}`}
         subtitle={joinDetails([
           describeMurmur(assessment.grade),
           stage.value !== 'indeterminate' && stage.label,

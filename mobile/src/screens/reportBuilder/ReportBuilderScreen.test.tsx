@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { encodeWav } from '@thrum/core/audio';
 import { DISCLAIMER } from '@thrum/core/clinical';
 import { DRAFT_LABEL } from '@thrum/core/report';
 import {
+  createExamFixture,
   createPatientFixture,
   createReportFixture,
   createUserFixture,
@@ -20,14 +21,14 @@ import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
-import { createCurrentAnalysis, REVIEW_FIELDS, STAFF_USER } from '../../../test/visitScreens';
+import { REVIEW_FIELDS, STAFF_USER } from '../../../test/visitScreens';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const WAV_BYTES = encodeWav(synthesizeHeartbeat({ preset: 'moderate', durationSec: 5 }));
 const TYPED_SUMMARY = 'Come back on Tuesday.';
-const OUTDATED_REPORT = createReportFixture({ summary: 'A soft murmur.' });
+const EARLIER_REPORT = createReportFixture({ summary: 'A soft murmur.' });
 const BUILDER_ROUTE = { name: 'ReportBuilder', params: { visitId: 'visit-1' } };
 const VISIT_ROUTE = { name: 'VisitDetail', params: { visitId: 'visit-1' } };
 const printerOutputFile = new File(Paths.cache, 'printed.pdf');
@@ -55,11 +56,15 @@ function renderRoute(route, { user = createUserFixture(), ...records } = {}) {
     user,
     services,
     routes: [route],
-    patients: [createPatientFixture()],
+    patients: [createPatientFixture({ practiceId: '10517' })],
     visits: [createVisitFixture()],
     files: { 'audio/recording-1.wav': WAV_BYTES, 'reports/report-1.pdf': Uint8Array.of(1) },
     ...records,
   });
+}
+
+function raiseGrade(visit) {
+  return { ...visit, analyses: [{ ...visit.analyses[0], levineGrade: 4 }] };
 }
 
 async function renderBuilder(records) {
@@ -68,10 +73,15 @@ async function renderBuilder(records) {
   return app;
 }
 
-async function typeSummary(text) {
-  await pressControl('Edit summary');
-  await fireEvent.changeText(screen.getByLabelText('Summary'), text);
-  await pressControl('Save summary');
+async function typeText(text, label = 'Summary') {
+  await pressControl(`Edit ${label.toLowerCase()}`);
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await pressControl('Save text');
+}
+
+async function saveText(text, label) {
+  await typeText(text, label);
+  await screen.findByText(/^Written by/);
 }
 
 /** Returns the contents of the file that reached the share sheet. */
@@ -92,19 +102,22 @@ describe('Report builder', () => {
     expect(sharedHtml).toContain('aria-label="Heart sound graph"');
     expect(sharedHtml).toContain(DISCLAIMER);
     expect(shareAsync).toHaveBeenCalledWith(
-      expect.stringMatching(/^file:.*\/Rex-heart-report-2027-01-08\.pdf$/),
+      expect.stringMatching(/^file:.*\/Rex-10517-heart-report-2027-01-08\.pdf$/),
       expect.objectContaining({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
     );
   });
 
-  it('prints the previewed HTML on A4 and leaves no copy in the cache', async () => {
-    await renderBuilder();
+  it.each([
+    ['a4', { width: 595.28, height: 841.89 }],
+    ['letter', { width: 612, height: 792 }],
+  ])('prints the previewed HTML on %s and leaves no copy in the cache', async (paperSize, size) => {
+    await renderBuilder({ settings: { paperSize } });
     const { html } = WebView.mock.lastCall[0].source;
 
     await shareReport();
 
     expect(printToFileAsync).toHaveBeenCalledWith(
-      expect.objectContaining({ html, width: 595.28, height: 841.89, textZoom: 100 }),
+      expect.objectContaining({ html, ...size, textZoom: 100 }),
     );
     expect(printerOutputFile.exists).toBe(false);
   });
@@ -123,7 +136,7 @@ describe('Report builder', () => {
     await renderBuilder();
     await pressControl('Colleague', 'radio');
     await pressControl('Phonocardiograms', 'switch');
-    await typeSummary(TYPED_SUMMARY);
+    await saveText(TYPED_SUMMARY, 'Question or summary');
 
     const sharedHtml = await shareReport();
 
@@ -132,22 +145,58 @@ describe('Report builder', () => {
     expect(sharedHtml).not.toContain('Phonocardiograms');
   });
 
-  it('keeps the reviewer under a summary that a vet typed', async () => {
-    await renderBuilder({ visits: [createVisitFixture(REVIEW_FIELDS)] });
+  it('stores next steps on the visit, which stays reviewed when a vet wrote them', async () => {
+    const { repositories } = await renderBuilder({ visits: [createVisitFixture(REVIEW_FIELDS)] });
 
-    await typeSummary(TYPED_SUMMARY);
+    await saveText(TYPED_SUMMARY, 'Next steps');
 
-    expect(await shareReport()).toContain('Reviewed by');
+    expect(await repositories.visits.getVisit('visit-1')).toMatchObject({
+      status: 'reviewed',
+      reportTexts: [{ id: 'owner-next-steps', text: TYPED_SUMMARY, authorName: 'Dr Anna Lee' }],
+    });
   });
 
-  it('marks a reviewed visit’s report as a draft once staff type a summary', async () => {
+  it('marks a reviewed visit’s report as a draft once staff write a summary', async () => {
     await renderBuilder({ user: STAFF_USER, visits: [createVisitFixture(REVIEW_FIELDS)] });
-    expect(await shareReport()).toContain('Reviewed by');
 
-    await typeSummary(TYPED_SUMMARY);
+    await saveText(TYPED_SUMMARY);
 
-    expect(await screen.findByText(/so this report is a draft/)).toBeOnTheScreen();
+    expect(screen.getByText(/Until then the report is a draft/)).toBeOnTheScreen();
     expect(await shareReport()).toContain(DRAFT_LABEL);
+  });
+
+  it('shares a summary that was written for another grade once it has been checked', async () => {
+    const { repositories } = await renderBuilder();
+    await saveText(TYPED_SUMMARY);
+    await act(() => repositories.visits.updateVisit('visit-1', raiseGrade));
+
+    await pressControl('Check summary');
+    await pressControl('Save text');
+
+    expect(await shareReport()).toContain(TYPED_SUMMARY);
+  });
+
+  it('shares the stored result when Share is tapped during a refetch', async () => {
+    const { repositories } = await renderBuilder();
+    jest.spyOn(repositories.reports, 'listReports').mockReturnValue(new Promise(() => {}));
+    await act(() => repositories.visits.updateVisit('visit-1', raiseGrade));
+
+    expect(await shareReport()).toContain('Loud murmur');
+  });
+
+  it('says that a visit is incomplete, and what to do next', async () => {
+    await renderBuilder({
+      visits: [
+        createExamFixture([
+          ['mitral', 0],
+          ['aortic', 'unreadable'],
+        ]),
+      ],
+    });
+
+    expect(screen.getByText(/This visit is incomplete/)).toBeOnTheScreen();
+    expect(screen.getByText('Aortic unreadable')).toBeOnTheScreen();
+    expect(screen.getByText('Record this site again, or grade it by ear.')).toBeOnTheScreen();
   });
 
   it('locks the disclaimer on', async () => {
@@ -166,44 +215,27 @@ describe('Report builder', () => {
   it('refuses a summary over 10,000 characters', async () => {
     await renderBuilder();
 
-    await typeSummary('a'.repeat(10_001));
+    await typeText('a'.repeat(10_001));
 
     expect(await screen.findByText('Use at most 10,000 characters')).toBeOnTheScreen();
-  });
-
-  it('prompts before leaving with a summary that was not shared', async () => {
-    await renderBuilder();
-    await typeSummary(TYPED_SUMMARY);
-
-    await pressControl('Back');
-
-    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
-  });
-
-  it('navigates back without a prompt once the summary has been shared', async () => {
-    await renderBuilder();
-    await typeSummary(TYPED_SUMMARY);
-    await shareReport();
-
-    await pressControl('Back');
-
-    expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
   });
 
   it.each([
     ['print', printToFileAsync, /Couldn’t create the PDF/],
     ['share', shareAsync, /sharing didn’t start/],
-  ])('reports a %s failure and keeps the draft', async (_step, nativeCall, expectedMessage) => {
-    const { repositories } = await renderBuilder();
-    await typeSummary(TYPED_SUMMARY);
-    nativeCall.mockRejectedValueOnce(new Error('native failure'));
+  ])(
+    'shows a %s failure, and saves one PDF on retry',
+    async (_step, nativeCall, expectedMessage) => {
+      const { repositories } = await renderBuilder();
+      nativeCall.mockRejectedValueOnce(new Error('native failure'));
 
-    await pressControl('Share PDF');
+      await pressControl('Share PDF');
+      await screen.findByText(expectedMessage);
+      await shareReport();
 
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-    expect(await shareReport()).toContain(TYPED_SUMMARY);
-    expect(await repositories.reports.listReports('visit-1')).toHaveLength(1);
-  });
+      expect(await repositories.reports.listReports('visit-1')).toHaveLength(1);
+    },
+  );
 
   it('shows the deleted state for a deleted visit', async () => {
     await renderRoute(BUILDER_ROUTE, { visits: [] });
@@ -223,51 +255,38 @@ describe('Saved reports', () => {
     expect(printToFileAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('rebuilds an out-of-date report, with a new suggested summary, before sharing', async () => {
-    await renderRoute(VISIT_ROUTE, { reports: [OUTDATED_REPORT] });
-    await screen.findByText('Out of date');
+  it('keeps an earlier version when a new PDF is made from it', async () => {
+    const { repositories } = await renderRoute(VISIT_ROUTE, { reports: [EARLIER_REPORT] });
+    await pressControl('Share Owner report');
 
-    expect(await shareReport('Share Owner report')).toContain('The murmur is loud enough');
-    await waitFor(() => expect(screen.queryByText('Out of date')).not.toBeOnTheScreen());
-  });
-
-  it('rebuilds a report that was made before the review', async () => {
-    await renderRoute(VISIT_ROUTE);
-    await pressControl('Create report');
     await shareReport();
-    await pressControl('Back');
 
-    await pressControl('Mark reviewed');
-    await screen.findByText('Out of date');
-
-    expect(await shareReport('Share Owner report')).toContain('Reviewed by');
+    expect(await repositories.reports.listReports('visit-1')).toEqual([
+      expect.objectContaining({ template: 'owner' }),
+      EARLIER_REPORT,
+    ]);
   });
 
-  it('shares an out-of-date edited summary only after it has been checked', async () => {
-    await renderRoute(VISIT_ROUTE, { reports: [{ ...OUTDATED_REPORT, isSummaryEdited: true }] });
-
+  it('shares an earlier version as it was saved', async () => {
+    await renderRoute(VISIT_ROUTE, { reports: [EARLIER_REPORT] });
     await pressControl('Share Owner report');
-    await pressControl('Check summary');
-    expect(shareAsync).not.toHaveBeenCalled();
-    await pressControl('Save summary');
 
-    expect(await shareReport()).toContain(OUTDATED_REPORT.summary);
+    expect(await shareReport('Share earlier PDF')).toBe('\u0001');
   });
 
-  it('opens the builder instead of sharing a report whose result is now withheld', async () => {
-    const visits = [createVisitFixture({ weightKg: 24, analyses: [createCurrentAnalysis()] })];
-    await renderRoute(VISIT_ROUTE, { visits, reports: [OUTDATED_REPORT] });
-
+  it('opens a summary that is stored only with its report', async () => {
+    await renderRoute(VISIT_ROUTE, { reports: [{ ...EARLIER_REPORT, isSummaryEdited: true }] });
     await pressControl('Share Owner report');
 
-    expect(await screen.findByText(/The report leaves it out/)).toBeOnTheScreen();
-    expect(printToFileAsync).not.toHaveBeenCalled();
+    await pressControl('Open its summary');
+
+    expect(screen.getByLabelText('Summary')).toHaveDisplayValue(EARLIER_REPORT.summary);
   });
 
   it('deletes a report and its PDF', async () => {
-    const { files } = await renderRoute(VISIT_ROUTE, { reports: [OUTDATED_REPORT] });
+    const { files } = await renderRoute(VISIT_ROUTE, { reports: [EARLIER_REPORT] });
 
-    await pressControl(/Owner report.*Out of date/);
+    await pressControl(/Owner report.*Earlier version/);
     await pressControl('Delete');
     await pressControl('Delete');
 
