@@ -49,7 +49,7 @@ test('capture', async ({ phone }) => {
   await phone.captureScreenshots('record');
 
   await phone.tapButton('Record');
-  await expect(phone.getButton('Stop')).toBeEnabled();
+  await expect(phone.page.getByLabel(/^(1[0-4]|\d) seconds left$/)).toBeVisible();
   await phone.setControl('Stethoscope', 'disconnected');
   await waitForReview(phone);
   await phone.captureScreenshots('review-interrupted');

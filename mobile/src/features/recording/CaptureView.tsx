@@ -29,8 +29,7 @@ export function CaptureView({ header, input, settings, isSaving }: CaptureViewPr
   const stopButton = (
     <RecordButton
       mode={isSaving ? 'saving' : 'stop'}
-      // Stop appears under the finger, so the first second ignores a double tap on Record.
-      disabled={isSaving || elapsedSec === 0}
+      disabled={isSaving}
       onPress={() => input.recorder.stopCapture()}
     />
   );

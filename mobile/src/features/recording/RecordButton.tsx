@@ -22,6 +22,7 @@ export function RecordButton({ mode, disabled, onPress }: RecordButtonProps): Re
     <Pressable
       aria-label={LABELS[mode]}
       haptic="none"
+      ignoresDoubleTap={mode === 'stop'}
       disabled={disabled}
       onPress={onPress}
       style={styles.button}
