@@ -204,7 +204,7 @@ describe('deleting a patient', () => {
     expect(screen.getByText(/removes 1 visit with its recordings and reports/)).toBeOnTheScreen();
   });
 
-  it('acceptance check 12: removes the patient, its visits, audio and PDFs', async () => {
+  async function openDeleteDialog() {
     const visit = createVisitFixture();
     const report = createReportFixture();
     const filePaths = [visit.recordings[0].filePath, report.pdfPath];
@@ -216,7 +216,18 @@ describe('deleting a patient', () => {
 
     await pressControl('Delete');
     await screen.findByText('Delete Rex (Patel)?');
+    return { repositories, visit, checkFilesExist };
+  }
+
+  it('keeps the files until the deletion is confirmed', async () => {
+    const { checkFilesExist } = await openDeleteDialog();
+
     expect(await checkFilesExist()).toEqual([true, true]);
+  });
+
+  it('acceptance check 12: removes the patient, its visits, audio and PDFs', async () => {
+    const { repositories, visit, checkFilesExist } = await openDeleteDialog();
+
     await pressControl('Delete');
 
     expect(await screen.findByText('No patients yet')).toBeOnTheScreen();

@@ -20,9 +20,14 @@ describe('expoAudioPlayer', () => {
     expect(audioHardware.category).toBe('playback');
   });
 
+  it('does not seek before the file has loaded', () => {
+    const { nativePlayer } = playFile();
+
+    expect(nativePlayer.seekTo).not.toHaveBeenCalled();
+  });
+
   it('seeks with zero tolerance once the file has loaded, then plays', async () => {
     const { nativePlayer } = playFile();
-    expect(nativePlayer.seekTo).not.toHaveBeenCalled();
 
     await nativePlayer.emitStatus({});
 

@@ -63,11 +63,16 @@ describe.each([
 
   afterEach(() => jest.useRealTimers());
 
-  it('lists the input after a search, without connecting it', async () => {
+  it('has the status searching during a search', async () => {
     const search = stethoscope.searchInputs();
-    expect(stethoscope.getState().status).toBe('searching');
-
+    const { status } = stethoscope.getState();
     await advanceUntilSettled(search);
+
+    expect(status).toBe('searching');
+  });
+
+  it('lists the input after a search, without connecting it', async () => {
+    await advanceUntilSettled(stethoscope.searchInputs());
 
     expect(stethoscope.getState().inputs).toContainEqual(subject.input);
     expect(stethoscope.getState().status).toBe('disconnected');
@@ -89,11 +94,16 @@ describe.each([
     expect(await advanceUntilSettled(Promise.all(connections))).toEqual([true, true]);
   });
 
-  it('reports pendingInputId until connectInput settles', async () => {
+  it('reports pendingInputId while connectInput is pending', async () => {
     const connection = stethoscope.connectInput(subject.input.id);
-    expect(stethoscope.getState().pendingInputId).toBe(subject.input.id);
-
+    const { pendingInputId } = stethoscope.getState();
     await advanceUntilSettled(connection);
+
+    expect(pendingInputId).toBe(subject.input.id);
+  });
+
+  it('clears pendingInputId when connectInput settles', async () => {
+    await connectInput();
 
     expect(stethoscope.getState().pendingInputId).toBeNull();
   });
@@ -136,9 +146,14 @@ describe.each([
     });
   });
 
-  it('ends a stream asynchronously when no input is connected', async () => {
+  it('does not end a stream synchronously when no input is connected', () => {
     const stream = collectStream(stethoscope);
+
     expect(stream.endReasons).toEqual([]);
+  });
+
+  it('ends a stream when no input is connected', async () => {
+    const stream = collectStream(stethoscope);
 
     await jest.advanceTimersByTimeAsync(1000);
 
@@ -209,11 +224,19 @@ describe.each([
     expect(stethoscope.getState().status).toBe('disconnected');
   });
 
+  it('stays disconnected when the input becomes available again', async () => {
+    await connectInput();
+    subject.setAvailable(false);
+
+    subject.setAvailable(true);
+
+    expect(stethoscope.getState().status).toBe('disconnected');
+  });
+
   it('reconnects through the inputId that it kept', async () => {
     await connectInput();
     subject.setAvailable(false);
     subject.setAvailable(true);
-    expect(stethoscope.getState().status).toBe('disconnected');
 
     await advanceUntilSettled(stethoscope.connectInput(stethoscope.getState().inputId));
 
