@@ -1,4 +1,5 @@
 import { useToast } from '@/components/molecules/Toast';
+import { logError } from '@/services/diagnostics/log';
 import { describeSaveError } from './api';
 
 type AwaitMutation = (
@@ -18,5 +19,14 @@ export function useMutationFeedback(): AwaitMutation {
       showToast(describeSaveError(error), 'danger');
       return false;
     }
+  };
+}
+
+/** Returns a handler that logs and shows the error of a write that is not an RTK Query mutation. */
+export function useSaveErrorHandler(operation: string): (error: unknown) => void {
+  const showToast = useToast();
+  return (error) => {
+    logError(operation, error);
+    showToast(describeSaveError(error), 'danger');
   };
 }

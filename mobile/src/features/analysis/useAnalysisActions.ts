@@ -1,7 +1,6 @@
-import { useToast } from '@/components/molecules/Toast';
 import type { RecordingKey } from '@/services/database/Repositories';
-import { describeSaveError } from '@/store/api';
 import { useAccount } from '@/store/contexts';
+import { useSaveErrorHandler } from '@/store/useMutationFeedback';
 
 interface AnalysisActions {
   /**
@@ -15,11 +14,7 @@ interface AnalysisActions {
 
 export function useAnalysisActions(): AnalysisActions {
   const { analysisQueue } = useAccount();
-  const showToast = useToast();
-
-  function showError(error: unknown): void {
-    showToast(describeSaveError(error), 'danger');
-  }
+  const handleSaveError = useSaveErrorHandler('queue analysis');
 
   return {
     async startAnalysis({ recordingId }) {
@@ -27,13 +22,13 @@ export function useAnalysisActions(): AnalysisActions {
         await analysisQueue.startAnalysis(recordingId);
         return true;
       } catch (error) {
-        showError(error);
+        handleSaveError(error);
         return false;
       }
     },
     async analyzeInSequence(recordingKeys) {
       for (const { recordingId } of recordingKeys) {
-        await analysisQueue.analyzeRecording(recordingId).catch(showError);
+        await analysisQueue.analyzeRecording(recordingId).catch(handleSaveError);
       }
     },
   };

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { useToast } from '@/components/molecules/Toast';
+import { useSaveErrorHandler } from '@/store/useMutationFeedback';
 import { saveImportedFile, type ConvertedFile, type ImportChoice } from './saveImportedFile';
 import { getVisitRecords } from '../visits/visitsApi';
 import { useStackNavigation } from '@/navigation/routes';
 import type { ImportBatch } from '@/services/audioImport/importBatch';
 import { logError } from '@/services/diagnostics/log';
-import { describeSaveError } from '@/store/api';
 import { useAccount } from '@/store/contexts';
 
 export interface ImportSaver {
@@ -28,7 +27,7 @@ export function useOpenVisit(): (visitId: string) => void {
 export function useSaveImport(): ImportSaver {
   const navigation = useStackNavigation();
   const openVisit = useOpenVisit();
-  const showToast = useToast();
+  const handleSaveError = useSaveErrorHandler('save imported file');
   const account = useAccount();
   const [fetchVisitRecords] = getVisitRecords.useLazyQuery();
   const [savingBatch, setSavingBatch] = useState<ImportBatch | null>(null);
@@ -63,8 +62,7 @@ export function useSaveImport(): ImportSaver {
       try {
         await saveAndContinue(batch, file, choice);
       } catch (error) {
-        logError('save imported file', error);
-        showToast(describeSaveError(error), 'danger');
+        handleSaveError(error);
         setSavingBatch(null);
       }
     },

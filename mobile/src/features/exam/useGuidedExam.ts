@@ -61,6 +61,7 @@ export function useGuidedExam(
       }
       return true;
     } catch (error) {
+      logError('save recording', error);
       setSaveErrorMessage(describeSaveError(error));
       return false;
     }

@@ -1,4 +1,5 @@
 import { renderPlaybackWav, type PcmAudio } from '@thrum/core/audio';
+import { logError } from '@/services/diagnostics/log';
 import { TEMPORARY_DIRECTORY, type FileStore } from '@/services/files/FileStore';
 import type { AudioPlayer } from '@/services/player/AudioPlayer';
 
@@ -72,6 +73,9 @@ export function startPlayback(options: PlaybackOptions): () => void {
 
   interruptActivePlayback?.();
   interruptActivePlayback = () => endPlayback({ reason: 'interrupted' });
-  const renderPromise = renderAndPlay().catch((error) => endPlayback({ reason: 'failed', error }));
+  const renderPromise = renderAndPlay().catch((error) => {
+    logError('start playback', error);
+    endPlayback({ reason: 'failed', error });
+  });
   return stopPlayback;
 }

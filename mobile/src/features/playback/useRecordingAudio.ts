@@ -1,6 +1,7 @@
 import type { PcmAudio } from '@thrum/core/audio';
 import type { Recording } from '@thrum/core/records';
 import { useEffect, useState } from 'react';
+import { logError } from '@/services/diagnostics/log';
 import { useAccount } from '@/store/contexts';
 import { describeAudioError, loadRecordingAudio } from './loadRecordingAudio';
 
@@ -30,7 +31,10 @@ export function useRecordingAudio({ id, filterMode, noiseCancel }: Recording): R
     };
     loadRecordingAudio(audioStore, { id, filterMode, noiseCancel }).then(
       (audio) => setResult({ audio, errorMessage: null }),
-      (error) => setResult({ audio: null, errorMessage: describeAudioError(error) }),
+      (error) => {
+        logError('load audio', error);
+        setResult({ audio: null, errorMessage: describeAudioError(error) });
+      },
     );
     return () => {
       isCurrent = false;

@@ -3,6 +3,7 @@ import { encodeWav, extractWaveformPeaks, STORED_SAMPLE_RATE_HZ } from '@thrum/c
 import { MAX_INPUT_NAME_LENGTH, type Recording } from '@thrum/core/records';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { CapturedAudio } from '@/services/database/Repositories';
+import { logError } from '@/services/diagnostics/log';
 import { describeSaveError } from '@/store/api';
 import { useServices } from '@/store/contexts';
 import { playHaptic, useHapticsSuspension, type HapticKind } from '@/theme/haptics';
@@ -94,6 +95,7 @@ export function useRecordingPhase(
       const recording = await storeAudio(encodeAudio(audio));
       setSaveResult({ recording, interruption: audio.interruption });
     } catch (error) {
+      logError('save recording', error);
       setPhase({ name: 'saveFailed', audio, message: describeSaveError(error) });
     }
   }

@@ -5,6 +5,7 @@ import {
   type ReportAudio,
   type ReportContent,
 } from '@thrum/core/report';
+import { logError } from '@/services/diagnostics/log';
 import { loadStoredSamples, type RecordingAudioStore } from '@/services/sync/RecordingAudioStore';
 
 /** A stalled download must not block a report that can be drawn from the stored peaks. */
@@ -18,12 +19,16 @@ export function loadReportAudio(
 ): Promise<ReportAudio> {
   const audio: ReportAudio = {};
   const loads = listGraphedTakes(content, template).map(async (take) => {
-    const storedSamples = await loadStoredSamples(audioStore, take.recording.id);
-    audio[take.recording.id] = extractAudioExcerpt(storedSamples, take);
+    try {
+      const storedSamples = await loadStoredSamples(audioStore, take.recording.id);
+      audio[take.recording.id] = extractAudioExcerpt(storedSamples, take);
+    } catch (error) {
+      logError('load report audio', error);
+    }
   });
   return new Promise((resolve) => {
     const timeoutId = setTimeout(() => resolve({ ...audio }), LOAD_TIMEOUT_MS);
-    Promise.allSettled(loads).then(() => {
+    Promise.all(loads).then(() => {
       clearTimeout(timeoutId);
       resolve(audio);
     });

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { logError } from '@/services/diagnostics/log';
 import type { PermissionName } from '@/services/permissions/Permissions';
 import { useServices } from '@/store/contexts';
 
@@ -25,18 +26,20 @@ export function useInputPermissions(): Record<PermissionName, PermissionState> {
       name: PermissionName,
       canPrompt: boolean,
     ): Promise<PermissionState> {
-      let status = await permissions.getStatus(name);
-      if (status === 'undetermined' && canPrompt) status = await permissions.requestAccess(name);
-      return status === 'granted' ? 'granted' : 'denied';
+      try {
+        let status = await permissions.getStatus(name);
+        if (status === 'undetermined' && canPrompt) status = await permissions.requestAccess(name);
+        return status === 'granted' ? 'granted' : 'denied';
+      } catch (error) {
+        logError(`check ${name} permission`, error);
+        return 'denied';
+      }
     }
 
     function refreshStates(isFirstCheck: boolean): void {
       void mutex.runExclusive(async () => {
         const microphone = await checkPermission('microphone', isFirstCheck);
-        // Capture works without Bluetooth access, so a failed check must not block it.
-        const bluetooth = await checkPermission('bluetooth', microphone === 'granted').catch(
-          (): PermissionState => 'denied',
-        );
+        const bluetooth = await checkPermission('bluetooth', microphone === 'granted');
         setStates({ microphone, bluetooth });
       });
     }

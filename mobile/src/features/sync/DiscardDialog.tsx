@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { logError } from '@/services/diagnostics/log';
 import { describeSaveError } from '@/store/api';
 
 interface DiscardDialogProps {
@@ -25,6 +26,7 @@ export function DiscardDialog({
       await onDiscard();
       onClose();
     } catch (error) {
+      logError('discard unsent work', error);
       setErrorMessage(describeSaveError(error));
     }
   }

@@ -3,8 +3,8 @@ import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { Notice } from '@/components/molecules/Notice';
 import { useToast } from '@/components/molecules/Toast';
 import type { OrphanedWork } from '@/services/sync/SyncStatus';
-import { describeSaveError } from '@/store/api';
 import { useAccount, useUser } from '@/store/contexts';
+import { useSaveErrorHandler } from '@/store/useMutationFeedback';
 import { DiscardDialog } from './DiscardDialog';
 import { describeDeletion, describeKeepOffer, describeOrphanedContent } from './syncLabels';
 
@@ -16,6 +16,7 @@ export function OrphanedWorkNotice({ work }: OrphanedWorkNoticeProps): ReactElem
   const { sync } = useAccount();
   const user = useUser();
   const showToast = useToast();
+  const handleSaveError = useSaveErrorHandler('keep orphaned work');
   const discardDialog = useDialogControl();
   const { patientId } = work;
   const contentLabel = describeOrphanedContent(work);
@@ -25,7 +26,7 @@ export function OrphanedWorkNotice({ work }: OrphanedWorkNoticeProps): ReactElem
       await sync.keepOrphanedWork(patientId, user);
       showToast(`Kept ${contentLabel}`);
     } catch (error) {
-      showToast(describeSaveError(error), 'danger');
+      handleSaveError(error);
     }
   }
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { Notice } from '@/components/molecules/Notice';
-import { useToast } from '@/components/molecules/Toast';
 import { formatDate } from '@/formatting/dates';
 import type { RefusedDeletion } from '@/services/sync/SyncStatus';
-import { describeSaveError } from '@/store/api';
 import { useAccount } from '@/store/contexts';
+import { useSaveErrorHandler } from '@/store/useMutationFeedback';
 import { DiscardDialog } from './DiscardDialog';
 
 interface RefusedDeletionNoticeProps {
@@ -14,18 +13,14 @@ interface RefusedDeletionNoticeProps {
 
 export function RefusedDeletionNotice({ deletion }: RefusedDeletionNoticeProps): ReactElement {
   const { sync, repositories } = useAccount();
-  const showToast = useToast();
+  const handleSaveError = useSaveErrorHandler('dismiss refused deletion');
   const deleteDialog = useDialogControl();
   const { id, patientName, visitDate } = deletion;
   const subject =
     visitDate === null ? patientName : `${patientName}’s visit of ${formatDate(visitDate)}`;
 
-  async function keepRecord(): Promise<void> {
-    try {
-      await sync.dismissRefusedDeletion(id);
-    } catch (error) {
-      showToast(describeSaveError(error), 'danger');
-    }
+  function keepRecord(): Promise<void> {
+    return sync.dismissRefusedDeletion(id).catch(handleSaveError);
   }
 
   async function deleteRecord(): Promise<void> {

@@ -6,8 +6,8 @@ import { useToast } from '@/components/molecules/Toast';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { formatCount } from '@/formatting/text';
 import type { RejectedChange } from '@/services/sync/SyncStatus';
-import { describeSaveError } from '@/store/api';
 import { useAccount } from '@/store/contexts';
+import { useSaveErrorHandler } from '@/store/useMutationFeedback';
 import { DiscardDialog } from './DiscardDialog';
 import { RejectedChangeCard } from './RejectedChangeCard';
 import { describeDiscardEffect } from './syncLabels';
@@ -19,6 +19,7 @@ interface RejectedChangesNoticeProps {
 export function RejectedChangesNotice({ changes }: RejectedChangesNoticeProps): ReactElement {
   const { sync } = useAccount();
   const showToast = useToast();
+  const handleSaveError = useSaveErrorHandler('retry rejected changes');
   const sheet = useDialogControl();
   const discardDialog = useDialogControl<RejectedChange>();
 
@@ -28,7 +29,7 @@ export function RejectedChangesNotice({ changes }: RejectedChangesNoticeProps): 
       if (sync.getStatus().unsentCount === 0) showToast('Changes sent');
       else showToast('Still not sent. Your changes are saved on this phone.', 'danger');
     } catch (error) {
-      showToast(describeSaveError(error), 'danger');
+      handleSaveError(error);
     }
   }
 

@@ -8,10 +8,9 @@ import {
 import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { Notice } from '@/components/molecules/Notice';
-import { useToast } from '@/components/molecules/Toast';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { describeSaveError } from '@/store/api';
 import { useAccount, useClinicSettings, useServices, useUser } from '@/store/contexts';
+import { useSaveErrorHandler } from '@/store/useMutationFeedback';
 import { describeReplacedValue, type ReplacedValueDescription } from './describeReplacedValue';
 import { ReplacedValueCard } from './ReplacedValueCard';
 
@@ -39,7 +38,7 @@ function UnsettledValues({ record }: ReplacedValuesNoticeProps): ReactElement {
   const { createId } = useServices();
   const { weightUnit } = useClinicSettings();
   const user = useUser();
-  const showToast = useToast();
+  const handleSaveError = useSaveErrorHandler('settle replaced value');
   const sheet = useDialogControl();
   const items = record.replacedValues.map((replacedValue) => ({
     replacedValue,
@@ -63,7 +62,7 @@ function UnsettledValues({ record }: ReplacedValuesNoticeProps): ReactElement {
         );
       }
     } catch (error) {
-      showToast(describeSaveError(error), 'danger');
+      handleSaveError(error);
     }
   }
 

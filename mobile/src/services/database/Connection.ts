@@ -134,7 +134,10 @@ export class Connection {
 
   /** A file that cannot be deleted now is deleted when the database next opens. */
   private async deleteFiles(paths: string[]): Promise<void> {
-    await Promise.allSettled(paths.map((path) => this.options.files.deleteFile(path)));
+    const deletions = paths.map((path) =>
+      this.options.files.deleteFile(path).catch((error: unknown) => logError('delete file', error)),
+    );
+    await Promise.all(deletions);
   }
 
   /** drizzle's own transaction would replace SQLITE_FULL with the error of its failed ROLLBACK. */

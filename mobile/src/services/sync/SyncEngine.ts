@@ -187,7 +187,7 @@ export class SyncEngine {
   private async reportFailure(error: unknown): Promise<void> {
     if (this.abortController.signal.aborted) return;
     const failure = await this.classifyFailure(error);
-    if (failure === 'unexpected') logError('sync', error);
+    if (failure !== 'offline') logError('sync', error);
     this.updateStatus({ failure });
   }
 

@@ -3,6 +3,7 @@ import { getRecordingFilePath } from '@thrum/core/records';
 import { and, eq, isNull, notInArray } from 'drizzle-orm';
 import type { Orm } from '../database/Connection';
 import { audioFiles, pendingChanges } from '../database/schema';
+import { logError } from '../diagnostics/log';
 import { getErrorResponse, getErrorStatus } from '../http/httpErrors';
 import { getAudioUrl } from './RecordingAudioStore';
 import type { SyncContext } from './syncResources';
@@ -33,8 +34,10 @@ async function listUploadableIds(orm: Orm): Promise<string[]> {
 
 async function uploadFile(context: SyncContext, recordingId: string): Promise<UploadOutcome> {
   const path = getRecordingFilePath(recordingId);
-  const bytes = await context.database.files.readBytes(path).catch(() => null);
-  if (bytes === null) {
+  const bytes = await context.database.files
+    .readBytes(path)
+    .catch((error: unknown) => logError('read audio to upload', error));
+  if (!bytes) {
     return { rejection: { code: 'unreadable_audio', message: `cannot read ${path}` } };
   }
   try {

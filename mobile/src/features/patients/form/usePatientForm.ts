@@ -3,10 +3,9 @@ import { mergePatient } from '@thrum/core/sync';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
-import { useToast } from '@/components/molecules/Toast';
 import { useRecordForm } from '@/features/sync/useRecordForm';
-import { describeSaveError } from '@/store/api';
 import { useClinicSettings } from '@/store/contexts';
+import { useSaveErrorHandler } from '@/store/useMutationFeedback';
 import { playHaptic } from '@/theme/haptics';
 import { formatNameWithOwner } from '../patientLabels';
 import type { AssessedPatient } from '../PatientLoader';
@@ -36,7 +35,7 @@ export interface PatientFormState {
 
 /** Edits dog, or adds a patient when dog is null. */
 export function usePatientForm(dog: AssessedPatient | null): PatientFormState {
-  const showToast = useToast();
+  const handleSaveError = useSaveErrorHandler('save patient');
   const [createPatient] = useCreatePatientMutation();
   const [updatePatient] = useUpdatePatientMutation();
   const [findDuplicatePatients] = useLazyFindDuplicatePatientsQuery();
@@ -101,7 +100,7 @@ export function usePatientForm(dog: AssessedPatient | null): PatientFormState {
       playHaptic('success');
       await onSaved(patient);
     } catch (error) {
-      showToast(describeSaveError(error), 'danger');
+      handleSaveError(error);
     }
   }
 
