@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { DatePickerSheet } from '@/components/organisms/DatePickerSheet';
 import type { DatePickerProps } from '@/services/datePicker/DatePicker';
+import { DatePickerSheet } from '@/services/datePicker/DatePickerSheet';
 import { radii, spacing } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 

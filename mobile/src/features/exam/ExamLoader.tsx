@@ -3,10 +3,7 @@ import { getExamOrder, type SiteAssessment } from '@thrum/core/assessment';
 import { getAgeYears } from '@thrum/core/clinical';
 import type { Patient, Site, Visit } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { LoadingState } from '@/components/molecules/LoadingState';
-import { NavigationBar } from '@/components/molecules/NavigationBar';
-import { Screen } from '@/components/templates/Screen';
+import { LoadingScreen } from '@/components/templates/LoadingScreen';
 import { PatientNotFound } from '@/features/patients/PatientNotFound';
 import { useGetPatientQuery } from '@/features/patients/patientsApi';
 import { useGetPreferencesQuery } from '@/features/settings/preferencesApi';
@@ -56,17 +53,13 @@ export function ExamLoader({ patientId, visitId, children }: ExamLoaderProps): R
     return children({ patient, visit, sites, examOrder, preferences });
   }
 
-  const failedQuery = [patientQuery, visitQuery, preferencesQuery].find(({ isError }) => isError);
   return (
-    <Screen header={<NavigationBar onBack={navigation.goBack} />}>
-      {patient === null ? (
-        <PatientNotFound />
-      ) : failedQuery ? (
-        <ErrorState onRetry={failedQuery.refetch} />
-      ) : (
-        <LoadingState heights={SKELETON_HEIGHTS} />
-      )}
-    </Screen>
+    <LoadingScreen
+      skeletonHeights={SKELETON_HEIGHTS}
+      queries={[patientQuery, visitQuery, preferencesQuery]}
+      notFoundView={patient === null && <PatientNotFound />}
+      onBack={navigation.goBack}
+    />
   );
 }
 

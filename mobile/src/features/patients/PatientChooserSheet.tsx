@@ -7,7 +7,6 @@ import { ErrorState } from '@/components/molecules/ErrorState';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { LoadingState } from '@/components/molecules/LoadingState';
-import { SearchField } from '@/components/molecules/SearchField';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
 import { joinDetails } from '@/formatting/text';
@@ -15,6 +14,7 @@ import { ProfileFields } from './form/ProfileFields';
 import { usePatientForm } from './form/usePatientForm';
 import { usePatientList } from './list/usePatientList';
 import { formatPatientAge } from './patientLabels';
+import { SearchField } from './SearchField';
 
 const MAX_ROW_COUNT = 20;
 const SKELETON_HEIGHTS = [180];

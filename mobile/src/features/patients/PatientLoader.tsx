@@ -1,9 +1,6 @@
 import { getPatientAssessment, type PatientAssessment } from '@thrum/core/assessment';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { LoadingState } from '@/components/molecules/LoadingState';
-import { NavigationBar } from '@/components/molecules/NavigationBar';
-import { Screen } from '@/components/templates/Screen';
+import { LoadingScreen } from '@/components/templates/LoadingScreen';
 import { PatientNotFound } from './PatientNotFound';
 import { useGetPatientRecordsQuery, type PatientRecords } from './patientsApi';
 import { useToday } from './useToday';
@@ -47,10 +44,13 @@ export function PatientLoader({
   if (records && assessment) return children({ ...records, assessment, today });
 
   return (
-    <Screen header={<NavigationBar onBack={onBack} title={title} />}>
-      {isError && <ErrorState title="Couldn’t load this patient" onRetry={refetch} />}
-      {!isError && currentData === undefined && <LoadingState heights={SKELETON_HEIGHTS} />}
-      {!isError && currentData === null && <PatientNotFound />}
-    </Screen>
+    <LoadingScreen
+      title={title}
+      skeletonHeights={SKELETON_HEIGHTS}
+      queries={[{ isError, refetch }]}
+      errorTitle="Couldn’t load this patient"
+      notFoundView={currentData === null && <PatientNotFound />}
+      onBack={onBack}
+    />
   );
 }

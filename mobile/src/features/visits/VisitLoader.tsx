@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { findTake, type Take } from '@thrum/core/assessment';
 import type { Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { LoadingState } from '@/components/molecules/LoadingState';
-import { NavigationBar } from '@/components/molecules/NavigationBar';
-import { Screen } from '@/components/templates/Screen';
+import { LoadingScreen } from '@/components/templates/LoadingScreen';
 import { DeletedView } from './DeletedView';
 import { useAssessedVisit, type AssessedVisit } from './visitsApi';
 
@@ -34,13 +31,13 @@ export function VisitLoader({
   if (assessedVisit === null) return <DeletedView title={title} recordType="visit" />;
   if (assessedVisit && !isError) return children(assessedVisit);
   return (
-    <Screen header={<NavigationBar title={title} onBack={navigation.goBack} />}>
-      {isError ? (
-        <ErrorState title="Couldn’t open this visit" onRetry={refetch} />
-      ) : (
-        <LoadingState heights={skeletonHeights} />
-      )}
-    </Screen>
+    <LoadingScreen
+      title={title}
+      skeletonHeights={skeletonHeights}
+      queries={[{ isError, refetch }]}
+      errorTitle="Couldn’t open this visit"
+      onBack={navigation.goBack}
+    />
   );
 }
 

@@ -2,11 +2,8 @@ import { SITE_LABELS } from '@thrum/core/clinical';
 import { MIN_ANALYSIS_SEC, SITES, type Recording } from '@thrum/core/records';
 import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { LoadingState } from '@/components/molecules/LoadingState';
-import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
-import { Screen } from '@/components/templates/Screen';
+import { LoadingScreen } from '@/components/templates/LoadingScreen';
 import { useImportAction } from '@/features/audioImport/useImportInbox';
 import { useSaveUnassignedRecordingMutation } from '@/features/exam/unassignedRecordingsApi';
 import { PatientChooserSheet } from '@/features/patients/PatientChooserSheet';
@@ -30,9 +27,12 @@ export function ListenScreen(screenProps: ScreenProps<'Listen'>): ReactElement {
   const { data: preferences, isError, refetch } = useGetPreferencesQuery();
   if (preferences) return <LoadedListenScreen {...screenProps} preferences={preferences} />;
   return (
-    <Screen header={<NavigationBar title="Listen" onBack={screenProps.navigation.goBack} />}>
-      {isError ? <ErrorState onRetry={refetch} /> : <LoadingState heights={SKELETON_HEIGHTS} />}
-    </Screen>
+    <LoadingScreen
+      title="Listen"
+      skeletonHeights={SKELETON_HEIGHTS}
+      queries={[{ isError, refetch }]}
+      onBack={screenProps.navigation.goBack}
+    />
   );
 }
 

@@ -9,15 +9,13 @@ import { Text } from '@/components/atoms/Text';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { ClinicalNotes } from '@/components/molecules/ClinicalNotes';
-import { ErrorState } from '@/components/molecules/ErrorState';
 import { LabeledCard } from '@/components/molecules/LabeledCard';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
-import { LoadingState } from '@/components/molecules/LoadingState';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Notice } from '@/components/molecules/Notice';
 import { StateView } from '@/components/molecules/StateView';
-import { useToast } from '@/components/molecules/Toast';
+import { LoadingScreen } from '@/components/templates/LoadingScreen';
 import { Screen } from '@/components/templates/Screen';
 import { useDisplayedTake } from '@/features/analysis/analysisApi';
 import { RecordingResult } from '@/features/analysis/result/RecordingResult';
@@ -31,9 +29,8 @@ import { INTERRUPTION_TITLES } from '@/features/recording/interruptions';
 import { formatLength, joinDetails } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
 import type { UnassignedRecording } from '@/services/database/unassignedRecording';
-import { describeSaveError } from '@/store/api';
 import { useAccount } from '@/store/contexts';
-import { useMutationFeedback } from '@/store/useMutationFeedback';
+import { useMutationFeedback, useSaveErrorHandler } from '@/store/useMutationFeedback';
 import { AssignmentSheet } from './AssignmentSheet';
 
 const SKELETON_HEIGHTS = [320, 78, 78];
@@ -47,15 +44,17 @@ export function ListenResultScreen(screenProps: ScreenProps<'ListenResult'>): Re
 
   if (unassignedRecording) return <LoadedResultScreen {...screenProps} {...unassignedRecording} />;
   return (
-    <Screen header={<NavigationBar title="Result" onBack={navigation.goBack} />}>
-      {data === null ? (
-        <StateView icon="mic-off-outline" title="This recording was saved or discarded" />
-      ) : isError ? (
-        <ErrorState onRetry={refetch} />
-      ) : (
-        <LoadingState heights={SKELETON_HEIGHTS} />
-      )}
-    </Screen>
+    <LoadingScreen
+      title="Result"
+      skeletonHeights={SKELETON_HEIGHTS}
+      queries={[{ isError, refetch }]}
+      notFoundView={
+        data === null && (
+          <StateView icon="mic-off-outline" title="This recording was saved or discarded" />
+        )
+      }
+      onBack={navigation.goBack}
+    />
   );
 }
 
@@ -68,7 +67,7 @@ function LoadedResultScreen({
 }: ScreenProps<'ListenResult'> & UnassignedRecording): ReactElement {
   const { interruption } = route.params;
   const { analysisQueue } = useAccount();
-  const showToast = useToast();
+  const handleSaveError = useSaveErrorHandler('queue analysis');
   const awaitMutation = useMutationFeedback();
   const [discardRecording] = useDiscardUnassignedRecordingMutation();
   /** Its value is null until a dog is chosen. */
@@ -86,12 +85,10 @@ function LoadedResultScreen({
   const needsRetake = ['too_short', 'unreadable'].includes(take.status) || take.isLowConfidence;
 
   function analyzeRecording(): Promise<void> {
-    return analysisQueue
-      .startAnalysis(recording.id)
-      .catch((error) => showToast(describeSaveError(error), 'danger'));
+    return analysisQueue.startAnalysis(recording.id).catch(handleSaveError);
   }
 
-  async function listenAgain(): Promise<void> {
+  async function openListenScreen(): Promise<void> {
     // Nothing can come of a take that is too short, and any other stays on Patients.
     if (take.status === 'too_short') await discardRecording(recording.id);
     const noiseCancel = take.status === 'unreadable' ? true : undefined;
@@ -107,14 +104,14 @@ function LoadedResultScreen({
     saveSheet.close(() => navigation.replace('AnalysisResult', { visitId, recordingId: id }));
   }
 
-  const listenAgainRow = (
+  const openListenScreenRow = (
     <ListCard>
-      <ListRow icon="mic-outline" title="Listen again" onPress={listenAgain} />
+      <ListRow icon="mic-outline" title="Listen again" onPress={openListenScreen} />
     </ListCard>
   );
   const leadingAction = needsAnalysis
     ? { label: take.status === 'failed' ? 'Retry' : 'Analyze', onPress: analyzeRecording }
-    : needsRetake && { label: 'Listen again', onPress: listenAgain };
+    : needsRetake && { label: 'Listen again', onPress: openListenScreen };
   const footer = (
     <>
       {leadingAction && <Button {...leadingAction} ignoresDoubleTap />}
@@ -165,9 +162,9 @@ function LoadedResultScreen({
             They depend on age, weight and history.
           </Text>
         </LabeledCard>
-        {!needsRetake && listenAgainRow}
+        {!needsRetake && openListenScreenRow}
       </RecordingResult>
-      {needsAnalysis && listenAgainRow}
+      {needsAnalysis && openListenScreenRow}
       <ClinicalNotes />
       {saveSheet.isOpen && saveSheet.value === null && (
         <PatientChooserSheet

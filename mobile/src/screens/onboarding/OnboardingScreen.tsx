@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
-import { Checkbox } from '@/components/atoms/Checkbox';
 import { Text } from '@/components/atoms/Text';
 import { TextLink } from '@/components/atoms/TextLink';
 import { FormTextField } from '@/components/molecules/FormTextField';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useOnboardingForm, type FormerClinic } from '@/features/session/useOnboardingForm';
 import { useSessionManager } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
+import { Checkbox } from './Checkbox';
 
 function FormerClinicNotice({ name, reason }: FormerClinic): ReactElement {
   return reason === 'removed' ? (

@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { LoadingState } from '@/components/molecules/LoadingState';
-import { NavigationBar } from '@/components/molecules/NavigationBar';
-import { Screen } from '@/components/templates/Screen';
+import { LoadingScreen } from '@/components/templates/LoadingScreen';
 import { useVisitReports } from '@/features/reports/useVisitReports';
 import { DeletedView } from '@/features/visits/DeletedView';
 import type { ScreenProps } from '@/navigation/routes';
@@ -22,12 +19,12 @@ export function ReportBuilderScreen({
     );
   }
   return (
-    <Screen header={<NavigationBar title="Report" onBack={navigation.goBack} />}>
-      {isError ? (
-        <ErrorState title="Couldn’t open this visit" onRetry={refetch} />
-      ) : (
-        <LoadingState heights={[44, 268, 224, 86]} />
-      )}
-    </Screen>
+    <LoadingScreen
+      title="Report"
+      skeletonHeights={[44, 268, 224, 86]}
+      queries={[{ isError, refetch }]}
+      errorTitle="Couldn’t open this visit"
+      onBack={navigation.goBack}
+    />
   );
 }

@@ -3,9 +3,9 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { DatePickerSheet } from '@/components/organisms/DatePickerSheet';
 import { formatCalendarDate } from '@/formatting/dates';
 import type { DatePickerProps } from './DatePicker';
+import { DatePickerSheet } from './DatePickerSheet';
 
 /** Android's calendar dialog, or iOS's wheels in a sheet. */
 export function SystemDatePicker({

@@ -18,7 +18,6 @@ import { acvimStageSchema, etiologySchema, type Site } from '@thrum/core/records
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
-import { GradeBadge } from '@/components/atoms/GradeBadge';
 import { ListCard } from '@/components/molecules/ListCard';
 import { Notice } from '@/components/molecules/Notice';
 import { RadioRow } from '@/components/molecules/RadioRow';
@@ -28,6 +27,7 @@ import { useVisitEditor, type AssessedVisit } from '@/features/visits/visitsApi'
 import { formatGrade } from '@/formatting/text';
 import { useServices, useUser } from '@/store/contexts';
 import { DecisionSection } from './DecisionSection';
+import { GradeBadge } from './GradeBadge';
 
 interface AdjustSheetProps {
   assessedVisit: AssessedVisit;

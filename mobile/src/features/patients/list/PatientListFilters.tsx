@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
-import { SearchField } from '@/components/molecules/SearchField';
 import type { PatientFilter } from '@/services/database/Repositories';
 import type { ColorName } from '@/theme/colors';
 import { borderWidths, radii, sizes, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 import { AWAITING_IMAGING_LABEL } from '../patientLabels';
+import { SearchField } from '../SearchField';
 import type { PatientList } from './usePatientList';
 
 const FILTERS: { filter: PatientFilter; label: string; countColor: ColorName }[] = [

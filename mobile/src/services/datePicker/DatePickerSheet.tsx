@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '../atoms/Button';
-import { ButtonRow } from '../molecules/ButtonRow';
-import { BottomSheet } from './BottomSheet';
+import { Button } from '@/components/atoms/Button';
+import { ButtonRow } from '@/components/molecules/ButtonRow';
+import { BottomSheet } from '@/components/organisms/BottomSheet';
 
 interface DatePickerSheetProps {
   title: string;

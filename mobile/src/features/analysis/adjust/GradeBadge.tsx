@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/atoms/Text';
 import { getGradeColors } from '@/theme/colors';
 import { radii, sizes } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
-import { Text } from './Text';
 
 const BASE_OPACITY = 0.12;
 const OPACITY_PER_GRADE = { light: 0.095, dark: 0.055 };

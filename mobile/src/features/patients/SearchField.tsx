@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldBox } from '@/components/atoms/FieldBox';
+import { Icon } from '@/components/atoms/Icon';
+import { IconButton } from '@/components/atoms/IconButton';
+import { TextInput } from '@/components/atoms/TextInput';
 import { borderWidths, sizes, spacing } from '@/theme/layout';
-import { FieldBox } from '../atoms/FieldBox';
-import { Icon } from '../atoms/Icon';
-import { IconButton } from '../atoms/IconButton';
-import { TextInput } from '../atoms/TextInput';
 
 const MAX_SEARCH_LENGTH = 200;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Icon } from '@/components/atoms/Icon';
+import { Pressable } from '@/components/atoms/Pressable';
+import { Text } from '@/components/atoms/Text';
 import { radii, sizes, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
-import { Icon } from './Icon';
-import { Pressable } from './Pressable';
-import { Text } from './Text';
 
 interface CheckboxProps {
   label: string;
