@@ -34,26 +34,36 @@ const DUPLICATING_IMPORTS = [
   { name: '@reduxjs/toolkit/query', message: 'Import @reduxjs/toolkit/query/react.' },
 ];
 
+/** Matches the import of a value from any service but the log. */
+const SERVICE_VALUE_IMPORTS = {
+  regex: '^@/services/(?!diagnostics/log$)',
+  allowTypeImports: true,
+  message: 'Reach the service through a feature or a context.',
+};
+
 /** Forbids source files under a directory to import the given workspaces and other modules. */
-function restrictImports(directory, workspaces, modulePatterns = [], paths = []) {
+function restrictImports(directory, workspaces, modulePatterns = [], extraOptions = {}) {
+  const { paths = [], patterns = [] } = extraOptions;
   const workspacePatterns = workspaces.flatMap((name) => [`@thrum/${name}`, `../**/${name}`]);
   const group = [...workspacePatterns, ...modulePatterns];
   const message = 'See the import directions in docs/architecture.md.';
   return {
     files: [`${directory}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { paths, patterns: [{ group, message }] }] },
+    rules: {
+      'no-restricted-imports': ['error', { paths, patterns: [{ group, message }, ...patterns] }],
+    },
   };
 }
 
 /** Forbids a directory of the app to import the given layers of mobile/src. */
-function restrictAppImports(directory, layers, modulePatterns = []) {
+function restrictAppImports(directory, layers, modulePatterns = [], patterns = []) {
   const layerPatterns = layers.flatMap((layer) => [`@/${layer}/**`, `../**/${layer}/**`]);
   return restrictImports(
     directory,
     ['analyzer', 'server', 'dev'],
     [...layerPatterns, '**/test', '**/testing', ...modulePatterns],
-    DUPLICATING_IMPORTS,
+    { paths: DUPLICATING_IMPORTS, patterns },
   );
 }
 
@@ -116,7 +126,7 @@ export default defineConfig(
   readdirSync(new URL('mobile/src/features', import.meta.url)).map(restrictFeatureImports),
   restrictAppImports('mobile/src/services', ['screens', 'features', 'navigation', 'store']),
   // A screen's directory is private: another screen shares its parts through a feature.
-  restrictAppImports('mobile/src/screens', ['services', 'screens'], ['../**']),
+  restrictAppImports('mobile/src/screens', ['screens'], ['../**'], [SERVICE_VALUE_IMPORTS]),
   restrictAppImports(
     'mobile/src/{components,formatting,theme}',
     ['screens', 'features', 'services', 'navigation', 'store'],
