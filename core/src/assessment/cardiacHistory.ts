@@ -1,5 +1,6 @@
 import type {
   CardiacEntry,
+  ConfirmedStage,
   DiagnosisEntry,
   DogFacts,
   HeartFailure,
@@ -11,12 +12,16 @@ import type {
   Visit,
 } from '../records';
 import { listCardiacEntries } from './cardiacEntries';
-import { compareByCreation } from './takes';
-import { findLastGrade, toCalendarDate } from './visitHistory';
+import { isHeartDisease } from './etiologyTable';
+import { assessSites, BASE_SITES, findLoudestTake } from './sites';
+import { compareByCreation, type GradedTake } from './takes';
+import { findLastGrade, sortVisits, toCalendarDate } from './visitHistory';
 
 /** The part of a dog's cardiac record that applies on one date. */
 export interface CardiacHistory {
   diagnosis: DiagnosisEntry | null;
+  /** Of the newest diagnosis of MMVD, which a second disease does not end. */
+  confirmedStage: ConfirmedStage | null;
   /** The first entry with the most severe status that no vet has retracted. */
   heartFailure: HeartFailureEntry | null;
   /** Those started and not yet stopped. */
@@ -56,6 +61,27 @@ function isImagingAwaited(recheck: RecheckEntry, tests: TestEntry[]): boolean {
   return recheck.isAwaitingImaging && !tests.some(followsRecheck);
 }
 
+function isNewOrLouder(take: GradedTake, previousTake: GradedTake): boolean {
+  const hasLeftBase = BASE_SITES.includes(previousTake.site) && !BASE_SITES.includes(take.site);
+  return take.grade > previousTake.grade || (take.grade > 0 && hasLeftBase);
+}
+
+/**
+ * Returns the grade that diagnosis accounts for: that of the last visit up to its date. One that
+ * found no disease accounts for no murmur once one of visits has had a new or louder murmur.
+ */
+function getDiagnosedGrade(diagnosis: DiagnosisEntry, visits: Visit[]): number | null {
+  const isLater = ({ date }: Visit): boolean => toCalendarDate(date) > diagnosis.date;
+  const lastGrade = findLastGrade(visits.filter((visit) => !isLater(visit)));
+  if (isHeartDisease(diagnosis.diagnosis)) return lastGrade?.grade ?? null;
+
+  const takes = sortVisits(visits)
+    .filter((visit) => visit.id === lastGrade?.visitId || isLater(visit))
+    .flatMap((visit) => findLoudestTake(assessSites(visit)) ?? []);
+  const hasChanged = takes.slice(1).some((take, index) => isNewOrLouder(take, takes[index]));
+  return hasChanged ? 0 : (lastGrade?.grade ?? null);
+}
+
 /** visits holds all of the dog's visits; those after calendarDate (YYYY-MM-DD) are ignored. */
 export function getCardiacHistory(
   patient: Patient,
@@ -63,10 +89,10 @@ export function getCardiacHistory(
   calendarDate: string,
 ): CardiacHistory {
   const entries = listCardiacEntries(patient, visits).filter(({ date }) => date <= calendarDate);
-  const listVisitsUntil = (date: string): Visit[] =>
-    visits.filter((visit) => toCalendarDate(visit.date) <= date);
+  const pastVisits = visits.filter((visit) => toCalendarDate(visit.date) <= calendarDate);
 
-  const diagnosis = filterByKind(entries, 'diagnosis').at(-1) ?? null;
+  const diagnoses = filterByKind(entries, 'diagnosis');
+  const diagnosis = diagnoses.at(-1) ?? null;
   const heartFailures = filterByKind(entries, 'heart_failure').filter(
     ({ retractedBy }) => retractedBy === null,
   );
@@ -74,12 +100,15 @@ export function getCardiacHistory(
   const tests = filterByKind(entries, 'test').reverse();
   const recheck = filterByKind(entries, 'recheck').at(-1) ?? null;
   const isRecheckKept = (dueDate: string, entryDate: string): boolean =>
-    listVisitsUntil(calendarDate)
+    pastVisits
       .map((visit) => toCalendarDate(visit.date))
       .some((visitDate) => visitDate >= dueDate && visitDate > entryDate);
 
   return {
     diagnosis,
+    confirmedStage:
+      diagnoses.filter((entry) => entry.stage !== null || !isHeartDisease(entry.diagnosis)).at(-1)
+        ?.stage ?? null,
     heartFailure,
     medications: filterByKind(entries, 'medication').filter(
       ({ stopDate }) => stopDate === null || stopDate > calendarDate,
@@ -96,9 +125,15 @@ export function getCardiacHistory(
         entryId: diagnosis.id,
         diagnosis: diagnosis.diagnosis,
         stage: diagnosis.stage,
-        murmurGrade: findLastGrade(listVisitsUntil(diagnosis.date))?.grade ?? null,
+        murmurGrade: getDiagnosedGrade(diagnosis, pastVisits),
         heartFailureSince: getStatus(
-          findMostSevere(heartFailures.filter(({ date }) => date >= diagnosis.date)),
+          findMostSevere(
+            heartFailures.filter(
+              (entry) =>
+                entry.date >= diagnosis.date ||
+                Date.parse(entry.createdAt) > Date.parse(diagnosis.createdAt),
+            ),
+          ),
         ),
       },
     },

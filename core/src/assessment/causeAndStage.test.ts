@@ -157,6 +157,36 @@ describe('the cause of a visit', () => {
   });
 });
 
+describe('the explanation of a murmur', () => {
+  it('does not call the mitral murmur radiating when it gives the cause', () => {
+    const { etiology, sites } = assess([
+      ['mitral', 1],
+      ['aortic', 2],
+    ]);
+
+    expect([etiology.value, sites[0].isRadiating]).toEqual(['mitral_regurgitation', false]);
+  });
+
+  it('says that the timing of a grade by ear was not measured', () => {
+    const { etiology } = assess([['mitral', 'unreadable', { overrideGrade: 3 }]]);
+
+    expect(etiology.explanation).toBe(
+      'At the left apex. Timing not measured, so counted as systolic.',
+    );
+  });
+});
+
+describe('the previous grade', () => {
+  it.each([
+    ['mitral', 3],
+    ['aortic', undefined],
+  ])('after a grade 3, with only %s graded 0, is %s', (site, expectedGrade) => {
+    expect(assess([[site, 0]], {}, [createEarlierVisit(3)]).previousGrade?.grade).toBe(
+      expectedGrade,
+    );
+  });
+});
+
 describe('the estimated stage of a visit', () => {
   it.each([
     ['grade 0', [['mitral', 0]], {}, 'Indeterminate'],
@@ -228,6 +258,55 @@ describe('a confirmed diagnosis', () => {
     const patientFields = withDiagnosis({}, createHeartFailureFixture({ date: '2026-11-01' }));
 
     expect(assess([['mitral', 2]], patientFields).stage.label).toBe('Probable C');
+  });
+
+  it('becomes probable C with past heart failure that is entered afterwards', () => {
+    const heartFailure = createHeartFailureFixture({
+      date: '2026-03-01',
+      createdAt: '2026-12-01T12:00:00.000Z',
+    });
+
+    expect(assess([['mitral', 3]], withDiagnosis({}, heartFailure)).stage.label).toBe('Probable C');
+  });
+
+  it('of stage C keeps its heart failure flag after a second disease is confirmed', () => {
+    const secondDiagnosis = createDiagnosisFixture({
+      id: 'second',
+      date: '2026-11-01',
+      diagnosis: 'other',
+      stage: null,
+    });
+
+    const { flags } = assess([['mitral', 3]], withDiagnosis({ stage: 'C' }, secondDiagnosis));
+
+    expect(flags.map(({ code }) => code)).toContain('heart_failure');
+  });
+
+  it.each([
+    [
+      'returns after it had gone',
+      [
+        createEarlierVisit(2),
+        createEarlierVisit(0, { id: 'autumn', date: '2026-10-01T12:00:00.000Z' }),
+      ],
+    ],
+    [
+      'has been louder since',
+      [
+        createEarlierVisit(2),
+        createEarlierVisit(3, { id: 'autumn', date: '2026-10-01T12:00:00.000Z' }),
+      ],
+    ],
+    [
+      'was at the base',
+      [createExamFixture([['aortic', 2]], { id: 'earlier', date: '2026-07-01T12:00:00.000Z' })],
+    ],
+  ])('of an innocent murmur does not explain a mitral murmur that %s', (_name, earlierVisits) => {
+    const patientFields = withDiagnosis({ diagnosis: 'innocent_murmur', stage: null });
+
+    expect(assess([['mitral', 2]], patientFields, earlierVisits).etiology.value).toBe(
+      'mitral_regurgitation',
+    );
   });
 
   it('does not apply to an earlier visit', () => {

@@ -2,8 +2,10 @@ import { DIAGNOSIS_LABELS, ETIOLOGY_LABELS, STAGE_LABELS } from '../clinical/lab
 import type { AcvimStage, DiagnosisEntry, DogFacts, Etiology } from '../records';
 import type { CauseAndStage, CauseReason, Finding, VisitStageReason } from './causeAndStage';
 import { isLargeDog } from './stageTable';
+import type { GradedTake } from './takes';
 
 const UNKNOWN_AGE_NOTE = 'Age unknown, so counted as adult.';
+const ASSUMED_TIMING_NOTE = 'Timing not measured, so counted as systolic.';
 const REPEAT_IMAGING_NOTE =
   'The murmur is louder than when stage B1 was confirmed. Consider repeating the imaging.';
 const SILENT_CARDIOMYOPATHY_NOTE =
@@ -67,6 +69,13 @@ const ADULT_REASONS: (CauseReason | VisitStageReason)[] = [
   'soft_murmur',
 ];
 
+/** Replaces the texts that state a timing. */
+const ASSUMED_TIMING_TEXTS: Record<CauseReason, string> = {
+  ...ETIOLOGY_TEXTS,
+  mitral_site: `At the left apex. ${ASSUMED_TIMING_NOTE}`,
+  tricuspid_site: `At the right apex. ${ASSUMED_TIMING_NOTE}`,
+};
+
 export interface ExplainedFinding<TValue, TReason> extends Finding<TValue, TReason> {
   /** For example "Mitral regurgitation", "MMVD", "Probable B2" or "Stage B2". */
   label: string;
@@ -102,17 +111,25 @@ function getExplanation<TReason extends CauseReason | VisitStageReason>(
     .join(' ');
 }
 
+/** results holds the take that counts at each graded site. */
 export function explainCauseAndStage(
   { etiology, stage }: CauseAndStage,
+  results: GradedTake[],
   ageYears: number | null,
   diagnosis: DiagnosisEntry | null,
 ): ExplainedCauseAndStage {
   const isDiagnosed = etiology.source === 'diagnosis' && diagnosis !== null;
+  const causeSite = etiology.estimatedReason === 'tricuspid_site' ? 'tricuspid' : 'mitral';
+  const hasAssumedTiming = results.some((take) => take.site === causeSite && take.isTimingAssumed);
   return {
     etiology: {
       ...etiology,
       label: isDiagnosed ? formatDiagnosis(diagnosis) : ETIOLOGY_LABELS[etiology.value],
-      explanation: getExplanation(etiology, ETIOLOGY_TEXTS, ageYears),
+      explanation: getExplanation(
+        etiology,
+        hasAssumedTiming ? ASSUMED_TIMING_TEXTS : ETIOLOGY_TEXTS,
+        ageYears,
+      ),
     },
     stage: {
       ...stage,

@@ -1,8 +1,9 @@
 import { isPuppy } from '../clinical/age';
 import { SITE_LABELS } from '../clinical/labels';
-import type { AcvimStage, DogFacts, ExamFindings, Rhythm } from '../records';
+import type { DogFacts, ExamFindings, Rhythm } from '../records';
 import { getStageHeartFailure } from './cardiacEntries';
 import type { CardiacHistory } from './cardiacHistory';
+import type { CauseAndStage } from './causeAndStage';
 import { isHeartDisease } from './etiologyTable';
 import { BASE_SITES, hasLouderRetake, type SiteAssessment } from './sites';
 import { isLargeDog } from './stageTable';
@@ -153,19 +154,23 @@ export function listCoverageFlags(sites: SiteAssessment[], ageYears: number | nu
   ]);
 }
 
-/** A stage implies heart disease, and stage C or D heart failure, even with no entry for either. */
+/**
+ * Even with no entry, stage C or D implies heart failure. At grade 0, where only a vet can have set
+ * them, a stage or a pathological cause implies heart disease.
+ */
 export function listHistoryFlags(
-  { heartFailure, diagnosis, medications }: CardiacHistory,
-  stage: AcvimStage,
+  { heartFailure, diagnosis, confirmedStage, medications }: CardiacHistory,
+  { etiology, stage }: CauseAndStage,
   grade: number | null,
 ): Flag[] {
   const statuses = [
     heartFailure?.status,
-    getStageHeartFailure(stage),
-    getStageHeartFailure(diagnosis?.stage),
+    getStageHeartFailure(stage.value),
+    getStageHeartFailure(confirmedStage),
   ];
   const isRefractory = statuses.includes('refractory');
   const hasDisease = diagnosis !== null && isHeartDisease(diagnosis.diagnosis);
+  const isPathological = etiology.value !== 'unknown' && etiology.value !== 'flow_innocent';
   return createFlags([
     [
       isRefractory || statuses.includes('current_or_past'),
@@ -173,7 +178,7 @@ export function listHistoryFlags(
       isRefractory ? 'Refractory heart failure' : 'Heart failure',
     ],
     [
-      hasDisease || (grade === 0 && stage !== 'indeterminate'),
+      hasDisease || (grade === 0 && (isPathological || stage.value !== 'indeterminate')),
       'heart_disease',
       'Known heart disease',
     ],

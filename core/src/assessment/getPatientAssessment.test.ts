@@ -33,6 +33,33 @@ describe('a dog’s stage', () => {
     expect(assess(cardiacRecord).stage.label).toBe(expectedLabel);
   });
 
+  it.each([
+    ['a diagnosis', createDiagnosisFixture({ stage: 'B1' }), 'Stage B1'],
+    ['heart failure', createHeartFailureFixture(), 'Probable C'],
+  ])('follows %s entered later on the day that a vet set B2', (_name, entry, expectedLabel) => {
+    const decision = {
+      overrideStage: 'B2',
+      overriddenAt: '2027-01-08T10:00:00.000Z',
+      isOverrideExplicit: true,
+    };
+    const laterEntry = { ...entry, date: '2027-01-08', createdAt: '2027-01-08T15:00:00.000Z' };
+
+    expect(assess([laterEntry], [createExamFixture([['mitral', 3, decision]])]).stage.label).toBe(
+      expectedLabel,
+    );
+  });
+
+  it('follows heart failure that a review by 1.0.0 left out', () => {
+    const reviewedVisit = {
+      ...visit,
+      status: 'reviewed',
+      reviewedBy: 'user-1',
+      reviewedAt: visit.date,
+    };
+
+    expect(assess([createHeartFailureFixture()], [reviewedVisit]).stage.label).toBe('Probable C');
+  });
+
   it('is the confirmed one when the dog has no visit', () => {
     expect(assess([createDiagnosisFixture()], []).stage.label).toBe('Stage B2');
   });

@@ -1,4 +1,10 @@
-import type { DiagnosisEntry, HeartFailure, Patient, Visit } from '../records';
+import {
+  isLessSevere,
+  type CardiacEntry,
+  type DiagnosisEntry,
+  type Patient,
+  type Visit,
+} from '../records';
 import { getStageHeartFailure, listCardiacEntries } from './cardiacEntries';
 import { getCardiacHistory, type CardiacHistory } from './cardiacHistory';
 import { getCauseAndStage } from './causeAndStage';
@@ -6,14 +12,13 @@ import { explainCauseAndStage, type ExplainedCauseAndStage } from './explanation
 import { listHistoryFlags, sortFlags, type Flag } from './flags';
 import { findDecidingEntry, getVisitAssessment, type VisitAssessment } from './getVisitAssessment';
 import { listSiteResults } from './sites';
-import { getVisitDecisions, type VisitDecisions } from './visitDecisions';
+import { getVisitDecisions, type Decision, type VisitDecisions } from './visitDecisions';
 import { getLastWeighing, sortVisits, type Weighing } from './visitHistory';
 
 /** Increase it with any change to the rules or their labels, so that stored summaries are rebuilt. */
-export const ASSESSMENT_RULES_VERSION = 1;
+export const ASSESSMENT_RULES_VERSION = 2;
 
 const NO_DECISIONS: VisitDecisions = { etiology: null, stage: null };
-const HEART_FAILURE_ORDER: HeartFailure[] = ['none', 'current_or_past', 'refractory'];
 
 export interface AssessedVisit {
   visit: Visit;
@@ -39,37 +44,76 @@ export interface PatientAssessment extends ExplainedCauseAndStage {
   expiryDate: string | null;
 }
 
+function isEnteredAfter(entry: CardiacEntry | null, decision: Decision<unknown> | null): boolean {
+  const decidedAt = decision?.record.overriddenAt ?? null;
+  return (
+    entry !== null && decidedAt !== null && Date.parse(entry.createdAt) > Date.parse(decidedAt)
+  );
+}
+
+/** Returns which entries of history the visit's cause and stage do not take into account. */
+function findNewEntries(
+  { recordFacts, diagnosis, heartFailure }: CardiacHistory,
+  { dogFacts, stage }: VisitAssessment,
+  decisions: VisitDecisions,
+): { hasNewDiagnosis: boolean; hasNewHeartFailure: boolean } {
+  const isStageBelowRecord = isLessSevere(
+    getStageHeartFailure(stage.value),
+    recordFacts.heartFailure,
+  );
+  return {
+    hasNewDiagnosis:
+      diagnosis?.id !== dogFacts.diagnosis?.entryId ||
+      isEnteredAfter(diagnosis, decisions.etiology) ||
+      isEnteredAfter(diagnosis, decisions.stage),
+    hasNewHeartFailure:
+      recordFacts.heartFailure !== dogFacts.heartFailure ||
+      recordFacts.diagnosis?.heartFailureSince !== dogFacts.diagnosis?.heartFailureSince ||
+      (isStageBelowRecord &&
+        (stage.reason === 'signed' || isEnteredAfter(heartFailure, decisions.stage))),
+  };
+}
+
 /** A newer diagnosis replaces a visit's decisions, and newer heart failure replaces a lower stage. */
 function getCurrentCauseAndStage(
   patient: Patient,
-  { recordFacts }: CardiacHistory,
+  history: CardiacHistory,
   gradedVisit: AssessedVisit | null,
 ): ExplainedCauseAndStage & Pick<PatientAssessment, 'diagnosis'> {
-  const visitFacts = gradedVisit?.assessment.dogFacts;
-  const hasNewDiagnosis = recordFacts.diagnosis?.entryId !== visitFacts?.diagnosis?.entryId;
-  const hasNewHeartFailure =
-    recordFacts.heartFailure !== visitFacts?.heartFailure ||
-    recordFacts.diagnosis?.heartFailureSince !== visitFacts.diagnosis?.heartFailureSince;
-  if (gradedVisit !== null && !hasNewDiagnosis && !hasNewHeartFailure) {
-    const { etiology, stage, diagnosis } = gradedVisit.assessment;
-    return { etiology, stage, diagnosis };
+  let decisions = NO_DECISIONS;
+  if (gradedVisit !== null) {
+    const { visit, assessment } = gradedVisit;
+    const visitDecisions = getVisitDecisions(visit, assessment.sites);
+    const { hasNewDiagnosis, hasNewHeartFailure } = findNewEntries(
+      history,
+      assessment,
+      visitDecisions,
+    );
+    if (!hasNewDiagnosis && !hasNewHeartFailure) {
+      const { etiology, stage, diagnosis } = assessment;
+      return { etiology, stage, diagnosis };
+    }
+    if (!hasNewDiagnosis) decisions = visitDecisions;
   }
 
-  const sites = gradedVisit?.assessment.sites ?? [];
-  const { etiology, stage } =
-    gradedVisit === null || hasNewDiagnosis
-      ? NO_DECISIONS
-      : getVisitDecisions(gradedVisit.visit, sites);
-  const coversHeartFailure =
-    HEART_FAILURE_ORDER.indexOf(getStageHeartFailure(stage?.value)) >=
-    HEART_FAILURE_ORDER.indexOf(recordFacts.heartFailure);
-  const dogFacts = { ageYears: null, weightKg: null, ...visitFacts, ...recordFacts };
-  const result = getCauseAndStage(listSiteResults(sites), dogFacts, {
-    etiology,
-    stage: coversHeartFailure ? stage : null,
+  const { recordFacts } = history;
+  const isStageReplaced = isLessSevere(
+    getStageHeartFailure(decisions.stage?.value),
+    recordFacts.heartFailure,
+  );
+  const dogFacts = {
+    ageYears: null,
+    weightKg: null,
+    ...gradedVisit?.assessment.dogFacts,
+    ...recordFacts,
+  };
+  const results = listSiteResults(gradedVisit?.assessment.sites ?? []);
+  const result = getCauseAndStage(results, dogFacts, {
+    etiology: decisions.etiology,
+    stage: isStageReplaced ? null : decisions.stage,
   });
   const diagnosis = findDecidingEntry(patient, dogFacts, result);
-  return { ...explainCauseAndStage(result, dogFacts.ageYears, diagnosis), diagnosis };
+  return { ...explainCauseAndStage(result, results, dogFacts.ageYears, diagnosis), diagnosis };
 }
 
 function findExpiryDate(patient: Patient, visits: Visit[], today: string): string | null {
@@ -106,7 +150,7 @@ export function getPatientAssessment(
     .filter((flag, index, flags) => flags.findIndex(({ label }) => label === flag.label) === index);
   const flags = sortFlags([
     ...visitFlags.filter(({ kind }) => kind !== 'history'),
-    ...listHistoryFlags(history, causeAndStage.stage.value, grade),
+    ...listHistoryFlags(history, causeAndStage, grade),
   ]);
 
   return {

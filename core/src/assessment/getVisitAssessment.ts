@@ -52,6 +52,7 @@ export interface VisitAssessment extends ExplainedCauseAndStage {
   loudestTake: GradedTake | null;
   /** Null is no grade, never 0. */
   grade: number | null;
+  /** Null when it is higher and this visit is incomplete, because the grade may not have fallen. */
   previousGrade: VisitGrade | null;
   heartRateBpm: number | null;
   /** Irregular when that was entered or measured anywhere; else entered, else measured. */
@@ -109,7 +110,13 @@ export function getVisitAssessment(
     visits,
     getDogFacts(patient, visit, visits, history),
   );
-  const { sites, grade, dogFacts, signedResult } = result;
+  const { grade, dogFacts, signedResult } = result;
+  // The murmur that gives the visit its cause cannot also be radiating from another site.
+  const sites = result.sites.map((site) =>
+    site.site === 'mitral' && result.etiology.value === 'mitral_regurgitation'
+      ? { ...site, isRadiating: false }
+      : site,
+  );
 
   const loudestTake = findLoudestTake(sites);
   const takes = loudestTake === null ? [] : [loudestTake, ...listSiteResults(sites)];
@@ -120,9 +127,13 @@ export function getVisitAssessment(
     ...listFindingFlags(visit.findings),
     ...sites.flatMap(listSiteFlags),
     ...listCoverageFlags(sites, dogFacts.ageYears),
-    ...listHistoryFlags(history, result.stage.value, grade),
+    ...listHistoryFlags(history, result, grade),
   ]);
   const diagnosis = findDecidingEntry(patient, dogFacts, result);
+  const isIncomplete = flags.some(({ kind }) => kind === 'incomplete');
+  const lastGrade = findLastGrade(
+    otherVisits.filter(({ date }) => Date.parse(date) < Date.parse(visit.date)),
+  );
   const unreviewedStatus = grade === null ? 'draft' : 'analyzed';
   const isRecorded = (site: Site): boolean =>
     sites.some((entry) => entry.site === site && entry.isRecorded);
@@ -134,10 +145,8 @@ export function getVisitAssessment(
     nextSite: getExamOrder(dogFacts.ageYears).find((site) => !isRecorded(site)) ?? null,
     loudestTake,
     grade,
-    previousGrade: findLastGrade(
-      otherVisits.filter(({ date }) => Date.parse(date) < Date.parse(visit.date)),
-    ),
-    ...explainCauseAndStage(result, dogFacts.ageYears, diagnosis),
+    previousGrade: isIncomplete && (lastGrade?.grade ?? 0) > (grade ?? 0) ? null : lastGrade,
+    ...explainCauseAndStage(result, listSiteResults(sites), dogFacts.ageYears, diagnosis),
     heartRateBpm,
     rhythm,
     findings: { ...visit.findings, thrills: listThrills(visit) },
@@ -147,7 +156,7 @@ export function getVisitAssessment(
     history,
     flags,
     notes: listClinicalNotes(grade, dogFacts),
-    isIncomplete: flags.some(({ kind }) => kind === 'incomplete'),
+    isIncomplete,
     isClear: grade === 0 && flags.length === 0,
   };
 }

@@ -203,6 +203,25 @@ describe('a visit that 1.0.0 reviewed', () => {
     });
   });
 
+  it('stays reviewed at stage C although an earlier visit had refractory heart failure', () => {
+    const earlierVisit = createExamFixture([], {
+      id: 'earlier',
+      date: '2026-07-01T12:00:00.000Z',
+      heartFailure: 'refractory',
+    });
+    const analyses = [{ ...visit.analyses[0], acvimStage: 'C' }];
+    const stageCVisit = { ...visit, weightKg: 9, heartFailure: 'current_or_past', analyses };
+
+    expect(getVisitAssessment(patient, stageCVisit, [earlierVisit])).toMatchObject({
+      status: 'reviewed',
+      stage: { value: 'C' },
+    });
+  });
+
+  it('needs review when the age changes from 9 to 1', () => {
+    expect(assess(visit, { birthDate: '2025-12-01' }).status).toBe('analyzed');
+  });
+
   it('keeps the signed stage through an edit that is not content', () => {
     const editedVisit = applyVisitEdit(visit, {
       ...visit,
@@ -210,5 +229,37 @@ describe('a visit that 1.0.0 reviewed', () => {
     });
 
     expect(assess(editedVisit)).toMatchObject({ status: 'reviewed', stage: { value: 'B2' } });
+  });
+});
+
+describe('a signed visit with a carried-over weight', () => {
+  function signWithWeight(weightKg, earlierVisits = []) {
+    const visit = createExamFixture([['mitral', 3]], { weightKg, isWeightMeasured: false });
+    const signedPatient = { ...patient, weightKg, weighedAt: '2027-01-01T12:00:00.000Z' };
+    return signVisit(signedPatient, visit, earlierVisits, {
+      signer: createUserFixture(),
+      signedAt: SIGNED_AT,
+    });
+  }
+
+  it.each([
+    ['2027-01-09T12:00:00.000Z', 'analyzed'],
+    ['2028-01-09T12:00:00.000Z', 'reviewed'],
+  ])('of 19 kg, with 21 kg typed in the profile at %s, is %s', (weighedAt, expectedStatus) => {
+    expect(assess(signWithWeight(19), { weightKg: 21, weighedAt }).status).toBe(expectedStatus);
+  });
+
+  it('does not fall back to a puppy weight when the profile weight is typed again', () => {
+    const puppyVisit = createExamFixture([], {
+      id: 'puppy',
+      date: '2017-06-01T12:00:00.000Z',
+      weightKg: 6,
+      isWeightMeasured: true,
+    });
+    const editedPatient = { ...patient, weightKg: 31, weighedAt: '2027-01-20T12:00:00.000Z' };
+
+    expect(
+      getVisitAssessment(editedPatient, signWithWeight(30, [puppyVisit]), [puppyVisit]),
+    ).toMatchObject({ status: 'reviewed', stage: { reason: 'large_dog' } });
   });
 });

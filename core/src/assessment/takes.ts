@@ -42,6 +42,8 @@ export interface Take {
   gradeSource: GradeSource;
   /** Null at grade 0. A murmur whose timing was not measured counts as systolic. */
   timing: MurmurTiming | null;
+  /** True for a murmur whose timing no analysis measured, such as one graded by ear. */
+  isTimingAssumed: boolean;
   /** The model's confidence in estimatedGrade. */
   confidence: number | null;
   /** False once a vet has set or agreed with the grade. */
@@ -170,6 +172,7 @@ function createTake(
     estimatedGrade,
     gradeSource: getGradeSource(decidedGrade, estimatedGrade),
     timing: grade ? (finishedAnalysis?.murmurTiming ?? 'systolic') : null,
+    isTimingAssumed: Boolean(grade) && !finishedAnalysis?.murmurTiming,
     confidence,
     isLowConfidence,
     lowConfidenceReason: isLowConfidence ? (finishedAnalysis?.lowConfidenceReason ?? null) : null,

@@ -143,6 +143,28 @@ describe('decideResult', () => {
     ['aortic', 2],
   ]);
 
+  it('keeps the author of a grade when another vet sets the stage', () => {
+    const visit = decideResult(decide(createExamFixture([['mitral', 3]]), { grade: 4 }), {
+      site: 'mitral',
+      takeId: 'visit-1-0',
+      changes: { stage: 'C' },
+      vetId: 'user-2',
+      decidedAt: '2027-01-08T11:00:00.000Z',
+      newId: 'second-vet',
+    });
+
+    expect(assess(visit)).toMatchObject({
+      stage: { value: 'C' },
+      loudestTake: { grade: 4, decisionRecord: { overriddenBy: 'user-1' } },
+    });
+  });
+
+  it('leaves no green result when the grade becomes 0 under a cause that a vet set', () => {
+    const visit = decide(createExamFixture([['mitral', 2]]), { etiology: 'mitral_regurgitation' });
+
+    expect(assess(decide(visit, { grade: 0 })).isClear).toBe(false);
+  });
+
   it('marks only the grade as adjusted', () => {
     expect(assess(decide(visit, { grade: 2 }))).toMatchObject({
       loudestTake: { gradeSource: 'adjusted', isLowConfidence: false },
@@ -312,5 +334,30 @@ describe('a thrill that was entered on a recording', () => {
 
   it('is replaced by new exam findings', () => {
     expect(assess(setExamFindings(visit, { ...NO_EXAM_FINDINGS, thrills: [] })).grade).toBe(3);
+  });
+});
+
+describe('removeRecording', () => {
+  const changes = { stage: 'C', etiology: 'other' };
+
+  it('keeps the visit’s cause and stage when another take has a grade', () => {
+    const visit = decide(
+      createExamFixture([
+        ['mitral', 3],
+        ['mitral', 3],
+      ]),
+      changes,
+    );
+
+    expect(assess(removeRecording(visit, 'visit-1-0'))).toMatchObject({
+      etiology: { value: 'other' },
+      stage: { value: 'C' },
+    });
+  });
+
+  it('removes the cause and stage with the visit’s only grade', () => {
+    const visit = decide(createExamFixture([['mitral', 3]]), changes);
+
+    expect(assess(removeRecording(visit, 'visit-1-0')).stage.value).toBe('indeterminate');
   });
 });

@@ -5,13 +5,14 @@ import type {
   ExamFindings,
   GradeByEar,
   Patient,
+  Recording,
   Site,
   User,
   Visit,
 } from '../records';
 import { getVisitAssessment, type VisitAssessment } from './getVisitAssessment';
 import { applySignature, getContentDigest } from './review';
-import { assessSites, findTake, hasTakeDecision, listThrills } from './sites';
+import { assessSites, findLoudestTake, findTake, hasTakeDecision, listThrills } from './sites';
 import { hasOverride, isFinishedAnalysis, type DecisionRecord, type Take } from './takes';
 import { getVisitDecisions } from './visitDecisions';
 
@@ -81,7 +82,7 @@ export function chooseTake(visit: Visit, takeId: string, vetId: string | null): 
 }
 
 function createGradeByEar(
-  { newId, site, decidedAt }: ResultDecision,
+  { newId, site, decidedAt }: Pick<ResultDecision, 'newId' | 'site' | 'decidedAt'>,
   take: Take | null,
 ): GradeByEar {
   return {
@@ -120,14 +121,29 @@ export function decideResult(visit: Visit, decision: ResultDecision): Visit {
   if (takeId !== null && take === null)
     throw new Error(`takeId ${takeId} is not in visit ${visit.id}`);
 
-  const existingRecord = findWritableRecord(take);
+  const takeRecord = findWritableRecord(take);
+  // A record has one author, so a cause or stage must not join the grade that another vet set.
+  const holdsOtherVetsGrade =
+    changes.grade === undefined &&
+    typeof takeRecord?.overrideGrade === 'number' &&
+    takeRecord.overriddenBy !== vetId;
+  const existingRecord = holdsOtherVetsGrade ? null : takeRecord;
   const newRecords = existingRecord === null ? [createGradeByEar(decision, take)] : [];
   const record = existingRecord ?? newRecords[0];
   const { etiology: etiologyDecision, stage: stageDecision } = getVisitDecisions(visit, sites);
+  // Leaves out what 1.0.0 only prefilled.
+  const getHeldDecisions = (
+    holder: DecisionRecord,
+  ): Pick<Decisions, 'overrideEtiology' | 'overrideStage' | 'isOverrideExplicit'> => ({
+    overrideEtiology: etiologyDecision?.record === holder ? etiologyDecision.value : null,
+    overrideStage: stageDecision?.record === holder ? stageDecision.value : null,
+    isOverrideExplicit: true,
+  });
+  const heldDecisions = getHeldDecisions(record);
   const {
     grade = record.overrideGrade,
-    etiology = etiologyDecision?.record === record ? etiologyDecision.value : null,
-    stage = stageDecision?.record === record ? stageDecision.value : null,
+    etiology = heldDecisions.overrideEtiology,
+    stage = heldDecisions.overrideStage,
   } = changes;
 
   const editedVisit = updateDecisionRecords(
@@ -143,6 +159,7 @@ export function decideResult(visit: Visit, decision: ResultDecision): Visit {
             isOverrideExplicit: true,
           }
         : {
+            ...(id === takeRecord?.id && getHeldDecisions(takeRecord)),
             ...(changes.etiology !== undefined && { overrideEtiology: null }),
             ...(changes.stage !== undefined && { overrideStage: null }),
           },
@@ -166,13 +183,37 @@ function moveThrillsToFindings(visit: Visit): Visit {
   return setExamFindings(visit, { ...visit.findings, thrills: listThrills(visit) });
 }
 
-/** Removes a recording and its analyses. The site's thrill and a grade by ear stay. */
+/**
+ * Returns the visit's cause and stage that the analyses of recording hold, as grades by ear that
+ * have no grade. Each keeps the id of its analysis, from which the server knows its author.
+ */
+function detachVisitDecisions(visit: Visit, recording: Recording): GradeByEar[] {
+  const { etiology, stage } = getVisitDecisions(visit, assessSites(visit));
+  return visit.analyses
+    .filter(({ recordingId }) => recordingId === recording.id)
+    .map((analysis) => ({
+      ...createGradeByEar(
+        { newId: analysis.id, site: recording.site, decidedAt: analysis.createdAt },
+        null,
+      ),
+      overrideEtiology: etiology?.record === analysis ? etiology.value : null,
+      overrideStage: stage?.record === analysis ? stage.value : null,
+      overriddenBy: analysis.overriddenBy,
+      overriddenAt: analysis.overriddenAt,
+    }))
+    .filter(hasOverride);
+}
+
+/**
+ * Removes a recording and its analyses. The site's thrill and a grade by ear stay, and so do the
+ * visit's cause and stage while it has a grade.
+ */
 export function removeRecording(visit: Visit, recordingId: string): Visit {
   const editedVisit = moveThrillsToFindings(visit);
-  const isSetAside = visit.recordings.some(
-    (recording) => recording.id === recordingId && recording.isSetAside,
-  );
-  return {
+  const recording = visit.recordings.find(({ id }) => id === recordingId);
+  if (recording === undefined) return editedVisit;
+  const { isSetAside } = recording;
+  const remainingVisit = {
     ...editedVisit,
     recordings: editedVisit.recordings.filter(({ id }) => id !== recordingId),
     analyses: visit.analyses.filter((analysis) => analysis.recordingId !== recordingId),
@@ -180,6 +221,9 @@ export function removeRecording(visit: Visit, recordingId: string): Visit {
       entry.recordingId === recordingId ? { ...entry, isSetAside } : entry,
     ),
   };
+  if (findLoudestTake(assessSites(remainingVisit)) === null) return remainingVisit;
+  const gradesByEar = [...remainingVisit.gradesByEar, ...detachVisitDecisions(visit, recording)];
+  return { ...remainingVisit, gradesByEar };
 }
 
 /** Files a recording under another site. If that site has a take, follow this with chooseTake. */

@@ -1,11 +1,15 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getAgeYears } from '../clinical/age';
-import type { DogFacts, Patient, Visit } from '../records';
+import { isLessSevere, type DogFacts, type Patient, type Visit } from '../records';
 import { getCardiacHistory, type CardiacHistory } from './cardiacHistory';
 import { getCauseAndStage, type CauseAndStage, type Finding } from './causeAndStage';
 import { assessSitesAsStored, getSignedResult, type SignedResult } from './review';
 import { assessSites, findLoudestTake, listSiteResults, type SiteAssessment } from './sites';
 import { getVisitDecisions } from './visitDecisions';
 import { getLastWeighing, toCalendarDate } from './visitHistory';
+
+/** A profile weight typed this soon after a visit corrects the one that the visit carried over. */
+const WEIGHT_CORRECTION_DAYS = 30;
 
 export interface VisitResult extends CauseAndStage {
   sites: SiteAssessment[];
@@ -14,6 +18,17 @@ export interface VisitResult extends CauseAndStage {
   dogFacts: DogFacts;
   /** Null unless the review is in force. */
   signedResult: SignedResult | null;
+}
+
+/** The profile keeps only its newest weight, so an overwritten one remains only in visit.weightKg. */
+function getCarriedWeightKg(patient: Patient, visit: Visit, visits: Visit[]): number {
+  const { weightKg, weighedAt } = getLastWeighing(patient, visits, toCalendarDate(visit.date));
+  const countDaysAfterVisit = (instant: string | null): number =>
+    instant === null ? 0 : differenceInCalendarDays(instant, visit.date);
+  const profileDayCount = countDaysAfterVisit(patient.weighedAt);
+  const isWeighingCurrent = weightKg === visit.weightKg || countDaysAfterVisit(weighedAt) === 0;
+  if (profileDayCount <= 0 || isWeighingCurrent) return weightKg;
+  return profileDayCount <= WEIGHT_CORRECTION_DAYS ? patient.weightKg : visit.weightKg;
 }
 
 export function getDogFacts(
@@ -25,8 +40,7 @@ export function getDogFacts(
   const isCarriedOver = visit.isWeightMeasured === false;
   return {
     ageYears: getAgeYears(patient, new Date(visit.date)),
-    weightKg: (isCarriedOver ? getLastWeighing(patient, visits, toCalendarDate(visit.date)) : visit)
-      .weightKg,
+    weightKg: isCarriedOver ? getCarriedWeightKg(patient, visit, visits) : visit.weightKg,
     ...history.recordFacts,
   };
 }
@@ -47,7 +61,9 @@ function getSignedFacts(visit: Visit, sites: SiteAssessment[], currentFacts: Dog
   return {
     ageYears: inputs ? inputs.ageYears : currentFacts.ageYears,
     weightKg: currentFacts.weightKg,
-    heartFailure: visit.heartFailure === 'none' ? currentFacts.heartFailure : visit.heartFailure,
+    heartFailure: isLessSevere(visit.heartFailure, currentFacts.heartFailure)
+      ? currentFacts.heartFailure
+      : visit.heartFailure,
     diagnosis: null,
   };
 }
@@ -97,7 +113,8 @@ function getResultAsSigned(
   const before = deriveResult(visit, sites, signedFacts);
   const after = deriveResult(visit, sites, getCorrectedFacts(patient, visit, visits, signedFacts));
   const isChanged = (field: keyof CauseAndStage): boolean =>
-    after[field].value !== before[field].value && after[field].value !== signedResult[field];
+    after[field].value !== signedResult[field] &&
+    (after[field].value !== before[field].value || after[field].reason !== before[field].reason);
   const hasLostDiagnosis =
     before.etiology.source === 'diagnosis' &&
     after.dogFacts.diagnosis?.diagnosis !== signedFacts.diagnosis?.diagnosis;

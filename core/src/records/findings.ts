@@ -23,6 +23,10 @@ export type AcvimStage = z.infer<typeof acvimStageSchema>;
 export const heartFailureSchema = z.enum(['none', 'current_or_past', 'refractory']);
 export type HeartFailure = z.infer<typeof heartFailureSchema>;
 
+export function isLessSevere(first: HeartFailure, second: HeartFailure): boolean {
+  return heartFailureSchema.options.indexOf(first) < heartFailureSchema.options.indexOf(second);
+}
+
 export const murmurTimingSchema = z.enum(['systolic', 'continuous', 'diastolic']);
 export type MurmurTiming = z.infer<typeof murmurTimingSchema>;
 

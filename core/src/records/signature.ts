@@ -17,7 +17,7 @@ const dogFactsSchema = createRecordSchema({
     entryId: idSchema,
     diagnosis: diagnosisSchema,
     stage: confirmedStageSchema.nullable(),
-    /** The grade of the last visit up to the diagnosis. */
+    /** The grade that the diagnosis accounts for; null when no visit up to it has a grade. */
     murmurGrade: levineGradeSchema.nullable(),
     heartFailureSince: heartFailureSchema,
   }).nullable(),

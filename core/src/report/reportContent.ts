@@ -113,7 +113,7 @@ export function getReportContent(source: ReportSource): ReportContent {
   const { etiology, stage, diagnosis } = selectCauseAndStage(record, assessment);
   const flags = sortFlags([
     ...assessment.flags.filter(({ kind }) => kind !== 'history'),
-    ...listHistoryFlags(record.history, stage.value, assessment.grade),
+    ...listHistoryFlags(record.history, { etiology, stage }, assessment.grade),
   ]);
 
   return {

@@ -70,7 +70,7 @@ export function formatSiteResult({ result, status, isRadiating }: SiteAssessment
   return joinParts(
     [
       `${result.grade}/6 ${getGradeWord(result.grade)}`,
-      result.timing,
+      !result.isTimingAssumed && result.timing,
       isRadiating && 'probably radiating',
     ],
     ', ',

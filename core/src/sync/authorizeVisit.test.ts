@@ -1,6 +1,7 @@
-import { decideResult, signVisit } from '../assessment';
+import { decideResult, removeRecording, signVisit } from '../assessment';
 import {
   createAnalysisFixture,
+  createExamFixture,
   createPatientFixture,
   createUserFixture,
   createVisitFixture,
@@ -62,6 +63,21 @@ describe('an override', () => {
     ['moved', { ...overriddenVisit, recordings: [{ ...visit.recordings[0], site: 'aortic' }] }],
   ])('cannot be %s by staff', (_description, writtenVisit) => {
     expect(authorize(staff, writtenVisit, overriddenVisit).violations).toEqual(['vet_only']);
+  });
+
+  it('of the stage keeps its author when another vet removes its recording', () => {
+    const stageOverride = { ...override, overrideGrade: null, overrideStage: 'C' };
+    const storedVisit = createExamFixture([
+      ['mitral', 3, stageOverride],
+      ['aortic', 2],
+    ]);
+
+    expect(
+      authorize(otherVet, removeRecording(storedVisit, 'visit-1-0'), storedVisit),
+    ).toMatchObject({
+      visit: { gradesByEar: [{ overrideStage: 'C', overriddenBy: vet.id }] },
+      violations: [],
+    });
   });
 
   it('does not prevent staff from editing the visit', () => {

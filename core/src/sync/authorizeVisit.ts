@@ -1,6 +1,7 @@
 import { applySignature, getSignature, hasOverride } from '../assessment';
 import {
   hasVetOnlyValue,
+  isLessSevere,
   type Analysis,
   type Decisions,
   type GradeByEar,
@@ -15,7 +16,7 @@ import {
   checkIsVet,
   type AuthorizationContext,
 } from './authorization';
-import { isLessSevere, omitDetachedAnalyses } from './mergeVisit';
+import { omitDetachedAnalyses } from './mergeVisit';
 import { isSameValue } from './recordChanges';
 import { DECISION_FIELDS, hasDecision } from './visitDecisions';
 
@@ -79,16 +80,21 @@ function authorizeRecording(
   return isAllowed ? recording : { ...recording, site };
 }
 
-/** Any member may choose another take, which changes isSetAside. */
+/**
+ * Any member may choose another take, which changes isSetAside. The cause and stage of a removed
+ * recording move to a grade by ear with the id of their analysis, and keep their author.
+ */
 function authorizeGradeByEar(
   context: AuthorizationContext,
+  storedAnalyses: Analysis[],
   grade?: GradeByEar,
   storedGrade?: GradeByEar,
 ): GradeByEar | undefined {
   const path = `gradesByEar.${(grade ?? storedGrade)?.id}`;
   if (grade === undefined) return checkIsVet(context, path) ? undefined : storedGrade;
   if (isSameValue(grade, { ...storedGrade, isSetAside: grade.isSetAside })) return grade;
-  return signDecisions(context, path, grade, storedGrade) ?? storedGrade;
+  const storedDecisions = storedGrade ?? storedAnalyses.find(({ id }) => id === grade.id);
+  return signDecisions(context, path, grade, storedDecisions) ?? storedGrade;
 }
 
 function authorizeReportText(
@@ -155,7 +161,7 @@ export function authorizeVisit(
       (...items) => authorizeAnalysis(context, ...items),
     ),
     gradesByEar: authorizeItems(visit.gradesByEar, storedVisit?.gradesByEar ?? [], (...items) =>
-      authorizeGradeByEar(context, ...items),
+      authorizeGradeByEar(context, storedVisit?.analyses ?? [], ...items),
     ),
     reportTexts: authorizeItems(visit.reportTexts, storedVisit?.reportTexts ?? [], (...items) =>
       authorizeReportText(context, ...items),

@@ -124,9 +124,9 @@ describe('merged decisions', () => {
   });
 
   it('keep the remote author when local withdrew its own decision', () => {
-    const base = decide({ grade: 4 })(baseVisit);
+    const base = decide({ etiology: 'other' })(baseVisit);
 
-    const visit = mergeEdits(decide({ grade: null }), decide({ stage: 'C' }, 'vet-2'), base);
+    const visit = mergeEdits(decide({ etiology: null }), decide({ stage: 'C' }, 'vet-2'), base);
 
     expect(visit.analyses[0]).toMatchObject({ overrideStage: 'C', overriddenBy: 'vet-2' });
   });

@@ -1,6 +1,6 @@
 import { applySignature, getContentDigest, getSignature } from '../assessment';
 import {
-  heartFailureSchema,
+  isLessSevere,
   type Analysis,
   type HeartFailure,
   type Signature,
@@ -23,10 +23,6 @@ const MINOR_ITEM_FIELDS = ['gain', 'filterMode', 'noiseCancel', 'isSetAside', 'o
 const DECISION_RULES: ObjectRules = {
   linkedFields: [['overriddenBy', 'overriddenAt', 'isOverrideExplicit']],
 };
-
-export function isLessSevere(first: HeartFailure, second: HeartFailure): boolean {
-  return heartFailureSchema.options.indexOf(first) < heartFailureSchema.options.indexOf(second);
-}
 
 export const VISIT_MERGE_RULES: MergeRules<Visit> = {
   notesField: 'clinicianNotes',

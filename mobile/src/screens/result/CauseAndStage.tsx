@@ -78,10 +78,13 @@ export function CauseCard({ assessment, site }: CauseCardProps): ReactElement {
       <LabeledCard label={isUnstaged ? 'Keep in mind' : getCauseHeading(assessment)}>
         <Text variant="subtitle">{isUnstaged ? 'Listen at every site' : etiology.label}</Text>
         <Text variant="caption" color="textSecondary">
-          {isRadiating
-            ? `Probably radiating from the ${loudestTake?.site} site, where the murmur is louder.`
-            : etiology.explanation}
+          {etiology.explanation}
         </Text>
+        {isRadiating && (
+          <Text variant="caption" color="textSecondary">
+            {`Probably radiating from the ${loudestTake?.site} site, where the murmur is louder.`}
+          </Text>
+        )}
         {isUnstaged && (
           <Text variant="caption" color="textSecondary">
             Stage: {stage.label}. Cause: {etiology.label}.
