@@ -11,6 +11,9 @@ const PAGE_BYTE_COUNT = 1024;
 
 const ENCODING_BATCH_SIZE = 25;
 
+/** A 1.0.0 server counted revisions from 1. Later ones use the time in microseconds, over this. */
+const MAX_COUNTED_REVISION = 10 ** 15;
+
 /** Rewrites visits.record from plain JSON to the compact encoding. */
 async function encodeStoredVisits(driver: SqliteDriver): Promise<void> {
   let lastRowId = 0;
@@ -195,6 +198,25 @@ const MIGRATIONS: Migration[] = [
   WHERE change ->> '$.isEmptied';
   UPDATE pending_changes SET change = json_set(change, '$.sentChange.record', NULL)
   WHERE change ->> '$.sentChange.isEmptied';
+  `,
+  `
+  -- 1.0.0 dropped the fields that it did not know, so a row from a later server may be incomplete.
+  -- The lowered cursor pulls it again. Until then, the lowered revision makes the server answer an
+  -- edit with its own row for a merge, instead of storing the defaults of the dropped fields.
+  UPDATE sync_cursors SET cursor = min(cursor, ${MAX_COUNTED_REVISION});
+  UPDATE patients SET revision = revision - 1 WHERE revision > ${MAX_COUNTED_REVISION};
+  UPDATE visits SET revision = revision - 1 WHERE revision > ${MAX_COUNTED_REVISION};
+  UPDATE pending_changes
+  SET change = json_set(change, '$.baseRevision', (change ->> '$.baseRevision') - 1)
+  WHERE change ->> '$.baseRevision' > ${MAX_COUNTED_REVISION};
+
+  -- 1.0.0 kept no visit of a deleted patient, so they are pulled in case the deletion is refused.
+  DELETE FROM sync_cursors WHERE table_name = 'visits' AND EXISTS (
+    SELECT 1 FROM pending_changes WHERE table_name = 'patients' AND change ->> '$.record' IS NULL
+  );
+  `,
+  `
+  ALTER TABLE clinic ADD COLUMN replaced_values TEXT;
   `,
 ];
 
