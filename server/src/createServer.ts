@@ -122,16 +122,16 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   server.register(healthRoutes);
   server.register(opinionPageRoutes);
   server.register(authRoutes, { redirectUris, isSignUpClosed, operator });
-  server.register(async (authenticated) => {
-    authenticated.addHook('onRequest', authenticateRequest);
-    await authenticated.register(meRoutes, { isSignUpClosed });
-    await authenticated.register(clinicRoutes);
-    await authenticated.register(analysisRoutes, { analyzer, maxPendingAnalyses });
-    await authenticated.register(patientRoutes);
-    await authenticated.register(visitRoutes);
-    await authenticated.register(recordingRoutes);
-    await authenticated.register(exportRoutes);
-    await authenticated.register(secondOpinionRoutes);
+  server.register(async (authenticatedScope) => {
+    authenticatedScope.addHook('onRequest', authenticateRequest);
+    await authenticatedScope.register(meRoutes, { isSignUpClosed });
+    await authenticatedScope.register(clinicRoutes);
+    await authenticatedScope.register(analysisRoutes, { analyzer, maxPendingAnalyses });
+    await authenticatedScope.register(patientRoutes);
+    await authenticatedScope.register(visitRoutes);
+    await authenticatedScope.register(recordingRoutes);
+    await authenticatedScope.register(exportRoutes);
+    await authenticatedScope.register(secondOpinionRoutes);
   });
   return server;
 }

@@ -41,7 +41,8 @@ export function parseEnvironment(
     name,
     value?.trim() || undefined,
   ]);
-  const parsed = environmentSchema.safeParse(Object.fromEntries(entries));
-  if (!parsed.success) throw new Error(`invalid environment\n${z.prettifyError(parsed.error)}`);
-  return parsed.data;
+  const parseResult = environmentSchema.safeParse(Object.fromEntries(entries));
+  if (!parseResult.success)
+    throw new Error(`invalid environment\n${z.prettifyError(parseResult.error)}`);
+  return parseResult.data;
 }

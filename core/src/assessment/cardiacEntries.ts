@@ -77,7 +77,9 @@ export function saveCardiacEntry(patient: Patient, entry: CardiacEntry): Patient
   if (index === -1) return { ...patient, cardiacRecord: [...cardiacRecord, entry] };
   return {
     ...patient,
-    cardiacRecord: cardiacRecord.map((old) => (old.id === entry.id ? entry : old)),
+    cardiacRecord: cardiacRecord.map((storedEntry) =>
+      storedEntry.id === entry.id ? entry : storedEntry,
+    ),
   };
 }
 

@@ -13,7 +13,7 @@ import { getVisitAssessment } from './getVisitAssessment';
 const MITRAL_0 = ['mitral', 0];
 const YOUNG_PUPPY = { birthDate: '2026-11-20' };
 
-function assess(takes, patientFields = {}, findings = {}) {
+function assessVisit(takes, patientFields = {}, findings = {}) {
   const patient = createPatientFixture(patientFields);
   const visit = createExamFixture(takes, {
     weightKg: patient.weightKg,
@@ -23,12 +23,12 @@ function assess(takes, patientFields = {}, findings = {}) {
 }
 
 function listCodes(...parameters) {
-  return assess(...parameters).flags.map(({ code }) => code);
+  return assessVisit(...parameters).flags.map(({ code }) => code);
 }
 
 describe('flags', () => {
   it('leaves a healthy adult with a mitral grade 0 clear', () => {
-    expect(assess([MITRAL_0]).isClear).toBe(true);
+    expect(assessVisit([MITRAL_0]).isClear).toBe(true);
   });
 
   it.each([
@@ -46,7 +46,7 @@ describe('flags', () => {
   });
 
   it('reports the rate that raised the flag', () => {
-    expect(assess([MITRAL_0, ['aortic', 0, { heartRateBpm: 200 }]]).heartRateBpm).toBe(200);
+    expect(assessVisit([MITRAL_0, ['aortic', 0, { heartRateBpm: 200 }]]).heartRateBpm).toBe(200);
   });
 
   it.each([
@@ -107,7 +107,7 @@ describe('flags', () => {
     ['no mitral site', [['aortic', 0]], {}, 'mitral_not_assessed'],
     ['a puppy with no base site', [MITRAL_0], YOUNG_PUPPY, 'base_not_assessed'],
   ])('make a visit with %s incomplete', (_name, takes, patientFields, code) => {
-    expect(assess(takes, patientFields)).toMatchObject({
+    expect(assessVisit(takes, patientFields)).toMatchObject({
       grade: 0,
       flags: [{ code }],
       isIncomplete: true,
@@ -134,13 +134,13 @@ describe('flags', () => {
   });
 
   it('notes that a large dog’s cardiomyopathy often makes no murmur', () => {
-    expect(assess([MITRAL_0], { weightKg: 38 }).notes).toMatchObject([
+    expect(assessVisit([MITRAL_0], { weightKg: 38 }).notes).toMatchObject([
       { code: 'silent_cardiomyopathy' },
     ]);
   });
 
   it('joins a fast rate and an irregular rhythm in one headline', () => {
-    const { flags } = assess([['mitral', 0, { heartRateBpm: 226, rhythm: 'irregular' }]]);
+    const { flags } = assessVisit([['mitral', 0, { heartRateBpm: 226, rhythm: 'irregular' }]]);
 
     expect(getFlagHeadline(flags)).toBe('Fast, irregular rhythm');
   });

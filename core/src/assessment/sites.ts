@@ -61,10 +61,10 @@ export function hasTakeDecision({ decisionRecord: record }: Take): boolean {
 
 function isReplacedByVet(take: Take, takes: Take[]): boolean {
   return takes.some(
-    (other) =>
-      other !== take &&
-      other.isRetakeConfirmed &&
-      (take.isSetAside || compareByCreation(other, take) > 0),
+    (otherTake) =>
+      otherTake !== take &&
+      otherTake.isRetakeConfirmed &&
+      (take.isSetAside || compareByCreation(otherTake, take) > 0),
   );
 }
 

@@ -33,8 +33,8 @@ describe('LiveProcessor', () => {
   it('returns displaySamples equal to the filtered and amplified storedSamples', () => {
     const { stored, displayed } = processBuffers(noise);
 
-    const reviewed = applyGain(filterRecording(stored, SETTINGS), SETTINGS.gain);
-    expect(measureErrorDb(reviewed, displayed)).toBe(-Infinity);
+    const playbackSamples = applyGain(filterRecording(stored, SETTINGS), SETTINGS.gain);
+    expect(measureErrorDb(playbackSamples, displayed)).toBe(-Infinity);
   });
 
   it('drops no display samples when the settings change', () => {

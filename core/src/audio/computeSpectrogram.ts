@@ -27,7 +27,7 @@ function computePowers(
   width: number,
 ): { powers: Float32Array; columnPeaks: Float32Array } {
   // The padding centers each frame on its column.
-  const padded = concatenateSamples([
+  const paddedSamples = concatenateSamples([
     new Float32Array((FRAME_LENGTH - HOP_LENGTH) / 2),
     samples,
     new Float32Array(FRAME_LENGTH),
@@ -44,7 +44,7 @@ function computePowers(
   for (let column = 0; column < width; column++) {
     const offset = column * HOP_LENGTH;
     for (let index = 0; index < FRAME_LENGTH; index++) {
-      frame[index] = padded[offset + index] * hannWindow[index];
+      frame[index] = paddedSamples[offset + index] * hannWindow[index];
     }
     fft.realTransform(spectrum, frame);
     for (let bin = 0; bin < ROW_COUNT; bin++) {
@@ -60,9 +60,9 @@ function computePowers(
 
 /** samples must be at STORED_SAMPLE_RATE_HZ. The levels do not depend on gain. */
 export function computeSpectrogram(samples: Float32Array): Spectrogram {
-  const decimated = processToEnd(createHalfRateDecimator(), samples);
-  const width = Math.max(1, Math.ceil(decimated.length / HOP_LENGTH));
-  const { powers, columnPeaks } = computePowers(decimated, width);
+  const decimatedSamples = processToEnd(createHalfRateDecimator(), samples);
+  const width = Math.max(1, Math.ceil(decimatedSamples.length / HOP_LENGTH));
+  const { powers, columnPeaks } = computePowers(decimatedSamples, width);
   const referencePower = getQuantile(columnPeaks, REFERENCE_QUANTILE);
   const levelsPerDecade = (10 * MAX_LEVEL) / DYNAMIC_RANGE_DB;
   // Uint8ClampedArray clamps to 0–255 and stores the NaN of digital silence as 0.

@@ -28,10 +28,10 @@ function createBiquad(type: PassType, cutoffHz: number, qFactor: number): Stream
     let [delayed1, delayed2] = delayLine ?? [steadyState, steadyState];
     const output = new Float32Array(length);
     for (let index = 0; index < length; index++) {
-      const current = samples[index] - feedback1 * delayed1 - feedback2 * delayed2;
-      output[index] = scale * (current + feedforward1 * delayed1 + delayed2);
+      const stateSample = samples[index] - feedback1 * delayed1 - feedback2 * delayed2;
+      output[index] = scale * (stateSample + feedforward1 * delayed1 + delayed2);
       delayed2 = delayed1;
-      delayed1 = current;
+      delayed1 = stateSample;
     }
     delayLine = [delayed1, delayed2];
     return output;

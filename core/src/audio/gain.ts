@@ -20,10 +20,10 @@ export function applyGain(samples: Float32Array, gain: number): Float32Array {
   const lowerThreshold = -LIMITER_THRESHOLD;
   const output = new Float32Array(length);
   for (let index = 0; index < length; index++) {
-    const amplified = samples[index] * gain;
-    if (amplified > upperThreshold) output[index] = limitMagnitude(amplified);
-    else if (amplified < lowerThreshold) output[index] = -limitMagnitude(-amplified);
-    else output[index] = amplified;
+    const amplifiedSample = samples[index] * gain;
+    if (amplifiedSample > upperThreshold) output[index] = limitMagnitude(amplifiedSample);
+    else if (amplifiedSample < lowerThreshold) output[index] = -limitMagnitude(-amplifiedSample);
+    else output[index] = amplifiedSample;
   }
   return output;
 }

@@ -39,12 +39,12 @@ function splitDate(text: string): string[] {
 /** Returns the calendar date that text means in each order; null where it is no possible birth date. */
 export function readDateInEachOrder(text: string, today: string): Record<DateOrder, string | null> {
   const parts = splitDate(text);
-  const inEveryOrder = (date: string | null): Record<DateOrder, string | null> => ({
+  const repeatForEachOrder = (date: string | null): Record<DateOrder, string | null> => ({
     dmy: date,
     mdy: date,
     ymd: date,
   });
-  if (parts.length !== 3) return inEveryOrder(null);
+  if (parts.length !== 3) return repeatForEachOrder(null);
 
   const monthIndices = parts.map((part) => MONTH_NAMES.indexOf(part.slice(0, 3)));
   const [first, second, third] = parts.map(
@@ -54,8 +54,8 @@ export function readDateInEachOrder(text: string, today: string): Record<DateOrd
   const readDayFirst = (): string | null => buildDate(parts[2], second, first, today);
   const readMonthFirst = (): string | null => buildDate(parts[2], first, second, today);
 
-  if (/^\d{4}$/.test(parts[0])) return inEveryOrder(readYearFirst());
-  if (monthIndices[0] !== -1) return inEveryOrder(readMonthFirst());
-  if (monthIndices[1] !== -1) return inEveryOrder(readDayFirst());
+  if (/^\d{4}$/.test(parts[0])) return repeatForEachOrder(readYearFirst());
+  if (monthIndices[0] !== -1) return repeatForEachOrder(readMonthFirst());
+  if (monthIndices[1] !== -1) return repeatForEachOrder(readDayFirst());
   return { dmy: readDayFirst(), mdy: readMonthFirst(), ymd: readYearFirst() };
 }

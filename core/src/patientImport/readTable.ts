@@ -74,7 +74,9 @@ function findLayout(text: string): { delimiter: string; headingIndex: number } {
       },
     ),
   );
-  return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
+  return candidates.reduce((bestCandidate, candidate) =>
+    candidate.score > bestCandidate.score ? candidate : bestCandidate,
+  );
 }
 
 function parseRows(text: string, delimiter: string, firstIndex: number): TableRow[] {

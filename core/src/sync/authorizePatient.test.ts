@@ -22,7 +22,7 @@ const heartFailure = createHeartFailureFixture({ ...byStaff, status: 'refractory
 const medication = createMedicationFixture({ ...byStaff, confirmedBy: null, confirmedByName: '' });
 const confirmedMedication = { ...medication, ...confirmation };
 
-function authorize(user, entry, storedEntry) {
+function authorizePush(user, entry, storedEntry) {
   const [patient, storedPatient] = [entry, storedEntry].map((item) =>
     createPatientFixture({ cardiacRecord: item ? [item] : [] }),
   );
@@ -46,11 +46,11 @@ describe.each([
   ['confirm a medication', confirmedMedication, medication],
 ])('to %s', (_description, entry, storedEntry) => {
   it('is allowed for a vet', () => {
-    expect(authorize(vet, entry, storedEntry)).toEqual({ entry, violations: [] });
+    expect(authorizePush(vet, entry, storedEntry)).toEqual({ entry, violations: [] });
   });
 
   it('is refused for staff', () => {
-    expect(authorize(staff, entry, storedEntry)).toEqual({
+    expect(authorizePush(staff, entry, storedEntry)).toEqual({
       entry: storedEntry,
       violations: ['vet_only'],
     });
@@ -64,13 +64,15 @@ describe('staff', () => {
     ['a medication', medication],
     ['a test result', createTestEntryFixture(byStaff)],
   ])('can add %s', (_description, entry) => {
-    expect(authorize(staff, entry)).toEqual({ entry, violations: [] });
+    expect(authorizePush(staff, entry)).toEqual({ entry, violations: [] });
   });
 
   it.each([{ dose: '25 mg' }, { name: 'Furosemide' }, { stopDate: '2027-02-01' }])(
     'unconfirm a medication by changing it to %o',
     (fields) => {
-      expect(authorize(staff, { ...confirmedMedication, ...fields }, confirmedMedication)).toEqual({
+      expect(
+        authorizePush(staff, { ...confirmedMedication, ...fields }, confirmedMedication),
+      ).toEqual({
         entry: { ...medication, ...fields },
         violations: [],
       });
@@ -84,11 +86,11 @@ describe('a vet', () => {
     ['confirm a medication', confirmedMedication, medication],
     ['retract heart failure', { ...heartFailure, ...retraction }, heartFailure],
   ])('cannot %s in a colleague’s name', (_description, entry, storedEntry) => {
-    expect(authorize(otherVet, entry, storedEntry).violations).toEqual(['invalid_signature']);
+    expect(authorizePush(otherVet, entry, storedEntry).violations).toEqual(['invalid_signature']);
   });
 
   it('cannot keep a colleague’s confirmation on another dose', () => {
-    const { entry } = authorize(
+    const { entry } = authorizePush(
       otherVet,
       { ...confirmedMedication, dose: '25 mg' },
       confirmedMedication,
@@ -98,7 +100,7 @@ describe('a vet', () => {
   });
 
   it('is named as the server knows them', () => {
-    expect(authorize(vet, { ...diagnosis, authorName: 'Dr Other' }).entry.authorName).toBe(
+    expect(authorizePush(vet, { ...diagnosis, authorName: 'Dr Other' }).entry.authorName).toBe(
       'Dr Lee',
     );
   });

@@ -34,7 +34,9 @@ export function compactEdits(edits: Edit[]): Edit[] {
   const compactedEdits: Edit[] = [];
   let overwrittenCount = 0;
   for (const edit of newestFirst) {
-    const keys = edit.keys.filter((key) => !laterKeys.some((later) => isWithinKey(key, later)));
+    const keys = edit.keys.filter(
+      (key) => !laterKeys.some((laterKey) => isWithinKey(key, laterKey)),
+    );
     laterKeys.push(...keys);
     const isKept = keys.length > 0 || ++overwrittenCount <= MAX_OVERWRITTEN_EDIT_COUNT;
     if (isKept) compactedEdits.unshift({ ...edit, keys });

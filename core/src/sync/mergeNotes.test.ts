@@ -17,8 +17,8 @@ describe('mergeNotes', () => {
     ['a local deletion and a remote edit', 'a', '', 'b', 'b'],
     ['a remote deletion and a local addition', 'a', 'a\nb', '', 'b'],
     ['a repeated line', 'L\nclear', 'L\nclear\nR\nclear', 'L\nclear\nx', 'L\nclear\nx\nR\nclear'],
-  ])('merges %s', (_description, base, local, remote, expectedText) => {
-    expect(mergeNotes({ base, local, remote }, NAMES)).toBe(expectedText);
+  ])('merges %s', (_description, base, localText, remoteText, expectedText) => {
+    expect(mergeNotes({ base, local: localText, remote: remoteText }, NAMES)).toBe(expectedText);
   });
 
   it('marks a line that both sides rewrote, with the name of each author', () => {
@@ -41,14 +41,14 @@ describe('mergeNotes', () => {
 
   it('keeps every line that either side wrote', () => {
     const lines = fc.array(fc.constantFrom('a', 'b', 'ab', 'c d', 'e'), { maxLength: 4 });
-    const property = fc.property(lines, lines, lines, (base, local, remote) => {
+    const property = fc.property(lines, lines, lines, (base, localText, remoteText) => {
       const versions = {
         base: base.join('\n'),
-        local: local.join('\n'),
-        remote: remote.join('\n'),
+        local: localText.join('\n'),
+        remote: remoteText.join('\n'),
       };
 
-      const expectedLines = [...local, ...remote].filter((line) => !base.includes(line));
+      const expectedLines = [...localText, ...remoteText].filter((line) => !base.includes(line));
       expect(mergeNotes(versions, NAMES).split('\n')).toEqual(
         expect.arrayContaining(expectedLines),
       );

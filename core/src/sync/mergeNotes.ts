@@ -51,8 +51,10 @@ function mergeLines({ base, local, remote }: Versions<string[]>, names: AuthorNa
 
 /** Merges by line. A line that both sides rewrote is kept in both versions, marked with names. */
 export function mergeNotes(versions: Versions<string>, names: AuthorNames): string {
-  const [local, base, remote] = [versions.local, versions.base, versions.remote].map(splitLines);
-  return diff3Merge(local, base, remote)
+  const [localLines, baseLines, remoteLines] = [versions.local, versions.base, versions.remote].map(
+    splitLines,
+  );
+  return diff3Merge(localLines, baseLines, remoteLines)
     .flatMap(({ ok = [], conflict }) =>
       conflict
         ? mergeLines({ base: conflict.o, local: conflict.a, remote: conflict.b }, names)

@@ -17,8 +17,8 @@ const testEntry = createTestEntryFixture();
 
 function mergeEdits(localFields, remoteFields, baseFields = {}) {
   const base = createPatientFixture({ birthDate: null, ...baseFields });
-  const local = { ...base, ...localFields };
-  return mergePatient({ base, local, remote: { ...base, ...remoteFields } }, CONTEXT);
+  const localPatient = { ...base, ...localFields };
+  return mergePatient({ base, local: localPatient, remote: { ...base, ...remoteFields } }, CONTEXT);
 }
 
 function mergeEntries(localEntries, remoteEntries, baseEntries = [medication]) {

@@ -176,13 +176,13 @@ export function mergeRecord<TRecord extends SyncedRecord>(
   return addReplacedValues(mergedRecord, replacedValues, context.createId);
 }
 
-/** Returns the changes that add something which a person who has seen previous has not seen. */
+/** Returns the changes that add something which a person who has seen previousRecord has not seen. */
 export function listNewContent<TRecord extends SyncedRecord>(
-  previous: TRecord,
-  next: TRecord,
+  previousRecord: TRecord,
+  nextRecord: TRecord,
   rules: MergeRules<TRecord>,
 ): RecordChange[] {
-  return listChanges(previous, next, rules).filter(
+  return listChanges(previousRecord, nextRecord, rules).filter(
     (change) => change.type === 'add' || (change.type === 'set' && !rules.isMinorChange(change)),
   );
 }

@@ -55,17 +55,17 @@ function listItemChanges(
   return [...removals, ...writes];
 }
 
-/** Returns the changes that turn previous into next. A field that next omits is unchanged. */
+/** Returns the changes that turn previousRecord into nextRecord; an omitted field is unchanged. */
 export function listChanges(
-  previous: object,
-  next: object,
+  previousRecord: object,
+  nextRecord: object,
   rules: ObjectRules,
   path: string[] = [],
 ): RecordChange[] {
-  const [previousFields, nextFields] = [previous, next] as Fields[];
+  const [previousFields, nextFields] = [previousRecord, nextRecord] as Fields[];
   const { linkedFields = [], derivedFields = [], objects = {}, lists = {} } = rules;
 
-  return Object.keys(next).flatMap((name): RecordChange[] => {
+  return Object.keys(nextRecord).flatMap((name): RecordChange[] => {
     const [previousValue, nextValue] = [previousFields[name], nextFields[name]];
     const fieldPath = [...path, name];
     if (derivedFields.includes(name)) return [];

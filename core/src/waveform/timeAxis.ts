@@ -18,8 +18,8 @@ const TICK_TOLERANCE = 1e-9;
 
 /** Rounds to a tenth of a point and replaces NaN and infinities, which crash native paths. */
 export function roundCoordinate(value: number): number {
-  const rounded = Math.round(value * 10) / 10;
-  return Number.isFinite(rounded) ? rounded : 0;
+  const roundedValue = Math.round(value * 10) / 10;
+  return Number.isFinite(roundedValue) ? roundedValue : 0;
 }
 
 export function convertTimeToX(timeSec: number, window: TimeSpan, width: number): number {

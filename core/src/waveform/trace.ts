@@ -75,9 +75,9 @@ function sliceWindow({ samples, sampleRateHz }: PcmAudio, window: TimeSpan): Flo
   const overlap = samples.subarray(Math.max(0, startIndex), Math.max(0, endIndex));
   const length = endIndex - startIndex;
   if (overlap.length === 0 || overlap.length === length || !Number.isFinite(length)) return overlap;
-  const padded = new Float32Array(length);
-  padded.set(overlap, Math.max(0, -startIndex));
-  return padded;
+  const paddedValues = new Float32Array(length);
+  paddedValues.set(overlap, Math.max(0, -startIndex));
+  return paddedValues;
 }
 
 /** Returns the trace of audio within window, with one column per point of size.width. */

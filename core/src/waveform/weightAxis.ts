@@ -13,6 +13,6 @@ export function getWeightDomain(weights: number[]): [minimum: number, maximum: n
   const maxWeight = Math.max(...weights);
   const halfSpan =
     Math.max(SPAN_FACTOR * (maxWeight - minWeight), MIN_SPAN_FRACTION * maxWeight) / 2;
-  const middle = (minWeight + maxWeight) / 2;
-  return [middle - halfSpan, middle + halfSpan];
+  const centerWeight = (minWeight + maxWeight) / 2;
+  return [centerWeight - halfSpan, centerWeight + halfSpan];
 }

@@ -18,14 +18,14 @@ interface ControlledServices extends Pick<
   network: SimulatedNetwork;
 }
 
-export function createBrowserServices(controlled: ControlledServices): Services {
+export function createBrowserServices(controlledServices: ControlledServices): Services {
   // End-to-end tests store the address of their own server.
   const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
 
   return {
-    ...controlled,
+    ...controlledServices,
     createHttpClient: (token) =>
-      controlled.network.interceptRequests(createHttpClient(apiUrl, token)),
+      controlledServices.network.interceptRequests(createHttpClient(apiUrl, token)),
     requestAuthorization,
     createId: randomUUID,
     createFileStore: createBrowserFileStore,

@@ -194,17 +194,17 @@ export async function saveOpenForm(actor: Actor): Promise<void> {
   const step = `${name} saveOpenForm ${base.id}`;
   if ('patientId' in base) {
     if ((await phone.visits.getVisit(base.id)) === null) return;
-    const local = random.pickWeightedItem(VISIT_EDITS)(base, getEditContext(actor));
-    await phone.visits.updateVisit(base.id, (remote) =>
-      mergeVisit({ base, local, remote }, context),
+    const localVisit = random.pickWeightedItem(VISIT_EDITS)(base, getEditContext(actor));
+    await phone.visits.updateVisit(base.id, (remoteVisit) =>
+      mergeVisit({ base, local: localVisit, remote: remoteVisit }, context),
     );
-    history.recordEdit(step, [base], [local]);
+    history.recordEdit(step, [base], [localVisit]);
   } else {
     if ((await phone.patients.getPatient(base.id)) === null) return;
-    const local = random.pickWeightedItem(PATIENT_EDITS)(base, getEditContext(actor));
-    await phone.patients.updatePatient(base.id, (remote) =>
-      mergePatient({ base, local, remote }, context),
+    const localPatient = random.pickWeightedItem(PATIENT_EDITS)(base, getEditContext(actor));
+    await phone.patients.updatePatient(base.id, (remotePatient) =>
+      mergePatient({ base, local: localPatient, remote: remotePatient }, context),
     );
-    history.recordEdit(step, [base], [local]);
+    history.recordEdit(step, [base], [localPatient]);
   }
 }

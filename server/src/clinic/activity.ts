@@ -29,11 +29,11 @@ export async function recordActivities(
   }
 }
 
-/** Returns the newest page of the activities whose id is less than before. */
+/** Returns the newest page of the activities whose id is less than beforeId. */
 export async function listActivities(
   database: Queryable,
   user: User,
-  before = Number.MAX_SAFE_INTEGER,
+  beforeId = Number.MAX_SAFE_INTEGER,
 ): Promise<ActivityPage> {
   if (!canViewActivity(user)) {
     throw new HttpError(403, 'forbidden', `role must be vet, received ${user.role}`);
@@ -41,7 +41,7 @@ export async function listActivities(
   const rows = await database
     .select()
     .from(activities)
-    .where(and(eq(activities.clinicId, user.clinicId), lt(activities.id, before)))
+    .where(and(eq(activities.clinicId, user.clinicId), lt(activities.id, beforeId)))
     .orderBy(desc(activities.id))
     .limit(PAGE_SIZE + 1);
   return {

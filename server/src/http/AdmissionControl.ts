@@ -30,7 +30,9 @@ export class AdmissionControl {
   ): Promise<TResult> {
     const reservation = { accountId, byteCount };
     const reservations = [...this.reservations, reservation];
-    const accountReservations = reservations.filter((other) => other.accountId === accountId);
+    const accountReservations = reservations.filter(
+      (otherReservation) => otherReservation.accountId === accountId,
+    );
     if (
       !this.isWithinBounds(reservations, 1) ||
       !this.isWithinBounds(accountReservations, ACCOUNT_SHARE)

@@ -41,8 +41,8 @@ export async function pushPatients(
     hasUnseenChildren: ({ id, seenVisitRevisions }) =>
       seenVisitRevisions !== undefined &&
       listVisits(id).some((visit) => !(visit.revision <= seenVisitRevisions[visit.id])),
-    authorizeRecord: (record, current, authorization) =>
-      authorizePatient(record, current.record, authorization),
+    authorizeRecord: (record, currentRow, authorization) =>
+      authorizePatient(record, currentRow.record, authorization),
     buildContent: (record) => ({ record }),
   });
   const results = changes.map((change) => batch.applyChange(change));

@@ -32,8 +32,8 @@ interface PushRules<TRecord, TContent> {
   /** Returns true when a record under the one that change deletes is newer than its author saw. */
   hasUnseenChildren?(change: SyncChange<unknown>): boolean;
   /** Returns the record to store. It may correct record, report a violation or reject the change. */
-  authorizeRecord(record: TRecord, current: TContent, context: AuthorizationContext): TRecord;
-  buildContent(record: TRecord, current: TContent): TContent;
+  authorizeRecord(record: TRecord, currentRow: TContent, context: AuthorizationContext): TRecord;
+  buildContent(record: TRecord, currentRow: TContent): TContent;
 }
 
 interface PushContext {
@@ -101,11 +101,13 @@ export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: 
 
   private applyDeletion(change: SyncChange<unknown>): PushResult<TRecord> {
     const { id, baseRevision, isConditional } = change;
-    const current = this.rows.get(id);
-    if (current?.record === null) return { id, outcome: 'accepted', revision: current.revision };
-    if (current && isConditional) {
-      const isUnseen = current.revision !== baseRevision || this.rules.hasUnseenChildren?.(change);
-      if (isUnseen) return this.createStaleResult(this.readRow(id) ?? current);
+    const currentRow = this.rows.get(id);
+    if (currentRow?.record === null)
+      return { id, outcome: 'accepted', revision: currentRow.revision };
+    if (currentRow && isConditional) {
+      const isUnseen =
+        currentRow.revision !== baseRevision || this.rules.hasUnseenChildren?.(change);
+      if (isUnseen) return this.createStaleResult(this.readRow(id) ?? currentRow);
     }
     return { id, outcome: 'accepted', revision: this.storeTombstone(id).revision };
   }
@@ -114,37 +116,40 @@ export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: 
     const { id, baseRevision, changeId, isLost } = change;
     const storedRow = this.readRow(id);
     if (storedRow?.record === null) return this.createStaleResult(storedRow);
-    const current = storedRow ?? this.createEmptyRow(id);
-    if (current.acceptedChanges.some((acceptedChange) => acceptedChange.changeId === changeId)) {
-      return this.createAcceptedResult(current, change);
+    const currentRow = storedRow ?? this.createEmptyRow(id);
+    if (currentRow.acceptedChanges.some((acceptedChange) => acceptedChange.changeId === changeId)) {
+      return this.createAcceptedResult(currentRow, change);
     }
 
-    const pushedRecord = parsePushedRecord(this.rules.inputSchema, change, current.record);
-    if (current.record === null && this.rules.isParentDeleted?.(pushedRecord)) {
+    const pushedRecord = parsePushedRecord(this.rules.inputSchema, change, currentRow.record);
+    if (currentRow.record === null && this.rules.isParentDeleted?.(pushedRecord)) {
       return this.createStaleResult(this.storeTombstone(id));
     }
-    const record = { ...pushedRecord, edits: current.record?.edits ?? [] };
-    const isStale = current.record !== null && current.revision !== baseRevision;
-    if (isStale && !isLost && !isSameValue(record, current.record)) {
-      return this.createStaleResult(current);
+    const record = { ...pushedRecord, edits: currentRow.record?.edits ?? [] };
+    const isStale = currentRow.record !== null && currentRow.revision !== baseRevision;
+    if (isStale && !isLost && !isSameValue(record, currentRow.record)) {
+      return this.createStaleResult(currentRow);
     }
 
     const row = isLost
-      ? this.recoverLostRecord(pushedRecord, baseRevision, current)
-      : this.writeRecord(record, current);
-    const acceptedChanges = current.acceptedChanges.slice(1 - MAX_ACCEPTED_CHANGE_COUNT);
+      ? this.recoverLostRecord(pushedRecord, baseRevision, currentRow)
+      : this.writeRecord(record, currentRow);
+    const acceptedChanges = currentRow.acceptedChanges.slice(1 - MAX_ACCEPTED_CHANGE_COUNT);
     if (changeId !== undefined) acceptedChanges.push({ changeId });
     return this.createAcceptedResult(this.storeRow({ ...row, acceptedChanges }), change);
   }
 
-  private writeRecord(pushedRecord: TRecord, current: StoredRow & TContent): StoredRow & TContent {
+  private writeRecord(
+    pushedRecord: TRecord,
+    currentRow: StoredRow & TContent,
+  ): StoredRow & TContent {
     const { user } = this.context;
     const authorization = { user, now: this.now, reportViolation: rejectChange };
-    const record = this.rules.authorizeRecord(pushedRecord, current, authorization);
-    const keys = current.record
-      ? listChanges(current.record, record, this.rules.mergeRules).map(getChangeKey)
+    const record = this.rules.authorizeRecord(pushedRecord, currentRow, authorization);
+    const keys = currentRow.record
+      ? listChanges(currentRow.record, record, this.rules.mergeRules).map(getChangeKey)
       : [''];
-    if (keys.length === 0) return this.buildRow(record, current);
+    if (keys.length === 0) return this.buildRow(record, currentRow);
 
     const edit: Edit = {
       revision: this.nextRevision,
@@ -153,14 +158,14 @@ export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: 
       editedAt: this.now.toISOString(),
       keys,
     };
-    return this.buildRow({ ...record, edits: compactEdits([...record.edits, edit]) }, current);
+    return this.buildRow({ ...record, edits: compactEdits([...record.edits, edit]) }, currentRow);
   }
 
   /** Leaves out what only another member may write, since that member's phone sends it too. */
   private recoverLostRecord(
     lostRecord: TRecord,
     revision: number,
-    current: StoredRow & TContent,
+    currentRow: StoredRow & TContent,
   ): StoredRow & TContent {
     const { user, lostRanges } = this.context;
     const authorization = {
@@ -169,23 +174,23 @@ export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: 
       reportViolation: () => undefined,
     };
     const mergedRecord = mergeLostRecord(
-      current.record,
+      currentRow.record,
       { record: lostRecord, revision },
       {
         rules: this.rules.mergeRules,
         lostRanges,
-        authorizeRecord: (record) => this.rules.authorizeRecord(record, current, authorization),
+        authorizeRecord: (record) => this.rules.authorizeRecord(record, currentRow, authorization),
         createId: randomUUID,
       },
     );
-    return this.buildRow(parseRecord(this.rules.schema, mergedRecord), current);
+    return this.buildRow(parseRecord(this.rules.schema, mergedRecord), currentRow);
   }
 
-  private buildRow(record: TRecord, current: StoredRow & TContent): StoredRow & TContent {
-    if (isSameValue(record, current.record)) return current;
+  private buildRow(record: TRecord, currentRow: StoredRow & TContent): StoredRow & TContent {
+    if (isSameValue(record, currentRow.record)) return currentRow;
     return {
-      ...current,
-      ...this.rules.buildContent(record, current),
+      ...currentRow,
+      ...this.rules.buildContent(record, currentRow),
       revision: this.nextRevision++,
     };
   }

@@ -70,12 +70,12 @@ export async function pushVisits(
   );
 
   /** A visit that is moved to a deleted patient stays with the one that it has. */
-  function resolvePatientId({ patientId }: Visit, current: VisitContent): string {
+  function resolvePatientId({ patientId }: Visit, currentRow: VisitContent): string {
     const state = patientStates.get(patientId);
     if (state === undefined) {
       throw new RejectedChangeError('unknown_patient', `patientId ${patientId} does not exist`);
     }
-    return state === 'deleted' && current.patientId !== null ? current.patientId : patientId;
+    return state === 'deleted' && currentRow.patientId !== null ? currentRow.patientId : patientId;
   }
 
   const context = await createPushContext(transaction, user, changes);
@@ -85,14 +85,14 @@ export async function pushVisits(
     mergeRules: VISIT_MERGE_RULES,
     tombstone: VISIT_TOMBSTONE,
     isParentDeleted: ({ patientId }) => patientStates.get(patientId) === 'deleted',
-    authorizeRecord(pushedVisit, current, authorization) {
-      const patientId = resolvePatientId(pushedVisit, current);
-      const visit = { ...omitRemovedItems(pushedVisit, current), patientId };
-      return authorizeVisit(visit, current.record, authorization, pushedVisit);
+    authorizeRecord(pushedVisit, currentRow, authorization) {
+      const patientId = resolvePatientId(pushedVisit, currentRow);
+      const visit = { ...omitRemovedItems(pushedVisit, currentRow), patientId };
+      return authorizeVisit(visit, currentRow.record, authorization, pushedVisit);
     },
-    buildContent(visit, current) {
+    buildContent(visit, currentRow) {
       assignRecordings(visitIdsByRecordingId, visit);
-      return buildVisitContent(visit, current);
+      return buildVisitContent(visit, currentRow);
     },
   });
   const results = changes.map((change) => batch.applyChange(change));

@@ -43,26 +43,26 @@ export function listRemovedIds(previousItems: { id: string }[], items: { id: str
 }
 
 /** Omits the recordings and analyses that an earlier push removed, since a removal is permanent. */
-export function omitRemovedItems(visit: Visit, current: VisitContent): Visit {
+export function omitRemovedItems(visit: Visit, currentRow: VisitContent): Visit {
   return {
     ...visit,
-    recordings: excludeIds(visit.recordings, current.removedRecordingIds),
-    analyses: excludeIds(visit.analyses, current.removedAnalysisIds),
+    recordings: excludeIds(visit.recordings, currentRow.removedRecordingIds),
+    analyses: excludeIds(visit.analyses, currentRow.removedAnalysisIds),
   };
 }
 
 /** Adds the recordings and analyses that record removes to the lists of removed ids. */
-export function buildVisitContent(record: Visit, current: VisitContent): VisitContent {
-  const { recordings = [], analyses = [] } = current.record ?? {};
+export function buildVisitContent(record: Visit, currentRow: VisitContent): VisitContent {
+  const { recordings = [], analyses = [] } = currentRow.record ?? {};
   return {
     record,
     patientId: record.patientId,
     removedRecordingIds: [
-      ...current.removedRecordingIds,
+      ...currentRow.removedRecordingIds,
       ...listRemovedIds(recordings, record.recordings),
     ],
     removedAnalysisIds: [
-      ...current.removedAnalysisIds,
+      ...currentRow.removedAnalysisIds,
       ...listRemovedIds(analyses, record.analyses),
     ],
   };

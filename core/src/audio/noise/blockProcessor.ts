@@ -10,23 +10,23 @@ export function createBlockProcessor(
   delayLength: number,
   transformBlock: (block: Float32Array) => void,
 ): StreamProcessor {
-  let pending: Float32Array = new Float32Array();
+  let pendingSamples: Float32Array = new Float32Array();
   let remainingDelay = delayLength;
 
   function processChunk(chunk: Float32Array): Float32Array {
-    const samples = concatenateSamples([pending, chunk]);
+    const samples = concatenateSamples([pendingSamples, chunk]);
     const readyLength = samples.length - (samples.length % blockLength);
     for (let offset = 0; offset < readyLength; offset += blockLength) {
       transformBlock(samples.subarray(offset, offset + blockLength));
     }
-    pending = samples.subarray(readyLength);
+    pendingSamples = samples.subarray(readyLength);
     const skippedLength = Math.min(remainingDelay, readyLength);
     remainingDelay -= skippedLength;
     return samples.subarray(skippedLength, readyLength);
   }
 
   function flush(): Float32Array {
-    const remainingLength = pending.length + delayLength - remainingDelay;
+    const remainingLength = pendingSamples.length + delayLength - remainingDelay;
     return processChunk(new Float32Array(blockLength + delayLength)).subarray(0, remainingLength);
   }
 

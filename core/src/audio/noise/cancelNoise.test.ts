@@ -30,9 +30,9 @@ function sliceSpans(samples, spans) {
 /** Mixes noise into a heartbeat at an SNR of 10 dB and cancels it. */
 function measureCancellation(noise, preset, heartRateBpm) {
   const options = { preset, heartRateBpm, durationSec: DURATION_SEC, seed: 3 };
-  const clean = synthesizeHeartbeat(options).samples;
-  const noiseScale = getRms(clean) / getRms(noise) / Math.sqrt(10);
-  const input = clean.map((sample, index) => sample + noiseScale * noise[index]);
+  const cleanSamples = synthesizeHeartbeat(options).samples;
+  const noiseScale = getRms(cleanSamples) / getRms(noise) / Math.sqrt(10);
+  const input = cleanSamples.map((sample, index) => sample + noiseScale * noise[index]);
   const output = cancelNoise(input, 4000);
 
   const beats = listHeartbeatBeats(options).filter((beat) => beat.s1StartSec > ADAPTATION_SEC);
@@ -43,8 +43,11 @@ function measureCancellation(noise, preset, heartRateBpm) {
     getRms(sliceSpans(samples, systoles)) ** 2 - getRms(sliceSpans(samples, diastoles)) ** 2;
   return {
     noiseChangeDb: measureLevelDb(sliceSpans(output, diastoles), sliceSpans(input, diastoles)),
-    systoleChangeDb: measureLevelDb(sliceSpans(output, systoles), sliceSpans(clean, systoles)),
-    murmurChangeDb: 10 * Math.log10(getMurmurPower(output) / getMurmurPower(clean)),
+    systoleChangeDb: measureLevelDb(
+      sliceSpans(output, systoles),
+      sliceSpans(cleanSamples, systoles),
+    ),
+    murmurChangeDb: 10 * Math.log10(getMurmurPower(output) / getMurmurPower(cleanSamples)),
   };
 }
 
@@ -93,8 +96,8 @@ describe('cancelNoise', () => {
         const distanceSec = Math.min(
           ...beats.map((beat) => Math.abs(index / 4000 - beat.s2StartSec)),
         );
-        const swell = 10 ** ((swellDb / 20) * Math.max(0, 1 - distanceSec / 0.3));
-        return sample + 0.04 * swell * murmur[index];
+        const breathGain = 10 ** ((swellDb / 20) * Math.max(0, 1 - distanceSec / 0.3));
+        return sample + 0.04 * breathGain * murmur[index];
       });
       const diastoles = beats
         .slice(2)
@@ -111,17 +114,20 @@ describe('cancelNoise', () => {
   it.each([50, 60])(
     'adds no echo of S1 and S2 under %i Hz hum that is louder than them',
     (frequencyHz) => {
-      const clean = synthesizeHeartbeat({ preset: 'normal', durationSec: DURATION_SEC }).samples;
+      const cleanSamples = synthesizeHeartbeat({
+        preset: 'normal',
+        durationSec: DURATION_SEC,
+      }).samples;
       const hum = createTone(frequencyHz, { durationSec: DURATION_SEC, amplitude: 0.2 });
       const adaptedSpans = [[4, DURATION_SEC]];
 
       const output = cancelNoise(
-        clean.map((sample, index) => sample + hum[index]),
+        cleanSamples.map((sample, index) => sample + hum[index]),
         4000,
       );
 
       expect(
-        measureErrorDb(sliceSpans(output, adaptedSpans), sliceSpans(clean, adaptedSpans)),
+        measureErrorDb(sliceSpans(output, adaptedSpans), sliceSpans(cleanSamples, adaptedSpans)),
       ).toBeLessThan(-13);
     },
   );

@@ -17,8 +17,8 @@ export class FirInputBuffer {
 
   appendChunk(chunk: Float32Array): void {
     if (chunk.length === 0) return;
-    const retained = this.samples.length > 0 ? this.samples : this.createExtension(chunk[0]);
-    this.samples = concatenateSamples([retained, chunk]);
+    const retainedSamples = this.samples.length > 0 ? this.samples : this.createExtension(chunk[0]);
+    this.samples = concatenateSamples([retainedSamples, chunk]);
   }
 
   /** Returns the chunk that ends the stream. */

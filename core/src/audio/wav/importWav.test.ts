@@ -29,9 +29,9 @@ describe('importWav', () => {
 
       const { samples } = await importWav(encodeFloatWav(tone, 22_050), ignoreProgress);
 
-      const stored = decodeWav(encodeWav({ samples, sampleRateHz: 4000 })).samples;
-      const expectedTone = createTone(110, { amplitude: Math.SQRT2 * getRms(stored) });
-      expect(measureErrorDb(stored, expectedTone)).toBeLessThan(-60);
+      const storedSamples = decodeWav(encodeWav({ samples, sampleRateHz: 4000 })).samples;
+      const expectedTone = createTone(110, { amplitude: Math.SQRT2 * getRms(storedSamples) });
+      expect(measureErrorDb(storedSamples, expectedTone)).toBeLessThan(-60);
     },
   );
 

@@ -112,7 +112,9 @@ export function renderPages(content: ReportContent, title: string, layouts: Flow
   const bodyHeightPx = paper.heightPx - FRAME_HEIGHT_PX - header.heightPx - reviewLine.heightPx;
   const pages = layouts
     .map((items) => paginateItems(items, bodyHeightPx))
-    .reduce((shortest, candidate) => (candidate.length < shortest.length ? candidate : shortest));
+    .reduce((shortestCandidate, candidate) =>
+      candidate.length < shortestCandidate.length ? candidate : shortestCandidate,
+    );
 
   return pages.map(
     (blocks, pageIndex) =>

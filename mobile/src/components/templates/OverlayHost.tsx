@@ -11,15 +11,17 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const activeEntry = entries.filter(({ isOpen }) => isOpen).at(-1);
 
   const setEntry = useCallback((entry: OverlayEntry) => {
-    setEntries((current) =>
-      current.some(({ id }) => id === entry.id)
-        ? current.map((existing) => (existing.id === entry.id ? entry : existing))
-        : [...current, entry],
+    setEntries((currentEntries) =>
+      currentEntries.some(({ id }) => id === entry.id)
+        ? currentEntries.map((currentEntry) =>
+            currentEntry.id === entry.id ? entry : currentEntry,
+          )
+        : [...currentEntries, entry],
     );
   }, []);
 
   const removeEntry = useCallback((entryId: string) => {
-    setEntries((current) => current.filter(({ id }) => id !== entryId));
+    setEntries((currentEntries) => currentEntries.filter(({ id }) => id !== entryId));
   }, []);
 
   const showToast = useCallback<ShowToast>(

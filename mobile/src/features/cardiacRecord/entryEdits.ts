@@ -57,18 +57,18 @@ export function buildMedication(
   { name, dose, ...dates }: Pick<MedicationEntry, 'name' | 'dose' | 'date' | 'stopDate'>,
   author: EntryAuthor,
 ): MedicationEntry {
-  const unconfirmed = { confirmedBy: null, confirmedByName: '' };
+  const emptyConfirmation = { confirmedBy: null, confirmedByName: '' };
   const entry =
     storedEntry?.name === name && storedEntry.dose === dose
       ? { ...storedEntry, ...dates }
       : buildEntry(
           storedEntry,
-          { kind: 'medication', name, dose, ...dates, ...unconfirmed },
+          { kind: 'medication', name, dose, ...dates, ...emptyConfirmation },
           author,
         );
   const { user } = author;
   if (!canReviewVisits(user))
-    return isSameValue(entry, storedEntry) ? entry : { ...entry, ...unconfirmed };
+    return isSameValue(entry, storedEntry) ? entry : { ...entry, ...emptyConfirmation };
   return entry.confirmedBy === null
     ? { ...entry, confirmedBy: user.id, confirmedByName: user.displayName }
     : entry;

@@ -47,15 +47,15 @@ describe('Recorder', () => {
   );
 
   it('applies the settings to the trace and not to the stored audio', async () => {
-    const plain = await captureFiveSeconds(SETTINGS);
-    const processed = await captureFiveSeconds({
+    const defaultCapture = await captureFiveSeconds(SETTINGS);
+    const amplifiedCapture = await captureFiveSeconds({
       gain: 10,
       filterMode: 'heart',
       noiseCancel: true,
     });
 
-    expect(processed.samples).toEqual(plain.samples);
-    expect(processed.tracePeak).toBeGreaterThan(5 * plain.tracePeak);
+    expect(amplifiedCapture.samples).toEqual(defaultCapture.samples);
+    expect(amplifiedCapture.tracePeak).toBeGreaterThan(5 * defaultCapture.tracePeak);
   });
 
   it('excludes audio from before the capture', async () => {

@@ -28,9 +28,9 @@ describe('loadReportAudio', () => {
     const audio = await loadReportAudio(audioStore, content, 'colleague');
 
     const { samples, sampleRateHz, startSec } = audio['recording-mitral'];
-    const filtered = filterRecording(heartbeat.samples, source.visit.recordings[0]);
-    const expected = filtered.subarray(Math.round(startSec * sampleRateHz));
-    const errors = samples.map((sample, index) => sample - expected[index]);
+    const filteredSamples = filterRecording(heartbeat.samples, source.visit.recordings[0]);
+    const expectedSamples = filteredSamples.subarray(Math.round(startSec * sampleRateHz));
+    const errors = samples.map((sample, index) => sample - expectedSamples[index]);
     expect(samples).toHaveLength(4 * sampleRateHz);
     expect(getRms(errors)).toBeLessThan(0.1 * getRms(samples));
   });

@@ -11,12 +11,12 @@ export function useSyncStatus<TValue>(selectValue: (status: SyncStatus) => TValu
 /** Returns props for a list or a RefreshControl. The status line reports a failure. */
 export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
   const { sync } = useAccount();
-  const [refreshing, setRefreshing] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
 
   function onRefresh(): void {
-    setRefreshing(true);
-    void sync.syncRecords().then(() => setRefreshing(false));
+    setIsRefreshing(true);
+    void sync.syncRecords().then(() => setIsRefreshing(false));
   }
 
-  return { refreshing, onRefresh };
+  return { refreshing: isRefreshing, onRefresh };
 }

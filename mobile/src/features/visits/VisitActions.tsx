@@ -38,14 +38,14 @@ export function arrangeActions(candidates: {
   linkCandidates: Candidates;
 }): ArrangedActions {
   const listActions = (list: Candidates): VisitAction[] => list.flatMap((action) => action || []);
-  const primary = listActions(candidates.primaryCandidates).at(0) ?? candidates.fallback;
-  const secondary = listActions(candidates.secondaryCandidates).find(
-    (action) => action !== primary,
+  const primaryAction = listActions(candidates.primaryCandidates).at(0) ?? candidates.fallback;
+  const secondaryAction = listActions(candidates.secondaryCandidates).find(
+    (action) => action !== primaryAction,
   );
   return {
-    footerActions: { primary, secondary },
+    footerActions: { primary: primaryAction, secondary: secondaryAction },
     linkActions: listActions(candidates.linkCandidates).filter(
-      (action) => action !== primary && action !== secondary,
+      (action) => action !== primaryAction && action !== secondaryAction,
     ),
   };
 }

@@ -92,12 +92,12 @@ export function FindingsForm({
         carriedWeightKg: lastWeighing.weightKg,
       }),
     );
-    const saving = visit
+    const mutation = visit
       ? updateVisit({ visitId: visit.id, edit })
       : createVisit({ patientId: patient.id, edit });
-    if (!(await awaitMutation(saving))) return;
+    if (!(await awaitMutation(mutation))) return;
 
-    const { id: visitId } = await saving.unwrap();
+    const { id: visitId } = await mutation.unwrap();
     guard.allowNavigation();
     if (visit) navigation.goBack();
     else if (isAboveRecord)

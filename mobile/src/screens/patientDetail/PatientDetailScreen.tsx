@@ -57,7 +57,10 @@ function PatientDetail({ dog }: { dog: AssessedPatient }): ReactElement {
     navigation.navigate('CardiacEntry', { patientId, kind, entryId });
 
   async function saveArchive(archive: Archive | null): Promise<void> {
-    const mutation = updatePatient({ patientId, edit: (stored) => ({ ...stored, archive }) });
+    const mutation = updatePatient({
+      patientId,
+      edit: (storedPatient) => ({ ...storedPatient, archive }),
+    });
     const message = `${patient.name} ${archive === null ? 'restored' : 'archived'}`;
     if (await awaitMutation(mutation, message)) archiveSheet.close();
   }

@@ -128,11 +128,11 @@ describe('PatientsScreen', () => {
   });
 
   it('groups the rechecks that are due, with the overdue first', async () => {
-    const withRecheck = (patient, dayCount) => {
+    const createDogWithRecheck = (patient, dayCount) => {
       const dueDate = toCalendarDate(addDays(new Date(), dayCount));
       return { ...patient, cardiacRecord: [createRecheckFixture({ dueDate })] };
     };
-    await renderApp({ patients: [withRecheck(rex, 10), withRecheck(zoe, -5)] });
+    await renderApp({ patients: [createDogWithRecheck(rex, 10), createDogWithRecheck(zoe, -5)] });
 
     await fireEvent.press(await screen.findByRole('radio', { name: 'Recheck due, 2' }));
 

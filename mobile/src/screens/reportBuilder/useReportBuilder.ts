@@ -96,7 +96,7 @@ export function useReportBuilder(
     errorMessage,
     setTemplate,
     setSectionIncluded(section, isIncluded) {
-      const otherSections = options.sections.filter((other) => other !== section);
+      const otherSections = options.sections.filter((otherSection) => otherSection !== section);
       const sections = isIncluded ? [...otherSections, section] : otherSections;
       setChosenSections({ ...chosenSections, [template]: sections });
     },

@@ -43,7 +43,7 @@ function getQualifier(
   if (take.gradeSource === 'adjusted') return 'Adjusted';
   if (take !== site.result) return false;
   if (site.isRadiating) return 'Probably radiating';
-  const hasOtherSite = assessment.sites.some((other) => other !== site && other.result);
+  const hasOtherSite = assessment.sites.some((otherSite) => otherSite !== site && otherSite.result);
   return take === assessment.loudestTake && take.grade !== 0 && hasOtherSite && 'Loudest';
 }
 

@@ -292,7 +292,7 @@ describe('a membership that a restore of the server lost', () => {
     await server.database.runQuery('delete from memberships where user_id = $1', [nurse.user.id]);
   });
 
-  async function reconnect() {
+  async function reconnectNetwork() {
     services.network.setAirplaneMode(false);
     await waitForStatus('onboarding');
   }
@@ -303,14 +303,14 @@ describe('a membership that a restore of the server lost', () => {
   }
 
   it('is explained, with the name of the clinic', async () => {
-    await reconnect();
+    await reconnectNetwork();
 
     expect(getSession().formerClinic).toMatchObject({ name: vet.user.clinicName, reason: 'lost' });
   });
 
   it('leaves the database open, so that an open form can store its text', async () => {
     const { formDrafts } = getSession().account.repositories;
-    await reconnect();
+    await reconnectNetwork();
 
     await formDrafts.saveDraft('clinic', { phone: '555 0100' });
 
@@ -318,7 +318,7 @@ describe('a membership that a restore of the server lost', () => {
   });
 
   it('keeps the records through a sign-in, and sends them once the member is back', async () => {
-    await reconnect();
+    await reconnectNetwork();
     await sessionManager.signOut();
     await signIn(nurse);
 
@@ -328,7 +328,7 @@ describe('a membership that a restore of the server lost', () => {
   });
 
   it('keeps the records when the member first creates a clinic by mistake', async () => {
-    await reconnect();
+    await reconnectNetwork();
     await sessionManager.joinClinic(nurse.user);
     await getSession().account.sync.syncRecords();
 

@@ -54,8 +54,8 @@ export async function revokeInvite(http: AxiosInstance, inviteId: string): Promi
 
 export async function fetchActivityPage(
   http: AxiosInstance,
-  before: number | null,
+  beforeId: number | null,
 ): Promise<ActivityPage> {
-  const response = await http.get('/clinic/activity', { params: { before } });
+  const response = await http.get('/clinic/activity', { params: { before: beforeId } });
   return activityPageSchema.parse(response.data);
 }

@@ -33,8 +33,9 @@ afterEach(() => rmSync(directory, { recursive: true }));
 /** libsql keeps a closed connection until it is collected, so close ends WAL mode instead. */
 function openDriver() {
   const driver = openLibsqlFile(databasePath);
-  const close = () => driver.executeScript('PRAGMA journal_mode = DELETE').catch(() => undefined);
-  return { ...driver, close };
+  const closeDatabase = () =>
+    driver.executeScript('PRAGMA journal_mode = DELETE').catch(() => undefined);
+  return { ...driver, close: closeDatabase };
 }
 
 function openDatabase(options) {
@@ -104,10 +105,10 @@ describe.each([
 
     await database.reconcileAudioFiles();
 
-    const [recovered] = await database.repositories.unassignedRecordings.listRecordings();
-    expect(recovered.isRecovered).toBe(true);
-    expect(await files.listFiles('audio')).toEqual([recovered.recording.filePath]);
-    expect(await files.readBytes(recovered.recording.filePath)).toEqual(WAV_FIXTURE);
+    const [recoveredRecording] = await database.repositories.unassignedRecordings.listRecordings();
+    expect(recoveredRecording.isRecovered).toBe(true);
+    expect(await files.listFiles('audio')).toEqual([recoveredRecording.recording.filePath]);
+    expect(await files.readBytes(recoveredRecording.recording.filePath)).toEqual(WAV_FIXTURE);
   });
 });
 

@@ -58,23 +58,23 @@ function insertUnsentRows(
 /** Opens the user's database. A damaged one is replaced by an empty one, which sync fills again. */
 export async function openAccountDatabase(options: AccountDatabaseOptions): Promise<LocalDatabase> {
   const { databases, storageId, files } = options;
-  async function connect(): Promise<LocalDatabaseOptions> {
+  async function openDriver(): Promise<LocalDatabaseOptions> {
     return { ...options, driver: await databases.openDatabase(storageId) };
   }
 
   if (!(await files.hasFile(DAMAGE_MARKER_PATH))) {
     try {
-      return await openLocalDatabase(await connect());
+      return await openLocalDatabase(await openDriver());
     } catch (error) {
       if (!(error instanceof DatabaseDamagedError)) throw error;
       logError('open database', error);
     }
   }
 
-  const unsentRows = await readUnsentRows(await connect());
+  const unsentRows = await readUnsentRows(await openDriver());
   await databases.deleteDatabase(storageId);
   await files.deleteFile(DAMAGE_MARKER_PATH);
-  const database = await openLocalDatabase(await connect());
+  const database = await openLocalDatabase(await openDriver());
   await insertUnsentRows(database, unsentRows);
   return database;
 }

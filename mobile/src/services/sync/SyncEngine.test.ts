@@ -33,14 +33,14 @@ describe('syncRecords', () => {
   });
 
   it('keeps a pending analysis on its own phone through a pull', async () => {
-    const pending = createUngradedAnalysisFixture({
+    const pendingAnalysis = createUngradedAnalysisFixture({
       id: 'analysis-2',
       recordingId,
       status: 'pending',
     });
     await nurse.visits.updateVisit(visitId, (visit) => ({
       ...visit,
-      analyses: [...visit.analyses, pending],
+      analyses: [...visit.analyses, pendingAnalysis],
     }));
     await setVisitNotes(vet, visitId, 'Cough');
 

@@ -55,10 +55,10 @@ async function rebaseChange<TRecord extends SyncedRecord>(
   const { orm, createId, getNow } = transaction;
   const { table } = resource;
   const { base, remote, revision } = remoteVersion;
-  const local = change.record;
+  const localRecord = change.record;
   const rebasedChange = { ...change, baseRevision: revision, baseRecord: remote, sentChange: null };
 
-  if (local === null) {
+  if (localRecord === null) {
     // A deletion that is stale at its own revision has failed on a change to one of its visits.
     const hasUnseenVisit = change.sentChange?.record === null && revision === change.baseRevision;
     return hasUnseenVisit || listNewContent(base, remote, resource.mergeRules).length > 0
@@ -67,9 +67,11 @@ async function rebaseChange<TRecord extends SyncedRecord>(
   }
 
   const mergeContext = { authorName, now: getNow(), createId };
-  const record = isSameValue(local, base)
+  const record = isSameValue(localRecord, base)
     ? remote
-    : resource.schema.safeParse(resource.mergeVersions({ base, local, remote }, mergeContext)).data;
+    : resource.schema.safeParse(
+        resource.mergeVersions({ base, local: localRecord, remote }, mergeContext),
+      ).data;
   if (record === undefined) {
     const unmergedChange = { ...change, baseRecord: base, sentChange: null };
     return writePendingChange(orm, table, unmergedChange, TOO_LARGE_REJECTION);

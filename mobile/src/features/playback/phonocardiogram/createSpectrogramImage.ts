@@ -10,9 +10,9 @@ function createPalette(): Uint32Array {
   const stops = SPECTROGRAM_GRADIENT.map((color) => Skia.Color(color));
   const channels = new Uint8ClampedArray(LEVEL_COUNT * CHANNEL_COUNT).map((_, index) => {
     const position = (Math.floor(index / CHANNEL_COUNT) / LEVEL_COUNT) * (stops.length - 1);
-    const lower = stops[Math.floor(position)][index % CHANNEL_COUNT];
-    const upper = stops[Math.ceil(position)][index % CHANNEL_COUNT];
-    return 255 * (lower + (upper - lower) * (position % 1));
+    const lowerValue = stops[Math.floor(position)][index % CHANNEL_COUNT];
+    const upperValue = stops[Math.ceil(position)][index % CHANNEL_COUNT];
+    return 255 * (lowerValue + (upperValue - lowerValue) * (position % 1));
   });
   return new Uint32Array(channels.buffer);
 }

@@ -64,9 +64,9 @@ async function assignRecording(
   transaction: Transaction,
   { recordingId, site, ...destination }: RecordingAssignment,
 ): Promise<Recording> {
-  const unassigned = await deleteRow(transaction, recordingId);
-  if (unassigned === null) throw new RecordNotFoundError('recording', recordingId);
-  const { recording, analysis } = unassigned;
+  const unassignedRecording = await deleteRow(transaction, recordingId);
+  if (unassignedRecording === null) throw new RecordNotFoundError('recording', recordingId);
+  const { recording, analysis } = unassignedRecording;
   return addRecordingToVisit(
     transaction,
     destination,

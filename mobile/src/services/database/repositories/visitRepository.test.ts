@@ -100,9 +100,9 @@ describe('saveRecording', () => {
     );
     const { database, repository } = await createRepository([createVisitFixture({ recordings })]);
 
-    const saving = repository.saveRecording({ ...NEW_RECORDING, visitId: 'visit-1' });
+    const savePromise = repository.saveRecording({ ...NEW_RECORDING, visitId: 'visit-1' });
 
-    await expect(saving).rejects.toThrow(RecordingLimitError);
+    await expect(savePromise).rejects.toThrow(RecordingLimitError);
     expect(await database.files.listFiles('audio')).toEqual([]);
   });
 

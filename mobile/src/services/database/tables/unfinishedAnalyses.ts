@@ -18,10 +18,11 @@ export function omitUnfinishedAnalyses(visit: Visit): Visit {
 export function addAnalysis(visit: Visit, analysis: Analysis): Visit {
   const { id, recordingId } = analysis;
   const otherAnalyses = visit.analyses.filter(
-    (other) => other.recordingId !== recordingId || isFinishedAnalysis(other),
+    (otherAnalysis) =>
+      otherAnalysis.recordingId !== recordingId || isFinishedAnalysis(otherAnalysis),
   );
   const hasRecording = visit.recordings.some((recording) => recording.id === recordingId);
-  if (!hasRecording || otherAnalyses.some((other) => other.id === id)) return visit;
+  if (!hasRecording || otherAnalyses.some((otherAnalysis) => otherAnalysis.id === id)) return visit;
   return { ...visit, analyses: [...otherAnalyses, analysis] };
 }
 
