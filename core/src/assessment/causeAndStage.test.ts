@@ -11,7 +11,7 @@ const YOUNG_ADULT = { birthDate: '2025-07-01' };
 const HEART_FAILURE = { cardiacRecord: [createHeartFailureFixture()] };
 const REFRACTORY = { cardiacRecord: [createHeartFailureFixture({ status: 'refractory' })] };
 
-function assess(takes, patientFields = {}, earlierVisits = []) {
+function assessVisit(takes, patientFields = {}, earlierVisits = []) {
   const patient = createPatientFixture(patientFields);
   return getVisitAssessment(
     patient,
@@ -116,12 +116,12 @@ describe('the cause of a visit', () => {
       'unknown',
     ],
   ])('for %s', (_name, takes, patientFields, expectedEtiology) => {
-    expect(assess(takes, patientFields).etiology.value).toBe(expectedEtiology);
+    expect(assessVisit(takes, patientFields).etiology.value).toBe(expectedEtiology);
   });
 
   it('names outflow stenosis for a murmur that is loudest at the base', () => {
     expect(
-      assess([
+      assessVisit([
         ['aortic', 4],
         ['mitral', 3],
       ]).etiology.explanation,
@@ -129,11 +129,13 @@ describe('the cause of a visit', () => {
   });
 
   it('tells the user to listen at the base of a puppy with a soft murmur', () => {
-    expect(assess([['mitral', 1]], PUPPY).etiology.explanation).toContain('Listen at the base');
+    expect(assessVisit([['mitral', 1]], PUPPY).etiology.explanation).toContain(
+      'Listen at the base',
+    );
   });
 
   it('marks a quieter systolic murmur as radiating', () => {
-    const { sites } = assess([
+    const { sites } = assessVisit([
       ['mitral', 3],
       ['tricuspid', 2],
       ['aortic', 0],
@@ -150,7 +152,7 @@ describe('the cause of a visit', () => {
       stageReason: null,
     };
 
-    expect(assess([['mitral', 3, returnedFields]])).toMatchObject({
+    expect(assessVisit([['mitral', 3, returnedFields]])).toMatchObject({
       etiology: { value: 'flow_innocent' },
       stage: { value: 'B1' },
     });
@@ -159,7 +161,7 @@ describe('the cause of a visit', () => {
 
 describe('the explanation of a murmur', () => {
   it('does not call the mitral murmur radiating when it gives the cause', () => {
-    const { etiology, sites } = assess([
+    const { etiology, sites } = assessVisit([
       ['mitral', 1],
       ['aortic', 2],
     ]);
@@ -168,7 +170,7 @@ describe('the explanation of a murmur', () => {
   });
 
   it('says that the timing of a grade by ear was not measured', () => {
-    const { etiology } = assess([['mitral', 'unreadable', { overrideGrade: 3 }]]);
+    const { etiology } = assessVisit([['mitral', 'unreadable', { overrideGrade: 3 }]]);
 
     expect(etiology.explanation).toBe(
       'At the left apex. Timing not measured, so counted as systolic.',
@@ -181,7 +183,7 @@ describe('the previous grade', () => {
     ['mitral', 3],
     ['aortic', undefined],
   ])('after a grade 3, with only %s graded 0, is %s', (site, expectedGrade) => {
-    expect(assess([[site, 0]], {}, [createEarlierVisit(3)]).previousGrade?.grade).toBe(
+    expect(assessVisit([[site, 0]], {}, [createEarlierVisit(3)]).previousGrade?.grade).toBe(
       expectedGrade,
     );
   });
@@ -208,36 +210,40 @@ describe('the estimated stage of a visit', () => {
     ['grade 3 with refractory heart failure', [['mitral', 3]], REFRACTORY, 'Probable D'],
     ['grade 2 with heart failure', [['mitral', 2]], HEART_FAILURE, 'Indeterminate'],
   ])('for %s', (_name, takes, patientFields, expectedLabel) => {
-    expect(assess(takes, patientFields).stage.label).toBe(expectedLabel);
+    expect(assessVisit(takes, patientFields).stage.label).toBe(expectedLabel);
   });
 
   it.each([
     [3, { weightKg: 40 }],
     [2, { weightKg: 35, ...HEART_FAILURE }],
   ])('says that cardiomyopathy is possible in a large dog at grade %i', (grade, patientFields) => {
-    expect(assess([['mitral', grade]], patientFields).stage.explanation).toContain(
+    expect(assessVisit([['mitral', grade]], patientFields).stage.explanation).toContain(
       'cardiomyopathy is possible',
     );
   });
 
   it('states that an unknown age counts as adult', () => {
-    expect(assess([['mitral', 3]], { birthDate: null }).stage.explanation).toContain(
+    expect(assessVisit([['mitral', 3]], { birthDate: null }).stage.explanation).toContain(
       'counted as adult',
     );
   });
 });
 
 describe('a confirmed diagnosis', () => {
-  const withDiagnosis = (fields, ...entries) => ({
+  const createDiagnosedDog = (fields, ...entries) => ({
     cardiacRecord: [createDiagnosisFixture(fields), ...entries],
   });
 
   it('keeps stage B2 when the murmur becomes soft', () => {
-    expect(assess([['mitral', 2]], withDiagnosis({ stage: 'B2' })).stage.label).toBe('Stage B2');
+    expect(assessVisit([['mitral', 2]], createDiagnosedDog({ stage: 'B2' })).stage.label).toBe(
+      'Stage B2',
+    );
   });
 
   it('keeps stage B1 at grade 3', () => {
-    expect(assess([['mitral', 3]], withDiagnosis({ stage: 'B1' })).stage.label).toBe('Stage B1');
+    expect(assessVisit([['mitral', 3]], createDiagnosedDog({ stage: 'B1' })).stage.label).toBe(
+      'Stage B1',
+    );
   });
 
   it.each([
@@ -246,7 +252,7 @@ describe('a confirmed diagnosis', () => {
   ])(
     'of B1 at grade %i gives a later grade 3 the notes %j',
     (gradeWhenConfirmed, expectedCodes) => {
-      const { notes } = assess([['mitral', 3]], withDiagnosis({ stage: 'B1' }), [
+      const { notes } = assessVisit([['mitral', 3]], createDiagnosedDog({ stage: 'B1' }), [
         createEarlierVisit(gradeWhenConfirmed),
       ]);
 
@@ -255,9 +261,9 @@ describe('a confirmed diagnosis', () => {
   );
 
   it('becomes probable C with heart failure entered since', () => {
-    const patientFields = withDiagnosis({}, createHeartFailureFixture({ date: '2026-11-01' }));
+    const patientFields = createDiagnosedDog({}, createHeartFailureFixture({ date: '2026-11-01' }));
 
-    expect(assess([['mitral', 2]], patientFields).stage.label).toBe('Probable C');
+    expect(assessVisit([['mitral', 2]], patientFields).stage.label).toBe('Probable C');
   });
 
   it('becomes probable C with past heart failure that is entered afterwards', () => {
@@ -266,7 +272,9 @@ describe('a confirmed diagnosis', () => {
       createdAt: '2026-12-01T12:00:00.000Z',
     });
 
-    expect(assess([['mitral', 3]], withDiagnosis({}, heartFailure)).stage.label).toBe('Probable C');
+    expect(assessVisit([['mitral', 3]], createDiagnosedDog({}, heartFailure)).stage.label).toBe(
+      'Probable C',
+    );
   });
 
   it('of stage C keeps its heart failure flag after a second disease is confirmed', () => {
@@ -277,7 +285,10 @@ describe('a confirmed diagnosis', () => {
       stage: null,
     });
 
-    const { flags } = assess([['mitral', 3]], withDiagnosis({ stage: 'C' }, secondDiagnosis));
+    const { flags } = assessVisit(
+      [['mitral', 3]],
+      createDiagnosedDog({ stage: 'C' }, secondDiagnosis),
+    );
 
     expect(flags.map(({ code }) => code)).toContain('heart_failure');
   });
@@ -302,22 +313,25 @@ describe('a confirmed diagnosis', () => {
       [createExamFixture([['aortic', 2]], { id: 'earlier', date: '2026-07-01T12:00:00.000Z' })],
     ],
   ])('of an innocent murmur does not explain a mitral murmur that %s', (_name, earlierVisits) => {
-    const patientFields = withDiagnosis({ diagnosis: 'innocent_murmur', stage: null });
+    const patientFields = createDiagnosedDog({ diagnosis: 'innocent_murmur', stage: null });
 
-    expect(assess([['mitral', 2]], patientFields, earlierVisits).etiology.value).toBe(
+    expect(assessVisit([['mitral', 2]], patientFields, earlierVisits).etiology.value).toBe(
       'mitral_regurgitation',
     );
   });
 
   it('does not apply to an earlier visit', () => {
-    expect(assess([['mitral', 2]], withDiagnosis({ date: '2027-01-20' })).stage.label).toBe(
-      'Probable B1',
-    );
+    expect(
+      assessVisit([['mitral', 2]], createDiagnosedDog({ date: '2027-01-20' })).stage.label,
+    ).toBe('Probable B1');
   });
 
   it('other than MMVD is shown with no stage', () => {
     expect(
-      assess([['mitral', 3]], withDiagnosis({ diagnosis: 'dilated_cardiomyopathy', stage: null })),
+      assessVisit(
+        [['mitral', 3]],
+        createDiagnosedDog({ diagnosis: 'dilated_cardiomyopathy', stage: null }),
+      ),
     ).toMatchObject({
       etiology: { label: 'Dilated cardiomyopathy' },
       stage: { value: 'indeterminate' },
@@ -331,9 +345,11 @@ describe('a confirmed diagnosis', () => {
   ])(
     'of %s at grade %i gives a later grade %i the cause %s',
     (diagnosis, earlierGrade, grade, expectedEtiology) => {
-      const { etiology } = assess([['mitral', grade]], withDiagnosis({ diagnosis, stage: null }), [
-        createEarlierVisit(earlierGrade),
-      ]);
+      const { etiology } = assessVisit(
+        [['mitral', grade]],
+        createDiagnosedDog({ diagnosis, stage: null }),
+        [createEarlierVisit(earlierGrade)],
+      );
 
       expect(etiology.value).toBe(expectedEtiology);
     },
@@ -348,7 +364,7 @@ describe('heart failure', () => {
     (outcome) => {
       const earlierVisit = createEarlierVisit(outcome, { heartFailure: 'current_or_past' });
 
-      expect(assess([['mitral', 3]], {}, [earlierVisit]).stage.value).toBe('C');
+      expect(assessVisit([['mitral', 3]], {}, [earlierVisit]).stage.value).toBe('C');
     },
   );
 
@@ -358,7 +374,7 @@ describe('heart failure', () => {
       date: '2026-07-01T12:00:00.000Z',
     });
 
-    expect(assess([['mitral', 3]], {}, [earlierVisit]).stage.value).toBe('C');
+    expect(assessVisit([['mitral', 3]], {}, [earlierVisit]).stage.value).toBe('C');
   });
 
   it('is not lowered by a later, milder entry', () => {
@@ -367,12 +383,12 @@ describe('heart failure', () => {
       createHeartFailureFixture({ id: 'later', date: '2026-12-01' }),
     ];
 
-    expect(assess([['mitral', 3]], { cardiacRecord }).stage.value).toBe('D');
+    expect(assessVisit([['mitral', 3]], { cardiacRecord }).stage.value).toBe('D');
   });
 
   it('ends when a vet retracts it', () => {
     expect(
-      assess([['mitral', 3]], { cardiacRecord: [createHeartFailureFixture(retraction)] }).stage
+      assessVisit([['mitral', 3]], { cardiacRecord: [createHeartFailureFixture(retraction)] }).stage
         .value,
     ).toBe('B2');
   });
@@ -390,6 +406,6 @@ describe('heart failure', () => {
       createHeartFailureFixture({ id: 'hf-earlier', authorId: null, ...retraction }),
     ];
 
-    expect(assess([['mitral', 3]], { cardiacRecord }, earlierVisits).stage.value).toBe('B2');
+    expect(assessVisit([['mitral', 3]], { cardiacRecord }, earlierVisits).stage.value).toBe('B2');
   });
 });

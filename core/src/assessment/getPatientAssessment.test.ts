@@ -16,7 +16,7 @@ const TODAY = '2027-01-10';
 const LAST_SUMMER = { id: 'earlier', date: '2026-07-01T12:00:00.000Z' };
 const visit = createExamFixture([['mitral', 3]]);
 
-function assess(cardiacRecord, visits = [visit], patientFields = {}) {
+function assessPatient(cardiacRecord, visits = [visit], patientFields = {}) {
   return getPatientAssessment(
     createPatientFixture({ cardiacRecord, ...patientFields }),
     visits,
@@ -30,7 +30,7 @@ describe('a dog’s stage', () => {
     ['a diagnosis', [createDiagnosisFixture({ stage: 'B1', date: TODAY })], 'Stage B1'],
     ['heart failure', [createHeartFailureFixture({ date: TODAY })], 'Probable C'],
   ])('with %s since the last visit', (_name, cardiacRecord, expectedLabel) => {
-    expect(assess(cardiacRecord).stage.label).toBe(expectedLabel);
+    expect(assessPatient(cardiacRecord).stage.label).toBe(expectedLabel);
   });
 
   it.each([
@@ -44,9 +44,9 @@ describe('a dog’s stage', () => {
     };
     const laterEntry = { ...entry, date: '2027-01-08', createdAt: '2027-01-08T15:00:00.000Z' };
 
-    expect(assess([laterEntry], [createExamFixture([['mitral', 3, decision]])]).stage.label).toBe(
-      expectedLabel,
-    );
+    expect(
+      assessPatient([laterEntry], [createExamFixture([['mitral', 3, decision]])]).stage.label,
+    ).toBe(expectedLabel);
   });
 
   it('follows heart failure that a review by 1.0.0 left out', () => {
@@ -57,17 +57,21 @@ describe('a dog’s stage', () => {
       reviewedAt: visit.date,
     };
 
-    expect(assess([createHeartFailureFixture()], [reviewedVisit]).stage.label).toBe('Probable C');
+    expect(assessPatient([createHeartFailureFixture()], [reviewedVisit]).stage.label).toBe(
+      'Probable C',
+    );
   });
 
   it('is the confirmed one when the dog has no visit', () => {
-    expect(assess([createDiagnosisFixture()], []).stage.label).toBe('Stage B2');
+    expect(assessPatient([createDiagnosisFixture()], []).stage.label).toBe('Stage B2');
   });
 
   it('stays the C that a vet set for a large dog', () => {
     expect(
-      assess([], [createExamFixture([['mitral', 3, { overrideStage: 'C' }]], { weightKg: 40 })])
-        .stage.value,
+      assessPatient(
+        [],
+        [createExamFixture([['mitral', 3, { overrideStage: 'C' }]], { weightKg: 40 })],
+      ).stage.value,
     ).toBe('C');
   });
 });
@@ -76,13 +80,13 @@ describe('a dog whose last grade is 0', () => {
   const healthyVisit = createExamFixture([['mitral', 0]], LAST_SUMMER);
 
   it('is not clear once heart failure is entered', () => {
-    expect(assess([createHeartFailureFixture()], [healthyVisit]).isClear).toBe(false);
+    expect(assessPatient([createHeartFailureFixture()], [healthyVisit]).isClear).toBe(false);
   });
 
   it('is not clear while a later visit is unreadable', () => {
-    expect(assess([], [healthyVisit, createExamFixture([['mitral', 'unreadable']])]).isClear).toBe(
-      false,
-    );
+    expect(
+      assessPatient([], [healthyVisit, createExamFixture([['mitral', 'unreadable']])]).isClear,
+    ).toBe(false);
   });
 });
 
@@ -99,18 +103,19 @@ describe('a dog’s weight', () => {
     ['a visit with no weighing', { weightKg: 7, isWeightMeasured: false }, 8.5],
   ])('after %s', (_name, visitFields, expectedWeightKg) => {
     expect(
-      assess([], [earlierVisit, { ...visit, ...visitFields }], profile).lastWeighing.weightKg,
+      assessPatient([], [earlierVisit, { ...visit, ...visitFields }], profile).lastWeighing
+        .weightKg,
     ).toBe(expectedWeightKg);
   });
 
   it('comes from a newer test result', () => {
-    expect(assess([createTestEntryFixture()], [earlierVisit], profile).lastWeighing.weightKg).toBe(
-      9.2,
-    );
+    expect(
+      assessPatient([createTestEntryFixture()], [earlierVisit], profile).lastWeighing.weightKg,
+    ).toBe(9.2);
   });
 
   it('is not a measurement when a 1.0.0 visit repeats the one before', () => {
-    const { visits } = assess([], [createExamFixture([], LAST_SUMMER), visit]);
+    const { visits } = assessPatient([], [createExamFixture([], LAST_SUMMER), visit]);
 
     expect(visits.map(({ assessment }) => assessment.measuredWeightKg)).toEqual([null, 9]);
   });
@@ -121,7 +126,9 @@ describe('a dog’s recheck', () => {
     ['2027-01-09', '2027-01-09'],
     ['2027-01-01', null],
   ])('due on %s, with a visit on 8 January, is due on %s', (dueDate, expectedDate) => {
-    expect(assess([createRecheckFixture({ dueDate })]).history.recheckDueDate).toBe(expectedDate);
+    expect(assessPatient([createRecheckFixture({ dueDate })]).history.recheckDueDate).toBe(
+      expectedDate,
+    );
   });
 
   it.each([
@@ -133,19 +140,19 @@ describe('a dog’s recheck', () => {
       createTestEntryFixture({ date }),
     ];
 
-    expect(assess(cardiacRecord).history.awaitingImagingSince).toBe(expectedDate);
+    expect(assessPatient(cardiacRecord).history.awaitingImagingSince).toBe(expectedDate);
   });
 });
 
 describe('getPatientAssessment', () => {
   it('lists an unanalyzed visit for review', () => {
-    expect(assess([], [createExamFixture([['mitral', 'not_analyzed']])]).visitIdsToReview).toEqual([
-      'visit-1',
-    ]);
+    expect(
+      assessPatient([], [createExamFixture([['mitral', 'not_analyzed']])]).visitIdsToReview,
+    ).toEqual(['visit-1']);
   });
 
   it('expires when a medication stops', () => {
-    expect(assess([createMedicationFixture({ stopDate: '2027-02-01' })]).expiryDate).toBe(
+    expect(assessPatient([createMedicationFixture({ stopDate: '2027-02-01' })]).expiryDate).toBe(
       '2027-02-01',
     );
   });

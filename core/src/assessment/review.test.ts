@@ -14,11 +14,11 @@ import { decideResult, removeRecording, signVisit } from './visitEdits';
 const SIGNED_AT = '2027-01-08T11:00:00.000Z';
 const patient = createPatientFixture();
 
-function sign(visit, signedPatient = patient) {
+function signAsVet(visit, signedPatient = patient) {
   return signVisit(signedPatient, visit, [], { signer: createUserFixture(), signedAt: SIGNED_AT });
 }
 
-function assess(visit, patientFields = {}) {
+function assessVisit(visit, patientFields = {}) {
   return getVisitAssessment({ ...patient, ...patientFields }, visit, []);
 }
 
@@ -42,7 +42,7 @@ function addRetake(visit, take) {
   };
 }
 
-const signedVisit = sign(createExamFixture([['mitral', 3]]));
+const signedVisit = signAsVet(createExamFixture([['mitral', 3]]));
 
 describe('signVisit', () => {
   it('stores the signer’s name and the signed values', () => {
@@ -59,7 +59,9 @@ describe('signVisit', () => {
   });
 
   it('refuses a visit with no grade', () => {
-    expect(() => sign(createExamFixture([['mitral', 'unreadable']]))).toThrow('must have a grade');
+    expect(() => signAsVet(createExamFixture([['mitral', 'unreadable']]))).toThrow(
+      'must have a grade',
+    );
   });
 });
 
@@ -123,7 +125,7 @@ describe('applyVisitEdit', () => {
 
 describe('a signed visit', () => {
   it('stays reviewed when the birth date moves by a week', () => {
-    expect(assess(signedVisit, { birthDate: '2017-03-21' })).toMatchObject({
+    expect(assessVisit(signedVisit, { birthDate: '2017-03-21' })).toMatchObject({
       status: 'reviewed',
       grade: 3,
       stage: { value: 'B2' },
@@ -131,7 +133,7 @@ describe('a signed visit', () => {
   });
 
   it('needs review with a new stage when the age changes from 9 to 1', () => {
-    expect(assess(signedVisit, { birthDate: '2025-12-01' })).toMatchObject({
+    expect(assessVisit(signedVisit, { birthDate: '2025-12-01' })).toMatchObject({
       status: 'analyzed',
       review: null,
       stage: { value: 'indeterminate' },
@@ -139,7 +141,9 @@ describe('a signed visit', () => {
   });
 
   it('needs review when heart failure before it is entered', () => {
-    expect(assess(signedVisit, { cardiacRecord: [createHeartFailureFixture()] })).toMatchObject({
+    expect(
+      assessVisit(signedVisit, { cardiacRecord: [createHeartFailureFixture()] }),
+    ).toMatchObject({
       status: 'analyzed',
       stage: { value: 'C' },
     });
@@ -148,25 +152,25 @@ describe('a signed visit', () => {
   it('keeps its stage when a diagnosis is added later', () => {
     const cardiacRecord = [createDiagnosisFixture({ stage: 'B1', date: '2027-01-08' })];
 
-    expect(assess(signedVisit, { cardiacRecord })).toMatchObject({
+    expect(assessVisit(signedVisit, { cardiacRecord })).toMatchObject({
       status: 'reviewed',
       stage: { label: 'Probable B2' },
     });
   });
 
   it('needs review when the diagnosis that it relied on is removed', () => {
-    const visit = sign(createExamFixture([['mitral', 3]]), {
+    const visit = signAsVet(createExamFixture([['mitral', 3]]), {
       ...patient,
       cardiacRecord: [createDiagnosisFixture()],
     });
 
-    expect(assess(visit).status).toBe('analyzed');
+    expect(assessVisit(visit).status).toBe('analyzed');
   });
 
   it('keeps a stage that today’s rules would not give', () => {
     const visit = { ...signedVisit, signature: { ...signedVisit.signature, stage: 'B1' } };
 
-    expect(assess(visit)).toMatchObject({
+    expect(assessVisit(visit)).toMatchObject({
       status: 'reviewed',
       stage: { value: 'B1', reason: 'signed' },
     });
@@ -183,11 +187,14 @@ describe('a visit that 1.0.0 reviewed', () => {
   });
 
   it('shows the stage that was signed', () => {
-    expect(assess(visit)).toMatchObject({ status: 'reviewed', stage: { label: 'Probable B2' } });
+    expect(assessVisit(visit)).toMatchObject({
+      status: 'reviewed',
+      stage: { label: 'Probable B2' },
+    });
   });
 
   it('still carries the caution that today’s rules give', () => {
-    expect(assess(visit).stage.explanation).toContain('cardiomyopathy is possible');
+    expect(assessVisit(visit).stage.explanation).toContain('cardiomyopathy is possible');
   });
 
   it('stays reviewed although an earlier visit had heart failure', () => {
@@ -219,7 +226,7 @@ describe('a visit that 1.0.0 reviewed', () => {
   });
 
   it('needs review when the age changes from 9 to 1', () => {
-    expect(assess(visit, { birthDate: '2025-12-01' }).status).toBe('analyzed');
+    expect(assessVisit(visit, { birthDate: '2025-12-01' }).status).toBe('analyzed');
   });
 
   it('keeps the signed stage through an edit that is not content', () => {
@@ -228,7 +235,7 @@ describe('a visit that 1.0.0 reviewed', () => {
       recordings: [{ ...visit.recordings[0], gain: 30 }],
     });
 
-    expect(assess(editedVisit)).toMatchObject({ status: 'reviewed', stage: { value: 'B2' } });
+    expect(assessVisit(editedVisit)).toMatchObject({ status: 'reviewed', stage: { value: 'B2' } });
   });
 });
 
@@ -246,7 +253,9 @@ describe('a signed visit with a carried-over weight', () => {
     ['2027-01-09T12:00:00.000Z', 'analyzed'],
     ['2028-01-09T12:00:00.000Z', 'reviewed'],
   ])('of 19 kg, with 21 kg typed in the profile at %s, is %s', (weighedAt, expectedStatus) => {
-    expect(assess(signWithWeight(19), { weightKg: 21, weighedAt }).status).toBe(expectedStatus);
+    expect(assessVisit(signWithWeight(19), { weightKg: 21, weighedAt }).status).toBe(
+      expectedStatus,
+    );
   });
 
   it('does not fall back to a puppy weight when the profile weight is typed again', () => {

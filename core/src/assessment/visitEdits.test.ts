@@ -16,11 +16,11 @@ import {
 
 const MITRAL_THRILL = { ...NO_EXAM_FINDINGS, thrills: [{ site: 'mitral', strength: 'palpable' }] };
 
-function assess(visit) {
+function assessVisit(visit) {
   return getVisitAssessment(createPatientFixture(), visit, []);
 }
 
-function decide(visit, changes, takeId = 'visit-1-0', decidedAt = '2027-01-08T10:00:00.000Z') {
+function decideAsVet(visit, changes, takeId = 'visit-1-0', decidedAt = '2027-01-08T10:00:00.000Z') {
   return decideResult(visit, {
     site: 'mitral',
     takeId,
@@ -68,12 +68,12 @@ describe('the grade of a visit', () => {
     ['is 0 when murmurPresent is false', [['mitral', 3, { murmurPresent: false }]], 0],
     ['is an override of 0', [['mitral', 3, { overrideGrade: 0 }]], 0],
   ])('%s', (_name, takes, expectedGrade) => {
-    expect(assess(createExamFixture(takes)).grade).toBe(expectedGrade);
+    expect(assessVisit(createExamFixture(takes)).grade).toBe(expectedGrade);
   });
 
   it('comes from mitral in a tie', () => {
     expect(
-      assess(
+      assessVisit(
         createExamFixture([
           ['aortic', 3],
           ['mitral', 3],
@@ -88,12 +88,12 @@ describe('the grade of a visit', () => {
       { weightKg: 9.1 },
     );
 
-    expect(assess(visit)).toMatchObject({ grade: 3, stage: { value: 'B2' } });
+    expect(assessVisit(visit)).toMatchObject({ grade: 3, stage: { value: 'B2' } });
   });
 
   it('is 5 for a retake at a site with a thrill', () => {
     expect(
-      assess(
+      assessVisit(
         createExamFixture(
           [
             ['mitral', 3],
@@ -106,7 +106,7 @@ describe('the grade of a visit', () => {
   });
 
   it('needs a new analysis when the thrill behind a stored grade 5 is withdrawn', () => {
-    expect(assess(createExamFixture([['mitral', 5]])).sites[0].status).toBe('not_analyzed');
+    expect(assessVisit(createExamFixture([['mitral', 5]])).sites[0].status).toBe('not_analyzed');
   });
 });
 
@@ -133,7 +133,7 @@ describe('the next site', () => {
     const visit = createExamFixture([['mitral', 'not_analyzed']]);
     visit.recordings[0].durationSec = 3;
 
-    expect(assess(visit).nextSite).toBe('mitral');
+    expect(assessVisit(visit).nextSite).toBe('mitral');
   });
 });
 
@@ -144,7 +144,7 @@ describe('decideResult', () => {
   ]);
 
   it('keeps the author of a grade when another vet sets the stage', () => {
-    const visit = decideResult(decide(createExamFixture([['mitral', 3]]), { grade: 4 }), {
+    const visit = decideResult(decideAsVet(createExamFixture([['mitral', 3]]), { grade: 4 }), {
       site: 'mitral',
       takeId: 'visit-1-0',
       changes: { stage: 'C' },
@@ -153,20 +153,22 @@ describe('decideResult', () => {
       newId: 'second-vet',
     });
 
-    expect(assess(visit)).toMatchObject({
+    expect(assessVisit(visit)).toMatchObject({
       stage: { value: 'C' },
       loudestTake: { grade: 4, decisionRecord: { overriddenBy: 'user-1' } },
     });
   });
 
   it('leaves no green result when the grade becomes 0 under a cause that a vet set', () => {
-    const visit = decide(createExamFixture([['mitral', 2]]), { etiology: 'mitral_regurgitation' });
+    const visit = decideAsVet(createExamFixture([['mitral', 2]]), {
+      etiology: 'mitral_regurgitation',
+    });
 
-    expect(assess(decide(visit, { grade: 0 })).isClear).toBe(false);
+    expect(assessVisit(decideAsVet(visit, { grade: 0 })).isClear).toBe(false);
   });
 
   it('marks only the grade as adjusted', () => {
-    expect(assess(decide(visit, { grade: 2 }))).toMatchObject({
+    expect(assessVisit(decideAsVet(visit, { grade: 2 }))).toMatchObject({
       loudestTake: { gradeSource: 'adjusted', isLowConfidence: false },
       etiology: { source: 'estimate' },
       stage: { value: 'B1', source: 'estimate' },
@@ -174,15 +176,15 @@ describe('decideResult', () => {
   });
 
   it('keeps the vet’s grade when the weight changes', () => {
-    expect(assess({ ...decide(visit, { grade: 4 }), weightKg: 9.1 }).grade).toBe(4);
+    expect(assessVisit({ ...decideAsVet(visit, { grade: 4 }), weightKg: 9.1 }).grade).toBe(4);
   });
 
   it.each(['visit-1-0', 'visit-1-1'])(
     'keeps the cause and stage when the grade of %s changes',
     (takeId) => {
-      const decidedVisit = decide(visit, { stage: 'C', etiology: 'other' });
+      const decidedVisit = decideAsVet(visit, { stage: 'C', etiology: 'other' });
 
-      expect(assess(decide(decidedVisit, { grade: 4 }, takeId))).toMatchObject({
+      expect(assessVisit(decideAsVet(decidedVisit, { grade: 4 }, takeId))).toMatchObject({
         grade: 4,
         etiology: { value: 'other' },
         stage: { value: 'C' },
@@ -191,30 +193,31 @@ describe('decideResult', () => {
   );
 
   it('replaces a stage that was set on another take', () => {
-    const decidedVisit = decide(visit, { stage: 'C' });
+    const decidedVisit = decideAsVet(visit, { stage: 'C' });
 
     expect(
-      assess(decide(decidedVisit, { stage: 'B1' }, 'visit-1-1', '2020-01-01T00:00:00.000Z')).stage
-        .value,
+      assessVisit(
+        decideAsVet(decidedVisit, { stage: 'B1' }, 'visit-1-1', '2020-01-01T00:00:00.000Z'),
+      ).stage.value,
     ).toBe('B1');
   });
 
   it('clears low confidence when the vet agrees with the grade', () => {
-    expect(assess(decide(visit, { grade: 3 }))).toMatchObject({
+    expect(assessVisit(decideAsVet(visit, { grade: 3 }))).toMatchObject({
       loudestTake: { gradeSource: 'agreed' },
       flags: [],
     });
   });
 
   it('keeps a stage that the vet agreed with probable', () => {
-    expect(assess(decide(visit, { stage: 'B2' })).stage).toMatchObject({
+    expect(assessVisit(decideAsVet(visit, { stage: 'B2' })).stage).toMatchObject({
       source: 'agreed',
       label: 'Probable B2',
     });
   });
 
   it('restores the visit when the only decision is withdrawn', () => {
-    expect(decide(decide(visit, { grade: 4 }), { grade: null })).toEqual(visit);
+    expect(decideAsVet(decideAsVet(visit, { grade: 4 }), { grade: null })).toEqual(visit);
   });
 
   it.each([
@@ -222,7 +225,7 @@ describe('decideResult', () => {
     ['a failed take', [['mitral', 'failed']], 'visit-1-0'],
     ['a site with no recording', [], null],
   ])('grades %s by ear', (_name, takes, takeId) => {
-    expect(assess(decide(createExamFixture(takes), { grade: 3 }, takeId))).toMatchObject({
+    expect(assessVisit(decideAsVet(createExamFixture(takes), { grade: 3 }, takeId))).toMatchObject({
       status: 'analyzed',
       loudestTake: { grade: 3, gradeSource: 'by_ear' },
       stage: { value: 'B2' },
@@ -230,10 +233,10 @@ describe('decideResult', () => {
   });
 
   it('keeps a grade by ear when the analysis arrives later', () => {
-    const decidedVisit = decide(createExamFixture([['mitral', 'failed']]), { grade: 4 });
+    const decidedVisit = decideAsVet(createExamFixture([['mitral', 'failed']]), { grade: 4 });
     const analyses = [createAnalysisFixture({ recordingId: 'visit-1-0', levineGrade: 2 })];
 
-    expect(assess({ ...decidedVisit, analyses }).loudestTake).toMatchObject({
+    expect(assessVisit({ ...decidedVisit, analyses }).loudestTake).toMatchObject({
       grade: 4,
       estimatedGrade: 2,
     });
@@ -248,7 +251,7 @@ describe('an override stored by 1.0.0', () => {
       ['mitral', 3, { inputs, overrideGrade: 2, overrideStage: 'B1' }],
     ]);
 
-    expect(assess(visit).stage.source).toBe('estimate');
+    expect(assessVisit(visit).stage.source).toBe('estimate');
   });
 
   it('is a decision on a stage that differs from the prefilled one', () => {
@@ -256,7 +259,7 @@ describe('an override stored by 1.0.0', () => {
       ['mitral', 3, { inputs, overrideGrade: 2, overrideStage: 'C' }],
     ]);
 
-    expect(assess(decide(visit, { grade: 4 })).stage).toMatchObject({
+    expect(assessVisit(decideAsVet(visit, { grade: 4 })).stage).toMatchObject({
       value: 'C',
       source: 'adjusted',
     });
@@ -271,7 +274,7 @@ describe('chooseTake', () => {
 
   it('makes an older take count', () => {
     expect(
-      assess(
+      assessVisit(
         chooseTake(
           createExamFixture([
             ['mitral', 3],
@@ -285,14 +288,14 @@ describe('chooseTake', () => {
   });
 
   it('leaves a vet’s decision in force when staff choose a retake', () => {
-    expect(assess(chooseTake(decidedVisit, 'visit-1-1', null)).sites[0]).toMatchObject({
+    expect(assessVisit(chooseTake(decidedVisit, 'visit-1-1', null)).sites[0]).toMatchObject({
       result: { grade: 4 },
       pendingRetake: { grade: 2 },
     });
   });
 
   it('replaces a vet’s decision when a vet chooses the retake', () => {
-    expect(assess(chooseTake(decidedVisit, 'visit-1-1', 'user-1')).grade).toBe(2);
+    expect(assessVisit(chooseTake(decidedVisit, 'visit-1-1', 'user-1')).grade).toBe(2);
   });
 
   it('restores the decision when a vet chooses its take again', () => {
@@ -302,7 +305,10 @@ describe('chooseTake', () => {
       'user-1',
     );
 
-    expect(assess(visit).sites[0]).toMatchObject({ result: { grade: 4 }, pendingRetake: null });
+    expect(assessVisit(visit).sites[0]).toMatchObject({
+      result: { grade: 4 },
+      pendingRetake: null,
+    });
   });
 
   it('replaces a newer decision when a vet chooses an older take', () => {
@@ -311,7 +317,7 @@ describe('chooseTake', () => {
       ['mitral', 3, { overrideGrade: 4 }],
     ]);
 
-    expect(assess(chooseTake(visit, 'visit-1-0', 'user-1')).grade).toBe(2);
+    expect(assessVisit(chooseTake(visit, 'visit-1-0', 'user-1')).grade).toBe(2);
   });
 });
 
@@ -323,17 +329,19 @@ describe('a thrill that was entered on a recording', () => {
   visit.recordings[1].precordialThrill = 'palpable';
 
   it('stays when that recording is discarded', () => {
-    expect(assess(removeRecording(visit, 'visit-1-1')).grade).toBe(5);
+    expect(assessVisit(removeRecording(visit, 'visit-1-1')).grade).toBe(5);
   });
 
   it('stays at its site when that recording moves', () => {
     expect(
-      assess(moveRecording(visit, 'visit-1-1', 'aortic')).sites.map(({ result }) => result?.grade),
+      assessVisit(moveRecording(visit, 'visit-1-1', 'aortic')).sites.map(
+        ({ result }) => result?.grade,
+      ),
     ).toEqual([5, undefined, 3, undefined]);
   });
 
   it('is replaced by new exam findings', () => {
-    expect(assess(setExamFindings(visit, { ...NO_EXAM_FINDINGS, thrills: [] })).grade).toBe(3);
+    expect(assessVisit(setExamFindings(visit, { ...NO_EXAM_FINDINGS, thrills: [] })).grade).toBe(3);
   });
 });
 
@@ -341,7 +349,7 @@ describe('removeRecording', () => {
   const changes = { stage: 'C', etiology: 'other' };
 
   it('keeps the visit’s cause and stage when another take has a grade', () => {
-    const visit = decide(
+    const visit = decideAsVet(
       createExamFixture([
         ['mitral', 3],
         ['mitral', 3],
@@ -349,15 +357,15 @@ describe('removeRecording', () => {
       changes,
     );
 
-    expect(assess(removeRecording(visit, 'visit-1-0'))).toMatchObject({
+    expect(assessVisit(removeRecording(visit, 'visit-1-0'))).toMatchObject({
       etiology: { value: 'other' },
       stage: { value: 'C' },
     });
   });
 
   it('removes the cause and stage with the visit’s only grade', () => {
-    const visit = decide(createExamFixture([['mitral', 3]]), changes);
+    const visit = decideAsVet(createExamFixture([['mitral', 3]]), changes);
 
-    expect(assess(removeRecording(visit, 'visit-1-0')).stage.value).toBe('indeterminate');
+    expect(assessVisit(removeRecording(visit, 'visit-1-0')).stage.value).toBe('indeterminate');
   });
 });

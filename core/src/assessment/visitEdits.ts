@@ -103,9 +103,9 @@ function createGradeByEar(
 
 /** Removes the signer from records that hold no decision, and each such grade by ear. */
 function removeEmptyDecisions(visit: Visit): Visit {
-  const unsigned = { overriddenBy: null, overriddenAt: null, isOverrideExplicit: false };
+  const emptyAuthorFields = { overriddenBy: null, overriddenAt: null, isOverrideExplicit: false };
   const editedVisit = updateDecisionRecords(visit, (record) =>
-    hasOverride(record) ? {} : unsigned,
+    hasOverride(record) ? {} : emptyAuthorFields,
   );
   return { ...editedVisit, gradesByEar: editedVisit.gradesByEar.filter(hasOverride) };
 }

@@ -110,21 +110,26 @@ function getResultAsSigned(
 
   const sites = signedResult.dogFacts === null ? assessSitesAsStored(visit) : assessSites(visit);
   const signedFacts = signedResult.dogFacts ?? getSignedFacts(visit, sites, currentFacts);
-  const before = deriveResult(visit, sites, signedFacts);
-  const after = deriveResult(visit, sites, getCorrectedFacts(patient, visit, visits, signedFacts));
+  const previousResult = deriveResult(visit, sites, signedFacts);
+  const correctedResult = deriveResult(
+    visit,
+    sites,
+    getCorrectedFacts(patient, visit, visits, signedFacts),
+  );
   const isChanged = (field: keyof CauseAndStage): boolean =>
-    after[field].value !== signedResult[field] &&
-    (after[field].value !== before[field].value || after[field].reason !== before[field].reason);
+    correctedResult[field].value !== signedResult[field] &&
+    (correctedResult[field].value !== previousResult[field].value ||
+      correctedResult[field].reason !== previousResult[field].reason);
   const hasLostDiagnosis =
-    before.etiology.source === 'diagnosis' &&
-    after.dogFacts.diagnosis?.diagnosis !== signedFacts.diagnosis?.diagnosis;
+    previousResult.etiology.source === 'diagnosis' &&
+    correctedResult.dogFacts.diagnosis?.diagnosis !== signedFacts.diagnosis?.diagnosis;
   if (isChanged('etiology') || isChanged('stage') || hasLostDiagnosis) return null;
 
   return {
-    ...after,
+    ...correctedResult,
     grade: signedResult.grade,
-    etiology: keepSignedValue(after.etiology, signedResult.etiology),
-    stage: keepSignedValue(after.stage, signedResult.stage),
+    etiology: keepSignedValue(correctedResult.etiology, signedResult.etiology),
+    stage: keepSignedValue(correctedResult.stage, signedResult.stage),
     signedResult,
   };
 }

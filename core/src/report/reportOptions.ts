@@ -58,8 +58,8 @@ export function getEmptySectionReason(
   if (section === 'graph' && listGraphedTakes(content, template).length === 0)
     return 'No recording';
   if (section === 'loudness' && assessment.grade === null) return 'No grade';
-  const isZeroInDoubt = assessment.isIncomplete || findFlag(content, 'thrill') !== undefined;
-  if (section === 'loudness' && assessment.grade === 0 && isZeroInDoubt) return 'Incomplete';
+  const isZeroInconclusive = assessment.isIncomplete || findFlag(content, 'thrill') !== undefined;
+  if (section === 'loudness' && assessment.grade === 0 && isZeroInconclusive) return 'Incomplete';
   if (section === 'trend' && trend.length < 2) return 'First visit';
   if (section === 'notes' && visit.clinicianNotes === '') return 'No notes';
   return null;

@@ -16,7 +16,7 @@ const visit = createVisitFixture();
 const review = { status: 'reviewed', reviewedBy: vet.id, reviewedAt: visit.date };
 const override = { overrideGrade: 4, overriddenBy: vet.id, overriddenAt: visit.date };
 const overriddenVisit = createVisitWithAnalysis(override);
-const signedVisit = sign(visit, vet);
+const signedVisit = signAsVet(visit, vet);
 const visitGradedByEar = decideResult(createVisitFixture({ recordings: [], analyses: [] }), {
   site: 'mitral',
   takeId: null,
@@ -30,12 +30,12 @@ function createVisitWithAnalysis(overrides) {
   return createVisitFixture({ analyses: [createAnalysisFixture(overrides)] });
 }
 
-function sign(unsignedVisit, signer) {
+function signAsVet(unsignedVisit, signer) {
   const signing = { signer, signedAt: visit.date };
   return signVisit(createPatientFixture(), unsignedVisit, [unsignedVisit], signing);
 }
 
-function authorize(user, writtenVisit, storedVisit) {
+function authorizePush(user, writtenVisit, storedVisit) {
   const violations = [];
   const context = { user, now: new Date(), reportViolation: (code) => violations.push(code) };
   return { visit: authorizeVisit(writtenVisit, storedVisit, context), violations };
@@ -48,7 +48,7 @@ describe('an override', () => {
     { overrideEtiology: 'other' },
     { retakeConfirmedBy: vet.id },
   ])('of %o cannot be created by staff', (fields) => {
-    expect(authorize(staff, createVisitWithAnalysis(fields), null)).toEqual({
+    expect(authorizePush(staff, createVisitWithAnalysis(fields), null)).toEqual({
       visit,
       violations: ['vet_only'],
     });
@@ -62,7 +62,7 @@ describe('an override', () => {
     ['attached to another result', createVisitWithAnalysis({ ...override, levineGrade: 1 })],
     ['moved', { ...overriddenVisit, recordings: [{ ...visit.recordings[0], site: 'aortic' }] }],
   ])('cannot be %s by staff', (_description, writtenVisit) => {
-    expect(authorize(staff, writtenVisit, overriddenVisit).violations).toEqual(['vet_only']);
+    expect(authorizePush(staff, writtenVisit, overriddenVisit).violations).toEqual(['vet_only']);
   });
 
   it('of the stage keeps its author when another vet removes its recording', () => {
@@ -73,7 +73,7 @@ describe('an override', () => {
     ]);
 
     expect(
-      authorize(otherVet, removeRecording(storedVisit, 'visit-1-0'), storedVisit),
+      authorizePush(otherVet, removeRecording(storedVisit, 'visit-1-0'), storedVisit),
     ).toMatchObject({
       visit: { gradesByEar: [{ overrideStage: 'C', overriddenBy: vet.id }] },
       violations: [],
@@ -83,7 +83,7 @@ describe('an override', () => {
   it('does not prevent staff from editing the visit', () => {
     const editedVisit = { ...overriddenVisit, clinicianNotes: 'Panting' };
 
-    expect(authorize(staff, editedVisit, overriddenVisit)).toEqual({
+    expect(authorizePush(staff, editedVisit, overriddenVisit)).toEqual({
       visit: editedVisit,
       violations: [],
     });
@@ -96,7 +96,7 @@ describe('an override', () => {
       createVisitWithAnalysis({ ...override, overrideGrade: null }),
     ],
   ])('can be %s by another vet', (_description, writtenVisit) => {
-    expect(authorize(otherVet, writtenVisit, overriddenVisit)).toEqual({
+    expect(authorizePush(otherVet, writtenVisit, overriddenVisit)).toEqual({
       visit: writtenVisit,
       violations: [],
     });
@@ -107,7 +107,7 @@ describe('an override', () => {
     (fields) => {
       const writtenVisit = createVisitWithAnalysis({ ...override, ...fields });
 
-      expect(authorize(otherVet, writtenVisit, overriddenVisit)).toEqual({
+      expect(authorizePush(otherVet, writtenVisit, overriddenVisit)).toEqual({
         visit: overriddenVisit,
         violations: ['invalid_signature'],
       });
@@ -115,7 +115,11 @@ describe('an override', () => {
   );
 
   it('is signed by the writing vet when it names nobody', () => {
-    const { analyses } = authorize(vet, createVisitWithAnalysis({ overrideGrade: 4 }), visit).visit;
+    const { analyses } = authorizePush(
+      vet,
+      createVisitWithAnalysis({ overrideGrade: 4 }),
+      visit,
+    ).visit;
 
     expect(analyses).toMatchObject([{ overriddenBy: vet.id, overriddenAt: expect.any(String) }]);
   });
@@ -126,25 +130,27 @@ describe('a grade by ear', () => {
     ['staff', 'vet_only', staff],
     ['another vet', 'invalid_signature', otherVet],
   ])('in a vet’s name cannot be added by %s', (_description, code, user) => {
-    expect(authorize(user, visitGradedByEar, null).violations).toEqual([code]);
+    expect(authorizePush(user, visitGradedByEar, null).violations).toEqual([code]);
   });
 
   it('cannot be removed by staff', () => {
     const writtenVisit = { ...visitGradedByEar, gradesByEar: [] };
 
-    expect(authorize(staff, writtenVisit, visitGradedByEar).violations).toEqual(['vet_only']);
+    expect(authorizePush(staff, writtenVisit, visitGradedByEar).violations).toEqual(['vet_only']);
   });
 
   it('can be set aside by staff', () => {
     const gradesByEar = [{ ...visitGradedByEar.gradesByEar[0], isSetAside: true }];
 
     expect(
-      authorize(staff, { ...visitGradedByEar, gradesByEar }, visitGradedByEar).violations,
+      authorizePush(staff, { ...visitGradedByEar, gradesByEar }, visitGradedByEar).violations,
     ).toEqual([]);
   });
 
   it('is enough for a visit to be signed', () => {
-    expect(authorize(vet, sign(visitGradedByEar, vet), null).visit.status).toBe('reviewed');
+    expect(authorizePush(vet, signAsVet(visitGradedByEar, vet), null).visit.status).toBe(
+      'reviewed',
+    );
   });
 });
 
@@ -153,7 +159,7 @@ describe.each([
   ['with no signature, as 1.0.0 writes it', { ...visit, ...review }],
 ])('a review %s', (_description, reviewedVisit) => {
   it('is stored with the vet’s name', () => {
-    expect(authorize(vet, reviewedVisit, visit).visit).toMatchObject({
+    expect(authorizePush(vet, reviewedVisit, visit).visit).toMatchObject({
       ...review,
       signature: { signerName: 'Dr Lee', grade: 3 },
     });
@@ -163,46 +169,48 @@ describe.each([
     ['staff', 'vet_only', staff],
     ['another vet', 'invalid_signature', otherVet],
   ])('in a vet’s name cannot be added by %s', (_role, code, user) => {
-    expect(authorize(user, reviewedVisit, visit)).toEqual({ visit, violations: [code] });
+    expect(authorizePush(user, reviewedVisit, visit)).toEqual({ visit, violations: [code] });
   });
 
   it.each([vet, staff])('ends when $role changes the content under it', (user) => {
-    expect(authorize(user, { ...reviewedVisit, weightKg: 10 }, reviewedVisit)).toMatchObject({
+    expect(authorizePush(user, { ...reviewedVisit, weightKg: 10 }, reviewedVisit)).toMatchObject({
       visit: { status: 'analyzed', reviewedBy: null },
       violations: [],
     });
   });
 
   it('is kept when a write without it changes nothing', () => {
-    expect(authorize(staff, visit, reviewedVisit).visit).toMatchObject(review);
+    expect(authorizePush(staff, visit, reviewedVisit).visit).toMatchObject(review);
   });
 
   it('is renewed when a 1.0.0 client edits and reviews in one write', () => {
     const writtenVisit = { ...reviewedVisit, weightKg: 10, reviewedBy: otherVet.id };
 
-    expect(authorize(otherVet, writtenVisit, reviewedVisit).visit.reviewedBy).toBe(otherVet.id);
+    expect(authorizePush(otherVet, writtenVisit, reviewedVisit).visit.reviewedBy).toBe(otherVet.id);
   });
 });
 
 describe('authorizeVisit', () => {
   it('does not let staff attach a stored signature to other content', () => {
-    const forgedVisit = sign({ ...visit, weightKg: 10 }, vet);
+    const forgedVisit = signAsVet({ ...visit, weightKg: 10 }, vet);
 
-    expect(authorize(staff, forgedVisit, signedVisit).violations).toEqual(['vet_only']);
+    expect(authorizePush(staff, forgedVisit, signedVisit).violations).toEqual(['vet_only']);
   });
 
   it('replaces the name in a signature with the vet’s own', () => {
-    const forgedVisit = sign(visit, { ...vet, displayName: 'Dr Other' });
+    const forgedVisit = signAsVet(visit, { ...vet, displayName: 'Dr Other' });
 
-    expect(authorize(vet, forgedVisit, visit).visit.signature.signerName).toBe('Dr Lee');
+    expect(authorizePush(vet, forgedVisit, visit).visit.signature.signerName).toBe('Dr Lee');
   });
 
   it('stores no review of a visit that has no grade', () => {
-    expect(authorize(vet, { ...visit, ...review, analyses: [] }, null).visit.status).toBe('draft');
+    expect(authorizePush(vet, { ...visit, ...review, analyses: [] }, null).visit.status).toBe(
+      'draft',
+    );
   });
 
   it('derives the status from the analyses', () => {
-    expect(authorize(staff, { ...visit, status: 'draft' }, null).visit.status).toBe('analyzed');
+    expect(authorizePush(staff, { ...visit, status: 'draft' }, null).visit.status).toBe('analyzed');
   });
 
   it.each([
@@ -211,7 +219,7 @@ describe('authorizeVisit', () => {
   ])('answers staff who change heart failure to %s with %o', (heartFailure, expectedViolations) => {
     const storedVisit = { ...visit, heartFailure: 'current_or_past' };
 
-    expect(authorize(staff, { ...visit, heartFailure }, storedVisit).violations).toEqual(
+    expect(authorizePush(staff, { ...visit, heartFailure }, storedVisit).violations).toEqual(
       expectedViolations,
     );
   });
@@ -224,7 +232,7 @@ describe('a report text', () => {
     const storedVisit = { ...visit, reportTexts: [{ ...text, authorId: vet.id }] };
     const reportTexts = [{ ...text, authorId: vet.id, text: 'All clear' }];
 
-    expect(authorize(staff, { ...visit, reportTexts }, storedVisit).violations).toEqual([
+    expect(authorizePush(staff, { ...visit, reportTexts }, storedVisit).violations).toEqual([
       'invalid_signature',
     ]);
   });
@@ -232,7 +240,7 @@ describe('a report text', () => {
   it('gets the name and role of whoever wrote it', () => {
     const reportTexts = [{ ...text, authorId: staff.id }];
 
-    expect(authorize(staff, { ...visit, reportTexts }, visit).visit.reportTexts).toMatchObject([
+    expect(authorizePush(staff, { ...visit, reportTexts }, visit).visit.reportTexts).toMatchObject([
       { authorName: 'Sam', authorRole: 'staff' },
     ]);
   });

@@ -78,12 +78,13 @@ class LostChangeResolver<TRecord extends SyncedRecord> {
     if (isLostSeen) return {};
 
     if (change.type === 'add' || lostRevision < storedRevision) {
-      return { replacedValue: this.describeLoser(change, this.lostRecord) };
+      return { replacedValue: this.describeReplacedChange(change, this.lostRecord) };
     }
     const storedChange = listChanges(this.lostRecord, this.storedRecord, this.options.rules).find(
       (reverseChange) => getChangeKey(reverseChange) === key,
     );
-    const replacedValue = storedChange && this.describeLoser(storedChange, this.storedRecord);
+    const replacedValue =
+      storedChange && this.describeReplacedChange(storedChange, this.storedRecord);
     return { appliedChange: change, replacedValue };
   }
 
@@ -96,7 +97,10 @@ class LostChangeResolver<TRecord extends SyncedRecord> {
     );
   }
 
-  private describeLoser(change: RecordChange, record: TRecord): Resolution['replacedValue'] {
+  private describeReplacedChange(
+    change: RecordChange,
+    record: TRecord,
+  ): Resolution['replacedValue'] {
     const { rules } = this.options;
     if (change.path[0] === 'signature' || rules.isMinorChange(change)) return undefined;
     const shownChange = change.type === 'add' ? rules.getOrphanedChange(change, record) : change;

@@ -26,22 +26,22 @@ function editMitralTake(fields) {
   return setFields({ recordings: [{ ...mitralTake, ...fields }, aorticTake] });
 }
 
-function decide(changes, vetId = 'vet-1', { id: takeId, site } = mitralTake) {
+function decideAsVet(changes, vetId = 'vet-1', { id: takeId, site } = mitralTake) {
   const decidedAt = NOW.toISOString();
   return (visit) => decideResult(visit, { site, takeId, changes, vetId, decidedAt, newId: vetId });
 }
 
-function sign(id = 'vet-1') {
+function signAsVet(id = 'vet-1') {
   const signing = { signer: { id, displayName: id }, signedAt: NOW.toISOString() };
   return (visit) => signVisit(createPatientFixture(), visit, [visit], signing);
 }
 
 function mergeEdits(editLocal, editRemote, base = baseVisit) {
-  const [local, remote] = [editLocal, editRemote].map((edit) => {
+  const [localVisit, remoteVisit] = [editLocal, editRemote].map((edit) => {
     const visit = edit(base);
     return visit.signature === base.signature ? applyVisitEdit(base, visit) : visit;
   });
-  return mergeVisit({ base, local, remote }, CONTEXT);
+  return mergeVisit({ base, local: localVisit, remote: remoteVisit }, CONTEXT);
 }
 
 describe('merged fields', () => {
@@ -54,17 +54,20 @@ describe('merged fields', () => {
   it.each([
     ['local', 'refractory', 'current_or_past'],
     ['remote', 'current_or_past', 'refractory'],
-  ])('hold the more severe heart failure from %s, and show the other', (_side, local, remote) => {
-    const visit = mergeEdits(
-      setFields({ heartFailure: local }),
-      setFields({ heartFailure: remote }),
-    );
+  ])(
+    'hold the more severe heart failure from %s, and show the other',
+    (_side, localStatus, remoteStatus) => {
+      const visit = mergeEdits(
+        setFields({ heartFailure: localStatus }),
+        setFields({ heartFailure: remoteStatus }),
+      );
 
-    expect(visit).toMatchObject({
-      heartFailure: 'refractory',
-      replacedValues: [{ values: { heartFailure: 'current_or_past' } }],
-    });
-  });
+      expect(visit).toMatchObject({
+        heartFailure: 'refractory',
+        replacedValues: [{ values: { heartFailure: 'current_or_past' } }],
+      });
+    },
+  );
 
   it('hold one report text with its own author, and show the other', () => {
     const writeText = (text, authorId) =>
@@ -86,8 +89,8 @@ describe('merged fields', () => {
 describe('merged decisions', () => {
   it('hold one vet’s grade beside another’s stage and cause', () => {
     const visit = mergeEdits(
-      decide({ grade: 0 }),
-      decide({ stage: 'C', etiology: 'other' }, 'vet-2'),
+      decideAsVet({ grade: 0 }),
+      decideAsVet({ stage: 'C', etiology: 'other' }, 'vet-2'),
     );
 
     expect(visit).toMatchObject({
@@ -97,15 +100,17 @@ describe('merged decisions', () => {
   });
 
   it('hold the later of two grades, and show the other', () => {
-    expect(mergeEdits(decide({ grade: 2 }), decide({ grade: 4 }, 'vet-2'))).toMatchObject({
-      analyses: [{ overrideGrade: 2, overriddenBy: 'vet-1' }, {}],
-      replacedValues: [{ values: { overrideGrade: 4 } }],
-    });
+    expect(mergeEdits(decideAsVet({ grade: 2 }), decideAsVet({ grade: 4 }, 'vet-2'))).toMatchObject(
+      {
+        analyses: [{ overrideGrade: 2, overriddenBy: 'vet-1' }, {}],
+        replacedValues: [{ values: { overrideGrade: 4 } }],
+      },
+    );
   });
 
   it('hold one stage when two vets set it on different takes', () => {
     expect(
-      mergeEdits(decide({ stage: 'B1' }), decide({ stage: 'C' }, 'vet-2', aorticTake)),
+      mergeEdits(decideAsVet({ stage: 'B1' }), decideAsVet({ stage: 'C' }, 'vet-2', aorticTake)),
     ).toMatchObject({
       analyses: [{ overrideStage: 'B1' }, { overrideStage: null }],
       replacedValues: [{ values: { overrideStage: 'C' } }],
@@ -116,7 +121,10 @@ describe('merged decisions', () => {
     const site = { id: null, site: 'pulmonic' };
 
     expect(
-      mergeEdits(decide({ grade: 2 }, 'vet-1', site), decide({ grade: 4 }, 'vet-2', site)),
+      mergeEdits(
+        decideAsVet({ grade: 2 }, 'vet-1', site),
+        decideAsVet({ grade: 4 }, 'vet-2', site),
+      ),
     ).toMatchObject({
       gradesByEar: [{ overrideGrade: 2 }],
       replacedValues: [{ values: { overrideGrade: 4 } }],
@@ -124,15 +132,21 @@ describe('merged decisions', () => {
   });
 
   it('keep the remote author when local withdrew its own decision', () => {
-    const base = decide({ etiology: 'other' })(baseVisit);
+    const base = decideAsVet({ etiology: 'other' })(baseVisit);
 
-    const visit = mergeEdits(decide({ etiology: null }), decide({ stage: 'C' }, 'vet-2'), base);
+    const visit = mergeEdits(
+      decideAsVet({ etiology: null }),
+      decideAsVet({ stage: 'C' }, 'vet-2'),
+      base,
+    );
 
     expect(visit.analyses[0]).toMatchObject({ overrideStage: 'C', overriddenBy: 'vet-2' });
   });
 
   it('stay at their site when local moved the recording without seeing them', () => {
-    expect(mergeEdits(editMitralTake({ site: 'pulmonic' }), decide({ grade: 4 }))).toMatchObject({
+    expect(
+      mergeEdits(editMitralTake({ site: 'pulmonic' }), decideAsVet({ grade: 4 })),
+    ).toMatchObject({
       recordings: [{ site: 'mitral' }, {}],
       replacedValues: [{ values: { site: 'pulmonic' } }],
     });
@@ -148,7 +162,7 @@ describe('the removal of a recording', () => {
   });
 
   it('is not applied, and is shown, when remote has decided on it since', () => {
-    expect(mergeEdits(removeMitralTake, decide({ grade: 4 }))).toMatchObject({
+    expect(mergeEdits(removeMitralTake, decideAsVet({ grade: 4 }))).toMatchObject({
       recordings: baseVisit.recordings,
       analyses: [{ overrideGrade: 4 }, {}],
       replacedValues: [{ type: 'remove', path: ['recordings', mitralTake.id] }],
@@ -156,14 +170,14 @@ describe('the removal of a recording', () => {
   });
 
   it('by remote offers back the local decision on it', () => {
-    expect(mergeEdits(decide({ grade: 4 }), removeMitralTake)).toMatchObject({
+    expect(mergeEdits(decideAsVet({ grade: 4 }), removeMitralTake)).toMatchObject({
       recordings: [aorticTake],
       replacedValues: [{ values: { overrideGrade: 4, site: 'mitral' }, authorName: 'Dr Lee' }],
     });
   });
 
   it('lets a vet restore that decision as a grade by ear', () => {
-    const visit = mergeEdits(decide({ grade: 4 }), removeMitralTake);
+    const visit = mergeEdits(decideAsVet({ grade: 4 }), removeMitralTake);
 
     expect(
       restoreVisitValue(visit, visit.replacedValues[0], { ...CONTEXT, user: VET }),
@@ -178,8 +192,8 @@ describe('a merged review', () => {
   const writeNotes = setFields({ clinicianNotes: 'Cough' });
 
   it.each([
-    ['local', sign(), writeNotes],
-    ['remote', writeNotes, sign()],
+    ['local', signAsVet(), writeNotes],
+    ['remote', writeNotes, signAsVet()],
   ])('from %s ends when the other side edited', (_side, editLocal, editRemote) => {
     expect(mergeEdits(editLocal, editRemote)).toMatchObject({
       status: 'analyzed',
@@ -188,8 +202,8 @@ describe('a merged review', () => {
   });
 
   it.each([
-    ['local', sign(), editMitralTake({ gain: 30 })],
-    ['remote', editMitralTake({ gain: 30 }), sign()],
+    ['local', signAsVet(), editMitralTake({ gain: 30 })],
+    ['remote', editMitralTake({ gain: 30 }), signAsVet()],
   ])('from %s survives a change of playback gain', (_side, editLocal, editRemote) => {
     expect(mergeEdits(editLocal, editRemote)).toMatchObject({
       status: 'reviewed',
@@ -199,10 +213,10 @@ describe('a merged review', () => {
 
   it('that has no signature, as 1.0.0 stored it, survives a change of playback gain', () => {
     const review = { status: 'reviewed', reviewedBy: 'vet-2', reviewedAt: NOW.toISOString() };
-    const local = editMitralTake({ gain: 30 })(baseVisit);
+    const localVisit = editMitralTake({ gain: 30 })(baseVisit);
 
     const visit = mergeVisit(
-      { base: baseVisit, local, remote: { ...baseVisit, ...review } },
+      { base: baseVisit, local: localVisit, remote: { ...baseVisit, ...review } },
       CONTEXT,
     );
 
@@ -210,11 +224,11 @@ describe('a merged review', () => {
   });
 
   it('is the first of two', () => {
-    expect(mergeEdits(sign('vet-1'), sign('vet-2')).reviewedBy).toBe('vet-2');
+    expect(mergeEdits(signAsVet('vet-1'), signAsVet('vet-2')).reviewedBy).toBe('vet-2');
   });
 
   it('is the one that covers the merged content', () => {
-    const visit = mergeEdits((base) => sign('vet-1')(writeNotes(base)), sign('vet-2'));
+    const visit = mergeEdits((base) => signAsVet('vet-1')(writeNotes(base)), signAsVet('vet-2'));
 
     expect(visit.reviewedBy).toBe('vet-1');
   });
@@ -223,12 +237,12 @@ describe('a merged review', () => {
 describe('mergeVisit', () => {
   const editArbitrary = fc
     .subarray([
-      decide({ grade: 4 }),
-      decide({ stage: 'C' }, 'vet-2', aorticTake),
+      decideAsVet({ grade: 4 }),
+      decideAsVet({ stage: 'C' }, 'vet-2', aorticTake),
       setFields({ weightKg: 11 }),
       setFindings({ hasCough: true }),
       removeMitralTake,
-      sign(),
+      signAsVet(),
     ])
     .map((edits) =>
       edits.reduce((visit, edit) => applyVisitEdit(edit(visit), edit(visit)), baseVisit),

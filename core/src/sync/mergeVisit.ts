@@ -15,7 +15,7 @@ import {
   type Fields,
   type ObjectRules,
 } from './recordChanges';
-import { describeDecisions, listRefusedMoves, resolveRivalDecisions } from './visitDecisions';
+import { describeDecisions, listRefusedMoves, resolveConflictingDecisions } from './visitDecisions';
 
 const MINOR_ITEM_FIELDS = ['gain', 'filterMode', 'noiseCancel', 'isSetAside', 'overriddenBy'];
 
@@ -78,9 +78,15 @@ export function omitDetachedAnalyses(visit: Visit): Visit {
 
 /** Prefers a signature that covers mergedVisit, and of two new ones that do, the first pushed. */
 function selectSignature(mergedVisit: Visit, versions: Versions<Visit>): Signature | null {
-  const [base, local, remote] = [versions.base, versions.local, versions.remote].map(getSignature);
-  if (isSameValue(local, base)) return remote;
-  const candidates = isSameValue(remote, base) ? [local, remote] : [remote, local];
+  const [base, localSignature, remoteSignature] = [
+    versions.base,
+    versions.local,
+    versions.remote,
+  ].map(getSignature);
+  if (isSameValue(localSignature, base)) return remoteSignature;
+  const candidates = isSameValue(remoteSignature, base)
+    ? [localSignature, remoteSignature]
+    : [remoteSignature, localSignature];
   const digest = getContentDigest(mergedVisit);
   return candidates.find((signature) => signature?.contentDigest === digest) ?? candidates[0];
 }
@@ -89,15 +95,17 @@ export function mergeVisit(versions: Versions<Visit>, context: MergeContext): Vi
   const { base } = versions;
   const { authorName, now, createId } = context;
   const refusedMoves = listRefusedMoves(versions);
-  const local = applyChanges(
+  const localVisit = applyChanges(
     { ...versions.local, signature: base.signature },
     refusedMoves.map((move) => ({ ...move, values: { site: getValueAtPath(base, move.path) } })),
   );
   const mergedFields = addReplacedValues(
-    omitDetachedAnalyses(mergeRecord({ ...versions, local }, VISIT_MERGE_RULES, context)),
+    omitDetachedAnalyses(
+      mergeRecord({ ...versions, local: localVisit }, VISIT_MERGE_RULES, context),
+    ),
     refusedMoves.map((move) => ({ ...move, authorName, writtenAt: now.toISOString() })),
     createId,
   );
-  const visit = resolveRivalDecisions(mergedFields, versions, createId);
+  const visit = resolveConflictingDecisions(mergedFields, versions, createId);
   return applySignature(visit, selectSignature(visit, versions));
 }

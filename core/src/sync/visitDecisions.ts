@@ -70,7 +70,7 @@ function listNewDecisions(base: Visit, visit: Visit): Decision[] {
 }
 
 /** Withdraws each new remote decision that local has made again in another record, and shows it. */
-export function resolveRivalDecisions(
+export function resolveConflictingDecisions(
   mergedVisit: Visit,
   versions: Versions<Visit>,
   createId: () => string,
@@ -78,12 +78,12 @@ export function resolveRivalDecisions(
   const localDecisions = listNewDecisions(versions.base, versions.local).filter(
     ({ change, value }) => getValueAtPath(mergedVisit, change.path) === value,
   );
-  const findRival = ({ subject, change }: Decision): Decision | undefined =>
+  const findConflictingDecision = ({ subject, change }: Decision): Decision | undefined =>
     localDecisions.find(
       (decision) => decision.subject === subject && decision.change.path[1] !== change.path[1],
     );
   const losingChanges = listNewDecisions(versions.base, versions.remote)
-    .filter((decision) => (findRival(decision) ?? decision).value !== decision.value)
+    .filter((decision) => (findConflictingDecision(decision) ?? decision).value !== decision.value)
     .map(({ change }) => change);
   if (losingChanges.length === 0) return mergedVisit;
 

@@ -121,6 +121,6 @@ export function estimateHeartbeat(rawEnvelope: Float32Array): HeartbeatEstimate 
   if (!mergedEstimate || mergedEstimate.similarity <= (pairedEstimate?.similarity ?? 0)) {
     return pairedEstimate;
   }
-  const isSimilarEnough = mergedEstimate.similarity >= MIN_MERGED_SIMILARITY;
-  return { ...mergedEstimate, isReliable: mergedEstimate.isReliable && isSimilarEnough };
+  const meetsMinSimilarity = mergedEstimate.similarity >= MIN_MERGED_SIMILARITY;
+  return { ...mergedEstimate, isReliable: mergedEstimate.isReliable && meetsMinSimilarity };
 }

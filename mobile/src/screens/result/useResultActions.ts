@@ -32,7 +32,7 @@ export function useResultActions(
   const isVisitToday = isToday(visit.date);
   const siteAssessment = assessment.sites.find((entry) => entry.site === site);
   const isCounted = siteAssessment?.result?.id === take.id;
-  const isDoubtful = status === 'too_short' || status === 'unreadable' || take.isLowConfidence;
+  const needsRetake = status === 'too_short' || status === 'unreadable' || take.isLowConfidence;
   const isAnalyzable = status !== 'too_short' && !(analysis && isFinishedAnalysis(analysis));
   const earlierResult = isCounted && listEarlierResults(result, site).at(0);
   const { nextSite } = assessment;
@@ -105,7 +105,7 @@ export function useResultActions(
         take.grade === null && analyze,
         countTake,
         isCounted && assessment.status === 'reviewed' && createReport,
-        isDoubtful && recordAgain,
+        needsRetake && recordAgain,
         review,
         recordNextSite,
       ],

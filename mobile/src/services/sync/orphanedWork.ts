@@ -36,7 +36,7 @@ function listUnsentContent<TRecord extends SyncedRecord>(
 }
 
 /** A review, or a result with no decision on it, is not worth keeping without its recording. */
-function isWorthKeeping({ type, path, values }: RecordChange): boolean {
+function isSubstantiveChange({ type, path, values }: RecordChange): boolean {
   if (path[0] === 'signature' || path[0] === 'recordings') return false;
   return path[0] !== 'analyses' || type === 'set' || values.overriddenBy !== null;
 }
@@ -86,7 +86,7 @@ export async function storeOrphanedVisits(
     const change = changes.find(({ id }) => id === record.id);
     const unsentContent = listUnsentContent(change, VISIT_MERGE_RULES);
     const recordings = record.recordings.filter(({ id }) => unsentIds.includes(id));
-    const hasUnsentEdit = unsentContent === 'all' || unsentContent.some(isWorthKeeping);
+    const hasUnsentEdit = unsentContent === 'all' || unsentContent.some(isSubstantiveChange);
     if (recordings.length === 0 && !hasUnsentEdit) continue;
 
     const gradesByEar = [
