@@ -1,4 +1,4 @@
-import { clearReview } from '@thrum/core/clinical';
+import { applySignature } from '@thrum/core/assessment';
 import type { Patient, Visit } from '@thrum/core/records';
 import { createPatientFixture } from '@thrum/core/testing';
 import type { ApiClient } from '@thrum/server/testing';
@@ -36,7 +36,7 @@ export async function seedVisit(
     ...plan,
   });
   const edited = edit(simulated.visit);
-  const visit = edited.status === 'reviewed' ? edited : clearReview(edited);
+  const visit = edited.status === 'reviewed' ? edited : applySignature(edited, null);
   await uploadVisit(member, { ...simulated, visit });
   return visit;
 }

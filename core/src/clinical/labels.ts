@@ -24,8 +24,6 @@ export const VALIDATION_NOTE =
 
 export const ADJUSTED_LABEL = 'Clinician-adjusted';
 export const LOW_CONFIDENCE_LABEL = 'Low confidence';
-export const OUT_OF_DATE_LABEL = 'Out of date';
-export const MITRAL_NOT_ASSESSED_LABEL = 'Mitral site not assessed';
 
 export const ROLE_LABELS: Record<Role, string> = { vet: 'Veterinarian', staff: 'Staff' };
 

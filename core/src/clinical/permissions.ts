@@ -6,7 +6,7 @@ export function canReviewVisits(user: Pick<User, 'role'>): boolean {
 }
 
 /** Returns true when a vet has overridden the recording's result or confirmed it as a retake. */
-export function hasVetDecision(visit: Pick<Visit, 'analyses'>, recordingId: string): boolean {
+function hasVetDecision(visit: Pick<Visit, 'analyses'>, recordingId: string): boolean {
   return visit.analyses.some(
     (analysis) => analysis.recordingId === recordingId && hasVetOnlyValue(analysis),
   );

@@ -89,3 +89,22 @@ export function hasVetOnlyValue(decisions: Decisions): boolean {
     (field) => decisions[field] !== null && decisions[field] !== false,
   );
 }
+
+export function createPendingAnalysis(
+  fields: Pick<Analysis, 'id' | 'recordingId' | 'createdAt' | 'inputs'>,
+): Analysis {
+  return analysisSchema.parse({
+    ...fields,
+    status: 'pending',
+    errorMessage: null,
+    murmurPresent: null,
+    levineGrade: null,
+    confidence: null,
+    etiology: null,
+    acvimStage: null,
+    heartRateBpm: null,
+    modelVersion: null,
+    overrideGrade: null,
+    overrideStage: null,
+  });
+}

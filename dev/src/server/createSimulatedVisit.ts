@@ -1,9 +1,9 @@
 import { analysisResponseSchema } from '@thrum/core/api';
 import { applySignature, getVisitAssessment } from '@thrum/core/assessment';
 import { encodeWav, extractWaveformPeaks } from '@thrum/core/audio';
-import { createPendingAnalysis } from '@thrum/core/clinical';
 import {
   analysisInputsSchema,
+  createPendingAnalysis,
   getRecordingFilePath,
   visitSchema,
   type Analysis,

@@ -1,5 +1,5 @@
-import { createPendingAnalysis, type AnalysisOutcome } from '@thrum/core/clinical';
-import type { Analysis } from '@thrum/core/records';
+import type { AnalysisResponse } from '@thrum/core/api';
+import { createPendingAnalysis, type Analysis } from '@thrum/core/records';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 import type { AnalysisRepository, AnalysisRequest } from '../database/Repositories';
@@ -10,6 +10,9 @@ import type { NetworkMonitor } from '../network/NetworkMonitor';
 import { describeAnalysisError } from './describeAnalysisError';
 import { requestAnalysis } from './requestAnalysis';
 import { subscribeToReconnection } from './subscribeToReconnection';
+
+/** The fields that end a pending analysis. */
+type AnalysisOutcome = AnalysisResponse | { status: 'failed'; errorMessage: string };
 
 interface AnalysisQueueOptions {
   repository: AnalysisRepository;

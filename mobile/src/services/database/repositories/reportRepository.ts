@@ -1,4 +1,4 @@
-import { compareByCreation } from '@thrum/core/clinical';
+import { compareByCreation } from '@thrum/core/assessment';
 import { reportSchema, type Report } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
 import type { Connection, Transaction } from '../Connection';
