@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   texts: { flexShrink: 1, paddingVertical: spacing.sm },
   growing: { flexGrow: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { minWidth: 0, flexShrink: 1 },
   value: { flex: 1, minWidth: spacing.section },
 });

@@ -1,6 +1,6 @@
 import { assessSites } from '@thrum/core/assessment';
 import type { Visit } from '@thrum/core/records';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ListCard } from '@/components/molecules/ListCard';
 import { Notice } from '@/components/molecules/Notice';
@@ -10,6 +10,7 @@ import type { ConvertedFile } from './saveImportedFile';
 import { useSiteChoice } from '../visits/edit/useSiteChoice';
 import { formatLength } from '@/formatting/text';
 import type { ImportBatch } from '@/services/audioImport/importBatch';
+import { useAccount } from '@/store/contexts';
 import { FileRow, PlayableFileRow } from './FileRows';
 import type { ImportSaver } from './useSaveImport';
 
@@ -38,6 +39,7 @@ export function SiteStep({
   onChooseDog,
   children,
 }: SiteStepProps): ReactElement {
+  const { importInbox } = useAccount();
   const isSaving = saver.savingBatch !== null;
   // During the save, the visit already holds the file's own recording.
   const [visitBeforeSave, setVisitBeforeSave] = useState(visit);
@@ -49,6 +51,11 @@ export function SiteStep({
   );
   const otherFiles = batch.files.filter(({ id }) => id !== file.id);
   const fileCount = batch.savedCount + batch.files.length;
+
+  // Choosing another dog mounts this step again.
+  useEffect(() => {
+    if (site !== null) void importInbox.setSuggestedSite(file.id, site);
+  }, [importInbox, file.id, site]);
 
   async function saveFile(): Promise<void> {
     if (site === null) return;

@@ -141,6 +141,15 @@ describe('from another app', () => {
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
   });
 
+  it('keeps a site that was chosen before the dog', async () => {
+    await launchWithShare([createFile('rex.wav')]);
+    await pressControl('Aortic', 'radio');
+
+    await chooseRex();
+
+    expect(await screen.findByRole('button', { name: 'Import as aortic' })).toBeEnabled();
+  });
+
   it('opens a share that arrives on another screen', async () => {
     const { services } = await renderImport({ routes: [{ name: 'Settings' }] });
 

@@ -127,6 +127,10 @@ export class ImportInbox {
     );
   }
 
+  setSuggestedSite(fileId: string, suggestedSite: Site): Promise<void> {
+    return this.updateFile(fileId, { suggestedSite });
+  }
+
   /** A batch is removed with its last file. */
   async removeFiles(removedFiles: ImportFile[]): Promise<void> {
     const fileIds = removedFiles.map(({ id }) => id);
@@ -177,9 +181,7 @@ export class ImportInbox {
     this.progressByFileId.delete(fileId);
     if (signal.aborted) return;
 
-    await this.editFiles((files) =>
-      files.map((file) => (file.id === fileId ? { ...file, state } : file)),
-    );
+    await this.updateFile(fileId, { state });
     // A file that was removed during its conversion has been written again.
     if (state.status === 'refused' || !this.findState(fileId)) await this.deleteStoredFile(fileId);
   }
@@ -188,6 +190,12 @@ export class ImportInbox {
     return this.options.files
       .deleteFile(getImportFilePath(fileId))
       .catch((error: unknown) => logError('delete imported file', error));
+  }
+
+  private updateFile(fileId: string, changes: Partial<ImportFile>): Promise<void> {
+    return this.editFiles((files) =>
+      files.map((file) => (file.id === fileId ? { ...file, ...changes } : file)),
+    );
   }
 
   private editFiles(edit: (files: ImportFile[]) => ImportFile[]): Promise<void> {
