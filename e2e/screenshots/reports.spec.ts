@@ -105,6 +105,19 @@ test('report builder with text for another result', async ({ phone, vet }) => {
   await phone.captureScreenshots('report-next-steps');
 });
 
+test('report builder showing staff a vet’s text', async ({ phone, vet, nurse }) => {
+  const text = createReportText('owner-summary', 'We will scan Rex next week.');
+  await seedVisit(vet, await seedPatient(vet), {}, (visit) => ({
+    ...visit,
+    reportTexts: [{ ...text, authorId: vet.user.id }],
+  }));
+  await phone.launchApp(nurse);
+  await openVisit(phone);
+  await openBuilder(phone);
+  await phone.tapButton('Edit summary');
+  await phone.captureScreenshots('report-vet-text');
+});
+
 test('report builder with a summary typed by staff', async ({ phone, vet, nurse }) => {
   await seedVisit(vet, await seedPatient(vet), {}, (visit) => ({
     ...visit,

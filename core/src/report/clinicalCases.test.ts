@@ -158,7 +158,7 @@ describe('reports that follow the cardiac record', () => {
     });
 
     expect(owner).toContain('Rex has an enlarged heart');
-    expect(owner).toContain('Stage B2: an enlarged heart');
+    expect(owner).toContain('Stage B2: the valve leaks enough to have enlarged the heart');
     expect(owner).toContain('does not mean that the condition has improved');
     expect(owner).toMatch(
       /Keep giving Pimobendan 2.5 mg twice daily.*Next check 10 July 2027.*Week of/,
@@ -289,6 +289,18 @@ describe('reports on a murmur', () => {
     expect(owner).toMatch(/\(cardiomyopathy\) is possible.*an X-ray cannot/);
     expect(owner).not.toContain('probably comes from');
     expect(colleague).toMatch(/Indeterminate.*cardiomyopathy is possible/);
+  });
+
+  it('qualifies a signed cause that today’s rules would not give', () => {
+    const { owner } = renderCase({
+      takes: [
+        ['aortic', 4, { etiology: 'other', acvimStage: 'indeterminate' }],
+        ['mitral', 3],
+      ],
+      visit: { status: 'reviewed', reviewedBy: 'user-1', reviewedAt: REVIEW.signedAt },
+    });
+
+    expect(owner).toMatch(/A narrow outlet.*Leaky mitral valve.*others are possible/);
   });
 
   it('advises a scan for a diastolic murmur, and names no cause', () => {

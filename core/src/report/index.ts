@@ -5,6 +5,7 @@ export { getReportContent, type ReportContent, type ReportSource } from './repor
 export * from './reportOptions';
 export { getAudioKey, listGraphedTakes } from './reportTakes';
 export {
+  canReplaceText,
   getEditableText,
   TEMPLATE_TEXT_IDS,
   writeReportText,

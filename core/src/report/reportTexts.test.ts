@@ -4,6 +4,7 @@ import { createContentFixture, extractText, renderReportBody } from '../testing/
 import { getEditableText, writeReportText } from './reportTexts';
 
 const VET = createUserFixture();
+const OTHER_VET = createUserFixture({ id: 'user-3', displayName: 'Dr Sam Ortiz' });
 const NURSE = createUserFixture({ id: 'user-2', displayName: 'Nina Cole', role: 'staff' });
 const WRITTEN_AT = '2027-01-08T12:00:00.000Z';
 const content = createContentFixture();
@@ -37,11 +38,15 @@ describe('writeReportText', () => {
 
   it.each([
     ['See me.', VET],
-    ['See us.', NURSE],
-  ])('credits "%s", saved by staff over a vet’s text, to its writer', (text, expectedAuthor) => {
-    expect(writeText(visitWithText, text, NURSE).reportTexts).toMatchObject([
+    ['See us.', OTHER_VET],
+  ])('credits "%s", saved by a second vet, to its writer', (text, expectedAuthor) => {
+    expect(writeText(visitWithText, text, OTHER_VET).reportTexts).toMatchObject([
       { text, authorName: expectedAuthor.displayName },
     ]);
+  });
+
+  it.each(['', 'All is well.'])('keeps a vet’s text when staff save "%s"', (text) => {
+    expect(writeText(visitWithText, text, NURSE).reportTexts).toEqual(visitWithText.reportTexts);
   });
 
   it('numbers typed next steps once', () => {

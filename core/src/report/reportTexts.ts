@@ -59,6 +59,11 @@ export function getEditableText(content: ReportContent, id: ReportTextId): Edita
   };
 }
 
+/** A review does not cover a vet's text, so staff could otherwise remove it from a signed report. */
+export function canReplaceText(storedText: ReportText | null, user: Pick<User, 'role'>): boolean {
+  return storedText?.authorRole !== 'vet' || user.role === 'vet';
+}
+
 interface TextEdit {
   id: ReportTextId;
   text: string;
@@ -75,7 +80,8 @@ export function writeReportText(
   content: ReportContent,
   { id, text, author, writtenAt }: TextEdit,
 ): Visit {
-  const storedText = visit.reportTexts.find((reportText) => reportText.id === id);
+  const storedText = visit.reportTexts.find((reportText) => reportText.id === id) ?? null;
+  if (!canReplaceText(storedText, author)) return visit;
   const otherTexts = visit.reportTexts.filter((reportText) => reportText !== storedText);
   if (text === '' || text === TEXT_SUGGESTIONS[id](content)) {
     return { ...visit, reportTexts: otherTexts };

@@ -41,7 +41,7 @@ const CAUSE_LABELS: Record<Etiology, string> = {
 
 const STAGE_MEANINGS: Record<AcvimStage, string> = {
   B1: 'the valve leaks, with little or no enlargement of the heart when it was measured.',
-  B2: 'an enlarged heart, with no heart failure when this was confirmed.',
+  B2: 'the valve leaks enough to have enlarged the heart.',
   C: 'the leak has caused heart failure, now or in the past.',
   D: 'heart failure that the usual treatment no longer controls.',
   indeterminate: '',

@@ -112,11 +112,13 @@ function getResultCaveat(content: ReportContent): string | null {
 
 /** Returns the limits of the result. No edit or switch removes them. */
 export function listOwnerCaveats(content: ReportContent): string[] {
-  const { stage, notes, isLatestVisit, isUpdatedByRecord } = content;
+  const { etiology, stage, notes, isLatestVisit, isUpdatedByRecord } = content;
   return [
     !isLatestVisit &&
       'This report describes an earlier visit. Ask us for the current medicines and plan.',
     getResultCaveat(content),
+    etiology.reason === 'signed' &&
+      'The likely cause is the one given at the visit. We now think that others are possible.',
     STAGE_CAVEATS[stage.estimatedReason],
     ...notes.map(({ code }) => NOTE_TEXTS[code]),
     isUpdatedByRecord && 'This report includes what was added to the record after the visit.',

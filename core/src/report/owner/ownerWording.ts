@@ -50,9 +50,11 @@ function getMurmurTopic({ etiology, stage, diagnosis, assessment }: ReportConten
       (assessment.dogFacts.ageYears ?? Infinity) < FADING_AGE_LIMIT_YEARS;
     return canFade ? OWNER_TOPICS.puppyFlow : OWNER_TOPICS.flow;
   }
-  const reasonTopic = CAUSE_TOPICS[etiology.reason] ?? STAGE_TOPICS[stage.estimatedReason];
+  const causeReason = etiology.reason === 'signed' ? etiology.estimatedReason : etiology.reason;
+  const reasonTopic = CAUSE_TOPICS[causeReason] ?? STAGE_TOPICS[stage.estimatedReason];
   if (reasonTopic !== undefined) return reasonTopic;
-  if (etiology.value !== 'mitral_regurgitation') return OWNER_TOPICS.unexplained;
+  if (etiology.value !== 'mitral_regurgitation' || etiology.reason === 'signed')
+    return OWNER_TOPICS.unexplained;
   if (stage.value === 'B2') return OWNER_TOPICS.possibleEnlargement;
   const isReassuring = stage.reason === 'soft_murmur' && assessment.flags.length === 0;
   return isReassuring ? OWNER_TOPICS.softMitral : OWNER_TOPICS.unexplained;

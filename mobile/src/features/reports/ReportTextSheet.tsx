@@ -1,6 +1,7 @@
 import { canReviewVisits } from '@thrum/core/clinical';
 import { notesSchema } from '@thrum/core/records';
 import {
+  canReplaceText,
   getEditableText,
   writeReportText,
   type ReportContent,
@@ -51,7 +52,7 @@ export function ReportTextSheet({
   const { visit, assessment, stage, review } = content;
   const author = useUser();
   const [openedContent] = useState(content);
-  const { text, suggestedText } = getEditableText(openedContent, id);
+  const { text, suggestedText, storedText } = getEditableText(openedContent, id);
   const form = useSchemaForm(textFormSchema, { defaultValues: { text: initialText ?? text } });
   const draftKey = `${id}:${visit.id}`;
   const mergeEdit = useRecordForm({ draftKey, form, record: visit, mergeVersions: mergeVisit });
@@ -59,6 +60,10 @@ export function ReportTextSheet({
   const typedText = useWatch({ control: form.control, name: 'text' });
   const discardDialog = useDialogControl();
   const label = TEXT_LABELS[id];
+  const resultText = joinDetails([
+    describeMurmur(assessment.grade),
+    stage.value !== 'indeterminate' && stage.label,
+  ]);
 
   const saveText = form.handleSubmit(async (values) => {
     const textEdit = { id, text: values.text, author, writtenAt: new Date().toISOString() };
@@ -67,14 +72,26 @@ export function ReportTextSheet({
     if (!outcome.error) onSaved();
   });
 
+  if (!canReplaceText(storedText, author)) {
+    return (
+      <BottomSheet
+        title={label}
+        subtitle={resultText}
+        footer={<Button label="It still fits" onPress={onSaved} />}
+        onClose={onClose}
+      >
+        <Text>{text}</Text>
+        <Notice
+          message={`${storedText?.authorName} wrote this. Only a veterinarian can change it.`}
+        />
+      </BottomSheet>
+    );
+  }
   return (
     <>
       <BottomSheet
         title={`Edit ${label.toLowerCase()}`}
-        subtitle={joinDetails([
-          describeMurmur(assessment.grade),
-          stage.value !== 'indeterminate' && stage.label,
-        ])}
+        subtitle={resultText}
         footer={
           <>
             {error && <Notice tone="danger" message={describeSaveError(error)} />}
