@@ -17,10 +17,9 @@ async function shareReport(phone) {
 test('report builder', async ({ phone, vet }) => {
   await seedClinicRecords(vet);
   await phone.launchApp(vet);
-  await phone.fillField('Search name, ID, breed or owner', 'Charlie');
   await phone.tapButton(/^Charlie,/);
   await phone
-    .getButton(/Grade 3/)
+    .getButton(/(Reviewed|Needs review), Grade/)
     .first()
     .click();
   await openBuilder(phone);

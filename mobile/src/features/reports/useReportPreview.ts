@@ -11,10 +11,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useAccount } from '@/store/contexts';
 import { loadReportAudio } from './loadReportAudio';
 
-export type AudioLoader = (
-  content: ReportContent,
-  template: ReportTemplate,
-) => Promise<ReportAudio>;
+type AudioLoader = (content: ReportContent, template: ReportTemplate) => Promise<ReportAudio>;
 
 interface ReportPreview {
   /** Null until the audio has loaded or timed out. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { encodeWav } from '@thrum/core/audio';
 import { DISCLAIMER } from '@thrum/core/clinical';
 import { DRAFT_LABEL } from '@thrum/core/report';
@@ -18,6 +18,7 @@ import { WebViewPreview } from '@/services/htmlPreview/WebViewPreview';
 import { expoPdfPrinter } from '@/services/printing/expoPdfPrinter';
 import { expoShareSheet } from '@/services/sharing/expoShareSheet';
 import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
+import { createReportText } from '../../../../dev/src/reports/sampleCases';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
@@ -152,7 +153,14 @@ describe('Report builder', () => {
 
     expect(await repositories.visits.getVisit('visit-1')).toMatchObject({
       status: 'reviewed',
-      reportTexts: [{ id: 'owner-next-steps', text: TYPED_SUMMARY, authorName: 'Dr Anna Lee' }],
+      reportTexts: [
+        {
+          id: 'owner-next-steps',
+          text: TYPED_SUMMARY,
+          authorName: 'Dr Anna Lee',
+          resultDigest: expect.any(String),
+        },
+      ],
     });
   });
 
@@ -166,9 +174,8 @@ describe('Report builder', () => {
   });
 
   it('shares a summary that was written for another grade once it has been checked', async () => {
-    const { repositories } = await renderBuilder();
-    await saveText(TYPED_SUMMARY);
-    await act(() => repositories.visits.updateVisit('visit-1', raiseGrade));
+    const text = { ...createReportText('owner-summary', TYPED_SUMMARY), resultDigest: 'grade 1' };
+    await renderBuilder({ visits: [createVisitFixture({ reportTexts: [text] })] });
 
     await pressControl('Check summary');
     await pressControl('Save text');
@@ -176,10 +183,9 @@ describe('Report builder', () => {
     expect(await shareReport()).toContain(TYPED_SUMMARY);
   });
 
-  it('shares the stored result when Share is tapped during a refetch', async () => {
+  it('shares the stored result when Share is tapped before a refetch has shown it', async () => {
     const { repositories } = await renderBuilder();
-    jest.spyOn(repositories.reports, 'listReports').mockReturnValue(new Promise(() => {}));
-    await act(() => repositories.visits.updateVisit('visit-1', raiseGrade));
+    await repositories.visits.updateVisit('visit-1', raiseGrade);
 
     expect(await shareReport()).toContain('Loud murmur');
   });
