@@ -5,7 +5,7 @@ import type { Capture, Recorder } from '@/features/recording/Recorder';
 import { ListenerSet } from '@/services/ListenerSet';
 import { isChestpieceLifted, measureChestContact, type ChestContact } from './chestContact';
 
-export type ExamPhase =
+type ExamPhase =
   | 'awaitingLift'
   | 'awaitingHeartbeat'
   | 'recording'
@@ -29,7 +29,7 @@ export interface ExamTake {
   isAnalyzable: boolean;
 }
 
-export interface ExamOptions {
+interface ExamOptions {
   recorder: Recorder;
   sites: readonly Site[];
   lengthSec: number;

@@ -1,9 +1,10 @@
-import type { Site } from '@thrum/core/records';
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import type { Recording, Site } from '@thrum/core/records';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { Vibration } from 'react-native';
 import type { CaptureSettings } from '@/features/recording/useCaptureSettings';
 import { useLiveInput, type LiveInput } from '@/features/recording/useLiveInput';
 import { encodeAudio, useRemovalBlock } from '@/features/recording/useRecordingPhase';
+import type { Account } from '@/services/auth/account';
 import { logError } from '@/services/diagnostics/log';
 import { waitForMs } from '@/services/waitForMs';
 import { describeSaveError } from '@/store/api';
@@ -31,44 +32,60 @@ async function playCue(): Promise<void> {
   await waitForMs(CUE_MS);
 }
 
-/** Stores and analyzes each take of an exam. Calls onVisitSaved with the visit of each take. */
+/** Returns a function that stores takes in one visit, and starts the analysis of each. */
+function createTakeWriter(
+  { repositories, analysisQueue }: Account,
+  { patient, visit }: ExamRecords,
+  settings: Omit<CaptureSettings, 'site'>,
+): (take: ExamTake, inputName: string) => Promise<Recording> {
+  let visitId = visit?.id;
+  return async ({ site, samples, isAnalyzable }, inputName) => {
+    const audio = encodeAudio({ samples, settings: { ...settings, site }, inputName });
+    const recording = await repositories.visits.saveRecording({
+      patientId: patient.id,
+      visitId,
+      ...audio,
+    });
+    visitId = recording.visitId;
+    // The visit offers Analyze for a recording whose analysis could not be queued.
+    if (isAnalyzable) {
+      await analysisQueue
+        .startAnalysis(recording.id)
+        .catch((error) => logError('queue analysis', error));
+    }
+    return recording;
+  };
+}
+
+/** Runs an exam of the sites that the visit lacks. Calls onVisitSaved with the visit of each take. */
 export function useGuidedExam(
   records: ExamRecords,
   settings: Omit<CaptureSettings, 'site'>,
   onVisitSaved: (visitId: string) => void,
 ): GuidedExamControls {
   const { stethoscope } = useServices();
-  const { repositories, analysisQueue } = useAccount();
+  const account = useAccount();
   const input = useLiveInput(settings, true);
-  const visitIdRef = useRef(records.visit?.id);
   const [recordingIdBySite, setRecordingIdBySite] = useState<Partial<Record<Site, string>>>({});
   const [saveErrorMessage, setSaveErrorMessage] = useState('');
 
-  async function saveTake({ site, samples, isAnalyzable }: ExamTake): Promise<boolean> {
-    const inputName = stethoscope.getState().deviceName;
-    try {
-      const { id, visitId } = await repositories.visits.saveRecording({
-        patientId: records.patient.id,
-        visitId: visitIdRef.current,
-        ...encodeAudio({ samples, settings: { ...settings, site }, inputName }),
-      });
-      visitIdRef.current = visitId;
-      onVisitSaved(visitId);
-      setRecordingIdBySite((recordingIds) => ({ ...recordingIds, [site]: id }));
-      // The visit offers Analyze for a recording whose analysis could not be queued.
-      if (isAnalyzable) {
-        await analysisQueue.startAnalysis(id).catch((error) => logError('queue analysis', error));
-      }
-      return true;
-    } catch (error) {
-      logError('save recording', error);
-      setSaveErrorMessage(describeSaveError(error));
-      return false;
-    }
-  }
-
   const { lengthSec } = settings;
   const [exam] = useState(() => {
+    const storeTake = createTakeWriter(account, records, settings);
+
+    async function saveTake(take: ExamTake): Promise<boolean> {
+      try {
+        const { id, visitId } = await storeTake(take, stethoscope.getState().deviceName);
+        onVisitSaved(visitId);
+        setRecordingIdBySite((recordingIds) => ({ ...recordingIds, [take.site]: id }));
+        return true;
+      } catch (error) {
+        logError('save recording', error);
+        setSaveErrorMessage(describeSaveError(error));
+        return false;
+      }
+    }
+
     const sites = listSitesToRecord(records);
     return new GuidedExam({ recorder: input.recorder, sites, lengthSec, saveTake, playCue });
   });
