@@ -30,6 +30,10 @@ export function getLviddn({
   return Number((lviddCm / weightKg ** LVIDDN_WEIGHT_EXPONENT).toFixed(2));
 }
 
+export function hasEcho({ laAo, lviddCm }: TestValues): boolean {
+  return laAo !== null || lviddCm !== null;
+}
+
 function createCriterion(
   id: B2Criterion['id'],
   name: string,
@@ -45,7 +49,6 @@ function createCriterion(
 
 /** murmurGrade is that of the last visit up to the test. A vet, not this result, sets the stage. */
 export function getB2Criteria(test: TestValues, murmurGrade: number | null): B2Criteria {
-  const hasEcho = test.laAo !== null || test.lviddCm !== null;
   return {
     criteria: [
       createCriterion('murmur', 'Murmur', murmurGrade, '≥', 3),
@@ -53,7 +56,7 @@ export function getB2Criteria(test: TestValues, murmurGrade: number | null): B2C
       createCriterion('lviddn', 'LVIDDN', getLviddn(test), '≥', 1.7),
       createCriterion('vhs', 'VHS', test.vhs, '>', 10.5),
     ],
-    radiographicCriteria: hasEcho
+    radiographicCriteria: hasEcho(test)
       ? []
       : [
           createCriterion('vhsWithoutEcho', 'VHS', test.vhs, '≥', 11.5),

@@ -25,6 +25,6 @@ export type { StreamProcessor } from './StreamProcessor';
 export { createCorruptFileError, findChunk, findDataChunk } from './wav/chunks';
 export { decodeWav } from './wav/decodeWav';
 export { decodeWavAtRate } from './wav/decodeWavAtRate';
-export { encodeWav } from './wav/encodeWav';
+export { encodeWav, estimateWavByteCount } from './wav/encodeWav';
 export { importWav, normalizeForStorage } from './wav/importWav';
 export { readWavHeader } from './wav/readWavHeader';

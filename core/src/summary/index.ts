@@ -1,3 +1,4 @@
+export * from './recordLabels';
 export * from './recordText';
 export * from './visitFacts';
 export * from './visitText';

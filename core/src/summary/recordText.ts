@@ -18,6 +18,7 @@ import type {
   TestEntry,
   Thrill,
 } from '../records';
+import { formatGrade } from './recordLabels';
 
 export const NOT_ASSESSED = 'Not assessed';
 const FILE_EXTENSION_PATTERN = /\.[a-z][a-z0-9]{1,3}$/i;
@@ -69,7 +70,7 @@ export function formatSiteResult({ result, status, isRadiating }: SiteAssessment
   if (result === null) return status === 'graded' ? '' : UNGRADED_SITE_TEXTS[status];
   return joinParts(
     [
-      `${result.grade}/6 ${getGradeWord(result.grade)}`,
+      `${formatGrade(result.grade)} ${getGradeWord(result.grade)}`,
       !result.isTimingAssumed && result.timing,
       isRadiating && 'probably radiating',
     ],

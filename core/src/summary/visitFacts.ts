@@ -1,4 +1,4 @@
-import { formatDiagnosis, type FindingSource, type VisitAssessment } from '../assessment';
+import type { FindingSource, VisitAssessment } from '../assessment';
 import { formatDateInOrder, formatWeight, type ResolvedSettings } from '../clinic';
 import {
   ADJUSTED_LABEL,
@@ -9,6 +9,7 @@ import {
   SITE_LABELS,
 } from '../clinical/labels';
 import type { ClinicMember } from '../records';
+import { AWAITING_IMAGING_LABEL, formatGrade, formatStagedDiagnosis } from './recordLabels';
 import { formatMedication, formatTestValues, joinParts, listFindingLines } from './recordText';
 
 export type SummarySettings = Pick<ResolvedSettings, 'weightUnit' | 'dateOrder'>;
@@ -26,7 +27,7 @@ function markAdjusted(label: string, source: FindingSource): string {
 function formatMurmur({ grade, loudestTake, isIncomplete }: VisitAssessment): string {
   if (grade === null || loudestTake === null) return 'No grade';
   if (grade === 0) return isIncomplete ? '0/6 at the graded sites; incomplete' : '0/6, no murmur';
-  const text = `${grade}/6 ${getGradeWord(grade)}, loudest at ${SITE_LABELS[loudestTake.site].toLowerCase()}`;
+  const text = `${formatGrade(grade)} ${getGradeWord(grade)}, loudest at ${SITE_LABELS[loudestTake.site].toLowerCase()}`;
   return loudestTake.gradeSource === 'adjusted' ? markAdjusted(text, 'adjusted') : text;
 }
 
@@ -77,7 +78,7 @@ function listRecordFacts(
     history;
   const formatDate = (date: string): string => formatDateInOrder(date, dateOrder);
   const diagnosisLines = diagnosis && [
-    joinParts([formatDiagnosis(diagnosis), diagnosis.stage && `stage ${diagnosis.stage}`], ', '),
+    formatStagedDiagnosis(diagnosis),
     joinParts([`Confirmed ${formatDate(diagnosis.date)}`, diagnosis.authorName], ' by '),
   ];
   return [
@@ -103,7 +104,7 @@ function listRecordFacts(
       lines: [
         joinParts([
           recheckDueDate && formatDate(recheckDueDate),
-          awaitingImagingSince && 'Awaiting imaging',
+          awaitingImagingSince && AWAITING_IMAGING_LABEL,
         ]),
       ].filter(Boolean),
     },

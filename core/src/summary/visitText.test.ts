@@ -8,6 +8,7 @@ import {
   createTestEntryFixture,
   createUserFixture,
 } from '../testing';
+import { joinParts } from './recordText';
 import { formatVisitText } from './visitText';
 
 function formatText(takes, { patientFields = {}, visitFields = {}, weightUnit = 'kg' } = {}) {
@@ -85,5 +86,11 @@ describe('formatVisitText', () => {
 
   it('gives the weight in the clinic’s unit', () => {
     expect(formatText([['mitral', 0]], { weightUnit: 'lb' })).toContain('Weight: 19.8 lb');
+  });
+});
+
+describe('joinParts', () => {
+  it('omits empty parts', () => {
+    expect(joinParts(['Rex', '', null, false, 'Mitral'])).toBe('Rex · Mitral');
   });
 });

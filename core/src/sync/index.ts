@@ -9,5 +9,11 @@ export * from './mergePatient';
 export { listNewContent, type MergeContext, type MergeRules } from './mergeRecord';
 export { mergeVisit, omitDetachedAnalyses, VISIT_MERGE_RULES } from './mergeVisit';
 export * from './pendingChange';
-export { getChangeKey, getValueAtPath, isSameValue, listChanges } from './recordChanges';
+export {
+  getChangeKey,
+  getValueAtPath,
+  isSameValue,
+  listChanges,
+  type Fields,
+} from './recordChanges';
 export * from './settleReplacedValue';

@@ -42,8 +42,3 @@ export function formatDuration(durationSec: number): string {
   const wholeSec = Math.floor(durationSec);
   return `${Math.floor(wholeSec / 60)}:${String(wholeSec % 60).padStart(2, '0')}`;
 }
-
-/** Returns the local calendar date as YYYY-MM-DD. */
-export function formatCalendarDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
-}

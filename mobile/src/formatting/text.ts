@@ -1,14 +1,10 @@
 import { getGradeWord } from '@thrum/core/clinical';
 import { MAX_LEVINE_GRADE, type Patient } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 
 /** singularNoun must form its plural with "s". */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count.toLocaleString('en')} ${singularNoun}${count === 1 ? '' : 's'}`;
-}
-
-/** Joins the non-empty details with middle dots. */
-export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** Replaces each space that is not beside a middle dot, so that a line breaks only between details. */
@@ -31,10 +27,6 @@ export function getInitials(name: string): string {
   return initials.length === 1 ? initials[0] : `${initials[0]}${initials.at(-1)}`;
 }
 
-export function formatGrade(grade: number): string {
-  return `${grade}/${MAX_LEVINE_GRADE}`;
-}
-
 /** Returns the accessibility label of a grade: "Grade 3 of 6, Moderate", or "No grade". */
 export function describeGrade(grade: number | null): string {
   const word = getGradeWord(grade);
@@ -55,7 +47,7 @@ export function abbreviateName(name: string): string {
 
 /** Identifies a dog in a navigation bar: "Rex · ID 10517". */
 export function formatPatientLabel({ name, practiceId }: Patient): string {
-  return joinDetails([abbreviateName(name), practiceId && `ID ${abbreviateName(practiceId)}`]);
+  return joinParts([abbreviateName(name), practiceId && `ID ${abbreviateName(practiceId)}`]);
 }
 
 /** Rounds down to a tenth, so that a recording too short to analyze never reads as "5 s". */

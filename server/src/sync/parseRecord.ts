@@ -1,4 +1,5 @@
 import { MAX_SYNC_PAGE_BYTES } from '@thrum/core/api';
+import type { Fields } from '@thrum/core/sync';
 import { z } from 'zod';
 import { formatFirstIssue } from '../http/formatFirstIssue';
 import { RejectedChangeError } from './RejectedChangeError';
@@ -9,8 +10,6 @@ const MAX_ARRAY_LENGTH = 2000;
 
 /** JSON.stringify's escapes for the characters on which PostgreSQL's JSON operators fail. */
 const UNSTORABLE_ESCAPE_PATTERN = /(?<!\\)(\\\\)*\\u(0000|d[89a-f])/;
-
-type Fields = Record<string, unknown>;
 
 function isObject(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);

@@ -39,3 +39,8 @@ export function encodeWav({ samples, sampleRateHz }: PcmAudio): Uint8Array<Array
   }
   return new Uint8Array(buffer);
 }
+
+/** Returns the approximate size of a stored recording's file. */
+export function estimateWavByteCount(durationSec: number, sampleRateHz: number): number {
+  return durationSec * sampleRateHz * BYTES_PER_SAMPLE;
+}

@@ -2,7 +2,13 @@ import { getB2Criteria, type B2Criterion } from '../../assessment';
 import { formatDateInOrder } from '../../clinic';
 import { html } from '../../html';
 import type { TestEntry } from '../../records';
-import { formatTestValues, joinParts } from '../../summary';
+import {
+  AWAITING_IMAGING_LABEL,
+  CRITERION_STATUS_LABELS,
+  formatCriterionValue,
+  formatTestValues,
+  joinParts,
+} from '../../summary';
 import {
   BODY_LINE_HEIGHT_PX,
   CONTENT_WIDTH_PX,
@@ -23,24 +29,12 @@ import type { ReportContent } from '../reportContent';
 /** Taller sections are set at full width, so that they can continue on another page. */
 const MAX_COLUMN_HEIGHT_PX = 220;
 
-const STATUS_LABELS: Record<B2Criterion['status'], string> = {
-  met: 'Met',
-  not_met: 'Not met',
-  not_measured: 'Not measured',
-};
-
-function formatCriterionValue({ id, value }: B2Criterion): string {
-  if (value === null) return MISSING_VALUE;
-  if (id === 'murmur') return `${value}/6`;
-  return id === 'lviddn' ? value.toFixed(2) : String(value);
-}
-
 function createCriterionRow(criterion: B2Criterion, prefix: string): Block {
   const markup = html`<div class="row criterion">
     <span>${criterion.name}</span>
-    <b>${formatCriterionValue(criterion)}</b>
+    <b>${formatCriterionValue(criterion) ?? MISSING_VALUE}</b>
     <span class="muted">${prefix} ${criterion.threshold}</span>
-    <span>${STATUS_LABELS[criterion.status]}</span>
+    <span>${CRITERION_STATUS_LABELS[criterion.status]}</span>
   </div>`;
   return { markup, heightPx: BODY_LINE_HEIGHT_PX };
 }
@@ -88,7 +82,7 @@ function createPlanSection({ history, settings }: ReportContent, widthPx: number
     return createNameValueRow(name, joinParts(details, '; '), widthPx, 1);
   });
   const schedule = joinParts(
-    [recheckDueDate && formatDate(recheckDueDate), awaitingImagingSince && 'Awaiting imaging'],
+    [recheckDueDate && formatDate(recheckDueDate), awaitingImagingSince && AWAITING_IMAGING_LABEL],
     '; ',
   );
   if (schedule) {

@@ -2,8 +2,7 @@ import { formatDiagnosis, type FindingSource } from '../../assessment';
 import { formatDateInOrder } from '../../clinic';
 import { getGradeWord, LOW_CONFIDENCE_LABEL, RHYTHM_LABELS } from '../../clinical';
 import { html, type Html } from '../../html';
-import { MAX_LEVINE_GRADE } from '../../records';
-import { joinParts } from '../../summary';
+import { formatGrade, getCauseHeading, joinParts } from '../../summary';
 import { CHIP_HEIGHT_PX, type Block } from '../layout/blocks';
 import {
   ADJUSTED_CHIP,
@@ -50,7 +49,7 @@ function listTiles(content: ReportContent): Tile[] {
   const { grade, loudestTake, isIncomplete, heartRateBpm, rhythm } = content.assessment;
   return [
     {
-      label: etiology.source === 'diagnosis' ? 'Diagnosis' : 'Likely cause',
+      label: getCauseHeading(content),
       className: 'tone-accent',
       widthPx: 204,
       value: etiology.label,
@@ -69,7 +68,7 @@ function listTiles(content: ReportContent): Tile[] {
       label: 'Levine grade',
       className: getGradeClass(grade, isClear),
       widthPx: 156,
-      value: grade === null ? getGradeWord(grade) : `${grade}/${MAX_LEVINE_GRADE}`,
+      value: grade === null ? getGradeWord(grade) : formatGrade(grade),
       detail: describeGrade(content),
       chips: [
         loudestTake?.gradeSource === 'adjusted' && ADJUSTED_CHIP,

@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@thrum/core/assessment';
 import type { Patient, Visit } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
@@ -7,7 +8,7 @@ import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useToday } from '../patients/useToday';
 import { formatRelativeDate } from '@/formatting/dates';
-import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { formatPatientLabel } from '@/formatting/text';
 import type { ImportDestination } from '@/services/audioImport/importBatch';
 import { useServices } from '@/store/contexts';
 
@@ -55,7 +56,7 @@ export function DestinationCard({
         <ListRow
           icon="paw-outline"
           title={patient ? formatPatientLabel(patient) : 'No dog chosen'}
-          subtitle={patient ? joinDetails([patient.ownerLabel, patient.breed]) : undefined}
+          subtitle={patient ? joinParts([patient.ownerLabel, patient.breed]) : undefined}
           onPress={onChooseDog}
         />
         <ListRow

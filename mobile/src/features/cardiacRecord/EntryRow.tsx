@@ -1,11 +1,11 @@
 import { getMemberName } from '@thrum/core/clinical';
 import type { CardiacEntry } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/atoms/Chip';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useMembers } from '@/features/clinic/useMembers';
 import { formatDate } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
 import { useClinicSettings } from '@/store/contexts';
 import { describeEntry, formatAuthor } from './entryLabels';
 
@@ -21,7 +21,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
   const retractedBy = entry.kind === 'heart_failure' ? entry.retractedBy : null;
   const lines = [
     retractedBy === null ? details : `${details} by ${getMemberName(members, retractedBy)}`,
-    joinDetails([formatDate(entry.date), formatAuthor(entry)]),
+    joinParts([formatDate(entry.date), formatAuthor(entry)]),
   ];
   const isUnconfirmed = entry.kind === 'medication' && entry.confirmedBy === null;
 

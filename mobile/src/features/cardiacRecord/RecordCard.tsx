@@ -1,6 +1,7 @@
 import type { PatientAssessment } from '@thrum/core/assessment';
 import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
 import type { MedicationEntry } from '@thrum/core/records';
+import { AWAITING_IMAGING_LABEL } from '@thrum/core/summary';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chevron } from '@/components/atoms/Chevron';
@@ -10,7 +11,6 @@ import { Text } from '@/components/atoms/Text';
 import { useIsLargeText } from '@/components/hooks/windowSize';
 import { ListCard } from '@/components/molecules/ListCard';
 import {
-  AWAITING_IMAGING_LABEL,
   countDaysBetween,
   formatDayCount,
   formatTimeUntilDue,

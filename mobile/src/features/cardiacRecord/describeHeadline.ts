@@ -1,12 +1,13 @@
 import {
   formatDiagnosis,
   getFlagHeadline,
+  hasEcho,
   type ClinicalNote,
   type PatientAssessment,
 } from '@thrum/core/assessment';
 import { joinParts } from '@thrum/core/summary';
 import { formatDate } from '@/formatting/dates';
-import { hasEcho, hasRadiograph } from './entryLabels';
+import { hasRadiograph } from './entryLabels';
 
 interface Headline {
   title: string;

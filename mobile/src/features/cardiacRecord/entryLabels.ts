@@ -1,26 +1,19 @@
-import { formatDiagnosis } from '@thrum/core/assessment';
+import { hasEcho } from '@thrum/core/assessment';
 import type { WeightUnit } from '@thrum/core/clinic';
 import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
-import type { CardiacEntry, DiagnosisEntry, MedicationEntry, TestEntry } from '@thrum/core/records';
-import { formatTestValues, joinParts } from '@thrum/core/summary';
+import type { CardiacEntry, MedicationEntry, TestEntry } from '@thrum/core/records';
+import {
+  ENTRY_KIND_LABELS,
+  formatStagedDiagnosis,
+  formatTestValues,
+  joinParts,
+} from '@thrum/core/summary';
 import { formatDate } from '@/formatting/dates';
 import { preventBreaksInDetails } from '@/formatting/text';
 import type { EntryKind } from './entryEdits';
 
-export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
-  diagnosis: 'Diagnosis',
-  heart_failure: 'Heart failure',
-  medication: 'Medication',
-  test: 'Test result',
-  recheck: 'Recheck',
-};
-
 export function formatAddLabel(kind: EntryKind): string {
   return `Add ${ENTRY_KIND_LABELS[kind].toLowerCase()}`;
-}
-
-export function hasEcho({ laAo, lviddCm }: TestEntry): boolean {
-  return laAo !== null || lviddCm !== null;
 }
 
 export function hasRadiograph({ vhs, vlas }: TestEntry): boolean {
@@ -35,11 +28,6 @@ function formatTestNames(test: TestEntry): string {
     test.ntProBnpPmolL !== null && 'Blood test',
   ];
   return joinParts(names, ', ') || ENTRY_KIND_LABELS.test;
-}
-
-/** Returns text such as "MMVD, stage B2". */
-export function formatStagedDiagnosis(entry: DiagnosisEntry): string {
-  return joinParts([formatDiagnosis(entry), entry.stage && `stage ${entry.stage}`], ', ');
 }
 
 export function formatAuthor({ authorId, authorName }: CardiacEntry): string {

@@ -1,12 +1,12 @@
 import { ROLE_LABELS } from '@thrum/core/clinical';
 import type { ClinicMember } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { Avatar } from '@/components/atoms/Avatar';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { joinDetails } from '@/formatting/text';
 import { useClinic } from '@/store/contexts';
 import { sizes } from '@/theme/layout';
 import { listMemberChanges, MemberChangeDialog, type MemberChange } from './MemberChangeDialog';
@@ -18,7 +18,7 @@ export function MemberList(): ReactElement {
   const changeDialog = useDialogControl<MemberChange>();
 
   function describeMember({ id, role, isClinicCreator }: ClinicMember): string {
-    return joinDetails([ROLE_LABELS[role], isClinicCreator && 'Creator', id === user.id && 'You']);
+    return joinParts([ROLE_LABELS[role], isClinicCreator && 'Creator', id === user.id && 'You']);
   }
 
   return (

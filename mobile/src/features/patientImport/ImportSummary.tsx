@@ -2,6 +2,7 @@ import { formatWeight, type WeightUnit } from '@thrum/core/clinic';
 import { formatAge, SEX_LABELS } from '@thrum/core/clinical';
 import type { ImportPlan } from '@thrum/core/patientImport';
 import type { Patient } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
@@ -11,7 +12,7 @@ import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { formatDate } from '@/formatting/dates';
-import { abbreviateName, joinDetails } from '@/formatting/text';
+import { abbreviateName } from '@/formatting/text';
 import { useClinicSettings } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
 
@@ -20,7 +21,7 @@ const PAGE_SIZE = 50;
 
 function describeFields(fields: Partial<Patient>, weightUnit: WeightUnit): string {
   const { name, practiceId, breed, sex, neutered, birthDate, estAgeYears, weightKg } = fields;
-  return joinDetails([
+  return joinParts([
     name && `Renamed ${name}`,
     practiceId && `ID ${practiceId}`,
     breed,
@@ -78,7 +79,7 @@ export function ImportSummary({
         label="Changes to dogs in Thrum"
         items={isDone ? [] : updates}
         describeItem={({ patient, changes }) => ({
-          title: joinDetails([patient.name, patient.practiceId]),
+          title: joinParts([patient.name, patient.practiceId]),
           subtitle: describeFields(changes, weightUnit),
         })}
       />
@@ -86,7 +87,7 @@ export function ImportSummary({
         label="Skipped rows"
         items={skippedRows}
         describeItem={({ rowNumber, name, reason }) => ({
-          title: joinDetails([`Row ${rowNumber}`, abbreviateName(name)]),
+          title: joinParts([`Row ${rowNumber}`, abbreviateName(name)]),
           subtitle: reason,
         })}
       />

@@ -1,4 +1,5 @@
 import type { Patient } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -9,7 +10,6 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { LoadingState } from '@/components/molecules/LoadingState';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialog';
-import { joinDetails } from '@/formatting/text';
 import { ProfileFields } from './form/ProfileFields';
 import { usePatientForm } from './form/usePatientForm';
 import { usePatientList } from './list/usePatientList';
@@ -87,7 +87,7 @@ function PatientChoices({
             <ListRow
               key={patient.id}
               title={patient.name}
-              subtitle={joinDetails([
+              subtitle={joinParts([
                 patient.archive && 'Archived',
                 patient.practiceId && `ID ${patient.practiceId}`,
                 patient.breed,

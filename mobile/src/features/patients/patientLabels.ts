@@ -1,17 +1,10 @@
 import { formatAge, getAgeYears } from '@thrum/core/clinical';
 import type { Archive, Patient } from '@thrum/core/records';
+import { ARCHIVE_REASON_LABELS } from '@thrum/core/summary';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { formatDate } from '@/formatting/dates';
 import { formatCount } from '@/formatting/text';
-
-export const AWAITING_IMAGING_LABEL = 'Awaiting imaging';
-
-export const ARCHIVE_REASON_LABELS: Record<Archive['reason'], string> = {
-  died: 'Died',
-  moved_away: 'Moved away',
-  other: 'Other reason',
-};
 
 /** Returns today's age, such as "9 y", or "~9 y" when it is estimated; null when it is unknown. */
 export function formatPatientAge(patient: Patient): string | null {

@@ -1,7 +1,7 @@
+import { toCalendarDate } from '@thrum/core/assessment';
 import { renderListeningWav } from '@thrum/core/audio';
 import type { Patient, Recording } from '@thrum/core/records';
 import { useToast } from '@/components/molecules/Toast';
-import { formatCalendarDate } from '@/formatting/dates';
 import { logError } from '@/services/diagnostics/log';
 import { shareBytes } from '@/services/sharing/shareStoredFile';
 import { loadStoredSamples } from '@/services/sync/RecordingAudioStore';
@@ -17,7 +17,7 @@ export function useShareRecording(): (recording: Recording, patient: Patient) =>
   return async ({ id, site, createdAt }, { name, practiceId }) => {
     try {
       const bytes = renderListeningWav(await loadStoredSamples(audioStore, id));
-      const title = `${name} ${practiceId} ${site} ${formatCalendarDate(new Date(createdAt))}`;
+      const title = `${name} ${practiceId} ${site} ${toCalendarDate(new Date(createdAt))}`;
       await shareBytes(files, shareSheet, { bytes, title, type: 'wav' });
     } catch (error) {
       logError('share recording', error);

@@ -1,10 +1,10 @@
 import { FILTER_MODE_LABELS, SITE_LABELS } from '@thrum/core/clinical';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/atoms/Text';
 import { formatGain } from '@/components/molecules/GainRow';
 import { Screen } from '@/components/templates/Screen';
-import { joinDetails } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 import { LiveCard, LiveStatusRow } from './LiveCard';
 import { RecordButton } from './RecordButton';
@@ -21,7 +21,7 @@ interface CaptureViewProps {
 
 export function CaptureView({ header, input, settings, isSaving }: CaptureViewProps): ReactElement {
   const elapsedSec = useRecorderField(input.recorder, 'elapsedSec');
-  const settingsSummary = joinDetails([
+  const settingsSummary = joinParts([
     `Gain ${formatGain(settings.gain)}`,
     `${FILTER_MODE_LABELS[settings.filterMode]} filter`,
     `Noise cancellation ${settings.noiseCancel ? 'on' : 'off'}`,
@@ -38,7 +38,7 @@ export function CaptureView({ header, input, settings, isSaving }: CaptureViewPr
     <Screen header={header} footer={stopButton} contentStyle={styles.content}>
       <View style={styles.countdown}>
         <RecordingCountdown lengthSec={settings.lengthSec} elapsedSec={elapsedSec} />
-        <Text variant="subtitle">{joinDetails([SITE_LABELS[settings.site], 'Hold still'])}</Text>
+        <Text variant="subtitle">{joinParts([SITE_LABELS[settings.site], 'Hold still'])}</Text>
       </View>
       <LiveCard input={input} header={<LiveStatusRow input={input} />} />
       <Text variant="caption" color="textSecondary" align="center">

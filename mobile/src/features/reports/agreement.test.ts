@@ -1,10 +1,11 @@
 import { getVisitAssessment } from '@thrum/core/assessment';
 import { getReportContent } from '@thrum/core/report';
+import { getCauseHeading } from '@thrum/core/summary';
 import { dogArbitrary } from '@thrum/core/testing/arbitraries';
 import { createSourceFixture, extractText, renderReportBody } from '@thrum/core/testing/reports';
 import fc from 'fast-check';
 import { describeCondition } from '@/features/patients/list/describeRow';
-import { getCauseHeading, getStageHeading } from '@/features/visits/visitLabels';
+import { getStageHeading } from '@/features/visits/visitLabels';
 import { summarizePatient } from '@/services/database/patientList/patientSummary';
 import { getGradeColors } from '@/theme/colors';
 

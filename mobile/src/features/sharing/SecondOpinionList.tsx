@@ -1,4 +1,5 @@
 import type { SecondOpinion } from '@thrum/core/api';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/atoms/Text';
@@ -8,7 +9,6 @@ import { Notice } from '@/components/molecules/Notice';
 import { useToast } from '@/components/molecules/Toast';
 import { useRequest } from '@/features/session/useRequest';
 import { formatDate } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
 import { revokeSecondOpinion } from '@/services/sharing/secondOpinionRequests';
 import { useAccount } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
@@ -42,7 +42,7 @@ export function SecondOpinionList({
               <Text variant="bodyStrong">{patientName}</Text>
               <Text numberOfLines={2}>{question}</Text>
               <Text variant="caption" color="textSecondary">
-                {joinDetails([authorName, `Expires ${formatDate(expiresAt)}`])}
+                {joinParts([authorName, `Expires ${formatDate(expiresAt)}`])}
               </Text>
             </View>
             <TextLink

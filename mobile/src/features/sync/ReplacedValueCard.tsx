@@ -1,4 +1,5 @@
 import type { ReplacedValue } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
@@ -6,7 +7,6 @@ import { Card } from '@/components/atoms/Card';
 import { Text } from '@/components/atoms/Text';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
 import { formatDate, formatTime } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
 import { radii, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 import type { ReplacedValueDescription } from './describeReplacedValue';
@@ -29,7 +29,7 @@ export function ReplacedValueCard({
 }: ReplacedValueCardProps): ReactElement {
   const styles = useStyles();
   const isDeletion = type === 'remove';
-  const attribution = joinDetails([
+  const attribution = joinParts([
     !isDeletion && 'Replaced',
     authorName,
     writtenAt && `${formatDate(writtenAt)}, ${formatTime(writtenAt)}`,

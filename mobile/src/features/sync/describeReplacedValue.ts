@@ -18,11 +18,15 @@ import type {
   Thrill,
   Visit,
 } from '@thrum/core/records';
-import { getValueAtPath } from '@thrum/core/sync';
+import {
+  ARCHIVE_REASON_LABELS,
+  AWAITING_IMAGING_LABEL,
+  ENTRY_KIND_LABELS,
+  formatGrade,
+  joinParts,
+} from '@thrum/core/summary';
+import { getValueAtPath, type Fields } from '@thrum/core/sync';
 import { formatDate } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
-
-type Fields = Record<string, unknown>;
 
 /** Returns null for a value that adds nothing, such as the unused half of an age. */
 type ValueFormatter = (value: never, weightUnit: WeightUnit) => string | null;
@@ -36,12 +40,6 @@ export interface ReplacedValueDescription {
 
 const DELETED_TEXT = 'Deleted';
 const UNKNOWN_TEXT = 'Update Thrum to see it';
-
-const ARCHIVE_REASONS: Record<Archive['reason'], string> = {
-  died: 'Died',
-  moved_away: 'Moved away',
-  other: 'Archived',
-};
 
 const formatText = (text: string | number): string | null => String(text) || null;
 const formatAnswer = (isTrue: boolean): string => (isTrue ? 'Yes' : 'No');
@@ -68,7 +66,7 @@ const FIELDS: Record<string, [label: string, format: ValueFormatter] | undefined
   notes: ['Notes', formatText],
   archive: [
     'Archive',
-    ({ reason, date }: Archive) => `${ARCHIVE_REASONS[reason]}, ${formatDate(date)}`,
+    ({ reason, date }: Archive) => `${ARCHIVE_REASON_LABELS[reason]}, ${formatDate(date)}`,
   ],
   date: ['Date', (date: string) => formatDate(date)],
   clinicianNotes: ['Notes', formatText],
@@ -82,7 +80,7 @@ const FIELDS: Record<string, [label: string, format: ValueFormatter] | undefined
   sleepingBreathsPerMinute: ['Sleeping breaths', (count: number) => `${count} a minute`],
   site: ['Site', formatWith(SITE_LABELS)],
   precordialThrill: ['Thrill', formatWith(THRILL_LABELS)],
-  overrideGrade: ['Grade', (grade: number) => `Grade ${grade}/6`],
+  overrideGrade: ['Grade', (grade: number) => `Grade ${formatGrade(grade)}`],
   overrideEtiology: ['Cause', formatWith(ETIOLOGY_LABELS)],
   overrideStage: ['Stage', formatWith(STAGE_LABELS)],
   text: ['Text', formatText],
@@ -99,16 +97,11 @@ const FIELDS: Record<string, [label: string, format: ValueFormatter] | undefined
   confirmedByName: ['Confirmation', (name: string) => (name ? `confirmed by ${name}` : null)],
   dueDate: ['Due date', (date: string) => `Due ${formatDate(date)}`],
   plan: ['Plan', formatText],
-  isAwaitingImaging: ['Imaging', (isAwaited: boolean) => (isAwaited ? 'Awaiting imaging' : null)],
+  isAwaitingImaging: [
+    'Imaging',
+    (isAwaited: boolean) => (isAwaited ? AWAITING_IMAGING_LABEL : null),
+  ],
   note: ['Note', formatText],
-};
-
-const ENTRY_LABELS: Record<CardiacEntry['kind'], string> = {
-  test: 'Test result',
-  diagnosis: 'Diagnosis',
-  heart_failure: 'Heart failure',
-  medication: 'Medication',
-  recheck: 'Recheck',
 };
 
 function formatFields(fields: Fields, names: string[], weightUnit: WeightUnit): string {
@@ -118,12 +111,12 @@ function formatFields(fields: Fields, names: string[], weightUnit: WeightUnit): 
     if (name === 'diagnosis') return formatDiagnosis({ ...fields, note: '' } as never);
     return FIELDS[name]?.[1](value as never, weightUnit);
   });
-  return joinDetails(texts) || (names.some((name) => FIELDS[name]) ? 'Not set' : UNKNOWN_TEXT);
+  return joinParts(texts) || (names.some((name) => FIELDS[name]) ? 'Not set' : UNKNOWN_TEXT);
 }
 
 /** Names the list item that a value belongs to, or returns null for a field of the record itself. */
 function describeItem(record: Patient | Visit, [listName]: string[], item: Fields): string | null {
-  if (listName === 'cardiacRecord') return ENTRY_LABELS[item.kind as CardiacEntry['kind']];
+  if (listName === 'cardiacRecord') return ENTRY_KIND_LABELS[item.kind as CardiacEntry['kind']];
   if (listName === 'reportTexts') return 'Report';
   if (!['recordings', 'analyses', 'gradesByEar'].includes(listName)) return null;
   const recording = getValueAtPath(record, ['recordings', String(item.recordingId)]) as Fields;
@@ -147,7 +140,7 @@ export function describeReplacedValue(
   // A decision's values name its site, which itemLabel already shows.
   const names = Object.keys(values).filter((name) => name !== 'site' || fieldName === 'site');
   const isGroup = itemLabel !== null && names.filter((name) => FIELDS[name]).length > 1;
-  const subject = joinDetails([itemLabel, !isGroup && FIELDS[fieldName]?.[0]]) || 'Another detail';
+  const subject = joinParts([itemLabel, !isGroup && FIELDS[fieldName]?.[0]]) || 'Another detail';
   const formatValues = (fields: Fields): string =>
     path[0] === 'recordings' && type !== 'set' ? 'Kept' : formatFields(fields, names, weightUnit);
   return {

@@ -1,5 +1,6 @@
+import { joinParts } from '@thrum/core/summary';
 import { formatDate } from '@/formatting/dates';
-import { formatCount, joinDetails } from '@/formatting/text';
+import { formatCount } from '@/formatting/text';
 import type { OrphanedWork, RejectedChange, SyncStatus } from '@/services/sync/SyncStatus';
 
 const FAILURE_LABELS: Record<NonNullable<SyncStatus['failure']>, string> = {
@@ -30,14 +31,14 @@ export function describeSyncStatus({
   unsentCount,
 }: SyncStatus): string | null {
   if (failure === null) return isRestoring ? 'Downloading your clinic’s records…' : null;
-  return joinDetails([
+  return joinParts([
     FAILURE_LABELS[failure],
     unsentCount > 0 && formatCount(unsentCount, 'unsent change'),
   ]);
 }
 
 export function describeRejectedRecord({ type, visitDate }: RejectedChange): string {
-  return joinDetails([TYPE_LABELS[type], visitDate && formatDate(visitDate)]);
+  return joinParts([TYPE_LABELS[type], visitDate && formatDate(visitDate)]);
 }
 
 export function describeRejectionReason({ code }: RejectedChange): string {

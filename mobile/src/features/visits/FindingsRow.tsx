@@ -1,8 +1,7 @@
 import type { ExamFindings } from '@thrum/core/records';
-import { listFindingAnswers, NOT_ASSESSED } from '@thrum/core/summary';
+import { joinParts, listFindingAnswers, NOT_ASSESSED } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/molecules/ListRow';
-import { joinDetails } from '@/formatting/text';
 
 function formatAnswer(label: string, answer: string): string {
   if (answer === 'Yes') return label;
@@ -16,7 +15,7 @@ function describeFindings(findings: ExamFindings): string {
     .map(([label, answer]) => formatAnswer(label, answer));
   const missingCount = answers.length - answerTexts.length;
   if (answerTexts.length === 0) return NOT_ASSESSED;
-  return joinDetails([...answerTexts, missingCount > 0 && `${missingCount} not assessed`]);
+  return joinParts([...answerTexts, missingCount > 0 && `${missingCount} not assessed`]);
 }
 
 interface FindingsRowProps {

@@ -1,5 +1,6 @@
 import type { VisitAssessment } from '@thrum/core/assessment';
 import { ADJUSTED_LABEL } from '@thrum/core/clinical';
+import { formatGrade } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/atoms/Chip';
@@ -8,7 +9,6 @@ import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
 import { useIsLargeText } from '@/components/hooks/windowSize';
 import { formatMonth } from '@/formatting/dates';
-import { formatGrade } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 import { describeMurmur } from './visitLabels';
 

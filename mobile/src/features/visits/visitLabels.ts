@@ -1,7 +1,7 @@
 import type { Take, TakeStatus, VisitAssessment } from '@thrum/core/assessment';
 import { getGradeWord, RHYTHM_LABELS } from '@thrum/core/clinical';
+import { formatGrade, joinParts } from '@thrum/core/summary';
 import { formatTime } from '@/formatting/dates';
-import { formatGrade, joinDetails } from '@/formatting/text';
 
 export const TAKE_STATUS_LABELS: Record<Exclude<TakeStatus, 'graded'>, string> = {
   too_short: 'Too short',
@@ -16,7 +16,7 @@ export type TakeOutline = Pick<Take, 'id' | 'createdAt' | 'status' | 'grade'>;
 /** Tells the takes of a site apart: "9:30 · 3/6". */
 export function describeTake({ createdAt, status, grade }: TakeOutline): string {
   const outcome = status === 'graded' ? formatGrade(grade ?? 0) : TAKE_STATUS_LABELS[status];
-  return joinDetails([formatTime(createdAt), outcome]);
+  return joinParts([formatTime(createdAt), outcome]);
 }
 
 export function describeMurmur(grade: number | null): string {
@@ -30,10 +30,6 @@ export function describeRateAndRhythm({ heartRateBpm, rhythm }: VisitAssessment)
   const rhythmLabel = rhythm !== null && rhythm !== 'undetermined' && RHYTHM_LABELS[rhythm];
   if (heartRateBpm === null) return rhythmLabel || '';
   return rhythmLabel ? `${heartRateBpm} bpm, ${rhythmLabel.toLowerCase()}` : `${heartRateBpm} bpm`;
-}
-
-export function getCauseHeading({ etiology }: VisitAssessment): string {
-  return etiology.source === 'diagnosis' ? 'Diagnosis' : 'Likely cause';
 }
 
 export function getStageHeading({ stage }: VisitAssessment): string {

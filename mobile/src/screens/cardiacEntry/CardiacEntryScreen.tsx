@@ -1,5 +1,6 @@
 import { listCardiacEntries } from '@thrum/core/assessment';
 import type { CardiacEntry } from '@thrum/core/records';
+import { ENTRY_KIND_LABELS } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { ListCard } from '@/components/molecules/ListCard';
 import { NavigationBar } from '@/components/molecules/NavigationBar';
@@ -7,7 +8,6 @@ import { Notice } from '@/components/molecules/Notice';
 import { StateView } from '@/components/molecules/StateView';
 import { Screen } from '@/components/templates/Screen';
 import { canAddEntry, canChangeEntry } from '@/features/cardiacRecord/entryEdits';
-import { ENTRY_KIND_LABELS } from '@/features/cardiacRecord/entryLabels';
 import { EntryRow } from '@/features/cardiacRecord/EntryRow';
 import { PatientLoader, type AssessedPatient } from '@/features/patients/PatientLoader';
 import { formatPatientLabel } from '@/formatting/text';

@@ -1,5 +1,6 @@
 import { saveCardiacEntry } from '@thrum/core/assessment';
 import type { CardiacEntry, Patient } from '@thrum/core/records';
+import { ENTRY_KIND_LABELS } from '@thrum/core/summary';
 import { mergePatient } from '@thrum/core/sync';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
@@ -17,11 +18,7 @@ import {
   type EntryKind,
   type EntryOfKind,
 } from '@/features/cardiacRecord/entryEdits';
-import {
-  ENTRY_KIND_LABELS,
-  formatAddLabel,
-  formatAuthor,
-} from '@/features/cardiacRecord/entryLabels';
+import { formatAddLabel, formatAuthor } from '@/features/cardiacRecord/entryLabels';
 import type { AssessedPatient } from '@/features/patients/PatientLoader';
 import { useUpdatePatientMutation } from '@/features/patients/patientsApi';
 import { useRecordForm } from '@/features/sync/useRecordForm';

@@ -1,5 +1,6 @@
 import { canReviewVisits } from '@thrum/core/clinical';
 import type { CardiacEntry, DiagnosisEntry, TestEntry } from '@thrum/core/records';
+import { formatStagedDiagnosis } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { buildEntry, type EntryAuthor } from '@/features/cardiacRecord/entryEdits';
-import { formatAuthor, formatStagedDiagnosis } from '@/features/cardiacRecord/entryLabels';
+import { formatAuthor } from '@/features/cardiacRecord/entryLabels';
 import { B2CriteriaCard } from '@/features/cardiacRecord/forms/B2CriteriaCard';
 import { DiagnosisFields } from '@/features/cardiacRecord/forms/DiagnosisFields';
 import { getDiagnosisContent } from '@/features/cardiacRecord/forms/entrySchemas';

@@ -1,4 +1,5 @@
 import { listCardiacEntries } from '@thrum/core/assessment';
+import { ENTRY_KIND_LABELS } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -6,7 +7,7 @@ import { NavigationBar } from '@/components/molecules/NavigationBar';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { canAddEntry, type EntryKind } from '@/features/cardiacRecord/entryEdits';
-import { ENTRY_KIND_LABELS, formatAddLabel } from '@/features/cardiacRecord/entryLabels';
+import { formatAddLabel } from '@/features/cardiacRecord/entryLabels';
 import { EntryRow } from '@/features/cardiacRecord/EntryRow';
 import { PatientLoader } from '@/features/patients/PatientLoader';
 import { formatPatientLabel } from '@/formatting/text';

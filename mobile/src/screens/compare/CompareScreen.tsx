@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getVisitAssessment } from '@thrum/core/assessment';
 import { SITE_LABELS } from '@thrum/core/clinical';
+import { joinParts } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
@@ -14,7 +15,7 @@ import { Screen } from '@/components/templates/Screen';
 import { listEarlierResults } from '@/features/visits/earlierResults';
 import { RecordingLoader, type AssessedRecording } from '@/features/visits/VisitLoader';
 import { formatDate } from '@/formatting/dates';
-import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { formatPatientLabel } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/layout';
 import { ComparedResultCard } from './ComparedResultCard';
@@ -99,7 +100,7 @@ function CompareView(assessedRecording: AssessedRecording): ReactElement {
       header={
         <NavigationBar
           title="Compare"
-          subtitle={joinDetails([formatPatientLabel(patient), SITE_LABELS[recording.site]])}
+          subtitle={joinParts([formatPatientLabel(patient), SITE_LABELS[recording.site]])}
           onBack={goBack}
         />
       }

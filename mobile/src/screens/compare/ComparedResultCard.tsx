@@ -1,6 +1,7 @@
 import type { VisitAssessment } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
 import { ADJUSTED_LABEL } from '@thrum/core/clinical';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -10,7 +11,6 @@ import { SectionLabel } from '@/components/molecules/Section';
 import { TracePlayer } from '@/features/analysis/trace/TracePlayer';
 import type { SiteResult } from '@/features/visits/earlierResults';
 import { formatDate } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
 import { useClinicSettings } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
 
@@ -38,7 +38,7 @@ export function ComparedResultCard({
           <SectionLabel>{label}</SectionLabel>
           <Text variant="subtitle">{formatDate(visit.date)}</Text>
           <Text variant="caption" color="textSecondary">
-            {joinDetails([
+            {joinParts([
               stage.value !== 'indeterminate' && stage.label,
               heartRateBpm !== null && `${heartRateBpm} bpm`,
               measuredWeightKg !== null && formatWeight(measuredWeightKg, weightUnit),
@@ -52,7 +52,7 @@ export function ComparedResultCard({
           )}
           {flags.length > 0 && (
             <Text variant="captionStrong" color="warningText">
-              {joinDetails(flags.map((flag) => flag.label))}
+              {joinParts(flags.map((flag) => flag.label))}
             </Text>
           )}
         </View>

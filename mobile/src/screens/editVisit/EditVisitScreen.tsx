@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@thrum/core/assessment';
 import { notesSchema, type Visit } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import { mergeVisit } from '@thrum/core/sync';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -25,7 +26,7 @@ import { MoveVisitSheet } from '@/features/visits/edit/MoveVisitSheet';
 import { VisitLoader } from '@/features/visits/VisitLoader';
 import { useVisitEditor, type AssessedVisit } from '@/features/visits/visitsApi';
 import { formatDate } from '@/formatting/dates';
-import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { formatPatientLabel } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
 import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
 import { useServices } from '@/store/contexts';
@@ -95,7 +96,7 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
       header={
         <NavigationBar
           title={TITLE}
-          subtitle={joinDetails([formatPatientLabel(patient), formatDate(visit.date)])}
+          subtitle={joinParts([formatPatientLabel(patient), formatDate(visit.date)])}
           onBack={navigation.goBack}
           action={{ label: 'Delete', isDestructive: true, onPress: deletionDialog.open }}
         />

@@ -7,7 +7,7 @@ import {
 import { formatWeight } from '@thrum/core/clinic';
 import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
 import { NO_EXAM_FINDINGS, type Patient, type Visit } from '@thrum/core/records';
-import { NOT_ASSESSED } from '@thrum/core/summary';
+import { joinParts, NOT_ASSESSED } from '@thrum/core/summary';
 import { mergeVisit } from '@thrum/core/sync';
 import { isToday } from 'date-fns/isToday';
 import { useState, type ReactElement } from 'react';
@@ -37,7 +37,7 @@ import {
 import { useRecordForm } from '@/features/sync/useRecordForm';
 import { useCreateVisitMutation, useUpdateVisitMutation } from '@/features/visits/visitsApi';
 import { formatDate } from '@/formatting/dates';
-import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { formatPatientLabel } from '@/formatting/text';
 import { useStackNavigation } from '@/navigation/routes';
 import { useUnsavedChangesGuard } from '@/navigation/useUnsavedChangesGuard';
 import { useClinicSettings } from '@/store/contexts';
@@ -110,7 +110,7 @@ export function FindingsForm({
       header={
         <NavigationBar
           title={TITLE}
-          subtitle={joinDetails([formatPatientLabel(patient), formatDate(date)])}
+          subtitle={joinParts([formatPatientLabel(patient), formatDate(date)])}
           onBack={navigation.goBack}
         />
       }

@@ -1,4 +1,5 @@
 import { SITE_LABELS } from '@thrum/core/clinical';
+import { joinParts } from '@thrum/core/summary';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
@@ -12,7 +13,6 @@ import { LiveCard } from '@/features/recording/LiveCard';
 import { RecorderHeader } from '@/features/recording/RecorderHeader';
 import { SaveFailedView } from '@/features/recording/SaveFailedView';
 import { MicrophoneDeniedView } from '@/features/stethoscope/MicrophoneDeniedView';
-import { joinDetails } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/store/contexts';
 import { CurrentSitePanel } from './CurrentSitePanel';
@@ -55,7 +55,7 @@ function LoadedExamScreen({
   const header = (
     <RecorderHeader
       title={records.patient.name}
-      subtitle={joinDetails([
+      subtitle={joinParts([
         'Guided exam',
         site && `Site ${records.examOrder.indexOf(site) + 1} of ${rows.length}`,
       ])}

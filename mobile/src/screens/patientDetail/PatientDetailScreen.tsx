@@ -2,6 +2,7 @@ import { listCardiacEntries } from '@thrum/core/assessment';
 import { canManageClinic, formatWeight } from '@thrum/core/clinic';
 import { formatSex } from '@thrum/core/clinical';
 import type { Archive } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/atoms/Button';
@@ -24,7 +25,7 @@ import { PatientLoader, type AssessedPatient } from '@/features/patients/Patient
 import { useUpdatePatientMutation } from '@/features/patients/patientsApi';
 import { ExportSheet } from '@/features/sharing/ExportSheet';
 import { ReplacedValuesNotice } from '@/features/sync/ReplacedValuesNotice';
-import { joinDetails, preventBreaksInDetails } from '@/formatting/text';
+import { preventBreaksInDetails } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
 import { useClinicSettings, useUser } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
@@ -93,7 +94,7 @@ function PatientDetail({ dog }: { dog: AssessedPatient }): ReactElement {
       contentStyle={styles.content}
     >
       <Text variant="caption" color="textSecondary">
-        {joinDetails([
+        {joinParts([
           patient.breed,
           formatPatientAge(patient),
           patient.sex !== 'unknown' && formatSex(patient),

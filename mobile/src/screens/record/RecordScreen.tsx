@@ -1,4 +1,5 @@
 import type { Recording } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { SiteTiles } from '@/components/molecules/SiteTiles';
 import { useImportAction } from '@/features/audioImport/useImportInbox';
@@ -12,7 +13,6 @@ import { useCaptureSettings } from '@/features/recording/useCaptureSettings';
 import { useLiveInput } from '@/features/recording/useLiveInput';
 import { useRecordingPhase } from '@/features/recording/useRecordingPhase';
 import { getVisitRecords, useSaveRecordingMutation } from '@/features/visits/visitsApi';
-import { joinDetails } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { VisitTiles } from './VisitTiles';
 
@@ -65,7 +65,7 @@ function LoadedRecordScreen({
   return (
     <RecorderLayout
       title={patient.name}
-      subtitle={joinDetails([
+      subtitle={joinParts([
         patient.practiceId && `ID ${patient.practiceId}`,
         patient.ownerLabel,
         patient.breed,

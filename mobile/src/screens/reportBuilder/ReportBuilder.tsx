@@ -1,5 +1,6 @@
 import { reportTemplateSchema } from '@thrum/core/records';
 import { TEMPLATE_LABELS } from '@thrum/core/report';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { FlagList } from '@/components/molecules/FlagList';
@@ -17,7 +18,7 @@ import { SectionSwitches } from '@/features/reports/SectionSwitches';
 import { ShareActions } from '@/features/reports/ShareActions';
 import type { VisitReports } from '@/features/reports/useVisitReports';
 import { formatDate } from '@/formatting/dates';
-import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { formatPatientLabel } from '@/formatting/text';
 import { useReportBuilder } from './useReportBuilder';
 
 interface ReportBuilderProps {
@@ -42,7 +43,7 @@ export function ReportBuilder({
   const header = (
     <NavigationBar
       title="Report"
-      subtitle={joinDetails([formatPatientLabel(content.patient), formatDate(content.visit.date)])}
+      subtitle={joinParts([formatPatientLabel(content.patient), formatDate(content.visit.date)])}
       action={
         openedReport && {
           label: 'Delete',

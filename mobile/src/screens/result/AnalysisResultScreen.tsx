@@ -1,4 +1,5 @@
 import { canReviewVisits, SITE_LABELS } from '@thrum/core/clinical';
+import { joinParts } from '@thrum/core/summary';
 import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Card } from '@/components/atoms/Card';
@@ -15,7 +16,7 @@ import { ReviewSheet } from '@/features/visits/review/ReviewSheet';
 import { ReviewStatus } from '@/features/visits/review/ReviewStatus';
 import { ActionFooter } from '@/features/visits/VisitActions';
 import { RecordingLoader, type AssessedRecording } from '@/features/visits/VisitLoader';
-import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { formatPatientLabel } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
 import { useUser } from '@/store/contexts';
 import { CauseCard, StageCard } from './CauseAndStage';
@@ -73,7 +74,7 @@ function ResultView(storedRecording: AssessedRecording): ReactElement {
       header={
         <NavigationBar
           title="Result"
-          subtitle={joinDetails([formatPatientLabel(patient), SITE_LABELS[take.site]])}
+          subtitle={joinParts([formatPatientLabel(patient), SITE_LABELS[take.site]])}
           onBack={navigation.goBack}
           action={{ label: 'Visit', onPress: openVisit }}
         />

@@ -1,6 +1,7 @@
 import type { FindingSource, VisitAssessment } from '@thrum/core/assessment';
 import { ADJUSTED_LABEL, STAGE_LABELS } from '@thrum/core/clinical';
 import type { Site } from '@thrum/core/records';
+import { getCauseHeading } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -9,7 +10,7 @@ import { useIsLargeText } from '@/components/hooks/windowSize';
 import { LabeledCard } from '@/components/molecules/LabeledCard';
 import { Notice } from '@/components/molecules/Notice';
 import { SectionLabel } from '@/components/molecules/Section';
-import { getCauseHeading, getStageHeading, hasNothingToStage } from '@/features/visits/visitLabels';
+import { getStageHeading, hasNothingToStage } from '@/features/visits/visitLabels';
 import { formatDate } from '@/formatting/dates';
 import { borderWidths, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';

@@ -1,11 +1,11 @@
 import type { GradeSource, Take } from '@thrum/core/assessment';
 import { getMemberName } from '@thrum/core/clinical';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useMembers } from '@/features/clinic/useMembers';
 import { formatDate, formatTime } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
 
 /** With an estimated grade, the decision is on the cause or the stage. */
 const DECISION_VERBS: Record<GradeSource, string> = {
@@ -29,7 +29,7 @@ export function DecisionCard({ take }: { take: Take }): ReactElement | null {
         subtitle={
           overriddenAt === null
             ? undefined
-            : joinDetails([formatDate(overriddenAt), formatTime(overriddenAt)])
+            : joinParts([formatDate(overriddenAt), formatTime(overriddenAt)])
         }
       />
     </ListCard>

@@ -1,5 +1,6 @@
 import { chooseTake, isFinishedAnalysis } from '@thrum/core/assessment';
 import { canReviewVisits, getUnreadableAdvice, SITE_LABELS } from '@thrum/core/clinical';
+import { formatGrade } from '@thrum/core/summary';
 import { isToday } from 'date-fns/isToday';
 import { useAnalysisActions } from '@/features/analysis/useAnalysisActions';
 import { listEarlierResults } from '@/features/visits/earlierResults';
@@ -11,7 +12,6 @@ import {
 import type { AssessedRecording } from '@/features/visits/VisitLoader';
 import { useVisitEditor } from '@/features/visits/visitsApi';
 import { formatDate } from '@/formatting/dates';
-import { formatGrade } from '@/formatting/text';
 import { useStackNavigation } from '@/navigation/routes';
 import { useUser } from '@/store/contexts';
 

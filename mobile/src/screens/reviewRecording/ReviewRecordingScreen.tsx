@@ -1,5 +1,6 @@
 import type { AudioSettings } from '@thrum/core/audio';
 import { SITE_LABELS } from '@thrum/core/clinical';
+import { joinParts } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { GainRow } from '@/components/molecules/GainRow';
 import { ListCard } from '@/components/molecules/ListCard';
@@ -15,7 +16,7 @@ import type { Interruption } from '@/features/recording/interruptions';
 import { FindingsRow } from '@/features/visits/FindingsRow';
 import { RecordingLoader, type AssessedRecording } from '@/features/visits/VisitLoader';
 import { useVisitEditor } from '@/features/visits/visitsApi';
-import { formatLength, formatPatientLabel, joinDetails } from '@/formatting/text';
+import { formatLength, formatPatientLabel } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
 import { InterruptionNotice } from './InterruptionNotice';
 import { PhonocardiogramCard } from './PhonocardiogramCard';
@@ -70,7 +71,7 @@ function ReviewView({
   const header = (
     <NavigationBar
       title={TITLE}
-      subtitle={joinDetails([
+      subtitle={joinParts([
         formatPatientLabel(patient),
         SITE_LABELS[recording.site],
         formatLength(recording.durationSec),

@@ -1,6 +1,7 @@
 import type { SiteAssessment, Take, VisitAssessment } from '@thrum/core/assessment';
 import { LOW_CONFIDENCE_LABEL, SITE_LABELS } from '@thrum/core/clinical';
 import type { Recording } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -15,7 +16,6 @@ import { SpeakerHint } from '@/features/playback/SpeakerHint';
 import { usePlayback } from '@/features/playback/usePlayback';
 import { TAKE_STATUS_LABELS } from '@/features/visits/visitLabels';
 import { formatTime } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
 import { sizes, spacing } from '@/theme/layout';
 
 const TRACE_DURATION_SEC = 2.4;
@@ -57,7 +57,7 @@ export function TakeList({ assessment, getTakeAction }: TakeListProps): ReactEle
           <TakeRow
             key={take.id}
             take={take}
-            details={joinDetails([
+            details={joinParts([
               site.takes.length > 1 && formatTime(take.createdAt),
               getQualifier(take, site, assessment),
             ])}

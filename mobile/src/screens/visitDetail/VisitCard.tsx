@@ -7,6 +7,7 @@ import {
 } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
 import { ADJUSTED_LABEL, STAGE_LABELS } from '@thrum/core/clinical';
+import { getCauseHeading, joinParts } from '@thrum/core/summary';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -17,14 +18,13 @@ import { SectionLabel } from '@/components/molecules/Section';
 import { ReviewStatus } from '@/features/visits/review/ReviewStatus';
 import {
   describeRateAndRhythm,
-  getCauseHeading,
   getStageHeading,
   hasNothingToStage,
 } from '@/features/visits/visitLabels';
 import type { AssessedVisit } from '@/features/visits/visitsApi';
 import { VisitSummary } from '@/features/visits/VisitSummary';
 import { formatDate } from '@/formatting/dates';
-import { formatCount, joinDetails } from '@/formatting/text';
+import { formatCount } from '@/formatting/text';
 import { useClinicSettings } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
 
@@ -50,7 +50,7 @@ export function VisitCard({ patient, visits, assessment }: AssessedVisit): React
         assessment={assessment}
         details={[
           describeSites(assessment),
-          joinDetails([
+          joinParts([
             describeRateAndRhythm(assessment),
             measuredWeightKg === null ? 'Not weighed' : formatWeight(measuredWeightKg, weightUnit),
           ]),
@@ -135,10 +135,7 @@ export function NewerDiagnosisNotice({
   return (
     <Notice
       tone="accent"
-      title={joinDetails([
-        formatDiagnosis(diagnosis),
-        diagnosis.stage && `stage ${diagnosis.stage}`,
-      ])}
+      title={joinParts([formatDiagnosis(diagnosis), diagnosis.stage && `stage ${diagnosis.stage}`])}
       message="Confirmed after this review. Reports include it, and the visit shows it once a veterinarian signs again."
       action={onSign && { label: 'Sign again', onPress: onSign }}
     />

@@ -1,6 +1,7 @@
 import type { Take } from '@thrum/core/assessment';
 import { canReviewVisits } from '@thrum/core/clinical';
 import type { Site } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { GlowBackdrop } from '@/components/atoms/GlowBackdrop';
 import { Text } from '@/components/atoms/Text';
@@ -24,7 +25,7 @@ import { ActionFooter, ActionList } from '@/features/visits/VisitActions';
 import { VisitLoader } from '@/features/visits/VisitLoader';
 import type { AssessedVisit } from '@/features/visits/visitsApi';
 import { formatDate } from '@/formatting/dates';
-import { formatPatientLabel, joinDetails } from '@/formatting/text';
+import { formatPatientLabel } from '@/formatting/text';
 import { useStackNavigation, type ScreenProps } from '@/navigation/routes';
 import { useUser } from '@/store/contexts';
 import { TakeList } from './TakeList';
@@ -64,7 +65,7 @@ function VisitView({ assessedVisit, isReviewQueue }: VisitViewProps): ReactEleme
   });
 
   const siteToGrade = gradeSheet.isOpen && sites.find(({ site }) => site === gradeSheet.value);
-  const inputNames = joinDetails([...new Set(visit.recordings.map(({ inputName }) => inputName))]);
+  const inputNames = joinParts([...new Set(visit.recordings.map(({ inputName }) => inputName))]);
   const openEditor = (): void => navigation.navigate('EditVisit', { visitId });
   const openFindings = (): void =>
     navigation.navigate('ExamFindings', { patientId: patient.id, visitId });
@@ -82,7 +83,7 @@ function VisitView({ assessedVisit, isReviewQueue }: VisitViewProps): ReactEleme
       header={
         <NavigationBar
           title="Visit"
-          subtitle={joinDetails([formatPatientLabel(patient), formatDate(visit.date)])}
+          subtitle={joinParts([formatPatientLabel(patient), formatDate(visit.date)])}
           onBack={navigation.goBack}
           action={{ label: 'Edit', onPress: openEditor }}
         />

@@ -5,13 +5,12 @@ import {
   getTransferTimeoutMs,
   type AnalysisResponse,
 } from '@thrum/core/api';
+import { estimateWavByteCount } from '@thrum/core/audio';
 import { MAX_RECORDING_SEC, type AnalysisInputs, type Recording } from '@thrum/core/records';
 import type { AxiosInstance } from 'axios';
 import type { FileStore } from '../files/FileStore';
 
 export const ANALYSIS_PATH = '/analysis';
-
-const BYTES_PER_SAMPLE = 2;
 
 /** Sends POST /analysis. The recording's audio file must exist in files. */
 export async function requestAnalysis(
@@ -31,7 +30,7 @@ export async function requestAnalysis(
   const timeout =
     durationSec <= MAX_RECORDING_SEC
       ? ANALYSIS_TIMEOUT_MS
-      : getTransferTimeoutMs(durationSec * sampleRate * BYTES_PER_SAMPLE);
+      : getTransferTimeoutMs(estimateWavByteCount(durationSec, sampleRate));
   // postForm replaces axios's URL-encoded default type, which Android refuses for a multipart body.
   const response = await http.postForm(ANALYSIS_PATH, form, { timeout });
   return analysisResponseSchema.parse(response.data);

@@ -1,9 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { toCalendarDate } from '@thrum/core/assessment';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { formatCalendarDate } from '@/formatting/dates';
 import type { DatePickerProps } from './DatePicker';
 import { DatePickerSheet } from './DatePickerSheet';
 
@@ -21,7 +21,7 @@ export function SystemDatePicker({
 
   // The Android dialog resets its selection whenever a handler's identity changes.
   const [dialogHandlers] = useState(() => ({
-    onValueChange: (_event: unknown, date: Date) => onPick(formatCalendarDate(date)),
+    onValueChange: (_event: unknown, date: Date) => onPick(toCalendarDate(date)),
     onNeutralButtonPress: () => onPick(null),
     onDismiss: onCancel,
   }));
@@ -47,7 +47,7 @@ export function SystemDatePicker({
           mode="date"
           display="spinner"
           value={parseISO(date)}
-          onValueChange={(_event, pickedDate) => setDate(formatCalendarDate(pickedDate))}
+          onValueChange={(_event, pickedDate) => setDate(toCalendarDate(pickedDate))}
           style={styles.wheels}
         />
       )}

@@ -1,5 +1,11 @@
 import { getTransferTimeoutMs } from '@thrum/core/api';
-import { decodeWav, readWavHeader, resampleAudio, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
+import {
+  decodeWav,
+  estimateWavByteCount,
+  readWavHeader,
+  resampleAudio,
+  STORED_SAMPLE_RATE_HZ,
+} from '@thrum/core/audio';
 import { getRecordingFilePath } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
 import { isAxiosError, type AxiosInstance } from 'axios';
@@ -11,8 +17,6 @@ import { audioFiles } from '../database/schema';
 import { getErrorStatus } from '../http/httpErrors';
 import type { NetworkMonitor } from '../network/NetworkMonitor';
 import { AudioUnavailableError, type AudioUnavailableReason } from './errors';
-
-const BYTES_PER_SAMPLE = 2;
 
 interface RecordingAudioStoreOptions {
   database: LocalDatabase;
@@ -34,7 +38,7 @@ async function requireVisitId(orm: Orm, recordingId: string): Promise<string> {
 async function estimateByteCount(orm: Orm, recordingId: string): Promise<number> {
   const { recordings } = await requireVisit(orm, await requireVisitId(orm, recordingId));
   const [{ durationSec, sampleRate }] = recordings.filter(({ id }) => id === recordingId);
-  return durationSec * sampleRate * BYTES_PER_SAMPLE;
+  return estimateWavByteCount(durationSec, sampleRate);
 }
 
 /** Reads one account's audio, and downloads the files that this phone lacks. */

@@ -15,6 +15,7 @@ import {
   STAGE_LABELS,
 } from '@thrum/core/clinical';
 import { acvimStageSchema, etiologySchema, type Site } from '@thrum/core/records';
+import { formatGrade } from '@thrum/core/summary';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
@@ -24,7 +25,6 @@ import { RadioRow } from '@/components/molecules/RadioRow';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { useVisitEditor, type AssessedVisit } from '@/features/visits/visitsApi';
-import { formatGrade } from '@/formatting/text';
 import { useServices, useUser } from '@/store/contexts';
 import { DecisionSection } from './DecisionSection';
 import { GradeBadge } from './GradeBadge';

@@ -5,6 +5,7 @@ import {
   getLowConfidenceAdvice,
   LOW_CONFIDENCE_LABEL,
 } from '@thrum/core/clinical';
+import { formatGrade } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -17,7 +18,6 @@ import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { Notice } from '@/components/molecules/Notice';
-import { formatGrade } from '@/formatting/text';
 import { sizes, spacing } from '@/theme/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 import { TracePlayer } from '../trace/TracePlayer';

@@ -1,4 +1,5 @@
 import type { Recording } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -8,7 +9,7 @@ import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { RecordingTrace } from '@/components/molecules/RecordingTrace';
 import { SpeakerHint } from '@/features/playback/SpeakerHint';
 import { usePlayback } from '@/features/playback/usePlayback';
-import { formatLength, joinDetails } from '@/formatting/text';
+import { formatLength } from '@/formatting/text';
 import { spacing } from '@/theme/layout';
 
 const TRACE_HEIGHT = 56;
@@ -31,7 +32,7 @@ export function SavedRecordingCard({
         <View style={styles.texts}>
           <Text variant="subtitle">{isUnreadable ? 'Unreadable' : 'Recording saved'}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
-            {joinDetails([formatLength(recording.durationSec), recording.inputName])}
+            {joinParts([formatLength(recording.durationSec), recording.inputName])}
           </Text>
         </View>
         <GradeSummary grade={null} />

@@ -6,6 +6,7 @@ import {
 } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
 import type { Visit } from '@thrum/core/records';
+import { CRITERION_STATUS_LABELS, formatCriterionValue, joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/atoms/Chip';
@@ -20,9 +21,9 @@ import { sizes, spacing } from '@/theme/layout';
 import type { Measurements } from './testFormSchema';
 
 const STATUS_APPEARANCES = {
-  met: { label: 'Met', icon: 'checkmark-circle', color: 'accent' },
-  not_met: { label: 'Not met', icon: 'close-circle-outline', color: 'textSecondary' },
-  not_measured: { label: 'Not measured', icon: 'ellipse-outline', color: 'iconMuted' },
+  met: { icon: 'checkmark-circle', color: 'accent' },
+  not_met: { icon: 'close-circle-outline', color: 'textSecondary' },
+  not_measured: { icon: 'ellipse-outline', color: 'iconMuted' },
 } as const;
 
 const STAND_IN_HINT = 'May stand in without an echo';
@@ -73,18 +74,13 @@ export function B2CriteriaCard({ measurements, date, visits }: B2CriteriaCardPro
   );
 }
 
-function formatValue({ id, value }: B2Criterion): string | null {
-  if (value === null) return null;
-  if (id === 'murmur') return `${value}/6`;
-  return id === 'lviddn' ? value.toFixed(2) : String(value);
-}
-
 function CriterionRow({ criterion, hint }: { criterion: B2Criterion; hint: string }): ReactElement {
-  const { label, icon, color } = STATUS_APPEARANCES[criterion.status];
+  const { icon, color } = STATUS_APPEARANCES[criterion.status];
+  const label = CRITERION_STATUS_LABELS[criterion.status];
   const title = `${criterion.name} ${criterion.threshold}`;
-  const valueText = formatValue(criterion);
+  const valueText = formatCriterionValue(criterion);
   return (
-    <View accessible aria-label={[title, label, valueText].filter(Boolean).join(', ')}>
+    <View accessible aria-label={joinParts([title, label, valueText], ', ')}>
       <RowContent
         title={title}
         subtitle={hint}

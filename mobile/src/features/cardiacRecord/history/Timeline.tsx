@@ -5,6 +5,7 @@ import {
   type AssessedVisit,
 } from '@thrum/core/assessment';
 import type { CardiacEntry, DiagnosisEntry } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ListCard } from '@/components/molecules/ListCard';
@@ -12,7 +13,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import type { AssessedPatient } from '@/features/patients/PatientLoader';
 import { formatDate } from '@/formatting/dates';
-import { formatCount, joinDetails } from '@/formatting/text';
+import { formatCount } from '@/formatting/text';
 import { useClinicSettings } from '@/store/contexts';
 import type { EntryKind } from '../entryEdits';
 import { describeEntry, formatAuthor } from '../entryLabels';
@@ -72,7 +73,7 @@ export function Timeline({ dog, onOpenVisit, onOpenEntry }: TimelineProps): Reac
       <ListRow
         key={entry.id}
         title={formatDate(entry.date)}
-        titleAccessory={joinDetails([title, confirmation])}
+        titleAccessory={joinParts([title, confirmation])}
         subtitle={details || formatAuthor(entry)}
         onPress={() => onOpenEntry(entry.kind, entry.id)}
       />
@@ -80,7 +81,7 @@ export function Timeline({ dog, onOpenVisit, onOpenEntry }: TimelineProps): Reac
   }
 
   const testCount = assessment.history.tests.length;
-  const label = joinDetails([
+  const label = joinParts([
     visits.length === 0 ? 'No visits' : formatCount(visits.length, 'visit'),
     testCount === 0 ? 'No tests' : formatCount(testCount, 'test'),
   ]);

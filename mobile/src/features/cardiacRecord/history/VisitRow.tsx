@@ -1,5 +1,6 @@
 import type { AssessedVisit } from '@thrum/core/assessment';
 import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
+import { joinParts } from '@thrum/core/summary';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { useIsLargeText } from '@/components/hooks/windowSize';
 import { GradeSummary } from '@/components/molecules/GradeSummary';
 import { RecordingTrace } from '@/components/molecules/RecordingTrace';
 import { formatRelativeDate } from '@/formatting/dates';
-import { describeGrade, joinDetails } from '@/formatting/text';
+import { describeGrade } from '@/formatting/text';
 import { sizes, spacing } from '@/theme/layout';
 
 const TRACE_DURATION_SEC = 1.6;
@@ -32,7 +33,7 @@ export function VisitRow({ visit, assessment, today, onPress }: VisitRowProps): 
       ? VISIT_STATUS_LABELS[review ? 'reviewed' : 'analyzed']
       : unrecordedStatus;
   // The dog's history is on the record card, so only this visit's own flags are listed.
-  const warnings = joinDetails(flags.map(({ kind, label }) => kind !== 'history' && label));
+  const warnings = joinParts(flags.map(({ kind, label }) => kind !== 'history' && label));
 
   return (
     <Pressable

@@ -1,9 +1,9 @@
 import type { Archive, Patient } from '@thrum/core/records';
+import { ARCHIVE_REASON_LABELS } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { RadioList } from '@/components/molecules/RadioList';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { ARCHIVE_REASON_LABELS } from '../patientLabels';
 
 const REASONS: Archive['reason'][] = ['died', 'moved_away', 'other'];
 

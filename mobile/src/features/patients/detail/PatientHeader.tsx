@@ -1,10 +1,10 @@
 import type { Patient } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
-import { joinDetails } from '@/formatting/text';
 import { sizes, spacing } from '@/theme/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
@@ -39,7 +39,7 @@ export function PatientHeader({ patient, onBack, onEdit }: PatientHeaderProps): 
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.text}
         >
-          {joinDetails([practiceId && `ID ${practiceId}`, ownerLabel])}
+          {joinParts([practiceId && `ID ${practiceId}`, ownerLabel])}
         </Text>
       </View>
       <Pressable feedback="opacity" onPress={onEdit} style={styles.action}>

@@ -1,4 +1,5 @@
 import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
+import { AWAITING_IMAGING_LABEL } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Pressable } from '@/components/atoms/Pressable';
@@ -7,7 +8,6 @@ import type { PatientFilter } from '@/services/database/Repositories';
 import type { ColorName } from '@/theme/colors';
 import { borderWidths, radii, sizes, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
-import { AWAITING_IMAGING_LABEL } from '../patientLabels';
 import { SearchField } from '../SearchField';
 import type { PatientList } from './usePatientList';
 

@@ -1,3 +1,4 @@
+import { joinParts } from '@thrum/core/summary';
 import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GradeNumber } from '@/components/atoms/GradeNumber';
@@ -6,7 +7,7 @@ import { Icon } from '@/components/atoms/Icon';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
 import { useIsLargeText } from '@/components/hooks/windowSize';
-import { describeGrade, joinDetails } from '@/formatting/text';
+import { describeGrade } from '@/formatting/text';
 import type { PatientFilter, PatientListRow } from '@/services/database/Repositories';
 import { borderWidths, radii, sizes, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -48,7 +49,7 @@ export const PatientRow = memo(function PatientRow({
   const lineStyle = useIsLargeText() ? undefined : styles.line;
   const { name, practiceId, breed, ownerLabel } = row.patient;
   const { grade, isClear, lastVisitDate, flags } = row.summary;
-  const ageAndOwner = joinDetails([formatPatientAge(row.patient), ownerLabel]);
+  const ageAndOwner = joinParts([formatPatientAge(row.patient), ownerLabel]);
   const seenText = lastVisitDate && `Seen ${formatInlineDate(lastVisitDate, today)}`;
   const conditions = describeCondition(row);
   const nextStep = describeNextStep(row, filter, today);

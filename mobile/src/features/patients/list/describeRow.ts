@@ -1,9 +1,10 @@
 import { formatDiagnosis, getFlagHeadline, type Flag } from '@thrum/core/assessment';
 import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
+import { AWAITING_IMAGING_LABEL } from '@thrum/core/summary';
 import { parseISO } from 'date-fns/parseISO';
 import { formatDate, formatMonth, formatRelativeDate } from '@/formatting/dates';
 import type { PatientFilter, PatientListRow } from '@/services/database/Repositories';
-import { AWAITING_IMAGING_LABEL, formatArchive, formatTimeUntilDue } from '../patientLabels';
+import { formatArchive, formatTimeUntilDue } from '../patientLabels';
 
 type Summary = PatientListRow['summary'];
 

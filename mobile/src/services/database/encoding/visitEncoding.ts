@@ -1,4 +1,5 @@
 import { visitSchema, type Analysis, type Recording, type Visit } from '@thrum/core/records';
+import type { Fields } from '@thrum/core/sync';
 import { packBeats, packPeaks, unpackBeats, unpackPeaks } from './packNumbers';
 import { packWords, unpackWords } from './packWords';
 
@@ -63,8 +64,6 @@ const INPUT_KEYS = [
 ];
 
 const EDIT_KEYS = ['revision', 'authorId', 'authorName', 'editedAt', 'keys'];
-
-type Fields = Record<string, unknown>;
 
 /** The fields that have no position, then the values of a leading run of keys. */
 type PackedFields = [otherFields: Fields, ...values: unknown[]];
