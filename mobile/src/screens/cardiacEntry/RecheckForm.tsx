@@ -1,27 +1,17 @@
-import { toCalendarDate } from '@thrum/core/assessment';
 import type { RecheckEntry } from '@thrum/core/records';
-import { add } from 'date-fns/add';
-import { parseISO } from 'date-fns/parseISO';
+import { AWAITING_IMAGING_LABEL } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Text } from '@/components/atoms/Text';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
+import { DueDateControl } from '@/components/molecules/DueDateControl';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { ListCard } from '@/components/molecules/ListCard';
-import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { buildRecheck } from '@/features/cardiacRecord/entryEdits';
 import { getPlanDateRange, recheckFormSchema } from '@/features/cardiacRecord/forms/entrySchemas';
 import { DateField } from '@/features/patients/form/DateField';
 import { EntryForm, type EntryProps } from './EntryForm';
-
-const MONTH_COUNTS = ['0', '1', '3', '6', '12'] as const;
-const MONTH_COUNT_LABELS = { 0: 'None', 1: '1 mo', 3: '3 mo', 6: '6 mo', 12: '12 mo' };
-
-function getDueDate(today: string, monthCount: string): string | null {
-  if (monthCount === '0') return null;
-  return toCalendarDate(add(parseISO(today), { months: Number(monthCount) }));
-}
 
 /** The newest entry's wait for imaging is over once a test result follows it. */
 function isImagingAwaited(
@@ -60,17 +50,16 @@ export function RecheckForm({ dog, entry }: EntryProps<'recheck'>): ReactElement
         placeholder="No date"
         {...getPlanDateRange(today)}
       />
-      <SegmentedControl
+      <DueDateControl
         label="Due in"
-        options={MONTH_COUNTS}
-        optionLabels={MONTH_COUNT_LABELS}
-        value={MONTH_COUNTS.find((count) => getDueDate(today, count) === dueDate.value) ?? null}
-        onChange={(monthCount) => dueDate.onChange(getDueDate(today, monthCount))}
+        startDate={today}
+        value={dueDate.value}
+        onChange={dueDate.onChange}
       />
       <FormTextField control={control} name="plan" label="Plan" placeholder="Optional" />
       <ListCard>
         <SwitchRow
-          label="Awaiting imaging"
+          label={AWAITING_IMAGING_LABEL}
           size="regular"
           value={isAwaitingImaging.value}
           onChange={isAwaitingImaging.onChange}

@@ -1,16 +1,15 @@
+import { AWAITING_IMAGING_LABEL } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
+import { DueDateControl } from '@/components/molecules/DueDateControl';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
-import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { formatDate } from '@/formatting/dates';
 import { useServices } from '@/store/contexts';
 import { getDueDate, type RecheckChoice } from './recheckChoice';
 
-const MONTH_OPTIONS = ['0', '1', '3', '6', '12'] as const;
-const MONTH_LABELS = { 0: 'None', 1: '1 mo', 3: '3 mo', 6: '6 mo', 12: '12 mo' };
 const MAX_INTERVAL = { years: 5 };
 
 interface RecheckFieldsProps {
@@ -31,17 +30,14 @@ export function RecheckFields({
   const picker = useDialogControl();
   const { dueDate, isAwaitingImaging } = value;
   const minimumDate = getDueDate(visitDate, { days: 1 });
-  const getOptionDate = (months: string): string | null =>
-    months === '0' ? null : getDueDate(visitDate, { months: Number(months) });
 
   return (
     <Section label="Recheck">
-      <SegmentedControl
+      <DueDateControl
         label="Recheck"
-        options={MONTH_OPTIONS}
-        optionLabels={MONTH_LABELS}
-        value={MONTH_OPTIONS.find((months) => getOptionDate(months) === dueDate) ?? null}
-        onChange={(months) => onChange({ ...value, dueDate: getOptionDate(months) })}
+        startDate={visitDate}
+        value={dueDate}
+        onChange={(date) => onChange({ ...value, dueDate: date })}
       />
       <View>
         <ListRow
@@ -52,7 +48,7 @@ export function RecheckFields({
           onPress={picker.open}
         />
         <SwitchRow
-          label="Awaiting imaging"
+          label={AWAITING_IMAGING_LABEL}
           subtitle="Stays listed until a test result is added"
           value={isAwaitingImaging}
           onChange={(isOn) => onChange({ ...value, isAwaitingImaging: isOn })}
