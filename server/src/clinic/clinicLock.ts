@@ -13,9 +13,15 @@ import {
   type Queryable,
 } from '../database/connection';
 import { createBusyError } from '../http/AdmissionControl';
+import { HttpError } from '../http/HttpError';
 import { findProfile } from '../me/profile';
 
 const mutexByClinicId = new Map<string, Mutex>();
+
+/** Not a 401, on which a phone deletes its records: the caller may have joined another clinic. */
+export function createClinicChangedError(): HttpError {
+  return new HttpError(403, 'forbidden', "the caller's clinicId changed during the request");
+}
 
 /** Queues a clinic's writes in this process, so that only one holds a connection while it waits. */
 async function runInClinicQueue<TResult>(
@@ -50,7 +56,8 @@ export function runClinicTransaction<TResult>(
       await lockClinic(transaction, caller.clinicId);
       const profile = await findProfile(transaction, caller.id);
       if (profile === null) throw createAccountDeletedError();
-      if (profile.clinicId !== caller.clinicId) throw createMembershipRevokedError();
+      if (profile.clinicId === null) throw createMembershipRevokedError();
+      if (profile.clinicId !== caller.clinicId) throw createClinicChangedError();
       return operation(transaction, profile);
     }),
   );

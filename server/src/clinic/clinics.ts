@@ -3,11 +3,11 @@ import { canManageClinic } from '@thrum/core/clinic';
 import type { User } from '@thrum/core/records';
 import { isSameValue } from '@thrum/core/sync';
 import { eq } from 'drizzle-orm';
-import { createAccountDeletedError } from '../auth/unauthorizedErrors';
 import { clinics } from '../database/accountTables';
 import type { Queryable } from '../database/connection';
 import { HttpError } from '../http/HttpError';
 import { recordActivities } from './activity';
+import { createClinicChangedError } from './clinicLock';
 
 export function assertCanManageClinic(user: User): void {
   if (!canManageClinic(user)) {
@@ -21,8 +21,7 @@ export async function getClinic(database: Queryable, clinicId: string): Promise<
     .select({ id, name, settings })
     .from(clinics)
     .where(eq(id, clinicId));
-  // Only the deletion of its last member's account removes a clinic during a request.
-  if (clinic === undefined) throw createAccountDeletedError();
+  if (clinic === undefined) throw createClinicChangedError();
   return clinic;
 }
 

@@ -1,5 +1,6 @@
 import { INVALID_INVITE_CODE, MEMBERSHIP_REVOKED_CODE } from '@thrum/core/api';
 import { createPatientFixture } from '@thrum/core/testing';
+import { TableLock } from '../testing/TableLock';
 import { addMember, createClinic, signIn, signUp, startTestServer } from '../testing';
 
 const server = await startTestServer();
@@ -347,5 +348,22 @@ describe('DELETE /clinic/members/:id', () => {
 
   it('refuses a vet of another clinic', async () => {
     expect((await removeMember(await createClinic(server.url), staff)).status).toBe(404);
+  });
+});
+
+describe('a request that waits while its caller joins another clinic', () => {
+  it('gets 403, and no 401 on which the phone would delete its records', async () => {
+    const caller = await createClinic(server.url);
+    const lock = await TableLock.lockClinicRow(server.database.url, caller.user.clinicId);
+    const response = caller.sendRequest('PUT', '/patients', { changes: [] });
+    await lock.waitForBlockedQuery();
+    await server.database.runQuery('update memberships set clinic_id = $1 where user_id = $2', [
+      (await createClinic(server.url)).user.clinicId,
+      caller.user.id,
+    ]);
+
+    await lock.unlockTable();
+
+    expect((await response).status).toBe(403);
   });
 });

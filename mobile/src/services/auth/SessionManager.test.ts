@@ -1,10 +1,11 @@
-import { createPatientFixture } from '@thrum/core/testing';
+import { createPatientFixture, createRecordingFixture } from '@thrum/core/testing';
 import { addMember, ApiClient, createClinic, signUp, startTestServer } from '@thrum/server/testing';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import {
   AuthorizationFlow,
   readAuthorizationCode,
 } from '../../../../server/src/testing/AuthorizationFlow';
+import { DEVICE_STORAGE_ID } from '../files/deviceFiles';
 import { createHttpClient } from '../http/createHttpClient';
 import { SessionManager } from './SessionManager';
 
@@ -80,6 +81,12 @@ async function joinWithInvite() {
   const { code } = await vet.fetchJson('POST', '/clinic/invites', { role: 'staff' });
   const termsAcceptedAt = new Date().toISOString();
   await sessionManager.joinClinic({ displayName: 'Sam', inviteCode: code, termsAcceptedAt });
+}
+
+/** Leaves the storage as 1.0.0 did. */
+async function signOutAndDeleteIndex() {
+  await sessionManager.signOut();
+  await services.createFileStore(DEVICE_STORAGE_ID).deleteFile('localAccounts.json');
 }
 
 async function countLocalTablesAndFiles(userId) {
@@ -210,6 +217,17 @@ describe('SessionManager', () => {
     expect(await countLocalTablesAndFiles(nurse.user.id)).toBe(0);
   });
 
+  it('deletes the unindexed copy of a member who was removed while signed out', async () => {
+    const nurse = await addMember(vet);
+    await signIn(nurse);
+    await signOutAndDeleteIndex();
+    await vet.sendRequest('DELETE', `/clinic/members/${nurse.user.id}`);
+
+    await signIn(nurse);
+
+    expect(await countLocalTablesAndFiles(nurse.user.id)).toBe(0);
+  });
+
   it('names the clinic that removed a member while signed out, after a restart too', async () => {
     const nurse = await addMember(vet);
     await vet.sendRequest('DELETE', `/clinic/members/${nurse.user.id}`);
@@ -245,6 +263,23 @@ describe('SessionManager', () => {
     await getSession().account.sync.syncRecords();
 
     expect(await countPatients()).toBe(1);
+  });
+
+  it('keeps the unassigned recordings of a member who leaves an empty clinic', async () => {
+    await signIn(await createClinic(server.url));
+    const { id, filePath } =
+      await getSession().account.repositories.unassignedRecordings.saveRecording({
+        fields: createRecordingFixture(),
+        wavBytes: Uint8Array.of(1, 2),
+      });
+
+    await joinWithInvite();
+
+    const { repositories, files } = getSession().account;
+    expect(await repositories.unassignedRecordings.listRecordings()).toMatchObject([
+      { recording: { id } },
+    ]);
+    expect(await files.readBytes(filePath)).toEqual(Uint8Array.of(1, 2));
   });
 
   it('hides the previous clinic’s records when the profile names another clinic', async () => {
@@ -331,6 +366,17 @@ describe('a membership that a restore of the server lost', () => {
     await reconnectNetwork();
     await sessionManager.joinClinic(nurse.user);
     await getSession().account.sync.syncRecords();
+
+    await joinWithInvite();
+
+    expect(await countServerPatients()).toBe(1);
+  });
+
+  it('keeps unindexed records when the member first creates a clinic by mistake', async () => {
+    await signOutAndDeleteIndex();
+    services.network.setAirplaneMode(false);
+    await signIn(nurse);
+    await sessionManager.joinClinic(nurse.user);
 
     await joinWithInvite();
 

@@ -123,15 +123,13 @@ export class SessionManager {
     await this.endSession(token, 'deleted');
   }
 
-  /** Creates or joins a clinic. Leaving an empty clinic deletes it, on the server and here. */
+  /** Creates or joins a clinic. Leaving an empty clinic deletes it on the server. */
   async joinClinic(update: ProfileUpdate): Promise<void> {
-    const { token, profile: previousProfile } = this.getCredentials();
+    const { token } = this.getCredentials();
     const profile = await putProfile(this.createSessionClient(token), update);
     await this.mutex.runExclusive(async () => {
       if (this.credentials?.token !== token) return;
       await this.storeCredentials({ token, profile });
-      if (profile.clinicId !== previousProfile.clinicId)
-        await deleteClinicData(this.services, previousProfile);
     });
   }
 
@@ -198,7 +196,8 @@ export class SessionManager {
     const { profile, removedFromClinicName } = credentials;
     if (removedFromClinicName !== undefined)
       return { name: removedFromClinicName, reason: 'removed' };
-    const localAccount = (await listLocalAccounts(this.services, profile)).at(-1);
+    const localAccounts = await listLocalAccounts(this.services, profile);
+    const localAccount = localAccounts.filter(({ clinicName }) => clinicName !== '').at(-1);
     return localAccount
       ? { reason: 'lost', name: localAccount.clinicName, id: localAccount.clinicId }
       : null;

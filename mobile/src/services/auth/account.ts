@@ -6,12 +6,15 @@ import { ImportInbox } from '../audioImport/ImportInbox';
 import { ClinicStore } from '../clinic/ClinicStore';
 import type { DatabaseChangeListener } from '../database/DatabaseChange';
 import { openAccountDatabase } from '../database/openAccountDatabase';
+import type { LocalDatabase } from '../database/openLocalDatabase';
 import type { Repositories } from '../database/Repositories';
+import { writeUnassignedRecording } from '../database/repositories/unassignedRecordingRepository';
+import { logError } from '../diagnostics/log';
 import type { FileStore } from '../files/FileStore';
 import type { Services } from '../Services';
 import { RecordingAudioStore } from '../sync/RecordingAudioStore';
 import { SyncEngine } from '../sync/SyncEngine';
-import { registerLocalAccount } from './localAccounts';
+import { listLocalAccounts, registerLocalAccount } from './localAccounts';
 
 /** The storage and the server connection of one signed-in user. */
 export interface Account {
@@ -28,21 +31,57 @@ export interface Account {
   close(): Promise<void>;
 }
 
+function openStorage(
+  services: Services,
+  { storageId, clinicId }: { storageId: string; clinicId: string },
+): Promise<LocalDatabase> {
+  return openAccountDatabase({
+    databases: services.databases,
+    storageId,
+    files: services.createFileStore(storageId),
+    clinicId,
+    createId: services.createId,
+    getNow: () => new Date(),
+  });
+}
+
+/** Unassigned recordings belong to no clinic and never sync, so they follow their user. */
+async function collectUnassignedRecordings(
+  services: Services,
+  user: User,
+  database: LocalDatabase,
+): Promise<void> {
+  for (const localAccount of await listLocalAccounts(services, user)) {
+    if (localAccount.clinicId === user.clinicId) continue;
+    const source = await openStorage(services, localAccount);
+    try {
+      const { unassignedRecordings } = source.repositories;
+      for (const record of await unassignedRecordings.listRecordings()) {
+        const { id, filePath } = record.recording;
+        const wavBytes = await source.files.readBytes(filePath);
+        await database.connection.runTransaction(async (transaction) => {
+          await transaction.createFile(filePath, wavBytes);
+          await writeUnassignedRecording(transaction, record);
+        });
+        await unassignedRecordings.discardRecording(id);
+      }
+    } finally {
+      await source.close();
+    }
+  }
+}
+
 export async function openAccount(
   services: Services,
   user: User,
   http: AxiosInstance,
 ): Promise<Account> {
   const storageId = await registerLocalAccount(services, user);
-  const files = services.createFileStore(storageId);
-  const database = await openAccountDatabase({
-    databases: services.databases,
-    storageId,
-    files,
-    clinicId: user.clinicId,
-    createId: services.createId,
-    getNow: () => new Date(),
-  });
+  const database = await openStorage(services, { storageId, clinicId: user.clinicId });
+  const { files } = database;
+  await collectUnassignedRecordings(services, user, database).catch((error: unknown) =>
+    logError('collect unassigned recordings', error),
+  );
   const localeDefaults = getLocaleDefaults(services.locale);
   const clinic = await ClinicStore.open({ database, profile: user, localeDefaults });
   const sync = new SyncEngine({ database, http, network: services.network, userId: user.id });

@@ -2,6 +2,7 @@ import type { Profile, Removal } from '@thrum/core/api';
 import { userSchema, type User } from '@thrum/core/records';
 import { isSameValue } from '@thrum/core/sync';
 import { z } from 'zod';
+import { readStoredClinicId } from '../database/openAccountDatabase';
 import { DEVICE_STORAGE_ID, readText, writeText } from '../files/deviceFiles';
 import type { Services } from '../Services';
 import { parseStoredJson } from './credentials';
@@ -37,11 +38,21 @@ export async function listLocalAccounts(
   return (await readIndex(services)).filter((account) => account.authSubject === authSubject);
 }
 
-/**
- * Returns the id of the user's database and file directory. A user's first one is the user id,
- * which is where release 1.0.0 stored them with no index.
- */
+/** Release 1.0.0 stored a user's records under the user id, with no index and no clinic name. */
+async function indexUserIdStorage(services: Services, { id, authSubject }: Profile): Promise<void> {
+  const accounts = await readIndex(services);
+  if (accounts.some(({ storageId }) => storageId === id)) return;
+  const clinicId = await readStoredClinicId(services.databases, id);
+  if (clinicId === null) return;
+  await writeIndex(services, [
+    { authSubject, clinicId, clinicName: '', storageId: id },
+    ...accounts,
+  ]);
+}
+
+/** Returns the id of the user's database and file directory. A user's first one is the user id. */
 export async function registerLocalAccount(services: Services, user: User): Promise<string> {
+  await indexUserIdStorage(services, user);
   const accounts = await readIndex(services);
   const storedAccount = accounts.find(
     ({ authSubject, clinicId }) => authSubject === user.authSubject && clinicId === user.clinicId,
@@ -92,6 +103,7 @@ export async function applyRemovals(
   profile: Profile,
   removals: Removal[],
 ): Promise<Removal[]> {
+  if (removals.length > 0) await indexUserIdStorage(services, profile);
   const accounts = await listLocalAccounts(services, profile);
   const findAccount = (removal: Removal): LocalAccount | undefined =>
     accounts.find(({ clinicId }) => clinicId === removal.clinicId);
@@ -99,9 +111,8 @@ export async function applyRemovals(
     (removal) => removal.removedAt > (findAccount(removal)?.joinedAt ?? ''),
   );
 
-  const hasUnindexedStorage = accounts.length === 0 && profile.clinicId === null;
   for (const removal of currentRemovals) {
-    const storageId = hasUnindexedStorage ? profile.id : findAccount(removal)?.storageId;
+    const storageId = findAccount(removal)?.storageId;
     if (storageId !== undefined) await deleteStorage(services, storageId);
   }
   return currentRemovals;

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { logError } from '../diagnostics/log';
 import { Connection, DAMAGE_MARKER_PATH } from './Connection';
-import { DatabaseDamagedError } from './errors';
+import { DatabaseDamagedError, isDatabaseDamaged } from './errors';
 import {
   openLocalDatabase,
   type LocalDatabase,
@@ -53,6 +53,25 @@ function insertUnsentRows(
       await orm.delete(recoveredAudio).where(eq(recoveredAudio.recordingId, row.id));
     }
   });
+}
+
+/** Returns the clinic of a database of any version, or null when it is empty or damaged. */
+export async function readStoredClinicId(
+  databases: SqliteDatabases,
+  storageId: string,
+): Promise<string | null> {
+  const driver = await databases.openDatabase(storageId);
+  try {
+    const columns = await driver.executeStatement('PRAGMA table_info(clinic)', []);
+    if (columns.length === 0) return null;
+    const rows = (await driver.executeStatement('SELECT id FROM clinic', [])) as [id: string][];
+    return rows.at(0)?.[0] ?? null;
+  } catch (error) {
+    if (isDatabaseDamaged(error)) return null;
+    throw error;
+  } finally {
+    await driver.close();
+  }
 }
 
 /** Opens the user's database. A damaged one is replaced by an empty one, which sync fills again. */

@@ -10,7 +10,6 @@ import { LibsqlDatabases } from '../../../../dev/src/standIns/LibsqlDatabases';
 import { insertSyncedRecords, openTestDatabase } from '../../../../dev/src/testing/testDatabase';
 import { StorageFullError } from './errors';
 import { DEFAULT_PREFERENCES } from './preferences';
-import { pendingChanges, visits } from './schema';
 
 const NEW_RECORDING = {
   patientId: 'patient-1',
@@ -67,15 +66,10 @@ describe('openLocalDatabase', () => {
     },
   );
 
-  it('deletes the rows, queue and files of another clinic', async () => {
-    const phone = await createPhone();
-    await phone.repositories.visits.saveRecording(NEW_RECORDING);
+  it('refuses the database of another clinic', async () => {
+    const { reopenDatabase } = await createPhone();
 
-    const { connection } = await phone.reopenDatabase({ clinicId: 'clinic-2' });
-
-    expect(await connection.runQuery((orm) => orm.select().from(visits))).toEqual([]);
-    expect(await connection.runQuery((orm) => orm.select().from(pendingChanges))).toEqual([]);
-    expect(await phone.files.listFiles('audio')).toEqual([]);
+    await expect(reopenDatabase({ clinicId: 'clinic-2' })).rejects.toThrow('received clinic-2');
   });
 
   it('refuses a database that a newer version migrated', async () => {

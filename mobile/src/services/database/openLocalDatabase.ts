@@ -13,19 +13,7 @@ import { createPreferenceRepository } from './repositories/preferenceRepository'
 import { createReportRepository } from './repositories/reportRepository';
 import { createUnassignedRecordingRepository } from './repositories/unassignedRecordingRepository';
 import { createVisitRepository } from './repositories/visitRepository';
-import {
-  clinic,
-  deferredRows,
-  formDrafts,
-  members,
-  orphanedPatients,
-  orphanedVisits,
-  patients,
-  pendingChanges,
-  recoveredAudio,
-  refusedDeletions,
-  syncCursors,
-} from './schema';
+import { clinic } from './schema';
 import { evictAudio } from './storedFiles/audioEviction';
 import { deleteUnreferencedFiles } from './storedFiles/deleteUnreferencedFiles';
 import { registerRecoveredAudio, resolveRecoveredAudio } from './storedFiles/recoveredAudio';
@@ -51,29 +39,16 @@ export interface LocalDatabase {
   close(): Promise<void>;
 }
 
-/** Unassigned recordings belong to no dog, so they stay when the account joins another clinic. */
-const CLINIC_TABLES = [
-  patients,
-  pendingChanges,
-  deferredRows,
-  refusedDeletions,
-  formDrafts,
-  orphanedPatients,
-  orphanedVisits,
-  recoveredAudio,
-  syncCursors,
-  members,
-  clinic,
-];
-
-/** An account that left one clinic and joined another must not keep or push the old records. */
+/** Throws for the database of another clinic, whose records must be neither shown nor pushed. */
 async function bindToClinic(transaction: Transaction, clinicId: string): Promise<void> {
   const { orm } = transaction;
   const storedClinic = (await orm.select().from(clinic)).at(0);
   if (storedClinic?.id === clinicId) return;
+  if (storedClinic !== undefined) {
+    throw new Error(`clinicId must be ${storedClinic.id}, received ${clinicId}`);
+  }
 
-  if (storedClinic === undefined) await registerRecoveredAudio(transaction);
-  else for (const table of CLINIC_TABLES) await orm.delete(table);
+  await registerRecoveredAudio(transaction);
   await orm.insert(clinic).values({ id: clinicId });
 }
 
