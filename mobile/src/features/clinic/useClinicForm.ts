@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { useRequest } from '@/features/session/useRequest';
 import { useFormDraft } from '@/features/sync/useRecordForm';
+import { listReplacedValues } from '@/services/clinic/clinicEdits';
 import { useClinic } from '@/store/contexts';
 import { useClinicRequests } from './useClinicRequests';
 
@@ -44,7 +45,11 @@ export function useClinicForm(): ClinicForm {
     const changedEntries = Object.entries(values).filter(
       ([name, value]) => value !== initialValueByName.get(name),
     );
-    return saveEdits(Object.fromEntries(changedEntries));
+    const edits = Object.fromEntries(changedEntries);
+    return saveEdits(
+      edits,
+      listReplacedValues(edits, { base: getInitialValues(), remote: defaultValues }),
+    );
   }
 
   return {

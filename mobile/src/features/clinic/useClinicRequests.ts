@@ -8,7 +8,7 @@ interface ClinicRequests {
   /** Sends the pending edits, and resolves with the current members. Needs the server. */
   refreshClinic(): Promise<ClinicMember[]>;
   /** Applies edits at once, and sends them with the next sync. */
-  saveEdits(edits: ClinicEdits): Promise<void>;
+  saveEdits(edits: ClinicEdits, replacedValues?: ClinicEdits): Promise<void>;
 }
 
 export function useClinicRequests(): ClinicRequests {
@@ -22,8 +22,8 @@ export function useClinicRequests(): ClinicRequests {
         await clinic.reloadState();
         return members;
       },
-      async saveEdits(edits) {
-        await repositories.clinic.addPendingEdits(edits);
+      async saveEdits(edits, replacedValues) {
+        await repositories.clinic.addPendingEdits(edits, replacedValues);
         await clinic.reloadState();
         void sync.syncRecords();
       },

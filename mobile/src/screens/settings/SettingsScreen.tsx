@@ -12,7 +12,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { Section } from '@/components/molecules/Section';
 import { RecordingLengthSheet } from '@/components/organisms/RecordingLengthSheet';
 import { Screen } from '@/components/templates/Screen';
-import { RefusedEditsNotice } from '@/features/clinic/RefusedEditsNotice';
+import { ClinicEditNotices } from '@/features/clinic/ClinicEditNotices';
 import { PAPER_SIZE_LABELS, WEIGHT_UNIT_LABELS } from '@/features/clinic/useClinicForm';
 import { APP_VERSION_LABEL, useSupportActions } from '@/features/diagnostics/useSupportActions';
 import { useRequest } from '@/features/session/useRequest';
@@ -68,7 +68,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </ListCard>
       <Section label="Clinic">
-        <RefusedEditsNotice />
+        <ClinicEditNotices />
         <ListCard>
           <ListRow
             icon="business-outline"

@@ -19,6 +19,8 @@ export interface ClinicState {
   formerMembers: ClinicMember[];
   /** Pending edits to the clinic from a user who can no longer manage it. They are not applied. */
   refusedEdits: ClinicEdits;
+  /** The values from other phones that this user's edits replaced. */
+  replacedValues: ClinicEdits;
 }
 
 interface ClinicStoreOptions {
@@ -33,7 +35,7 @@ async function readState({
   profile,
   localeDefaults,
 }: ClinicStoreOptions): Promise<ClinicState> {
-  const { details, pendingEdits } = await database.repositories.clinic.getClinic();
+  const { details, pendingEdits, replacedValues } = await database.repositories.clinic.getClinic();
   const members = await database.repositories.members.listMembers();
   const syncedUser = { ...profile, ...members.find(({ id }) => id === profile.id) };
 
@@ -49,6 +51,7 @@ async function readState({
     members: [clinicMemberSchema.parse(user), ...members.filter(({ id }) => id !== user.id)],
     formerMembers: details?.formerMembers ?? [],
     refusedEdits: isManager ? {} : managerEdits,
+    replacedValues: isManager ? replacedValues : {},
   };
 }
 

@@ -10,6 +10,17 @@ export const clinicEditsSchema = userSchema
   .extend(storedSettingsSchema.shape);
 export type ClinicEdits = z.infer<typeof clinicEditsSchema>;
 
+/** Returns the values of remote that are new since base, and that edits will overwrite. */
+export function listReplacedValues(
+  edits: ClinicEdits,
+  { base, remote }: { base: ClinicEdits; remote: ClinicEdits },
+): ClinicEdits {
+  const replacedNames = (Object.keys(edits) as (keyof ClinicEdits)[]).filter(
+    (name) => ![base[name], edits[name], undefined, ''].includes(remote[name]),
+  );
+  return Object.fromEntries(replacedNames.map((name) => [name, remote[name]]));
+}
+
 /** The server's state as of the last sync, to which the pending edits are applied. */
 export const clinicDetailsSchema = clinicSchema.extend({
   formerMembers: z.array(clinicMemberSchema),

@@ -74,6 +74,18 @@ describe('edits made offline', () => {
     });
   });
 
+  it('show the value that another phone set meanwhile', async () => {
+    await phone.sync.syncRecords();
+    await addEdits({ phone: '555 0100', clinicName: 'Hill Vets' });
+    await vet.fetchJson('PUT', '/clinic', { settings: { phone: '555 0199', paperSize: 'a4' } });
+
+    await phone.sync.syncRecords();
+
+    const { settings, replacedValues } = await readState();
+    expect(settings.phone).toBe('555 0100');
+    expect(replacedValues).toEqual({ phone: '555 0199' });
+  });
+
   it('are not sent again once acknowledged', async () => {
     await addEdits(EDITS);
     await phone.sync.syncRecords();
@@ -90,7 +102,9 @@ describe('edits made offline', () => {
 
     await phone.sync.syncRecords();
 
-    expect((await readState()).settings.phone).toBe('555 0199');
+    const { settings, replacedValues } = await readState();
+    expect(settings.phone).toBe('555 0199');
+    expect(replacedValues).toEqual({});
   });
 
   it('are shown as refused to a vet who has become staff', async () => {

@@ -16,7 +16,11 @@ interface ClinicSyncContext {
 }
 
 /** Throws when the token now belongs to another clinic, which must not receive these records. */
-async function pullClinic(context: ClinicSyncContext, clinicId: string): Promise<MemberList> {
+async function pullClinic(
+  context: ClinicSyncContext,
+  clinicId: string,
+  sentEdits?: ClinicEdits,
+): Promise<MemberList> {
   const { repositories, http, requestConfig } = context;
   const memberList = await fetchMemberList(http, requestConfig);
   const { clinic, members, formerMembers } = memberList;
@@ -24,7 +28,7 @@ async function pullClinic(context: ClinicSyncContext, clinicId: string): Promise
     if (clinic.id !== clinicId) {
       throw new Error(`clinic.id must be ${clinicId}, received ${clinic.id}`);
     }
-    await repositories.clinic.saveDetails({ ...clinic, formerMembers });
+    await repositories.clinic.saveDetails({ ...clinic, formerMembers }, sentEdits);
   }
   await repositories.members.replaceMembers(members);
   return memberList;
@@ -72,7 +76,7 @@ export async function syncClinic(context: ClinicSyncContext): Promise<MemberList
   if (Object.keys(acceptedEdits).length === 0) return memberList;
 
   // The new values are stored before the edits are removed, so that the old ones never reappear.
-  const updatedMemberList = await pullClinic(context, clinicId);
+  const updatedMemberList = await pullClinic(context, clinicId, acceptedEdits);
   await clinic.removePendingEdits(acceptedEdits);
   return updatedMemberList;
 }

@@ -222,12 +222,17 @@ export interface StoredClinic {
   details: ClinicDetails | null;
   /** The edits that the server has not acknowledged. */
   pendingEdits: ClinicEdits;
+  /** The values from other phones that this phone's edits replaced, until its user has chosen. */
+  replacedValues: ClinicEdits;
 }
 
 export interface ClinicRepository {
   getClinic(): Promise<StoredClinic>;
-  saveDetails(details: ClinicDetails): Promise<void>;
-  addPendingEdits(edits: ClinicEdits): Promise<void>;
+  /** sentEdits are this phone's own values in details, which replace nobody's. */
+  saveDetails(details: ClinicDetails, sentEdits?: ClinicEdits): Promise<void>;
+  /** replacedValues are those that arrived while the form was open. */
+  addPendingEdits(edits: ClinicEdits, replacedValues?: ClinicEdits): Promise<void>;
+  dismissReplacedValues(values: ClinicEdits): Promise<void>;
   /** Keeps a field that was edited again to a different value. */
   removePendingEdits(edits: ClinicEdits): Promise<void>;
 }

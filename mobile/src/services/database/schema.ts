@@ -54,6 +54,7 @@ export const clinic = sqliteTable('clinic', {
   lastSyncedAtMs: integer('last_synced_at_ms').notNull().default(0),
   details: clinicDetailsJson('details'),
   pendingEdits: clinicEditsJson('pending_edits'),
+  replacedValues: clinicEditsJson('replaced_values'),
 });
 
 export const members = sqliteTable('members', {

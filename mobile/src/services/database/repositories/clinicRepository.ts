@@ -1,12 +1,17 @@
 import { isSameValue } from '@thrum/core/sync';
-import { clinicEditsSchema, type ClinicEdits } from '../../clinic/clinicEdits';
+import {
+  clinicEditsSchema,
+  listReplacedValues,
+  type ClinicDetails,
+  type ClinicEdits,
+} from '../../clinic/clinicEdits';
 import type { Connection, Orm } from '../Connection';
 import type { ClinicRepository, StoredClinic } from '../Repositories';
 import { clinic } from '../schema';
 
 async function readClinic(orm: Orm): Promise<StoredClinic> {
-  const [{ id, details, pendingEdits }] = await orm.select().from(clinic);
-  return { id, details, pendingEdits: pendingEdits ?? {} };
+  const [{ id, details, pendingEdits, replacedValues }] = await orm.select().from(clinic);
+  return { id, details, pendingEdits: pendingEdits ?? {}, replacedValues: replacedValues ?? {} };
 }
 
 function omitEdits(pendingEdits: ClinicEdits, omittedEdits: ClinicEdits): ClinicEdits {
@@ -14,6 +19,20 @@ function omitEdits(pendingEdits: ClinicEdits, omittedEdits: ClinicEdits): Clinic
   return Object.fromEntries(
     Object.entries(pendingEdits).filter(([name, value]) => omittedValues.get(name) !== value),
   );
+}
+
+function applyDetails(
+  { details: previousDetails, pendingEdits, replacedValues }: StoredClinic,
+  details: ClinicDetails,
+  sentEdits: ClinicEdits,
+): Partial<StoredClinic> {
+  // Before the first sync, the phone has the name from its profile and no settings.
+  const { name, settings } = previousDetails ?? { name: details.name, settings: {} };
+  const newValues = listReplacedValues(pendingEdits, {
+    base: { ...settings, clinicName: name, ...sentEdits },
+    remote: { ...details.settings, clinicName: details.name },
+  });
+  return { details, replacedValues: { ...replacedValues, ...newValues } };
 }
 
 export function createClinicRepository(connection: Connection): ClinicRepository {
@@ -31,11 +50,15 @@ export function createClinicRepository(connection: Connection): ClinicRepository
 
   return {
     getClinic: () => connection.runQuery(readClinic),
-    saveDetails: (details) => updateClinic(() => ({ details })),
-    addPendingEdits: (edits) =>
-      updateClinic(({ pendingEdits }) => ({
+    saveDetails: (details, sentEdits = {}) =>
+      updateClinic((storedClinic) => applyDetails(storedClinic, details, sentEdits)),
+    addPendingEdits: (edits, newValues) =>
+      updateClinic(({ pendingEdits, replacedValues }) => ({
         pendingEdits: clinicEditsSchema.parse({ ...pendingEdits, ...edits }),
+        replacedValues: omitEdits({ ...replacedValues, ...newValues }, edits),
       })),
+    dismissReplacedValues: (values) =>
+      updateClinic(({ replacedValues }) => ({ replacedValues: omitEdits(replacedValues, values) })),
     removePendingEdits: (edits) =>
       updateClinic(({ pendingEdits }) => ({ pendingEdits: omitEdits(pendingEdits, edits) })),
   };
