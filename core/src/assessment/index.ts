@@ -25,6 +25,7 @@ export * from './recheckOffer';
 export {
   applySignature,
   applyVisitEdit,
+  assessSitesAsSigned,
   getContentDigest,
   getSignature,
   type SignedResult,

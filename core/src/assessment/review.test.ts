@@ -8,7 +8,7 @@ import {
   createUserFixture,
 } from '../testing';
 import { getVisitAssessment } from './getVisitAssessment';
-import { applyVisitEdit, getContentDigest } from './review';
+import { applyVisitEdit, assessSitesAsSigned, getContentDigest } from './review';
 import { decideResult, removeRecording, signVisit } from './visitEdits';
 
 const SIGNED_AT = '2027-01-08T11:00:00.000Z';
@@ -227,6 +227,14 @@ describe('a visit that 1.0.0 reviewed', () => {
 
   it('needs review when the age changes from 9 to 1', () => {
     expect(assessVisit(visit, { birthDate: '2025-12-01' }).status).toBe('analyzed');
+  });
+
+  it('keeps the signed grade of a site with a thrill on an unreadable retake', () => {
+    const retakenVisit = addRetake(visit, ['mitral', 'unreadable']);
+    const [take, retake] = retakenVisit.recordings;
+    const recordings = [take, { ...retake, precordialThrill: 'palpable' }];
+
+    expect(assessSitesAsSigned({ ...retakenVisit, recordings })[0].result.grade).toBe(3);
   });
 
   it('keeps the signed stage through an edit that is not content', () => {

@@ -58,7 +58,7 @@ export function getContentDigest(visit: Visit): string {
 }
 
 /** Returns the sites with each analysis's levineGrade as stored, whatever thrill is entered. */
-export function assessSitesAsStored(visit: Visit): SiteAssessment[] {
+function assessSitesAsStored(visit: Visit): SiteAssessment[] {
   return assessSites(visit, (levineGrade) => levineGrade);
 }
 
@@ -76,6 +76,13 @@ export function getSignedResult(visit: Visit): SignedResult | null {
   if (grade === undefined) return null;
   const values = { grade, ...getStoredCauseAndStage(sites) };
   return { signerId: reviewedBy, signerName: '', signedAt: reviewedAt, ...values, dogFacts: null };
+}
+
+/** Returns the sites with the grades that a review covered, or with today's when there is none. */
+export function assessSitesAsSigned(visit: Visit): SiteAssessment[] {
+  return getSignedResult(visit)?.dogFacts === null
+    ? assessSitesAsStored(visit)
+    : assessSites(visit);
 }
 
 /** Returns the visit's last signature; for a review that was stored without one, builds it. */

@@ -3,7 +3,7 @@ import { getAgeYears } from '../clinical/age';
 import { isLessSevere, type DogFacts, type Patient, type Visit } from '../records';
 import { getCardiacHistory, type CardiacHistory } from './cardiacHistory';
 import { getCauseAndStage, type CauseAndStage, type Finding } from './causeAndStage';
-import { assessSitesAsStored, getSignedResult, type SignedResult } from './review';
+import { assessSitesAsSigned, getSignedResult, type SignedResult } from './review';
 import { assessSites, findLoudestTake, listSiteResults, type SiteAssessment } from './sites';
 import { getVisitDecisions } from './visitDecisions';
 import { getLastWeighing, toCalendarDate } from './visitHistory';
@@ -108,7 +108,7 @@ function getResultAsSigned(
   const signedResult = getSignedResult(visit);
   if (signedResult === null) return null;
 
-  const sites = signedResult.dogFacts === null ? assessSitesAsStored(visit) : assessSites(visit);
+  const sites = assessSitesAsSigned(visit);
   const signedFacts = signedResult.dogFacts ?? getSignedFacts(visit, sites, currentFacts);
   const previousResult = deriveResult(visit, sites, signedFacts);
   const correctedResult = deriveResult(

@@ -14,7 +14,8 @@ function describeMurmur({ assessment }: ReportContent): string {
       ({ timing }) => timing !== null && timing !== 'systolic' && timing !== loudestTake.timing,
     )
     .map(({ timing, site }) => `, and a ${timing} murmur at the ${site} site`);
-  return `A ${loudestTake.timing} murmur, ${location}${otherMurmurs.join('')}.`;
+  const murmur = loudestTake.isTimingAssumed ? 'murmur' : `${loudestTake.timing} murmur`;
+  return `A ${murmur}, ${location}${otherMurmurs.join('')}.`;
 }
 
 /**

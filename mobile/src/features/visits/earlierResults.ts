@@ -1,4 +1,4 @@
-import { assessSites, type GradedTake } from '@thrum/core/assessment';
+import { assessSitesAsSigned, type GradedTake } from '@thrum/core/assessment';
 import type { Site, Visit } from '@thrum/core/records';
 import { isBefore } from 'date-fns/isBefore';
 import type { AssessedVisit } from './visitsApi';
@@ -13,7 +13,7 @@ export function listEarlierResults({ visit, visits }: AssessedVisit, site: Site)
   return visits
     .filter(({ date }) => isBefore(date, visit.date))
     .flatMap((earlierVisit) => {
-      const take = assessSites(earlierVisit).find((entry) => entry.site === site)?.result;
+      const take = assessSitesAsSigned(earlierVisit).find((entry) => entry.site === site)?.result;
       return take ? { visit: earlierVisit, take } : [];
     });
 }

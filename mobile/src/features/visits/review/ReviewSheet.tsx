@@ -1,4 +1,4 @@
-import { getUnsignedAssessment } from '@thrum/core/assessment';
+import { getRecheckOffer, getUnsignedAssessment } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
@@ -45,7 +45,6 @@ export function ReviewSheet({
     choice.dueDate !== null &&
     choice.dueDate === initialChoice.dueDate &&
     choice.dueDate !== history.recheckDueDate;
-  const offerReason = stage.value === 'indeterminate' ? 'a puppy’s murmur' : stage.label;
 
   async function signVisit(): Promise<void> {
     const review = reviewVisit({
@@ -106,7 +105,7 @@ export function ReviewSheet({
       <RecheckFields
         visitDate={visit.date}
         value={choice}
-        hint={isOffered ? `Offered: ${offerReason}` : undefined}
+        hint={isOffered ? `Offered: ${getRecheckOffer(assessment).reason}` : undefined}
         onChange={setEditedChoice}
       />
     </BottomSheet>
