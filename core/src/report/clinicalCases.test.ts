@@ -73,15 +73,26 @@ describe('reports after a correction or a decision', () => {
   });
 
   it.each([
-    ['adjusted', analyzedSource, 'Clinician-adjusted'],
-    ['given by ear', createSourceFixture({ takes: [['mitral', 'failed']] }), 'Graded by ear'],
-  ])('keeps a grade that was %s when the weight changes', (_origin, source, expectedLabel) => {
-    const { owner, colleague } = renderReports(
-      editVisit(decide(source, { grade: 4 }), changeWeight),
-    );
+    ['adjusted', analyzedSource, 'Clinician-adjusted', ', systolic'],
+    ['given by ear', createSourceFixture({ takes: [['mitral', 'failed']] }), 'Graded by ear', ''],
+  ])(
+    'keeps a grade that was %s when the weight changes',
+    (_origin, source, expectedLabel, expectedTiming) => {
+      const { owner, colleague } = renderReports(
+        editVisit(decide(source, { grade: 4 }), changeWeight),
+      );
 
-    expect(owner).toContain(`4/6 Loud murmur ${expectedLabel}`);
-    expect(colleague).toContain(`4/6 Loud, systolic ${expectedLabel}`);
+      expect(owner).toContain(`4/6 Loud murmur ${expectedLabel}`);
+      expect(colleague).toContain(`4/6 Loud${expectedTiming} ${expectedLabel}`);
+    },
+  );
+
+  it('names no timing in the summary of a grade by ear', () => {
+    const source = createSourceFixture({ takes: [['mitral', 'failed']] });
+
+    expect(renderReports(decide(source, { grade: 4 })).colleague).toContain(
+      'A murmur, heard at the mitral site.',
+    );
   });
 
   it('changes nothing when the birth date moves by a week', () => {

@@ -61,7 +61,7 @@ export function ReportTextSheet({
   const discardDialog = useDialogControl();
   const label = TEXT_LABELS[id];
   const resultText = joinDetails([
-    describeMurmur(assessment.grade),
+    describeMurmur(assessment),
     stage.value !== 'indeterminate' && stage.label,
   ]);
 

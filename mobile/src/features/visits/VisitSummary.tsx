@@ -54,7 +54,7 @@ export function VisitSummary({ assessment, details }: VisitSummaryProps): ReactE
         )}
         <View style={!isLargeText && styles.texts}>
           <Text role="heading" variant="subtitle">
-            {describeMurmur(grade)}
+            {describeMurmur(assessment)}
           </Text>
           {details.filter(Boolean).map((detail) => (
             <Text key={detail} variant="caption" color="textSecondary">

@@ -19,9 +19,9 @@ export function describeTake({ createdAt, status, grade }: TakeOutline): string 
   return joinParts([formatTime(createdAt), outcome]);
 }
 
-export function describeMurmur(grade: number | null): string {
+export function describeMurmur({ grade, isIncomplete }: VisitAssessment): string {
   if (grade === null) return 'No grade yet';
-  if (grade === 0) return 'No murmur';
+  if (grade === 0) return isIncomplete ? 'Incomplete examination' : 'No murmur';
   return grade >= 5 ? 'Murmur with a thrill' : `${getGradeWord(grade)} murmur`;
 }
 

@@ -57,7 +57,11 @@ describe('the visit', () => {
       ]),
     );
 
-    expectTexts(['What to do next', 'Record this site again, or grade it by ear.']);
+    expectTexts([
+      'Incomplete examination',
+      'What to do next',
+      'Record this site again, or grade it by ear.',
+    ]);
   });
 
   it('shows the times of two takes of a site', async () => {
