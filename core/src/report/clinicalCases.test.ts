@@ -95,6 +95,14 @@ describe('reports after a correction or a decision', () => {
     );
   });
 
+  it('states no timing for a grade by ear', () => {
+    const source = decide(createSourceFixture({ takes: [['mitral', 'failed']] }), { grade: 4 });
+
+    expect(renderReports(source).colleague).toMatch(
+      /Summary A murmur, heard.*4\/6 Loud Graded by ear/,
+    );
+  });
+
   it('changes nothing when the birth date moves by a week', () => {
     const source = sign(analyzedSource);
 

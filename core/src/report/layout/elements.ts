@@ -41,7 +41,7 @@ export function renderHeading(title: string, caption = ''): Html {
   </div>`;
 }
 
-export function renderLine({ text, direction }: TextLine): Html {
+function renderLine({ text, direction }: TextLine): Html {
   return html`<p class="line" dir="${direction}">${text}<br /></p>`;
 }
 
