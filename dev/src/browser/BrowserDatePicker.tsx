@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { DatePickerProps } from '@/services/datePicker/DatePicker';
 import { DatePickerSheet } from '@/services/datePicker/DatePickerSheet';
+import type { DatePickerProps } from '@/services/Services';
 import { radii, spacing } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 

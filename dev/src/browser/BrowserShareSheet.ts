@@ -1,5 +1,5 @@
 import { html, type Html } from '@thrum/core/html';
-import type { SharedFile, ShareSheet } from '@/services/sharing/ShareSheet';
+import type { SharedFile, ShareSheet } from '@/services/Services';
 import { addPreviewFont } from './addPreviewFont';
 
 /** FakePdfPrinter stores HTML, which opens in a tab from where the browser can print it. */

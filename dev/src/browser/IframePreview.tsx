@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { HtmlPreviewProps } from '@/services/htmlPreview/HtmlPreview';
+import type { HtmlPreviewProps } from '@/services/Services';
 import { addPreviewFont } from './addPreviewFont';
 
 /** An iframe ignores the viewport meta tag, so a transform does the scaling. */

@@ -1,4 +1,4 @@
-import type { DocumentPicker, PickedFile } from '@/services/documentPicker/DocumentPicker';
+import type { DocumentPicker, PickedFile } from '@/services/Services';
 import { createIncomingFiles } from '../standIns/FakeIncomingShares';
 
 /** Resolves to an empty list when the user cancels. */

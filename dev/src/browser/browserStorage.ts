@@ -1,6 +1,6 @@
 import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 import type { FileStore } from '@/services/files/FileStore';
-import type { TokenStorage } from '@/services/tokens/TokenStorage';
+import type { TokenStorage } from '@/services/Services';
 import { KeyValueFileStore } from '../standIns/KeyValueFileStore';
 
 export function createBrowserTokenStorage(key: string): TokenStorage {

@@ -1,5 +1,5 @@
 import type { IncomingFiles } from '@/services/audioImport/IncomingFiles';
-import type { DocumentPicker, PickedFile } from '@/services/documentPicker/DocumentPicker';
+import type { DocumentPicker, PickedFile } from '@/services/Services';
 import { createIncomingFiles } from './FakeIncomingShares';
 
 export class FakeDocumentPicker implements DocumentPicker {

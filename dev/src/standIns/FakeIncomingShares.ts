@@ -1,6 +1,6 @@
 import type { IncomingFiles, IncomingShares } from '@/services/audioImport/IncomingFiles';
-import type { PickedFile } from '@/services/documentPicker/DocumentPicker';
 import { ListenerSet } from '@/services/ListenerSet';
+import type { PickedFile } from '@/services/Services';
 
 export function createIncomingFiles(files: PickedFile[], deleteCopies = () => {}): IncomingFiles {
   return {

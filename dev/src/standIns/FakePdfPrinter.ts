@@ -1,4 +1,4 @@
-import type { PdfPrinter } from '@/services/printing/PdfPrinter';
+import type { PdfPrinter } from '@/services/Services';
 
 /** Returns the HTML itself as the file's bytes, since a web page cannot print to a file. */
 export class FakePdfPrinter implements PdfPrinter {

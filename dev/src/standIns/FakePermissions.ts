@@ -1,8 +1,4 @@
-import type {
-  PermissionName,
-  Permissions,
-  PermissionStatus,
-} from '@/services/permissions/Permissions';
+import type { PermissionName, Permissions, PermissionStatus } from '@/services/Services';
 
 /** Everything starts as granted, and a request grants an undetermined permission. */
 export class FakePermissions implements Permissions {

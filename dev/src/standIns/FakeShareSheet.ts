@@ -1,4 +1,4 @@
-import type { SharedFile, ShareSheet } from '@/services/sharing/ShareSheet';
+import type { SharedFile, ShareSheet } from '@/services/Services';
 
 export class FakeShareSheet implements ShareSheet {
   readonly sharedFiles: SharedFile[] = [];

@@ -1,19 +1,91 @@
-import type { DeviceLocale } from '@thrum/core/clinic';
+import type { DeviceLocale, PaperSize } from '@thrum/core/clinic';
 import type { AxiosInstance } from 'axios';
-import type { IncomingShares } from './audioImport/IncomingFiles';
+import type { ComponentType } from 'react';
+import type { IncomingFiles, IncomingShares } from './audioImport/IncomingFiles';
 import type { AuthorizationGrant } from './auth/accountRequests';
 import type { SqliteDatabases } from './database/SqliteDriver';
-import type { DatePicker } from './datePicker/DatePicker';
-import type { DocumentPicker } from './documentPicker/DocumentPicker';
 import type { FileStore } from './files/FileStore';
-import type { HtmlPreview } from './htmlPreview/HtmlPreview';
 import type { NetworkMonitor } from './network/NetworkMonitor';
-import type { Permissions } from './permissions/Permissions';
-import type { PdfPrinter } from './printing/PdfPrinter';
-import type { ShareSheet } from './sharing/ShareSheet';
 import type { AudioPlayer } from './player/AudioPlayer';
 import type { Stethoscope } from './stethoscope/Stethoscope';
-import type { TokenStorage } from './tokens/TokenStorage';
+
+/** Protected storage for one value of under 2 KB. */
+export interface TokenStorage {
+  readValue(): Promise<string | null>;
+  writeValue(value: string): Promise<void>;
+  deleteValue(): Promise<void>;
+}
+
+export type PermissionName = 'microphone' | 'bluetooth';
+
+/** undetermined means that requestAccess() may still show the system prompt. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface Permissions {
+  /** Never shows a prompt. */
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  /** Shows the system prompt where the system still allows one. */
+  requestAccess(name: PermissionName): Promise<PermissionStatus>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** Each method resolves to null when the user cancels. */
+export interface DocumentPicker {
+  pickAudioFiles(): Promise<IncomingFiles | null>;
+  /** assertSize runs before the file is read, and what it throws rejects the promise. */
+  pickCsvFile(assertSize: (byteCount: number) => void): Promise<PickedFile | null>;
+}
+
+export interface PdfPrinter {
+  /** Returns the bytes of a PDF with no margins. */
+  printToPdf(html: string, paperSize: PaperSize): Promise<Uint8Array>;
+}
+
+export type SharedFileType = 'pdf' | 'txt' | 'wav' | 'zip';
+
+export interface SharedFile {
+  uri: string;
+  /** The name that the recipient sees, extension included. */
+  fileName: string;
+  type: SharedFileType;
+}
+
+/** The system share sheet. */
+export interface ShareSheet {
+  /** Resolves when the sheet closes. Neither platform reports whether the file was sent. */
+  shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+/** Every date is a calendar date (YYYY-MM-DD), so no time zone can shift it. */
+export interface DatePickerProps {
+  title: string;
+  initialDate: string;
+  minimumDate: string;
+  maximumDate: string;
+  /** Receives null when the user clears the date. */
+  onPick: (date: string | null) => void;
+  onCancel: () => void;
+}
+
+/** A modal picker that is open while it is mounted. */
+export type DatePicker = ComponentType<DatePickerProps>;
+
+export interface HtmlPreviewProps {
+  /** A self-contained document whose viewport meta tag sets its width. */
+  html: string;
+  /** Enables scrolling and zooming. */
+  isInteractive: boolean;
+}
+
+/** Fills its parent and scales the document to that width. It runs no script and opens no link. */
+export type HtmlPreview = ComponentType<HtmlPreviewProps>;
 
 /** The I/O that an entry point passes to the app. */
 export interface Services {

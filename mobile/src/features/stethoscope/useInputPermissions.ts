@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { logError } from '@/services/diagnostics/log';
-import type { PermissionName } from '@/services/permissions/Permissions';
+import type { PermissionName } from '@/services/Services';
 import { useServices } from '@/store/contexts';
 
 type PermissionState = 'checking' | 'granted' | 'denied';

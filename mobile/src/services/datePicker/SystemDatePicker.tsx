@@ -4,7 +4,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import type { DatePickerProps } from './DatePicker';
+import type { DatePickerProps } from '../Services';
 import { DatePickerSheet } from './DatePickerSheet';
 
 /** Android's calendar dialog, or iOS's wheels in a sheet. */

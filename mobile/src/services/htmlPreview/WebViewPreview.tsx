@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { HtmlPreviewProps } from './HtmlPreview';
+import type { HtmlPreviewProps } from '../Services';
 
 /** The address under which iOS loads source.html. */
 const DOCUMENT_URL = 'about:blank';

@@ -1,6 +1,6 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
-import type { PermissionStatus } from './Permissions';
+import type { PermissionStatus } from '../Services';
 
 export const ANDROID_12_API_LEVEL = 31;
 

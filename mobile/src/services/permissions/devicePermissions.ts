@@ -1,7 +1,7 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Linking } from 'react-native';
+import type { PermissionName, Permissions, PermissionStatus } from '../Services';
 import { createBluetoothPermission, type SystemPermission } from './bluetoothPermission';
-import type { PermissionName, Permissions, PermissionStatus } from './Permissions';
 
 /** Android reports an expired "Only this time" grant as denied, although it prompts again. */
 async function getMicrophoneStatus(): Promise<PermissionStatus> {

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import type { PdfPrinter } from './PdfPrinter';
+import type { PdfPrinter } from '../Services';
 
 /** In points. */
 const PAGE_SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };

@@ -2,7 +2,7 @@ import type { PaperSize } from '@thrum/core/clinic';
 import type { Report } from '@thrum/core/records';
 import type { ReportRepository } from '../database/Repositories';
 import { REPORT_DIRECTORY, type FileStore } from '../files/FileStore';
-import type { PdfPrinter } from '../printing/PdfPrinter';
+import type { PdfPrinter } from '../Services';
 
 interface PrintDependencies {
   pdfPrinter: PdfPrinter;

@@ -1,6 +1,6 @@
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { Share } from 'react-native';
-import type { SharedFileType, ShareSheet } from './ShareSheet';
+import type { SharedFileType, ShareSheet } from '../Services';
 
 /** Android reads mimeType and iOS reads UTI. */
 const TYPE_OPTIONS: Record<SharedFileType, SharingOptions> = {

@@ -1,6 +1,6 @@
 import type { Account } from '../auth/account';
 import { SHARED_COPY_DIRECTORY, type DownloadOptions } from '../files/FileStore';
-import type { ShareSheet } from './ShareSheet';
+import type { ShareSheet } from '../Services';
 import { createFileName } from './shareStoredFile';
 
 export class ExportDownloadError extends Error {

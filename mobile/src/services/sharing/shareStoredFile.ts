@@ -1,5 +1,5 @@
 import { SHARED_COPY_DIRECTORY, type FileStore } from '../files/FileStore';
-import type { SharedFileType, ShareSheet } from './ShareSheet';
+import type { SharedFileType, ShareSheet } from '../Services';
 
 interface StoredFile {
   /** Relative to the account's file directory. */

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { BleManager, State, type Device } from 'react-native-ble-plx';
 import { logError } from '../diagnostics/log';
 import { ANDROID_12_API_LEVEL } from '../permissions/bluetoothPermission';
-import type { Permissions } from '../permissions/Permissions';
+import type { Permissions } from '../Services';
 import { waitForMs } from '../waitForMs';
 
 const SCAN_DURATION_MS = 3000;

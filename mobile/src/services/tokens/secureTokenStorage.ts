@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import type { TokenStorage } from '../Services';
 import * as SecureStore from 'expo-secure-store';
-import type { TokenStorage } from './TokenStorage';
 
 /** The default fails while an iPhone is locked, and lets a backup copy the token to another one. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
