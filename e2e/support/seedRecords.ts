@@ -31,12 +31,12 @@ export async function seedVisit(
   plan: Partial<VisitPlan> = {},
   edit = (visit: Visit): Visit => visit,
 ): Promise<Visit> {
-  const simulated = await createSimulatedVisit(member, patient, {
+  const simulation = await createSimulatedVisit(member, patient, {
     recordings: [{ site: 'mitral', preset: 'moderate' }],
     ...plan,
   });
-  const edited = edit(simulated.visit);
-  const visit = edited.status === 'reviewed' ? edited : applySignature(edited, null);
-  await uploadVisit(member, { ...simulated, visit });
+  const editedVisit = edit(simulation.visit);
+  const visit = editedVisit.status === 'reviewed' ? editedVisit : applySignature(editedVisit, null);
+  await uploadVisit(member, { ...simulation, visit });
   return visit;
 }

@@ -1,6 +1,7 @@
 import { getRecordingAssessment } from '@thrum/core/assessment';
 import { SITE_LABELS } from '@thrum/core/clinical';
 import type { Patient, Recording } from '@thrum/core/records';
+import { joinParts } from '@thrum/core/summary';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { Chip } from '@/components/atoms/Chip';
@@ -26,7 +27,7 @@ import {
 import { PatientChooserSheet } from '@/features/patients/PatientChooserSheet';
 import { DiscardRecordingDialog } from '@/features/recording/DiscardRecordingDialog';
 import { INTERRUPTION_TITLES } from '@/features/recording/interruptions';
-import { formatLength, joinDetails } from '@/formatting/text';
+import { formatLength } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
 import type { UnassignedRecording } from '@/services/database/unassignedRecording';
 import { useAccount } from '@/store/contexts';
@@ -141,7 +142,7 @@ function LoadedResultScreen({
       header={
         <NavigationBar
           title="Result"
-          subtitle={joinDetails(['No dog chosen', !isRecovered && SITE_LABELS[recording.site]])}
+          subtitle={joinParts(['No dog chosen', !isRecovered && SITE_LABELS[recording.site]])}
           onBack={navigation.goBack}
           trailing={<Chip label="Not saved" tone="warning" />}
         />
