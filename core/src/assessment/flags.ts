@@ -188,8 +188,8 @@ export function listHistoryFlags(
 
 /** Returns the label of the most urgent flag, joining a rate with an irregular rhythm. */
 export function getFlagHeadline(flags: Flag[]): string | null {
-  const [first, second] = flags;
-  if (first === undefined) return null;
-  if (first.kind !== 'rate' || second?.kind !== 'rhythm') return first.label;
-  return `${first.code === 'fast_rate' ? 'Fast' : 'Slow'}, irregular rhythm`;
+  const [firstFlag, secondFlag] = flags;
+  if (firstFlag === undefined) return null;
+  if (firstFlag.kind !== 'rate' || secondFlag?.kind !== 'rhythm') return firstFlag.label;
+  return `${firstFlag.code === 'fast_rate' ? 'Fast' : 'Slow'}, irregular rhythm`;
 }

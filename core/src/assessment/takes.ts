@@ -77,9 +77,9 @@ export function hasOverride(record: DecisionRecord): boolean {
 type CreationKey = Pick<Take, 'id' | 'createdAt'>;
 
 /** Orders oldest first. The id breaks ties, so that every phone computes the same order. */
-export function compareByCreation(first: CreationKey, second: CreationKey): number {
-  const differenceMs = Date.parse(first.createdAt) - Date.parse(second.createdAt);
-  return differenceMs || (first.id < second.id ? -1 : 1);
+export function compareByCreation(firstRecord: CreationKey, secondRecord: CreationKey): number {
+  const differenceMs = Date.parse(firstRecord.createdAt) - Date.parse(secondRecord.createdAt);
+  return differenceMs || (firstRecord.id < secondRecord.id ? -1 : 1);
 }
 
 /** Returns the most recently decided record. */

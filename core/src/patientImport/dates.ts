@@ -47,12 +47,12 @@ export function readDateInEachOrder(text: string, today: string): Record<DateOrd
   if (parts.length !== 3) return repeatForEachOrder(null);
 
   const monthIndices = parts.map((part) => MONTH_NAMES.indexOf(part.slice(0, 3)));
-  const [first, second, third] = parts.map(
+  const [firstPart, secondPart, thirdPart] = parts.map(
     (part, index) => monthIndices[index] + 1 || parseInt(part),
   );
-  const readYearFirst = (): string | null => buildDate(parts[0], second, third, today);
-  const readDayFirst = (): string | null => buildDate(parts[2], second, first, today);
-  const readMonthFirst = (): string | null => buildDate(parts[2], first, second, today);
+  const readYearFirst = (): string | null => buildDate(parts[0], secondPart, thirdPart, today);
+  const readDayFirst = (): string | null => buildDate(parts[2], secondPart, firstPart, today);
+  const readMonthFirst = (): string | null => buildDate(parts[2], firstPart, secondPart, today);
 
   if (/^\d{4}$/.test(parts[0])) return repeatForEachOrder(readYearFirst());
   if (monthIndices[0] !== -1) return repeatForEachOrder(readMonthFirst());

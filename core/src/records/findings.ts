@@ -23,8 +23,11 @@ export type AcvimStage = z.infer<typeof acvimStageSchema>;
 export const heartFailureSchema = z.enum(['none', 'current_or_past', 'refractory']);
 export type HeartFailure = z.infer<typeof heartFailureSchema>;
 
-export function isLessSevere(first: HeartFailure, second: HeartFailure): boolean {
-  return heartFailureSchema.options.indexOf(first) < heartFailureSchema.options.indexOf(second);
+export function isLessSevere(firstStatus: HeartFailure, secondStatus: HeartFailure): boolean {
+  return (
+    heartFailureSchema.options.indexOf(firstStatus) <
+    heartFailureSchema.options.indexOf(secondStatus)
+  );
 }
 
 export const murmurTimingSchema = z.enum(['systolic', 'continuous', 'diastolic']);

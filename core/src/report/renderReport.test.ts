@@ -193,7 +193,7 @@ describe('renderReport sections', () => {
     ['colleague', 'notes', 'Coughs at night'],
   ])('switches the %s report’s %s', (template, section, expectedText) => {
     const records = { visit: { clinicianNotes: 'Coughs at night' }, visits: [EARLIER_VISIT] };
-    const otherSections = ALL_SECTIONS.filter((other) => other !== section);
+    const otherSections = ALL_SECTIONS.filter((otherSection) => otherSection !== section);
 
     expect(renderText(template, records)).toContain(expectedText);
     expect(renderText(template, records, otherSections)).not.toContain(expectedText);

@@ -29,7 +29,9 @@ export function getAttribution(
 
 /** Returns edits in revision order, each with only the keys that no later edit has overwritten. */
 export function compactEdits(edits: Edit[]): Edit[] {
-  const newestFirst = [...edits].sort((first, second) => second.revision - first.revision);
+  const newestFirst = [...edits].sort(
+    (firstEdit, secondEdit) => secondEdit.revision - firstEdit.revision,
+  );
   const laterKeys: string[] = [];
   const compactedEdits: Edit[] = [];
   let overwrittenCount = 0;

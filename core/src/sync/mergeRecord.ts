@@ -61,8 +61,8 @@ function isRemovedBy(change: OwnedChange, removal: OwnedChange): boolean {
 }
 
 /** Two people who enter one value at different times are not in conflict. */
-function isSameContent(first: RecordChange, second: RecordChange): boolean {
-  const [firstContent, secondContent] = [first, second].map(({ values }) =>
+function isSameContent(firstChange: RecordChange, secondChange: RecordChange): boolean {
+  const [firstContent, secondContent] = [firstChange, secondChange].map(({ values }) =>
     Object.entries(values).filter(([name]) => !PROVENANCE_FIELD_PATTERN.test(name)),
   );
   return isSameValue(Object.fromEntries(firstContent), Object.fromEntries(secondContent));

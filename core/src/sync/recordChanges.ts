@@ -16,10 +16,14 @@ export interface ObjectRules {
 }
 
 /** Compares JSON values, ignoring the order of object keys. */
-export function isSameValue(first: unknown, second: unknown): boolean {
-  if (typeof first !== 'object' || typeof second !== 'object') return first === second;
+export function isSameValue(firstValue: unknown, secondValue: unknown): boolean {
+  if (typeof firstValue !== 'object' || typeof secondValue !== 'object')
+    return firstValue === secondValue;
   // The native serializer is several times faster, and settles the usual case of an equal order.
-  return JSON.stringify(first) === JSON.stringify(second) || stringify(first) === stringify(second);
+  return (
+    JSON.stringify(firstValue) === JSON.stringify(secondValue) ||
+    stringify(firstValue) === stringify(secondValue)
+  );
 }
 
 export function getChangeKey({ path }: Pick<RecordChange, 'path'>): string {
@@ -31,8 +35,8 @@ export function isWithinKey(key: string, parentKey: string): boolean {
   return parentKey === '' || key === parentKey || key.startsWith(`${parentKey}/`);
 }
 
-export function isOverlappingKey(first: string, second: string): boolean {
-  return isWithinKey(first, second) || isWithinKey(second, first);
+export function isOverlappingKey(firstKey: string, secondKey: string): boolean {
+  return isWithinKey(firstKey, secondKey) || isWithinKey(secondKey, firstKey);
 }
 
 function listItemChanges(

@@ -10,7 +10,9 @@ export interface ClinicRecords {
 }
 
 function sortById<TRecord extends { id: string }>(records: TRecord[]): TRecord[] {
-  return records.toSorted((first, second) => first.id.localeCompare(second.id));
+  return records.toSorted((firstRecord, secondRecord) =>
+    firstRecord.id.localeCompare(secondRecord.id),
+  );
 }
 
 export async function readPhoneRecords(phone: TestPhone): Promise<ClinicRecords> {

@@ -24,9 +24,9 @@ export async function reserveRevisions(
     .set({ revision: sql`greatest(${clinics.revision}, ${nowUs}) + ${reservedCount}` })
     .where(eq(clinics.id, clinicId))
     .returning({ last: clinics.revision });
-  const first = last - reservedCount + 1;
-  await transaction.insert(issuedRevisions).values({ clinicId, first, last });
-  return first;
+  const firstRevision = last - reservedCount + 1;
+  await transaction.insert(issuedRevisions).values({ clinicId, first: firstRevision, last });
+  return firstRevision;
 }
 
 export async function listLostRevisions(

@@ -64,7 +64,7 @@ function listSystoleCandidates(sounds: Sound[]): number[] {
     .slice(MIN_SYSTOLE, MAX_SYSTOLE + 1)
     .filter((distance) => votes[distance] > votes[distance - 1])
     .filter((distance) => votes[distance] >= votes[distance + 1])
-    .sort((first, second) => votes[second] - votes[first])
+    .sort((firstDistance, secondDistance) => votes[secondDistance] - votes[firstDistance])
     .slice(0, SYSTOLE_CANDIDATE_COUNT);
 }
 

@@ -41,9 +41,9 @@ export function useImportAction(origin: ImportOrigin): ImportAction {
   async function pickFiles(): Promise<void> {
     setIsLoading(true);
     try {
-      const incoming = await documentPicker.pickAudioFiles();
-      if (incoming === null) return;
-      const batchId = await importInbox.addBatch(incoming, origin);
+      const incomingFiles = await documentPicker.pickAudioFiles();
+      if (incomingFiles === null) return;
+      const batchId = await importInbox.addBatch(incomingFiles, origin);
       if (navigation.isFocused()) navigation.replace('AudioImport', { batchId });
     } catch (error) {
       logError('pick audio files', error);

@@ -32,7 +32,7 @@ export function PlaybackControls({
   }
 
   return (
-    <View style={styles.transport}>
+    <View style={styles.controls}>
       <PlayButton
         size="large"
         isPlaying={isPlaying}
@@ -69,7 +69,7 @@ export function PlaybackControls({
 }
 
 const styles = StyleSheet.create({
-  transport: {
+  controls: {
     flexDirection: 'row',
     gap: spacing.md,
     paddingTop: spacing.lg,

@@ -56,12 +56,12 @@ describe('startPlayback', () => {
   });
 
   it('interrupts the previous playback', async () => {
-    const first = await playAudio();
+    const firstPlayback = await playAudio();
 
-    await playAudio({ player: first.player, startSec: 0.5 });
+    await playAudio({ player: firstPlayback.player, startSec: 0.5 });
 
-    expect(first.onEnd.mock.calls).toEqual([[{ reason: 'interrupted' }]]);
-    expect(first.player.activePlayback.startSec).toBe(0.5);
+    expect(firstPlayback.onEnd.mock.calls).toEqual([[{ reason: 'interrupted' }]]);
+    expect(firstPlayback.player.activePlayback.startSec).toBe(0.5);
   });
 
   it('plays nothing when it is stopped during a download', async () => {

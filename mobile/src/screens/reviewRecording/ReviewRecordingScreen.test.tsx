@@ -255,10 +255,17 @@ describe('playback', () => {
     );
   });
 
-  it('shows the speaker hint until headphones are connected', async () => {
+  it('shows the speaker hint without headphones', async () => {
+    await renderReview();
+
+    await startPlayback();
+
+    expect(screen.getByText(/Use headphones/)).toBeOnTheScreen();
+  });
+
+  it('hides the speaker hint and keeps playing when headphones are connected', async () => {
     const { player } = await renderReview();
     await startPlayback();
-    expect(screen.getByText(/Use headphones/)).toBeOnTheScreen();
 
     await act(() => player.setHeadphonesConnected(true));
 

@@ -82,14 +82,17 @@ describe('conversion', () => {
     [/empty/, () => new Uint8Array()],
     [/50 MB/, () => new Uint8Array(51 * 2 ** 20)],
     [/120 seconds/, () => readFixture('silence-130s.m4a')],
-  ])('refuses a file with the message %s, and keeps no copy', async (expected, createBytes) => {
-    const { addFile, files } = await openInbox();
+  ])(
+    'refuses a file with the message %s, and keeps no copy',
+    async (expectedMessage, createBytes) => {
+      const { addFile, files } = await openInbox();
 
-    const { state } = await addFile(createBytes());
+      const { state } = await addFile(createBytes());
 
-    expect(state).toEqual({ status: 'refused', message: expect.stringMatching(expected) });
-    expect(await files.listFiles(IMPORT_DIRECTORY)).toEqual([]);
-  });
+      expect(state).toEqual({ status: 'refused', message: expect.stringMatching(expectedMessage) });
+      expect(await files.listFiles(IMPORT_DIRECTORY)).toEqual([]);
+    },
+  );
 
   it('names a full disk', async () => {
     const { addFile, files } = await openInbox();

@@ -80,11 +80,11 @@ export class ImportInbox {
 
   /** Resolves to the new batch's id once its files are stored; their conversion continues. */
   async addBatch(
-    incoming: IncomingFiles,
+    incomingFiles: IncomingFiles,
     { site, ...destination }: ImportOrigin = {},
   ): Promise<string> {
     const { files, createId } = this.options;
-    const originSite = incoming.files.length === 1 ? site : undefined;
+    const originSite = incomingFiles.files.length === 1 ? site : undefined;
     const batch: ImportBatch = {
       id: createId(),
       destination: {
@@ -97,14 +97,14 @@ export class ImportInbox {
       files: [],
       savedCount: 0,
     };
-    for (const file of incoming.files) {
+    for (const file of incomingFiles.files) {
       const id = createId();
       const suggestedSite = findSiteInName(file.name) ?? originSite ?? null;
       const state = await storeIncomingFile(files, getImportFilePath(id), file);
       batch.files.push({ id, name: file.name, suggestedSite, state });
     }
     await this.replaceBatches([...this.batches, batch]);
-    incoming.deleteCopies();
+    incomingFiles.deleteCopies();
     void this.convertFiles();
     return batch.id;
   }

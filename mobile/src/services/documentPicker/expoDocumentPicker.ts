@@ -29,14 +29,14 @@ async function pickFiles(isMultiple: boolean): Promise<IncomingFiles | null> {
 export const expoDocumentPicker: DocumentPicker = {
   pickAudioFiles: () => pickFiles(true),
   async pickCsvFile(assertSize) {
-    const incoming = await pickFiles(false);
-    if (incoming === null) return null;
-    const [{ name, byteCount, readBytes }] = incoming.files;
+    const incomingFiles = await pickFiles(false);
+    if (incomingFiles === null) return null;
+    const [{ name, byteCount, readBytes }] = incomingFiles.files;
     try {
       assertSize(byteCount);
       return { name, bytes: await readBytes() };
     } finally {
-      incoming.deleteCopies();
+      incomingFiles.deleteCopies();
     }
   },
 };

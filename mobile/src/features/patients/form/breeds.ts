@@ -36,7 +36,7 @@ export function suggestBreeds(text: string): string[] {
     matchIndex: ` ${normalizeSearchText(breed)}`.indexOf(` ${searchText}`),
   }))
     .filter(({ matchIndex }) => matchIndex >= 0)
-    .sort((first, second) => first.matchIndex - second.matchIndex)
+    .sort((firstMatch, secondMatch) => firstMatch.matchIndex - secondMatch.matchIndex)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ breed }) => breed);
 }
