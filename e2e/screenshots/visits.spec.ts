@@ -1,14 +1,15 @@
 import { signVisit } from '@thrum/core/assessment';
 import { createDiagnosisFixture } from '@thrum/core/testing';
-import { subMonths } from 'date-fns/subMonths';
 import { expect, test } from '../support/fixtures';
 import { seedPatient, seedVisit } from '../support/seedRecords';
 import { openResult, openVisit, selectAnswer } from '../support/visitSteps';
 
+const SIX_MONTHS_MS = 183 * 24 * 3_600_000;
+
 async function seedFollowUp(vet) {
   const patient = await seedPatient(vet, { practiceId: '10517' });
   await seedVisit(vet, patient, {
-    date: subMonths(new Date(), 6).toISOString(),
+    date: new Date(Date.now() - SIX_MONTHS_MS).toISOString(),
     weightKg: 8.9,
     recordings: [{ site: 'mitral', preset: 'soft' }],
   });

@@ -19,7 +19,7 @@ export const exportQuerySchema = z.object({
   utcOffsetMinutes: utcOffsetMinutesSchema,
 });
 
-export const questionSchema = createTextSchema(MAX_QUESTION_LENGTH).min(1, 'Write your question');
+const questionSchema = createTextSchema(MAX_QUESTION_LENGTH).min(1, 'Write your question');
 
 /** The body of POST /second-opinions. */
 export const secondOpinionRequestSchema = z.object({

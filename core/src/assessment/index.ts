@@ -16,7 +16,6 @@ export {
   MAX_SLEEPING_BREATHS_PER_MINUTE,
   type Flag,
   type FlagCode,
-  type FlagKind,
 } from './flags';
 export * from './getPatientAssessment';
 export * from './getRecordingAssessment';
@@ -28,7 +27,6 @@ export {
   assessSitesAsSigned,
   getContentDigest,
   getSignature,
-  type SignedResult,
 } from './review';
 export { assessSites, findTake, getExamOrder, type SiteAssessment } from './sites';
 export * from './stageB2Criteria';
@@ -43,10 +41,4 @@ export {
   type TakeStatus,
 } from './takes';
 export * from './visitEdits';
-export {
-  findLastGrade,
-  getLastWeighing,
-  toCalendarDate,
-  type VisitGrade,
-  type Weighing,
-} from './visitHistory';
+export { findLastGrade, getLastWeighing, toCalendarDate } from './visitHistory';

@@ -5,7 +5,6 @@ import type {
   Etiology,
   FilterMode,
   HeartFailure,
-  MurmurTiming,
   Patient,
   PrecordialThrill,
   Rhythm,
@@ -63,12 +62,6 @@ export const DIAGNOSIS_LABELS: Record<Diagnosis, string> = {
   innocent_murmur: 'Innocent murmur',
   no_heart_disease: 'No heart disease',
   other: 'Other heart disease',
-};
-
-export const TIMING_LABELS: Record<MurmurTiming, string> = {
-  systolic: 'Systolic',
-  diastolic: 'Diastolic',
-  continuous: 'Continuous',
 };
 
 export const RHYTHM_LABELS: Record<Rhythm, string> = {

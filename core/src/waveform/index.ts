@@ -1,5 +1,5 @@
 export { computeColumns, createColumnsPath } from './columns';
-export { createIntervalStrip, type IntervalStrip } from './intervalStrip';
+export { createIntervalStrip } from './intervalStrip';
 export { selectBeatWindow } from './selectBeatWindow';
 export { getTimeTicks, type Size, type TimeSpan } from './timeAxis';
 export { createPeaksTrace, createTrace, type Trace } from './trace';

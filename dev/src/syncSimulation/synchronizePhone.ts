@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { eq } from 'drizzle-orm';
 import { orphanedPatients, orphanedVisits } from '@/services/database/schema';
 import { visitResource } from '@/services/sync/syncResources';
 import { readPhoneRecords } from './clinicRecords';
@@ -27,12 +26,12 @@ async function syncWithOwnSchema({ phone, isOutdated }: Actor): Promise<void> {
 async function settleOrphanedWork({ name, phone, history, random }: Actor): Promise<void> {
   for (const { patientId } of phone.sync.getStatus().orphanedWork) {
     const offeredRecords = await phone.database.connection.runQuery(async (orm) => [
-      ...(await orm.select().from(orphanedPatients).where(eq(orphanedPatients.id, patientId))).map(
-        ({ patient }) => patient,
-      ),
-      ...(
-        await orm.select().from(orphanedVisits).where(eq(orphanedVisits.patientId, patientId))
-      ).map(({ visit }) => visit),
+      ...(await orm.select().from(orphanedPatients))
+        .filter(({ id }) => id === patientId)
+        .map(({ patient }) => patient),
+      ...(await orm.select().from(orphanedVisits))
+        .filter((row) => row.patientId === patientId)
+        .map(({ visit }) => visit),
     ]);
     const offeredFacts = listFacts(offeredRecords);
     offeredFacts.forEach((fact) => history.offeredFacts.add(fact));

@@ -7,6 +7,7 @@ import {
   type ReportContent,
   type ReportTextId,
 } from '@thrum/core/report';
+import { joinParts } from '@thrum/core/summary';
 import { mergeVisit } from '@thrum/core/sync';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -23,7 +24,6 @@ import { UnsavedChangesDialog } from '@/components/organisms/UnsavedChangesDialo
 import { useRecordForm } from '@/features/sync/useRecordForm';
 import { describeMurmur } from '@/features/visits/visitLabels';
 import { useUpdateVisitMutation } from '@/features/visits/visitsApi';
-import { joinDetails } from '@/formatting/text';
 import { describeSaveError } from '@/store/api';
 import { useUser } from '@/store/contexts';
 import { TEXT_LABELS } from './ReportTextCard';
@@ -60,7 +60,7 @@ export function ReportTextSheet({
   const typedText = useWatch({ control: form.control, name: 'text' });
   const discardDialog = useDialogControl();
   const label = TEXT_LABELS[id];
-  const resultText = joinDetails([
+  const resultText = joinParts([
     describeMurmur(assessment),
     stage.value !== 'indeterminate' && stage.label,
   ]);

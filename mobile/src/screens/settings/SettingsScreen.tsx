@@ -1,5 +1,6 @@
 import { canManageClinic, canViewActivity } from '@thrum/core/clinic';
 import { ROLE_LABELS } from '@thrum/core/clinical';
+import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/atoms/Avatar';
@@ -27,7 +28,6 @@ import { SignOutDialog } from '@/features/settings/SignOutDialog';
 import { ExportSheet } from '@/features/sharing/ExportSheet';
 import { describeConnection } from '@/features/stethoscope/stethoscopeLabels';
 import { useStethoscopeState } from '@/features/stethoscope/useConnection';
-import { joinDetails } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { useClinic } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
@@ -74,7 +74,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             icon="business-outline"
             size="input"
             title={user.clinicName}
-            subtitle={joinDetails([
+            subtitle={joinParts([
               WEIGHT_UNIT_LABELS[settings.weightUnit],
               PAPER_SIZE_LABELS[settings.paperSize],
               settings.phone || 'No phone number',

@@ -1,16 +1,16 @@
 import { getRecheckOffer, getUnsignedAssessment } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
+import { getCauseHeading, joinParts } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
 import { LabeledCard } from '@/components/molecules/LabeledCard';
 import { ListCard } from '@/components/molecules/ListCard';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { joinDetails } from '@/formatting/text';
 import { useClinicSettings, useUser } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { FindingsRow } from '../FindingsRow';
-import { describeRateAndRhythm, getCauseHeading, getStageHeading } from '../visitLabels';
+import { describeRateAndRhythm, getStageHeading } from '../visitLabels';
 import { useReviewVisitMutation, type AssessedVisit } from '../visitsApi';
 import { VisitSummary } from '../VisitSummary';
 import { getInitialChoice, getRecheckFields, type RecheckChoice } from './recheckChoice';
@@ -77,7 +77,7 @@ export function ReviewSheet({
         details={[
           `${getCauseHeading(assessment)}: ${etiology.label}`,
           `${getStageHeading(assessment)} ${stage.value}`,
-          joinDetails([
+          joinParts([
             describeRateAndRhythm(assessment),
             measuredWeightKg !== null && formatWeight(measuredWeightKg, weightUnit),
           ]),
