@@ -35,6 +35,7 @@ export {
   compareByCreation,
   hasOverride,
   isFinishedAnalysis,
+  type DecisionRecord,
   type GradedTake,
   type GradeSource,
   type Take,

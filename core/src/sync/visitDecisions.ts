@@ -1,6 +1,6 @@
-import { hasOverride } from '../assessment';
+import { hasOverride, type DecisionRecord } from '../assessment';
 import { canEditRecording } from '../clinical';
-import type { Analysis, GradeByEar, RecordChange, Site, Visit } from '../records';
+import type { RecordChange, Site, Visit } from '../records';
 import { getAttribution } from './edits';
 import type { Versions } from './mergeNotes';
 import { addReplacedValues } from './mergeRecord';
@@ -8,8 +8,6 @@ import { applyChanges, getChangeKey, getValueAtPath } from './recordChanges';
 
 export const DECISION_FIELDS = ['overrideGrade', 'overrideEtiology', 'overrideStage'] as const;
 type DecisionField = (typeof DECISION_FIELDS)[number];
-
-type DecisionRecord = Analysis | GradeByEar;
 
 interface Decision {
   /** Decisions with one subject exclude each other, even when different records hold them. */

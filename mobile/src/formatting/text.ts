@@ -54,5 +54,3 @@ export function formatPatientLabel({ name, practiceId }: Patient): string {
 export function formatLength(durationSec: number): string {
   return `${Math.floor(Math.round(durationSec * 10_000) / 1000) / 10} s`;
 }
-
-export { formatGrade, joinParts as joinDetails } from '@thrum/core/summary';

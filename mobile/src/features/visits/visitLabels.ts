@@ -40,5 +40,3 @@ export function getStageHeading({ stage }: VisitAssessment): string {
 export function hasNothingToStage({ etiology, stage }: VisitAssessment): boolean {
   return etiology.reason === 'no_murmur' && stage.reason === 'no_murmur';
 }
-
-export { getCauseHeading } from '@thrum/core/summary';
