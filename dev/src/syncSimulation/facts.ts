@@ -30,11 +30,11 @@ function collectFacts(value: unknown, parentId: unknown, facts: Set<string>): vo
 export function listFacts(records: (Patient | Visit)[]): Set<string> {
   const facts = new Set<string>();
   for (const record of records) {
-    // The item of a refused removal is a copy that no screen shows.
+    // A signature and the item of a refused removal hold copies, which do not keep a value present.
     const replacedValues = record.replacedValues.filter(({ type }) => type !== 'remove');
     const isWeightCarriedOver = 'patientId' in record && record.isWeightMeasured === false;
     const weight = isWeightCarriedOver && { weightKg: null };
-    collectFacts({ ...record, ...weight, replacedValues }, null, facts);
+    collectFacts({ ...record, ...weight, replacedValues, signature: null }, null, facts);
   }
   return facts;
 }

@@ -17,7 +17,7 @@ import { readQueueStatus } from './readQueueStatus';
 import { clearRejections, revertRejectedChange } from './rejectedChanges';
 import { runSync } from './runSync';
 import { deleteOrphanedWork, restoreOrphanedWork } from './settleOrphanedWork';
-import { readSyncState } from './syncState';
+import { isRevisionLostError, readSyncState } from './syncState';
 import type { RejectedChange, SyncStatus } from './SyncStatus';
 
 const POLL_INTERVAL_MS = 15_000;
@@ -180,7 +180,7 @@ export class SyncEngine {
 
   private async classifyFailure(error: unknown): Promise<SyncStatus['failure']> {
     if (error instanceof StorageFullError) return 'storage_full';
-    if (!isTransientError(error)) return 'unexpected';
+    if (!isTransientError(error) && !isRevisionLostError(error)) return 'unexpected';
     return (await this.options.network.isConnected()) ? 'server_unavailable' : 'offline';
   }
 

@@ -1,17 +1,15 @@
-import { REVISION_LOST_CODE } from '@thrum/core/api';
 import { CLOCK_TOLERANCE_MS, type ClockReading } from '@thrum/core/sync';
 import type { AxiosInstance } from 'axios';
 import { syncClinic } from '../clinic/syncClinic';
 import type { Transaction } from '../database/Connection';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import { clinic, pendingChanges } from '../database/schema';
-import { getErrorResponse } from '../http/httpErrors';
 import { releaseDeferredVisits } from './deferredRows';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { requeueLostRecords } from './requeueLostRecords';
 import { patientResource, visitResource, type SyncContext } from './syncResources';
-import { readSyncState } from './syncState';
+import { isRevisionLostError, readSyncState } from './syncState';
 import type { SyncStatus } from './SyncStatus';
 import { uploadAudio } from './uploadAudio';
 
@@ -93,7 +91,7 @@ export async function runSync(options: SyncRunOptions): Promise<void> {
   try {
     await exchangeRecordsAndAudio(options);
   } catch (error) {
-    if (getErrorResponse(error)?.code !== REVISION_LOST_CODE) throw error;
+    if (!isRevisionLostError(error)) throw error;
     await exchangeRecordsAndAudio(options);
   }
 }

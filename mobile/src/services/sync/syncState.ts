@@ -1,8 +1,9 @@
-import { getTransferTimeoutMs } from '@thrum/core/api';
+import { getTransferTimeoutMs, REVISION_LOST_CODE } from '@thrum/core/api';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { lt } from 'drizzle-orm';
 import type { Orm } from '../database/Connection';
 import { clinic } from '../database/schema';
+import { getErrorResponse } from '../http/httpErrors';
 import type { SyncContext } from './syncResources';
 
 export async function readSyncState(
@@ -17,6 +18,11 @@ export async function readSyncState(
 /** Call it in the transaction that stores what the server did at revision. */
 export async function raiseLastRevision(orm: Orm, revision: number): Promise<void> {
   await orm.update(clinic).set({ lastRevision: revision }).where(lt(clinic.lastRevision, revision));
+}
+
+/** Returns true when the server was restored, which the next run repairs. */
+export function isRevisionLostError(error: unknown): boolean {
+  return getErrorResponse(error)?.code === REVISION_LOST_CODE;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { REVISION_HEADER, REVISION_LOST_CODE, type ErrorResponse } from '@thrum/core/api';
+import { REVISION_HEADER, type ErrorResponse } from '@thrum/core/api';
 import { getRecordingFilePath } from '@thrum/core/records';
 import { and, eq, isNull, notInArray } from 'drizzle-orm';
 import type { Orm } from '../database/Connection';
@@ -7,7 +7,7 @@ import { logError } from '../diagnostics/log';
 import { getErrorResponse, getErrorStatus } from '../http/httpErrors';
 import { getAudioUrl } from './RecordingAudioStore';
 import type { SyncContext } from './syncResources';
-import { raiseLastRevision, sendSyncRequest } from './syncState';
+import { isRevisionLostError, raiseLastRevision, sendSyncRequest } from './syncState';
 
 /** Records sync between batches of this duration, so that a backlog of audio does not delay them. */
 const BATCH_DURATION_MS = 5_000;
@@ -53,7 +53,7 @@ async function uploadFile(context: SyncContext, recordingId: string): Promise<Up
     const status = getErrorStatus(error);
     if (status === 404) return 'deleted';
     const rejection = getErrorResponse(error);
-    if (!REJECTION_STATUSES.includes(status) || rejection?.code === REVISION_LOST_CODE) throw error;
+    if (!REJECTION_STATUSES.includes(status) || isRevisionLostError(error)) throw error;
     return { rejection: rejection ?? { code: 'invalid_audio', message: `HTTP status ${status}` } };
   }
 }
