@@ -1,3 +1,4 @@
+import { getPeak } from '@thrum/core/audio';
 import { Recorder } from '@/features/recording/Recorder';
 import { FAKE_INPUT, FakeStethoscope } from '../../../../dev/src/stethoscope/FakeStethoscope';
 import { GuidedExam } from './GuidedExam';
@@ -7,6 +8,7 @@ const LENGTH_SEC = 8;
 async function startExam(sites = ['mitral', 'pulmonic', 'aortic', 'tricuspid']) {
   const stethoscope = new FakeStethoscope({ isRealTime: false });
   await stethoscope.connectInput(FAKE_INPUT.id);
+  const startStream = vi.spyOn(stethoscope, 'startStream');
   const recorder = new Recorder(stethoscope, { gain: 1, filterMode: 'wide', noiseCancel: false });
   const saveTake = vi.fn(async () => true);
   const playCue = vi.fn(async () => {});
@@ -17,6 +19,14 @@ async function startExam(sites = ['mitral', 'pulmonic', 'aortic', 'tricuspid']) 
   async function emitAudio(durationSec, shouldStop = () => false) {
     for (let index = 0; index < 10 * durationSec && !shouldStop(); index++) {
       stethoscope.emitAudio(0.1);
+      await new Promise(setImmediate);
+    }
+  }
+  async function emitSamples(durationSec, createSample) {
+    for (let index = 0; index < 10 * durationSec; index++) {
+      const samples = new Float32Array(400).map(createSample);
+      const [listener] = startStream.mock.lastCall;
+      listener.onBuffer({ samples, sampleRateHz: 4000, level: getPeak(samples) });
       await new Promise(setImmediate);
     }
   }
@@ -33,7 +43,7 @@ async function startExam(sites = ['mitral', 'pulmonic', 'aortic', 'tricuspid']) 
   const listTakes = () =>
     saveTake.mock.calls.map(([{ site, samples }]) => `${site} ${samples.length / 4000} s`);
 
-  const steps = { emitAudio, startTake, recordSite, moveChestpiece };
+  const steps = { emitAudio, emitSamples, startTake, recordSite, moveChestpiece };
   return { exam, stethoscope, recorder, saveTake, playCue, listTakes, ...steps };
 }
 
@@ -76,6 +86,27 @@ describe('advancing', () => {
     stethoscope.setPreset('noise');
     await emitAudio(5);
     stethoscope.setPreset('moderate');
+    await emitAudio(10);
+
+    expect(exam.getState().phase).toBe('awaitingLift');
+  });
+
+  it('does not take the end of a loud noise for a lift', async () => {
+    const { exam, startTake, emitAudio, emitSamples } = await startExam();
+    await startTake();
+    await emitAudio(LENGTH_SEC - 4);
+    await emitSamples(4, (_, index) => Math.sin(index));
+
+    await emitAudio(10);
+
+    expect(exam.getState().phase).toBe('awaitingLift');
+  });
+
+  it('does not take the zeros of a reopening link for a lift', async () => {
+    const { exam, recordSite, emitAudio, emitSamples } = await startExam();
+    await recordSite();
+
+    await emitSamples(2, () => 0);
     await emitAudio(10);
 
     expect(exam.getState().phase).toBe('awaitingLift');
@@ -179,6 +210,18 @@ describe('faults', () => {
     expect(listTakes()).toEqual([`mitral ${durationSec} s`]);
     expect(exam.getState().remainingSites[0]).toBe(expectedSite);
     expect(exam.getState().interruption).toBe('disconnected');
+  });
+
+  it('does not file the next position under the site of a discarded take', async () => {
+    const { exam, saveTake, recordSite, moveChestpiece, listTakes } = await startExam();
+    saveTake.mockResolvedValueOnce(false);
+    await recordSite();
+    await moveChestpiece();
+
+    exam.discardUnsavedTake();
+    await recordSite();
+
+    expect(listTakes()).toEqual(['mitral 8 s', 'pulmonic 8 s']);
   });
 
   it('holds a take that could not be saved until it is saved again', async () => {

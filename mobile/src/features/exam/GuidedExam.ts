@@ -98,9 +98,9 @@ export class GuidedExam {
     if (take && (await this.options.saveTake(take))) this.advancePastTake(take);
   }
 
+  /** Does not repeat the take's site, because its cue has told the user to move the chestpiece. */
   discardUnsavedTake(): void {
-    this.unsavedTake = null;
-    this.awaitSites(this.state.remainingSites);
+    if (this.unsavedTake) this.advancePastTake(this.unsavedTake);
   }
 
   private isWaiting(): boolean {
@@ -123,7 +123,7 @@ export class GuidedExam {
     this.position = null;
     this.updateState({ phase: 'recording', interruption: null });
     const capture = await recorder.captureAudio(lengthSec);
-    this.position = { site, contact: measureChestContact(recorder.inputBuffer) };
+    this.position = { site, contact: measureChestContact(recorder.inputBuffer, capture.samples) };
     if (this.isSkipRequested) {
       this.isSkipRequested = false;
       this.awaitSites(this.state.remainingSites.slice(1));

@@ -15,7 +15,7 @@ function detectLift(referenceIntervalsSec, nextIntervalSec, offset = 0) {
       buffer.writeSamples(createBeat(intervalSec, offset));
     }
   }
-  const contact = measureChestContact(buffer);
+  const contact = measureChestContact(buffer, new Float32Array());
   buffer.writeSamples(createBeat(nextIntervalSec, offset));
   return isChestpieceLifted(buffer, contact);
 }

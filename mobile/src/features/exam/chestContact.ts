@@ -1,9 +1,9 @@
-import { getQuantile, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
+import { STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
 import type { SampleRingBuffer } from '@/features/recording/SampleRingBuffer';
 
 /** Holds a beat even at 40 bpm. */
 const BEAT_WINDOW_LENGTH = 1.6 * STORED_SAMPLE_RATE_HZ;
-const REFERENCE_LENGTH = 3 * BEAT_WINDOW_LENGTH;
+const MIN_REFERENCE_LENGTH = 3 * BEAT_WINDOW_LENGTH;
 const FRAME_LENGTH = STORED_SAMPLE_RATE_HZ / 10;
 const QUIET_TO_BEAT_RATIO = 1 / 3;
 /** An interval is the pause and the heart sounds. Sinus arrhythmia can double it. */
@@ -30,15 +30,23 @@ function getPeakToPeak(samples: Float32Array): number {
 }
 
 function listAmplitudes(samples: Float32Array, windowLength: number): number[] {
-  return Array.from({ length: Math.ceil(samples.length / windowLength) }, (_, index) =>
+  return Array.from({ length: Math.floor(samples.length / windowLength) }, (_, index) =>
     getPeakToPeak(samples.subarray(index * windowLength, (index + 1) * windowLength)),
   );
 }
 
-/** The newest samples of inputBuffer must hold a heartbeat. */
-export function measureChestContact(inputBuffer: SampleRingBuffer): ChestContact {
-  const samples = inputBuffer.readNewestSamples(REFERENCE_LENGTH);
-  const beatAmplitude = getQuantile(listAmplitudes(samples, BEAT_WINDOW_LENGTH), 0.5);
+/** Measures takeSamples or, when they are too few, the newest samples of inputBuffer. */
+export function measureChestContact(
+  inputBuffer: SampleRingBuffer,
+  takeSamples: Float32Array,
+): ChestContact {
+  const samples =
+    takeSamples.length >= MIN_REFERENCE_LENGTH
+      ? takeSamples
+      : inputBuffer.readNewestSamples(MIN_REFERENCE_LENGTH);
+  const amplitudes = listAmplitudes(samples, BEAT_WINDOW_LENGTH).sort((a, b) => a - b);
+  // Noise only raises a window's amplitude, and the lowest window can hold an early lift.
+  const beatAmplitude = amplitudes.at(1) ?? amplitudes.at(0) ?? 0;
   const quietAmplitude = QUIET_TO_BEAT_RATIO * beatAmplitude;
 
   let pauseLength = 0;

@@ -57,10 +57,13 @@ function createTakeWriter(
   };
 }
 
-/** Runs an exam of the sites that the visit lacks. Calls onVisitSaved with the visit of each take. */
+/**
+ * Records settings.site, where the chestpiece may already be, then the sites that the visit lacks.
+ * Calls onVisitSaved with the visit of each take.
+ */
 export function useGuidedExam(
   records: ExamRecords,
-  settings: Omit<CaptureSettings, 'site'>,
+  settings: CaptureSettings,
   onVisitSaved: (visitId: string) => void,
 ): GuidedExamControls {
   const { stethoscope } = useServices();
@@ -86,7 +89,7 @@ export function useGuidedExam(
       }
     }
 
-    const sites = listSitesToRecord(records);
+    const sites = [...new Set([settings.site, ...listSitesToRecord(records)])];
     return new GuidedExam({ recorder: input.recorder, sites, lengthSec, saveTake, playCue });
   });
   const state = useSyncExternalStore(exam.subscribe, exam.getState);

@@ -47,7 +47,7 @@ interface ActiveCapture {
 export class Recorder {
   /** The processed samples, for the live trace. */
   readonly traceBuffer = new SampleRingBuffer(BUFFER_CAPACITY);
-  /** The unprocessed samples. */
+  /** The unprocessed samples, without the zeros that a Bluetooth link delivers as it opens. */
   readonly inputBuffer = new SampleRingBuffer(BUFFER_CAPACITY);
   private readonly stethoscope: Stethoscope;
   private readonly listeners = new ListenerSet();
@@ -60,6 +60,7 @@ export class Recorder {
   };
   private isMonitoring = false;
   private isPaused = false;
+  private hasStreamSignal = false;
   private stopStream: (() => void) | null = null;
   private processor: LiveProcessor | null = null;
   private capture: ActiveCapture | null = null;
@@ -156,17 +157,19 @@ export class Recorder {
   private closeStream(streamEndReason: StreamEndReason | null): void {
     this.stopStream = null;
     this.processor = null;
+    this.hasStreamSignal = false;
     // The connection state can change, and end monitoring, before the stream reports its end.
     const isConnected = this.stethoscope.getState().status === 'connected';
     this.stopCapture(streamEndReason ?? (isConnected ? 'background' : 'disconnected'));
     this.updateState({ quality: null, heartRateBpm: null, streamEndReason });
   }
 
-  private handleBuffer({ samples, sampleRateHz }: StethoscopeBuffer): void {
+  private handleBuffer({ samples, sampleRateHz, level }: StethoscopeBuffer): void {
     this.processor ??= new LiveProcessor(sampleRateHz);
     const output = this.processor.processBuffer(samples, this.settings);
     this.traceBuffer.writeSamples(output.displaySamples);
-    this.inputBuffer.writeSamples(output.storedSamples);
+    this.hasStreamSignal ||= level > 0;
+    if (this.hasStreamSignal) this.inputBuffer.writeSamples(output.storedSamples);
     this.appendToCapture(output.storedSamples);
     this.updateState({
       quality: output.quality,

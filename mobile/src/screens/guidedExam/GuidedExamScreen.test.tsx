@@ -10,7 +10,7 @@ import { renderApp } from '../../../test/renderApp';
 
 const LENGTH_SEC = 8;
 
-async function startExam({ response = DONE_RESPONSE, patient, takes } = {}) {
+async function startExam({ response = DONE_RESPONSE, patient, takes, site } = {}) {
   const services = createTestServices(createUserFixture());
   if (response) services.server.onPost('/analysis').reply(200, response);
   const visits = takes ? [createExamFixture(takes, { date: new Date().toISOString() })] : [];
@@ -19,7 +19,7 @@ async function startExam({ response = DONE_RESPONSE, patient, takes } = {}) {
     visits,
     patients: [createPatientFixture(patient)],
     preferences: { lastInputId: FAKE_INPUT.id, recordingLengthSec: LENGTH_SEC },
-    routes: [{ name: 'Record', params: { patientId: 'patient-1', visitId: visits[0]?.id } }],
+    routes: [{ name: 'Record', params: { patientId: 'patient-1', visitId: visits[0]?.id, site } }],
   });
   await pressControl('Guided exam');
   const { stethoscope } = services;
@@ -80,6 +80,12 @@ it('shows a site’s grade while the next one is recorded', async () => {
 
   expect(await screen.findByLabelText('Grade 3 of 6')).toBeOnTheScreen();
   expect(screen.getByText('Guided exam · Site 2 of 4')).toBeOnTheScreen();
+});
+
+it('starts at the site that is selected on Record', async () => {
+  await startExam({ site: 'aortic' });
+
+  expect(await screen.findByRole('heading', { name: 'Aortic' })).toBeOnTheScreen();
 });
 
 it('starts at the base for a puppy', async () => {

@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createExamFixture, createPatientFixture, createUserFixture } from '@thrum/core/testing';
 import { assessSites } from '@thrum/core/assessment';
+import { encodeWav } from '@thrum/core/audio';
 import { ThrumApp } from '@/ThrumApp';
+import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
 import { DONE_RESPONSE } from '../../../../dev/src/server/analysisStandIn';
 import { FAKE_INPUT } from '../../../../dev/src/stethoscope/FakeStethoscope';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
+import { openTestDatabase } from '../../../../dev/src/testing/testDatabase';
 import { pressControl } from '../../../test/pressControl';
 import { emitUntilText, recordAudio } from '../../../test/recordingSteps';
 import { renderApp } from '../../../test/renderApp';
@@ -28,6 +31,22 @@ async function openResult(options) {
   const app = await openListen(options);
   await recordAudio(app.stethoscope, 5);
   await screen.findByText(options?.isOnline === false ? 'Analysis failed' : 'Murmur detected');
+  return app;
+}
+
+async function openRecoveredAudio(visits) {
+  const user = createUserFixture();
+  const services = createTestServices(user);
+  const files = services.createFileStore(user.id);
+  await files.writeBytes(
+    'audio/lost.wav',
+    encodeWav(synthesizeHeartbeat({ preset: 'moderate', durationSec: 5 })),
+  );
+  const driver = await services.databases.openDatabase(user.id);
+  const database = await openTestDatabase({ driver, files, clinicId: user.clinicId });
+  await database.reconcileAudioFiles();
+  const app = await renderApp({ services, visits, patients: [createPatientFixture()] });
+  await pressControl('Open');
   return app;
 }
 
@@ -57,13 +76,15 @@ describe('the live view', () => {
     expect(screen.getByLabelText('No heart rate yet')).toBeOnTheScreen();
   });
 
-  it('opens Record for a chosen dog', async () => {
+  it('opens Record for a chosen dog, at the same site', async () => {
     await openListen();
+    await pressControl('Aortic', 'radio');
 
     await pressControl('Choose a dog');
     await pressControl(/^Rex/);
 
     expect(await screen.findByRole('button', { name: 'Guided exam' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^Aortic/ })).toBeChecked();
   });
 });
 
@@ -146,5 +167,28 @@ describe('Save to a dog', () => {
     await waitFor(() => expect(screen.queryByText('Not saved')).toBeNull());
     const [mitral] = assessSites((await listVisits())[0]);
     expect([mitral.takes.length, mitral.result.grade]).toEqual([2, 4]);
+  });
+
+  it('needs a site for recovered audio', async () => {
+    await openRecoveredAudio([]);
+
+    await chooseRex();
+
+    await screen.findByText(/doesn’t know when or where/);
+    expect(screen.getByRole('button', { name: 'Save recording' })).toBeDisabled();
+  });
+
+  it('saves recovered audio at the chosen site, outside today’s visit', async () => {
+    const visit = createExamFixture([['mitral', 4]], { date: new Date().toISOString() });
+    const { repositories } = await openRecoveredAudio([visit]);
+    await chooseRex();
+
+    await pressControl('Aortic', 'radio');
+    await pressControl('Save recording');
+
+    await waitFor(() => expect(screen.queryByText('Not saved')).toBeNull());
+    const visits = await repositories.visits.listVisits('patient-1');
+    const sitesByVisit = visits.map(({ recordings }) => recordings.map(({ site }) => site));
+    expect(sitesByVisit.sort()).toEqual([['aortic'], ['mitral']]);
   });
 });

@@ -95,7 +95,9 @@ function LoadedListenScreen({
         <PatientChooserSheet
           title="Choose a dog"
           onChoose={({ id }) =>
-            chooser.close(() => navigation.replace('Record', { patientId: id }))
+            chooser.close(() =>
+              navigation.replace('Record', { patientId: id, site: settings.site }),
+            )
           }
           onClose={chooser.close}
         />

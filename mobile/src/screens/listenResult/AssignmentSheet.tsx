@@ -3,6 +3,7 @@ import type { Patient, Recording } from '@thrum/core/records';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
+import { Notice } from '@/components/molecules/Notice';
 import { useToast } from '@/components/molecules/Toast';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { useAssignRecordingMutation } from '@/features/exam/unassignedRecordingsApi';
@@ -68,6 +69,12 @@ export function AssignmentSheet({
         />
       }
     >
+      {isRecovered && (
+        <Notice
+          tone="warning"
+          message="Thrum doesn’t know when or where this was recorded. Choose the site, then correct the date on the visit."
+        />
+      )}
       {fields}
     </BottomSheet>
   );
