@@ -165,6 +165,21 @@ describe('decisions of a vet', () => {
     ]);
   });
 
+  it('shows a colleague’s grade that arrived while the sheet was open as replaced', async () => {
+    const { repositories, readVisit } = await renderResult();
+    await pressControl('Adjust');
+    await pressControl(/Quieter than/, 'radio');
+    await repositories.visits.updateVisit('visit-1', (visit) => ({
+      ...visit,
+      analyses: [{ ...visit.analyses[0], ...OVERRIDE, overrideGrade: 5 }],
+    }));
+
+    await pressControl('Save adjustment');
+
+    await findGrade(2);
+    expect((await readVisit()).replacedValues).toMatchObject([{ values: { overrideGrade: 5 } }]);
+  });
+
   it('keeps the saved stage and cause when only the grade changes', async () => {
     await renderResult();
     await pressControl('Adjust');

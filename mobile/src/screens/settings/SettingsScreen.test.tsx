@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPatientFixture, createUserFixture } from '@thrum/core/testing';
 import { DEVICE_STORAGE_ID } from '@/services/files/deviceFiles';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
@@ -131,6 +131,24 @@ describe('ClinicScreen', () => {
       clinicName: 'Hillside Vets',
       weightUnit: 'lb',
     });
+  });
+
+  it('offers back a name that a colleague saved while the form was open', async () => {
+    const { repositories, services } = await renderApp({
+      routes: [{ name: 'Settings' }, { name: 'Clinic' }],
+    });
+    await fireEvent.changeText(screen.getByLabelText('Clinic name'), 'Hillside Vets');
+    const clinic = { id: VET.clinicId, name: 'Dale Vets', settings: {} };
+    services.server.onGet('/clinic/members').replyOnce(200, { clinic, members: [VET] });
+    await act(async () => services.network.setAirplaneMode(false));
+    await waitFor(async () =>
+      expect((await repositories.clinic.getClinic()).details.name).toBe('Dale Vets'),
+    );
+    await pressControl('Save clinic');
+
+    await pressControl('Use theirs');
+
+    expect(await screen.findByRole('button', { name: /Dale Vets/ })).toBeOnTheScreen();
   });
 
   it('is read-only for staff', async () => {

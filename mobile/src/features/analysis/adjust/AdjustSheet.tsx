@@ -16,6 +16,7 @@ import {
 } from '@thrum/core/clinical';
 import { acvimStageSchema, etiologySchema, type Site } from '@thrum/core/records';
 import { formatGrade } from '@thrum/core/summary';
+import { mergeVisit } from '@thrum/core/sync';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
@@ -51,22 +52,25 @@ export function AdjustSheet({
   const { createId } = useServices();
   const editVisit = useVisitEditor(visit.id);
   const [newId] = useState(() => createId());
-  // Choosing another site discards what was chosen for the one before.
-  const [draft, setDraft] = useState<{ site: Site; changes: ResultChanges }>({ site, changes: {} });
-  const changes = draft.site === site ? draft.changes : {};
-  const addChanges = (addedChanges: ResultChanges): void =>
-    setDraft({ site, changes: { ...changes, ...addedChanges } });
-
   const storedTake = takeId === null ? null : findTake(assessment.sites, takeId);
+  const currentBase = { visit, takeId: storedTake?.id ?? null };
+  // Choosing another site discards what was chosen for the one before.
+  const [draft, setDraft] = useState({ site, changes: {} as ResultChanges, base: currentBase });
+  const changes = draft.site === site ? draft.changes : {};
+  const isChanged = Object.keys(changes).length > 0;
+  // After the first choice, the sheet no longer shows a colleague's decision that arrives.
+  const base = isChanged ? draft.base : currentBase;
+  const addChanges = (addedChanges: ResultChanges): void =>
+    setDraft({ site, changes: { ...changes, ...addedChanges }, base });
+
   const createDecision = (resultChanges: ResultChanges): ResultDecision => ({
     site,
-    takeId: storedTake?.id ?? null,
+    takeId: currentBase.takeId,
     changes: resultChanges,
     vetId: user.id,
     decidedAt: new Date().toISOString(),
     newId,
   });
-  const isChanged = Object.keys(changes).length > 0;
   const { sites, grade, etiology, stage } = isChanged
     ? getVisitAssessment(
         patient,
@@ -80,8 +84,13 @@ export function AdjustSheet({
     grade !== null && (grade > 0 || etiology.source !== 'estimate' || stage.source !== 'estimate');
 
   async function saveChanges(resultChanges: ResultChanges): Promise<void> {
-    const decision = createDecision(resultChanges);
-    if (await editVisit((storedVisit) => decideResult(storedVisit, decision))) onClose();
+    const local = decideResult(base.visit, {
+      ...createDecision(resultChanges),
+      takeId: base.takeId,
+    });
+    const context = { authorName: user.displayName, now: new Date(), createId };
+    if (await editVisit((remote) => mergeVisit({ base: base.visit, local, remote }, context)))
+      onClose();
   }
 
   const footer =
