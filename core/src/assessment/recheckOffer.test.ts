@@ -3,9 +3,11 @@ import {
   createExamFixture,
   createHeartFailureFixture,
   createPatientFixture,
+  createRecheckFixture,
 } from '../testing';
+import { getPatientAssessment } from './getPatientAssessment';
 import { getVisitAssessment } from './getVisitAssessment';
-import { getRecheckOffer } from './recheckOffer';
+import { findEarlierDueDate, getRecheckOffer } from './recheckOffer';
 
 describe('getRecheckOffer', () => {
   it.each([
@@ -44,5 +46,20 @@ describe('getRecheckOffer', () => {
       interval,
       isAwaitingImaging,
     });
+  });
+});
+
+describe('findEarlierDueDate', () => {
+  const laterEntry = { date: '2026-08-01', createdAt: '2026-08-01T12:00:00.000Z' };
+
+  it.each([
+    ['stage B2 confirmed since', createDiagnosisFixture(laterEntry), '2027-02-01'],
+    ['heart failure entered since', createHeartFailureFixture(laterEntry), '2026-11-01'],
+    ['stage B1 confirmed since', createDiagnosisFixture({ ...laterEntry, stage: 'B1' }), null],
+    ['an older diagnosis', createDiagnosisFixture({ createdAt: '2026-07-14T09:00:00.000Z' }), null],
+  ])('for a yearly recheck with %s', (_name, entry, expectedDate) => {
+    const patient = createPatientFixture({ cardiacRecord: [createRecheckFixture(), entry] });
+
+    expect(findEarlierDueDate(getPatientAssessment(patient, [], '2026-08-01'))).toBe(expectedDate);
   });
 });

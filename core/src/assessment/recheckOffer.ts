@@ -1,9 +1,14 @@
+import { add } from 'date-fns/add';
 import { isPuppy } from '../clinical/age';
 import type { ConfirmedStage } from '../records';
-import { MAX_SOFT_GRADE } from './etiologyTable';
+import type { CardiacHistory } from './cardiacHistory';
+import { isHeartDisease, MAX_SOFT_GRADE } from './etiologyTable';
+import type { PatientAssessment } from './getPatientAssessment';
 import type { VisitAssessment } from './getVisitAssessment';
 import { listSiteResults } from './sites';
 import { isLargeDog } from './stageTable';
+import { compareByCreation } from './takes';
+import { toCalendarDate } from './visitHistory';
 
 const STAGE_INTERVAL_MONTHS: Record<ConfirmedStage, number> = {
   B1: 12,
@@ -11,6 +16,7 @@ const STAGE_INTERVAL_MONTHS: Record<ConfirmedStage, number> = {
   C: 3,
   D: 1,
 };
+const HEART_DISEASE_INTERVAL_MONTHS = 6;
 const PUPPY_INTERVAL_WEEKS = 4;
 
 export interface RecheckOffer {
@@ -21,19 +27,39 @@ export interface RecheckOffer {
   isAwaitingImaging: boolean;
 }
 
+/** Returns true when a murmur confirmed at stage B1 has since become as loud as stage B2 needs. */
+function isPossibleProgression({ grade, stage, notes }: VisitAssessment): boolean {
+  return (
+    stage.value === 'B1' &&
+    (grade ?? 0) > MAX_SOFT_GRADE &&
+    notes.some(({ code }) => code === 'repeat_imaging')
+  );
+}
+
 /** Heart failure that has no stage, as in a large dog, is rechecked as often as stage C or D. */
-function getIntervalOffer({
-  grade,
-  stage,
-  dogFacts,
-}: VisitAssessment): Omit<RecheckOffer, 'isAwaitingImaging'> {
+function getConditionOffer(
+  stage: VisitAssessment['stage'],
+  { heartFailure, diagnosis }: CardiacHistory['recordFacts'],
+): { interval: { months: number }; reason: string } | null {
   if (stage.value !== 'indeterminate') {
     return { interval: { months: STAGE_INTERVAL_MONTHS[stage.value] }, reason: stage.label };
   }
-  if (dogFacts.heartFailure !== 'none') {
-    const months = STAGE_INTERVAL_MONTHS[dogFacts.heartFailure === 'refractory' ? 'D' : 'C'];
+  if (heartFailure !== 'none') {
+    const months = STAGE_INTERVAL_MONTHS[heartFailure === 'refractory' ? 'D' : 'C'];
     return { interval: { months }, reason: 'heart failure' };
   }
+  return diagnosis !== null && isHeartDisease(diagnosis.diagnosis)
+    ? { interval: { months: HEART_DISEASE_INTERVAL_MONTHS }, reason: 'heart disease' }
+    : null;
+}
+
+function getIntervalOffer(assessment: VisitAssessment): Omit<RecheckOffer, 'isAwaitingImaging'> {
+  const { grade, stage, dogFacts } = assessment;
+  if (isPossibleProgression(assessment)) {
+    return { interval: { months: STAGE_INTERVAL_MONTHS.B2 }, reason: 'a louder murmur' };
+  }
+  const conditionOffer = getConditionOffer(stage, dogFacts);
+  if (conditionOffer !== null) return conditionOffer;
   const isSoft = grade !== null && grade > 0 && grade <= MAX_SOFT_GRADE;
   return isSoft && isPuppy(dogFacts.ageYears)
     ? { interval: { weeks: PUPPY_INTERVAL_WEEKS }, reason: 'a puppy’s murmur' }
@@ -50,7 +76,25 @@ export function getRecheckOffer(assessment: VisitAssessment): RecheckOffer {
   return {
     ...getIntervalOffer(assessment),
     isAwaitingImaging:
-      isUnconfirmedMurmur &&
-      (grade > MAX_SOFT_GRADE || !isSystolic || isLargeDog(dogFacts.weightKg)),
+      isPossibleProgression(assessment) ||
+      (isUnconfirmedMurmur &&
+        (grade > MAX_SOFT_GRADE || !isSystolic || isLargeDog(dogFacts.weightKg))),
   };
+}
+
+/**
+ * Returns the due date that the rules offer for a diagnosis or heart failure entered after the open
+ * recheck, or null unless that date is earlier than the recheck's.
+ */
+export function findEarlierDueDate({ stage, history }: PatientAssessment): string | null {
+  const { recheck, recheckDueDate, diagnosis, heartFailure, recordFacts } = history;
+  const offer = getConditionOffer(stage, recordFacts);
+  const newestEntry = [diagnosis, heartFailure]
+    .filter((entry) => entry !== null)
+    .sort(compareByCreation)
+    .at(-1);
+  if (!offer || !newestEntry || !recheck || recheckDueDate === null) return null;
+
+  const dueDate = toCalendarDate(add(newestEntry.createdAt, offer.interval));
+  return compareByCreation(newestEntry, recheck) > 0 && dueDate < recheckDueDate ? dueDate : null;
 }

@@ -1,4 +1,4 @@
-import type { PatientAssessment } from '@thrum/core/assessment';
+import { findEarlierDueDate, type PatientAssessment } from '@thrum/core/assessment';
 import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
 import type { MedicationEntry } from '@thrum/core/records';
 import { AWAITING_IMAGING_LABEL } from '@thrum/core/summary';
@@ -50,6 +50,7 @@ export function RecordCard({
   )?.visit.id;
   const isRecheckDone = !!recheck?.dueDate && recheckDueDate === null && !awaitingImagingSince;
   const openRecheck = isRecheckDone ? null : recheck;
+  const earlierDueDate = findEarlierDueDate(assessment);
   const editRecheck = (): void => onOpenEntry('recheck', openRecheck?.id);
 
   return (
@@ -116,6 +117,11 @@ export function RecordCard({
             details={formatTimeUntilDue(recheckDueDate, today)}
             isWarning={recheckDueDate < today}
           />
+        )}
+        {earlierDueDate !== null && (
+          <Text variant="captionStrong" color="warningText">
+            The record has changed. Consider a recheck by {formatDate(earlierDueDate)}.
+          </Text>
         )}
       </RecordRow>
       {!!openRecheck?.plan && (

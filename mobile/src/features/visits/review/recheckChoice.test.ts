@@ -31,9 +31,15 @@ describe('getInitialChoice', () => {
   });
 
   it('keeps an open recheck when the rules offer no date', () => {
-    const recheck = createRecheckFixture({ dueDate: '2027-03-01' });
+    const recheck = createRecheckFixture({ dueDate: '2027-07-01' });
 
-    expect(getInitialChoice(VISIT_DATE, assessVisit(0, [recheck])).dueDate).toBe('2027-03-01');
+    expect(getInitialChoice(VISIT_DATE, assessVisit(0, [recheck])).dueDate).toBe('2027-07-01');
+  });
+
+  it('ends a recheck that the visit precedes by a few days', () => {
+    const recheck = createRecheckFixture({ date: '2026-12-14', dueDate: '2027-01-11' });
+
+    expect(getInitialChoice(VISIT_DATE, assessVisit(0, [recheck])).dueDate).toBeNull();
   });
 
   it('awaits no imaging when a test result has the date of the visit', () => {

@@ -3,6 +3,9 @@ import type { RecheckEntry } from '@thrum/core/records';
 import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
 
+/** A visit in this last part of a recheck's interval is taken to be that recheck, held early. */
+const EARLY_RECHECK_FRACTION = 0.25;
+
 export type RecheckChoice = Pick<RecheckEntry, 'dueDate' | 'isAwaitingImaging'>;
 
 export function getDueDate(visitDate: string, interval: Duration): string {
@@ -16,6 +19,16 @@ function getRecordedChoice({ history }: VisitAssessment): RecheckChoice {
   };
 }
 
+/** Returns the due date of the open recheck, or null when the visit on calendarDate fulfills it. */
+function getRemainingDueDate({ history }: VisitAssessment, calendarDate: string): string | null {
+  const { recheck, recheckDueDate } = history;
+  if (recheck === null || recheckDueDate === null) return null;
+  const getRemainingMs = (date: string): number => Date.parse(recheckDueDate) - Date.parse(date);
+  const isFulfilled =
+    getRemainingMs(calendarDate) <= getRemainingMs(recheck.date) * EARLY_RECHECK_FRACTION;
+  return isFulfilled ? null : recheckDueDate;
+}
+
 /** Returns the recheck that someone set on the visit's date, or else the one that the rules offer. */
 export function getInitialChoice(visitDate: string, assessment: VisitAssessment): RecheckChoice {
   const { recheck, tests } = assessment.history;
@@ -26,7 +39,10 @@ export function getInitialChoice(visitDate: string, assessment: VisitAssessment)
   const { interval, isAwaitingImaging } = getRecheckOffer(assessment);
   const isTestedToday = tests.some(({ date }) => date === calendarDate);
   return {
-    dueDate: interval === null ? recordedChoice.dueDate : getDueDate(visitDate, interval),
+    dueDate:
+      interval === null
+        ? getRemainingDueDate(assessment, calendarDate)
+        : getDueDate(visitDate, interval),
     isAwaitingImaging: recordedChoice.isAwaitingImaging || (isAwaitingImaging && !isTestedToday),
   };
 }
