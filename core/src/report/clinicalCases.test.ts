@@ -479,3 +479,14 @@ describe('a report’s trend', () => {
     expect(isGreen).toBe(false);
   });
 });
+
+describe('an ungraded visit of a dog with heart failure', () => {
+  it('does not tell the owner that heart disease is not ruled out', () => {
+    const { owner } = renderCase({
+      takes: [['mitral', 'unreadable']],
+      entries: [createHeartFailureFixture()],
+    });
+
+    expect(owner).toContain('This visit cannot tell us whether the heart sounds have changed.');
+  });
+});

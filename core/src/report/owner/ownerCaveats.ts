@@ -91,7 +91,9 @@ export function listOwnerFlags({ flags }: ReportContent, statedCodes: FlagCode[]
 function getResultCaveat(content: ReportContent): string | null {
   const { grade, isIncomplete } = content.assessment;
   if (grade === null || (grade === 0 && isIncomplete)) {
-    return 'This visit cannot tell us whether there is a murmur, and does not rule out heart disease.';
+    return isFollowUp(content)
+      ? 'This visit cannot tell us whether the heart sounds have changed.'
+      : 'This visit cannot tell us whether there is a murmur, and does not rule out heart disease.';
   }
   if (findFlag(content, 'heart_failure')) {
     return 'A recording cannot show how well heart failure is controlled.';
