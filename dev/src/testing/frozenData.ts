@@ -55,11 +55,13 @@ export function copyFrozenPhone(): Pick<LocalDatabaseOptions, 'driver' | 'files'
 }
 
 /** Loads the frozen dump and starts the current server on it. Both end with the test. */
-export async function startFrozenServer(): ReturnType<typeof startTestServer> {
+export async function startFrozenServer(
+  options: Parameters<typeof startTestServer>[0] = {},
+): ReturnType<typeof startTestServer> {
   const database = await createTestDatabase();
   onTestFinished(() => database.dropDatabase());
   await database.runQuery(readFileSync(join(DIRECTORY, 'server.sql'), 'utf8'));
-  const server = await startTestServer({ database });
+  const server = await startTestServer({ ...options, database });
   onTestFinished(() => server.close());
   return server;
 }
