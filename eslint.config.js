@@ -118,7 +118,7 @@ export default defineConfig(
   restrictImports(
     'core',
     ['analyzer', 'server', 'mobile', 'dev'],
-    ['@/**', 'node:*', ...builtinModules.map((name) => `/${name}`), 'react*', 'expo*'],
+    ['@/**', 'node:*', ...builtinModules.map((name) => `/${name}`), 'react*', 'expo', 'expo-*'],
   ),
   restrictImports('analyzer', ['server', 'mobile', 'dev'], ['@/**']),
   restrictImports('server', ['mobile', 'dev'], ['@/**']),
