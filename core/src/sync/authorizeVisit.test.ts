@@ -232,9 +232,21 @@ describe('a report text', () => {
     const storedVisit = { ...visit, reportTexts: [{ ...text, authorId: vet.id }] };
     const reportTexts = [{ ...text, authorId: vet.id, text: 'All clear' }];
 
-    expect(authorizePush(staff, { ...visit, reportTexts }, storedVisit).violations).toEqual([
+    expect(authorizePush(otherVet, { ...visit, reportTexts }, storedVisit).violations).toEqual([
       'invalid_signature',
     ]);
+  });
+
+  it.each([
+    ['replaced', [{ ...text, authorId: staff.id, text: 'All clear' }]],
+    ['removed', []],
+  ])('of a vet cannot be %s by staff', (_, reportTexts) => {
+    const storedVisit = { ...visit, reportTexts: [{ ...text, authorId: vet.id }] };
+
+    expect(authorizePush(staff, { ...visit, reportTexts }, storedVisit)).toEqual({
+      visit: storedVisit,
+      violations: ['vet_only'],
+    });
   });
 
   it('gets the name and role of whoever wrote it', () => {

@@ -102,7 +102,11 @@ function authorizeReportText(
   text?: ReportText,
   storedText?: ReportText,
 ): ReportText | undefined {
-  if (text === undefined || isSameValue(text, storedText)) return text;
+  if (isSameValue(text, storedText)) return text;
+  if (storedText?.authorRole === 'vet' && !checkIsVet(context, `reportTexts.${storedText.id}`)) {
+    return storedText;
+  }
+  if (text === undefined) return undefined;
   if (!checkIsOwnId(context, `reportTexts.${text.id}.authorId`, text.authorId)) return storedText;
   return { ...text, authorName: context.user.displayName, authorRole: context.user.role };
 }

@@ -72,12 +72,13 @@ class LostChangeResolver<TRecord extends SyncedRecord> {
       this.isInStoredHistory(revision, key),
     );
     const isStoredSeen = this.isInLostHistory(storedRevision);
-    if (isStoredSeen && (!isLostSeen || lostRevision >= storedRevision)) {
+    const isForbidden = this.options.rules.isForbiddenChange?.(change, this.storedRecord);
+    if (!isForbidden && isStoredSeen && (!isLostSeen || lostRevision >= storedRevision)) {
       return { appliedChange: change };
     }
     if (isLostSeen) return {};
 
-    if (change.type === 'add' || lostRevision < storedRevision) {
+    if (isForbidden || change.type === 'add' || lostRevision < storedRevision) {
       return { replacedValue: this.describeReplacedChange(change, this.lostRecord) };
     }
     const storedChange = listChanges(this.lostRecord, this.storedRecord, this.options.rules).find(

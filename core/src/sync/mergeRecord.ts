@@ -19,6 +19,8 @@ export interface MergeRules<TRecord> extends ObjectRules {
   getOwnerKey(change: RecordChange, record: TRecord): string;
   /** Returns what to show when change, made in record, cannot apply because its owner is gone. */
   getOrphanedChange(change: RecordChange, record: TRecord): RecordChange | null;
+  /** Returns true when the author of change may not overwrite the value that record has. */
+  isForbiddenChange?(change: RecordChange, record: TRecord): boolean;
   /** Decides a conflict. By default the local change wins. */
   isRemotePreferred?(localChange: RecordChange, remoteChange: RecordChange): boolean;
 }
@@ -105,7 +107,9 @@ class ConflictResolver<TRecord extends SyncedRecord> {
     if (isSameValue(change.values, remoteChange.values)) return {};
     if (change.key === this.rules.notesField) return this.resolveNotes(change);
 
-    const isRemotePreferred = this.rules.isRemotePreferred?.(change, remoteChange) ?? false;
+    const isRemotePreferred =
+      this.rules.isForbiddenChange?.(change, this.versions.remote) ||
+      this.rules.isRemotePreferred?.(change, remoteChange);
     const appliedChange = isRemotePreferred ? undefined : change;
     const isShown = !this.rules.isMinorChange(change) && !isSameContent(change, remoteChange);
     if (!isShown) return { appliedChange };

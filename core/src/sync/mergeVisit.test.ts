@@ -259,3 +259,17 @@ describe('mergeVisit', () => {
     fc.assert(property, { seed: 1, numRuns: 60 });
   });
 });
+
+describe('a report text that staff and a vet both wrote', () => {
+  it('stays the vet’s when staff push later, and shows the other', () => {
+    const [local, remote] = ['staff', 'vet'].map((authorRole) => ({
+      ...baseVisit,
+      reportTexts: [{ id: 'owner-summary', text: `By ${authorRole}`, authorRole }],
+    }));
+
+    expect(mergeVisit({ base: baseVisit, local, remote }, CONTEXT)).toMatchObject({
+      reportTexts: [{ text: 'By vet' }],
+      replacedValues: [{ values: { text: 'By staff' } }],
+    });
+  });
+});

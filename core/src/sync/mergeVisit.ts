@@ -58,6 +58,9 @@ export const VISIT_MERGE_RULES: MergeRules<Visit> = {
     return { type: 'add', path: itemPath, values: getValueAtPath(visit, itemPath) as Fields };
   },
 
+  isForbiddenChange: ({ path, values }, visit) =>
+    values.authorRole === 'staff' &&
+    getValueAtPath(visit, [...path.slice(0, 2), 'authorRole']) === 'vet',
   isRemotePreferred({ path, values }, { values: remoteValues }) {
     // The decisions that remain after local withdrew its own are remote's.
     if (path[2] === 'overriddenBy') return values.overriddenBy === null;

@@ -43,7 +43,8 @@ export function canSettleReplacedValue(
   if (user.role === 'vet') return true;
   if (['analyses', 'gradesByEar', 'heartFailure'].includes(path[0])) return false;
   if (path[0] === 'recordings' && 'recordings' in record) return !hasDecision(record, path[1]);
-  const { kind } = (getValueAtPath(record, path.slice(0, 2)) ?? values) as Fields;
+  const { kind, authorRole } = (getValueAtPath(record, path.slice(0, 2)) ?? values) as Fields;
+  if (path[0] === 'reportTexts') return authorRole !== 'vet';
   return path[0] !== 'cardiacRecord' || (kind !== 'diagnosis' && kind !== 'heart_failure');
 }
 

@@ -93,6 +93,7 @@ const decideOnTake: RecordEdit<Visit> = (visit, { random, user, now }) => {
 };
 
 const writeReportText: RecordEdit<Visit> = (visit, { random, user, now }) => {
+  if (user.role !== 'vet' && visit.reportTexts.at(0)?.authorRole === 'vet') return visit;
   const author = { authorId: user.id, authorName: user.displayName, authorRole: user.role };
   const text = { id: 'owner-summary', text: random.createToken(), writtenAt: now, ...author };
   return { ...visit, reportTexts: [text] };
