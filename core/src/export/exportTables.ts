@@ -165,7 +165,11 @@ const cardiacRecordTable = createTable(
       'heart_failure',
       (entry) => HEART_FAILURE_LABELS[entry.status],
     ),
-    createEntryColumn('Retracted at', 'heart_failure', (entry) => entry.retractedAt),
+    createEntryColumn(
+      'Retracted on',
+      'heart_failure',
+      ({ retractedAt }) => retractedAt && toCalendarDate(retractedAt),
+    ),
     createEntryColumn('Medication', 'medication', (entry) => entry.name),
     createEntryColumn('Dose', 'medication', (entry) => entry.dose),
     createEntryColumn('Stop date', 'medication', (entry) => entry.stopDate),

@@ -15,8 +15,8 @@ import { matchesAnyId } from '../sync/syncQueries';
 import {
   findDog,
   readDogPages,
+  shiftDogToClinicTime,
   shiftToClinicTime,
-  shiftVisitsToClinicTime,
   type StoredDog,
 } from '../visits/readDogs';
 
@@ -59,12 +59,9 @@ async function* streamTable(
       .from(recordings)
       .where(hasAudio(clinicId, dogs));
     const audioRecordingIds = new Set(audioRows.map(({ id }) => id));
-    const rows = dogs.flatMap(({ patient, visits }) => {
-      const assessment = getPatientAssessment(
-        patient,
-        shiftVisitsToClinicTime(visits, utcOffsetMinutes),
-        toCalendarDate(now),
-      );
+    const rows = dogs.flatMap((dog) => {
+      const { patient, visits } = shiftDogToClinicTime(dog, utcOffsetMinutes);
+      const assessment = getPatientAssessment(patient, visits, toCalendarDate(now));
       return table.listRows({ patient, assessment, audioRecordingIds, members, now });
     });
     // client-zip takes an empty chunk for the end of the file.

@@ -102,6 +102,20 @@ describe('GET /clinic/export', () => {
     );
   });
 
+  it.each([
+    [-300, '2026-01-08T14:00:00.000Z', 12],
+    [600, '2026-01-08T16:00:00.000Z', 10],
+  ])('lists the newest weight at a UTC offset of %i', async (offset, weighedAt, expectedKg) => {
+    const owner = await createClinic(server.url);
+    const weighing = { date: '2026-01-08T15:00:00.000Z', weightKg: 12, isWeightMeasured: true };
+    await owner.pushRecord('patients', createPatientFixture({ weightKg: 10, weighedAt }));
+    await owner.pushRecord('visits', createExamFixture([['mitral', 3]], weighing));
+
+    const source = await downloadExport(owner, `?utcOffsetMinutes=${offset}`);
+
+    expect(readText('patients.csv', source)).toContain(`,${expectedKg},"Patel"`);
+  });
+
   it('exports one dog', async () => {
     const source = await downloadExport(vet, '?patientId=other-0');
 

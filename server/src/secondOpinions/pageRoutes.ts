@@ -16,7 +16,7 @@ import { listFormerMembers, listMembers } from '../clinic/members';
 import type { Queryable } from '../database/connection';
 import { HttpError } from '../http/HttpError';
 import { findVisitIdsByRecordingId, getAudio } from '../recordings/recordingQueries';
-import { findDog, shiftToClinicTime, shiftVisitsToClinicTime } from '../visits/readDogs';
+import { findDog, shiftDogToClinicTime, shiftToClinicTime } from '../visits/readDogs';
 import { renderClosedPage, renderOpinionPage, type OpinionContent } from './renderOpinionPage';
 import { findOpenLink } from './secondOpinions';
 
@@ -40,13 +40,13 @@ async function loadContent(database: Queryable, token: string): Promise<OpinionC
   const link = await findOpenLink(database, token);
   const dog = link && (await findDog(database, link.clinicId, link.patientId));
   if (link === null || dog === null) return null;
-  const visits = shiftVisitsToClinicTime(dog.visits, link.utcOffsetMinutes);
+  const { patient, visits } = shiftDogToClinicTime(dog, link.utcOffsetMinutes);
   const visit = visits.find(({ id }) => id === link.visitId);
   if (visit === undefined) return null;
 
   const { clinicId, question, authorName, dateOrder } = link;
   const clinic = await getClinic(database, clinicId);
-  const assessment = getVisitAssessment(dog.patient, visit, visits);
+  const assessment = getVisitAssessment(patient, visit, visits);
   const review = assessment.review && {
     ...assessment.review,
     signedAt: shiftToClinicTime(assessment.review.signedAt, link.utcOffsetMinutes),
@@ -62,7 +62,7 @@ async function loadContent(database: Queryable, token: string): Promise<OpinionC
       ...(await listMembers(database, clinicId)),
       ...(await listFormerMembers(database, clinicId)),
     ],
-    patient: dog.patient,
+    patient,
     visit,
     assessment: { ...assessment, review },
   };

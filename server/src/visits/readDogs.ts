@@ -18,12 +18,28 @@ export function shiftToClinicTime(instant: string | Date, utcOffsetMinutes: numb
   return addMinutes(date, utcOffsetMinutes + date.getTimezoneOffset()).toISOString();
 }
 
-/** Core dates a visit in the local time zone, which on a server is not the clinic's. */
-export function shiftVisitsToClinicTime(storedVisits: Visit[], utcOffsetMinutes: number): Visit[] {
-  return storedVisits.map((visit) => ({
-    ...visit,
-    date: shiftToClinicTime(visit.date, utcOffsetMinutes),
-  }));
+/**
+ * Core dates a visit in the local time zone, which on a server is not the clinic's. Every instant
+ * that core compares with a visit's date is shifted with it, so that their order is kept.
+ */
+export function shiftDogToClinicTime(dog: StoredDog, utcOffsetMinutes: number): StoredDog {
+  const shiftInstant = (instant: string): string => shiftToClinicTime(instant, utcOffsetMinutes);
+  const { createdAt, weighedAt, cardiacRecord } = dog.patient;
+  return {
+    patient: {
+      ...dog.patient,
+      createdAt: shiftInstant(createdAt),
+      weighedAt: weighedAt && shiftInstant(weighedAt),
+      cardiacRecord: cardiacRecord.map((entry) => ({
+        ...entry,
+        createdAt: shiftInstant(entry.createdAt),
+        ...(entry.kind === 'heart_failure' && {
+          retractedAt: entry.retractedAt && shiftInstant(entry.retractedAt),
+        }),
+      })),
+    },
+    visits: dog.visits.map((visit) => ({ ...visit, date: shiftInstant(visit.date) })),
+  };
 }
 
 /** Yields a clinic's dogs, or the one with patientId, in pages. It holds no connection between pages. */
