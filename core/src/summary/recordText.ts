@@ -21,7 +21,8 @@ import type {
 import { formatGrade } from './recordLabels';
 
 export const NOT_ASSESSED = 'Not assessed';
-const FILE_EXTENSION_PATTERN = /\.[a-z][a-z0-9]{1,3}$/i;
+/** A stored name can lack its extension: the file had none, or the name was cut to its limit. */
+const FILE_NAME_PATTERN = /^Imported: |\.[a-z][a-z0-9]{1,3}$/i;
 
 const UNGRADED_SITE_TEXTS: Record<Exclude<SiteAssessment['status'], 'graded'>, string> = {
   not_recorded: 'Not recorded',
@@ -137,7 +138,7 @@ export function formatMedication({ name, dose, confirmedBy }: MedicationEntry): 
 /** Returns the distinct inputs, which reveal simulated recordings. A file's name is left out. */
 export function listInputLabels(recordings: Recording[]): string[] {
   const labels = recordings.map(({ inputName }) =>
-    FILE_EXTENSION_PATTERN.test(inputName) ? 'Imported audio' : inputName,
+    FILE_NAME_PATTERN.test(inputName) ? 'Imported audio' : inputName,
   );
   return [...new Set(labels)].filter(Boolean);
 }

@@ -35,6 +35,7 @@ beforeEach(async () => {
     ],
     { clinicianNotes: 'Call Mrs Patel' },
   );
+  visit.recordings[0].inputName = 'Imported: Rex Patel';
   visit.recordings[1].inputName = 'Patel 0412.wav';
   await vet.pushRecord('patients', createPatientFixture({ notes: 'Patel pays late' }));
   await vet.pushRecord('visits', visit);
@@ -111,6 +112,18 @@ describe('a second-opinion page', () => {
 
     expect([(await fetchLink()).status, (await fetchLink('/visit-1-0')).status]).toEqual([
       404, 404,
+    ]);
+  });
+
+  it('closes when its author is removed from the clinic', async () => {
+    const colleague = await addMember(vet, { role: 'vet' });
+    link = await (await createLink(colleague)).json();
+
+    await vet.sendRequest('DELETE', `/clinic/members/${colleague.user.id}`);
+
+    expect([link.authorName, (await fetchLink()).status]).toEqual([
+      colleague.user.displayName,
+      404,
     ]);
   });
 

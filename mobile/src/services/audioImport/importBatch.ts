@@ -63,7 +63,7 @@ export function findSiteInName(fileName: string): Site | null {
   return sites.length === 1 ? sites[0] : null;
 }
 
-/** Returns Recording.inputName. It always ends in an extension, by which reports hide it. */
+/** Returns Recording.inputName. Reports and second opinions hide it by its prefix. */
 export function createInputName(fileName: string): string {
   const name = fileName.replace(/\p{Cc}/gu, ' ').trim();
   const extension = name.match(EXTENSION_PATTERN)?.[0] ?? '.wav';
