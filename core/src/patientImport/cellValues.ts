@@ -1,4 +1,4 @@
-import { AGE_UNITS_PER_YEAR, type AgeUnit } from '../clinical/age';
+import { AGE_UNITS_PER_YEAR } from '../clinical/age';
 import { MAX_AGE_YEARS, type Patient } from '../records';
 
 // Each parser returns null for text that it does not understand.
@@ -6,13 +6,13 @@ import { MAX_AGE_YEARS, type Patient } from '../records';
 type SexValues = Partial<Pick<Patient, 'sex' | 'neutered'>>;
 
 const DOG_PATTERN =
-  /^(?:dogs?|d|canines?|canid|canis|k-?9|pupp(?:y|ies)|hund|hond|chien|perro|cane|cão)(?![a-z])/;
+  /^(?:dogs?|d|canines?|canid|canis|k-?9|pupp(?:y|ies)|hund|hond|chien|perro|cane$|cão)(?![a-z])/;
 
 const NEUTERED: SexValues = { neutered: true };
 const INTACT: SexValues = { neutered: false };
 
 const SEX_WORDS: [RegExp, SexValues][] = [
-  [/^(?:m|male|♂)$/, { sex: 'm' }],
+  [/^(?:m|male|dog|♂)$/, { sex: 'm' }],
   [/^(?:f|female|bitch|♀)$/, { sex: 'f' }],
   [/^(?:mn|nm|mc|cm|castrated?)$/, { sex: 'm', ...NEUTERED }],
   [/^(?:fs|sf|fn|nf|spayed|spay|speyed|s)$/, { sex: 'f', ...NEUTERED }],
@@ -23,8 +23,14 @@ const SEX_WORDS: [RegExp, SexValues][] = [
   [/^(?:u|unk|unknown)$/, {}],
 ];
 
-const AGE_PART_PATTERN = /(\d+(?:[.,]\d+)?)\s*(?:(y|m|w)[a-z]*\.?)?[\s,]*/g;
-const AGE_UNITS: Record<string, AgeUnit> = { y: 'years', m: 'months', w: 'weeks' };
+const AGE_PART_PATTERN = /(\d+(?:[.,]\d+)?)\s*([a-z]*)\.?[\s,]*/g;
+const AGE_UNITS: [pattern: RegExp, countPerYear: number][] = [
+  [/^(?:y|yo|yrs?|years?)$/, AGE_UNITS_PER_YEAR.years],
+  [/^(?:m|mos?|mons?|mn?ths?|months?)$/, AGE_UNITS_PER_YEAR.months],
+  [/^(?:w|wks?|weeks?)$/, AGE_UNITS_PER_YEAR.weeks],
+  [/^(?:d|days?)$/, 7 * AGE_UNITS_PER_YEAR.weeks],
+];
+const WEIGHT_UNIT_PATTERN = /(?:^|[^a-z]|in)(kgs?|kilograms|lbs?|pounds|grams|g)(?![a-z])/g;
 
 export function isDog(speciesText: string): boolean {
   return DOG_PATTERN.test(speciesText.toLowerCase());
@@ -54,25 +60,42 @@ export function parseNeutered(text: string): boolean | null {
   return parseSex(text)?.neutered ?? null;
 }
 
-/** Reads text such as "9", "8 wk" or "2 years 3 months". heading can name a bare number's unit. */
-export function parseAgeYears(text: string, heading: string): number | null {
-  const headingUnit = /(m)onths|(w)eeks/.exec(heading.toLowerCase())?.[0][0] ?? 'y';
-  let ageYears = 0;
-  const remainingText = text
-    .toLowerCase()
-    .replace(AGE_PART_PATTERN, (_part, count: string, unit: string | undefined) => {
-      ageYears +=
-        Number(count.replace(',', '.')) / AGE_UNITS_PER_YEAR[AGE_UNITS[unit ?? headingUnit]];
-      return '';
-    });
-  return /^~?\s*(?:old)?$/.test(remainingText) && ageYears <= MAX_AGE_YEARS ? ageYears : null;
+function findCountPerYear(unit: string): number | undefined {
+  return AGE_UNITS.find(([pattern]) => pattern.test(unit))?.[1];
 }
 
-/** Returns the unit that a heading such as "Weight (lb)" names, or an empty string. */
+/** Returns the unit that a heading such as "Age (mo)" or "AgeMonths" names, or else years. */
+export function findHeadingAgeUnit(heading: string): string {
+  const words = heading
+    .toLowerCase()
+    .replace(/age(?:in)?/, ' ')
+    .split(/[^a-z]+/);
+  return words.find((word) => findCountPerYear(word) !== undefined) ?? 'years';
+}
+
+/** Reads text such as "9", "8 wk" or "2y 3m 12d". defaultUnit applies only to a lone number. */
+export function parseAgeYears(text: string, defaultUnit: string): number | null {
+  const ageText = text.toLowerCase().replace(/^~\s*|\s*old$/g, '');
+  const parts = [...ageText.matchAll(AGE_PART_PATTERN)];
+  if (parts.length === 0 || ageText.replace(AGE_PART_PATTERN, '') !== '') return null;
+
+  let ageYears = 0;
+  for (const [, count, unit] of parts) {
+    const countPerYear = findCountPerYear(
+      unit === '' && parts.length === 1 ? defaultUnit.toLowerCase() : unit,
+    );
+    if (countPerYear === undefined) return null;
+    ageYears += Number(count.replace(',', '.')) / countPerYear;
+  }
+  return ageYears <= MAX_AGE_YEARS ? ageYears : null;
+}
+
+/** Returns the unit that a heading such as "Weight (lb)" names; empty unless it names exactly one. */
 export function findHeadingWeightUnit(heading: string): string {
   const words = heading
     .normalize('NFKC')
     .toLowerCase()
     .replace(/weight|wt/, ' ');
-  return /(?:^|[^a-z]|in)(kgs?|kilograms|lbs?|pounds|grams|g)(?![a-z])/.exec(words)?.[1] ?? '';
+  const matches = [...words.matchAll(WEIGHT_UNIT_PATTERN)];
+  return matches.length === 1 ? matches[0][1] : '';
 }

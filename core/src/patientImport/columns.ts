@@ -7,10 +7,12 @@ export const IMPORT_FIELD_LABELS = {
   neutered: 'Neutered',
   birthDate: 'Date of birth',
   age: 'Age',
+  ageUnit: 'Age unit',
   weight: 'Weight',
   weightUnit: 'Weight unit',
   ownerLabel: 'Owner',
   notes: 'Notes',
+  deathDate: 'Date of death',
   thrumId: 'Thrum ID',
   archiveDate: 'Archived on',
   archiveReason: 'Archive reason',
@@ -34,7 +36,10 @@ const HEADING_PATTERNS: Record<ImportField, string[]> = {
   sex: [`(?:${ANIMAL})?(?:sex|gender)(?:status)?`],
   neutered: ['(?:is)?(?:(?:neuter|spay|desex|alter|castrat)(?:ed)?){1,2}(?:status)?'],
   birthDate: [`(?:${ANIMAL})?(?:dob|dateofbirth|birthdate|birthday|born)(?:[dmy]+)?`],
-  age: [`(?:${ANIMAL}|estimated)?age(?:in)?(?:years|yrs|y|months|weeks)?`],
+  age: ['(?:years|yrs|y)?', '(?:months|mos?|weeks|wks|days)'].map(
+    (unit) => `(?:${ANIMAL}|estimated)?age(?:in)?${unit}`,
+  ),
+  ageUnit: ['age(?:units?|uom)'],
   weight: [
     `(?:${ANIMAL}|last|latest|current|body)?(?:weight|wt)(?:in)?(?:kgs?|lbs?|pounds|kilograms|g|grams)?`,
   ],
@@ -47,6 +52,7 @@ const HEADING_PATTERNS: Record<ImportField, string[]> = {
   notes: [`(?:${ANIMAL})?(?:notes?|comments?|remarks?|alerts?)`],
   thrumId: ['thrumid'],
   archiveDate: ['archivedon'],
+  deathDate: ['dateofdeath|(?:death|deceased)date|date(?:deceased|died)|(?:deceased|died)on|dod'],
   archiveReason: ['archivereason'],
 };
 

@@ -47,6 +47,15 @@ describe('a new dog', () => {
     [{ Species: 'Ｄｏｇ', ID: '517.0' }, { practiceId: '517' }],
     [{ Age: '2 years 6 months' }, { estAgeYears: 2.5, ageEstimatedOn: TODAY }],
     [{ 'Age (months)': '6' }, { estAgeYears: 0.5 }],
+    [{ 'Age (mo)': '6' }, { estAgeYears: 0.5 }],
+    [{ Age: '6', 'Age unit': 'Months' }, { estAgeYears: 0.5 }],
+    [{ AgeMonths: '3', AgeYears: '9' }, { estAgeYears: 9 }],
+    [{ Age: '2y 6m 4d' }, { estAgeYears: expect.closeTo(2.51, 2) }],
+    [{ Age: '~8 years old' }, { estAgeYears: 8 }],
+    [{ Sex: 'Dog (neutered)' }, { sex: 'm', neutered: true }],
+    [{ DOB: '0000-00-00' }, { birthDate: null }],
+    [{ DOB: '1/1/1900 12:00:00 AM' }, { birthDate: null }],
+    [{ 'Date of death': '3/14/2025' }, { archive: { date: '2025-03-14', reason: 'died' } }],
     [
       { ID: '="0517"', Notes: "'=1+1" },
       { practiceId: '0517', notes: '=1+1' },
@@ -76,6 +85,9 @@ describe('a new dog', () => {
   it.each([
     [{ Species: 'Feline' }, 'Species “Feline” is not a dog'],
     [{ Species: 'Prairie dog' }, 'Species “Prairie dog” is not a dog'],
+    [{ Species: 'Cane toad' }, 'Species “Cane toad” is not a dog'],
+    [{ Age: '2 years 6' }, 'Age “2 years 6” was not understood'],
+    [{ Age: 'Old' }, 'Age “Old” was not understood'],
     [{ Species: '' }, 'No species'],
     [{ Name: '\u3164' }, 'No name'],
     [{ Name: 'x'.repeat(41) }, `Name “${'x'.repeat(24)}…” is too long`],
@@ -93,6 +105,16 @@ describe('a new dog', () => {
     });
   });
 
+  it('skips a row that an unquoted comma shifts into a blank last column', () => {
+    const { plan } = planText('Name,Weight kg,Notes\nBo,9,5,\nAl,8,');
+
+    expect(plan.skippedRows).toMatchObject([{ name: 'Bo' }]);
+  });
+
+  it('accepts a delimiter at the end of every row', () => {
+    expect(planText('Name,Weight kg\nBo,9,\nAl,8,').plan.additions).toHaveLength(2);
+  });
+
   it('skips a second row with the same ID', () => {
     const { plan } = planText('ID,Name,Weight kg\n1,Bo,9\n1,Al,8');
 
@@ -106,6 +128,7 @@ describe('an ambiguous file', () => {
   it.each([
     ['Which unit are the weights in?', { Weight: '28' }],
     ['How are the dates written?', { DOB: '03/04/2020' }],
+    ['How are the dates written?', { 'Archived on': '03/04/2020' }],
     ['Has a dog been renamed?', { ID: '0517' }],
     [
       'Are dogs with the same name and owner the same dog?',
@@ -113,6 +136,12 @@ describe('an ambiguous file', () => {
     ],
   ])('raises the question "%s"', (expectedTitle, cells) => {
     expect(planRow(cells, { patients: [rex] }).question.title).toBe(expectedTitle);
+  });
+
+  it('asks for the unit when the heading names two', () => {
+    const { question } = planRow({ 'Weight (kg/lb)': '28' }, { matches: { name: 0, weight: 2 } });
+
+    expect(question.title).toBe('Which unit are the weights in?');
   });
 
   it('follows the answered date order', () => {

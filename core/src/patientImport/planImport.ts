@@ -166,6 +166,18 @@ function matchRows(
   return null;
 }
 
+/**
+ * An unquoted delimiter, as in 9,5, shifts a row's cells, and the extra one can be blank. Blank extra
+ * cells are unlimited when no row is as long as the headings, since every row then ends in them.
+ */
+function getMaxCellCount({ headingRow, rows }: Table): number {
+  const headingCount = headingRow.cells.length;
+  const hasRowOfThatLength = rows.some(
+    ({ cells }) => cells.length === headingCount && cells[0] !== headingRow.cells[0],
+  );
+  return hasRowOfThatLength ? headingCount : Infinity;
+}
+
 /** Returns what importing would do, or the next question that must be answered first. */
 export function planImport(
   request: ImportRequest,
@@ -178,11 +190,14 @@ export function planImport(
 
   const hasHeadings = answers.firstRow !== 'patient';
   const headings = getRowTexts(hasHeadings ? headingRow : { ...headingRow, cells: [] }, matches);
+  const maxCellCount = getMaxCellCount(table);
   const rows = (hasHeadings ? table.rows : [headingRow, ...table.rows])
     .map((row) => ({
       rowNumber: row.rowNumber,
       texts: getRowTexts(row, matches),
-      hasExtraCells: row.cells.slice(headingRow.cells.length).some((cell) => cell.trim() !== ''),
+      hasExtraCells:
+        row.cells.length > maxCellCount ||
+        row.cells.slice(headingRow.cells.length).some((cell) => cell.trim() !== ''),
     }))
     // A printed list repeats its headings on each page.
     .filter(

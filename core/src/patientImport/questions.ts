@@ -52,11 +52,14 @@ export function askWeightUnit(rows: TextRow[], heading: string): ImportQuestion 
   };
 }
 
-/** Returns the one order in which every birth date can be read, or else a question. */
+/** Returns the one order in which every date can be read, or else a question. */
 export function findDateOrder(rows: TextRow[], today: string): DateOrder | ImportQuestion {
   const readings = rows
-    .filter(({ texts }) => texts.birthDate !== '')
-    .map((row) => ({ row, dates: readDateInEachOrder(row.texts.birthDate, today) }))
+    .flatMap(({ rowNumber, texts }) =>
+      [texts.birthDate, texts.deathDate, texts.archiveDate]
+        .filter((text) => text !== '')
+        .map((text) => ({ rowNumber, text, dates: readDateInEachOrder(text, today) })),
+    )
     .filter(({ dates }) => dates.dmy !== dates.mdy || dates.dmy !== dates.ymd);
   const fittingOrders = DATE_ORDERS.filter((order) =>
     readings.every(({ dates }) => dates[order] !== null),
@@ -72,7 +75,7 @@ export function findDateOrder(rows: TextRow[], today: string): DateOrder | Impor
 
   return {
     title: 'How are the dates written?',
-    details: `Row ${example.row.rowNumber} has ${quoteCell(example.row.texts.birthDate)}.`,
+    details: `Row ${example.rowNumber} has ${quoteCell(example.text)}.`,
     options: orders.map((dateOrder) => {
       const date = example.dates[dateOrder];
       const meaning =

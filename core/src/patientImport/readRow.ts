@@ -7,7 +7,14 @@ import {
   patientSchema,
   type Patient,
 } from '../records';
-import { findHeadingWeightUnit, isDog, parseAgeYears, parseNeutered, parseSex } from './cellValues';
+import {
+  findHeadingAgeUnit,
+  findHeadingWeightUnit,
+  isDog,
+  parseAgeYears,
+  parseNeutered,
+  parseSex,
+} from './cellValues';
 import {
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
@@ -38,9 +45,19 @@ export interface RowFormat {
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—?.]+|#?[Nn]\/[Aa]|NULL|\\N)$/;
 /** In these fields, words for "unknown" and a zero cannot be a real value. */
-const MEASURED_FIELDS: ImportField[] = ['weight', 'birthDate', 'age', 'neutered', 'sex'];
+const MEASURED_FIELDS: ImportField[] = [
+  'weight',
+  'birthDate',
+  'deathDate',
+  'age',
+  'neutered',
+  'sex',
+];
 const UNKNOWN_PATTERN = /^(?:na|nan|null|none|unknown)$/i;
 const ZERO_WEIGHT_PATTERN = /^0+(?:[.,]0*)?\s*[a-z]*$/i;
+/** What databases and spreadsheets write for a date that was never entered. */
+const ZERO_DATE_PATTERN =
+  /^(?:[0/.\- ]+|1(?:899|900)-\d\d-\d\d|\d\d?[/.-]\d\d?[/.-]1(?:899|900))(?:[T ][\d:.]+(?: AM)?)?$/;
 /** These are kept as typed. The others are codes and numbers, whose full-width forms are folded. */
 const FREE_TEXT_FIELDS: ImportField[] = ['name', 'breed', 'ownerLabel', 'notes', 'practiceId'];
 /** What a spreadsheet makes of an ID that it takes for a number. */
@@ -65,6 +82,7 @@ export function quoteCell(text: string): string {
 
 function isBlank(field: ImportField, text: string): boolean {
   if (field === 'weight' && ZERO_WEIGHT_PATTERN.test(text)) return true;
+  if (field.endsWith('Date') && ZERO_DATE_PATTERN.test(text)) return true;
   if (MEASURED_FIELDS.includes(field) && UNKNOWN_PATTERN.test(text)) return true;
   return field !== 'name' && PLACEHOLDER_PATTERN.test(text);
 }
@@ -135,10 +153,11 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
 
   const sexValues = readField('sex', parseSex);
   const birthDate = readDate('birthDate');
-  const archiveDate = readDate('archiveDate');
-  const archiveReason = (['died', 'moved_away'] as const).find(
-    (reason) => reason === texts.archiveReason,
-  );
+  const deathDate = readDate('deathDate');
+  const archiveDate = deathDate ?? readDate('archiveDate');
+  const archiveReason = deathDate
+    ? 'died'
+    : (['died', 'moved_away'] as const).find((reason) => reason === texts.archiveReason);
   return {
     thrumId: texts.thrumId || undefined,
     practiceId: readText('practiceId')?.replace(DECIMAL_ID_PATTERN, '$1'),
@@ -149,7 +168,9 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
     birthDate,
     estAgeYears: birthDate
       ? undefined
-      : readField('age', (text) => parseAgeYears(text, headings.age)),
+      : readField('age', (text) =>
+          parseAgeYears(text, texts.ageUnit || findHeadingAgeUnit(headings.age)),
+        ),
     weightKg: readField('weight', () => parseWeight(texts, format)),
     ownerLabel: readText('ownerLabel'),
     notes: readText('notes'),

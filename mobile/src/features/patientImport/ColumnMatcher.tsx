@@ -18,7 +18,13 @@ const MAX_EXAMPLE_LENGTH = 32;
 const NO_COLUMN_LABEL = 'Not imported';
 
 /** These are offered only when the file has them. */
-const RARE_FIELDS: ImportField[] = ['thrumId', 'archiveDate', 'archiveReason'];
+const RARE_FIELDS: ImportField[] = [
+  'ageUnit',
+  'deathDate',
+  'thrumId',
+  'archiveDate',
+  'archiveReason',
+];
 
 function shortenText(text: string): string {
   const line = text.trim().replace(/\s+/g, ' ');
