@@ -12,6 +12,7 @@ const HEARTBEAT_FIXTURES = [
   'alac.m4a',
   'layer3.mp3',
   'lossless.flac',
+  'flac.ogg',
   'vorbis.ogg',
   'opus.ogg',
   'pcm.aiff',
@@ -40,14 +41,19 @@ describe('convertAudioFile', () => {
     },
   );
 
-  it.each(['alac.m4a', 'layer3.mp3', 'lossless.flac', 'vorbis.ogg', 'pcm.aiff', 'ima-adpcm.wav'])(
-    'reports that %s is truncated',
-    async (fileName) => {
-      const response = await analyzeFile(readFixture(fileName).subarray(0, -300));
+  it.each([
+    'alac.m4a',
+    'layer3.mp3',
+    'lossless.flac',
+    'flac.ogg',
+    'vorbis.ogg',
+    'pcm.aiff',
+    'ima-adpcm.wav',
+  ])('reports that %s is truncated', async (fileName) => {
+    const response = await analyzeFile(readFixture(fileName).subarray(0, -300));
 
-      expect(response.isTruncated).toBe(true);
-    },
-  );
+    expect(response.isTruncated).toBe(true);
+  });
 
   it('does not play the tags after the sound of an AIFF file', async () => {
     const bytes = Buffer.concat([readFixture('pcm.aiff'), Buffer.alloc(2000, 'ID3 ')]);

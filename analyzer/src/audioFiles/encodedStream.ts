@@ -19,6 +19,7 @@ const AIFF_FORMAT_BYTES = 22;
 const AIFF_SOUND_HEADER_BYTES = 8;
 const OGG_PAGE_HEADER_BYTES = 27;
 const OGG_LAST_PAGE_FLAG = 4;
+const OGG_FLAC_HEADER_BYTES = 9;
 /** The first packet, which names the codec, and an MP3's summary frame start within this. */
 const PREFIX_BYTES = 64;
 
@@ -81,19 +82,40 @@ function openFlac(bytes: Buffer): EncodedStream {
   };
 }
 
+function locatePageBody(
+  bytes: Buffer,
+  pageOffset: number,
+): { startOffset: number; endOffset: number } {
+  const tableOffset = pageOffset + OGG_PAGE_HEADER_BYTES;
+  const startOffset = tableOffset + (bytes[tableOffset - 1] ?? 0);
+  const segmentSizes = bytes.subarray(tableOffset, startOffset);
+  return { startOffset, endOffset: segmentSizes.reduce((sum, size) => sum + size, startOffset) };
+}
+
 function hasCompleteLastPage(bytes: Buffer): boolean {
   const pageOffset = bytes.lastIndexOf('OggS\0');
-  const tableOffset = pageOffset + OGG_PAGE_HEADER_BYTES;
-  const segmentSizes = bytes.subarray(tableOffset, tableOffset + bytes[tableOffset - 1]);
-  const endOffset = segmentSizes.reduce((sum, size) => sum + 1 + size, tableOffset);
+  const { endOffset } = locatePageBody(bytes, pageOffset);
   return (bytes[pageOffset + 5] & OGG_LAST_PAGE_FLAG) !== 0 && endOffset <= bytes.length;
+}
+
+/** Returns the pages' contents as a FLAC file. The decoder would take a page, of any length, whole. */
+function extractFlacFile(bytes: Buffer): Buffer {
+  const contents = Buffer.alloc(bytes.length);
+  let byteCount = 0;
+  for (let pageOffset = 0; pageOffset < bytes.length;) {
+    const { startOffset, endOffset } = locatePageBody(bytes, pageOffset);
+    if (startOffset < bytes.length)
+      byteCount += bytes.copy(contents, byteCount, startOffset, endOffset);
+    pageOffset = endOffset;
+  }
+  return contents.subarray(OGG_FLAC_HEADER_BYTES, byteCount);
 }
 
 function openOgg(bytes: Buffer): EncodedStream {
   const prefix = readText(bytes, 0, PREFIX_BYTES);
-  const otherCodec = prefix.includes('\x7fFLAC') ? 'flac' : 'oga';
-  const codec = prefix.includes('OpusHead') ? 'opus' : otherCodec;
-  return { codec, body: bytes, isTruncated: () => !hasCompleteLastPage(bytes) };
+  const isTruncated = (): boolean => !hasCompleteLastPage(bytes);
+  if (prefix.includes('\x7fFLAC')) return { ...openFlac(extractFlacFile(bytes)), isTruncated };
+  return { codec: prefix.includes('OpusHead') ? 'opus' : 'oga', body: bytes, isTruncated };
 }
 
 /** Only a file with a Xing or Info frame that counts its frames and bytes declares a length. */
