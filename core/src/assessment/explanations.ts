@@ -33,7 +33,7 @@ const ETIOLOGY_TEXTS: Record<CauseReason, string> = {
 };
 
 const LARGE_DOG_TEXT =
-  'Over 20 kg, cardiomyopathy is possible. Echocardiography tells it from valve disease; an X-ray cannot.';
+  'Over 20 kg (44 lb), cardiomyopathy is possible. Echocardiography tells it from valve disease; an X-ray cannot.';
 
 const STAGE_TEXTS: Record<VisitStageReason, string> = {
   ...COMMON_TEXTS,

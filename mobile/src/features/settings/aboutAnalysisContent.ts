@@ -37,7 +37,7 @@ export const ABOUT_ANALYSIS_SECTIONS: AboutSection[] = [
       },
       {
         title: 'Large dogs',
-        text: 'The evidence that links loudness to stage covers dogs up to 20 kg (Ljungvall et al. 2014).',
+        text: 'The evidence that links loudness to stage covers dogs up to 20 kg, or 44 lb (Ljungvall et al. 2014).',
       },
     ],
   },
