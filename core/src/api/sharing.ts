@@ -34,6 +34,7 @@ const secondOpinionSchema = z.object({
   id: idSchema,
   visitId: idSchema,
   patientName: z.string(),
+  practiceId: z.string(),
   question: z.string(),
   authorName: z.string(),
   expiresAt: timestampSchema,

@@ -46,7 +46,10 @@ export function abbreviateName(name: string): string {
 }
 
 /** Identifies a dog in a navigation bar: "Rex · ID 10517". */
-export function formatPatientLabel({ name, practiceId }: Patient): string {
+export function formatPatientLabel({
+  name,
+  practiceId,
+}: Pick<Patient, 'name' | 'practiceId'>): string {
   return joinParts([abbreviateName(name), practiceId && `ID ${abbreviateName(practiceId)}`]);
 }
 

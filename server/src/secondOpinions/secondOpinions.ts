@@ -50,6 +50,7 @@ async function listOpenLinks(database: Queryable, condition: SQL): Promise<OpenL
     ...link,
     ...row,
     patientName: patient?.name ?? '',
+    practiceId: patient?.practiceId ?? '',
     expiresAt: link.expiresAt.toISOString(),
   }));
 }

@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@thrum/core/assessment';
 import type { Patient } from '@thrum/core/records';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -28,6 +29,8 @@ export function ExportSheet({ patient, onClose }: ExportSheetProps): ReactElemen
   const [downloadedMb, setDownloadedMb] = useState(0);
   const [abortController] = useState(() => new AbortController());
   useEffect(() => () => abortController.abort(), [abortController]);
+  // iOS suspends the download when the screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   async function startExport(): Promise<void> {
     setDownloadedMb(0);

@@ -9,6 +9,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { useToast } from '@/components/molecules/Toast';
 import { useRequest } from '@/features/session/useRequest';
 import { formatDate } from '@/formatting/dates';
+import { formatPatientLabel } from '@/formatting/text';
 import { revokeSecondOpinion } from '@/services/sharing/secondOpinionRequests';
 import { useAccount } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
@@ -36,10 +37,12 @@ export function SecondOpinionList({
     <>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <ListCard>
-        {secondOpinions.map(({ id, patientName, question, authorName, expiresAt }) => (
+        {secondOpinions.map(({ id, patientName, practiceId, question, authorName, expiresAt }) => (
           <View key={id} style={styles.row}>
             <View style={styles.texts}>
-              <Text variant="bodyStrong">{patientName}</Text>
+              <Text variant="bodyStrong">
+                {formatPatientLabel({ name: patientName, practiceId })}
+              </Text>
               <Text numberOfLines={2}>{question}</Text>
               <Text variant="caption" color="textSecondary">
                 {joinParts([authorName, `Expires ${formatDate(expiresAt)}`])}

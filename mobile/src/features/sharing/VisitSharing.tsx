@@ -3,6 +3,7 @@ import { canReviewVisits } from '@thrum/core/clinical';
 import { formatVisitText } from '@thrum/core/summary';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useDialogControl } from '@/components/hooks/useDialogControl';
 import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { ListCard } from '@/components/molecules/ListCard';
@@ -24,6 +25,7 @@ export function VisitSharing({ patient, visit, assessment }: AssessedVisit): Rea
   const opinionSheet = useDialogControl();
   const form = useSchemaForm(questionFormSchema, { defaultValues: { question: '' } });
   useFormDraft(`question:${visit.id}`, form);
+  const question = useWatch({ control: form.control, name: 'question' });
 
   async function copyText(): Promise<void> {
     await setStringAsync(formatVisitText({ patient, visit, assessment, members, settings }));
@@ -38,6 +40,7 @@ export function VisitSharing({ patient, visit, assessment }: AssessedVisit): Rea
           <ListRow
             icon="chatbubbles-outline"
             title="Ask for a second opinion"
+            subtitle={question.trim() === '' ? undefined : 'Your question has no link yet'}
             onPress={opinionSheet.open}
           />
         )}

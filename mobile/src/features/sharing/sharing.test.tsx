@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPatientFixture, createUserFixture, createVisitFixture } from '@thrum/core/testing';
 import { setStringAsync } from 'expo-clipboard';
+import { useKeepAwake } from 'expo-keep-awake';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
 
+jest.mock('expo-keep-awake');
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const NURSE = createUserFixture({ role: 'staff', isClinicCreator: false });
@@ -12,6 +14,7 @@ const LINK = {
   id: 'link-1',
   visitId: 'visit-1',
   patientName: 'Rex',
+  practiceId: '517',
   question: 'Echo now?',
   authorName: 'Dr Anna Lee',
   expiresAt: '2027-01-24T12:00:00.000Z',
@@ -78,6 +81,31 @@ describe('a second opinion', () => {
     expect(screen.getByDisplayValue('Echo now?')).toBeOnTheScreen();
   });
 
+  it('keeps the question when the session ends and the vet signs in again', async () => {
+    const { server, network } = (await renderRoute(VISIT_ROUTE)).services;
+    await pressControl(/Ask for a second opinion/);
+    await fireEvent.changeText(await screen.findByLabelText('Your question'), 'Echo now?');
+    server.onGet('/clinic/members').replyOnce(401, { code: 'unauthorized', message: '' });
+    await act(async () => network.setAirplaneMode(false));
+    server.onPost('/auth/session').reply(200, { access_token: 'token-2', token_type: 'Bearer' });
+    server.onGet('/me/removals').reply(200, { removals: [] });
+    server.onGet('/me').reply(200, createUserFixture());
+    await pressControl('Sign in');
+
+    await pressControl(/Your question has no link yet/);
+
+    expect(await screen.findByDisplayValue('Echo now?')).toBeOnTheScreen();
+  });
+
+  it('is listed with the dog’s practice ID', async () => {
+    const services = createTestServices(createUserFixture());
+    services.server.onGet('/second-opinions').reply(200, { secondOpinions: [LINK] });
+
+    await renderRoute({ name: 'SecondOpinions' }, { services });
+
+    expect(await screen.findByText('Rex · ID 517')).toBeOnTheScreen();
+  });
+
   it('is revoked from Settings', async () => {
     const services = createTestServices(createUserFixture());
     let secondOpinions = [LINK];
@@ -117,6 +145,12 @@ describe('the export', () => {
       expect.stringContaining('https://thrum.test/clinic/export?'),
       expect.objectContaining({ headers: { Authorization: 'Bearer token-1' } }),
     );
+  });
+
+  it('keeps the screen on, because locking it stops the download', async () => {
+    await startExport(jest.fn());
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('leaves no partial file when the download fails', async () => {

@@ -13,6 +13,7 @@ import { LiveCard } from '@/features/recording/LiveCard';
 import { RecorderHeader } from '@/features/recording/RecorderHeader';
 import { SaveFailedView } from '@/features/recording/SaveFailedView';
 import { MicrophoneDeniedView } from '@/features/stethoscope/MicrophoneDeniedView';
+import { formatPatientLabel } from '@/formatting/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/store/contexts';
 import { CurrentSitePanel } from './CurrentSitePanel';
@@ -54,7 +55,7 @@ function LoadedExamScreen({
 
   const header = (
     <RecorderHeader
-      title={records.patient.name}
+      title={formatPatientLabel(records.patient)}
       subtitle={joinParts([
         'Guided exam',
         site && `Site ${records.examOrder.indexOf(site) + 1} of ${rows.length}`,
