@@ -104,7 +104,9 @@ describe('the server that 1.0.0 wrote', () => {
     );
     expect(pulledVisits.map((visit) => visit.clinicianNotes)).toContain('Recheck in a year.');
     for (const { id } of pulledVisits.flatMap((visit) => visit.recordings)) {
-      expect(readWavHeader(await newPhone.audioStore.getRecordingAudio(id)).sampleRateHz).toBe(4000);
+      expect(readWavHeader(await newPhone.audioStore.getRecordingAudio(id)).sampleRateHz).toBe(
+        4000,
+      );
     }
   });
 });
