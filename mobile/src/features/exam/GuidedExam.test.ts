@@ -145,6 +145,16 @@ describe('advancing', () => {
 
     expect(playCue).toHaveResolvedWith(0);
   });
+
+  it('keeps the input inactive until the take is saved', async () => {
+    const { recorder, recordSite, emitAudio, saveTake } = await startExam();
+    saveTake.mockReturnValue(new Promise(() => {}));
+    await recordSite();
+
+    await emitAudio(1);
+
+    expect(recorder.getState().quality).toBeNull();
+  });
 });
 
 describe('Skip, Stop and retakes', () => {

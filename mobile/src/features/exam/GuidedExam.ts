@@ -139,12 +139,13 @@ export class GuidedExam {
     const shouldSave = isAnalyzable || (interruption !== undefined && samples.length > 0);
     this.updateState({ phase: 'saving', interruption: interruption ?? null });
 
+    const savePromise = shouldSave ? saveTake(take) : Promise.resolve(true);
     // The cue means "move on", so a site that must be repeated has none.
-    const hasCue = isAnalyzable && !this.isStopRequested;
-    const cue = hasCue ? recorder.runWithoutInput(playCue) : undefined;
-    const isSaveFailed = shouldSave && !(await saveTake(take));
-    await cue;
-    if (!isSaveFailed) return this.advancePastTake(take);
+    if (isAnalyzable && !this.isStopRequested) {
+      // The input also waits for the save, because drawing the live trace delays each query.
+      await recorder.runWithoutInput(() => Promise.all([playCue(), savePromise]));
+    }
+    if (await savePromise) return this.advancePastTake(take);
     this.unsavedTake = take;
     this.updateState({ phase: 'saveFailed' });
   }

@@ -102,7 +102,7 @@ export class Recorder {
   }
 
   /** Runs task while the input is inactive, so that a vibration plays and is not recorded. */
-  async runWithoutInput(task: () => Promise<void>): Promise<void> {
+  async runWithoutInput(task: () => Promise<unknown>): Promise<void> {
     this.isPaused = true;
     this.cancelStream();
     await this.stethoscope.waitUntilInactive();
