@@ -6,6 +6,7 @@ import type { Phone } from '../support/Phone';
 import {
   connectStethoscope,
   createHeartbeatFile,
+  recordThreeSeconds,
   setRecordingLength,
   startVisit,
 } from '../support/recordingSteps';
@@ -89,9 +90,8 @@ test('listen without a grade', async ({ phone, vet }) => {
 test('listen ended early', async ({ phone, vet }) => {
   await phone.launchApp(vet);
   await openListen(phone);
-  await phone.tapButton('Record');
-  await phone.tapButton('Stop');
-  await expect(phone.getButton('Listen again')).toBeVisible();
+  await recordThreeSeconds(phone);
+  await expect(phone.getText('Record at least 5 seconds')).toBeVisible();
   await phone.captureScreenshots('listen-result-too-short');
 
   await phone.tapButton('Listen again');

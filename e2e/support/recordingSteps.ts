@@ -51,6 +51,16 @@ export async function recordToEnd(phone: Phone): Promise<void> {
   await waitForReview(phone);
 }
 
+/** Needs the default length of 15 s. Stop is pressed in the page, as a round trip can take seconds. */
+export async function recordThreeSeconds(phone: Phone): Promise<void> {
+  await phone.tapButton('Record');
+  await phone.page.waitForFunction(() => {
+    const remainingSec = parseInt(document.querySelector('[role=timer]')?.textContent ?? '');
+    if (remainingSec <= 12) document.querySelector<HTMLElement>('[aria-label=Stop]')?.click();
+    return remainingSec <= 12;
+  });
+}
+
 export function createHeartbeatFile(options: Parameters<typeof synthesizeHeartbeat>[0]): AudioFile {
   const buffer = Buffer.from(encodeWav(synthesizeHeartbeat(options)));
   return { name: 'rex.wav', mimeType: 'audio/wav', buffer };

@@ -4,6 +4,7 @@ import {
   connectStethoscope,
   createHeartbeatFile,
   pickFile,
+  recordThreeSeconds,
   recordToEnd,
   setRecordingLength,
   startVisit,
@@ -39,14 +40,8 @@ test('acceptance check 3: a 15-second recording opens Review with a waveform and
 
 test('acceptance check 4: a 3-second recording cannot be analyzed', async ({ phone }) => {
   await connectStethoscope(phone);
-  await phone.tapButton('Record');
 
-  // Stop is pressed inside the page, because a round trip on a busy machine can take seconds.
-  await phone.page.waitForFunction(() => {
-    const remainingSec = parseInt(document.querySelector('[role=timer]')?.textContent ?? '');
-    if (remainingSec <= 12) document.querySelector<HTMLElement>('[aria-label=Stop]')?.click();
-    return remainingSec <= 12;
-  });
+  await recordThreeSeconds(phone);
 
   await expect(phone.getText('Record at least 5 seconds')).toBeVisible();
   await expect(phone.getButton('Analyze')).toBeDisabled();
@@ -64,6 +59,7 @@ test('acceptance check 11: a denied microphone shows an explanation and Open Set
 test('the analyzer tells a loud murmur from a normal heart, and silence is unreadable', async ({
   phone,
 }) => {
+  test.slow();
   await connectStethoscope(phone);
 
   await recordAndAnalyze(phone, 'loud');

@@ -97,6 +97,12 @@ describe('the result', () => {
     expect(screen.queryByText(/B2|regurgitation/)).toBeNull();
   });
 
+  it('does not call an ungraded recording saved', async () => {
+    await openResult({ isOnline: false });
+
+    expect(screen.getByText('Kept on this phone')).toBeOnTheScreen();
+  });
+
   it('analyzes again on Retry', async () => {
     const { server } = await openResult({ isOnline: false });
     server.onPost('/analysis').reply(200, DONE_RESPONSE);

@@ -10,6 +10,7 @@ import { RecordingTrace } from '@/components/molecules/RecordingTrace';
 import { SpeakerHint } from '@/features/playback/SpeakerHint';
 import { usePlayback } from '@/features/playback/usePlayback';
 import { formatLength } from '@/formatting/text';
+import { UNASSIGNED_VISIT_ID } from '@/services/database/unassignedRecording';
 import { spacing } from '@/theme/layout';
 
 const TRACE_HEIGHT = 56;
@@ -25,12 +26,14 @@ export function SavedRecordingCard({
   isUnreadable,
 }: SavedRecordingCardProps): ReactElement {
   const { isPlaying, isLoading, isOutputLimited, togglePlayback } = usePlayback(recording);
+  const storageLabel =
+    recording.visitId === UNASSIGNED_VISIT_ID ? 'Kept on this phone' : 'Recording saved';
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <Text variant="subtitle">{isUnreadable ? 'Unreadable' : 'Recording saved'}</Text>
+          <Text variant="subtitle">{isUnreadable ? 'Unreadable' : storageLabel}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
             {joinParts([formatLength(recording.durationSec), recording.inputName])}
           </Text>
