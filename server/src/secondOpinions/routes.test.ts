@@ -15,7 +15,13 @@ const createLink = (client, fields = {}) =>
     question: 'Echo <b>now</b>?',
     ...fields,
   });
-const fetchLink = (suffix = '') => fetch(server.url + link.path + suffix);
+
+/** Reads the whole body, because an unread one keeps the server from closing. */
+async function fetchLink(suffix = '') {
+  const response = await fetch(server.url + link.path + suffix);
+  return new Response(await response.arrayBuffer(), response);
+}
+
 const fetchPageText = async () => (await fetchLink()).text();
 
 beforeAll(async () => {

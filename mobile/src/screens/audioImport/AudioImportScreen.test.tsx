@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { assessSites } from '@thrum/core/assessment';
 import { encodeWav } from '@thrum/core/audio';
 import { createExamFixture, createPatientFixture, createUserFixture } from '@thrum/core/testing';
@@ -155,7 +155,7 @@ describe('from another app', () => {
 
     await act(() => services.incomingShares.shareFiles([createFile('rex.wav')]));
 
-    expect(await screen.findByText('Import audio')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Import audio')).toBeOnTheScreen());
   });
 
   it('keeps the file when saving fails', async () => {
