@@ -1,4 +1,4 @@
-import { formatConfidence, formatWeight, getMemberName } from './labels';
+import { formatConfidence, getMemberName } from './labels';
 
 describe('formatConfidence', () => {
   it.each([
@@ -8,15 +8,6 @@ describe('formatConfidence', () => {
     [1, '99%'],
   ])('formats %d as %s', (confidence, expectedText) => {
     expect(formatConfidence(confidence)).toBe(expectedText);
-  });
-});
-
-describe('formatWeight', () => {
-  it.each([
-    [9, '9.0'],
-    [0.85, '0.85'],
-  ])('formats %d as %s', (weightKg, expectedText) => {
-    expect(formatWeight(weightKg)).toBe(expectedText);
   });
 });
 

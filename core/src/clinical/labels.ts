@@ -122,11 +122,6 @@ export function formatSex({ sex, neutered }: Pick<Patient, 'sex' | 'neutered'>):
   return neutered ? `${SEX_LABELS[sex]}, neutered` : SEX_LABELS[sex];
 }
 
-/** Formats one decimal, or two when the value has them; the unit is not included. */
-export function formatWeight(weightKg: number): string {
-  return weightKg.toFixed(2).replace(/0$/, '');
-}
-
 /** Rounds down, so that a low confidence never reads as 60% and no estimate reads as 100%. */
 export function formatConfidence(confidence: number): string {
   const percent = Math.floor(Number((confidence * 100).toFixed(6)));
