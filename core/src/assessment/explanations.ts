@@ -149,7 +149,7 @@ export function listClinicalNotes(
   grade: number | null,
   { diagnosis, weightKg }: DogFacts,
 ): ClinicalNote[] {
-  if (grade === 0 && isLargeDog(weightKg)) {
+  if (grade === 0 && isLargeDog(weightKg) && diagnosis?.diagnosis !== 'dilated_cardiomyopathy') {
     return [{ code: 'silent_cardiomyopathy', text: SILENT_CARDIOMYOPATHY_NOTE }];
   }
   const isLouderB1 =

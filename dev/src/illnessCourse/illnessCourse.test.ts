@@ -136,6 +136,10 @@ describe('a large dog with cardiomyopathy', () => {
   it('does not let the owner read silence as recovery', () => {
     expect(texts.noMurmur.ownerReport).toContain('does not mean that the condition has improved');
   });
+
+  it('does not warn the owner of the disease that the dog already has', () => {
+    expect(texts.noMurmur.ownerReport).not.toContain('Large dogs can get');
+  });
 });
 
 describe('a litter', () => {
