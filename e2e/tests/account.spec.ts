@@ -8,7 +8,7 @@ import {
   startVisit,
 } from '../support/recordingSteps';
 import { seedPatient } from '../support/seedRecords';
-import { openVisit, signVisit } from '../support/visitSteps';
+import { signVisit } from '../support/visitSteps';
 
 test('acceptance check 1: onboarding as Staff leads to an empty Patients screen', async ({
   phone,
@@ -86,8 +86,8 @@ test('a nurse’s recording reaches the vet, and the review returns', async ({
   await expect(nursePhone.getText('Murmur detected')).toBeVisible();
 
   await vetPhone.launchApp(vet);
-  await vetPhone.getText('Needs review').first().click();
-  await openVisit(vetPhone);
+  await vetPhone.selectOption(/^Needs review/);
+  await vetPhone.tapButton(/^Rex,/);
   await vetPhone.tapButton('Play mitral recording');
   await expect(vetPhone.getButton(/^Pause/)).toBeVisible();
   await signVisit(vetPhone);

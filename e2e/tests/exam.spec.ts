@@ -4,12 +4,17 @@ import { connectStethoscope, setRecordingLength, startVisit } from '../support/r
 import { seedPatient } from '../support/seedRecords';
 
 test('a Listen result survives a restart and is saved to a new dog', async ({ phone, vet }) => {
+  await seedPatient(vet);
   await phone.launchApp(vet);
   await phone.tapButton('Listen');
   await connectStethoscope(phone);
   await setRecordingLength(phone, 10);
   await phone.tapButton('Record');
   await waitForTakeText(phone, 'Murmur detected');
+  // The result is shown before it is stored. A search is answered only after that write.
+  await phone.tapButton('Back');
+  await phone.page.getByRole('searchbox').fill('Biscuit');
+  await phone.getText('No matching dogs').waitFor();
 
   await phone.page.reload();
   await phone.tapButton('Open');
