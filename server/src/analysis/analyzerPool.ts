@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import type { ConvertedAudio } from '@thrum/analyzer';
 import type { AnalysisResponse } from '@thrum/core/api';
-import { AudioInputError } from '@thrum/core/audio';
+import { AudioInputError, createCorruptFileError } from '@thrum/core/audio';
 import type { AnalysisInputs } from '@thrum/core/records';
 import { Piscina } from 'piscina';
 import type { AudioTask, AudioTaskResult } from './analysisWorker';
@@ -11,6 +11,10 @@ const MAX_DEFAULT_WORKER_COUNT = 2;
 const MAX_WORKER_HEAP_MB = 128;
 /** Holds 120 s at 4 kHz, which is the largest recording that the app sends. */
 const MAX_SMALL_AUDIO_BYTES = 1024 * 1024;
+
+/** The largest valid file takes about 100 MB to decode. */
+const MAX_DECODING_BYTES = 400 * 1024 ** 2;
+const MEMORY_POLL_INTERVAL_MS = 20;
 
 export interface AudioAnalyzer {
   /** May detach the buffer of fileBytes. Throws AudioInputError for audio outside the limits. */
@@ -22,6 +26,33 @@ export interface AudioAnalyzer {
   convertAudio(fileBytes: Uint8Array<ArrayBuffer>): Promise<ConvertedAudio>;
   /** Called when the server closes. */
   close?(): Promise<void>;
+}
+
+function isWavFile(fileBytes: Uint8Array): boolean {
+  return String.fromCharCode(...fileBytes.subarray(8, 12)) === 'WAVE';
+}
+
+/**
+ * Aborts task once the process has grown by MAX_DECODING_BYTES. A decoder allocates what a file's
+ * headers declare, in typed arrays, which a worker's heap limit does not cover.
+ */
+async function runWithMemoryLimit<TResult>(
+  task: (signal: AbortSignal) => Promise<TResult>,
+): Promise<TResult> {
+  const controller = new AbortController();
+  const maxResidentBytes = process.memoryUsage.rss() + MAX_DECODING_BYTES;
+  const timer = setInterval(() => {
+    if (process.memoryUsage.rss() > maxResidentBytes) controller.abort();
+  }, MEMORY_POLL_INTERVAL_MS);
+  try {
+    return await task(controller.signal);
+  } catch (error) {
+    throw controller.signal.aborted
+      ? createCorruptFileError('it needs too much memory to decode')
+      : error;
+  } finally {
+    clearInterval(timer);
+  }
 }
 
 /** Returns an analyzer that runs on worker threads, each with its own copy of the model. */
@@ -44,7 +75,9 @@ export function createAnalyzerPool(
   let largeTaskQueue: Promise<unknown> = Promise.resolve();
 
   function runOnWorker(task: AudioTask): Promise<AudioTaskResult> {
-    return pool.run(task, { transferList: [task.fileBytes.buffer] });
+    const transferList = [task.fileBytes.buffer];
+    if (isWavFile(task.fileBytes)) return pool.run(task, { transferList });
+    return runWithMemoryLimit((signal) => pool.run(task, { transferList, signal }));
   }
 
   /** Runs one task at a time, which bounds memory and leaves the other workers available. */
