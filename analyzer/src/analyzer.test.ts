@@ -1,5 +1,5 @@
 import { analysisResponseSchema } from '@thrum/core/api';
-import { encodeWav, getPeak } from '@thrum/core/audio';
+import { concatenateSamples, encodeWav, getPeak } from '@thrum/core/audio';
 import { analysisInputsSchema } from '@thrum/core/records';
 import { createSeededRandom } from '@thrum/core/testing';
 import { createTone } from '../../core/src/testing/signals';
@@ -73,7 +73,7 @@ describe('grades', () => {
     expect(response.levineGrade).toBe(3);
   });
 
-  it('never lowers the grade as a murmur rises until it buries S1 and S2', async () => {
+  it('never lowers the grade as a murmur rises until it masks S1 and S2', async () => {
     const grades = [];
     for (const amplitude of [0, 0.003, 0.005, 0.012, 0.03, 0.06, 0.2, 0.6]) {
       const samples = createMurmur((timeSec, beat) =>
@@ -93,6 +93,28 @@ describe('grades', () => {
     expect(await analyzeSamples(samples)).toMatchObject({ murmurTiming: 'continuous' });
   });
 
+  it('detects a murmur that starts with S1 and ends early in systole', async () => {
+    const samples = createMurmur((timeSec, { s1StartSec }) =>
+      timeSec > s1StartSec && timeSec < s1StartSec + 0.13 ? 0.03 : 0,
+    );
+
+    expect(await analyzeSamples(samples)).toMatchObject({ murmurTiming: 'systolic' });
+  });
+
+  it('reports a murmur that fades after S2 as diastolic', async () => {
+    const samples = createMurmur((timeSec, { s2StartSec }) =>
+      timeSec > s2StartSec + 0.03 ? 0.1 * (s2StartSec + 0.28 - timeSec) : 0,
+    );
+
+    expect(await analyzeSamples(samples)).toMatchObject({ murmurTiming: 'diastolic' });
+  });
+
+  it('grades a murmur that fills only the second half of the recording', async () => {
+    const samples = concatenateSamples([createSamples('normal'), createSamples('loud')]);
+
+    expect(await analyzeSamples(samples)).toMatchObject({ levineGrade: 4 });
+  });
+
   it('keeps a soft murmur soft when a noise gate attenuates diastole', async () => {
     const beats = listHeartbeatBeats({ preset: 'soft', durationSec: DURATION_SEC + 1 });
     const isDiastole = (timeSec) =>
@@ -104,7 +126,7 @@ describe('grades', () => {
     expect(await analyzeSamples(samples)).toMatchObject({ levineGrade: 2 });
   });
 
-  it('does not call panting a murmur', async () => {
+  it('does not take panting for a murmur', async () => {
     const samples = addNoise(
       createSamples('normal'),
       (timeSec) => 0.015 * Math.sin(Math.PI * 5.8 * timeSec) ** 2,
@@ -122,6 +144,23 @@ describe('grades', () => {
       levineGrade: 0,
       heartRateBpm: expect.closeTo(110, -1),
     });
+  });
+});
+
+describe('confidence', () => {
+  const addPanting = (samples) =>
+    addNoise(samples, (timeSec) => 0.05 * Math.sin(Math.PI * 5.8 * timeSec) ** 2);
+
+  it.each(['normal', 'soft', 'moderate', 'loud'])('is high for the %s preset', async (preset) => {
+    const response = await analyzeSamples(createSamples(preset));
+
+    expect(response.confidence).toBeGreaterThanOrEqual(0.6);
+  });
+
+  it('is low, because of breathing, when panting masks a soft murmur', async () => {
+    const response = await analyzeSamples(addPanting(createSamples('soft')));
+
+    expect(response.lowConfidenceReason).toBe('breathing');
   });
 });
 
@@ -180,15 +219,25 @@ describe('beats', () => {
 describe('unreadable audio', () => {
   const silence = createSamples('silence');
 
+  it('reports silence as such', async () => {
+    expect(await analyzeSamples(silence, { noiseCancel: true })).toEqual({
+      status: 'unreadable',
+      unreadableReason: 'silence',
+    });
+  });
+
   it.each([
-    ['silence', silence],
+    [
+      'footsteps',
+      addNoise(
+        silence,
+        (timeSec) =>
+          0.002 + (0.3 + 0.1 * Math.sin(3 * timeSec)) * Math.exp(-(timeSec % 0.62) / 0.07),
+      ),
+    ],
     ['noise', createSamples('noise')],
     ['mains hum', createTone(50, { durationSec: DURATION_SEC })],
     ['panting', addNoise(silence, (timeSec) => 0.2 * Math.sin(Math.PI * 5.5 * timeSec) ** 2)],
-    [
-      'a low tick-tock',
-      createTonePairs({ periodSec: 0.7, secondDelaySec: 0.2, secondPitchHz: 60 }),
-    ],
     [
       'an accented metronome',
       createTonePairs({ periodSec: 0.5, secondDelaySec: 0.25, secondPitchHz: 90 }),

@@ -7,18 +7,15 @@ export interface LogisticModel {
 export interface Calibration {
   /** The atLeastGrade1 logit from which a murmur is reported. */
   murmurThreshold: number;
+  /** Between these two atLeastGrade1 logits, confidence is low. */
+  minBorderlineLogit: number;
+  maxBorderlineLogit: number;
   /** Maps the atLeastGrade1 logit to the probability of a murmur. */
   murmurModel: LogisticModel;
-  /** The loudnessDb from which a murmur is grade 3 or louder. */
-  loudThresholdDb: number;
   /** Maps loudnessDb to the probability that a murmur, if any, is grade 3 or louder. */
   loudnessModel: LogisticModel;
 }
 
-function toProbability(logit: number): number {
-  return 1 / (1 + Math.exp(-logit));
-}
-
 export function predictProbability({ slope, intercept }: LogisticModel, input: number): number {
-  return toProbability(slope * input + intercept);
+  return 1 / (1 + Math.exp(-(slope * input + intercept)));
 }

@@ -1,68 +1,65 @@
 import type { MurmurTiming, PrecordialThrill } from '@thrum/core/records';
 import { predictProbability, type Calibration } from './calibration';
+import { getConfidence, type Confidence } from './confidence';
 import type { HeartMeasurement } from './measurement';
-import { CERTAIN_HEARTBEAT_LOGIT } from './verification';
+import type { MurmurLogits } from './network';
 
-/** From this level S1 and S2 no longer stand out; a murmur that buries them measures near 0 dB. */
+/** From this level S1 and S2 no longer stand out; a murmur that masks them measures near 0 dB. */
 const GRADE_4_LEVEL_DB = -1;
-/** Noise at these systolicFloorDb values can mask a soft murmur and a grade 3 one. */
-const SOFT_MASKING_LEVEL_DB = -12;
-const LOUD_MASKING_LEVEL_DB = -7;
-/** Under this systolicFloorDb, a noise gate has silenced systole and any soft murmur in it. */
-const GATED_LEVEL_DB = -40;
-/** The highest confidence that the app labels as low. */
-export const MAX_LOW_CONFIDENCE = 0.59;
 const THRILL_GRADES = { palpable: 5, audible_off_chest: 6 };
 
-export interface Grading {
+export interface Grading extends Confidence {
   grade: number;
   timing: MurmurTiming | null;
   murmurProbability: number;
-  /** Probability that the class of grade is right: absent, grade 1–2, or grade 3 and louder. */
-  confidence: number;
 }
 
-function getAudibleGrade({ logits, murmurLevelDb }: HeartMeasurement, isLoud: boolean): number {
-  if (isLoud) {
-    return murmurLevelDb >= GRADE_4_LEVEL_DB ? 4 : 3;
+function getTiming({ continuous, diastolic }: MurmurLogits): MurmurTiming {
+  if (Math.max(continuous, diastolic) <= 0) {
+    return 'systolic';
   }
-  return logits.atLeastGrade2 >= 0 ? 2 : 1;
+  return continuous > diastolic ? 'continuous' : 'diastolic';
 }
 
-/** Calibration covers only unprocessed audio that clearly holds a heartbeat. */
-function getConfidenceFactor({ isDenoised, heartbeatLogit }: HeartMeasurement): number {
-  return isDenoised || heartbeatLogit < CERTAIN_HEARTBEAT_LOGIT ? MAX_LOW_CONFIDENCE : 1;
+/** Returns the grade of a detected murmur, and the probability of its class given a murmur. */
+function gradeLoudness(
+  { logits, loudnessDb, murmurLevelDb }: HeartMeasurement,
+  { loudnessModel }: Calibration,
+  precordialThrill: PrecordialThrill,
+): { grade: number; probability: number } {
+  if (precordialThrill !== 'none') {
+    return { grade: THRILL_GRADES[precordialThrill], probability: 1 };
+  }
+  const loudProbability = predictProbability(loudnessModel, loudnessDb);
+  return loudProbability >= 0.5
+    ? { grade: murmurLevelDb >= GRADE_4_LEVEL_DB ? 4 : 3, probability: loudProbability }
+    : { grade: logits.atLeastGrade2 >= 0 ? 2 : 1, probability: 1 - loudProbability };
 }
 
-/** Returns null when no murmur is found but the noise is too loud to rule one out. */
 export function gradeMurmur(
   measurement: HeartMeasurement,
   calibration: Calibration,
   precordialThrill: PrecordialThrill,
-): Grading | null {
-  const { logits, loudnessDb, systolicFloorDb } = measurement;
+): Grading {
+  const { logits } = measurement;
   const murmurProbability = predictProbability(calibration.murmurModel, logits.atLeastGrade1);
-  const confidenceFactor = getConfidenceFactor(measurement);
-  if (logits.atLeastGrade1 < calibration.murmurThreshold) {
-    if (systolicFloorDb > LOUD_MASKING_LEVEL_DB) {
-      return null;
-    }
-    const mayHideMurmur =
-      systolicFloorDb > SOFT_MASKING_LEVEL_DB || systolicFloorDb < GATED_LEVEL_DB;
-    const maxConfidence = mayHideMurmur ? MAX_LOW_CONFIDENCE : 1;
-    const confidence = Math.min(confidenceFactor * (1 - murmurProbability), maxConfidence);
-    return { grade: 0, timing: null, murmurProbability, confidence };
+  const timing = getTiming(logits);
+  // murmurThreshold is set by the faint systolic sounds of normal hearts in quiet recordings.
+  const usesEvenOdds = measurement.hasBreathNoise || timing === 'diastolic';
+  const isDetected =
+    logits.atLeastGrade1 >= calibration.murmurThreshold ||
+    (usesEvenOdds && murmurProbability >= 0.5);
+  if (!isDetected) {
+    const confidence = getConfidence(
+      { ...measurement, grade: 0, classProbability: 1 - murmurProbability },
+      calibration,
+    );
+    return { grade: 0, timing: null, murmurProbability, ...confidence };
   }
-
-  const timing = logits.continuous > 0 ? 'continuous' : 'systolic';
-  const murmurConfidence = confidenceFactor * murmurProbability;
-  if (precordialThrill !== 'none') {
-    const thrillGrade = THRILL_GRADES[precordialThrill];
-    return { grade: thrillGrade, timing, murmurProbability, confidence: murmurConfidence };
-  }
-  const isLoud = loudnessDb >= calibration.loudThresholdDb;
-  const loudProbability = predictProbability(calibration.loudnessModel, loudnessDb);
-  const grade = getAudibleGrade(measurement, isLoud);
-  const confidence = murmurConfidence * (isLoud ? loudProbability : 1 - loudProbability);
-  return { grade, timing, murmurProbability, confidence };
+  const { grade, probability } = gradeLoudness(measurement, calibration, precordialThrill);
+  const confidence = getConfidence(
+    { ...measurement, grade, classProbability: murmurProbability * probability },
+    calibration,
+  );
+  return { grade, timing, murmurProbability, ...confidence };
 }

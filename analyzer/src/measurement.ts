@@ -1,32 +1,36 @@
 import {
-  AudioInputError,
+  assertAnalyzableDuration,
   cancelNoise,
   concatenateSamples,
   decodeWavAtRate,
   getPeak,
   readWavHeader,
 } from '@thrum/core/audio';
-import { MIN_ANALYSIS_SEC, type Beat, type UnreadableReason } from '@thrum/core/records';
-import type { InferenceSession } from 'onnxruntime-node';
-import { combineLoudnessDb } from './loudness';
-import { measureSystolicLevels, type SystolicLevels } from './murmurLevel';
-import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type MurmurLogits } from './network';
+import type { Beat, UnreadableReason } from '@thrum/core/records';
+import { decodeDoubtfulBeats } from './doubtfulBeats';
+import { selectMurmurEvidence, type MurmurEvidence } from './murmurEvidence';
+import { MAX_SOFT_LEVEL_DB, measureSystolicLevels, type SystolicLevels } from './murmurLevel';
+import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type Networks } from './network';
 import { findUnreadableReason } from './readability';
-import { decodeRhythm, getHeartRateBpm, sumDurationsSec, type BeatInterval } from './rhythm';
-import { isDenoisedHeartbeatPlausible, isHeartbeatPlausible } from './verification';
+import {
+  decodeRhythm,
+  getHeartRateBpm,
+  sumWeightedDurationsSec,
+  type BeatInterval,
+} from './rhythm';
 
-/** Noise reduction turns steady noise into bursts, some runs of which pass for beats. */
-const MIN_DENOISED_CLEAN_FRACTION = 0.8;
+/** Noise reduction turns some noise into bursts, which pass for doubtful beats. */
+const MIN_DENOISED_WEIGHTED_FRACTION = 0.3;
 
-export interface HeartMeasurement extends SystolicLevels {
+export interface HeartMeasurement extends MurmurEvidence, SystolicLevels {
   status: 'done';
   beats: Beat[];
   intervals: BeatInterval[];
   heartRateBpm: number;
-  logits: MurmurLogits;
   heartbeatLogit: number;
-  /** How far the murmur, if any, stands out from diastole. It decides grade 3 or louder. */
-  loudnessDb: number;
+  hasDoubtfulBeats: boolean;
+  hasBreathNoise: boolean;
+  hasLimitedBandwidth: boolean;
   isDenoised: boolean;
 }
 
@@ -37,45 +41,43 @@ export type Measurement =
 /** Returns samples at NETWORK_SAMPLE_RATE_HZ. Throws AudioInputError for unusable wavBytes. */
 export function decodeSamples(wavBytes: Uint8Array): Float32Array {
   const header = readWavHeader(wavBytes);
-  const { durationSec } = header;
-  if (durationSec < MIN_ANALYSIS_SEC) {
-    const displayedSec = Math.floor(durationSec * 10) / 10;
-    throw new AudioInputError(
-      'audio_too_short',
-      `This recording is ${displayedSec} seconds long. Record at least ${MIN_ANALYSIS_SEC} seconds.`,
-    );
-  }
+  assertAnalyzableDuration(header.durationSec);
   return decodeWavAtRate(header, NETWORK_SAMPLE_RATE_HZ);
 }
 
-async function measureHeartSounds(
-  networks: InferenceSession[],
-  samples: Float32Array,
-): Promise<Measurement> {
+async function measureHeartSounds(networks: Networks, samples: Float32Array): Promise<Measurement> {
   const peak = getPeak(samples);
-  if (peak === 0) {
-    return { status: 'unreadable', unreadableReason: 'silence' };
-  }
-  const normalizedSamples = samples.map((sample) => sample / peak);
-  const output = await runNetworks(networks, normalizedSamples);
-  const { stateProbabilities, framePowers, logits, heartbeatLogit } = output;
-  const rhythm = decodeRhythm(stateProbabilities);
-  const unreadableReason = findUnreadableReason(rhythm, samples.length / NETWORK_SAMPLE_RATE_HZ);
+  const output = await runNetworks(
+    networks,
+    samples.map((sample) => sample / (peak || 1)),
+  );
+  const durationSec = samples.length / NETWORK_SAMPLE_RATE_HZ;
+  const clearBeats = decodeRhythm(output.stateProbabilities);
+  const isClear = findUnreadableReason({ peak, durationSec, ...clearBeats }) === null;
+  const { beats, intervals } = isClear ? clearBeats : (decodeDoubtfulBeats(output) ?? clearBeats);
+  const unreadableReason = findUnreadableReason({ peak, durationSec, intervals });
   if (unreadableReason !== null) {
     return { status: 'unreadable', unreadableReason };
   }
-  if (!isHeartbeatPlausible({ heartbeatLogit, logits, intervals: rhythm.intervals })) {
-    return { status: 'unreadable', unreadableReason: 'no_heartbeat' };
-  }
+  const evidence = selectMurmurEvidence(output, intervals);
+  const { startSec, endSec } = evidence.murmurSpan;
+  const murmurBeats = beats.filter(
+    (beat) => beat.s1StartSec >= startSec && beat.s1StartSec < endSec,
+  );
+  const levels = measureSystolicLevels(output.framePowers, murmurBeats);
   return {
     status: 'done',
-    beats: rhythm.beats,
-    intervals: rhythm.intervals,
-    heartRateBpm: Math.round(getHeartRateBpm(rhythm.intervals)),
-    logits,
-    heartbeatLogit,
-    loudnessDb: combineLoudnessDb(output.measuredLoudnessDb, output.estimatedLoudnessDb),
-    ...measureSystolicLevels(framePowers, rhythm.beats),
+    beats,
+    intervals,
+    heartRateBpm: Math.round(getHeartRateBpm(intervals)),
+    heartbeatLogit: output.whole.heartbeatLogit,
+    hasDoubtfulBeats: !isClear,
+    ...evidence,
+    ...levels,
+    loudnessDb:
+      levels.murmurLevelDb > MAX_SOFT_LEVEL_DB ? evidence.maxLoudnessDb : evidence.loudnessDb,
+    hasBreathNoise: output.hasBreathNoise,
+    hasLimitedBandwidth: output.hasLimitedBandwidth,
     isDenoised: false,
   };
 }
@@ -89,7 +91,7 @@ function denoiseSamples(samples: Float32Array): Float32Array {
 
 /** With noiseCancel, unreadable samples get a second, stricter attempt after noise reduction. */
 export async function measureSamples(
-  networks: InferenceSession[],
+  networks: Networks,
   samples: Float32Array,
   { noiseCancel }: { noiseCancel: boolean },
 ): Promise<Measurement> {
@@ -98,10 +100,8 @@ export async function measureSamples(
     return measurement;
   }
   const denoised = await measureHeartSounds(networks, denoiseSamples(samples));
-  const minCleanSec = (MIN_DENOISED_CLEAN_FRACTION * samples.length) / NETWORK_SAMPLE_RATE_HZ;
-  return denoised.status === 'done' &&
-    sumDurationsSec(denoised.intervals) >= minCleanSec &&
-    isDenoisedHeartbeatPlausible(denoised)
+  const minWeightedSec = (MIN_DENOISED_WEIGHTED_FRACTION * samples.length) / NETWORK_SAMPLE_RATE_HZ;
+  return denoised.status === 'done' && sumWeightedDurationsSec(denoised.intervals) >= minWeightedSec
     ? { ...denoised, isDenoised: true }
     : measurement;
 }

@@ -2,6 +2,9 @@ import type { Beat } from '@thrum/core/records';
 import { max, median } from 'simple-statistics';
 import { FRAME_DURATION_MS } from './network';
 
+/** Over this murmurLevelDb a murmur is about as loud as S1 and S2, which defines grade 3. */
+export const MAX_SOFT_LEVEL_DB = -5;
+
 export interface SystolicLevels {
   /** The peak of systole relative to the mean peak of S1 and S2, as a median over beats. */
   murmurLevelDb: number;

@@ -6,55 +6,125 @@ export const FRAME_DURATION_MS = 16;
 /** Column order of stateProbabilities. */
 export const State = { s1: 0, systole: 1, s2: 2, diastole: 3, noHeartbeat: 4 } as const;
 export const STATE_COUNT = 5;
+const MURMUR_LOGIT_COUNT = 5;
 
-/** Uncalibrated log-odds for the whole recording. */
+/** 6 s, which leaves 5 s of complete beats. */
+const STRETCH_FRAME_COUNT = 375;
+const MAX_STRETCH_HOP_FRAME_COUNT = 150;
+
+export interface Networks {
+  spectrogram: InferenceSession;
+  /** Their outputs are averaged. */
+  members: InferenceSession[];
+}
+
+/** Uncalibrated log-odds. */
 export interface MurmurLogits {
   atLeastGrade1: number;
   atLeastGrade2: number;
   atLeastGrade3: number;
   continuous: number;
+  diastolic: number;
 }
 
-interface NetworkOutput {
-  /** One row of STATE_COUNT probabilities per frame. */
-  stateProbabilities: Float32Array;
-  /** Power above 60 Hz in each frame, on an arbitrary linear scale. */
-  framePowers: Float32Array;
-  /** A weighted sum of the average beat's levels over late diastole, mainly systole's. */
+/** What the classifiers find in the average beat of one span of the recording. */
+export interface SpanOutput {
+  startSec: number;
+  endSec: number;
+  logits: MurmurLogits;
+  /** A weighted sum of the average beat's levels over diastole, mainly systole's. */
   measuredLoudnessDb: number;
   /** An estimate of the same that allows for noise, the device and the heart's rate. */
   estimatedLoudnessDb: number;
-  logits: MurmurLogits;
   /** The verifier's log-odds that the average beat is a heartbeat, not another periodic sound. */
   heartbeatLogit: number;
 }
 
-function averageTensors(tensors: Tensor[]): Float32Array {
-  const averages = new Float32Array(tensors[0].size);
-  for (const tensor of tensors) {
-    (tensor.data as Float32Array).forEach((value, index) => {
-      averages[index] += value / tensors.length;
-    });
+export interface NetworkOutput {
+  /** One row of STATE_COUNT probabilities per frame. */
+  stateProbabilities: Float32Array;
+  /** Power above 60 Hz in each frame, on an arbitrary linear scale. */
+  framePowers: Float32Array;
+  hasBreathNoise: boolean;
+  hasLimitedBandwidth: boolean;
+  whole: SpanOutput;
+  /** Overlapping spans of equal length that cover the recording. */
+  stretches: SpanOutput[];
+}
+
+export function toSeconds(frame: number): number {
+  return (frame * FRAME_DURATION_MS) / 1000;
+}
+
+/** Returns the frame indices of each stretch. */
+function listStretchFrames(frameCount: number): number[][] {
+  const length = Math.min(STRETCH_FRAME_COUNT, frameCount);
+  const hopCount = Math.ceil((frameCount - length) / MAX_STRETCH_HOP_FRAME_COUNT);
+  return Array.from({ length: hopCount + 1 }, (_, index) => {
+    const startFrame = Math.round((index * (frameCount - length)) / Math.max(hopCount, 1));
+    return Array.from({ length }, (_, offset) => startFrame + offset);
+  });
+}
+
+function averageOutput(outputs: InferenceSession.ReturnType[], name: string): Float32Array {
+  const averages = new Float32Array(outputs[0][name].size);
+  for (const output of outputs) {
+    const values = output[name].data as Float32Array;
+    for (let index = 0; index < values.length; index++) {
+      averages[index] += values[index] / outputs.length;
+    }
   }
   return averages;
 }
 
-/** Returns the mean output of networks; samples are at NETWORK_SAMPLE_RATE_HZ and any level. */
+/** frameSpans holds the first and the last frame of each row of outputs. */
+function readSpans(outputs: InferenceSession.ReturnType[], frameSpans: number[][]): SpanOutput[] {
+  const murmurLogits = averageOutput(outputs, 'murmurLogits');
+  const measuredLoudnessDb = averageOutput(outputs, 'measuredLoudnessDb');
+  const estimatedLoudnessDb = averageOutput(outputs, 'estimatedLoudnessDb');
+  const heartbeatLogits = averageOutput(outputs, 'heartbeatLogits');
+  return frameSpans.map(([firstFrame, lastFrame], row) => {
+    const [atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous, diastolic] =
+      murmurLogits.subarray(row * MURMUR_LOGIT_COUNT);
+    return {
+      startSec: toSeconds(firstFrame),
+      endSec: toSeconds(lastFrame + 1),
+      logits: { atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous, diastolic },
+      measuredLoudnessDb: measuredLoudnessDb[row],
+      estimatedLoudnessDb: estimatedLoudnessDb[row],
+      heartbeatLogit: heartbeatLogits[row],
+    };
+  });
+}
+
+/** samples are at NETWORK_SAMPLE_RATE_HZ and any level. */
 export async function runNetworks(
-  networks: InferenceSession[],
+  { spectrogram, members }: Networks,
   samples: Float32Array,
 ): Promise<NetworkOutput> {
-  const feeds = { samples: new Tensor(samples, [1, samples.length]) };
-  const outputs = await Promise.all(networks.map((network) => network.run(feeds)));
-  const averageOutput = (name: string): Float32Array =>
-    averageTensors(outputs.map((output) => output[name]));
-  const [atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous] = averageOutput('murmurLogits');
+  const { logPowers, framePowers } = await spectrogram.run({
+    samples: new Tensor(samples, [1, samples.length]),
+  });
+  const stretchFrames = listStretchFrames(framePowers.size);
+  const feeds = {
+    logPowers,
+    stretchFrames: new Tensor(Int32Array.from(stretchFrames.flat()), [
+      stretchFrames.length,
+      stretchFrames[0].length,
+    ]),
+  };
+  const outputs = await Promise.all(members.map((member) => member.run(feeds)));
+  const [breathingLogit, limitedBandwidthLogit] = averageOutput(outputs, 'conditionLogits');
+  const [whole, ...stretches] = readSpans(outputs, [
+    [0, framePowers.size - 1],
+    ...stretchFrames.map((frames) => [frames[0], frames[frames.length - 1]]),
+  ]);
   return {
-    stateProbabilities: averageOutput('stateProbabilities'),
-    framePowers: outputs[0].framePowers.data as Float32Array,
-    measuredLoudnessDb: averageOutput('measuredLoudnessDb')[0],
-    estimatedLoudnessDb: averageOutput('estimatedLoudnessDb')[0],
-    logits: { atLeastGrade1, atLeastGrade2, atLeastGrade3, continuous },
-    heartbeatLogit: averageOutput('heartbeatLogit')[0],
+    stateProbabilities: averageOutput(outputs, 'stateProbabilities'),
+    framePowers: framePowers.data as Float32Array,
+    hasBreathNoise: breathingLogit > 0,
+    hasLimitedBandwidth: limitedBandwidthLogit > 0,
+    whole,
+    stretches,
   };
 }

@@ -11,7 +11,7 @@ function createIntervals(durationsSec, weight = 0.7) {
 }
 
 /** Returns a measurement that leaves no doubt about audibleGrade, from 0 to 4. */
-function createMeasurement(audibleGrade, isContinuous = false) {
+function createMeasurement(audibleGrade, timing = 'systolic') {
   const toLogit = (isTrue) => (isTrue ? 10 : -10);
   return {
     status: 'done',
@@ -26,14 +26,21 @@ function createMeasurement(audibleGrade, isContinuous = false) {
       atLeastGrade1: toLogit(audibleGrade >= 1),
       atLeastGrade2: toLogit(audibleGrade >= 2),
       atLeastGrade3: toLogit(audibleGrade >= 3),
-      continuous: toLogit(isContinuous),
+      continuous: toLogit(timing === 'continuous'),
+      diastolic: toLogit(timing === 'diastolic'),
     },
   };
 }
 
 /** Returns a certain murmur that is offsetDb louder than the boundary of grades 2 and 3. */
 function createBorderlineMeasurement(offsetDb) {
-  return { ...createMeasurement(2), loudnessDb: MODEL_CALIBRATION.loudThresholdDb + offsetDb };
+  const { slope, intercept } = MODEL_CALIBRATION.loudnessModel;
+  return { ...createMeasurement(2), loudnessDb: -intercept / slope + offsetDb };
+}
+
+function createFaintMeasurement(atLeastGrade1, timing) {
+  const measurement = createMeasurement(1, timing);
+  return { ...measurement, logits: { ...measurement.logits, atLeastGrade1 } };
 }
 
 function createInputs(overrides = {}) {
@@ -93,52 +100,84 @@ describe('createResponse', () => {
     expect(response).toMatchObject({ etiology, acvimStage });
   });
 
-  it('gives grade 0 low confidence when noise could mask a soft murmur', () => {
-    const measurement = { ...createMeasurement(0), systolicFloorDb: -10 };
+  it.each([
+    ['noise', 0, { systolicFloorDb: -6 }],
+    ['noise', 4, { isDenoised: true }],
+    ['breathing', 0, { hasBreathNoise: true }],
+    ['breathing', 2, { hasBreathNoise: true, murmurLevelDb: -10 }],
+    ['weak_beats', 0, { heartbeatLogit: 3 }],
+    ['weak_beats', 2, { hasDoubtfulBeats: true }],
+    ['weak_beats', 4, { intervals: createIntervals([0.55], 0.1) }],
+    ['limited_bandwidth', 0, { heartbeatLogit: 3, hasLimitedBandwidth: true }],
+    ['inconsistent', 2, { hasNormalStretch: true }],
+    ['borderline', 2, { murmurLevelDb: -2 }],
+  ])('gives the reason %s for grade %i with %o', (lowConfidenceReason, levineGrade, overrides) => {
+    const measurement = { ...createMeasurement(levineGrade), ...overrides };
 
-    expect(createResponse(measurement, createInputs()).confidence).toBeLessThan(0.6);
+    expect(createResponse(measurement, createInputs())).toMatchObject({
+      levineGrade,
+      confidence: 0.59,
+      lowConfidenceReason,
+    });
   });
 
-  it('gives grade 0 low confidence when a noise gate could have removed a soft murmur', () => {
-    const measurement = { ...createMeasurement(0), systolicFloorDb: -50 };
+  it('has low confidence in a faint murmur between beats that are only fairly clear', () => {
+    const measurement = { ...createFaintMeasurement(3), intervals: createIntervals([0.55], 0.4) };
 
-    expect(createResponse(measurement, createInputs()).confidence).toBeLessThan(0.6);
+    expect(createResponse(measurement, createInputs()).lowConfidenceReason).toBe('weak_beats');
   });
 
-  it.each([0, 4])('gives grade %i low confidence when the heartbeat is doubtful', (grade) => {
-    const measurement = { ...createMeasurement(grade), heartbeatLogit: 3 };
+  it('stays confident in a loud murmur under breath noise', () => {
+    const measurement = { ...createMeasurement(4), hasBreathNoise: true };
 
-    expect(createResponse(measurement, createInputs()).confidence).toBeLessThan(0.6);
+    expect(createResponse(measurement, createInputs()).lowConfidenceReason).toBeUndefined();
   });
 
-  it('returns unreadable, not grade 0, when noise could mask a loud murmur', () => {
-    const measurement = { ...createMeasurement(0), systolicFloorDb: -5 };
+  it.each([
+    [0, MODEL_CALIBRATION.minBorderlineLogit + 0.1],
+    [1, MODEL_CALIBRATION.maxBorderlineLogit - 0.1],
+  ])('gives grade %i low confidence near the murmur threshold', (levineGrade, logit) => {
+    expect(createResponse(createFaintMeasurement(logit), createInputs())).toMatchObject({
+      levineGrade,
+      lowConfidenceReason: 'borderline',
+    });
+  });
 
-    expect(createResponse(measurement, createInputs()).unreadableReason).toBe('too_noisy');
+  it.each([
+    ['systolic', 0],
+    ['diastolic', 1],
+  ])('grades a %s sound just under the murmur threshold as %i', (timing, expectedGrade) => {
+    const measurement = createFaintMeasurement(MODEL_CALIBRATION.murmurThreshold - 0.1, timing);
+
+    expect(createResponse(measurement, createInputs()).levineGrade).toBe(expectedGrade);
+  });
+
+  it('attributes a diastolic murmur to another cause', () => {
+    const response = createResponse(createMeasurement(2, 'diastolic'), createInputs());
+
+    expect(response).toMatchObject({ murmurTiming: 'diastolic', etiology: 'other' });
   });
 
   it('attributes a continuous murmur to a congenital shunt', () => {
-    const response = createResponse(createMeasurement(3, true), createInputs());
+    const response = createResponse(createMeasurement(3, 'continuous'), createInputs());
 
     expect(response).toMatchObject({ murmurTiming: 'continuous', etiology: 'congenital_shunt' });
   });
 
   it('reports no timing when there is no murmur', () => {
-    expect(createResponse(createMeasurement(0, true), createInputs())).toMatchObject({
+    expect(createResponse(createMeasurement(0, 'continuous'), createInputs())).toMatchObject({
       levineGrade: 0,
       murmurTiming: undefined,
     });
   });
 
-  it.each([0, 2, 4])('is confident in an unambiguous grade %i', (grade) => {
-    expect(createResponse(createMeasurement(grade), createInputs()).confidence).toBeGreaterThan(
-      0.9,
-    );
+  it.each([0, 2, 4])('limits the confidence of an unambiguous grade %i to 0.95', (grade) => {
+    expect(createResponse(createMeasurement(grade), createInputs()).confidence).toBe(0.95);
   });
 
-  it('lowers confidence when a certain murmur lies between soft and loud', () => {
-    expect(createResponse(createBorderlineMeasurement(0), createInputs()).confidence).toBeLessThan(
-      0.8,
+  it('has low confidence when a certain murmur lies between soft and loud', () => {
+    expect(createResponse(createBorderlineMeasurement(0), createInputs()).lowConfidenceReason).toBe(
+      'borderline',
     );
   });
 
@@ -158,11 +197,5 @@ describe('createResponse', () => {
     );
 
     expect(confidences).toEqual(confidences.toSorted((first, second) => first - second));
-  });
-
-  it('keeps a murmur soft when weak heart sounds make its level high', () => {
-    const measurement = { ...createMeasurement(2), murmurLevelDb: -2 };
-
-    expect(createResponse(measurement, createInputs()).levineGrade).toBe(2);
   });
 });

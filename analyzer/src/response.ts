@@ -1,10 +1,10 @@
 import type { AnalysisResponse } from '@thrum/core/api';
 import { estimateSingleSite } from '@thrum/core/assessment';
 import type { AnalysisInputs } from '@thrum/core/records';
-import { gradeMurmur, MAX_LOW_CONFIDENCE } from './grading';
+import { gradeMurmur } from './grading';
 import type { Measurement } from './measurement';
 import { MODEL_CALIBRATION, MODEL_VERSION } from './model';
-import { classifyRhythm, isHeartRateUncertain } from './rhythmClassifier';
+import { classifyRhythm } from './rhythmClassifier';
 
 function roundProbability(probability: number): number {
   return Number(probability.toFixed(5));
@@ -15,9 +15,6 @@ export function createResponse(measurement: Measurement, inputs: AnalysisInputs)
     return measurement;
   }
   const grading = gradeMurmur(measurement, MODEL_CALIBRATION, inputs.precordialThrill);
-  if (grading === null) {
-    return { status: 'unreadable', unreadableReason: 'too_noisy' };
-  }
   if (grading.grade === 0 && inputs.precordialThrill !== 'none') {
     return { status: 'unreadable', unreadableReason: 'thrill_without_murmur' };
   }
@@ -37,9 +34,6 @@ export function createResponse(measurement: Measurement, inputs: AnalysisInputs)
     stageReason,
     beats: measurement.beats,
     rhythm: classifyRhythm(measurement.intervals),
-    ...(isHeartRateUncertain(measurement.intervals) && {
-      confidence: roundProbability(Math.min(grading.confidence, MAX_LOW_CONFIDENCE)),
-      lowConfidenceReason: 'irregular_rhythm',
-    }),
+    lowConfidenceReason: grading.lowConfidenceReason ?? undefined,
   };
 }

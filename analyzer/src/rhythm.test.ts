@@ -53,7 +53,6 @@ describe('decodeRhythm', () => {
 
     expect(rhythm).toMatchObject({
       intervals: [...createIntervals(0, 0.4), ...createIntervals(1.6, 2)],
-      heartbeatSec: 1.6,
     });
   });
 

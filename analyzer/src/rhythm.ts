@@ -1,7 +1,7 @@
 import type { Beat } from '@thrum/core/records';
 import type { TimeSpan } from '@thrum/core/waveform';
-import { mean, standardDeviation, sum } from 'simple-statistics';
-import { FRAME_DURATION_MS, State, STATE_COUNT } from './network';
+import { mean, sum } from 'simple-statistics';
+import { State, STATE_COUNT, toSeconds } from './network';
 import { decodeSegments, type Segment } from './segmentation';
 
 /**
@@ -18,17 +18,11 @@ export interface BeatInterval extends TimeSpan {
   weight: number;
 }
 
-export interface Rhythm {
+export interface DecodedBeats {
   /** Clean beats only. */
   beats: Beat[];
   /** From S1 to S1, between clean beats that follow each other with no interruption. */
   intervals: BeatInterval[];
-  /** Time in which the heart cycle could be followed, cleanly or not. */
-  heartbeatSec: number;
-}
-
-function toSeconds(frame: number): number {
-  return (frame * FRAME_DURATION_MS) / 1000;
 }
 
 function listFrameProbabilities(
@@ -58,7 +52,7 @@ function getIntervalWeight(beatProbability: number, diastoleProbabilities: numbe
   return beatProbability ** BEAT_WEIGHT_EXPONENT * Math.min(1, ...innerProbabilities);
 }
 
-export function decodeRhythm(stateProbabilities: Float32Array): Rhythm {
+export function decodeRhythm(stateProbabilities: Float32Array): DecodedBeats {
   const segments = decodeSegments(stateProbabilities);
   const beatProbabilities = segments.map((_, index) =>
     getBeatProbability(segments.slice(index, index + 3), stateProbabilities),
@@ -92,33 +86,19 @@ export function decodeRhythm(stateProbabilities: Float32Array): Rhythm {
     }
   }
 
-  const heartbeatFrameCounts = segments
-    .filter(({ state }) => state !== State.noHeartbeat)
-    .map(({ startFrame, endFrame }) => endFrame - startFrame);
-  return { beats, intervals, heartbeatSec: toSeconds(sum(heartbeatFrameCounts)) };
+  return { beats, intervals };
 }
 
 export function sumDurationsSec(intervals: TimeSpan[]): number {
   return sum(intervals.map(({ startSec, endSec }) => endSec - startSec));
 }
 
+export function sumWeightedDurationsSec(intervals: BeatInterval[]): number {
+  return sum(intervals.map(({ startSec, endSec, weight }) => weight * (endSec - startSec)));
+}
+
 /** Returns weighted beats over time, which unlike a median is right in sinus arrhythmia. */
 export function getHeartRateBpm(intervals: BeatInterval[]): number {
   const beatCount = sum(intervals.map(({ weight }) => weight));
-  const durationSec = sum(
-    intervals.map(({ startSec, endSec, weight }) => weight * (endSec - startSec)),
-  );
-  return (60 * beatCount) / durationSec;
-}
-
-/** Returns the standard deviation of the beats' times from those of an exactly periodic rhythm. */
-export function getTimingJitterSec(intervals: TimeSpan[]): number {
-  const periodSec = sumDurationsSec(intervals) / intervals.length;
-  const offsetsSec: number[] = [];
-  let offsetSec = 0;
-  for (const { startSec, endSec } of intervals) {
-    offsetSec += endSec - startSec - periodSec;
-    offsetsSec.push(offsetSec);
-  }
-  return standardDeviation(offsetsSec);
+  return (60 * beatCount) / sumWeightedDurationsSec(intervals);
 }

@@ -12,6 +12,7 @@ from spectrogram import FIRST_AUDIBLE_BAND
 S1_PHASE = 0
 SYSTOLIC_PHASES = slice(1, 5)
 S2_PHASE = 5
+LATER_DIASTOLIC_PHASES = slice(7, 9)
 NEIGHBOURHOOD_FRAME_COUNT = 31
 MIN_WEIGHT = 1e-3
 
@@ -47,8 +48,8 @@ def average_by_phase(phase_weights: Tensor, values: Tensor) -> Tensor:
 
 
 def align_frames(log_powers: Tensor, state_probabilities: Tensor) -> AlignedFrames:
-    """log_powers are [batch, band, frame]; state_probabilities are [batch, frame, state]."""
-    powers = log_powers.transpose(1, 2).exp()
+    """log_powers are [batch, frame, band]; state_probabilities are [batch, frame, state]."""
+    powers = log_powers.exp()
     levels = (powers + POWER_FLOOR * powers.mean((1, 2), keepdim=True)).log()
     phase_probabilities = state_probabilities[..., :PHASE_COUNT]
     phase_weights = phase_probabilities.square().transpose(1, 2)

@@ -2,16 +2,16 @@
 
 import torch
 from torch import Tensor, nn
-from torch.nn import functional
 
 from average_beat import AverageBeat, get_heart_sound_spectrum
 from layers import create_convolution
+from recordings import Targets
 from segmenter import LOG_POWER_SCALE, PHASE_COUNT
 from spectrogram import BAND_COUNT
 
 CHANNEL_COUNT = 32
-MURMUR_TARGET_COUNT = 4
-MURMUR_INPUT_COUNT = 2 * PHASE_COUNT
+MURMUR_TARGET_COUNT = len(Targets._fields)
+MURMUR_INPUT_COUNT = 2 * PHASE_COUNT + 1
 VERIFIER_INPUT_COUNT = 4 * PHASE_COUNT
 INPUT_NOISE_LEVEL = 0.05
 FLOOR_LOG_POWER = -3.2
@@ -21,24 +21,24 @@ stethoscope reveals and which resembles a murmur."""
 
 def apply_floor(levels: Tensor, floors: Tensor) -> Tensor:
     """Adds the power of floors to that of levels. Both are natural log powers."""
-    return floors + functional.softplus(levels - floors)
+    return (levels.exp() + floors.exp()).log()
 
 
 def get_phase_contrasts(spectra: Tensor, floor_log_power: float) -> Tensor:
-    """Returns each phase's level over late diastole, which keeps its own spectrum.
+    """Returns each phase's level over the quietest phase, then the spectrum of that quietest level.
 
     Differences within one recording cancel the device's response. floor_log_power is relative to
     the heart sounds.
     """
     levels = apply_floor(spectra, get_heart_sound_spectrum(spectra) + floor_log_power)
-    late_diastole = levels[:, -1:]
-    diastolic_spectrum = (late_diastole - late_diastole.mean(2, keepdim=True)) / 3
-    return torch.cat([levels[:, :-1] - late_diastole, diastolic_spectrum], 1) / LOG_POWER_SCALE
+    background = levels.amin(1, keepdim=True)
+    background_spectrum = (background - background.mean(2, keepdim=True)) / 3
+    return torch.cat([levels - background, background_spectrum], 1) / LOG_POWER_SCALE
 
 
 def get_share_inputs(shares: Tensor) -> Tensor:
     """Repeats the [batch, phase] shares in every band. They tell the network the heart's rate."""
-    return (shares.sqrt() * 3 - 1)[..., None].expand(-1, -1, BAND_COUNT)
+    return ((shares + 1e-6).sqrt() * 3 - 1)[..., None].expand(-1, -1, BAND_COUNT)
 
 
 def get_murmur_inputs(spectra: Tensor, shares: Tensor) -> Tensor:

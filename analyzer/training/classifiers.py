@@ -1,9 +1,11 @@
 """The networks of one fold that run after its segmenter."""
 
+from typing import NamedTuple
+
 import torch
 from torch import Tensor, nn
 
-from average_beat import AlignedFrames, compute_average_beat
+from average_beat import AverageBeat
 from beat_classifier import (
     MURMUR_INPUT_COUNT,
     MURMUR_TARGET_COUNT,
@@ -18,8 +20,16 @@ from loudness import LoudnessNetwork, LoudnessScale, get_group_contrasts_db
 BEAT_CLASSIFIER_COUNT = 3
 
 
+class BeatOutput(NamedTuple):
+    murmur_logits: Tensor
+    """[classifier, batch, target]"""
+    measured_loudness_db: Tensor
+    estimated_loudness_db: Tensor
+    heartbeat_logits: Tensor
+
+
 class Classifiers(nn.Module):
-    """Each network is trained alone, so that their errors differ and partly cancel."""
+    """Each network has its own loss, so that their errors differ and partly cancel."""
 
     def __init__(self) -> None:
         super().__init__()
@@ -32,16 +42,22 @@ class Classifiers(nn.Module):
         self.loudness_network = LoudnessNetwork()
         self.verifier = BeatClassifier(VERIFIER_INPUT_COUNT, 1)
 
-    def forward(self, frames: AlignedFrames) -> tuple[Tensor, ...]:
-        """Returns the measured and estimated loudness, and the murmur and heartbeat logits."""
-        beat = compute_average_beat(frames)
+    def classify_murmur(self, beat: AverageBeat) -> Tensor:
+        """Returns [classifier, batch, target] logits."""
         inputs = get_murmur_inputs(beat.spectra, beat.shares)
-        beat_logits = torch.stack([classifier(inputs) for classifier in self.beat_classifiers])
-        murmur_logits = torch.cat([beat_logits, self.frame_classifier(frames)]).mean(0)
-        measured_loudness_db = self.loudness_scale(get_group_contrasts_db(beat))
-        return (
-            measured_loudness_db,
-            self.loudness_network(beat, measured_loudness_db),
-            murmur_logits,
-            self.verifier(get_verifier_inputs(beat)),
+        return torch.stack([classifier(inputs) for classifier in self.beat_classifiers])
+
+    def measure_loudness_db(self, beat: AverageBeat) -> tuple[Tensor, Tensor]:
+        """Returns the measured and the estimated loudness."""
+        measured_db = self.loudness_scale(get_group_contrasts_db(beat)).detach()
+        return measured_db, self.loudness_network(beat, measured_db)
+
+    def verify_heartbeat(self, beat: AverageBeat) -> Tensor:
+        logits: Tensor = self.verifier(get_verifier_inputs(beat))[:, 0]
+        return logits
+
+    def forward(self, beat: AverageBeat) -> BeatOutput:
+        """Runs every network but frame_classifier, which needs the frames."""
+        return BeatOutput(
+            self.classify_murmur(beat), *self.measure_loudness_db(beat), self.verify_heartbeat(beat)
         )

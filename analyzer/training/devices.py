@@ -15,8 +15,11 @@ from signals import (
     measure_rms,
     sample_gain,
     sample_log_uniform,
+    to_gain,
     to_sample_count,
 )
+
+MAX_ATTENUATION_DB = 90
 
 type Response = NDArray[np.complex128]
 
@@ -41,12 +44,20 @@ def generate_device_response(rng: Generator, sample_count: int) -> Response:
         gains_db += rng.uniform(4, 16) / (1 + distances**2)
     if rng.random() < 0.5:
         # Phone microphones and speech codecs cut everything below 80-300 Hz.
-        ratios: Signal = sample_log_uniform(rng, 30, 300) / np.maximum(frequencies_hz, 10)
-        gains_db -= 10 * np.log10(1 + ratios ** (2 * rng.integers(1, 5)))
-    if rng.random() < 0.25:
-        ratios = frequencies_hz / sample_log_uniform(rng, 200, 800)
+        ratios: Signal = sample_log_uniform(rng, 30, 400) / np.maximum(frequencies_hz, 10)
         gains_db -= 10 * np.log10(1 + ratios ** (2 * rng.integers(1, 7)))
-    return to_minimum_phase(gains_db)
+    if rng.random() < 0.3:
+        ratios = frequencies_hz / sample_log_uniform(rng, 140, 800)
+        gains_db -= 10 * np.log10(1 + ratios ** (2 * rng.integers(1, 7)))
+    return to_minimum_phase(gains_db.clip(min=gains_db.max() - MAX_ATTENUATION_DB))
+
+
+def has_limited_bandwidth(response: Response) -> bool:
+    """Returns whether response puts 80 Hz, the pitch of S1 and S2, 25 dB under 400 Hz."""
+    low_gain, high_gain = np.interp(
+        [80, 400], get_frequencies_hz(2 * len(response) - 2), abs(response)
+    )
+    return bool(low_gain < high_gain * to_gain(-25))
 
 
 def clip_peaks(rng: Generator, samples: Signal) -> Signal:
@@ -80,7 +91,19 @@ def add_reverberation(rng: Generator, samples: Signal) -> Signal:
 def add_codec_noise(rng: Generator, samples: Signal) -> Signal:
     """Adds quantization noise that follows the level, as CVSD, mSBC and mu-law coding do."""
     envelope = measure_envelope(samples, sample_log_uniform(rng, 0.005, 0.06))
-    return samples + envelope * sample_gain(rng, -40, -14) * rng.standard_normal(len(samples))
+    return samples + envelope * sample_gain(rng, -40, -10) * rng.standard_normal(len(samples))
+
+
+def add_hiss(rng: Generator, samples: Signal) -> Signal:
+    """Adds an amplifier's white noise, which fills the bands that the device filtered out."""
+    level = measure_rms(samples) * sample_gain(rng, -60, -15)
+    return samples + level * rng.standard_normal(len(samples))
+
+
+def quantize_samples(rng: Generator, samples: Signal) -> Signal:
+    """Rounds to the few levels that a quiet 8-bit recording uses."""
+    step = measure_rms(samples) * sample_gain(rng, -26, 2)
+    return np.asarray(np.round(samples / step + rng.uniform(-0.5, 0.5)) * step)
 
 
 def change_dynamics(rng: Generator, samples: Signal) -> Signal:
@@ -107,6 +130,8 @@ def distort_signal(rng: Generator, samples: Signal) -> Signal:
         (0.3, clip_peaks),
         (0.25, add_codec_noise),
         (0.3, add_reverberation),
+        (0.25, add_hiss),
+        (0.07, quantize_samples),
     ]:
         if rng.random() < probability:
             samples = distort(rng, samples)

@@ -1,51 +1,81 @@
-"""Exports one fold's spectrogram, segmenter and classifiers as a single ONNX file."""
+"""Exports the spectrogram and each fold's networks to ONNX, and checks them against PyTorch."""
 
 from pathlib import Path
 
 import numpy as np
 import onnx
+import onnxruntime
 import torch
 from onnx import helper, numpy_helper
 from torch import Tensor, nn
 from torch.nn import functional
 
-from average_beat import align_frames
+from average_beat import AverageBeat, align_frames, compute_average_beat
 from classifiers import Classifiers
-from fold_stage import parse_fold_stage
+from recordings import list_murmur_patient_files, read_samples
 from segmenter import Segmenter
-from signals import to_sample_count
 from spectrogram import FIRST_AUDIBLE_BAND, Spectrogram
+from stages import load_networks, parse_data_directory
 
 MODEL_DIRECTORY = Path(__file__).resolve().parents[1] / "model"
 # Maps the segmenter's states to S1, systole, S2, diastole and no heartbeat.
-EXPORTED_STATES = [0, 1, 1, 1, 1, 2, 3, 3, 4]
-OUTPUT_NAMES = [
-    "stateProbabilities",
-    "framePowers",
-    "measuredLoudnessDb",
-    "estimatedLoudnessDb",
-    "murmurLogits",
-    "heartbeatLogit",
-]
+EXPORTED_STATES = [0, 1, 1, 1, 1, 2, 3, 3, 3, 4]
+CHECKED_RECORDING_COUNT = 10
+MAX_DIFFERENCE = 0.1
+"""In logits, dB or probability. The 16-bit weights cause the difference."""
+
+type Inputs = dict[str, Tensor]
 
 
-class ExportedNetwork(nn.Module):
+class ExportedSpectrogram(nn.Module):
+    output_names = ("logPowers", "framePowers")
+
     def __init__(self) -> None:
         super().__init__()
         self.spectrogram = Spectrogram()
-        self.segmenter = Segmenter()
-        self.classifiers = Classifiers()
+
+    def forward(self, samples: Tensor) -> tuple[Tensor, Tensor]:
+        log_powers = self.spectrogram(samples)
+        return log_powers, log_powers[..., FIRST_AUDIBLE_BAND:].exp().sum(2)
+
+
+class ExportedNetwork(nn.Module):
+    output_names = (
+        "stateProbabilities",
+        "conditionLogits",
+        "murmurLogits",
+        "measuredLoudnessDb",
+        "estimatedLoudnessDb",
+        "heartbeatLogits",
+    )
+
+    def __init__(self, segmenter: Segmenter, classifiers: Classifiers) -> None:
+        super().__init__()
+        self.segmenter = segmenter
+        self.classifiers = classifiers
         self.state_merger = nn.Buffer(functional.one_hot(torch.tensor(EXPORTED_STATES)).float())
 
-    def forward(self, samples: Tensor) -> tuple[Tensor, ...]:
-        """Returns one tensor for each of OUTPUT_NAMES."""
-        log_powers = self.spectrogram(samples)
-        _, state_logits = self.segmenter(log_powers)
-        state_probabilities = state_logits.softmax(2)
+    def forward(self, log_powers: Tensor, stretch_frames: Tensor) -> tuple[Tensor, ...]:
+        """stretch_frames are [stretch, frame] indices into the one recording of log_powers.
+
+        The last four outputs have a row for the whole recording, then one for each stretch. The
+        frame classifier, which costs the most, reads only the whole recording.
+        """
+        segmentation = self.segmenter(log_powers)
+        state_probabilities = segmentation.state_logits.softmax(2)
+        frames = align_frames(log_powers, state_probabilities)
+        stretches = align_frames(
+            log_powers[0][stretch_frames], state_probabilities[0][stretch_frames]
+        )
+        whole_beat, stretch_beats = compute_average_beat(frames), compute_average_beat(stretches)
+        beats = AverageBeat(*map(torch.cat, zip(whole_beat, stretch_beats, strict=True)))
+        beat_logits, *beat_outputs = self.classifiers(beats)
+        whole_logits = torch.cat([beat_logits[:, :1], self.classifiers.frame_classifier(frames)])
         return (
             state_probabilities @ self.state_merger,
-            log_powers[:, FIRST_AUDIBLE_BAND:].exp().sum(1),
-            *self.classifiers(align_frames(log_powers, state_probabilities)),
+            segmentation.condition_logits,
+            torch.cat([whole_logits.mean(0), beat_logits[:, 1:].mean(0)]),
+            *beat_outputs,
         )
 
 
@@ -60,28 +90,61 @@ def store_weights_as_float16(graph: onnx.GraphProto) -> None:
             graph.node.insert(0, cast)
 
 
-def main() -> None:
-    stage = parse_fold_stage(__doc__)
-    model_path = MODEL_DIRECTORY / f"fold-{stage.fold}.onnx"
-    network = ExportedNetwork()
-    network.segmenter.load_state_dict(torch.load(stage.get_path("segmenter")))
-    network.classifiers.load_state_dict(torch.load(stage.get_path("classifiers")))
+def check_agreement(network: nn.Module, model_path: Path, test_inputs: list[Inputs]) -> None:
+    """Raises ValueError when the file at model_path does not compute what network does."""
+    session = onnxruntime.InferenceSession(model_path)
+    for inputs in test_inputs:
+        outputs = session.run(None, {name: values.numpy() for name, values in inputs.items()})
+        expected_outputs = network(*inputs.values())
+        for node, output, expected in zip(
+            session.get_outputs(), outputs, expected_outputs, strict=True
+        ):
+            if not np.allclose(output, expected.numpy(), rtol=0.01, atol=MAX_DIFFERENCE):
+                raise ValueError(f"{node.name} of {model_path.name} differs from PyTorch's output")
+    print(f"{model_path.name} agrees with PyTorch on {len(test_inputs)} recordings")
+
+
+def export_network(
+    network: ExportedSpectrogram | ExportedNetwork, file_name: str, test_inputs: list[Inputs]
+) -> None:
+    model_path = MODEL_DIRECTORY / file_name
+    dynamic_axes = {"samples": [1], "logPowers": [1], "stretchFrames": [0, 1]}
     torch.onnx.export(
         network.eval(),
-        (torch.randn(1, to_sample_count(15)),),
+        tuple(test_inputs[0].values()),
         model_path,
-        input_names=["samples"],
-        output_names=OUTPUT_NAMES,
-        dynamic_axes={
-            "samples": {1: "sampleCount"},
-            "stateProbabilities": {1: "frameCount"},
-            "framePowers": {1: "frameCount"},
-        },
+        input_names=list(test_inputs[0]),
+        output_names=list(network.output_names),
+        dynamic_axes={name: dynamic_axes[name] for name in test_inputs[0]},
         dynamo=False,
     )
     model = onnx.load(model_path)
     store_weights_as_float16(model.graph)
     onnx.save(model, model_path)
+    check_agreement(network, model_path, test_inputs)
+
+
+def create_network_inputs(log_powers: Tensor) -> Inputs:
+    stretch_frames = torch.arange(log_powers.shape[1]).unfold(0, 313, 156)
+    return {"logPowers": log_powers, "stretchFrames": stretch_frames.int()}
+
+
+@torch.no_grad()
+def main() -> None:
+    data_directory = parse_data_directory(__doc__)
+    files = list_murmur_patient_files(data_directory)[:CHECKED_RECORDING_COUNT]
+    recordings = [torch.tensor(read_samples(file.path)[None]) for file in files]
+    spectrogram = ExportedSpectrogram()
+    export_network(
+        spectrogram, "spectrogram.onnx", [{"samples": samples} for samples in recordings]
+    )
+
+    test_inputs = [create_network_inputs(spectrogram(samples)[0]) for samples in recordings]
+    segmenters = load_networks(data_directory, Segmenter)
+    for fold, classifiers in enumerate(load_networks(data_directory, Classifiers)):
+        export_network(
+            ExportedNetwork(segmenters[fold], classifiers), f"fold-{fold}.onnx", test_inputs
+        )
 
 
 if __name__ == "__main__":

@@ -6,20 +6,20 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from loudness import LoudnessScale, create_systolic_weights
+from loudness import LoudnessScale
 
 STEP_COUNT = 300
 WEIGHT_PENALTY = 300
 """Multiplies the squared distance from the systolic weights, because there are few patients."""
 DB_PER_SCORE_UNIT = 3
 """Scales the loudness so that the slopes and thresholds of the loss are near 1."""
-NO_SITE = -1
 
 
 class MurmurSites(NamedTuple):
     """Every recording of the patients who have a murmur. Each tensor has one row per recording."""
 
     contrasts_db: Tensor
+    folds: Tensor
     patient_ids: Tensor
     is_most_audible: Tensor
     patient_grades: Tensor
@@ -58,7 +58,7 @@ def fit_loudness_scale(scale: LoudnessScale, sites: MurmurSites) -> None:
             compute_ranking_loss(ranking_slope * scores, sites)
             + compute_grade_loss(grade_2_slope * (scores - grade_2_threshold), sites, 2)
             + compute_grade_loss(grade_3_slope * (scores - grade_3_threshold), sites, 3)
-            + WEIGHT_PENALTY * (scale.weights - create_systolic_weights()).square().sum()
+            + WEIGHT_PENALTY * (scale.weights - scale.initial_weights).square().sum()
         )
         optimizer.zero_grad()
         torch.autograd.backward(loss)

@@ -16,15 +16,15 @@ from layers import ResidualBlock, create_convolution, to_image, to_sequence, ups
 from segmenter import PHASE_COUNT
 from spectrogram import BAND_COUNT
 
-CHANNEL_COUNT = 32
+CHANNEL_COUNT = 48
 FRAME_STRIDE = 2
 
 
 def get_frame_inputs(frames: AlignedFrames) -> Tensor:
-    """Returns [batch, frame, input] levels over late diastole, residuals and phases."""
+    """Returns [batch, frame, input] levels over the quietest phase, residuals and phases."""
     floors = get_heart_sound_spectrum(frames.mean_spectra) + FLOOR_LOG_POWER
-    late_diastole = apply_floor(frames.mean_spectra[:, -1:], floors)
-    contrasts = apply_floor(frames.levels, floors) - late_diastole
+    background = apply_floor(frames.mean_spectra.amin(1, keepdim=True), floors)
+    contrasts = apply_floor(frames.levels, floors) - background
     return torch.cat([contrasts / 2, frames.residuals / 2, frames.phase_probabilities * 2], 2)
 
 
@@ -36,9 +36,11 @@ class FrameClassifier(nn.Module):
         self.convolutions = nn.Sequential(
             create_convolution(2 * BAND_COUNT + PHASE_COUNT, CHANNEL_COUNT, FRAME_STRIDE),
             ResidualBlock(CHANNEL_COUNT),
-            ResidualBlock(CHANNEL_COUNT, dilation=3),
+            ResidualBlock(CHANNEL_COUNT, dilation=2),
+            ResidualBlock(CHANNEL_COUNT, dilation=4),
         )
-        self.gate = nn.Linear(CHANNEL_COUNT, BAND_COUNT)
+        self.cell_gate = nn.Linear(CHANNEL_COUNT, BAND_COUNT)
+        self.frame_gate = nn.Linear(CHANNEL_COUNT, 1)
         self.beat_head = BeatClassifier(MURMUR_INPUT_COUNT, MURMUR_TARGET_COUNT)
         self.feature_head = nn.Sequential(
             nn.Flatten(),
@@ -50,10 +52,11 @@ class FrameClassifier(nn.Module):
         """Returns [head, batch, target] logits."""
         inputs = to_image(get_frame_inputs(frames))
         features = to_sequence(upsample_frames(self.convolutions(inputs), FRAME_STRIDE, inputs))
-        spectra = average_spectra(frames, (self.gate(features) - frames.residuals).sigmoid())
+        spectra = average_spectra(frames, (self.cell_gate(features) - frames.residuals).sigmoid())
+        feature_weights = frames.phase_weights * self.frame_gate(features).sigmoid().transpose(1, 2)
         return torch.stack(
             [
                 self.beat_head(get_murmur_inputs(spectra, frames.phase_probabilities.mean(1))),
-                self.feature_head(average_by_phase(frames.phase_weights, features)),
+                self.feature_head(average_by_phase(feature_weights, features)),
             ]
         )

@@ -6,7 +6,12 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from average_beat import SYSTOLIC_PHASES, AverageBeat, get_heart_sound_spectrum
+from average_beat import (
+    LATER_DIASTOLIC_PHASES,
+    SYSTOLIC_PHASES,
+    AverageBeat,
+    get_heart_sound_spectrum,
+)
 from beat_classifier import BeatClassifier, get_phase_contrasts, get_share_inputs
 from segmenter import PHASE_COUNT
 from spectrogram import BAND_COUNT
@@ -23,16 +28,17 @@ DB_PER_LOGIT = 1.2
 
 
 def get_group_contrasts_db(beat: AverageBeat) -> Tensor:
-    """Returns the [batch, phase, band group] levels over late diastole of the other phases."""
+    """Returns the [batch, phase, band group] levels of the other phases over later diastole."""
     floors = get_heart_sound_spectrum(beat.peak_weighted_spectra) + LOUDNESS_FLOOR_LOG_POWER
     levels = torch.maximum(beat.peak_weighted_spectra, floors)
-    contrasts_db = DB_PER_LOG_POWER * (levels[:, :-1] - levels[:, -1:])
+    diastolic_levels = levels[:, LATER_DIASTOLIC_PHASES].mean(1, keepdim=True)
+    contrasts_db = DB_PER_LOG_POWER * (levels[:, : LATER_DIASTOLIC_PHASES.start] - diastolic_levels)
     return functional.avg_pool1d(contrasts_db, BANDS_PER_GROUP)
 
 
 def create_systolic_weights() -> Tensor:
     """Returns equal weights for systole in SYSTOLIC_GROUPS, and zero for the rest."""
-    weights = torch.zeros(PHASE_COUNT - 1, BAND_COUNT // BANDS_PER_GROUP)
+    weights = torch.zeros(LATER_DIASTOLIC_PHASES.start, BAND_COUNT // BANDS_PER_GROUP)
     weights[SYSTOLIC_PHASES, SYSTOLIC_GROUPS] = 1
     return weights / weights.sum()
 
@@ -48,11 +54,12 @@ class LoudnessScale(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.weights = nn.Parameter(create_systolic_weights())
+        self.initial_weights = nn.Buffer(create_systolic_weights())
         self.mean_contrasts_db = nn.Buffer(torch.zeros_like(self.weights.data))
 
     def forward(self, contrasts_db: Tensor) -> Tensor:
         """Returns [batch] dB. At mean_contrasts_db, every fold's weights give the same value."""
-        offsets_db = self.mean_contrasts_db * (create_systolic_weights() - self.weights)
+        offsets_db = self.mean_contrasts_db * (self.initial_weights - self.weights)
         return (contrasts_db * self.weights + offsets_db).sum((1, 2))
 
 
@@ -61,13 +68,16 @@ class LoudnessNetwork(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        self.correction = BeatClassifier(3 * PHASE_COUNT, 1)
+        self.correction = BeatClassifier(4 * PHASE_COUNT + 2, 1)
 
     def forward(self, beat: AverageBeat, measured_db: Tensor) -> Tensor:
         """Corrects the [batch] measured_db that a LoudnessScale gives for beat."""
-        contrasts = get_phase_contrasts(beat.peak_weighted_spectra, LOUDNESS_FLOOR_LOG_POWER)
+        contrasts = [
+            get_phase_contrasts(spectra, LOUDNESS_FLOOR_LOG_POWER)
+            for spectra in (beat.peak_weighted_spectra, beat.spectra)
+        ]
         inputs = torch.cat(
-            [contrasts, beat.deviations.sqrt() - 1, get_share_inputs(beat.shares)], 1
+            [*contrasts, beat.deviations.sqrt() - 1, get_share_inputs(beat.shares)], 1
         )
         corrections: Tensor = self.correction(inputs)[:, 0]
         return measured_db + DB_PER_LOGIT * corrections

@@ -14,7 +14,9 @@ from signals import (
     get_times_sec,
     normalize_rms,
     sample_gain,
+    sample_item,
     sample_log_uniform,
+    sample_weighted,
     smooth_signal,
     to_sample_count,
 )
@@ -32,16 +34,19 @@ def generate_oscillating_noise(rng: Generator, sample_count: int, rate_hz: float
     """Returns the noise of a movement that goes back and forth about rate_hz times a second."""
     rates_hz = rate_hz * np.exp(rng.uniform(0, 0.12) * generate_curve(rng, sample_count, 1))
     flow = np.sin(2 * np.pi * (np.cumsum(rates_hz) / SAMPLE_RATE_HZ + rng.random()))
-    return_gain = rng.choice([0, rng.random()])
+    return_gain = rng.uniform(0.2, 1) if rng.random() < 0.65 else 0
     two_phase = np.maximum(flow, -return_gain * flow)
-    envelope = (two_phase if rng.random() < 0.7 else (1 + flow) / 2) ** rng.uniform(0.8, 3)
+    envelope = (two_phase if rng.random() < 0.7 else (1 + flow) / 2) ** sample_log_uniform(
+        rng, 0.6, 3
+    )
     low_hz = sample_log_uniform(rng, 40, 350)
-    noise = generate_band_noise(rng, sample_count, low_hz, low_hz * rng.uniform(2, 7))
-    return np.asarray(noise * (envelope + sample_gain(rng, -50, -10)))
+    noise = generate_band_noise(rng, sample_count, low_hz, low_hz * rng.uniform(2, 10))
+    depths = np.exp(rng.uniform(0, 0.4) * generate_curve(rng, sample_count, rate_hz))
+    return np.asarray(noise * (envelope * depths + sample_gain(rng, -50, -10)))
 
 
 def generate_panting(rng: Generator, sample_count: int) -> Signal:
-    return generate_oscillating_noise(rng, sample_count, rng.uniform(3.5, 7.5))
+    return generate_oscillating_noise(rng, sample_count, rng.uniform(2.5, 7.5))
 
 
 def generate_breathing(rng: Generator, sample_count: int) -> Signal:
@@ -112,25 +117,44 @@ def generate_hum(rng: Generator, sample_count: int) -> Signal:
     return generate_harmonics(rng, np.full(sample_count, pitch_hz), 0.01)
 
 
-NOISE_GENERATORS: dict[str, Callable[[Generator, int], Signal]] = {
-    "steady": generate_steady_noise,
-    "panting": generate_panting,
-    "breathing": generate_breathing,
-    "rubbing": generate_rubbing,
-    "knocks": generate_knocks,
-    "ticks": generate_ticks,
-    "voice": generate_voice,
-    "hum": generate_hum,
-}
-NOISE_PROBABILITIES = [0.16, 0.21, 0.12, 0.21, 0.08, 0.05, 0.11, 0.06]
+def generate_rumble(rng: Generator, sample_count: int) -> Signal:
+    """Returns muscle tremor or hand movement, at the pitch of the heart sounds."""
+    noise = generate_band_noise(rng, sample_count, rng.uniform(15, 45), rng.uniform(40, 110))
+    return np.asarray(noise * np.exp(rng.uniform(0, 0.6) * generate_curve(rng, sample_count, 4)))
 
 
-def generate_noise(rng: Generator, sample_count: int, noise_clips: list[Signal]) -> Signal:
-    """Returns unit-RMS noise: generated, or one of noise_clips at a random speed and direction."""
-    if rng.random() < 0.75:
-        name = str(rng.choice(list(NOISE_GENERATORS), p=NOISE_PROBABILITIES))
-        return normalize_rms(NOISE_GENERATORS[name](rng, sample_count))
-    clip = noise_clips[rng.integers(len(noise_clips))][:: 1 if rng.random() < 0.75 else -1]
-    source_length = fft.next_fast_len(int(sample_count * sample_log_uniform(rng, 0.3, 1.7)))
-    looped_samples = clip.take(rng.integers(len(clip)) + np.arange(source_length), mode="wrap")
-    return normalize_rms(signal.resample(looped_samples, sample_count))
+def resample_at_random_speed(
+    rng: Generator, sample_count: int, clip: Signal, min_speed: float, max_speed: float
+) -> Signal:
+    """Loops clip from a random start, usually forwards."""
+    speed = sample_log_uniform(rng, min_speed, max_speed)
+    indices = rng.integers(len(clip)) + np.arange(fft.next_fast_len(int(sample_count * speed)))
+    looped_samples = clip[:: 1 if rng.random() < 0.75 else -1].take(indices, mode="wrap")
+    return np.asarray(signal.resample(looped_samples, sample_count))
+
+
+type NoiseGenerator = Callable[[Generator, int], Signal]
+
+NOISE_GENERATORS: list[tuple[float, NoiseGenerator]] = [
+    (0.2, generate_steady_noise),
+    (0.24, generate_rubbing),
+    (0.12, generate_knocks),
+    (0.06, generate_ticks),
+    (0.18, generate_voice),
+    (0.07, generate_hum),
+    (0.13, generate_rumble),
+]
+
+
+def generate_noise(rng: Generator, sample_count: int, recorded_clips: list[Signal]) -> Signal:
+    """Returns unit-RMS noise other than breathing: generated, or one of recorded_clips."""
+    if rng.random() < 0.7:
+        return normalize_rms(sample_weighted(rng, NOISE_GENERATORS)(rng, sample_count))
+    clip = sample_item(rng, recorded_clips)
+    return normalize_rms(resample_at_random_speed(rng, sample_count, clip, 0.3, 1.7))
+
+
+def generate_breath_noise(rng: Generator, sample_count: int) -> Signal:
+    """Returns unit-RMS panting or slow breathing."""
+    generate_samples = generate_panting if rng.random() < 0.75 else generate_breathing
+    return normalize_rms(generate_samples(rng, sample_count))

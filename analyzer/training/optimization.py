@@ -1,5 +1,6 @@
 """The training loop that every network shares."""
 
+import time
 from collections.abc import Callable
 
 import torch
@@ -13,6 +14,11 @@ DECAY_FRACTION = 0.7
 MIN_HIDDEN_ROW_COUNT = 24
 
 
+def configure_torch() -> None:
+    torch.manual_seed(0)
+    torch.set_flush_denormal(True)
+
+
 def get_learning_rate(step: int, step_count: int) -> float:
     warmup = (step + 1) / WARMUP_STEP_COUNT
     decay = (step_count - step) / (step_count * DECAY_FRACTION)
@@ -23,25 +29,46 @@ def is_hidden_matrix(parameter: nn.Parameter) -> bool:
     return parameter.ndim > 1 and len(parameter) >= MIN_HIDDEN_ROW_COUNT
 
 
-def optimize_network(
-    network: nn.Module, compute_batch_loss: Callable[[], Tensor], step_count: int
-) -> None:
+class Trainer:
     """Minimizes compute_batch_loss, which samples a new batch on each call."""
-    torch.set_flush_denormal(True)
-    nn.utils.convert_conv2d_weight_memory_format(network, torch.channels_last)
-    parameters = list(network.parameters())
-    muon = Muon([parameter for parameter in parameters if is_hidden_matrix(parameter)])
-    other_parameters = [parameter for parameter in parameters if not is_hidden_matrix(parameter)]
-    adam = torch.optim.AdamW(other_parameters, weight_decay=0.05, fused=True)
 
-    for step in range(step_count):
-        loss = compute_batch_loss()
-        network.zero_grad()
+    def __init__(self, network: nn.Module, compute_batch_loss: Callable[[], Tensor]) -> None:
+        nn.utils.convert_conv2d_weight_memory_format(network, torch.channels_last)
+        self.network = network
+        self.compute_batch_loss = compute_batch_loss
+        self.learning_rate = torch.zeros(())
+        self.mean_loss = torch.zeros(())
+        parameters = list(network.parameters())
+        self.muon = Muon([parameter for parameter in parameters if is_hidden_matrix(parameter)])
+        self.adam = torch.optim.AdamW(
+            [parameter for parameter in parameters if not is_hidden_matrix(parameter)],
+            self.learning_rate,
+            weight_decay=0.05,
+            fused=True,
+        )
+
+    def run_step(self, learning_rate: float) -> None:
+        self.learning_rate.fill_(learning_rate)
+        self.network.zero_grad()
+        loss = self.compute_batch_loss()
         torch.autograd.backward(loss)
-        nn.utils.clip_grad_norm_(parameters, 2, foreach=True)
-        learning_rate = get_learning_rate(step, step_count)
-        adam.param_groups[0]["lr"] = learning_rate
-        adam.step()
-        muon.update_parameters(learning_rate)
-        if step % 500 == 0:
-            print(f"step {step} of {step_count}: loss {loss.item():.3f}", flush=True)
+        nn.utils.clip_grad_norm_(self.network.parameters(), 2, foreach=True)
+        self.adam.step()
+        self.muon.update_parameters(self.learning_rate)
+        self.mean_loss.lerp_(loss.detach(), 0.02)
+
+
+type Task = tuple[nn.Module, Callable[[], Tensor]]
+"""The arguments of Trainer."""
+
+
+def train_networks(name: str, tasks: list[Task], step_count: int) -> None:
+    start_time = time.monotonic()
+    trainers = [Trainer(*task) for task in tasks]
+    for step in range(step_count):
+        for trainer in trainers:
+            trainer.run_step(get_learning_rate(step, step_count))
+        if (step + 1) % 1000 == 0 or step + 1 == step_count:
+            losses = " ".join(f"{trainer.mean_loss.item():.3f}" for trainer in trainers)
+            elapsed_sec = time.monotonic() - start_time
+            print(f"{name}, step {step + 1}, {elapsed_sec:.0f} s: losses {losses}", flush=True)

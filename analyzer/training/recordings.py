@@ -3,6 +3,7 @@
 import csv
 from dataclasses import dataclass
 from pathlib import Path
+from typing import NamedTuple
 
 import numpy as np
 from scipy import signal
@@ -15,11 +16,19 @@ UNKNOWN = float("nan")
 CIRCOR_GRADES = {"I/VI": 1, "II/VI": 2, "III/VI": 3}
 RUMBLE_FILTER = signal.butter(2, 15, "highpass", fs=SAMPLE_RATE_HZ, output="sos")
 
-type Targets = tuple[float, float, float, float]
-"""Probabilities of grade >= 1, grade >= 2, grade >= 3 and continuous timing, or UNKNOWN."""
 
-ABSENT_TARGETS: Targets = (0, 0, 0, UNKNOWN)
-UNKNOWN_TARGETS: Targets = (UNKNOWN, UNKNOWN, UNKNOWN, UNKNOWN)
+class Targets(NamedTuple):
+    """Probabilities that the murmur classifiers learn. An UNKNOWN one adds no loss."""
+
+    at_least_grade_1: float = UNKNOWN
+    at_least_grade_2: float = UNKNOWN
+    at_least_grade_3: float = UNKNOWN
+    continuous: float = UNKNOWN
+    diastolic: float = UNKNOWN
+
+
+ABSENT_TARGETS = Targets(0, 0, 0)
+UNKNOWN_TARGETS = Targets()
 
 
 @dataclass(frozen=True)
@@ -29,6 +38,14 @@ class Recording:
     cycles: Indices
     """One row per annotated beat: the starts of S1, systole, S2, diastole and the next S1."""
     targets: Targets
+
+
+class CircorFile(NamedTuple):
+    path: Path
+    patient: dict[str, str]
+    """A row of training_data.csv."""
+    site: str
+    fold: int
 
 
 def read_samples(path: Path) -> Signal:
@@ -91,24 +108,33 @@ def get_circor_targets(patient: dict[str, str], site: str) -> Targets:
             grade_2 = 0.9
         case _:
             grade_2 = UNKNOWN
-    return (1, grade_2, UNKNOWN, 0)
+    has_diastolic_murmur = patient["Diastolic murmur timing"].endswith("diastolic")
+    return Targets(1, grade_2, UNKNOWN, 0, UNKNOWN if has_diastolic_murmur else 0)
 
 
-def read_patients(data_directory: Path) -> dict[str, dict[str, str]]:
-    rows = read_rows(data_directory / "circor" / "training_data.csv")
-    return {row["Patient ID"]: row for row in rows}
+def list_circor_files(data_directory: Path) -> list[CircorFile]:
+    directory = data_directory / "circor"
+    folds = {row["Patient ID"]: int(row["Fold"]) for row in read_rows(directory / "folds.csv")}
+    patients = {row["Patient ID"]: row for row in read_rows(directory / "training_data.csv")}
+    files = []
+    for path in sorted(directory.glob("training_data/*.wav")):
+        patient_id, site = path.stem.split("_")[:2]
+        files.append(CircorFile(path, patients[patient_id], site, folds[patient_id]))
+    return files
+
+
+def list_murmur_patient_files(data_directory: Path) -> list[CircorFile]:
+    """Returns every site of the patients who have a murmur, in the row order of MurmurSites."""
+    files = list_circor_files(data_directory)
+    return [file for file in files if file.patient["Murmur"] == "Present"]
 
 
 def load_circor(data_directory: Path, fold: int) -> list[Recording]:
-    directory = data_directory / "circor"
-    folds = {row["Patient ID"]: int(row["Fold"]) for row in read_rows(directory / "folds.csv")}
-    patients = read_patients(data_directory)
-    recordings = []
-    for path in sorted(directory.glob("training_data/*.wav")):
-        patient_id, site = path.stem.split("_")[:2]
-        if folds[patient_id] == fold:
-            recordings.append(read_recording(path, get_circor_targets(patients[patient_id], site)))
-    return recordings
+    return [
+        read_recording(file.path, get_circor_targets(file.patient, file.site))
+        for file in list_circor_files(data_directory)
+        if file.fold == fold
+    ]
 
 
 def load_cinc(data_directory: Path, fold: int) -> list[Recording]:
@@ -131,3 +157,9 @@ def load_environment_clips(data_directory: Path, fold: int) -> dict[str, Signal]
     paths = sorted(data_directory.glob("noise/environment/*.wav"))
     classes = sorted({path.name.split("-")[0] for path in paths})[fold::FOLD_COUNT]
     return {path.name: read_samples(path) for path in paths if path.name.split("-")[0] in classes}
+
+
+def load_lung_clips(data_directory: Path, fold: int) -> list[Signal]:
+    """Files take folds in alphabetical order. Many contain a faint heartbeat."""
+    paths = sorted(data_directory.glob("noise/lung/*.wav"))[fold::FOLD_COUNT]
+    return [read_samples(path) for path in paths]

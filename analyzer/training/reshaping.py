@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 from numpy.random import Generator
+from numpy.typing import NDArray
 from scipy import fft, ndimage, signal
 
 from recordings import Recording
@@ -33,6 +34,10 @@ class Clip:
     samples: Signal
     phases: Signal
     """Per sample: 0-1 in S1, 1-2 in systole, 2-3 in S2, 3-4 in diastole, NaN if unannotated."""
+
+
+def is_heart_sound(phases: Signal) -> NDArray[np.bool_]:
+    return (phases < 1) | ((phases >= 2) & (phases < 3))
 
 
 def get_phases(recording: Recording, indices: Indices) -> Signal:
@@ -87,10 +92,10 @@ def resize_diastole(rng: Generator, recording: Recording, piece: Piece, length: 
 
 
 def generate_beat_intervals_sec(rng: Generator, rate_bpm: float, beat_count: int) -> Signal:
-    """Sinus arrhythmia deepens as rate_bpm falls; one rhythm in ten is irregular at random."""
+    """Sinus arrhythmia deepens as rate_bpm falls; one rhythm in seven is irregular at random."""
     depth = rng.random() * np.interp(rate_bpm, [45, 70, 110, 170], [0.3, 0.65, 0.5, 0.05])
-    breath_angles = 2 * np.pi * (rng.random() + np.arange(beat_count) / rng.uniform(2.5, 7))
-    jitter = rng.normal(0, 0.18 if rng.random() < 0.1 else 0.03, beat_count)
+    breath_angles = 2 * np.pi * (rng.random() + np.arange(beat_count) / rng.uniform(2, 7))
+    jitter = rng.normal(0, rng.uniform(0.1, 0.28) if rng.random() < 0.14 else 0.03, beat_count)
     intervals = np.exp(depth * np.sin(breath_angles) + jitter)
     return np.minimum(intervals / intervals.mean() * 60 / rate_bpm, MAX_BEAT_INTERVAL_SEC)
 
@@ -106,8 +111,7 @@ def weaken_s2(rng: Generator, recording: Recording, clip: Clip) -> Clip:
 
 def isolate_heart_sounds(rng: Generator, clip: Clip) -> Clip:
     """Shortens S1 and S2 and quietens the rest, as on a thin chest with a low-noise sensor."""
-    is_sound = np.floor(clip.phases) % 2 == 0
-    gains = smooth_signal(np.where(is_sound, 1, sample_gain(rng, -24, 0)), 0.05)
+    gains = smooth_signal(np.where(is_heart_sound(clip.phases), 1, sample_gain(rng, -24, 0)), 0.05)
     envelope = measure_envelope(clip.samples * gains, 0.05)
     peaks = smooth_signal(ndimage.maximum_filter1d(envelope, to_sample_count(0.16)), 0.04)
     samples: Signal = clip.samples * gains * (envelope / peaks) ** rng.uniform(0, 1.2)
@@ -124,6 +128,21 @@ def crop_clip(rng: Generator, clip: Clip, length: int) -> Clip:
     return Clip(clip.samples.take(indices, mode="wrap"), clip.phases.take(indices, mode="wrap"))
 
 
+def loop_one_beat(rng: Generator, clip: Clip) -> Clip:
+    """Repeats one cycle exactly, as a simulator or a teaching clip does."""
+    starts = np.flatnonzero(np.diff(clip.phases) < -2) + 1
+    if len(starts) < 2:
+        return clip
+    index = rng.integers(len(starts) - 1)
+    cycle = slice(starts[index], starts[index + 1])
+    samples = clip.samples[cycle]
+    window = signal.windows.tukey(len(samples), CROSSFADE_LENGTH / len(samples))
+    indices = rng.integers(len(samples)) + np.arange(len(clip.samples))
+    return Clip(
+        (samples * window).take(indices, mode="wrap"), clip.phases[cycle].take(indices, mode="wrap")
+    )
+
+
 def resample_clip(clip: Clip, sample_count: int) -> Clip:
     indices = np.arange(sample_count) * len(clip.samples) // sample_count
     return Clip(signal.resample(clip.samples, sample_count), clip.phases[indices])
@@ -132,8 +151,8 @@ def resample_clip(clip: Clip, sample_count: int) -> Clip:
 def generate_human_clip(
     rng: Generator, recording: Recording, sample_count: int, is_annotated_only: bool
 ) -> Clip:
-    """Returns a crop with the recording's own rhythm, at 0.85 to 1.3 times its speed."""
-    source_length = fft.next_fast_len(int(sample_count * sample_log_uniform(rng, 0.85, 1.3)))
+    """Returns a crop with the recording's own rhythm, at 0.75 to 1.3 times its speed."""
+    source_length = fft.next_fast_len(int(sample_count * sample_log_uniform(rng, 0.75, 1.3)))
     if is_annotated_only:
         pieces = [(cycle[0], cycle[4]) for cycle in recording.cycles.tolist()]
     else:
@@ -141,6 +160,10 @@ def generate_human_clip(
         pieces = [(start, min(start + source_length, len(recording.samples)))]
     clip = crop_clip(rng, splice_pieces(recording, pieces), source_length)
     return resample_clip(clip, sample_count)
+
+
+def sample_canine_s1_to_s2_sec(rng: Generator, rate_bpm: float) -> float:
+    return float(np.interp(rate_bpm, [40, 120, 260], [0.24, 0.19, 0.12]) * rng.uniform(0.87, 1.13))
 
 
 def generate_canine_clip(
@@ -151,7 +174,7 @@ def generate_canine_clip(
     Systole is shortened partly by playing faster, which raises the pitch, and partly by a cut.
     """
     cycles = recording.cycles
-    s1_to_s2_sec = np.interp(rate_bpm, [40, 120, 260], [0.24, 0.19, 0.12]) * rng.uniform(0.87, 1.13)
+    s1_to_s2_sec = sample_canine_s1_to_s2_sec(rng, rate_bpm)
     compression = float(np.median(cycles[:, 2] - cycles[:, 0]) / SAMPLE_RATE_HZ / s1_to_s2_sec)
     speed = min(compression ** rng.uniform(0.5, 1), 2)
     source_length = fft.next_fast_len(int(sample_count * speed))

@@ -1,13 +1,13 @@
 #!/usr/bin/env bash
-# Rebuilds analyzer/model from DATA_DIRECTORY, with one single-threaded process per fold.
+# Rebuilds analyzer/model from DATA_DIRECTORY.
 set -euo pipefail
 data_directory=$(realpath "${1:?usage: retrain.sh DATA_DIRECTORY}")
 cd "$(dirname "$0")"
-export OMP_NUM_THREADS=1
 
-for stage in prepare_segmenter_examples train_segmenter prepare_classifier_examples \
-  train_classifiers export; do
-  seq 0 4 | xargs -P 5 -n 1 python "$stage.py" "$data_directory"
-done
+# This stage starts one process per core.
+OMP_NUM_THREADS=1 python prepare_examples.py "$data_directory"
+python train_segmenters.py "$data_directory"
+python train_classifiers.py "$data_directory"
+python export.py "$data_directory"
 python write_evaluation_sets.py "$data_directory"
 npm run --prefix ../.. calibrate -- "$data_directory"

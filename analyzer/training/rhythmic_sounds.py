@@ -1,148 +1,176 @@
-"""Synthetic rhythmic sounds: ticks and noise bursts, and hearts that resemble them."""
+"""Sounds that repeat at a heart's rate but are no heartbeat: steps, knocks, clocks and machines."""
+
+from collections.abc import Callable
 
 import numpy as np
 from numpy.random import Generator
 
-from devices import distort_signal, generate_device_response
-from noises import generate_steady_noise
+from noises import generate_hum, generate_steady_noise, resample_at_random_speed
 from signals import (
+    SAMPLE_RATE_HZ,
     Signal,
     apply_response,
     generate_band_noise,
     get_frequencies_hz,
     get_times_sec,
-    measure_rms,
     normalize_rms,
     sample_gain,
+    sample_item,
     sample_log_uniform,
+    sample_weighted,
     smooth_signal,
 )
+
+MAX_ONSET_COUNT = 120
 
 
 def sample_period_sec(rng: Generator) -> float:
     return sample_log_uniform(rng, 0.26, 1.4)
 
 
-def generate_elapsed_sec(rng: Generator, times_sec: Signal, period_sec: float) -> Signal:
-    """Returns the time since the latest onset. Half of the rhythms vary around period_sec."""
-    jitter = rng.uniform(0, 0.25) if rng.random() < 0.5 else 0
-    onset_count = int(2 * times_sec[-1] / period_sec)
-    intervals_sec = period_sec * np.exp(rng.normal(0, jitter, onset_count))
-    onsets_sec = np.cumsum([0, *intervals_sec])
-    return np.asarray(times_sec - onsets_sec[np.searchsorted(onsets_sec, times_sec, "right") - 1])
+def generate_onsets_sec(rng: Generator, period_sec: float, jitter: float) -> Signal:
+    intervals_sec = period_sec * np.exp(rng.normal(0, jitter, MAX_ONSET_COUNT))
+    return np.asarray(np.cumsum(intervals_sec) - intervals_sec[0] * (1 + rng.random()))
 
 
-def sample_resonances_hz(rng: Generator, max_pitch_hz: float) -> Signal:
-    ratios = np.cumprod([1, *rng.uniform(1.2, 2, rng.integers(3))])
-    return np.asarray(sample_log_uniform(rng, 35, max_pitch_hz) * ratios)
+def generate_decays(
+    rng: Generator, sample_count: int, onsets_sec: Signal, decay_sec: float, variation: float
+) -> Signal:
+    """Returns an envelope that decays after each onset; variation spreads the gains and decays."""
+    times_sec = get_times_sec(sample_count)
+    indices = np.searchsorted(np.sort(onsets_sec), times_sec, "right") - 1
+    elapsed_sec = np.abs(times_sec - np.sort(onsets_sec)[indices])
+    gains, decay_ratios = np.exp(rng.normal(0, variation, (2, len(onsets_sec))))
+    exponents = elapsed_sec / (decay_sec * np.sqrt(decay_ratios))[indices]
+    return np.asarray(gains[indices] * np.exp(-np.minimum(exponents, 30)))
 
 
-def synthesize_tones(elapsed_sec: Signal, resonances_hz: Signal) -> Signal:
-    """Each resonance has half the amplitude of the previous one."""
-    gains = 0.5 ** np.arange(len(resonances_hz))
-    return np.asarray(gains @ np.sin(2 * np.pi * np.outer(resonances_hz, elapsed_sec)))
+def generate_resonant_noise(
+    rng: Generator, sample_count: int, low_hz: float, high_hz: float
+) -> Signal:
+    noise = generate_band_noise(rng, sample_count, low_hz, high_hz)
+    gains = np.exp(rng.uniform(0, 1.2) * rng.standard_normal(40))
+    response = np.interp(get_frequencies_hz(sample_count), np.linspace(0, 1000, 40), gains)
+    return normalize_rms(apply_response(noise, response))
 
 
-def synthesize_tick(elapsed_sec: Signal, resonances_hz: Signal, duration_sec: float) -> Signal:
-    """Starts at full amplitude, as a struck object does."""
-    return synthesize_tones(elapsed_sec, resonances_hz) * np.exp(-4 * elapsed_sec / duration_sec)
-
-
-def synthesize_pulse(elapsed_sec: Signal, resonances_hz: Signal, duration_sec: float) -> Signal:
-    envelope = np.sin(np.pi * np.minimum(elapsed_sec / duration_sec, 1)) ** 2
-    return np.asarray(synthesize_tones(elapsed_sec, resonances_hz) * envelope)
-
-
-def generate_tick_pairs(rng: Generator, times_sec: Signal) -> Signal:
-    """The second tick lies midway or has the first one's pitch. S2 usually does neither."""
-    period_sec = sample_period_sec(rng)
-    is_midway = rng.random() < 0.6
-    delay_sec = period_sec * (rng.uniform(0.49, 0.51) if is_midway else rng.uniform(0.15, 0.5))
-    pitch_ratio = sample_log_uniform(rng, 0.6, 1.7) if is_midway else 1
-    resonances_hz = sample_resonances_hz(rng, 250)
-    duration_sec = sample_log_uniform(rng, 0.03, 0.18)
-    first_ticks = synthesize_tick(times_sec % period_sec, resonances_hz, duration_sec)
-    second_ticks = synthesize_tick(
-        (times_sec - delay_sec) % period_sec, pitch_ratio * resonances_hz, duration_sec
-    )
-    return first_ticks + second_ticks * sample_gain(rng, -10, 0)
-
-
-def generate_impact(rng: Generator, elapsed_sec: Signal, low_hz: float, decay_sec: float) -> Signal:
-    """Returns noise with random resonances above low_hz, which decays after each onset."""
-    sample_count = len(elapsed_sec)
-    noise = generate_band_noise(rng, sample_count, low_hz, 2000)
-    gains = np.exp(rng.uniform(0, 1.2) * rng.standard_normal(30))
-    response = np.interp(get_frequencies_hz(sample_count), np.linspace(0, 1000, 30), gains)
-    return np.asarray(apply_response(noise, response) * np.exp(-elapsed_sec / decay_sec))
-
-
-def generate_impact_pairs(rng: Generator, times_sec: Signal) -> Signal:
-    """Returns claps, drips or a clock: timed like a heart, but with far more high frequencies."""
-    period_sec = sample_period_sec(rng)
-    elapsed_sec = generate_elapsed_sec(rng, times_sec, period_sec)
-    delay_sec = period_sec * rng.uniform(0.2, 0.5)
-    low_hz = sample_log_uniform(rng, 60, 600)
-    decay_sec = sample_log_uniform(rng, 0.006, 0.15)
-    first_impacts = generate_impact(rng, elapsed_sec, low_hz, decay_sec)
-    second_elapsed_sec = np.where(elapsed_sec < delay_sec, np.inf, elapsed_sec - delay_sec)
-    second_impacts = generate_impact(rng, second_elapsed_sec, low_hz, decay_sec)
-    return first_impacts + second_impacts * sample_gain(rng, -15, 3)
-
-
-def generate_rhythmic_bursts(rng: Generator, times_sec: Signal) -> Signal:
-    """Returns gated noise that resembles a loud murmur, with no S1 or S2 under it."""
-    period_sec = sample_period_sec(rng)
-    burst_sec = min(sample_log_uniform(rng, 0.1, 0.5), 0.75 * period_sec)
-    gate = 1.0 * (generate_elapsed_sec(rng, times_sec, period_sec) < burst_sec)
-    low_hz = sample_log_uniform(rng, 20, 300)
-    high_hz = low_hz * sample_log_uniform(rng, 1.5, 20)
-    noise = generate_band_noise(rng, len(times_sec), low_hz, high_hz)
-    noise += rng.standard_normal(len(times_sec)) * sample_gain(rng, -40, 0)
-    return noise * smooth_signal(gate, sample_log_uniform(rng, 0.002, burst_sec))
-
-
-def generate_synthetic_heart(rng: Generator, times_sec: Signal) -> Signal:
-    """Returns a simulator's heart sounds, so that an exact period alone rules no heart out."""
-    is_abrupt = rng.random() < 0.6
-    period_sec = sample_log_uniform(rng, 0.4, 1.4) if is_abrupt else sample_period_sec(rng)
-    delay_sec = min(rng.uniform(0.14, 0.36), (0.44 if is_abrupt else 0.55) * period_sec)
-    synthesize_sound = synthesize_tick if is_abrupt else synthesize_pulse
-    s1_resonances_hz = sample_resonances_hz(rng, 130)
-    s2_resonances_hz = s1_resonances_hz * rng.uniform(1.2 if is_abrupt else 1, 2)
-    s1_sec = rng.uniform(0.05, 0.12)
-    elapsed_sec = generate_elapsed_sec(rng, times_sec, period_sec)
-    s1 = synthesize_sound(elapsed_sec, s1_resonances_hz, s1_sec)
-    s2_elapsed_sec = np.maximum(elapsed_sec - delay_sec, 0)
-    s2 = synthesize_sound(s2_elapsed_sec, s2_resonances_hz, s1_sec * rng.uniform(0.6, 1))
-    samples = s1 + s2 * sample_gain(rng, -10, 0)
-    if rng.random() < 0.6:
-        is_burying = rng.random() < 0.6
-        start_sec = rng.uniform(0, 0.03) if is_burying else 0.05
-        end_sec = delay_sec + (s1_sec if is_burying else 0)
-        gate = 1.0 * ((elapsed_sec > start_sec) & (elapsed_sec < end_sec))
-        gain = sample_gain(rng, 6, 26) if is_burying else sample_gain(rng, -18, 15)
-        low_hz = sample_log_uniform(rng, 60, 250)
-        murmur = generate_band_noise(rng, len(times_sec), low_hz, low_hz * rng.uniform(1.5, 6))
-        samples += murmur * smooth_signal(gate, rng.uniform(0, 0.02)) * measure_rms(samples) * gain
+def generate_impacts(
+    rng: Generator, sample_count: int, onsets_sec: Signal, variation: float
+) -> Signal:
+    """Each impact has a low thump, a broadband click and the reverberation of a room."""
+    samples = np.zeros(sample_count)
+    for low_hz, high_hz, decay_sec, gain in [
+        (rng.uniform(25, 110), rng.uniform(90, 350), (0.015, 0.12), sample_gain(rng, -20, 8)),
+        (sample_log_uniform(rng, 60, 600), 2000, (0.005, 0.07), sample_gain(rng, -18, 3)),
+        (sample_log_uniform(rng, 40, 300), 1000, (0.05, 0.3), sample_gain(rng, -32, -6)),
+    ]:
+        envelope = generate_decays(
+            rng, sample_count, onsets_sec, sample_log_uniform(rng, *decay_sec), variation
+        )
+        samples += gain * envelope * generate_resonant_noise(rng, sample_count, low_hz, high_hz)
     return samples
 
 
-RHYTHM_GENERATORS = [
-    generate_tick_pairs,
-    generate_impact_pairs,
-    generate_rhythmic_bursts,
-    generate_synthetic_heart,
+def generate_footsteps(rng: Generator, sample_count: int, _: list[Signal]) -> Signal:
+    """Most steps have a second impact, of the toe, whose delay varies more than that of S2."""
+    heel_sec = generate_onsets_sec(rng, rng.uniform(0.3, 1.1), rng.uniform(0.01, 0.12))
+    variation = rng.uniform(0.15, 0.6)
+    samples = generate_impacts(rng, sample_count, heel_sec, variation)
+    if rng.random() < 0.7:
+        delays_sec = rng.uniform(0.04, 0.25) * np.exp(rng.normal(0, 0.25, len(heel_sec)))
+        toes = generate_impacts(rng, sample_count, heel_sec + delays_sec, variation)
+        samples += toes * sample_gain(rng, -14, 5)
+    return samples
+
+
+def generate_door_knocks(rng: Generator, sample_count: int, _: list[Signal]) -> Signal:
+    offsets_sec = np.arange(rng.integers(2, 8)) * rng.uniform(0.13, 0.35)
+    groups_sec = generate_onsets_sec(rng, offsets_sec[-1] + rng.uniform(0.35, 2), 0.1)
+    onsets_sec = (groups_sec[:, None] + offsets_sec).ravel()
+    onsets_sec += rng.normal(0, 0.008, len(onsets_sec))
+    return generate_impacts(rng, sample_count, onsets_sec, rng.uniform(0.05, 0.35))
+
+
+def generate_clock(rng: Generator, sample_count: int, _: list[Signal]) -> Signal:
+    """Returns a clock, claps or drips: timed like a heart, but with far more high frequencies."""
+    period_sec = sample_log_uniform(rng, 0.3, 2)
+    onsets_sec = generate_onsets_sec(rng, period_sec, sample_item(rng, [0, rng.uniform(0, 0.25)]))
+    delay_sec = period_sec * (0.5 if rng.random() < 0.5 else rng.uniform(0.15, 0.5))
+    low_hz, decay_sec = sample_log_uniform(rng, 60, 600), sample_log_uniform(rng, 0.005, 0.15)
+    ticks, tocks = (
+        generate_resonant_noise(rng, sample_count, low_hz, 2000)
+        * generate_decays(rng, sample_count, onsets_sec + offset_sec, decay_sec, 0.1)
+        for offset_sec in (0, delay_sec)
+    )
+    return ticks + tocks * sample_gain(rng, -15, 3)
+
+
+def generate_metronome(rng: Generator, sample_count: int, _: list[Signal]) -> Signal:
+    """Returns evenly spaced low tones. At these rates a heart's S2 does not lie midway."""
+    spacing_sec = sample_log_uniform(rng, 0.24, 1)
+    positions = get_times_sec(sample_count) / spacing_sec + 2 * rng.random()
+    elapsed_sec, is_accented = positions % 1 * spacing_sec, positions % 2 < 1
+    pitch_ratio = sample_log_uniform(rng, 0.6, 1.7)
+    pitches_hz = sample_log_uniform(rng, 40, 250) * np.where(is_accented, 1, pitch_ratio)
+    envelope = np.exp(-elapsed_sec / sample_log_uniform(rng, 0.008, 0.05))
+    gains = np.where(is_accented, 1, sample_gain(rng, -10, 0))
+    return np.asarray(gains * envelope * np.sin(2 * np.pi * pitches_hz * elapsed_sec))
+
+
+def generate_machine(rng: Generator, sample_count: int, _: list[Signal]) -> Signal:
+    """Returns a motor's hum under noises whose levels follow one cycle, as in a washing machine."""
+    onsets_sec = generate_onsets_sec(rng, sample_period_sec(rng), rng.uniform(0, 0.02))
+    cycles = np.interp(get_times_sec(sample_count), onsets_sec, np.arange(len(onsets_sec)))
+    samples = normalize_rms(generate_hum(rng, sample_count)) * sample_gain(rng, -25, 5)
+    for _layer in range(rng.integers(1, 4)):
+        levels = rng.normal(0, rng.uniform(0.3, 1.2), rng.integers(2, 10))
+        envelope = np.exp(
+            np.interp(cycles % 1, np.linspace(0, 1, len(levels) + 1), [*levels, levels[0]])
+        )
+        low_hz = sample_log_uniform(rng, 20, 400)
+        high_hz = low_hz * sample_log_uniform(rng, 1.5, 15)
+        samples = samples + envelope * generate_resonant_noise(rng, sample_count, low_hz, high_hz)
+    return samples
+
+
+def generate_rhythmic_bursts(rng: Generator, sample_count: int, _: list[Signal]) -> Signal:
+    """Returns gated noise with no S1 or S2. Unlike a murmur, it is exact or varies in length."""
+    period_sec = sample_period_sec(rng)
+    jitter = rng.uniform(0.15, 0.35) if rng.random() < 0.5 else 0
+    onsets_sec = generate_onsets_sec(rng, period_sec, jitter / 2)
+    burst_sec = min(sample_log_uniform(rng, 0.1, 0.6), 0.75 * period_sec)
+    ends_sec = onsets_sec + burst_sec * np.exp(rng.normal(0, jitter, len(onsets_sec)))
+    times_sec = get_times_sec(sample_count)
+    gate = 1.0 * (times_sec < ends_sec[np.searchsorted(onsets_sec, times_sec, "right") - 1])
+    low_hz = sample_log_uniform(rng, 20, 300)
+    noise = generate_band_noise(
+        rng, sample_count, low_hz, low_hz * sample_log_uniform(rng, 1.5, 20)
+    )
+    return noise * smooth_signal(gate, sample_log_uniform(rng, 0.002, burst_sec))
+
+
+def generate_gated_recording(rng: Generator, sample_count: int, clips: list[Signal]) -> Signal:
+    """Returns rhythmic impacts with the texture of one of clips."""
+    texture = resample_at_random_speed(rng, sample_count, sample_item(rng, clips), 0.2, 1.2)
+    onsets_sec = generate_onsets_sec(rng, sample_period_sec(rng), rng.uniform(0, 0.15))
+    decay_sec = sample_log_uniform(rng, 0.02, 0.25)
+    envelope = generate_decays(rng, sample_count, onsets_sec, decay_sec, rng.uniform(0.1, 0.5))
+    return texture * smooth_signal(envelope, sample_log_uniform(rng, 2 / SAMPLE_RATE_HZ, 0.08))
+
+
+RHYTHM_GENERATORS: list[tuple[float, Callable[[Generator, int, list[Signal]], Signal]]] = [
+    (0.28, generate_footsteps),
+    (0.13, generate_door_knocks),
+    (0.16, generate_clock),
+    (0.06, generate_metronome),
+    (0.16, generate_machine),
+    (0.09, generate_rhythmic_bursts),
+    (0.12, generate_gated_recording),
 ]
-RHYTHM_PROBABILITIES = [0.2, 0.2, 0.2, 0.4]
 
 
-def generate_rhythmic_sound(rng: Generator, sample_count: int) -> tuple[Signal, bool]:
-    """Returns samples, and whether they are a heart's."""
-    generate_samples = RHYTHM_GENERATORS[rng.choice(len(RHYTHM_GENERATORS), p=RHYTHM_PROBABILITIES)]
-    samples = normalize_rms(generate_samples(rng, get_times_sec(sample_count) + rng.uniform(0, 2)))
-    samples += normalize_rms(generate_steady_noise(rng, sample_count)) * sample_gain(rng, -70, -10)
-    if rng.random() < 0.4:
-        response = generate_device_response(rng, sample_count)
-        samples = distort_signal(rng, apply_response(samples, response))
-    return samples, generate_samples is generate_synthetic_heart
+def generate_rhythmic_sound(rng: Generator, sample_count: int, clips: list[Signal]) -> Signal:
+    """Returns one sound of RHYTHM_GENERATORS over a steady noise. clips are recorded noises."""
+    samples = normalize_rms(sample_weighted(rng, RHYTHM_GENERATORS)(rng, sample_count, clips))
+    background = normalize_rms(generate_steady_noise(rng, sample_count))
+    return samples + background * sample_gain(rng, -60, -6)

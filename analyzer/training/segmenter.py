@@ -1,5 +1,7 @@
 """A network that gives each frame a phase of the heart cycle, in two passes."""
 
+from typing import NamedTuple
+
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
@@ -14,10 +16,11 @@ from layers import (
 )
 from spectrogram import BAND_COUNT
 
-PHASE_COUNT = 8
-"""S1, four quarters of systole, S2, early and late diastole."""
+PHASE_COUNT = 9
+"""S1, four quarters of systole, S2, and early, mid and late diastole."""
 NO_HEARTBEAT_STATE = PHASE_COUNT
 STATE_COUNT = PHASE_COUNT + 1
+CONDITION_COUNT = 2
 COARSE_BAND_COUNT = 8
 CHANNEL_COUNT = 48
 EMBEDDING_SIZE = 32
@@ -25,6 +28,14 @@ FRAME_STRIDE = 2
 POWER_FLOOR = 1e-6
 LOG_POWER_SCALE = 3
 """Natural log powers are divided by this, so one unit of level is 13 dB."""
+
+
+class SegmenterOutput(NamedTuple):
+    first_pass_logits: Tensor
+    state_logits: Tensor
+    """[batch, frame, state]"""
+    condition_logits: Tensor
+    """[batch, condition], in the order of examples.Conditions."""
 
 
 def average_locally(values: Tensor) -> Tensor:
@@ -36,7 +47,7 @@ def average_locally(values: Tensor) -> Tensor:
 
 def normalize_log_powers(log_powers: Tensor) -> Tensor:
     """Subtracts each band's local mean, which removes the device's frequency response."""
-    powers = log_powers[:, :, None].contiguous(memory_format=torch.channels_last).exp()
+    powers = to_image(log_powers).contiguous(memory_format=torch.channels_last).exp()
     floors = POWER_FLOOR * average_locally(powers.mean(1, keepdim=True))
     levels = (powers + floors).log() / LOG_POWER_SCALE
     band_means = average_locally(levels)
@@ -58,7 +69,7 @@ def compare_with_templates(embeddings: Tensor, state_probabilities: Tensor) -> T
         - 2 * embeddings @ templates.transpose(1, 2)
         + templates.square().sum(2)[:, None]
     )
-    return torch.cat([residuals, (squared_distances / EMBEDDING_SIZE + 0.05).log()], 2)
+    return torch.cat([residuals, (squared_distances.relu() / EMBEDDING_SIZE + 0.05).log()], 2)
 
 
 class Segmenter(nn.Module):
@@ -76,10 +87,11 @@ class Segmenter(nn.Module):
         self.projection = nn.Linear(EMBEDDING_SIZE + STATE_COUNT, CHANNEL_COUNT)
         self.second_pass = UNetLevel((CHANNEL_COUNT, 64, 64))
         self.second_head = nn.Linear(CHANNEL_COUNT, FRAME_STRIDE * STATE_COUNT)
+        self.condition_head = nn.Linear(CHANNEL_COUNT, CONDITION_COUNT)
 
-    def forward(self, log_powers: Tensor) -> tuple[Tensor, Tensor]:
-        """Maps [batch, band, frame] log_powers to [batch, frame, state] logits of each pass."""
-        batch_size, _, frame_count = log_powers.shape
+    def forward(self, log_powers: Tensor) -> SegmenterOutput:
+        """log_powers are [batch, frame, band]."""
+        batch_size, frame_count, _ = log_powers.shape
         features = to_sequence(self.first_pass(normalize_log_powers(log_powers)))
         first_logits = self.first_head(features).reshape(batch_size, -1, FRAME_STRIDE, STATE_COUNT)
 
@@ -88,7 +100,8 @@ class Segmenter(nn.Module):
         features = features + self.projection(comparisons)
         features = to_sequence(self.second_pass(to_image(features)))
         second_logits = first_logits + self.second_head(features).reshape_as(first_logits)
-        return (
+        return SegmenterOutput(
             first_logits.flatten(1, 2)[:, :frame_count],
             second_logits.flatten(1, 2)[:, :frame_count],
+            self.condition_head(features.mean(1)),
         )

@@ -1,5 +1,6 @@
 """Signal primitives that the augmentations share. All audio is mono at SAMPLE_RATE_HZ."""
 
+from functools import cache
 from typing import Any
 
 import numpy as np
@@ -25,6 +26,7 @@ def get_times_sec(sample_count: int) -> Signal:
     return np.arange(sample_count) / SAMPLE_RATE_HZ
 
 
+@cache
 def get_frequencies_hz(sample_count: int) -> Signal:
     """Returns the real FFT's bin frequencies, with DC moved to 0.1 Hz so that logarithms exist."""
     return np.maximum(np.fft.rfftfreq(sample_count, 1 / SAMPLE_RATE_HZ), 0.1)
@@ -62,6 +64,16 @@ def sample_gain(rng: Generator, low_db: float, high_db: float) -> float:
     return to_gain(rng.uniform(low_db, high_db))
 
 
+def sample_item[Item](rng: Generator, items: list[Item]) -> Item:
+    return items[int(rng.integers(len(items)))]
+
+
+def sample_weighted[Item](rng: Generator, weighted_items: list[tuple[float, Item]]) -> Item:
+    """Returns an item with a probability proportional to the weight that precedes it."""
+    weights = np.cumsum([weight for weight, _ in weighted_items])
+    return weighted_items[int(np.searchsorted(weights, rng.random() * weights[-1]))][1]
+
+
 def generate_curve(rng: Generator, sample_count: int, rate_hz: float) -> Signal:
     """Returns standard normal values drawn rate_hz times a second and interpolated linearly."""
     positions = get_times_sec(sample_count) * rate_hz + rng.random()
@@ -71,9 +83,9 @@ def generate_curve(rng: Generator, sample_count: int, rate_hz: float) -> Signal:
 
 def generate_band_noise(rng: Generator, sample_count: int, low_hz: float, high_hz: float) -> Signal:
     """Returns unit-RMS Gaussian noise from low_hz to high_hz, with random edge slopes."""
-    frequencies_hz = get_frequencies_hz(sample_count)
-    low_order, high_order = rng.uniform(1.5, 5, 2)
+    frequencies_hz = get_frequencies_hz(sample_count).astype(np.float32)
+    low_order, high_order = (sample_log_uniform(rng, 1.2, 8) for _ in range(2))
     high_pass = 1 / (1 + (low_hz / frequencies_hz) ** low_order)
     low_pass = 1 / (1 + (frequencies_hz / high_hz) ** high_order)
-    spectrum = rng.standard_normal(2 * len(frequencies_hz)).view(np.complex128)
+    spectrum = rng.standard_normal(2 * len(frequencies_hz), np.float32).view(np.complex64)
     return normalize_rms(fft.irfft(spectrum * high_pass * low_pass, sample_count))

@@ -35,7 +35,7 @@ def create_band_weights() -> Tensor:
 
 
 class Spectrogram(nn.Module):
-    """Maps [batch, sample] audio to [batch, band, frame] log power, independent of its level.
+    """Maps [batch, sample] audio to [batch, frame, band] log power, independent of its level.
 
     Frame i is centred on the middle of samples [i * HOP_LENGTH, (i + 1) * HOP_LENGTH).
     """
@@ -51,4 +51,4 @@ class Spectrogram(nn.Module):
         padding = (WINDOW_LENGTH - HOP_LENGTH) // 2
         padded = functional.pad(normalized[:, None], (padding, padding), mode="reflect")
         components = functional.conv1d(padded, self.fourier_kernels, stride=HOP_LENGTH)
-        return (self.band_weights @ components.square() + 1e-9).log()
+        return (self.band_weights @ components.square() + 1e-9).log().transpose(1, 2)

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
-import { fitCalibration } from '../evaluation/fitCalibration';
-import { listCircorRecordings } from '../evaluation/publicData';
+import { CALIBRATION_KINDS, fitCalibration } from '../evaluation/fitCalibration';
+import { listFoldRecordings } from '../evaluation/publicData';
+import { selectKinds } from '../evaluation/recordings';
 import { measureOutOfFold } from '../evaluation/scoring';
 import { getModelFilePath, loadNetworks } from '../model';
 import { parsePathArgument, runCommand } from './commandLine';
@@ -12,7 +13,7 @@ Fits the confidence and the thresholds to the public data sets, and overwrites c
 await runCommand(USAGE, async () => {
   const dataDirectory = parsePathArgument(USAGE);
   const recordings = await measureOutOfFold(
-    listCircorRecordings(dataDirectory),
+    selectKinds(listFoldRecordings(dataDirectory), ...CALIBRATION_KINDS),
     await loadNetworks(),
   );
   const calibrationJson = JSON.stringify(fitCalibration(recordings), null, 2);

@@ -1,36 +1,21 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { parseClinicCsv } from '../evaluation/clinicData';
-import {
-  estimateRate,
-  formatFigures,
-  getRecordingFigures,
-  getSubjectFigures,
-  type Figures,
-} from '../evaluation/figures';
 import { fitFoldCalibrations } from '../evaluation/fitCalibration';
 import {
-  listCircorRecordings,
-  listConstructedRecordings,
-  listNormalCincRecordings,
-} from '../evaluation/publicData';
-import {
-  groupBySubject,
-  type FoldRecording,
-  type Measured,
-  type Scored,
-} from '../evaluation/recordings';
+  estimateRate,
+  formatMetrics,
+  getRecordingMetrics,
+  getSubjectMetrics,
+  type Metrics,
+} from '../evaluation/metrics';
+import { listFoldRecordings, listManikinRecordings } from '../evaluation/publicData';
+import { selectKinds, type LabelledRecording, type Scored } from '../evaluation/recordings';
 import { measureRhythmMetrics } from '../evaluation/rhythmMetrics';
-import {
-  estimateBySource,
-  getMaskingFigures,
-  getNoiseFigures,
-  getSweepFigures,
-  isCalledMurmur,
-  isUnreadable,
-} from '../evaluation/robustnessFigures';
+import { getManikinMetrics, getRobustnessTables } from '../evaluation/robustnessMetrics';
 import { measureOutOfFold, measureRecordings, scoreRecording } from '../evaluation/scoring';
 import { loadNetworks, MODEL_CALIBRATION } from '../model';
+import type { Networks } from '../network';
 import { parsePathArgument, runCommand } from './commandLine';
 
 const USAGE = `Usage: npm run evaluate -- GRADES.csv | DATA_DIRECTORY
@@ -41,8 +26,8 @@ const USAGE = `Usage: npm run evaluate -- GRADES.csv | DATA_DIRECTORY
 /** Grades 5 and 6 depend on a thrill, which no recording holds. */
 const MAX_AUDIBLE_GRADE = 4;
 
-function printFigures(title: string, figures: Figures): void {
-  console.log(formatFigures(title, figures));
+function printMetrics(title: string, metrics: Metrics): void {
+  console.log(formatMetrics(title, metrics));
 }
 
 function isWithinOneGrade({ grade, result }: Scored): boolean | null {
@@ -51,63 +36,53 @@ function isWithinOneGrade({ grade, result }: Scored): boolean | null {
     : Math.abs(result.grade - Math.min(grade, MAX_AUDIBLE_GRADE)) <= 1;
 }
 
+async function scoreWithShippedModel(
+  recordings: LabelledRecording[],
+  networks: Networks,
+): Promise<Scored[]> {
+  const measuredRecordings = await measureRecordings(recordings, () => networks);
+  return measuredRecordings.map((recording) => scoreRecording(recording, MODEL_CALIBRATION));
+}
+
 async function evaluateClinicData(csvPath: string): Promise<void> {
   const recordings = parseClinicCsv(readFileSync(csvPath), dirname(csvPath));
-  const networks = await loadNetworks();
-  const measured = await measureRecordings(recordings, () => networks);
-  const scored = measured.map((recording) => scoreRecording(recording, MODEL_CALIBRATION));
-  printFigures('Per recording', {
-    ...getRecordingFigures(scored),
-    'Grade within one step': estimateRate(scored, isWithinOneGrade),
+  const scoredRecordings = await scoreWithShippedModel(recordings, await loadNetworks());
+  printMetrics('Per recording', {
+    ...getRecordingMetrics(scoredRecordings),
+    'Grade within one step': estimateRate(scoredRecordings, isWithinOneGrade),
   });
-  printFigures('Per dog, highest site', getSubjectFigures(scored));
+  printMetrics('Per dog, highest site', getSubjectMetrics(scoredRecordings));
 }
 
 /** Scores each recording with the network and the calibration that were fitted without its fold. */
 async function evaluatePublicData(dataDirectory: string): Promise<void> {
   const networks = await loadNetworks();
-  const circorRecordings = listCircorRecordings(dataDirectory);
-  const circor = await measureOutOfFold(circorRecordings, networks);
-  const calibrations = fitFoldCalibrations(circor);
-  function scoreOutOfFold<Recording extends FoldRecording>(
-    recordings: Measured<Recording>[],
-  ): Scored<Recording>[] {
-    return recordings.map((recording) => scoreRecording(recording, calibrations[recording.fold]));
-  }
+  const measuredRecordings = await measureOutOfFold(listFoldRecordings(dataDirectory), networks);
+  const calibrations = fitFoldCalibrations(measuredRecordings);
+  const recordings = measuredRecordings.map((recording) =>
+    scoreRecording(recording, calibrations[recording.fold]),
+  );
+  const circorRecordings = selectKinds(recordings, 'circor');
 
+  console.log('Each recording is scored by one held-out network, except those of the manikin.\n');
+  printMetrics('CirCor, per recording', getRecordingMetrics(circorRecordings));
+  printMetrics('CirCor, per patient, highest site', getSubjectMetrics(circorRecordings));
+  for (const [title, metrics] of Object.entries(getRobustnessTables(recordings))) {
+    printMetrics(title, metrics);
+  }
+  const manikinRecordings = await scoreWithShippedModel(
+    listManikinRecordings(dataDirectory),
+    networks,
+  );
+  printMetrics('Simulator: manikin, shipped average', getManikinMetrics(manikinRecordings));
+  printMetrics(
+    'Rhythm',
+    await measureRhythmMetrics(selectKinds(measuredRecordings, 'circor'), networks),
+  );
   console.log(
-    'Figures are for one held-out network per recording, not the shipped mean of five.\n',
+    'Not measured: phone recordings, teaching clips, and labelled murmurs from other real devices.\n' +
+      'These data sets hold none. To measure such a set, list it in a GRADES.csv.',
   );
-  printFigures('CirCor, per recording', getRecordingFigures(scoreOutOfFold(circor)));
-  printFigures('CirCor, per patient, highest site', getSubjectFigures(scoreOutOfFold(circor)));
-  const gradedSubjects = groupBySubject(circor).filter((recordings) =>
-    recordings.some(({ grade }) => grade !== null),
-  );
-  printFigures(
-    'The same, without grade I for missing sites',
-    getSubjectFigures(scoreOutOfFold(gradedSubjects.flat())),
-  );
-  printFigures('Rhythm', await measureRhythmMetrics(circor, networks));
-  const cinc = scoreOutOfFold(
-    await measureOutOfFold(listNormalCincRecordings(dataDirectory), networks),
-  );
-  printFigures('CinC 2016 normals called murmurs', estimateBySource(cinc, isCalledMurmur));
-  printFigures('CinC 2016 normals called unreadable', estimateBySource(cinc, isUnreadable));
-
-  const constructedDirectory = join(dataDirectory, 'constructed');
-  if (!existsSync(constructedDirectory)) {
-    console.log('For the canine, noise and level figures, first run write_evaluation_sets.py.');
-    return;
-  }
-  const constructedRecordings = listConstructedRecordings(constructedDirectory, circorRecordings);
-  const constructed = scoreOutOfFold(await measureOutOfFold(constructedRecordings, networks));
-  const canine = constructed.filter(({ kind }) => kind === 'canine');
-  printFigures('CirCor reshaped to canine timing', getRecordingFigures(canine));
-  printFigures('Constructed murmurs', getSweepFigures(constructed));
-  printFigures('Real murmurs under steady noise', getMaskingFigures(constructed));
-  printFigures('No heartbeat, called unreadable', getNoiseFigures(constructed));
-  const rhythmic = constructed.filter(({ kind }) => kind === 'rhythmic');
-  printFigures('Synthetic rhythms, called unreadable', estimateBySource(rhythmic, isUnreadable));
 }
 
 await runCommand(USAGE, async () => {

@@ -2,13 +2,19 @@ import { quantile } from 'simple-statistics';
 import type { Calibration, LogisticModel } from '../calibration';
 import { FOLDS } from '../model';
 import { fitLogisticModel } from './logisticRegression';
-import { groupBySubject, type FoldRecording, type Labels, type Measured } from './recordings';
-import type { Prediction } from './statistics';
+import { groupBySubject, selectKinds, type FoldRecording, type Measured } from './recordings';
+import { balanceClasses, type Prediction } from './statistics';
 
-/** Four sites at this specificity leave about nine in ten healthy patients with no false murmur. */
-const TARGET_SPECIFICITY = 0.965;
+/** The mixture of devices, noise and canine timing that the probability of a murmur is fitted to. */
+export const CALIBRATION_KINDS = ['circor', 'cinc', 'canine', 'panting', 'high-pass'];
+/** The shares of normal CirCor recordings that lie under each threshold. */
+const TARGET_SPECIFICITY = 0.96;
+const MIN_BORDERLINE_QUANTILE = 0.89;
+const MAX_BORDERLINE_QUANTILE = 0.985;
 
-function listMurmurExamples(recordings: Measured<Labels>[]): Prediction[] {
+type MeasuredFold = Measured<FoldRecording>;
+
+function listMurmurExamples(recordings: MeasuredFold[]): Prediction[] {
   return recordings.flatMap(({ measurement, hasMurmur }) =>
     measurement.status === 'done' && hasMurmur !== null
       ? [{ score: measurement.logits.atLeastGrade1, isPositive: hasMurmur }]
@@ -17,10 +23,7 @@ function listMurmurExamples(recordings: Measured<Labels>[]): Prediction[] {
 }
 
 /** A visit takes its highest grade, so each graded subject gives its highest detected loudness. */
-function listLoudnessExamples(
-  recordings: Measured<Labels>[],
-  murmurThreshold: number,
-): Prediction[] {
+function listLoudnessExamples(recordings: MeasuredFold[], murmurThreshold: number): Prediction[] {
   return groupBySubject(recordings).flatMap((subjectRecordings) => {
     const highestGrade = Math.max(...subjectRecordings.map(({ grade }) => grade ?? 0));
     const loudnessValuesDb = subjectRecordings.flatMap(({ measurement }) =>
@@ -34,35 +37,30 @@ function listLoudnessExamples(
   });
 }
 
-function listScores(examples: Prediction[], isPositive: boolean): number[] {
-  return examples.filter((example) => example.isPositive === isPositive).map(({ score }) => score);
-}
-
-/** Returns the score that is equally likely in both classes, which maximizes their mean recall. */
-function findBalancedThreshold(
-  examples: Prediction[],
-  { slope, intercept }: LogisticModel,
-): number {
-  const priorOdds = listScores(examples, true).length / listScores(examples, false).length;
-  return (Math.log(priorOdds) - intercept) / slope;
+function fitBalancedModel(examples: Prediction[]): LogisticModel {
+  return fitLogisticModel(balanceClasses(examples, ({ isPositive }) => isPositive));
 }
 
 /** The measurements must come from networks that were not trained on these recordings. */
-export function fitCalibration(recordings: Measured<Labels>[]): Calibration {
-  const murmurExamples = listMurmurExamples(recordings);
-  const murmurThreshold = quantile(listScores(murmurExamples, false), TARGET_SPECIFICITY);
-  const loudnessExamples = listLoudnessExamples(recordings, murmurThreshold);
-  const loudnessModel = fitLogisticModel(loudnessExamples);
+export function fitCalibration(recordings: MeasuredFold[]): Calibration {
+  const circorRecordings = selectKinds(recordings, 'circor');
+  const normalScores = listMurmurExamples(circorRecordings)
+    .filter(({ isPositive }) => !isPositive)
+    .map(({ score }) => score);
+  const murmurThreshold = quantile(normalScores, TARGET_SPECIFICITY);
   return {
     murmurThreshold,
-    murmurModel: fitLogisticModel(murmurExamples),
-    loudThresholdDb: findBalancedThreshold(loudnessExamples, loudnessModel),
-    loudnessModel,
+    minBorderlineLogit: quantile(normalScores, MIN_BORDERLINE_QUANTILE),
+    maxBorderlineLogit: quantile(normalScores, MAX_BORDERLINE_QUANTILE),
+    murmurModel: fitBalancedModel(
+      listMurmurExamples(selectKinds(recordings, ...CALIBRATION_KINDS)),
+    ),
+    loudnessModel: fitBalancedModel(listLoudnessExamples(circorRecordings, murmurThreshold)),
   };
 }
 
 /** Element k is fitted without the recordings of fold k. */
-export function fitFoldCalibrations(recordings: Measured<FoldRecording>[]): Calibration[] {
+export function fitFoldCalibrations(recordings: MeasuredFold[]): Calibration[] {
   return FOLDS.map((scoredFold) =>
     fitCalibration(recordings.filter(({ fold }) => fold !== scoredFold)),
   );

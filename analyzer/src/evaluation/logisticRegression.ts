@@ -16,11 +16,11 @@ export function fitLogisticModel(examples: Prediction[]): LogisticModel {
   function getNewtonStep(getInput: (centredScore: number) => number, penalty: number): number {
     let gradient = penalty * model.slope;
     let curvature = penalty;
-    for (const { score, isPositive } of examples) {
+    for (const { score, isPositive, weight = 1 } of examples) {
       const input = getInput(score - meanScore);
       const probability = predictProbability(model, score - meanScore);
-      gradient += (probability - Number(isPositive)) * input;
-      curvature += probability * (1 - probability) * input ** 2;
+      gradient += weight * (probability - Number(isPositive)) * input;
+      curvature += weight * probability * (1 - probability) * input ** 2;
     }
     return -gradient / curvature;
   }

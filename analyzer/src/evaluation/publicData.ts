@@ -1,25 +1,21 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { FOLDS } from '../model';
 import { getHeartRateBpm } from '../rhythm';
 import { readAnnotatedCycles } from './annotatedCycles';
-import type { FoldRecording } from './recordings';
+import type { FoldRecording, LabelledRecording } from './recordings';
 
 type Row = Record<string, string>;
 
-export interface CincRecording extends FoldRecording {
-  source: string;
-}
-
-export interface ConstructedRecording extends FoldRecording {
-  kind: string;
-  source: string;
-  levelDb: number;
-}
-
 const CIRCOR_GRADES: Partial<Record<string, number>> = { 'I/VI': 1, 'II/VI': 2, 'III/VI': 3 };
 const NO_LABELS = { hasMurmur: null, grade: null, subjectGrade: null, heartRateBpm: null };
+const NORMAL_LABELS = { hasMurmur: false, grade: 0, subjectGrade: 0, heartRateBpm: null };
+/** These add a murmur to a normal recording, so the labels of their source do not hold. */
+const CONSTRUCTED_MURMUR_KINDS = ['systolic', 'continuous', 'early-systolic', 'diastolic'];
+/** By the middle part of a file's name. AF is left out, because it seems to hold a murmur too. */
+const MANIKIN_MURMUR_LABELS = ['ESM', 'MSM', 'LSM', 'LDM'];
+const MANIKIN_NORMAL_LABELS = ['N', 'AVB', 'T', 'S3', 'S4'];
 
 function readRows(...pathSegments: string[]): Row[] {
   return parse<Row>(readFileSync(join(...pathSegments)), { columns: true });
@@ -61,7 +57,7 @@ function getCircorMurmurLabels(
   };
 }
 
-export function listCircorRecordings(dataDirectory: string): FoldRecording[] {
+function listCircorRecordings(dataDirectory: string): FoldRecording[] {
   const [patients, folds] = ['training_data.csv', 'folds.csv'].map((fileName) =>
     Object.fromEntries(
       readRows(dataDirectory, 'circor', fileName).map((row) => [row['Patient ID'], row]),
@@ -76,6 +72,8 @@ export function listCircorRecordings(dataDirectory: string): FoldRecording[] {
       return {
         ...getCircorMurmurLabels(patients[subjectId], site),
         filePath: join(audioDirectory, fileName),
+        kind: 'circor',
+        source: name,
         subjectId,
         fold: Number(folds[subjectId].Fold),
         ...readHeartRateLabels(join(audioDirectory, fileName)),
@@ -84,14 +82,15 @@ export function listCircorRecordings(dataDirectory: string): FoldRecording[] {
 }
 
 /** Sources take folds in alphabetical order, as in training. */
-export function listNormalCincRecordings(dataDirectory: string): CincRecording[] {
+function listNormalCincRecordings(dataDirectory: string): FoldRecording[] {
   const rows = readRows(dataDirectory, 'cinc2016', 'diagnoses.csv');
   const getSource = (row: Row): string => `training-${row.Record[0]}`;
   const sources = [...new Set(rows.map(getSource))].sort();
   return rows
     .filter((row) => row.Diagnosis === 'Normal')
     .map((row) => ({
-      ...NO_LABELS,
+      ...NORMAL_LABELS,
+      kind: 'cinc',
       filePath: join(dataDirectory, 'cinc2016', getSource(row), `${row.Record}.wav`),
       subjectId: row.Record,
       fold: sources.indexOf(getSource(row)) % FOLDS.length,
@@ -99,19 +98,20 @@ export function listNormalCincRecordings(dataDirectory: string): CincRecording[]
     }));
 }
 
-/** Lists the output of write_evaluation_sets.py. A canine entry keeps its source's murmur labels. */
-export function listConstructedRecordings(
-  constructedDirectory: string,
+function listConstructedRecordings(
+  dataDirectory: string,
   circorRecordings: FoldRecording[],
-): ConstructedRecording[] {
-  const originals = new Map(
-    circorRecordings.map((recording) => [basename(recording.filePath, '.wav'), recording]),
-  );
-  return readRows(constructedDirectory, 'manifest.csv').map((row) => ({
+): FoldRecording[] {
+  const directory = join(dataDirectory, 'constructed');
+  if (!existsSync(directory)) {
+    throw new Error(`${directory} does not exist. Run analyzer/training/write_evaluation_sets.py.`);
+  }
+  const originals = new Map(circorRecordings.map((recording) => [recording.source, recording]));
+  return readRows(directory, 'manifest.csv').map((row) => ({
     ...NO_LABELS,
-    subjectId: row.source,
-    ...(row.kind === 'canine' && originals.get(row.source)),
-    filePath: join(constructedDirectory, row.file),
+    subjectId: row.kind === 'noise' ? row.file : row.source,
+    ...(!CONSTRUCTED_MURMUR_KINDS.includes(row.kind) && originals.get(row.source)),
+    filePath: join(directory, row.file),
     fold: Number(row.fold),
     heartRateBpm: row.heartRateBpm === '' ? null : Number(row.heartRateBpm),
     annotatedSpan: undefined,
@@ -119,4 +119,26 @@ export function listConstructedRecordings(
     source: row.source,
     levelDb: Number(row.levelDb),
   }));
+}
+
+/** Lists CirCor, the normal recordings of CinC, and the output of write_evaluation_sets.py. */
+export function listFoldRecordings(dataDirectory: string): FoldRecording[] {
+  const circorRecordings = listCircorRecordings(dataDirectory);
+  return [
+    ...circorRecordings,
+    ...listNormalCincRecordings(dataDirectory),
+    ...listConstructedRecordings(dataDirectory, circorRecordings),
+  ];
+}
+
+/** No network is trained on the manikin, so these recordings have no fold. */
+export function listManikinRecordings(dataDirectory: string): LabelledRecording[] {
+  const directory = join(dataDirectory, 'manikin');
+  return readdirSync(directory).flatMap((fileName) => {
+    const label = fileName.split('_')[1];
+    const hasMurmur = MANIKIN_MURMUR_LABELS.includes(label);
+    return hasMurmur || MANIKIN_NORMAL_LABELS.includes(label)
+      ? [{ ...NO_LABELS, hasMurmur, subjectId: fileName, filePath: join(directory, fileName) }]
+      : [];
+  });
 }

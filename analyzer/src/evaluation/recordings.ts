@@ -3,7 +3,7 @@ import type { Grading } from '../grading';
 import type { HeartMeasurement, Measurement } from '../measurement';
 
 /** Null means that the data set does not say. */
-export interface Labels {
+interface Labels {
   subjectId: string;
   hasMurmur: boolean | null;
   /** The grade at this recording's site. */
@@ -22,6 +22,12 @@ export interface LabelledRecording extends Labels {
 /** A recording that only the network of its fold has never been trained on. */
 export interface FoldRecording extends LabelledRecording {
   fold: number;
+  /** circor, cinc, or a kind that write_evaluation_sets.py constructs. */
+  kind: string;
+  /** The name of the CirCor recording that this one is or comes from, a CinC source, or a noise. */
+  source: string;
+  /** The level of a constructed murmur relative to S1 and S2. */
+  levelDb?: number;
 }
 
 export type Measured<Recording> = Recording & { measurement: Measurement };
@@ -32,12 +38,21 @@ export type Scored<Recording = Labels> = Recording & {
 };
 
 export const MURMUR_CLASSES = ['absent', 'soft', 'loud'] as const;
+type MurmurClass = (typeof MURMUR_CLASSES)[number];
 
-export function getMurmurClass(grade: number): (typeof MURMUR_CLASSES)[number] {
+export function getMurmurClass(grade: number): MurmurClass {
   if (grade === 0) {
     return 'absent';
   }
   return grade <= 2 ? 'soft' : 'loud';
+}
+
+/** Returns the class that the labels give, or null. A loud murmur is known only at its site. */
+export function getExpectedClass({ hasMurmur, grade, subjectGrade }: Labels): MurmurClass | null {
+  if (hasMurmur && subjectGrade !== null && getMurmurClass(subjectGrade) === 'soft') {
+    return 'soft';
+  }
+  return grade === null ? null : getMurmurClass(grade);
 }
 
 export function groupItems<Item>(items: Item[], getKey: (item: Item) => string): Item[][] {
@@ -46,6 +61,13 @@ export function groupItems<Item>(items: Item[], getKey: (item: Item) => string):
     groups.set(getKey(item), [...(groups.get(getKey(item)) ?? []), item]);
   }
   return [...groups.values()];
+}
+
+export function selectKinds<Recording extends FoldRecording>(
+  recordings: Recording[],
+  ...kinds: string[]
+): Recording[] {
+  return recordings.filter(({ kind }) => kinds.includes(kind));
 }
 
 export function groupBySubject<Recording extends Labels>(recordings: Recording[]): Recording[][] {

@@ -1,6 +1,6 @@
-import type { InferenceSession } from 'onnxruntime-node';
 import { measureSamples, type Measurement } from '../measurement';
-import { NETWORK_SAMPLE_RATE_HZ } from '../network';
+import { selectHeldOutNetwork } from '../model';
+import { NETWORK_SAMPLE_RATE_HZ, type Networks } from '../network';
 import { getHeartRateBpm } from '../rhythm';
 import { classifyRhythm, isHeartRateUncertain } from '../rhythmClassifier';
 import { constructCanineClip } from './canineClips';
@@ -31,7 +31,7 @@ function isRateRightOrWithheld({ measurement, expectedBpm }: CanineResult): bool
 /** Splices each recording to one of the canine rhythms, and measures it with its fold's network. */
 async function measureCanineRhythms(
   recordings: FoldRecording[],
-  networks: InferenceSession[],
+  networks: Networks,
 ): Promise<CanineResult[]> {
   const results: CanineResult[] = [];
   for (const [index, { filePath, fold }] of recordings.entries()) {
@@ -41,7 +41,9 @@ async function measureCanineRhythms(
       results.push({
         rhythm,
         expectedBpm: getHeartRateBpm(clip.cycles.map((cycle) => ({ ...cycle, weight: 1 }))),
-        measurement: await measureSamples([networks[fold]], clip.samples, { noiseCancel: true }),
+        measurement: await measureSamples(selectHeldOutNetwork(networks, fold), clip.samples, {
+          noiseCancel: true,
+        }),
       });
     }
   }
@@ -50,7 +52,7 @@ async function measureCanineRhythms(
 
 export async function measureRhythmMetrics(
   circorRecordings: Measured<FoldRecording>[],
-  networks: InferenceSession[],
+  networks: Networks,
 ): Promise<Record<string, Estimate>> {
   const results = await measureCanineRhythms(circorRecordings, networks);
   const selectResults = (rhythm: CanineRhythm): CanineResult[] =>

@@ -1,16 +1,17 @@
-import type { InferenceSession } from 'onnxruntime-node';
 import type { Calibration } from '../calibration';
 import { gradeMurmur } from '../grading';
 import { decodeSamples, measureSamples } from '../measurement';
+import { selectHeldOutNetwork } from '../model';
+import type { Networks } from '../network';
 import { readWavFile } from '../readWavFile';
 import type { FoldRecording, LabelledRecording, Measured, Scored } from './recordings';
 
 const APP_DEFAULTS = { noiseCancel: true };
 
-/** Rejects, naming every file that could not be analyzed, so that none drops out of a figure. */
+/** Rejects, naming every file that could not be analyzed, so that none drops out of a metric. */
 export async function measureRecordings<Recording extends LabelledRecording>(
   recordings: Recording[],
-  selectNetworks: (recording: Recording) => InferenceSession[],
+  selectNetworks: (recording: Recording) => Networks,
 ): Promise<Measured<Recording>[]> {
   const measuredRecordings: Measured<Recording>[] = [];
   const errorMessages: string[] = [];
@@ -31,9 +32,9 @@ export async function measureRecordings<Recording extends LabelledRecording>(
 
 export function measureOutOfFold<Recording extends FoldRecording>(
   recordings: Recording[],
-  networks: InferenceSession[],
+  networks: Networks,
 ): Promise<Measured<Recording>[]> {
-  return measureRecordings(recordings, ({ fold }) => [networks[fold]]);
+  return measureRecordings(recordings, ({ fold }) => selectHeldOutNetwork(networks, fold));
 }
 
 export function scoreRecording<Recording>(
@@ -45,5 +46,5 @@ export function scoreRecording<Recording>(
     return { ...recording, result: null };
   }
   const grading = gradeMurmur(measurement, calibration, 'none');
-  return { ...recording, result: grading && { ...grading, ...measurement } };
+  return { ...recording, result: { ...grading, ...measurement } };
 }

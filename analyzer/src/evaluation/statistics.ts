@@ -16,6 +16,20 @@ export interface Estimate {
 export interface Prediction {
   score: number;
   isPositive: boolean;
+  /** Defaults to 1. Only the calibration error and the logistic regression use it. */
+  weight?: number;
+}
+
+/** Gives the items for which isInFirstClass is true the same total weight as the others. */
+export function balanceClasses<Item>(
+  items: Item[],
+  isInFirstClass: (item: Item) => boolean,
+): (Item & { weight: number })[] {
+  const firstShare = getProportion(items.map(isInFirstClass));
+  return items.map((item) => ({
+    ...item,
+    weight: 0.5 / (isInFirstClass(item) ? firstShare : 1 - firstShare),
+  }));
 }
 
 export function getProportion(flags: boolean[]): number {
@@ -91,9 +105,9 @@ export function getSpecificityAtSensitivity(
 /** Returns the expected calibration error over equal-width bins; scores are probabilities. */
 export function getCalibrationError(predictions: Prediction[]): number {
   const binErrors = new Array<number>(CALIBRATION_BIN_COUNT).fill(0);
-  for (const { score, isPositive } of predictions) {
+  for (const { score, isPositive, weight = 1 } of predictions) {
     const binIndex = Math.min(Math.floor(score * CALIBRATION_BIN_COUNT), CALIBRATION_BIN_COUNT - 1);
-    binErrors[binIndex] += score - Number(isPositive);
+    binErrors[binIndex] += weight * (score - Number(isPositive));
   }
-  return sum(binErrors.map(Math.abs)) / predictions.length;
+  return sum(binErrors.map(Math.abs)) / sum(predictions.map(({ weight = 1 }) => weight));
 }

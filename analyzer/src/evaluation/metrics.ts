@@ -1,8 +1,16 @@
 import type { TimeSpan } from '@thrum/core/waveform';
 import { mean } from 'simple-statistics';
+import { MAX_LOW_CONFIDENCE } from '../confidence';
 import { getHeartRateBpm } from '../rhythm';
-import { getMurmurClass, groupBySubject, MURMUR_CLASSES, type Scored } from './recordings';
 import {
+  getExpectedClass,
+  getMurmurClass,
+  groupBySubject,
+  MURMUR_CLASSES,
+  type Scored,
+} from './recordings';
+import {
+  balanceClasses,
   estimateByBootstrap,
   estimateGroupedProportion,
   estimateProportion,
@@ -16,17 +24,17 @@ import {
 
 const HEART_RATE_TOLERANCE = 0.05;
 
-export type Figures = Record<string, Estimate>;
+export type Metrics = Record<string, Estimate>;
 
 /** An unreadable recording counts as grade 0, so an unreadable murmur is a missed one. */
-export function getCalledGrade({ result }: Scored): number {
+export function getPredictedGrade({ result }: Scored): number {
   return result?.grade ?? 0;
 }
 
 /** Returns the non-null values of getValue, grouped by subject. */
-function collectValues<Value>(
-  recordings: Scored[],
-  getValue: (recording: Scored) => Value | null,
+function collectValues<Recording extends Scored, Value>(
+  recordings: Recording[],
+  getValue: (recording: Recording) => Value | null,
 ): Value[][] {
   return groupBySubject(recordings)
     .map((subjectRecordings) => subjectRecordings.map(getValue).filter((value) => value !== null))
@@ -34,9 +42,9 @@ function collectValues<Value>(
 }
 
 /** Estimates how often getFlag is true among the recordings for which it is not null. */
-export function estimateRate(
-  recordings: Scored[],
-  getFlag: (recording: Scored) => boolean | null,
+export function estimateRate<Recording extends Scored>(
+  recordings: Recording[],
+  getFlag: (recording: Recording) => boolean | null,
 ): Estimate {
   return estimateGroupedProportion(collectValues(recordings, getFlag));
 }
@@ -51,20 +59,28 @@ function getMurmurPrediction(recording: Scored): Prediction | null {
   return hasMurmur === null ? null : { score: getMurmurScore(recording), isPositive: hasMurmur };
 }
 
-/** A subject's soft murmur is soft wherever it is heard; a loud one is known only at its site. */
-function getConfidencePrediction({
-  hasMurmur,
-  grade,
-  subjectGrade,
-  result,
-}: Scored): Prediction | null {
-  const isSoft = hasMurmur && subjectGrade !== null && getMurmurClass(subjectGrade) === 'soft';
-  const expectedGrade = isSoft ? subjectGrade : grade;
-  if (result === null || expectedGrade === null) {
-    return null;
-  }
-  const isPositive = getMurmurClass(result.grade) === getMurmurClass(expectedGrade);
-  return { score: result.confidence, isPositive };
+export function isConfident({ result }: Scored): boolean {
+  return result !== null && result.confidence > MAX_LOW_CONFIDENCE;
+}
+
+export function isConfidentGrade0(recording: Scored): boolean {
+  return isConfident(recording) && getPredictedGrade(recording) === 0;
+}
+
+/** Murmurs and normal recordings have equal weight, since the prevalence in a clinic is unknown. */
+export function estimateCalibrationError(recordings: Scored[]): Estimate {
+  const predictions = collectValues(recordings, (recording) => {
+    const { result, hasMurmur } = recording;
+    const expectedClass = getExpectedClass(recording);
+    if (result === null || expectedClass === null) {
+      return null;
+    }
+    const isPositive = getMurmurClass(result.grade) === expectedClass;
+    return { score: result.confidence, isPositive, hasMurmur: hasMurmur === true };
+  });
+  return estimateByBootstrap(predictions, (sample) =>
+    getCalibrationError(balanceClasses(sample, ({ hasMurmur }) => hasMurmur)),
+  );
 }
 
 function isIntervalCenteredIn(interval: TimeSpan, span: TimeSpan): boolean {
@@ -93,7 +109,7 @@ function isHeartRateCorrect({
   return Math.abs(measuredBpm / heartRateBpm - 1) <= HEART_RATE_TOLERANCE;
 }
 
-export function getRecordingFigures(recordings: Scored[]): Figures {
+export function getRecordingMetrics(recordings: Scored[]): Metrics {
   const murmurPredictions = collectValues(recordings, getMurmurPrediction);
   return {
     AUC: estimateByBootstrap(murmurPredictions, getAuc),
@@ -101,10 +117,16 @@ export function getRecordingFigures(recordings: Scored[]): Figures {
       getSpecificityAtSensitivity(predictions, 0.88),
     ),
     Sensitivity: estimateRate(recordings, (recording) =>
-      recording.hasMurmur === true ? getCalledGrade(recording) > 0 : null,
+      recording.hasMurmur === true ? getPredictedGrade(recording) > 0 : null,
     ),
     Specificity: estimateRate(recordings, (recording) =>
-      recording.hasMurmur === false ? getCalledGrade(recording) === 0 : null,
+      recording.hasMurmur === false ? getPredictedGrade(recording) === 0 : null,
+    ),
+    'Murmurs given a confident grade 0': estimateRate(recordings, (recording) =>
+      recording.hasMurmur === true ? isConfidentGrade0(recording) : null,
+    ),
+    'Normal recordings given a confident grade 0': estimateRate(recordings, (recording) =>
+      recording.hasMurmur === false ? isConfidentGrade0(recording) : null,
     ),
     'Heart rate within 5%, annotated stretch': estimateRate(
       recordings.filter(({ annotatedSpan }) => annotatedSpan),
@@ -113,34 +135,33 @@ export function getRecordingFigures(recordings: Scored[]): Figures {
     'Heart rate within 5%, whole recording': estimateRate(recordings, (recording) =>
       isHeartRateCorrect({ ...recording, annotatedSpan: undefined }),
     ),
-    'Called unreadable': estimateRate(recordings, ({ hasMurmur, result }) =>
+    Unreadable: estimateRate(recordings, ({ hasMurmur, result }) =>
       hasMurmur === null ? null : result === null,
     ),
-    'Calibration error of confidence': estimateByBootstrap(
-      collectValues(recordings, getConfidencePrediction),
-      getCalibrationError,
-    ),
+    'Calibration error of confidence': estimateCalibrationError(recordings),
   };
 }
 
 /** Each subject takes the highest grade of its recordings. */
-export function getSubjectFigures(recordings: Scored[]): Figures {
+export function getSubjectMetrics(recordings: Scored[]): Metrics {
   const subjects = groupBySubject(recordings).flatMap((subjectRecordings) => {
     const { subjectGrade } = subjectRecordings[0];
-    const called = getMurmurClass(Math.max(...subjectRecordings.map(getCalledGrade)));
+    const predicted = getMurmurClass(Math.max(...subjectRecordings.map(getPredictedGrade)));
     const score = Math.max(...subjectRecordings.map(getMurmurScore));
-    return subjectGrade === null ? [] : [{ expected: getMurmurClass(subjectGrade), called, score }];
+    return subjectGrade === null
+      ? []
+      : [{ expected: getMurmurClass(subjectGrade), predicted, score }];
   });
   const listRecalls = (murmurClass: string, sample = subjects): boolean[] =>
     sample
       .filter(({ expected }) => expected === murmurClass)
-      .map(({ called }) => called === murmurClass);
+      .map(({ predicted }) => predicted === murmurClass);
 
   return {
     Sensitivity: estimateProportion(
       subjects
         .filter(({ expected }) => expected !== 'absent')
-        .map(({ called }) => called !== 'absent'),
+        .map(({ predicted }) => predicted !== 'absent'),
     ),
     Specificity: estimateProportion(listRecalls('absent')),
     'ROC specificity at sensitivity 0.94': estimateByBootstrap(
@@ -156,14 +177,14 @@ export function getSubjectFigures(recordings: Scored[]): Figures {
     'Loud murmurs missed': estimateProportion(
       subjects
         .filter(({ expected }) => expected === 'loud')
-        .map(({ called }) => called === 'absent'),
+        .map(({ predicted }) => predicted === 'absent'),
     ),
   };
 }
 
-/** Returns a Markdown table that leaves out the figures that the data cannot give. */
-export function formatFigures(title: string, figures: Figures): string {
-  const rows = Object.entries(figures)
+/** Returns a Markdown table that leaves out the metrics that the data cannot give. */
+export function formatMetrics(title: string, metrics: Metrics): string {
+  const rows = Object.entries(metrics)
     .filter(([, { value }]) => !Number.isNaN(value))
     .map(([name, { value, low, high, count }]) => [
       name,

@@ -1,9 +1,9 @@
-import { getRecordingFigures, getSubjectFigures } from './figures';
+import { estimateCalibrationError, getRecordingMetrics, getSubjectMetrics } from './metrics';
 
-/** calledGrade is null for an unreadable recording. */
-function createScoredRecording(subjectId, grade, calledGrade) {
+/** predictedGrade is null for an unreadable recording. */
+function createScoredRecording(subjectId, grade, predictedGrade) {
   const result = {
-    grade: calledGrade,
+    grade: predictedGrade,
     logits: { atLeastGrade1: 0 },
     confidence: 0.9,
     heartRateBpm: 104,
@@ -14,19 +14,19 @@ function createScoredRecording(subjectId, grade, calledGrade) {
     subjectGrade: grade,
     hasMurmur: grade > 0,
     heartRateBpm: 100,
-    result: calledGrade === null ? null : result,
+    result: predictedGrade === null ? null : result,
   };
 }
 
-describe('getRecordingFigures', () => {
+describe('getRecordingMetrics', () => {
   const recordings = [createScoredRecording('a', 3, 3), createScoredRecording('b', 3, null)];
 
   it('counts an unreadable murmur as missed', () => {
-    expect(getRecordingFigures(recordings).Sensitivity.value).toBe(0.5);
+    expect(getRecordingMetrics(recordings).Sensitivity.value).toBe(0.5);
   });
 
   it('counts an unreadable recording as a wrong heart rate', () => {
-    expect(getRecordingFigures(recordings)['Heart rate within 5%, whole recording'].value).toBe(
+    expect(getRecordingMetrics(recordings)['Heart rate within 5%, whole recording'].value).toBe(
       0.5,
     );
   });
@@ -34,15 +34,25 @@ describe('getRecordingFigures', () => {
   it('leaves out a recording with no murmur label', () => {
     const unlabelled = { ...createScoredRecording('c', null, null), hasMurmur: null };
 
-    expect(getRecordingFigures([...recordings, unlabelled])['Called unreadable'].count).toBe(2);
+    expect(getRecordingMetrics([...recordings, unlabelled]).Unreadable.count).toBe(2);
   });
 });
 
-describe('getSubjectFigures', () => {
+describe('estimateCalibrationError', () => {
+  it('gives one missed murmur the weight of many right normal recordings', () => {
+    const normals = ['a', 'b', 'c', 'd'].map((subjectId) => createScoredRecording(subjectId, 0, 0));
+
+    const { value } = estimateCalibrationError([...normals, createScoredRecording('e', 2, 0)]);
+
+    expect(value).toBeCloseTo(0.9 - 0.5);
+  });
+});
+
+describe('getSubjectMetrics', () => {
   it('takes the highest grade among the recordings of a subject', () => {
     const recordings = [createScoredRecording('a', 0, 0), createScoredRecording('a', 0, 1)];
 
-    expect(getSubjectFigures(recordings).Specificity).toMatchObject({ value: 0, count: 1 });
+    expect(getSubjectMetrics(recordings).Specificity).toMatchObject({ value: 0, count: 1 });
   });
 
   it('ranks each subject by its highest logit', () => {
@@ -56,17 +66,17 @@ describe('getSubjectFigures', () => {
       result: { grade, logits: { atLeastGrade1 } },
     }));
 
-    expect(getSubjectFigures(recordings)['ROC specificity at sensitivity 0.94'].value).toBe(0.5);
+    expect(getSubjectMetrics(recordings)['ROC specificity at sensitivity 0.94'].value).toBe(0.5);
   });
 
   it('weights absent, soft and loud equally in the mean recall', () => {
-    const figures = getSubjectFigures([
+    const metrics = getSubjectMetrics([
       createScoredRecording('a', 0, 0),
       createScoredRecording('b', 0, 0),
       createScoredRecording('c', 1, 2),
       createScoredRecording('d', 4, 2),
     ]);
 
-    expect(figures['Mean recall of absent, soft and loud'].value).toBeCloseTo(2 / 3);
+    expect(metrics['Mean recall of absent, soft and loud'].value).toBeCloseTo(2 / 3);
   });
 });
