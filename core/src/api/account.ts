@@ -95,3 +95,6 @@ export type Removal = z.infer<typeof removalSchema>;
 
 /** The response of GET /me/removals: the clinics that removed the caller, newest first. */
 export const removalListSchema = z.object({ removals: z.array(removalSchema) });
+
+/** The response of GET /me/former-accounts/:userId. An account that a restore lost is not deleted. */
+export const formerAccountSchema = z.object({ isDeleted: z.boolean() });

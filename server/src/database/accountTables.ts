@@ -32,6 +32,9 @@ export const users = pgTable('users', {
   recoveryCodeHash: text().notNull(),
 });
 
+/** Lets a phone tell a deleted account from one that a restore lost. */
+export const deletedUsers = pgTable('deleted_users', { userIdHash: text().primaryKey() });
+
 export const clinics = pgTable('clinics', {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),

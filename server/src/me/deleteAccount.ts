@@ -1,10 +1,11 @@
 import { canManageClinic } from '@thrum/core/clinic';
 import type { User } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
+import { hashSecret } from '../auth/secrets';
 import { recordActivities } from '../clinic/activity';
 import { lockClinic } from '../clinic/clinicLock';
 import { endMembership, listMembers } from '../clinic/members';
-import { clinics, memberships, users } from '../database/accountTables';
+import { clinics, deletedUsers, memberships, users } from '../database/accountTables';
 import { runTransaction, type Database, type Queryable } from '../database/connection';
 import { lockProfile } from './profile';
 
@@ -39,5 +40,14 @@ export async function deleteAccount(database: Database, userId: string): Promise
     const profile = await lockProfile(transaction, userId);
     if (profile?.clinicId) await leaveClinic(transaction, profile);
     await transaction.delete(users).where(eq(users.id, userId));
+    await transaction
+      .insert(deletedUsers)
+      .values({ userIdHash: hashSecret(userId) })
+      .onConflictDoNothing();
   });
+}
+
+/** False for an account that exists, and for one that a restore lost. */
+export async function isAccountDeleted(database: Queryable, userId: string): Promise<boolean> {
+  return (await database.$count(deletedUsers, eq(deletedUsers.userIdHash, hashSecret(userId)))) > 0;
 }

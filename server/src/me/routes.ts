@@ -1,4 +1,5 @@
 import {
+  formerAccountSchema,
   passwordChangeSchema,
   profileSchema,
   profileUpdateSchema,
@@ -16,7 +17,7 @@ import { createAccountDeletedError } from '../auth/unauthorizedErrors';
 import { createInvalidInviteError } from '../clinic/invites';
 import { listRemovals } from '../clinic/members';
 import { HttpError } from '../http/HttpError';
-import { deleteAccount } from './deleteAccount';
+import { deleteAccount, isAccountDeleted } from './deleteAccount';
 import { createClinic, joinClinic } from './onboarding';
 import { updateProfile } from './updateProfile';
 
@@ -88,6 +89,18 @@ export const meRoutes: FastifyPluginAsyncZod<{ isSignUpClosed: boolean }> = asyn
       },
     },
     async ({ profile }) => ({ removals: await listRemovals(database, profile.id) }),
+  );
+
+  server.get(
+    '/me/former-accounts/:userId',
+    {
+      schema: {
+        summary: 'Check whether an earlier account was deleted by its owner',
+        params: z.object({ userId: z.uuid() }),
+        response: { 200: formerAccountSchema },
+      },
+    },
+    async ({ params }) => ({ isDeleted: await isAccountDeleted(database, params.userId) }),
   );
 
   server.put(

@@ -317,6 +317,40 @@ describe('SessionManager', () => {
   });
 });
 
+describe('an account that was deleted while the phone was signed out', () => {
+  beforeEach(async () => {
+    await signIn(vet);
+    await getSession().account.files.writeBytes('audio/a.wav', Uint8Array.of(1));
+    await sessionManager.signOut();
+  });
+
+  async function signUpWithSameEmail() {
+    const client = await signUp(server.url, vet.credentials);
+    await signIn(vet);
+    return client;
+  }
+
+  it('loses its local copy when its email signs up again', async () => {
+    await vet.sendRequest('DELETE', '/me');
+
+    await signUpWithSameEmail();
+
+    expect(getSession()).toEqual({ status: 'onboarding', formerClinic: null });
+    expect(await countLocalTablesAndFiles(vet.user.id)).toBe(0);
+  });
+
+  it('loses the local copy that it inherited from an account lost in a restore', async () => {
+    await server.database.runQuery('delete from users where id = $1', [vet.user.id]);
+    const recreatedAccount = await signUpWithSameEmail();
+    await sessionManager.signOut();
+    await recreatedAccount.sendRequest('DELETE', '/me');
+
+    await signUpWithSameEmail();
+
+    expect(await countLocalTablesAndFiles(vet.user.id)).toBe(0);
+  });
+});
+
 describe('a membership that a restore of the server lost', () => {
   let nurse;
 

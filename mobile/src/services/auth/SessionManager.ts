@@ -14,15 +14,18 @@ import { openAccount, type Account } from './account';
 import {
   createSession,
   deleteProfile,
+  fetchDeletedUserIds,
   fetchProfile,
   fetchRemovals,
   putProfile,
 } from './accountRequests';
 import { credentialsSchema, parseStoredJson, type Credentials } from './credentials';
 import {
+  applyAccountDeletions,
   applyRemovals,
   deleteClinicData,
   deleteUserData,
+  listFormerUserIds,
   listLocalAccounts,
 } from './localAccounts';
 import { RevocationQueue } from './RevocationQueue';
@@ -96,8 +99,11 @@ export class SessionManager {
     const token = await createSession(anonymousHttp, grant);
     const http = this.services.createHttpClient(token);
     const [profile, removals] = await Promise.all([fetchProfile(http), fetchRemovals(http)]);
+    const formerUserIds = await listFormerUserIds(this.services, profile);
+    const deletedUserIds = await fetchDeletedUserIds(http, formerUserIds);
     await this.mutex.runExclusive(async () => {
       await this.closeAccount();
+      await applyAccountDeletions(this.services, profile, deletedUserIds);
       const appliedRemovals = await applyRemovals(this.services, profile, removals);
       const removedFromClinicName =
         profile.clinicId === null ? appliedRemovals.at(0)?.clinicName : undefined;

@@ -1,4 +1,5 @@
 import {
+  formerAccountSchema,
   OAUTH_CLIENT_ID,
   profileSchema,
   recoveryCodeResponseSchema,
@@ -52,12 +53,27 @@ export async function deleteProfile(http: AxiosInstance): Promise<void> {
   await http.delete('/me');
 }
 
-/** A 1.0.0 server does not have the route. */
+/** For routes that a 1.0.0 server does not have. */
+const OPTIONAL_ROUTE_CONFIG: AxiosRequestConfig = {
+  validateStatus: (status) => status === 200 || status === 404,
+};
+
 export async function fetchRemovals(http: AxiosInstance): Promise<Removal[]> {
-  const { status, data } = await http.get('/me/removals', {
-    validateStatus: (responseStatus) => responseStatus === 200 || responseStatus === 404,
-  });
+  const { status, data } = await http.get('/me/removals', OPTIONAL_ROUTE_CONFIG);
   return status === 404 ? [] : removalListSchema.parse(data).removals;
+}
+
+/** Returns the userIds whose owners deleted their accounts. */
+export async function fetchDeletedUserIds(
+  http: AxiosInstance,
+  userIds: string[],
+): Promise<string[]> {
+  const deletedUserIds: string[] = [];
+  for (const userId of userIds) {
+    const { status, data } = await http.get(`/me/former-accounts/${userId}`, OPTIONAL_ROUTE_CONFIG);
+    if (status === 200 && formerAccountSchema.parse(data).isDeleted) deletedUserIds.push(userId);
+  }
+  return deletedUserIds;
 }
 
 export async function putPassword(http: AxiosInstance, change: PasswordChange): Promise<void> {

@@ -15,7 +15,7 @@ const INDEX_PATH = 'localAccounts.json';
  */
 const localAccountSchema = userSchema
   .pick({ authSubject: true, clinicId: true, clinicName: true, joinedAt: true })
-  .extend({ storageId: z.string() });
+  .extend({ storageId: z.string(), userId: z.string() });
 type LocalAccount = z.infer<typeof localAccountSchema>;
 
 async function readIndex(services: Services): Promise<LocalAccount[]> {
@@ -45,7 +45,7 @@ async function indexUserIdStorage(services: Services, { id, authSubject }: Profi
   const clinicId = await readStoredClinicId(services.databases, id);
   if (clinicId === null) return;
   await writeIndex(services, [
-    { authSubject, clinicId, clinicName: '', storageId: id },
+    { authSubject, clinicId, clinicName: '', storageId: id, userId: id },
     ...accounts,
   ]);
 }
@@ -61,7 +61,7 @@ export async function registerLocalAccount(services: Services, user: User): Prom
   const storageId =
     storedAccount?.storageId ?? (isUserIdTaken ? `${user.id}-${user.clinicId}` : user.id);
 
-  const account = localAccountSchema.parse({ ...user, storageId });
+  const account = localAccountSchema.parse({ ...user, storageId, userId: user.id });
   if (storedAccount === undefined || !isSameValue(account, storedAccount)) {
     await writeIndex(services, [...accounts.filter((entry) => entry !== storedAccount), account]);
   }
@@ -92,6 +92,31 @@ export async function deleteUserData(services: Services, profile: Profile): Prom
     await deleteStorage(services, storageId);
   }
   await deleteStorage(services, profile.id);
+}
+
+/** Returns the ids of earlier accounts that had the profile's email and left records on this phone. */
+export async function listFormerUserIds(services: Services, profile: Profile): Promise<string[]> {
+  const userIds = (await listLocalAccounts(services, profile)).map(({ userId }) => userId);
+  return [...new Set(userIds)].filter((userId) => userId !== profile.id);
+}
+
+/**
+ * Deletes the records of deletedUserIds: emails are unverified, so the profile may be a stranger's.
+ * A restore lost the email's other accounts, and their records are assigned to the profile.
+ */
+export async function applyAccountDeletions(
+  services: Services,
+  profile: Profile,
+  deletedUserIds: string[],
+): Promise<void> {
+  for (const { userId, storageId } of await listLocalAccounts(services, profile)) {
+    if (deletedUserIds.includes(userId)) await deleteStorage(services, storageId);
+  }
+  if ((await listFormerUserIds(services, profile)).length === 0) return;
+  const accounts = (await readIndex(services)).map((account) =>
+    account.authSubject === profile.authSubject ? { ...account, userId: profile.id } : account,
+  );
+  await writeIndex(services, accounts);
 }
 
 /**

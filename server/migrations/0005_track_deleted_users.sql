@@ -1,0 +1,3 @@
+CREATE TABLE "deleted_users" (
+	"user_id_hash" text PRIMARY KEY NOT NULL
+);
