@@ -55,7 +55,13 @@ export function ReportTextSheet({
   const { text, suggestedText, storedText } = getEditableText(openedContent, id);
   const form = useSchemaForm(textFormSchema, { defaultValues: { text: initialText ?? text } });
   const draftKey = `${id}:${visit.id}`;
-  const mergeEdit = useRecordForm({ draftKey, form, record: visit, mergeVersions: mergeVisit });
+  const mergeEdit = useRecordForm({
+    draftKey,
+    form,
+    record: visit,
+    textLabels: { text: TEXT_LABELS[id] },
+    mergeVersions: mergeVisit,
+  });
   const [updateVisit, { isLoading, error }] = useUpdateVisitMutation();
   const typedText = useWatch({ control: form.control, name: 'text' });
   const discardDialog = useDialogControl();

@@ -29,6 +29,15 @@ async function openConflict(replacedValue, options = {}) {
   return app;
 }
 
+async function receiveVisitDeletion({ server, network }) {
+  const rows = [{ id: 'visit-1', revision: 100, record: null }];
+  server.onGet('/clinic/members').reply(200, { members: [] });
+  server.onGet('/patients').reply(200, { rows: [], cursor: 100, hasMore: false });
+  server.onGet('/visits').reply(200, { rows, cursor: 100, hasMore: false });
+  await act(async () => network.setAirplaneMode(false));
+  await screen.findAllByText('This visit was deleted');
+}
+
 describe('a replaced value', () => {
   it.each([
     ['Keep current', 9],
@@ -64,5 +73,27 @@ describe('text in an open form', () => {
     await pressControl('Sign in');
 
     expect(await screen.findByDisplayValue('Coughs at night.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['EditVisit', 'Notes', 'Coughs at night.'],
+    ['ExamFindings', /^Sleeping breaths/, '34'],
+  ])('of %s is shown, selectable, after the visit is deleted', async (routeName, label, text) => {
+    const { services } = await renderVisitScreens([routeName]);
+    await fireEvent.changeText(await screen.findByLabelText(label), text);
+
+    await receiveVisitDeletion(services);
+
+    expect(screen.getByText(text)).toHaveProp('selectable', true);
+  });
+
+  it('is not shown after the visit is deleted if it was not edited', async () => {
+    const visit = { clinicianNotes: 'Coughs at night.' };
+    const { services } = await renderVisitScreens(['EditVisit'], { visit });
+    await screen.findByLabelText('Notes');
+
+    await receiveVisitDeletion(services);
+
+    expect(screen.queryByText('Coughs at night.')).toBeNull();
   });
 });

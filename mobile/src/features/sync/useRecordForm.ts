@@ -4,6 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useToast } from '@/components/molecules/Toast';
 import { logError } from '@/services/diagnostics/log';
 import { useAccount, useServices, useSessionManager, useUser } from '@/store/contexts';
+import { useUnsavedTextSource, type TextLabels } from './unsavedText';
 
 type DraftableForm<TValues extends FieldValues> = Pick<
   UseFormReturn<TValues>,
@@ -24,6 +25,8 @@ interface RecordFormOptions<TValues extends FieldValues, TRecord> {
   form: DraftableForm<TValues>;
   /** Only the value of the first render is used. Undefined when saving creates the record. */
   record: TRecord | undefined;
+  /** The fields to show if the record is deleted. Omitted by a form that then stays open. */
+  textLabels?: TextLabels<TValues>;
   mergeVersions(versions: Versions<TRecord>, context: MergeContext): TRecord;
 }
 
@@ -82,11 +85,13 @@ export function useRecordForm<TValues extends FieldValues, TRecord>({
   draftKey,
   form,
   record,
+  textLabels,
   mergeVersions,
 }: RecordFormOptions<TValues, TRecord>): (edit: RecordEdit<TRecord>) => RecordEdit<TRecord> {
   const { displayName: authorName } = useUser();
   const { createId } = useServices();
   const getOpenedRecord = useFormDraft(draftKey, form, record);
+  useUnsavedTextSource<TValues>(form.getValues, textLabels);
 
   return (edit) => (storedRecord) => {
     const base = getOpenedRecord() ?? storedRecord;

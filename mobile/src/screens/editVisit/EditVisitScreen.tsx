@@ -62,7 +62,13 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
     mode: 'onTouched',
   });
   const draftKey = `visit:${visit.id}`;
-  const mergeEdit = useRecordForm({ draftKey, form, record: visit, mergeVersions: mergeVisit });
+  const mergeEdit = useRecordForm({
+    draftKey,
+    form,
+    record: visit,
+    textLabels: { clinicianNotes: 'Notes' },
+    mergeVersions: mergeVisit,
+  });
   const { control, formState } = form;
   const { value: date, onChange: setDate } = useController({ control, name: 'date' }).field;
   const guard = useUnsavedChangesGuard(formState.isDirty);

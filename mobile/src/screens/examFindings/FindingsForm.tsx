@@ -73,7 +73,13 @@ export function FindingsForm({
     mode: 'onTouched',
   });
   const draftKey = `findings:${visit?.id ?? patient.id}`;
-  const mergeEdit = useRecordForm({ draftKey, form, record: visit, mergeVersions: mergeVisit });
+  const mergeEdit = useRecordForm({
+    draftKey,
+    form,
+    record: visit,
+    textLabels: { weight: 'Weight', sleepingBreaths: 'Sleeping breaths' },
+    mergeVersions: mergeVisit,
+  });
   const { control, formState } = form;
   const [hasThrill, breathsText] = useWatch({ control, name: ['hasThrill', 'sleepingBreaths'] });
   const guard = useUnsavedChangesGuard(formState.isDirty);
