@@ -13,7 +13,7 @@ import {
 import type { Account } from '@/services/auth/account';
 import type { RecordingDestination } from '@/services/database/Repositories';
 import { acceptsRecording } from '@/services/database/repositories/saveRecording';
-import { encodeAudio } from '../recording/useRecordingPhase';
+import { encodeAudio } from '../recording/unsavedAudio';
 
 export type ConvertedFile = ImportFile & { state: ConvertedState };
 

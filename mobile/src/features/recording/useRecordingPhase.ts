@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { encodeWav, extractWaveformPeaks, STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
-import { MAX_INPUT_NAME_LENGTH, type Recording } from '@thrum/core/records';
+import type { Recording } from '@thrum/core/records';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { CapturedAudio } from '@/services/database/Repositories';
 import { logError } from '@/services/diagnostics/log';
@@ -8,16 +7,9 @@ import { describeSaveError } from '@/store/api';
 import { useServices } from '@/store/contexts';
 import { playHaptic, useHapticsSuspension, type HapticKind } from '@/theme/haptics';
 import type { Interruption } from './interruptions';
+import { encodeAudio, type UnsavedAudio } from './unsavedAudio';
 import type { CaptureSettings } from './useCaptureSettings';
 import type { LiveInput } from './useLiveInput';
-
-export interface UnsavedAudio {
-  /** Unprocessed, at STORED_SAMPLE_RATE_HZ. */
-  samples: Float32Array;
-  settings: Omit<CaptureSettings, 'lengthSec'>;
-  inputName: string;
-  interruption?: Interruption;
-}
 
 type RecordingPhase =
   | { name: 'ready'; wasCaptureEmpty?: boolean }
@@ -45,23 +37,6 @@ export function useRemovalBlock(isBlocked: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(isBlocked, () => {});
   useEffect(() => navigation.setOptions({ gestureEnabled: !isBlocked }), [navigation, isBlocked]);
-}
-
-export function encodeAudio({ samples, settings, inputName }: UnsavedAudio): CapturedAudio {
-  const { site, gain, filterMode, noiseCancel } = settings;
-  return {
-    wavBytes: encodeWav({ samples, sampleRateHz: STORED_SAMPLE_RATE_HZ }),
-    fields: {
-      site,
-      gain,
-      filterMode,
-      noiseCancel,
-      durationSec: samples.length / STORED_SAMPLE_RATE_HZ,
-      sampleRate: STORED_SAMPLE_RATE_HZ,
-      inputName: inputName.slice(0, MAX_INPUT_NAME_LENGTH),
-      ...extractWaveformPeaks(samples),
-    },
-  };
 }
 
 /** Takes audio from capture to storeAudio, and calls onSaved once that has resolved. */
