@@ -87,7 +87,7 @@ test('a nurse’s recording reaches the vet, and the review returns', async ({
 
   await vetPhone.launchApp(vet);
   await vetPhone.selectOption(/^Needs review/);
-  await vetPhone.tapButton(/^Rex,/);
+  await vetPhone.tapButton(/^Rex,.*Needs review/);
   await vetPhone.tapButton('Play mitral recording');
   await expect(vetPhone.getButton(/^Pause/)).toBeVisible();
   await signVisit(vetPhone);

@@ -26,19 +26,20 @@ import { spacing } from '@/theme/layout';
 
 export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactElement {
   const list = usePatientList();
-  const { rowFilter, today } = list;
+  const { filter, rowFilter, today } = list;
   const items = list.isError ? [] : groupRows(list);
   const refreshProps = usePullToRefresh();
   // This screen stays mounted under every other one.
   useIncomingShares();
 
+  // The selected filter decides, because rows of the previous one stay until its query answers.
   const openRow = useCallback(
     ({ patient, summary }: Exclude<PatientListItem, string>) => {
-      const visitId = rowFilter === 'needsReview' ? summary.visitIdsToReview.at(0) : undefined;
+      const visitId = filter === 'needsReview' ? summary.visitIdsToReview.at(0) : undefined;
       if (visitId === undefined) navigation.navigate('PatientDetail', { patientId: patient.id });
       else navigation.navigate('VisitDetail', { visitId, isReviewQueue: true });
     },
-    [navigation, rowFilter],
+    [navigation, filter],
   );
 
   function renderItem({ item, index }: ListRenderItemInfo<PatientListItem>): ReactElement {
