@@ -11,7 +11,7 @@ const TIPS: { icon: IconName; text: string }[] = [
   { icon: 'git-commit-outline', text: 'Or plug in its audio cable or USB adapter.' },
   {
     icon: 'download-outline',
-    text: 'If it only works with its maker’s app, export a WAV file there and use Import.',
+    text: 'If it only works with its maker’s app, share its recording to Thrum, or use Import.',
   },
 ];
 
