@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { getApiUrl } from '@/config/apiUrl';
+import { createDeviceServices, getApiUrl } from '@/services/createDeviceServices';
 import { createPhoneApp } from '@/createPhoneApp';
-import { createDeviceServices } from '@/services/createDeviceServices';
 
 registerRootComponent(createPhoneApp(createDeviceServices(getApiUrl())));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { requestAuthorization } from '@/services/auth/requestAuthorization';
 import { expoSqliteDatabases } from '@/services/database/expoSqliteDatabases';
-import { createHttpClient } from '@/services/http/createHttpClient';
+import { createHttpClient } from '@/services/http/httpClient';
 import type { Services } from '@/services/Services';
 import type { SimulatedNetwork } from '../controls/SimulatedNetwork';
 import { API_PORT } from '../ports';

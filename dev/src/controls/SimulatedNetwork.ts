@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosInstance } from 'axios';
 import { ListenerSet } from '@/services/ListenerSet';
-import type { NetworkMonitor } from '@/services/network/NetworkMonitor';
+import type { NetworkMonitor } from '@/services/Services';
 
 /** Adds an airplane mode, and selects the analysis stand-in's fixture. */
 export class SimulatedNetwork implements NetworkMonitor {

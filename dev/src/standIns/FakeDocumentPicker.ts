@@ -1,5 +1,4 @@
-import type { IncomingFiles } from '@/services/audioImport/IncomingFiles';
-import type { DocumentPicker, PickedFile } from '@/services/Services';
+import type { DocumentPicker, IncomingFiles, PickedFile } from '@/services/Services';
 import { createIncomingFiles } from './FakeIncomingShares';
 
 export class FakeDocumentPicker implements DocumentPicker {

@@ -1,6 +1,5 @@
-import type { IncomingFiles, IncomingShares } from '@/services/audioImport/IncomingFiles';
+import type { IncomingFiles, IncomingShares, PickedFile } from '@/services/Services';
 import { ListenerSet } from '@/services/ListenerSet';
-import type { PickedFile } from '@/services/Services';
 
 export function createIncomingFiles(files: PickedFile[], deleteCopies = () => {}): IncomingFiles {
   return {

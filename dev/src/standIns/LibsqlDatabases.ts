@@ -1,5 +1,5 @@
 import Database from 'libsql';
-import type { SqliteDatabases, SqliteDriver } from '@/services/database/SqliteDriver';
+import type { SqliteDatabases, SqliteDriver } from '@/services/Services';
 
 function createDriver(database: Database.Database, close: () => void): SqliteDriver {
   return {

@@ -2,7 +2,7 @@ import type { User } from '@thrum/core/records';
 import { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import type { LocalDatabase, LocalDatabaseOptions } from '@/services/database/openLocalDatabase';
 import type { Repositories } from '@/services/database/Repositories';
-import { createHttpClient } from '@/services/http/createHttpClient';
+import { createHttpClient } from '@/services/http/httpClient';
 import { RecordingAudioStore } from '@/services/sync/RecordingAudioStore';
 import { SyncEngine } from '@/services/sync/SyncEngine';
 import { SimulatedNetwork } from '../controls/SimulatedNetwork';

@@ -5,10 +5,12 @@ import {
   createRecordingFixture,
   WAV_FIXTURE,
 } from '@thrum/core/testing';
-import { addMember, createClinic } from '@thrum/server/testing';
+import { addMember, createClinic, startTestServer, type TestServer } from '@thrum/server/testing';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { TestPhone } from './TestPhone';
 
 interface ClinicPhones {
+  server: TestServer;
   vet: TestPhone;
   nurse: TestPhone;
   patientId: string;
@@ -54,8 +56,8 @@ export async function synchronizeInOrder(...phones: TestPhone[]): Promise<void> 
 }
 
 /** Returns two synced phones of a new clinic, with one analyzed visit that the nurse recorded. */
-export async function openClinicPhones(serverUrl: string): Promise<ClinicPhones> {
-  const creator = await createClinic(serverUrl);
+async function openClinicPhones(server: TestServer): Promise<ClinicPhones> {
+  const creator = await createClinic(server.url);
   const vet = await TestPhone.launchApp(creator);
   const nurse = await TestPhone.launchApp(await addMember(creator));
 
@@ -64,5 +66,21 @@ export async function openClinicPhones(serverUrl: string): Promise<ClinicPhones>
   const analyses = [createAnalysisFixture({ recordingId })];
   await nurse.visits.updateVisit(visitId, (visit) => ({ ...visit, analyses }));
   await synchronizeInOrder(nurse, vet);
-  return { vet, nurse, patientId, visitId, recordingId };
+  return { server, vet, nurse, patientId, visitId, recordingId };
+}
+
+/** Starts one server for the test file, and calls onOpen with a new clinic before each test. */
+export function setUpClinicPhones(onOpen: (clinic: ClinicPhones) => void | Promise<void>): void {
+  let server: TestServer;
+  beforeAll(async () => {
+    server = await startTestServer();
+  });
+  beforeEach(async () => {
+    const clinic = await openClinicPhones(server);
+    onTestFinished(async () => {
+      await Promise.all([clinic.vet.close(), clinic.nurse.close()]);
+    });
+    await onOpen(clinic);
+  });
+  afterAll(() => server.close());
 }

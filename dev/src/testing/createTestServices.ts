@@ -2,7 +2,7 @@ import type { User } from '@thrum/core/records';
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 import { randomUUID } from 'node:crypto';
-import { createHttpClient } from '@/services/http/createHttpClient';
+import { createHttpClient } from '@/services/http/httpClient';
 import type { Services, TokenStorage } from '@/services/Services';
 import { SimulatedNetwork } from '../controls/SimulatedNetwork';
 import { FakeDocumentPicker } from '../standIns/FakeDocumentPicker';

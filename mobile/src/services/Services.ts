@@ -1,19 +1,42 @@
 import type { DeviceLocale, PaperSize } from '@thrum/core/clinic';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
-import type { IncomingFiles, IncomingShares } from './audioImport/IncomingFiles';
 import type { AuthorizationGrant } from './auth/accountRequests';
-import type { SqliteDatabases } from './database/SqliteDriver';
 import type { FileStore } from './files/FileStore';
-import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { AudioPlayer } from './player/AudioPlayer';
 import type { Stethoscope } from './stethoscope/Stethoscope';
+
+type SqliteValue = string | number | null;
+
+/** One SQLite connection. */
+export interface SqliteDriver {
+  /** Runs any number of statements that have no parameters. */
+  executeScript(sql: string): Promise<void>;
+  /** Runs one statement and returns each row as an array of column values. */
+  executeStatement(sql: string, parameters: SqliteValue[]): Promise<unknown[]>;
+  close(): Promise<void>;
+}
+
+/** The databases on one phone, one per account. */
+export interface SqliteDatabases {
+  /** Creates the database when it does not exist. */
+  openDatabase(storageId: string): Promise<SqliteDriver>;
+  /** The database must be closed. It need not exist. */
+  deleteDatabase(storageId: string): Promise<void>;
+}
 
 /** Protected storage for one value of under 2 KB. */
 export interface TokenStorage {
   readValue(): Promise<string | null>;
   writeValue(value: string): Promise<void>;
   deleteValue(): Promise<void>;
+}
+
+/** The operating system's view of connectivity. A request can still fail while it reports true. */
+export interface NetworkMonitor {
+  isConnected(): Promise<boolean>;
+  /** Returns the function that removes the listener. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
 export type PermissionName = 'microphone' | 'bluetooth';
@@ -28,6 +51,27 @@ export interface Permissions {
   requestAccess(name: PermissionName): Promise<PermissionStatus>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
+}
+
+/** Read on demand, so that several large files are never in memory together. */
+export interface IncomingFile {
+  name: string;
+  byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+/** Copies of the files that were picked or shared together. */
+export interface IncomingFiles {
+  files: IncomingFile[];
+  deleteCopies(): void;
+}
+
+/** What other apps share with Thrum. A share is kept until deleteCopies, also while signed out. */
+export interface IncomingShares {
+  /** Orders oldest first. */
+  listShares(): Promise<IncomingFiles[]>;
+  /** Calls listener after each new share. Returns the function that removes it. */
+  subscribe(listener: () => void): () => void;
 }
 
 export interface PickedFile {

@@ -1,6 +1,6 @@
 import type { ResolvedSettings } from '@thrum/core/clinic';
-import type { User } from '@thrum/core/records';
-import { createContext } from 'react';
+import type { ClinicMember, User } from '@thrum/core/records';
+import { createContext, useMemo } from 'react';
 import { useRequiredContext } from '@/components/hooks/useRequiredContext';
 import type { Account } from '@/services/auth/account';
 import type { SessionManager } from '@/services/auth/SessionManager';
@@ -30,6 +30,12 @@ export function useClinic(): ClinicState {
 
 export function useUser(): User {
   return useClinic().user;
+}
+
+/** Returns the current and the former members: everyone whose id a record can hold. */
+export function useMembers(): ClinicMember[] {
+  const { members, formerMembers } = useClinic();
+  return useMemo(() => [...members, ...formerMembers], [members, formerMembers]);
 }
 
 export function useClinicSettings(): ResolvedSettings {

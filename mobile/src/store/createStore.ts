@@ -1,5 +1,5 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
-import type { DatabaseChange } from '@/services/database/DatabaseChange';
+import type { DatabaseChange } from '@/services/database/Connection';
 import { api, type QueryContext } from './api';
 
 type Tags = Parameters<typeof api.util.invalidateTags>[0];

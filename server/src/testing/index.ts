@@ -4,7 +4,7 @@ export { AuthorizationFlow } from './AuthorizationFlow';
 export { createTestDatabase } from './createTestDatabase';
 export { downloadExport } from './downloadExport';
 export { startServerProcess } from './startServerProcess';
-export { startTestServer } from './startTestServer';
+export { startTestServer, type TestServer } from './startTestServer';
 export {
   addMember,
   createClinic,

@@ -4,9 +4,8 @@ import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/atoms/Chip';
 import { ListRow } from '@/components/molecules/ListRow';
-import { useMembers } from '@/features/clinic/useMembers';
+import { useClinicSettings, useMembers } from '@/store/contexts';
 import { formatDate } from '@/formatting/dates';
-import { useClinicSettings } from '@/store/contexts';
 import { describeEntry, formatAuthor } from './entryLabels';
 
 interface EntryRowProps {

@@ -13,7 +13,7 @@ import { formatDayAndMonth, formatTime } from '@/formatting/dates';
 import { revokeInvite } from '@/services/clinic/clinicRequests';
 import { useAccount } from '@/store/contexts';
 import { useListInvitesQuery } from './clinicApi';
-import { useMembers } from './useMembers';
+import { useMembers } from '../../store/contexts';
 
 /** Renders nothing while the clinic has no unused invite. */
 export function OpenInvites(): ReactElement | null {

@@ -6,9 +6,8 @@ import {
   type ReportContent,
 } from '@thrum/core/report';
 import { useMemo } from 'react';
-import { useMembers } from '@/features/clinic/useMembers';
+import { useAccount, useClinicSettings, useMembers, useUser } from '@/store/contexts';
 import { useToday } from '@/features/patients/useToday';
-import { useAccount, useClinicSettings, useUser } from '@/store/contexts';
 import { useGetReportRecordsQuery } from './reportsApi';
 
 export interface VisitReports {

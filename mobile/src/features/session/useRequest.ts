@@ -3,7 +3,7 @@ import { isAxiosError } from 'axios';
 import { useState } from 'react';
 import { StorageFullError } from '@/services/database/errors';
 import { logError } from '@/services/diagnostics/log';
-import { getErrorResponse, getErrorStatus } from '@/services/http/httpErrors';
+import { getErrorResponse, getErrorStatus } from '@/services/http/httpClient';
 import { ExportDownloadError } from '@/services/sharing/exportRecords';
 import { UnsentChangesError } from '@/services/sync/errors';
 import { describeSaveError } from '@/store/api';

@@ -9,10 +9,9 @@ import { useSchemaForm } from '@/components/hooks/useSchemaForm';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useToast } from '@/components/molecules/Toast';
-import { useMembers } from '@/features/clinic/useMembers';
+import { useClinicSettings, useMembers, useUser } from '@/store/contexts';
 import { useFormDraft } from '@/features/sync/useRecordForm';
 import type { AssessedVisit } from '@/features/visits/visitsApi';
-import { useClinicSettings, useUser } from '@/store/contexts';
 import { SecondOpinionSheet } from './SecondOpinionSheet';
 
 const questionFormSchema = secondOpinionRequestSchema.pick({ question: true });

@@ -4,7 +4,7 @@ import { joinParts } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { ListCard } from '@/components/molecules/ListCard';
 import { ListRow } from '@/components/molecules/ListRow';
-import { useMembers } from '@/features/clinic/useMembers';
+import { useMembers } from '@/store/contexts';
 import { formatDate, formatTime } from '@/formatting/dates';
 
 /** With an estimated grade, the decision is on the cause or the stage. */

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPatientFixture, createUserFixture } from '@thrum/core/testing';
-import { DEVICE_STORAGE_ID } from '@/services/files/deviceFiles';
+import { DEVICE_STORAGE_ID } from '@/services/files/FileStore';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';

@@ -6,7 +6,7 @@ import type { AnalysisRepository, AnalysisRequest } from '../database/Repositori
 import { logError } from '../diagnostics/log';
 import type { FileStore } from '../files/FileStore';
 import { ListenerSet } from '../ListenerSet';
-import type { NetworkMonitor } from '../network/NetworkMonitor';
+import type { NetworkMonitor } from '../Services';
 import { describeAnalysisError } from './describeAnalysisError';
 import { requestAnalysis } from './requestAnalysis';
 import { subscribeToReconnection } from './subscribeToReconnection';

@@ -1,6 +1,6 @@
 import { ANALYSIS_TIMEOUT_MS } from '@thrum/core/api';
 import { AxiosError, isAxiosError } from 'axios';
-import { getErrorStatus } from '../http/httpErrors';
+import { getErrorStatus } from '../http/httpClient';
 import { AudioUnavailableError } from '../sync/errors';
 
 const OFFLINE_MESSAGE = 'You’re offline. Reconnect, then retry.';

@@ -1,6 +1,6 @@
 import { isAxiosError, type AxiosInstance } from 'axios';
-import { isTransientError } from '../http/httpErrors';
-import type { NetworkMonitor } from '../network/NetworkMonitor';
+import { isTransientError } from '../http/httpClient';
+import type { NetworkMonitor } from '../Services';
 import { ANALYSIS_PATH } from './requestAnalysis';
 
 /**

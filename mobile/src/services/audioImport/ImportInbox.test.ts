@@ -12,7 +12,7 @@ import {
   FakeIncomingShares,
 } from '../../../../dev/src/standIns/FakeIncomingShares';
 import { KeyValueFileStore } from '../../../../dev/src/standIns/KeyValueFileStore';
-import { createHttpClient } from '../http/createHttpClient';
+import { createHttpClient } from '../http/httpClient';
 import { getImportFilePath, IMPORT_DIRECTORY } from './importBatch';
 import { ImportInbox } from './ImportInbox';
 

@@ -5,7 +5,7 @@ import { subscribeToReconnection } from '../analysis/subscribeToReconnection';
 import { logError } from '../diagnostics/log';
 import type { FileStore } from '../files/FileStore';
 import { ListenerSet } from '../ListenerSet';
-import type { NetworkMonitor } from '../network/NetworkMonitor';
+import type { IncomingFiles, IncomingShares, NetworkMonitor } from '../Services';
 import { convertFile } from './convertFile';
 import {
   findSiteInName,
@@ -16,7 +16,6 @@ import {
   type ImportDestination,
   type ImportFile,
 } from './importBatch';
-import type { IncomingFiles, IncomingShares } from './IncomingFiles';
 import { deleteUnlistedFiles, readBatches, storeIncomingFile, writeBatches } from './storedBatches';
 
 interface ImportInboxOptions {

@@ -17,7 +17,7 @@ import { isAxiosError, type AxiosInstance } from 'axios';
 import { isStorageFull } from '../database/errors';
 import { logError } from '../diagnostics/log';
 import type { FileStore } from '../files/FileStore';
-import { getErrorStatus } from '../http/httpErrors';
+import { getErrorStatus } from '../http/httpClient';
 import { waitForMs } from '../waitForMs';
 import type { FileState } from './importBatch';
 

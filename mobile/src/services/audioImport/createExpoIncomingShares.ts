@@ -8,9 +8,9 @@ import {
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { logError } from '../diagnostics/log';
-import { DEVICE_STORAGE_ID } from '../files/deviceFiles';
+import { DEVICE_STORAGE_ID } from '../files/FileStore';
 import { ListenerSet } from '../ListenerSet';
-import type { IncomingFiles, IncomingShares } from './IncomingFiles';
+import type { IncomingFiles, IncomingShares } from '../Services';
 
 /** Lists a share's file names. It is written last, so a directory without it is incomplete. */
 const NAMES_FILE_NAME = 'names.json';

@@ -2,8 +2,7 @@ import { assertImportSize, AudioInputError, inspectAudioFile } from '@thrum/core
 import { z } from 'zod';
 import { isStorageFull } from '../database/errors';
 import { logError } from '../diagnostics/log';
-import { readText, writeText } from '../files/deviceFiles';
-import type { FileStore } from '../files/FileStore';
+import { readText, writeText, type FileStore } from '../files/FileStore';
 import {
   getImportFilePath,
   IMPORT_DIRECTORY,
@@ -11,7 +10,7 @@ import {
   type FileState,
   type ImportBatch,
 } from './importBatch';
-import type { IncomingFile } from './IncomingFiles';
+import type { IncomingFile } from '../Services';
 
 const INDEX_PATH = 'imports.json';
 

@@ -5,8 +5,8 @@ import {
   AuthorizationFlow,
   readAuthorizationCode,
 } from '../../../../server/src/testing/AuthorizationFlow';
-import { DEVICE_STORAGE_ID } from '../files/deviceFiles';
-import { createHttpClient } from '../http/createHttpClient';
+import { DEVICE_STORAGE_ID } from '../files/FileStore';
+import { createHttpClient } from '../http/httpClient';
 import { SessionManager } from './SessionManager';
 
 let server;

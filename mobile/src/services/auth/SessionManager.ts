@@ -7,7 +7,7 @@ import {
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 import { logError, logEvent } from '../diagnostics/log';
-import { getErrorResponse, getErrorStatus } from '../http/httpErrors';
+import { getErrorResponse, getErrorStatus } from '../http/httpClient';
 import { ListenerSet } from '../ListenerSet';
 import type { Services } from '../Services';
 import { openAccount, type Account } from './account';

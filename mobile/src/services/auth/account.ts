@@ -4,7 +4,7 @@ import type { AxiosInstance } from 'axios';
 import { AnalysisQueue } from '../analysis/AnalysisQueue';
 import { ImportInbox } from '../audioImport/ImportInbox';
 import { ClinicStore } from '../clinic/ClinicStore';
-import type { DatabaseChangeListener } from '../database/DatabaseChange';
+import type { DatabaseChangeListener } from '../database/Connection';
 import { openAccountDatabase } from '../database/openAccountDatabase';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import type { Repositories } from '../database/Repositories';

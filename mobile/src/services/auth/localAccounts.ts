@@ -3,7 +3,7 @@ import { userSchema, type User } from '@thrum/core/records';
 import { isSameValue } from '@thrum/core/sync';
 import { z } from 'zod';
 import { readStoredClinicId } from '../database/openAccountDatabase';
-import { DEVICE_STORAGE_ID, readText, writeText } from '../files/deviceFiles';
+import { DEVICE_STORAGE_ID, readText, writeText } from '../files/FileStore';
 import type { Services } from '../Services';
 import { parseStoredJson } from './credentials';
 

@@ -4,7 +4,7 @@ import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { putProfile } from '../auth/accountRequests';
 import type { Repositories } from '../database/Repositories';
 import { logError } from '../diagnostics/log';
-import { getErrorStatus, isTransientError } from '../http/httpErrors';
+import { getErrorStatus, isTransientError } from '../http/httpClient';
 import type { ClinicEdits } from './clinicEdits';
 import { fetchMemberList, putClinic } from './clinicRequests';
 

@@ -5,9 +5,8 @@ import debounce from 'lodash.debounce';
 import { logError } from '../diagnostics/log';
 import type { FileStore } from '../files/FileStore';
 import { ListenerSet } from '../ListenerSet';
-import type { DatabaseChange } from './DatabaseChange';
 import { DatabaseDamagedError, isDatabaseDamaged, isStorageFull, StorageFullError } from './errors';
-import type { SqliteDriver } from './SqliteDriver';
+import type { SqliteDriver } from '../Services';
 
 export type Orm = SqliteRemoteDatabase;
 
@@ -15,6 +14,23 @@ export type Orm = SqliteRemoteDatabase;
 export const DAMAGE_MARKER_PATH = 'database-damaged';
 
 const CHECKPOINT_DELAY_MS = 2000;
+
+/** What one committed transaction created, updated or deleted. */
+export interface DatabaseChange {
+  origin: 'local' | 'sync';
+  /** Includes the patients of the changed visits. */
+  patientIds: Set<string>;
+  /** Includes the visits of the changed reports. */
+  visitIds: Set<string>;
+  /** True when the patient list changed with no change of a record. */
+  hasSummaryChange: boolean;
+  hasUnassignedChange: boolean;
+  /** Covers the clinic's name and settings too. */
+  hasMemberChange: boolean;
+  hasPreferenceChange: boolean;
+}
+
+export type DatabaseChangeListener = (change: DatabaseChange) => void;
 
 export interface ConnectionOptions {
   driver: SqliteDriver;

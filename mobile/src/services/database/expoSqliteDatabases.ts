@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import type { SqliteDatabases } from './SqliteDriver';
+import type { SqliteDatabases } from '../Services';
 
 function getDatabaseName(storageId: string): string {
   return `${storageId}.db`;

@@ -2,7 +2,7 @@ import type { Visit } from '@thrum/core/records';
 import { z } from 'zod';
 import { logError } from '../diagnostics/log';
 import { encodeVisit } from './encoding/visitEncoding';
-import type { SqliteDriver } from './SqliteDriver';
+import type { SqliteDriver } from '../Services';
 
 type Migration = string | ((driver: SqliteDriver) => Promise<void>);
 

@@ -8,7 +8,7 @@ import {
   type LocalDatabaseOptions,
 } from './openLocalDatabase';
 import { clinic, pendingChanges, recoveredAudio, unassignedRecordings } from './schema';
-import type { SqliteDatabases } from './SqliteDriver';
+import type { SqliteDatabases } from '../Services';
 
 interface AccountDatabaseOptions extends Omit<LocalDatabaseOptions, 'driver'> {
   databases: SqliteDatabases;

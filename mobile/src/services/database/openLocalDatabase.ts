@@ -1,7 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { Connection, type ConnectionOptions, type Transaction } from './Connection';
+import {
+  Connection,
+  type ConnectionOptions,
+  type DatabaseChangeListener,
+  type Transaction,
+} from './Connection';
 import type { FileStore } from '../files/FileStore';
-import type { DatabaseChangeListener } from './DatabaseChange';
 import { migrateDatabase } from './migrations';
 import type { Repositories } from './Repositories';
 import { createAnalysisRepository } from './repositories/analysisRepository';

@@ -1,6 +1,6 @@
 import { isAxiosError, type AxiosError } from 'axios';
 import { z } from 'zod';
-import { getErrorResponse } from '../http/httpErrors';
+import { getErrorResponse } from '../http/httpClient';
 
 const MAX_CAUSE_DEPTH = 3;
 const MAX_MESSAGE_LENGTH = 400;

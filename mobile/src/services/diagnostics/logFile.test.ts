@@ -1,5 +1,5 @@
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
-import { DEVICE_STORAGE_ID, readText, writeText } from '../files/deviceFiles';
+import { DEVICE_STORAGE_ID, readText, writeText } from '../files/FileStore';
 import { logEvent } from './log';
 import { persistLog, shareDiagnostics } from './logFile';
 

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { DEVICE_STORAGE_ID, readText, writeText } from '../files/deviceFiles';
+import { DEVICE_STORAGE_ID, readText, writeText } from '../files/FileStore';
 import type { Services } from '../Services';
 import { getLogLines, subscribeToLog } from './log';
 

@@ -1,7 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import type { IncomingFiles } from '../audioImport/IncomingFiles';
-import type { DocumentPicker } from '../Services';
+import type { DocumentPicker, IncomingFiles } from '../Services';
 
 /**
  * Offers every file, since its content is judged instead: apps label M4A as video, Ogg as

@@ -1,5 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import type { NetworkMonitor } from './NetworkMonitor';
+import type { NetworkMonitor } from '../Services';
 
 /** Ignores isInternetReachable, because a clinic's server can be on the local network. */
 function hasConnection(state: NetworkState): boolean {

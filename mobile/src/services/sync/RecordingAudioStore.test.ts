@@ -1,18 +1,12 @@
 import { WAV_FIXTURE } from '@thrum/core/testing';
-import { startTestServer } from '@thrum/server/testing';
 import MockAdapter from 'axios-mock-adapter';
-import { openClinicPhones } from '../../../../dev/src/testing/clinicPhones';
+import { setUpClinicPhones } from '../../../../dev/src/testing/clinicPhones';
 
-let server, vet, nurse, visitId, recordingId;
+let vet, nurse, visitId, recordingId;
 
-beforeAll(async () => {
-  server = await startTestServer();
+setUpClinicPhones((clinic) => {
+  ({ vet, nurse, visitId, recordingId } = clinic);
 });
-beforeEach(async () => {
-  ({ vet, nurse, visitId, recordingId } = await openClinicPhones(server.url));
-});
-afterEach(() => Promise.all([vet.close(), nurse.close()]));
-afterAll(() => server.close());
 
 function getAudio() {
   return vet.audioStore.getRecordingAudio(recordingId);

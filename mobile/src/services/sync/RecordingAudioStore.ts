@@ -14,8 +14,8 @@ import { RecordNotFoundError } from '../database/errors';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import { requireVisit } from '../database/repositories/visitQueries';
 import { audioFiles } from '../database/schema';
-import { getErrorStatus } from '../http/httpErrors';
-import type { NetworkMonitor } from '../network/NetworkMonitor';
+import { getErrorStatus } from '../http/httpClient';
+import type { NetworkMonitor } from '../Services';
 import { AudioUnavailableError, type AudioUnavailableReason } from './errors';
 
 interface RecordingAudioStoreOptions {

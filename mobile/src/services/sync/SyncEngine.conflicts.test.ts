@@ -1,24 +1,18 @@
 import { dismissReplacedValue } from '@thrum/core/sync';
 import { createAnalysisFixture } from '@thrum/core/testing';
-import { startTestServer } from '@thrum/server/testing';
 import {
-  openClinicPhones,
   saveTestRecording,
+  setUpClinicPhones,
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
 import { throwNetworkError } from '../../../../dev/src/testing/TestPhone';
 
-let server, vet, nurse, patientId, visitId;
+let vet, nurse, patientId, visitId;
 
-beforeAll(async () => {
-  server = await startTestServer();
+setUpClinicPhones((clinic) => {
+  ({ vet, nurse, patientId, visitId } = clinic);
 });
-beforeEach(async () => {
-  ({ vet, nurse, patientId, visitId } = await openClinicPhones(server.url));
-});
-afterEach(() => Promise.all([vet.close(), nurse.close()]));
-afterAll(() => server.close());
 
 const YEAR_MS = 365 * 86_400_000;
 

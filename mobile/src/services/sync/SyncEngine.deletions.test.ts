@@ -1,23 +1,17 @@
 import { createPatientFixture, WAV_FIXTURE } from '@thrum/core/testing';
-import { startTestServer } from '@thrum/server/testing';
 import {
-  openClinicPhones,
   overrideGrade,
   saveTestRecording,
+  setUpClinicPhones,
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
 
-let server, vet, nurse, patientId, visitId, recordingId;
+let vet, nurse, patientId, visitId, recordingId;
 
-beforeAll(async () => {
-  server = await startTestServer();
+setUpClinicPhones((clinic) => {
+  ({ vet, nurse, patientId, visitId, recordingId } = clinic);
 });
-beforeEach(async () => {
-  ({ vet, nurse, patientId, visitId, recordingId } = await openClinicPhones(server.url));
-});
-afterEach(() => Promise.all([vet.close(), nurse.close()]));
-afterAll(() => server.close());
 
 async function findRex(phone) {
   return (await phone.patients.findByNameAndOwner(createPatientFixture()))[0];

@@ -2,11 +2,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { encodeWav } from '@thrum/core/audio';
 import { createPatientFixture, createRecordingFixture, WAV_FIXTURE } from '@thrum/core/testing';
-import { startTestServer } from '@thrum/server/testing';
 import { AxiosError } from 'axios';
 import {
-  openClinicPhones,
   saveTestRecording,
+  setUpClinicPhones,
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
@@ -15,14 +14,9 @@ import { UnsentChangesError } from './errors';
 
 let server, vet, nurse, patientId, visitId;
 
-beforeAll(async () => {
-  server = await startTestServer();
+setUpClinicPhones((clinic) => {
+  ({ server, vet, nurse, patientId, visitId } = clinic);
 });
-beforeEach(async () => {
-  ({ vet, nurse, patientId, visitId } = await openClinicPhones(server.url));
-});
-afterEach(() => Promise.all([vet.close(), nurse.close()]));
-afterAll(() => server.close());
 
 async function readNotes(phone) {
   return (await phone.visits.getVisit(visitId)).clinicianNotes;

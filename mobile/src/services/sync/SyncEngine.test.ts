@@ -1,23 +1,17 @@
 import { createPatientFixture, createUngradedAnalysisFixture } from '@thrum/core/testing';
-import { startTestServer } from '@thrum/server/testing';
 import {
-  openClinicPhones,
   saveTestRecording,
+  setUpClinicPhones,
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
 import { visitResource } from './syncResources';
 
-let server, vet, nurse, patientId, visitId, recordingId;
+let vet, nurse, patientId, visitId, recordingId;
 
-beforeAll(async () => {
-  server = await startTestServer();
+setUpClinicPhones((clinic) => {
+  ({ vet, nurse, patientId, visitId, recordingId } = clinic);
 });
-beforeEach(async () => {
-  ({ vet, nurse, patientId, visitId, recordingId } = await openClinicPhones(server.url));
-});
-afterEach(() => Promise.all([vet.close(), nurse.close()]));
-afterAll(() => server.close());
 
 describe('syncRecords', () => {
   it('returns a review to the phone that recorded', async () => {

@@ -1,24 +1,18 @@
 import { patientSchema, visitSchema } from '@thrum/core/records';
 import { createPatientFixture } from '@thrum/core/testing';
-import { startTestServer } from '@thrum/server/testing';
 import {
-  openClinicPhones,
   saveTestRecording,
+  setUpClinicPhones,
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
 import { patientResource, visitResource } from './syncResources';
 
-let server, vet, nurse, patientId, visitId;
+let vet, nurse, patientId, visitId;
 
-beforeAll(async () => {
-  server = await startTestServer();
+setUpClinicPhones((clinic) => {
+  ({ vet, nurse, patientId, visitId } = clinic);
 });
-beforeEach(async () => {
-  ({ vet, nurse, patientId, visitId } = await openClinicPhones(server.url));
-});
-afterEach(() => Promise.all([vet.close(), nurse.close()]));
-afterAll(() => server.close());
 
 function setRhythm(phone, rhythm) {
   return phone.visits.updateVisit(visitId, (visit) => ({

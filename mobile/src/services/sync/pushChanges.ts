@@ -11,7 +11,7 @@ import {
   type SyncedTableName,
 } from '../database/schema';
 import { writePendingChange } from '../database/tables/pendingChanges';
-import { getErrorStatus } from '../http/httpErrors';
+import { getErrorStatus } from '../http/httpClient';
 import { applyPushResult, TOO_LARGE_REJECTION } from './applyPushResult';
 import type { SyncContext, SyncResource } from './syncResources';
 import { sendSyncRequest } from './syncState';

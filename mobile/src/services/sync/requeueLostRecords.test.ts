@@ -1,11 +1,10 @@
 import { saveCardiacEntry } from '@thrum/core/assessment';
 import { createMedicationFixture, createPatientFixture, WAV_FIXTURE } from '@thrum/core/testing';
-import { startTestServer } from '@thrum/server/testing';
 import { backUpClinic } from '../../../../dev/src/testing/clinicBackup';
 import {
-  openClinicPhones,
   overrideGrade,
   saveTestRecording,
+  setUpClinicPhones,
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
@@ -13,15 +12,10 @@ import { throwNetworkError } from '../../../../dev/src/testing/TestPhone';
 
 let server, vet, nurse, patientId, visitId, restoreBackup;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  ({ vet, nurse, patientId, visitId } = await openClinicPhones(server.url));
+setUpClinicPhones(async (clinic) => {
+  ({ server, vet, nurse, patientId, visitId } = clinic);
   restoreBackup = await backUpClinic(server.database, vet.user.clinicId);
 });
-afterEach(() => Promise.all([vet.close(), nurse.close()]));
-afterAll(() => server.close());
 
 function saveDose(dose) {
   const { id, displayName } = vet.user;

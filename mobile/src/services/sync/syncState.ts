@@ -3,7 +3,7 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { lt } from 'drizzle-orm';
 import type { Orm } from '../database/Connection';
 import { clinic } from '../database/schema';
-import { getErrorResponse } from '../http/httpErrors';
+import { getErrorResponse } from '../http/httpClient';
 import type { SyncContext } from './syncResources';
 
 export async function readSyncState(

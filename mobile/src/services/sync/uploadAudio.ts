@@ -4,7 +4,7 @@ import { and, eq, isNull, notInArray } from 'drizzle-orm';
 import type { Orm } from '../database/Connection';
 import { audioFiles, pendingChanges } from '../database/schema';
 import { logError } from '../diagnostics/log';
-import { getErrorResponse, getErrorStatus } from '../http/httpErrors';
+import { getErrorResponse, getErrorStatus } from '../http/httpClient';
 import { getAudioUrl } from './RecordingAudioStore';
 import type { SyncContext } from './syncResources';
 import { isRevisionLostError, raiseLastRevision, sendSyncRequest } from './syncState';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/atoms/Icon';
 import { Text } from '@/components/atoms/Text';
-import { useMembers } from '@/features/clinic/useMembers';
+import { useMembers } from '@/store/contexts';
 import { formatDate } from '@/formatting/dates';
 import { spacing } from '@/theme/layout';
 
