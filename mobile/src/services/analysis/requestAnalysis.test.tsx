@@ -5,7 +5,7 @@ import { requestAnalysis } from './requestAnalysis';
 
 // axios reads the global FormData when it loads.
 globalThis.FormData = NativeFormData;
-const { createHttpClient } = jest.requireActual('../http/createHttpClient');
+const { createHttpClient } = jest.requireActual('../http/httpClient');
 
 async function captureRequest() {
   const http = createHttpClient('https://thrum.test', 'token');
