@@ -1,6 +1,6 @@
 import type { Patient } from '../records';
 import type { RowValues } from './readRow';
-import { isEquivalentId, type StoredDog } from './updates';
+import { getUnpaddedId, isEquivalentId, type StoredDog } from './updates';
 
 /** Ignores case, accents, punctuation and spacing. */
 export function getNameKey(name: string): string {
@@ -38,17 +38,26 @@ function canBeSameDog({ practiceId, birthDate }: Patient, values: RowValues): bo
 export class DogIndex {
   private readonly dogsByThrumId: Map<string, StoredDog[]>;
   private readonly dogsByPracticeId: Map<string, StoredDog[]>;
+  /** Omits each dog whose exact ID is in the file, since 0517 and 517 can be two dogs. */
+  private readonly dogsByUnpaddedId: Map<string, StoredDog[]>;
   private readonly dogsByNameAndOwner: Map<string, StoredDog[]>;
 
-  constructor(dogs: StoredDog[]) {
+  constructor(dogs: StoredDog[], rows: RowValues[]) {
+    const listedIds = new Set(rows.map(({ practiceId }) => practiceId?.toLowerCase()));
     this.dogsByThrumId = groupDogs(dogs, ({ id }) => id);
     this.dogsByPracticeId = groupDogs(dogs, ({ practiceId }) => practiceId.toLowerCase());
+    this.dogsByUnpaddedId = groupDogs(dogs, ({ practiceId }) =>
+      listedIds.has(practiceId.toLowerCase()) ? '' : getUnpaddedId(practiceId),
+    );
     this.dogsByNameAndOwner = groupDogs(dogs, getNameAndOwnerKey);
   }
 
   findById({ thrumId = '', practiceId = '' }: RowValues): StoredDog[] {
     return (
-      this.dogsByThrumId.get(thrumId) ?? this.dogsByPracticeId.get(practiceId.toLowerCase()) ?? []
+      this.dogsByThrumId.get(thrumId) ??
+      this.dogsByPracticeId.get(practiceId.toLowerCase()) ??
+      this.dogsByUnpaddedId.get(getUnpaddedId(practiceId)) ??
+      []
     );
   }
 

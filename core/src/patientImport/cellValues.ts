@@ -1,5 +1,6 @@
 import { AGE_UNITS_PER_YEAR } from '../clinical/age';
-import { MAX_AGE_YEARS, type Patient } from '../records';
+import { MAX_AGE_YEARS, type Archive, type Patient } from '../records';
+import { matchColumns } from './columns';
 
 // Each parser returns null for text that it does not understand.
 
@@ -21,6 +22,16 @@ const SEX_WORDS: [RegExp, SexValues][] = [
   [/^(?:n|neutered|neuter|desexed|altered|fixed|sterili[sz]ed)$/, NEUTERED],
   [/^(?:i|e|intact|entire|(?:un|not)(?:neutered|spayed|altered|desexed|castrated))$/, INTACT],
   [/^(?:u|unk|unknown)$/, {}],
+];
+
+/** 'active' is a dog that is not archived. */
+export type PatientStatus = Archive['reason'] | 'active';
+
+const STATUS_PATTERNS: [RegExp, PatientStatus][] = [
+  [/^(?:active|alive|living|current)$/i, 'active'],
+  [/^(?:inactive\W+)?(?:deceased|dead|died|euthani[sz]ed|put to sleep|pts|rip)\W*$/i, 'died'],
+  [/^(?:moved(?:[ _]away)?|transferred|re-?homed|left(?: practice)?)$/i, 'moved_away'],
+  [/^(?:inactive|not active|archived|deleted|lapsed|lost|missing)$/i, 'other'],
 ];
 
 const AGE_PART_PATTERN = /(\d+(?:[.,]\d+)?)\s*([a-z]*)\.?[\s,]*/g;
@@ -54,23 +65,41 @@ export function parseSex(text: string): SexValues | null {
   return values;
 }
 
-export function parseNeutered(text: string): boolean | null {
-  if (/^(?:y|yes|true|t|1|x)$/i.test(text)) return true;
-  if (/^(?:n|no|false|f|0)$/i.test(text)) return false;
-  return parseSex(text)?.neutered ?? null;
+/** Microsoft Access writes true as -1. */
+export function parseFlag(text: string): boolean | null {
+  if (/^(?:y|yes|true|t|-?1(?:[.,]0)?|x|✓|✔)$/i.test(text)) return true;
+  return /^(?:n|no|false|f|0(?:[.,]0)?)$/i.test(text) ? false : null;
+}
+
+/** N means "neutered" in a column whose other values are codes, such as I or S, and none is a flag. */
+export function hasNeuteredCodes(columnTexts: string[]): boolean {
+  const otherTexts = columnTexts.filter((text) => !/^n?$/i.test(text));
+  return (
+    otherTexts.some((text) => /^[ies]$/i.test(text)) &&
+    otherTexts.every((text) => parseFlag(text) === null)
+  );
+}
+
+export function parseNeutered(text: string, isCode: boolean): boolean | null {
+  return (isCode ? null : parseFlag(text)) ?? parseSex(text)?.neutered ?? null;
+}
+
+export function parseStatus(text: string): PatientStatus | null {
+  return STATUS_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ?? null;
 }
 
 function findCountPerYear(unit: string): number | undefined {
   return AGE_UNITS.find(([pattern]) => pattern.test(unit))?.[1];
 }
 
-/** Returns the unit that a heading such as "Age (mo)" or "AgeMonths" names, or else years. */
+/** Returns the unit that a heading such as "Age (mo)" names: years for "Age", empty when unknown. */
 export function findHeadingAgeUnit(heading: string): string {
   const words = heading
     .toLowerCase()
     .replace(/age(?:in)?/, ' ')
     .split(/[^a-z]+/);
-  return words.find((word) => findCountPerYear(word) !== undefined) ?? 'years';
+  const unit = words.find((word) => findCountPerYear(word) !== undefined);
+  return unit ?? (matchColumns([heading]).age === undefined ? '' : 'years');
 }
 
 /** Reads text such as "9", "8 wk" or "2y 3m 12d". defaultUnit applies only to a lone number. */

@@ -12,6 +12,10 @@ export const IMPORT_FIELD_LABELS = {
   weightUnit: 'Weight unit',
   ownerLabel: 'Owner',
   notes: 'Notes',
+  status: 'Status',
+  deceased: 'Deceased',
+  active: 'Active',
+  inactive: 'Inactive',
   deathDate: 'Date of death',
   thrumId: 'Thrum ID',
   archiveDate: 'Archived on',
@@ -25,7 +29,12 @@ export type ColumnMatches = Partial<Record<ImportField, number>>;
 
 const ANIMAL = '(?:patient|pet|animal|dog)s?';
 const OWNER = '(?:owner|client|customer)s?';
+const DEATH = '(?:death|deceased|died|euthanasia)';
 const IDENTIFIER = '(?:id|no|nr|num|number|ref|code)';
+
+function createFlagPattern(words: string): string {
+  return `(?:${ANIMAL})?(?:is)?(?:${words})(?:flag|status|yn)?`;
+}
 
 /** Patterns of a heading's lower-case letters, the most specific first. */
 const HEADING_PATTERNS: Record<ImportField, string[]> = {
@@ -50,9 +59,13 @@ const HEADING_PATTERNS: Record<ImportField, string[]> = {
     'surname|lastname',
   ],
   notes: [`(?:${ANIMAL})?(?:notes?|comments?|remarks?|alerts?)`],
+  status: [`${ANIMAL}status`, '(?:record|life|vital)?status|activeinactive'],
+  deceased: [createFlagPattern('deceased|dead|died|euthani[sz]ed')],
+  active: [createFlagPattern('active')],
+  inactive: [createFlagPattern('inactive|archived|deleted|moved(?:away)?|transferred')],
   thrumId: ['thrumid'],
-  archiveDate: ['archivedon'],
-  deathDate: ['dateofdeath|(?:death|deceased)date|date(?:deceased|died)|(?:deceased|died)on|dod'],
+  archiveDate: ['(?:archived?|inactive|deactivated)(?:on|date|since)'],
+  deathDate: [`(?:${ANIMAL})?(?:date(?:of)?${DEATH}|${DEATH}(?:date|on)|dod)(?:[dmy]+)?`],
   archiveReason: ['archivereason'],
 };
 

@@ -4,6 +4,7 @@ export {
   type ColumnMatches,
   type ImportField,
 } from './columns';
-export { planImport, type ImportPlan } from './planImport';
+export type { ImportPlan, SkippedRow } from './matchRows';
+export { planImport } from './planImport';
 export type { ImportAnswers, ImportQuestion } from './questions';
 export { assertPatientListSize, PatientListError, readTable, type Table } from './readTable';

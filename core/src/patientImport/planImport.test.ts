@@ -12,7 +12,10 @@ function planText(text, { patients = [], answers = {}, storedDogs, matches } = {
   return planImport({
     table,
     matches: matches ?? table.suggestedMatches,
-    answers,
+    answers: {
+      species: table.headingRow.cells.includes('Species') ? undefined : 'dogs',
+      ...answers,
+    },
     storedDogs:
       storedDogs ?? patients.map((patient) => ({ patient, lastWeightKg: patient.weightKg })),
     today: TODAY,
@@ -36,6 +39,8 @@ describe('a new dog', () => {
     [{ Weight: '9,5 kg' }, { weightKg: 9.5 }],
     [{ Weight: '28 lb' }, { weightKg: expect.closeTo(12.7, 2) }],
     [{ Weight: '28', Units: 'lbs' }, { weightKg: expect.closeTo(12.7, 2) }],
+    [{ Weight: '9,5E+00', Units: 'kg' }, { weightKg: 9.5 }],
+    [{ Name: 'Bo\0\0' }, { name: 'Bo' }],
     [{ Sex: 'MN' }, { sex: 'm', neutered: true }],
     [{ Sex: 'Female Spayed' }, { sex: 'f', neutered: true }],
     [{ Sex: 'Male (not neutered)' }, { sex: 'm', neutered: false }],
@@ -55,6 +60,7 @@ describe('a new dog', () => {
     [{ Sex: 'Dog (neutered)' }, { sex: 'm', neutered: true }],
     [{ DOB: '0000-00-00' }, { birthDate: null }],
     [{ DOB: '1/1/1900 12:00:00 AM' }, { birthDate: null }],
+    [{ Deceased: '3/14/2025' }, { archive: { date: '2025-03-14', reason: 'died' } }],
     [{ 'Date of death': '3/14/2025' }, { archive: { date: '2025-03-14', reason: 'died' } }],
     [
       { ID: '="0517"', Notes: "'=1+1" },
@@ -83,16 +89,16 @@ describe('a new dog', () => {
   });
 
   it.each([
-    [{ Species: 'Feline' }, 'Species “Feline” is not a dog'],
-    [{ Species: 'Prairie dog' }, 'Species “Prairie dog” is not a dog'],
-    [{ Species: 'Cane toad' }, 'Species “Cane toad” is not a dog'],
+    [{ Status: 'Boarding' }, 'Status “Boarding” was not understood'],
+    [{ Status: 'Y' }, 'Status “Y” was not understood'],
+    [{ Deceased: 'Maybe' }, 'Deceased “Maybe” was not understood'],
     [{ Age: '2 years 6' }, 'Age “2 years 6” was not understood'],
     [{ Age: 'Old' }, 'Age “Old” was not understood'],
     [{ Species: '' }, 'No species'],
     [{ Name: '\u3164' }, 'No name'],
     [{ Name: 'x'.repeat(41) }, `Name “${'x'.repeat(24)}…” is too long`],
     [{ ID: '9.85E+14' }, 'A spreadsheet rounded the ID to “9.85E+14”'],
-    [{ Weight: '0' }, 'No weight, which a new dog needs'],
+    [{ Weight: '0' }, 'No weight. Add it to the file, or add this dog at its next visit'],
     [{ Weight: '900 kg' }, 'Weight “900 kg” is outside 0.5 to 100 kg'],
     [{ Sex: 'Male spayed' }, 'Sex “Male spayed” was not understood'],
     [{ DOB: '2030-01-01' }, 'Date of birth “2030-01-01” is not a possible date'],
@@ -103,6 +109,53 @@ describe('a new dog', () => {
       additions: [],
       skippedRows: [{ rowNumber: 2, reason }],
     });
+  });
+
+  it.each(['Feline', 'Prairie dog', 'Cane toad'])(
+    'lists a %s apart from skipped dogs',
+    (Species) => {
+      expect(planRow({ Species }).plan).toMatchObject({
+        additions: [],
+        skippedRows: [],
+        otherSpeciesRows: [{ rowNumber: 2, reason: `Species “${Species}” is not a dog` }],
+      });
+    },
+  );
+
+  it.each([
+    [{ Deceased: 'Y' }, 'died'],
+    [{ 'Is deceased': '-1' }, 'died'],
+    [{ 'Patient status': 'Euthanised' }, 'died'],
+    [{ Status: 'Inactive (deceased)' }, 'died'],
+    [{ Active: 'No', Dead: 'TRUE' }, 'died'],
+    [{ Status: 'Moved away' }, 'moved_away'],
+    [{ Status: 'Inactive' }, 'other'],
+    [{ Inactive: 'x' }, 'other'],
+    [{ IsActive: '0' }, 'other'],
+    [{ Active: 'Inactive' }, 'other'],
+  ])('is archived today for %j', (cells, reason) => {
+    expect(planRow(cells).plan.additions).toMatchObject([{ archive: { date: TODAY, reason } }]);
+  });
+
+  it.each([
+    { Deceased: 'N' },
+    { Deceased: '0000-00-00' },
+    { Active: 'Yes' },
+    { Active: '' },
+    { Inactive: 'false' },
+    { Status: 'Active' },
+    { 'Client status': 'Inactive' },
+  ])('is not archived for %j', (cells) => {
+    expect(planRow(cells).plan.additions).toMatchObject([{ archive: null }]);
+  });
+
+  it.each([
+    ['I', true],
+    ['Y', false],
+  ])('reads Neutered N, in a column that also has %s, as %s', (otherText, neutered) => {
+    const { plan } = planText(`Name,Weight kg,Neutered\nBo,9,N\nAl,8,${otherText}`);
+
+    expect(plan.additions[0]).toMatchObject({ neutered });
   });
 
   it('skips a row that an unquoted comma shifts into a blank last column', () => {
@@ -144,6 +197,34 @@ describe('an ambiguous file', () => {
     expect(question.title).toBe('Which unit are the weights in?');
   });
 
+  it('asks before adding a patient from a file with no species column', () => {
+    const { question } = planRow({}, { answers: { species: undefined } });
+
+    expect(question.title).toBe('Is every patient in this file a dog?');
+  });
+
+  it('only updates from a file of mixed species with no species column', () => {
+    const options = { patients: [rex], answers: { species: 'mixed' } };
+
+    expect(planText('ID,Name,Weight kg\n0517,Rex,10\n2,Tom,4', options).plan).toMatchObject({
+      additions: [],
+      updates: [{ changes: { weightKg: 10 } }],
+      skippedRows: [{ name: 'Tom', reason: 'No species' }],
+    });
+  });
+
+  it('asks for the unit of an age under a heading that it does not know', () => {
+    const { question } = planRow({ 'Alter (Monate)': '6' }, { matches: { name: 0, age: 2 } });
+
+    expect(question.title).toBe('Which unit are the ages in?');
+  });
+
+  it('follows the answered age unit', () => {
+    const options = { matches: { name: 0, weight: 1, age: 2 }, answers: { ageUnit: 'months' } };
+
+    expect(planRow({ Alter: '6' }, options).plan.additions).toMatchObject([{ estAgeYears: 0.5 }]);
+  });
+
   it('follows the answered date order', () => {
     const { plan } = planRow({ DOB: '03/04/2020' }, { answers: { dateOrder: 'mdy' } });
 
@@ -181,8 +262,30 @@ describe('a stored dog', () => {
     );
   });
 
-  it('keeps an ID whose leading zero a spreadsheet dropped', () => {
-    expect(getChanges({ ID: '517', Owner: 'Patel', Weight: '10 kg' })).toEqual([{ weightKg: 10 }]);
+  it('is found by an ID whose leading zero a spreadsheet dropped, and keeps the zero', () => {
+    expect(getChanges({ ID: '517', Owner: 'Lee' })).toEqual([{ ownerLabel: 'Lee' }]);
+  });
+
+  it('regains a leading zero that an earlier file lacked', () => {
+    expect(getChanges({ ID: '00517' })).toEqual([{ practiceId: '00517' }]);
+  });
+
+  it('is another dog than 517 when the file also lists 0517', () => {
+    const { plan } = planText('ID,Name,Weight kg\n517,Bo,5\n0517,Rex,10', { patients: [rex] });
+
+    expect(plan).toMatchObject({ additions: [{ name: 'Bo' }], updates: [{ patient: rex }] });
+  });
+
+  it('is archived once the file marks it deceased', () => {
+    expect(getChanges({ Deceased: 'Yes' })).toEqual([{ archive: { date: TODAY, reason: 'died' } }]);
+  });
+
+  it('that was inactive is marked as died', () => {
+    const patients = [{ ...rex, archive: { reason: 'other', date: '2026-01-01' } }];
+
+    const { plan } = planRow({ ID: '0517', Name: 'Rex', Status: 'Deceased' }, { patients });
+
+    expect(plan.updates).toMatchObject([{ changes: { archive: { reason: 'died' } } }]);
   });
 
   it('keeps its birth date when the row has only an age', () => {
@@ -208,7 +311,7 @@ describe('a stored dog', () => {
 
     const { plan } = planText(text, { patients: storeAdditions(planText(text)) });
 
-    expect(plan).toEqual({ additions: [], updates: [], unchangedCount: 3, skippedRows: [] });
+    expect(plan).toMatchObject({ additions: [], updates: [], unchangedCount: 3, skippedRows: [] });
   });
 });
 
@@ -244,7 +347,13 @@ describe('the clinic export’s patients.csv', () => {
   });
   const { header, listRows } = EXPORT_TABLES.find(({ fileName }) => fileName === 'patients.csv');
   const text = BYTE_ORDER_MARK + formatCsvRows([header, ...dogs.flatMap(listRows)]);
-  const unchangedPlan = { additions: [], updates: [], unchangedCount: 4, skippedRows: [] };
+  const unchangedPlan = {
+    additions: [],
+    updates: [],
+    unchangedCount: 4,
+    skippedRows: [],
+    otherSpeciesRows: [],
+  };
 
   it('changes nothing in its own clinic', () => {
     expect(planText(text, { storedDogs: dogs }).plan).toEqual(unchangedPlan);
@@ -264,6 +373,17 @@ describe('the clinic export’s patients.csv', () => {
       { name: 'Zoë', practiceId: '7', neutered: false },
     ]);
   });
+
+  it.each(['0517', '985112345678901', '12E3', '3-12'])(
+    'keeps the ID %s from a spreadsheet’s conversion, and imports it whole',
+    (practiceId) => {
+      const rows = listRows({ ...dogs[1], patient: { ...patients[1], practiceId } });
+      const csvText = formatCsvRows([header, ...rows]);
+
+      expect(csvText).toContain(`"'${practiceId}"`);
+      expect(planText(csvText).plan.additions).toMatchObject([{ practiceId }]);
+    },
+  );
 
   it('changes nothing when that clinic imports it again', () => {
     expect(planText(text, { patients: storeAdditions(planText(text)) }).plan).toEqual(

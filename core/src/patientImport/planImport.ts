@@ -1,67 +1,33 @@
-import type { Patient } from '../records';
-import { isDog } from './cellValues';
-import type { ColumnMatches } from './columns';
-import { DogIndex, getNameKey } from './DogIndex';
+import { hasNeuteredCodes, isDog } from './cellValues';
 import {
+  matchRows,
+  type ImportPlan,
+  type ImportRequest,
+  type SkippedRow,
+  type ValueRow,
+} from './matchRows';
+import {
+  askAgeUnit,
   askFirstRow,
-  askOtherName,
-  askSameName,
   askWeightUnit,
   findDateOrder,
-  type ImportAnswers,
   type ImportQuestion,
   type TextRow,
 } from './questions';
-import { getRowTexts, readRow, RowError, type RowFormat, type RowValues } from './readRow';
+import { getRowTexts, quoteCell, readRow, RowError, type RowFormat } from './readRow';
 import type { Table } from './readTable';
-import { createPatientFields, getChanges, type NewPatient, type StoredDog } from './updates';
 
-interface ImportRequest {
-  table: Table;
-  matches: ColumnMatches;
-  answers: ImportAnswers;
-  storedDogs: StoredDog[];
-  today: string;
+interface ListedRow extends TextRow {
+  hasExtraCells: boolean;
 }
 
-interface SkippedRow {
-  rowNumber: number;
-  name: string;
-  /** For users. */
-  reason: string;
+/** The species cell of a row with extra cells may hold another column's value. */
+function isOtherSpecies({ texts, hasExtraCells }: ListedRow): boolean {
+  return !hasExtraCells && texts.species !== '' && !isDog(texts.species);
 }
-
-interface PatientUpdate {
-  patient: Patient;
-  changes: Partial<Patient>;
-  /** Applies the row to the patient as stored when the import runs. */
-  edit: (storedPatient: Patient) => Patient;
-}
-
-export interface ImportPlan {
-  additions: NewPatient[];
-  updates: PatientUpdate[];
-  unchangedCount: number;
-  /** In file order. */
-  skippedRows: SkippedRow[];
-}
-
-interface ValueRow {
-  rowNumber: number;
-  values: RowValues;
-  /** True when the file has a species column that this row leaves blank. */
-  lacksSpecies: boolean;
-}
-
-type Match = { dog: StoredDog | null } | { skipReason: string } | { question: ImportQuestion };
 
 /** Returns the readable rows, without repeats, and adds the others to skippedRows. */
-function readRows(
-  rows: (TextRow & { hasExtraCells: boolean })[],
-  format: RowFormat,
-  hasSpeciesColumn: boolean,
-  skippedRows: SkippedRow[],
-): ValueRow[] {
+function readRows(rows: ListedRow[], format: RowFormat, skippedRows: SkippedRow[]): ValueRow[] {
   const rowNumberByKey = new Map<string, number>();
   return rows.flatMap(({ rowNumber, texts, hasExtraCells }) => {
     try {
@@ -74,96 +40,13 @@ function readRows(
         throw new RowError(`${id ? 'Has the same ID as' : 'Repeats'} row ${firstRowNumber}`);
       }
       rowNumberByKey.set(key, rowNumber);
-      return { rowNumber, values, lacksSpecies: hasSpeciesColumn && texts.species === '' };
+      return { rowNumber, values, hasSpecies: texts.species !== '' };
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
       skippedRows.push({ rowNumber, name: texts.name, reason: error.message });
       return [];
     }
   });
-}
-
-/** Decides which of candidates, none of which equals the row, it updates. A null dog adds one. */
-function matchChangedRow(
-  { rowNumber, values }: ValueRow,
-  candidates: StoredDog[],
-  isMatchedById: boolean,
-  answers: ImportAnswers,
-): Match {
-  if (candidates.length === 0) return { dog: null };
-  if (candidates.length > 1) return { skipReason: `Matches ${candidates.length} dogs in Thrum` };
-  const [dog] = candidates;
-  const { id, name, practiceId, birthDate } = dog.patient;
-
-  if (isMatchedById) {
-    const isSameDog = id === values.thrumId || getNameKey(name) === getNameKey(values.name);
-    if (isSameDog || answers.otherName === 'rename') return { dog };
-    if (answers.otherName === 'skip') return { skipReason: `Its ID belongs to ${name}` };
-    return { question: askOtherName(rowNumber, values.name, name) };
-  }
-  const isSameDog = birthDate === values.birthDate || (practiceId !== '' && !!values.practiceId);
-  if (isSameDog || answers.sameName === 'same') return { dog };
-  if (answers.sameName === 'different') return { dog: null };
-  return { question: askSameName(rowNumber, values.name) };
-}
-
-/** Each stored dog matches at most one row. A row that equals a dog has the first claim to it. */
-function matchRows(
-  rows: ValueRow[],
-  { storedDogs, answers, today }: ImportRequest,
-  plan: ImportPlan,
-): ImportQuestion | null {
-  const index = new DogIndex(storedDogs);
-  const searches = rows.map((row) => {
-    const dogsWithId = index.findById(row.values);
-    const isMatchedById = dogsWithId.length > 0;
-    return {
-      row,
-      isMatchedById,
-      dogs: isMatchedById ? dogsWithId : index.findByNameAndOwner(row.values),
-    };
-  });
-  const dogsWithListedId = new Set(
-    searches.flatMap(({ isMatchedById, dogs }) => (isMatchedById ? dogs : [])),
-  );
-  const claimedDogs = new Set<StoredDog>();
-  const listCandidates = ({ dogs, isMatchedById }: (typeof searches)[number]): StoredDog[] =>
-    dogs.filter((dog) => !claimedDogs.has(dog) && (isMatchedById || !dogsWithListedId.has(dog)));
-
-  const changedSearches = searches.filter((search) => {
-    const equalDog = listCandidates(search).find(
-      (dog) => Object.keys(getChanges(dog, search.row.values, today)).length === 0,
-    );
-    if (equalDog !== undefined) claimedDogs.add(equalDog);
-    return equalDog === undefined;
-  });
-  plan.unchangedCount = claimedDogs.size;
-
-  for (const search of changedSearches) {
-    const { rowNumber, values, lacksSpecies } = search.row;
-    const skipRow = (reason: string): unknown =>
-      plan.skippedRows.push({ rowNumber, name: values.name, reason });
-    const match = matchChangedRow(
-      search.row,
-      listCandidates(search),
-      search.isMatchedById,
-      answers,
-    );
-    if ('question' in match) return match.question;
-    if ('skipReason' in match) skipRow(match.skipReason);
-    else if (match.dog !== null) {
-      const { dog } = match;
-      claimedDogs.add(dog);
-      plan.updates.push({
-        patient: dog.patient,
-        changes: getChanges(dog, values, today),
-        edit: (patient) => ({ ...patient, ...getChanges({ ...dog, patient }, values, today) }),
-      });
-    } else if (lacksSpecies) skipRow('No species');
-    else if (values.weightKg === undefined) skipRow('No weight, which a new dog needs');
-    else plan.additions.push(createPatientFields(values, values.weightKg, today));
-  }
-  return null;
 }
 
 /**
@@ -205,17 +88,36 @@ export function planImport(
         !hasHeadings || texts.name !== headings.name || texts.weight !== headings.weight,
     );
 
-  const dogRows = rows.filter(
-    ({ texts }) => texts.name !== '' && (texts.species === '' || isDog(texts.species)),
-  );
-  const weightQuestion = answers.weightUnit ? null : askWeightUnit(dogRows, headings.weight);
-  if (weightQuestion !== null) return { question: weightQuestion };
+  const dogRows = rows.filter((row) => !isOtherSpecies(row));
+  const namedRows = dogRows.filter(({ texts }) => texts.name !== '');
+  const unitQuestion =
+    (answers.weightUnit ? null : askWeightUnit(namedRows, headings.weight)) ??
+    (answers.ageUnit ? null : askAgeUnit(namedRows, headings.age));
+  if (unitQuestion !== null) return { question: unitQuestion };
   const dateOrder = answers.dateOrder ?? findDateOrder(rows, today);
   if (typeof dateOrder !== 'string') return { question: dateOrder };
 
-  const plan: ImportPlan = { additions: [], updates: [], unchangedCount: 0, skippedRows: [] };
-  const format = { headings, dateOrder, weightUnit: answers.weightUnit ?? '', today };
-  const valueRows = readRows(rows, format, matches.species !== undefined, plan.skippedRows);
+  const otherSpeciesRows = rows.filter(isOtherSpecies).map(({ rowNumber, texts }) => ({
+    rowNumber,
+    name: texts.name,
+    reason: `Species ${quoteCell(texts.species)} is not a dog`,
+  }));
+  const plan: ImportPlan = {
+    additions: [],
+    updates: [],
+    unchangedCount: 0,
+    skippedRows: [],
+    otherSpeciesRows,
+  };
+  const format = {
+    headings,
+    dateOrder,
+    weightUnit: answers.weightUnit ?? '',
+    ageUnit: answers.ageUnit ?? '',
+    hasNeuteredCodes: hasNeuteredCodes(rows.map(({ texts }) => texts.neutered)),
+    today,
+  };
+  const valueRows = readRows(dogRows, format, plan.skippedRows);
   const question = matchRows(valueRows, request, plan);
   plan.skippedRows.sort((a, b) => a.rowNumber - b.rowNumber);
   return question === null ? { plan } : { question };

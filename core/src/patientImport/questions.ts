@@ -1,5 +1,5 @@
 import { formatDateInOrder, type DateOrder } from '../clinic';
-import { findHeadingWeightUnit } from './cellValues';
+import { findHeadingAgeUnit, findHeadingWeightUnit } from './cellValues';
 import { DATE_ORDERS, readDateInEachOrder } from './dates';
 import { getWeightText, isBareNumber, quoteCell, type RowTexts } from './readRow';
 import type { TableRow } from './readTable';
@@ -8,6 +8,8 @@ import type { TableRow } from './readTable';
 export interface ImportAnswers {
   firstRow?: 'headings' | 'patient';
   weightUnit?: 'kg' | 'lb';
+  ageUnit?: 'years' | 'months' | 'weeks';
+  species?: 'dogs' | 'mixed';
   dateOrder?: DateOrder;
   sameName?: 'same' | 'different';
   otherName?: 'rename' | 'skip';
@@ -48,6 +50,33 @@ export function askWeightUnit(rows: TextRow[], heading: string): ImportQuestion 
     options: [
       { label: 'Kilograms', answer: { weightUnit: 'kg' } },
       { label: 'Pounds', answer: { weightUnit: 'lb' } },
+    ],
+  };
+}
+
+/** Returns null when every age's unit is stated. */
+export function askAgeUnit(rows: TextRow[], heading: string): ImportQuestion | null {
+  const row = rows.find(({ texts }) => isBareNumber(texts.age) && texts.ageUnit === '');
+  if (row === undefined || findHeadingAgeUnit(heading) !== '') return null;
+  return {
+    title: 'Which unit are the ages in?',
+    details: `Row ${row.rowNumber} has ${quoteCell(row.texts.age)} with no unit.`,
+    options: [
+      { label: 'Years', answer: { ageUnit: 'years' } },
+      { label: 'Months', answer: { ageUnit: 'months' } },
+      { label: 'Weeks', answer: { ageUnit: 'weeks' } },
+    ],
+  };
+}
+
+export function askSpecies(): ImportQuestion {
+  return {
+    title: 'Is every patient in this file a dog?',
+    details:
+      'No Species column is matched, and Thrum is for dogs only. If the file has cats or other animals, export it again with their species, or with dogs only.',
+    options: [
+      { label: 'Yes, all are dogs', answer: { species: 'dogs' } },
+      { label: 'No: only update dogs in Thrum', answer: { species: 'mixed' } },
     ],
   };
 }

@@ -10,10 +10,12 @@ import {
 import {
   findHeadingAgeUnit,
   findHeadingWeightUnit,
-  isDog,
   parseAgeYears,
+  parseFlag,
   parseNeutered,
   parseSex,
+  parseStatus,
+  type PatientStatus,
 } from './cellValues';
 import {
   IMPORT_FIELD_LABELS,
@@ -40,6 +42,9 @@ export interface RowFormat {
   dateOrder: DateOrder;
   /** For a weight that neither its cell, its row nor its heading gives a unit. */
   weightUnit: string;
+  /** The same for an age. */
+  ageUnit: string;
+  hasNeuteredCodes: boolean;
   today: string;
 }
 
@@ -52,6 +57,8 @@ const MEASURED_FIELDS: ImportField[] = [
   'age',
   'neutered',
   'sex',
+  'status',
+  'deceased',
 ];
 const UNKNOWN_PATTERN = /^(?:na|nan|null|none|unknown)$/i;
 const ZERO_WEIGHT_PATTERN = /^0+(?:[.,]0*)?\s*[a-z]*$/i;
@@ -62,8 +69,17 @@ const ZERO_DATE_PATTERN =
 const FREE_TEXT_FIELDS: ImportField[] = ['name', 'breed', 'ownerLabel', 'notes', 'practiceId'];
 /** What a spreadsheet makes of an ID that it takes for a number. */
 const DECIMAL_ID_PATTERN = /^(\d+)[.,]0$/;
-const ROUNDED_ID_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+const EXPONENT_PATTERN = /^\d([.,]\d+)?E[+-]\d+$/i;
 const MAX_QUOTED_LENGTH = 24;
+
+/** The status that each flag column gives a dog when it is set, and when it is cleared. */
+const FLAG_STATUSES = [
+  ['deceased', 'died', 'active'],
+  ['inactive', 'other', 'active'],
+  ['active', 'active', 'other'],
+] as const;
+/** The most specific first. */
+const ARCHIVE_REASONS = ['died', 'moved_away', 'other'] as const;
 
 const TEXT_SCHEMAS = {
   name: patientSchema.shape.name,
@@ -96,6 +112,13 @@ export function getRowTexts({ cells }: TableRow, matches: ColumnMatches): RowTex
       : '';
     texts[field] = text === '' || isBlank(field, text) ? '' : text;
   }
+  if (EXPONENT_PATTERN.test(texts.weight))
+    texts.weight = String(Number(texts.weight.replace(',', '.')));
+  // A Deceased column holds either a flag or the date.
+  if (/\d\d/.test(texts.deceased)) {
+    if (!isBlank('deathDate', texts.deceased)) texts.deathDate ||= texts.deceased;
+    texts.deceased = '';
+  }
   return texts;
 }
 
@@ -120,7 +143,7 @@ function parseWeight(texts: RowTexts, { headings, weightUnit }: RowFormat): numb
   return weightKg;
 }
 
-/** Throws RowError for another species, or for a value that cannot be read. */
+/** Throws RowError for a value that cannot be read. */
 export function readRow(texts: RowTexts, format: RowFormat): RowValues {
   const { headings, dateOrder, today } = format;
 
@@ -143,37 +166,51 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
       'is not a possible date',
     );
 
-  if (texts.species !== '' && !isDog(texts.species)) {
-    throw new RowError(`Species ${quoteCell(texts.species)} is not a dog`);
+  function readArchive(): RowValues['archive'] {
+    const deathDate = readDate('deathDate');
+    if (deathDate !== undefined) return { date: deathDate, reason: 'died' };
+    const archiveDate = readDate('archiveDate');
+    const statuses: (PatientStatus | null | undefined)[] = [
+      archiveDate === undefined ? null : 'other',
+      parseStatus(texts.archiveReason),
+      readField('status', parseStatus),
+      ...FLAG_STATUSES.map(([field, setStatus, clearedStatus]) =>
+        readField(field, (text) => {
+          const isSet = parseFlag(text);
+          if (isSet === null) return parseStatus(text);
+          return isSet ? setStatus : clearedStatus;
+        }),
+      ),
+    ];
+    const reason = ARCHIVE_REASONS.find((archiveReason) => statuses.includes(archiveReason));
+    return reason && { date: archiveDate ?? today, reason };
   }
+
   if (!hasVisibleCharacter(texts.name)) throw new RowError('No name');
-  if (ROUNDED_ID_PATTERN.test(texts.practiceId)) {
+  if (EXPONENT_PATTERN.test(texts.practiceId)) {
     throw new RowError(`A spreadsheet rounded the ID to ${quoteCell(texts.practiceId)}`);
   }
 
   const sexValues = readField('sex', parseSex);
   const birthDate = readDate('birthDate');
-  const deathDate = readDate('deathDate');
-  const archiveDate = deathDate ?? readDate('archiveDate');
-  const archiveReason = deathDate
-    ? 'died'
-    : (['died', 'moved_away'] as const).find((reason) => reason === texts.archiveReason);
   return {
     thrumId: texts.thrumId || undefined,
     practiceId: readText('practiceId')?.replace(DECIMAL_ID_PATTERN, '$1'),
     name: readText('name') ?? '',
     breed: readText('breed'),
     sex: sexValues?.sex,
-    neutered: readField('neutered', parseNeutered) ?? sexValues?.neutered,
+    neutered:
+      readField('neutered', (text) => parseNeutered(text, format.hasNeuteredCodes)) ??
+      sexValues?.neutered,
     birthDate,
     estAgeYears: birthDate
       ? undefined
       : readField('age', (text) =>
-          parseAgeYears(text, texts.ageUnit || findHeadingAgeUnit(headings.age)),
+          parseAgeYears(text, texts.ageUnit || findHeadingAgeUnit(headings.age) || format.ageUnit),
         ),
     weightKg: readField('weight', () => parseWeight(texts, format)),
     ownerLabel: readText('ownerLabel'),
     notes: readText('notes'),
-    archive: archiveDate ? { date: archiveDate, reason: archiveReason ?? 'other' } : undefined,
+    archive: readArchive(),
   };
 }

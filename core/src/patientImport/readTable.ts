@@ -9,6 +9,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** The heading row is searched for within this many rows. */
 const PREVIEW_ROW_COUNT = 30;
 
+/** A binary file, such as a workbook, has NUL in its first line. A fixed-width export pads cells with it. */
+const OTHER_FORMAT_PATTERN = /^(?:[^\n]*\0|PK\p{Cc}|\s*(?:%PDF|[<{[]))/u;
+
 const SAVE_AS_CSV = 'In your spreadsheet, choose Save As, then CSV.';
 
 /** Its message is for users. */
@@ -51,9 +54,9 @@ function decodeText(bytes: Uint8Array): string {
 /** Removes invisible characters, and the two ways of keeping a spreadsheet from evaluating a cell. */
 export function cleanCell(cell: string): string {
   return cell
-    .replace(/[\u200B\u200E\u200F\uFEFF]/g, '')
+    .replace(/[\u200B\u200E\u200F\uFEFF]|(?![\t\n\r])\p{Cc}/gu, '')
     .trim()
-    .replace(/^'(?=[=+\-@\t\n])|^="(.*)"$/, '$1')
+    .replace(/^'(?=[=+\-@\t\n]|\d[\dEe/-]*$)|^="(.*)"$/, '$1')
     .trim();
 }
 
@@ -108,7 +111,7 @@ function parseRows(text: string, delimiter: string, firstIndex: number): TableRo
 export function readTable(bytes: Uint8Array): Table {
   assertPatientListSize(bytes.length);
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
-  if (text.slice(0, 1000).includes('\0') || /^\s*(%PDF|[<{[])/.test(text.slice(0, 100))) {
+  if (OTHER_FORMAT_PATTERN.test(text.slice(0, 1000))) {
     throw new PatientListError(`This is not a CSV file. ${SAVE_AS_CSV}`);
   }
   if (text.trim() === '') throw new PatientListError('This file is empty.');

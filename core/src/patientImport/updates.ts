@@ -42,9 +42,17 @@ export function createPatientFields(
 }
 
 /** Spreadsheets drop the leading zeros of an ID that is a number. */
+export function getUnpaddedId(id: string): string {
+  return id.toLowerCase().replace(/^0+(?=\d+$)/, '');
+}
+
 export function isEquivalentId(firstId: string, secondId: string): boolean {
-  const getKey = (id: string): string => id.toLowerCase().replace(/^0+(?=\d+$)/, '');
-  return getKey(firstId) === getKey(secondId);
+  return getUnpaddedId(firstId) === getUnpaddedId(secondId);
+}
+
+/** Leading zeros are restored, and never dropped. */
+function isNewId(storedId: string, listedId: string): boolean {
+  return !isEquivalentId(storedId, listedId) || listedId.length > storedId.length;
 }
 
 function getAgeChanges(patient: Patient, values: RowValues, today: string): Partial<Patient> {
@@ -83,11 +91,12 @@ export function getChanges(
     if (text !== undefined && text !== patient[field] && text !== cleanCell(patient[field]))
       changes[field] = text;
   }
-  if (practiceId !== undefined && !isEquivalentId(practiceId, patient.practiceId))
+  if (practiceId !== undefined && isNewId(patient.practiceId, practiceId))
     changes.practiceId = practiceId;
   if (sex !== undefined && sex !== patient.sex) changes.sex = sex;
   if (neutered !== undefined && neutered !== patient.neutered) changes.neutered = neutered;
-  if (archive && patient.archive === null) changes.archive = archive;
+  const isNewDeath = archive?.reason === 'died' && patient.archive?.reason !== 'died';
+  if (archive && (patient.archive === null || isNewDeath)) changes.archive = archive;
 
   const isNewWeight =
     weightKg !== undefined &&

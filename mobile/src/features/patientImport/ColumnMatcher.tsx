@@ -20,6 +20,8 @@ const NO_COLUMN_LABEL = 'Not imported';
 /** These are offered only when the file has them. */
 const RARE_FIELDS: ImportField[] = [
   'ageUnit',
+  'active',
+  'inactive',
   'deathDate',
   'thrumId',
   'archiveDate',

@@ -1,6 +1,6 @@
 import { formatWeight, type WeightUnit } from '@thrum/core/clinic';
 import { formatAge, SEX_LABELS } from '@thrum/core/clinical';
-import type { ImportPlan } from '@thrum/core/patientImport';
+import type { ImportPlan, SkippedRow } from '@thrum/core/patientImport';
 import type { Patient } from '@thrum/core/records';
 import { joinParts } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
@@ -19,6 +19,11 @@ import { spacing } from '@/theme/layout';
 const FIRST_PAGE_SIZE = 4;
 const PAGE_SIZE = 50;
 
+interface RowDescription {
+  title: string;
+  subtitle: string;
+}
+
 function describeFields(fields: Partial<Patient>, weightUnit: WeightUnit): string {
   const { name, practiceId, breed, sex, neutered, birthDate, estAgeYears, weightKg } = fields;
   return joinParts([
@@ -32,8 +37,12 @@ function describeFields(fields: Partial<Patient>, weightUnit: WeightUnit): strin
     weightKg !== undefined && formatWeight(weightKg, weightUnit),
     fields.ownerLabel,
     fields.notes && 'Notes',
-    fields.archive && 'Archived',
+    fields.archive && (fields.archive.reason === 'died' ? 'Died, so archived' : 'Archived'),
   ]);
+}
+
+function describeSkippedRow({ rowNumber, name, reason }: SkippedRow): RowDescription {
+  return { title: joinParts([`Row ${rowNumber}`, abbreviateName(name)]), subtitle: reason };
 }
 
 /** The counts of an import with its rows. Once it is done, only the skipped rows are listed. */
@@ -45,12 +54,12 @@ export function ImportSummary({
   isDone: boolean;
 }): ReactElement {
   const { weightUnit } = useClinicSettings();
-  const { additions, updates, unchangedCount, skippedRows } = plan;
+  const { additions, updates, unchangedCount, skippedRows, otherSpeciesRows } = plan;
   const counts = [
     { label: isDone ? 'Added' : 'To add', count: additions.length },
     { label: isDone ? 'Updated' : 'To update', count: updates.length },
     { label: 'Unchanged', count: unchangedCount },
-    { label: 'Skipped', count: skippedRows.length },
+    { label: 'Skipped', count: skippedRows.length + otherSpeciesRows.length },
   ];
 
   return (
@@ -83,13 +92,11 @@ export function ImportSummary({
           subtitle: describeFields(changes, weightUnit),
         })}
       />
+      <PagedSection label="Skipped rows" items={skippedRows} describeItem={describeSkippedRow} />
       <PagedSection
-        label="Skipped rows"
-        items={skippedRows}
-        describeItem={({ rowNumber, name, reason }) => ({
-          title: joinParts([`Row ${rowNumber}`, abbreviateName(name)]),
-          subtitle: reason,
-        })}
+        label="Skipped: other species"
+        items={otherSpeciesRows}
+        describeItem={describeSkippedRow}
       />
     </>
   );
@@ -98,7 +105,7 @@ export function ImportSummary({
 interface PagedSectionProps<TItem> {
   label: string;
   items: TItem[];
-  describeItem: (item: TItem) => { title: string; subtitle: string };
+  describeItem: (item: TItem) => RowDescription;
 }
 
 function PagedSection<TItem>({

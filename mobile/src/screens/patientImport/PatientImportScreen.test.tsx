@@ -38,6 +38,7 @@ describe('PatientImportScreen', () => {
     await pressControl(/^Name/);
     await fireEvent.press(await screen.findByRole('radio', { name: /^Tier/ }));
     await pressControl('Preview');
+    await pressControl('Yes, all are dogs');
 
     expect(await screen.findByText('Pug · 9 kg')).toBeOnTheScreen();
   });

@@ -102,7 +102,7 @@ function StepContent({
       <StateView
         icon="download-outline"
         title="Bring in your patient list"
-        message="Export it from your practice software as a CSV file, with each dog’s name and weight. You see a preview first, and importing again updates by practice ID."
+        message="Export it from your practice software as a CSV file, with each dog’s name, species and weight. You see a preview first, and importing again updates by practice ID."
       />
     );
   }
@@ -145,17 +145,7 @@ function StepContent({
         </>
       );
     case 'preview':
-      return (
-        <>
-          {source.matches.species === undefined && step.plan.additions.length > 0 && (
-            <Notice
-              tone="warning"
-              message="No Species column is matched, so every row counts as a dog."
-            />
-          )}
-          <ImportSummary plan={step.plan} isDone={false} />
-        </>
-      );
+      return <ImportSummary plan={step.plan} isDone={false} />;
     case 'importing':
       return <ImportProgress storedCount={step.storedCount} totalCount={countChanges(step.plan)} />;
     case 'done':
