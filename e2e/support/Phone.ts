@@ -1,11 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 import type { ApiClient } from '@thrum/server/testing';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 /** Time for a theme change and a Skia redraw before a screenshot. */
 const REPAINT_DELAY_MS = 400;
 
 const LAUNCH_TIMEOUT_MS = 60_000;
+
+/** Exceeds the interval within which the app treats two taps at one position as a double tap. */
+const MIN_TAP_INTERVAL_MS = 360;
 
 /** Chromium drops a query's change event when a script reads its value before the next frame. */
 function resendMediaQueryChanges(): void {
@@ -21,6 +25,8 @@ function resendMediaQueryChanges(): void {
 
 /** Drives the app in one browser context. */
 export class Phone {
+  private tapInterval = Promise.resolve();
+
   constructor(
     readonly page: Page,
     private readonly serverUrl: string,
@@ -68,12 +74,19 @@ export class Phone {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** Makes a single tap, however soon it is called after the previous one. */
+  async tapControl(control: Locator): Promise<void> {
+    await this.tapInterval;
+    await control.click();
+    this.tapInterval = setTimeout(MIN_TAP_INTERVAL_MS);
+  }
+
   tapButton(name: string | RegExp): Promise<void> {
-    return this.getButton(name).click();
+    return this.tapControl(this.getButton(name));
   }
 
   selectOption(name: string | RegExp): Promise<void> {
-    return this.page.getByRole('radio', { name, exact: true }).click();
+    return this.tapControl(this.page.getByRole('radio', { name, exact: true }));
   }
 
   fillField(label: string, text: string): Promise<void> {

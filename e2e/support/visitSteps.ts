@@ -4,18 +4,12 @@ import type { Phone } from './Phone';
 export async function openVisit(phone: Phone, patientName = 'Rex'): Promise<void> {
   await phone.tapButton(new RegExp(`^${patientName},`));
   // A visit seeded minutes ago is dated yesterday just after midnight.
-  await phone
-    .getButton(/^(Today|Yesterday),/)
-    .first()
-    .click();
+  await phone.tapControl(phone.getButton(/^(Today|Yesterday),/).first());
 }
 
 /** Goes from Visit detail to the result of the site's newest recording. */
 export function openResult(phone: Phone, siteLabel = 'Mitral'): Promise<void> {
-  return phone
-    .getButton(new RegExp(`^${siteLabel}`))
-    .first()
-    .click();
+  return phone.tapControl(phone.getButton(new RegExp(`^${siteLabel}`)).first());
 }
 
 /** Overrides the displayed result with the grade whose row matches gradeDescription. */
@@ -33,8 +27,9 @@ export async function signVisit(phone: Phone): Promise<void> {
 
 /** Selects an answer on Exam findings. */
 export function selectAnswer(phone: Phone, groupLabel: string, answer: string): Promise<void> {
-  return phone.page
-    .getByRole('radiogroup', { name: groupLabel, exact: true })
-    .getByRole('radio', { name: answer, exact: true })
-    .click();
+  return phone.tapControl(
+    phone.page
+      .getByRole('radiogroup', { name: groupLabel, exact: true })
+      .getByRole('radio', { name: answer, exact: true }),
+  );
 }

@@ -22,9 +22,9 @@ test('acceptance check 1: onboarding as Staff leads to an empty Patients screen'
   await popup.getByRole('link', { name: /Continue|saved/i }).click();
 
   await phone.fillField('Your name', 'Sam Ortiz');
-  await phone.page.getByRole('radio', { name: 'Staff' }).click();
+  await phone.tapControl(phone.page.getByRole('radio', { name: 'Staff' }));
   await phone.fillField('Clinic name', 'Riverside Veterinary Clinic');
-  await phone.page.getByRole('checkbox').click();
+  await phone.tapControl(phone.page.getByRole('checkbox'));
   await phone.tapButton('Continue');
 
   await expect(phone.getText('No patients yet')).toBeVisible();
@@ -64,7 +64,7 @@ test('an invite code joins a colleague to the clinic', async ({
   await secondPhone.fillField('Your name', 'Sam Ortiz');
   await secondPhone.tapButton('Have an invite code?');
   await secondPhone.fillField('Invite code', ` ${inviteCode.toLowerCase()} `);
-  await secondPhone.page.getByRole('checkbox').click();
+  await secondPhone.tapControl(secondPhone.page.getByRole('checkbox'));
   await secondPhone.tapButton('Continue');
 
   await expect(secondPhone.getText('Rex')).toBeVisible();

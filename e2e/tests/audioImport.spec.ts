@@ -22,7 +22,7 @@ test('an M4A file picked offline is converted after a restart', async ({ phone }
 
   await phone.page.reload();
   await expect(phone.getText('1 file ready')).toBeVisible({ timeout: 60_000 });
-  await phone.getText('Open').click();
+  await phone.tapControl(phone.getText('Open'));
   await phone.tapButton('Import as mitral');
 
   await waitForReview(phone);

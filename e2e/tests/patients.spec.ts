@@ -61,7 +61,7 @@ test('acceptance check 12: deleting a patient removes it and its audio files', a
 
   await phone.tapButton('Edit');
   await phone.tapButton('Delete');
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await phone.tapControl(phone.page.getByRole('dialog').getByRole('button', { name: 'Delete' }));
 
   await expect(phone.getText('No patients yet')).toBeVisible();
   expect(await hasAudioFile()).toBe(false);
@@ -90,7 +90,7 @@ test('a test result and a stage that a vet confirms reach the server', async ({ 
 
   await phone.tapButton('Add test');
   await phone.fillField('LA:Ao', '1,3');
-  await phone.page.getByRole('switch').click();
+  await phone.tapControl(phone.page.getByRole('switch'));
   await phone.selectOption('B1');
   await phone.tapButton('Save and confirm stage B1');
 

@@ -7,7 +7,7 @@ import { adjustGrade, openResult, openVisit } from '../support/visitSteps';
 /** Opens the file offered by the share sheet, prints it, and returns its page and the PDF's text. */
 async function printSharedReport(phone) {
   const popupPromise = phone.page.waitForEvent('popup');
-  await phone.page.getByRole('link', { name: 'Open to print' }).click();
+  await phone.tapControl(phone.page.getByRole('link', { name: 'Open to print' }));
   const reportPage = await popupPromise;
   await reportPage.waitForLoadState();
   const pageTexts = await readPdfPages(await printPdf(reportPage));
