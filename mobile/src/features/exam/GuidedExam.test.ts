@@ -170,6 +170,39 @@ describe('Skip, Stop and retakes', () => {
     expect(exam.getState()).toMatchObject({ phase: 'awaitingLift', remainingSites: ['aortic'] });
   });
 
+  it.each([0, 1])('does not record a position that was skipped after %i s', async (delaySec) => {
+    const { exam, emitAudio } = await startExam(['mitral', 'aortic']);
+    await emitAudio(delaySec);
+
+    exam.skipSite();
+    await emitAudio(15);
+
+    expect(exam.getState()).toMatchObject({ phase: 'awaitingLift', remainingSites: ['aortic'] });
+  });
+
+  it('records the next site once the chestpiece has moved from a skipped one', async () => {
+    const { exam, emitAudio, moveChestpiece, recordSite, listTakes } = await startExam();
+    exam.skipSite();
+    await emitAudio(6);
+
+    await moveChestpiece();
+    await recordSite();
+
+    expect(listTakes()).toEqual(['pulmonic 8 s']);
+  });
+
+  it('needs no second lift when the chestpiece was off the chest at the skip', async () => {
+    const { exam, stethoscope, emitAudio, recordSite, listTakes } = await startExam();
+    stethoscope.setChestpieceLifted(true);
+    await emitAudio(3);
+
+    exam.skipSite();
+    stethoscope.setChestpieceLifted(false);
+    await recordSite();
+
+    expect(listTakes()).toEqual(['pulmonic 8 s']);
+  });
+
   it.each([
     [6, ['mitral 6 s']],
     [3, []],

@@ -3,7 +3,7 @@ import { MIN_ANALYSIS_SEC, type Site } from '@thrum/core/records';
 import type { Interruption } from '@/features/recording/interruptions';
 import type { Capture, Recorder } from '@/features/recording/Recorder';
 import { ListenerSet } from '@/services/ListenerSet';
-import { isChestpieceLifted, measureChestContact, type ChestContact } from './chestContact';
+import { createPlacementDetector, isChestpieceLifted, measureChestContact } from './chestContact';
 
 type ExamPhase =
   | 'awaitingLift'
@@ -44,8 +44,8 @@ export class GuidedExam {
   private readonly options: ExamOptions;
   private readonly listeners = new ListenerSet();
   private state: ExamState;
-  /** The site of the last take, until the chestpiece is lifted from it. */
-  private position: { site: Site; contact: ChestContact } | null = null;
+  /** The site that was last recorded or skipped, until the chestpiece has left it. */
+  private position: { site: Site; hasMoved(): boolean } | null = null;
   private unsavedTake: ExamTake | null = null;
   private isSkipRequested = false;
   private isStopRequested = false;
@@ -71,10 +71,15 @@ export class GuidedExam {
 
   /** Discards a take in progress. */
   skipSite(): void {
-    if (this.isWaiting()) return this.awaitSites(this.state.remainingSites.slice(1));
-    if (this.state.phase !== 'recording') return;
-    this.isSkipRequested = true;
-    this.options.recorder.stopCapture();
+    const { recorder } = this.options;
+    if (this.isWaiting()) {
+      const [site, ...laterSites] = this.state.remainingSites;
+      this.position ??= { site, hasMoved: createPlacementDetector(recorder) };
+      this.awaitSites(laterSites);
+    } else if (this.state.phase === 'recording') {
+      this.isSkipRequested = true;
+      recorder.stopCapture();
+    }
   }
 
   /** Records site again, directly after the current one. */
@@ -109,7 +114,7 @@ export class GuidedExam {
 
   private handleInput(): void {
     const { recorder } = this.options;
-    if (this.position && isChestpieceLifted(recorder.inputBuffer, this.position.contact)) {
+    if (this.position?.hasMoved()) {
       this.position = null;
       if (this.isWaiting()) this.awaitSites(this.state.remainingSites);
     } else if (this.state.phase === 'awaitingHeartbeat' && recorder.getState().heartRateBpm) {
@@ -123,7 +128,8 @@ export class GuidedExam {
     this.position = null;
     this.updateState({ phase: 'recording', interruption: null });
     const capture = await recorder.captureAudio(lengthSec);
-    this.position = { site, contact: measureChestContact(recorder.inputBuffer, capture.samples) };
+    const contact = measureChestContact(recorder.inputBuffer, capture.samples);
+    this.position = { site, hasMoved: () => isChestpieceLifted(recorder.inputBuffer, contact) };
     if (this.isSkipRequested) {
       this.isSkipRequested = false;
       this.awaitSites(this.state.remainingSites.slice(1));

@@ -1,4 +1,5 @@
 import { STORED_SAMPLE_RATE_HZ } from '@thrum/core/audio';
+import type { Recorder } from '@/features/recording/Recorder';
 import type { SampleRingBuffer } from '@/features/recording/SampleRingBuffer';
 
 /** Holds a beat even at 40 bpm. */
@@ -12,7 +13,7 @@ const MAX_INTERVAL_RATIO = 2;
 const MAX_LIFT_LENGTH = 1.8 * STORED_SAMPLE_RATE_HZ;
 
 /** How the input sounds with the chestpiece on the chest. */
-export interface ChestContact {
+interface ChestContact {
   /** A peak-to-peak amplitude under this holds no heart sound. */
   quietAmplitude: number;
   /** A quiet stretch of this many samples is too long to be a pause between beats. */
@@ -38,7 +39,7 @@ function listAmplitudes(samples: Float32Array, windowLength: number): number[] {
 /** Measures takeSamples or, when they are too few, the newest samples of inputBuffer. */
 export function measureChestContact(
   inputBuffer: SampleRingBuffer,
-  takeSamples: Float32Array,
+  takeSamples: Float32Array = new Float32Array(),
 ): ChestContact {
   const samples =
     takeSamples.length >= MIN_REFERENCE_LENGTH
@@ -65,4 +66,19 @@ export function measureChestContact(
  */
 export function isChestpieceLifted(inputBuffer: SampleRingBuffer, contact: ChestContact): boolean {
   return getPeakToPeak(inputBuffer.readNewestSamples(contact.liftLength)) <= contact.quietAmplitude;
+}
+
+/**
+ * For a position with no take to measure. The returned function, called after each buffer, is true
+ * once a heartbeat is heard and the input has been off the chest since the detector was created.
+ */
+export function createPlacementDetector({ inputBuffer, getState }: Recorder): () => boolean {
+  let minAmplitude = Infinity;
+  return () => {
+    if (inputBuffer.endIndex < MAX_LIFT_LENGTH) return false;
+    const amplitude = getPeakToPeak(inputBuffer.readNewestSamples(MAX_LIFT_LENGTH));
+    minAmplitude = Math.min(minAmplitude, amplitude);
+    const hasHeartbeat = getState().heartRateBpm !== null;
+    return hasHeartbeat && minAmplitude <= measureChestContact(inputBuffer).quietAmplitude;
+  };
 }

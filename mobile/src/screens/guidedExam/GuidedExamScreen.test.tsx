@@ -123,8 +123,11 @@ it('ends on the visit when the analysis fails offline', async () => {
 });
 
 it('keeps the finished sites after Skip and Stop', async () => {
-  const { recordSite, listVisits } = await startExam();
+  const { stethoscope, recordSite, listVisits } = await startExam();
   await pressControl('Skip site');
+  stethoscope.setChestpieceLifted(true);
+  await act(() => stethoscope.emitAudio(2));
+  stethoscope.setChestpieceLifted(false);
   await recordSite();
   await screen.findByText('Lift the chestpiece');
 
