@@ -8,6 +8,9 @@ config.watchFolders = ['node_modules', 'core', 'mobile'].map((name) =>
   join(module.path, '..', name),
 );
 
+// The web build inlines app.json into expo-constants, but Metro's cache key does not include it.
+config.cacheVersion = JSON.stringify(require('../mobile/app.json'));
+
 // expo-sqlite loads its browser build as an asset.
 config.resolver.assetExts.push('wasm');
 
