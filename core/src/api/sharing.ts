@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../records';
+import { createTextSchema, idSchema, MAX_UTC_OFFSET_MINUTES, timestampSchema } from '../records';
 
 const MAX_QUESTION_LENGTH = 2_000;
-const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 export const SECOND_OPINION_LIFETIME_DAYS = 14;
 
-/** The clinic's offset from UTC, which gives each visit its calendar date; positive is east. */
+/** The clinic's offset from UTC, positive to the east. It dates the visits that have no offset. */
 const utcOffsetMinutesSchema = z.coerce
   .number()
   .int()

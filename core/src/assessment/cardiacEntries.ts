@@ -1,11 +1,24 @@
-import { addDays } from 'date-fns/addDays';
-import type { CardiacEntry, HeartFailure, HeartFailureEntry, Patient, Visit } from '../records';
+import type {
+  CardiacEntry,
+  HeartFailure,
+  HeartFailureEntry,
+  Patient,
+  RecheckEntry,
+  Visit,
+} from '../records';
 import { assessSites } from './sites';
 import { compareByCreation } from './takes';
 import { getVisitDecisions } from './visitDecisions';
-import { sortVisits, toCalendarDate } from './visitHistory';
+import { addToDate, getVisitDate, sortVisits } from './visitHistory';
 
 const MAX_ID_LENGTH = 64;
+const RECHECK_INTERVALS = [
+  { months: 1 },
+  { months: 3 },
+  { months: 6 },
+  { months: 12 },
+  { weeks: 4 },
+];
 const STAGE_HEART_FAILURE: Record<string, HeartFailure | undefined> = {
   C: 'current_or_past',
   D: 'refractory',
@@ -29,7 +42,7 @@ function createVisitEntry(visit: Visit): HeartFailureEntry | null {
   return {
     id: `hf-${visit.id}`.slice(0, MAX_ID_LENGTH),
     kind: 'heart_failure',
-    date: toCalendarDate(addDays(new Date(visit.date), isEntered ? 0 : 1)),
+    date: addToDate(getVisitDate(visit), { days: isEntered ? 0 : 1 }),
     authorId: null,
     authorName: '',
     createdAt: visit.date,
@@ -63,9 +76,23 @@ function listVisitEntries({ cardiacRecord }: Patient, visits: Visit[]): HeartFai
     .filter((entry) => !cardiacRecord.some(({ id }) => id === entry.id));
 }
 
+/** A due date that is an offered interval after the visit moves with it; an appointment stays. */
+function alignRecheckWithVisit(entry: RecheckEntry, visits: Visit[]): RecheckEntry {
+  const visit = visits.find(({ id }) => id === entry.visitId);
+  const date = visit === undefined ? entry.date : getVisitDate(visit);
+  if (date === entry.date) return entry;
+  const interval = RECHECK_INTERVALS.find(
+    (candidate) => addToDate(entry.date, candidate) === entry.dueDate,
+  );
+  return { ...entry, date, dueDate: interval ? addToDate(date, interval) : entry.dueDate };
+}
+
 /** Returns the dog's entries, oldest first, with the heart failure that its visits hold. */
 export function listCardiacEntries(patient: Patient, visits: Visit[]): CardiacEntry[] {
-  return [...patient.cardiacRecord, ...listVisitEntries(patient, visits)].sort(
+  const entries = patient.cardiacRecord.map((entry) =>
+    entry.kind === 'recheck' ? alignRecheckWithVisit(entry, visits) : entry,
+  );
+  return [...entries, ...listVisitEntries(patient, visits)].sort(
     (a, b) => Date.parse(a.date) - Date.parse(b.date) || compareByCreation(a, b),
   );
 }
@@ -86,6 +113,14 @@ export function saveCardiacEntry(patient: Patient, entry: CardiacEntry): Patient
 /** Heart failure is retracted instead, by saving its entry with retractedBy and retractedAt. */
 export function removeCardiacEntry(patient: Patient, entryId: string): Patient {
   return { ...patient, cardiacRecord: patient.cardiacRecord.filter(({ id }) => id !== entryId) };
+}
+
+/** Removes the rechecks that the reviews of visitId set, so that the earlier one applies again. */
+export function removeVisitRechecks(patient: Patient, visitId: string): Patient {
+  const cardiacRecord = patient.cardiacRecord.filter(
+    (entry) => entry.kind !== 'recheck' || entry.visitId !== visitId,
+  );
+  return { ...patient, cardiacRecord };
 }
 
 /** Returns the patient with an entry for the heart failure that deleting visitId would lose. */

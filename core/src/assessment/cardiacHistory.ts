@@ -1,6 +1,5 @@
 import type {
   CardiacEntry,
-  ConfirmedStage,
   DiagnosisEntry,
   DogFacts,
   HeartFailure,
@@ -11,17 +10,18 @@ import type {
   TestEntry,
   Visit,
 } from '../records';
-import { listCardiacEntries } from './cardiacEntries';
+import { getStageHeartFailure, listCardiacEntries } from './cardiacEntries';
 import { isHeartDisease } from './etiologyTable';
 import { assessSites, BASE_SITES, findLoudestTake } from './sites';
-import { compareByCreation, type GradedTake } from './takes';
-import { findLastGrade, sortVisits, toCalendarDate } from './visitHistory';
+import type { GradedTake } from './takes';
+import { findLastGrade, getVisitDate, sortVisits } from './visitHistory';
 
 /** The part of a dog's cardiac record that applies on one date. */
 export interface CardiacHistory {
+  /** The newest entry for each disease, or the one that found none. Oldest first. */
+  diagnoses: DiagnosisEntry[];
+  /** The one among diagnoses that the cause and stage tables use. */
   diagnosis: DiagnosisEntry | null;
-  /** Of the newest diagnosis of MMVD, which a second disease does not end. */
-  confirmedStage: ConfirmedStage | null;
   /** The first entry with the most severe status that no vet has retracted. */
   heartFailure: HeartFailureEntry | null;
   /** Those started and not yet stopped. */
@@ -32,7 +32,7 @@ export interface CardiacHistory {
   recheck: RecheckEntry | null;
   /** Null when no date is set, or the dog has been seen on or after it. */
   recheckDueDate: string | null;
-  /** The date of the recheck entry that awaits imaging; null once a test result follows it. */
+  /** The date of the recheck entry that awaits imaging; null once a test or diagnosis follows it. */
   awaitingImagingSince: string | null;
   /** What the cause and stage tables use of the above. */
   recordFacts: Pick<DogFacts, 'heartFailure' | 'diagnosis'>;
@@ -55,10 +55,59 @@ function getStatus(entry: HeartFailureEntry | null): HeartFailure {
   return entry?.status ?? 'none';
 }
 
-function isImagingAwaited(recheck: RecheckEntry, tests: TestEntry[]): boolean {
-  const followsRecheck = (test: TestEntry): boolean =>
-    test.date === recheck.date ? compareByCreation(test, recheck) > 0 : test.date > recheck.date;
-  return recheck.isAwaitingImaging && !tests.some(followsRecheck);
+/** entries holds recheck, and is sorted oldest first. */
+function isImagingAwaited(recheck: RecheckEntry, entries: CardiacEntry[]): boolean {
+  const laterEntries = entries.slice(entries.indexOf(recheck));
+  return (
+    recheck.isAwaitingImaging &&
+    !laterEntries.some(({ kind }) => kind === 'test' || kind === 'diagnosis')
+  );
+}
+
+function getDiseaseKey({ diagnosis, note }: DiagnosisEntry): string {
+  return diagnosis === 'other' ? `other:${note.toLowerCase()}` : diagnosis;
+}
+
+/** A later entry ends one for the same disease. One that found no disease ends, and is ended by, any. */
+function listCurrentDiagnoses(entries: DiagnosisEntry[]): DiagnosisEntry[] {
+  return entries.filter((entry, index) =>
+    entries
+      .slice(index + 1)
+      .every(
+        (laterEntry) =>
+          isHeartDisease(entry.diagnosis) &&
+          isHeartDisease(laterEntry.diagnosis) &&
+          getDiseaseKey(laterEntry) !== getDiseaseKey(entry),
+      ),
+  );
+}
+
+function getHeartFailureSince(
+  diagnosis: DiagnosisEntry,
+  entries: HeartFailureEntry[],
+): HeartFailure {
+  const laterEntries = entries.filter(
+    ({ date, createdAt }) =>
+      date >= diagnosis.date || Date.parse(createdAt) > Date.parse(diagnosis.createdAt),
+  );
+  return getStatus(findMostSevere(laterEntries));
+}
+
+/**
+ * MMVD keeps its confirmed stage beside a second disease. Heart failure since stage B1 or B2 may
+ * come from either disease, so the other one then decides, and there is no stage.
+ */
+function selectDiagnosis(
+  diagnoses: DiagnosisEntry[],
+  heartFailures: HeartFailureEntry[],
+): DiagnosisEntry | null {
+  const mmvd = diagnoses.find(({ diagnosis }) => diagnosis === 'mmvd');
+  const otherDiagnosis = diagnoses.filter((entry) => entry !== mmvd).at(-1);
+  if (mmvd === undefined || otherDiagnosis === undefined) return diagnoses.at(-1) ?? null;
+  const isStageCurrent =
+    getStageHeartFailure(mmvd.stage) !== 'none' ||
+    getHeartFailureSince(mmvd, heartFailures) === 'none';
+  return isStageCurrent ? mmvd : otherDiagnosis;
 }
 
 function isNewOrLouder(take: GradedTake, previousTake: GradedTake): boolean {
@@ -71,7 +120,7 @@ function isNewOrLouder(take: GradedTake, previousTake: GradedTake): boolean {
  * found no disease accounts for no murmur once one of visits has had a new or louder murmur.
  */
 function getDiagnosedGrade(diagnosis: DiagnosisEntry, visits: Visit[]): number | null {
-  const isLater = ({ date }: Visit): boolean => toCalendarDate(date) > diagnosis.date;
+  const isLater = (visit: Visit): boolean => getVisitDate(visit) > diagnosis.date;
   const lastGrade = findLastGrade(visits.filter((visit) => !isLater(visit)));
   if (isHeartDisease(diagnosis.diagnosis)) return lastGrade?.grade ?? null;
 
@@ -89,36 +138,31 @@ export function getCardiacHistory(
   calendarDate: string,
 ): CardiacHistory {
   const entries = listCardiacEntries(patient, visits).filter(({ date }) => date <= calendarDate);
-  const pastVisits = visits.filter((visit) => toCalendarDate(visit.date) <= calendarDate);
+  const pastVisits = visits.filter((visit) => getVisitDate(visit) <= calendarDate);
 
-  const diagnoses = filterByKind(entries, 'diagnosis');
-  const diagnosis = diagnoses.at(-1) ?? null;
+  const diagnoses = listCurrentDiagnoses(filterByKind(entries, 'diagnosis'));
   const heartFailures = filterByKind(entries, 'heart_failure').filter(
     ({ retractedBy }) => retractedBy === null,
   );
   const heartFailure = findMostSevere(heartFailures);
-  const tests = filterByKind(entries, 'test').reverse();
+  const diagnosis = selectDiagnosis(diagnoses, heartFailures);
   const recheck = filterByKind(entries, 'recheck').at(-1) ?? null;
   const isRecheckKept = (dueDate: string, entryDate: string): boolean =>
-    pastVisits
-      .map((visit) => toCalendarDate(visit.date))
-      .some((visitDate) => visitDate >= dueDate && visitDate > entryDate);
+    pastVisits.map(getVisitDate).some((visitDate) => visitDate >= dueDate && visitDate > entryDate);
 
   return {
+    diagnoses,
     diagnosis,
-    confirmedStage:
-      diagnoses.filter((entry) => entry.stage !== null || !isHeartDisease(entry.diagnosis)).at(-1)
-        ?.stage ?? null,
     heartFailure,
     medications: filterByKind(entries, 'medication').filter(
       ({ stopDate }) => stopDate === null || stopDate > calendarDate,
     ),
-    tests,
+    tests: filterByKind(entries, 'test').reverse(),
     recheck,
     recheckDueDate:
       recheck?.dueDate && !isRecheckKept(recheck.dueDate, recheck.date) ? recheck.dueDate : null,
     awaitingImagingSince:
-      recheck !== null && isImagingAwaited(recheck, tests) ? recheck.date : null,
+      recheck !== null && isImagingAwaited(recheck, entries) ? recheck.date : null,
     recordFacts: {
       heartFailure: getStatus(heartFailure),
       diagnosis: diagnosis && {
@@ -126,15 +170,7 @@ export function getCardiacHistory(
         diagnosis: diagnosis.diagnosis,
         stage: diagnosis.stage,
         murmurGrade: getDiagnosedGrade(diagnosis, pastVisits),
-        heartFailureSince: getStatus(
-          findMostSevere(
-            heartFailures.filter(
-              (entry) =>
-                entry.date >= diagnosis.date ||
-                Date.parse(entry.createdAt) > Date.parse(diagnosis.createdAt),
-            ),
-          ),
-        ),
+        heartFailureSince: getHeartFailureSince(diagnosis, heartFailures),
       },
     },
   };

@@ -148,8 +148,10 @@ export interface ClinicalNote {
 export function listClinicalNotes(
   grade: number | null,
   { diagnosis, weightKg }: DogFacts,
+  diagnoses: DiagnosisEntry[],
 ): ClinicalNote[] {
-  if (grade === 0 && isLargeDog(weightKg) && diagnosis?.diagnosis !== 'dilated_cardiomyopathy') {
+  const hasCardiomyopathy = diagnoses.some((entry) => entry.diagnosis === 'dilated_cardiomyopathy');
+  if (grade === 0 && isLargeDog(weightKg) && !hasCardiomyopathy) {
     return [{ code: 'silent_cardiomyopathy', text: SILENT_CARDIOMYOPATHY_NOTE }];
   }
   const isLouderB1 =

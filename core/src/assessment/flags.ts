@@ -159,17 +159,17 @@ export function listCoverageFlags(sites: SiteAssessment[], ageYears: number | nu
  * them, a stage or a pathological cause implies heart disease.
  */
 export function listHistoryFlags(
-  { heartFailure, diagnosis, confirmedStage, medications }: CardiacHistory,
+  { heartFailure, diagnoses, medications }: CardiacHistory,
   { etiology, stage }: CauseAndStage,
   grade: number | null,
 ): Flag[] {
   const statuses = [
     heartFailure?.status,
     getStageHeartFailure(stage.value),
-    getStageHeartFailure(confirmedStage),
+    ...diagnoses.map((entry) => getStageHeartFailure(entry.stage)),
   ];
   const isRefractory = statuses.includes('refractory');
-  const hasDisease = diagnosis !== null && isHeartDisease(diagnosis.diagnosis);
+  const hasDisease = diagnoses.some(({ diagnosis }) => isHeartDisease(diagnosis));
   const isPathological = etiology.value !== 'unknown' && etiology.value !== 'flow_innocent';
   return createFlags([
     [

@@ -35,7 +35,7 @@ import {
   type SiteAssessment,
 } from './sites';
 import type { GradedTake, Take } from './takes';
-import { findLastGrade, listWeighedVisits, toCalendarDate, type VisitGrade } from './visitHistory';
+import { findLastGrade, getVisitDate, listWeighedVisits, type VisitGrade } from './visitHistory';
 import { getDogFacts, getVisitResult } from './visitResult';
 
 /** Everything that a list, a trend, a screen or a report says about a visit. */
@@ -103,7 +103,7 @@ export function getVisitAssessment(
 ): VisitAssessment {
   const otherVisits = patientVisits.filter(({ id }) => id !== visit.id);
   const visits = [...otherVisits, visit];
-  const history = getCardiacHistory(patient, visits, toCalendarDate(visit.date));
+  const history = getCardiacHistory(patient, visits, getVisitDate(visit));
   const result = getVisitResult(
     patient,
     visit,
@@ -155,7 +155,7 @@ export function getVisitAssessment(
     diagnosis,
     history,
     flags,
-    notes: listClinicalNotes(grade, dogFacts),
+    notes: listClinicalNotes(grade, dogFacts, history.diagnoses),
     isIncomplete,
     isClear: grade === 0 && flags.length === 0,
   };

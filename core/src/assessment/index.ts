@@ -2,6 +2,7 @@ export {
   keepHeartFailure,
   listCardiacEntries,
   removeCardiacEntry,
+  removeVisitRechecks,
   saveCardiacEntry,
 } from './cardiacEntries';
 export { getCardiacHistory, type CardiacHistory } from './cardiacHistory';
@@ -42,4 +43,11 @@ export {
   type TakeStatus,
 } from './takes';
 export * from './visitEdits';
-export { findLastGrade, getLastWeighing, toCalendarDate } from './visitHistory';
+export {
+  addToDate,
+  findLastGrade,
+  getLastWeighing,
+  getVisitDate,
+  getVisitDateFields,
+  toCalendarDate,
+} from './visitHistory';

@@ -36,12 +36,15 @@ function isPossibleProgression({ grade, stage, notes }: VisitAssessment): boolea
   );
 }
 
-/** Heart failure that has no stage, as in a large dog, is rechecked as often as stage C or D. */
+/**
+ * Heart failure that has no stage, as in a large dog, is rechecked as often as stage C or D. A
+ * second disease shortens the interval of stage B1.
+ */
 function getConditionOffer(
   stage: VisitAssessment['stage'],
-  { heartFailure, diagnosis }: CardiacHistory['recordFacts'],
+  { recordFacts: { heartFailure, diagnosis }, diagnoses }: CardiacHistory,
 ): { interval: { months: number }; reason: string } | null {
-  if (stage.value !== 'indeterminate') {
+  if (stage.value !== 'indeterminate' && (stage.value !== 'B1' || diagnoses.length < 2)) {
     return { interval: { months: STAGE_INTERVAL_MONTHS[stage.value] }, reason: stage.label };
   }
   if (heartFailure !== 'none') {
@@ -54,11 +57,11 @@ function getConditionOffer(
 }
 
 function getIntervalOffer(assessment: VisitAssessment): Omit<RecheckOffer, 'isAwaitingImaging'> {
-  const { grade, stage, dogFacts } = assessment;
+  const { grade, stage, dogFacts, history } = assessment;
   if (isPossibleProgression(assessment)) {
     return { interval: { months: STAGE_INTERVAL_MONTHS.B2 }, reason: 'a louder murmur' };
   }
-  const conditionOffer = getConditionOffer(stage, dogFacts);
+  const conditionOffer = getConditionOffer(stage, history);
   if (conditionOffer !== null) return conditionOffer;
   const isSoft = grade !== null && grade > 0 && grade <= MAX_SOFT_GRADE;
   return isSoft && isPuppy(dogFacts.ageYears)
@@ -87,9 +90,9 @@ export function getRecheckOffer(assessment: VisitAssessment): RecheckOffer {
  * recheck, or null unless that date is earlier than the recheck's.
  */
 export function findEarlierDueDate({ stage, history }: PatientAssessment): string | null {
-  const { recheck, recheckDueDate, diagnosis, heartFailure, recordFacts } = history;
-  const offer = getConditionOffer(stage, recordFacts);
-  const newestEntry = [diagnosis, heartFailure]
+  const { recheck, recheckDueDate, diagnoses, heartFailure } = history;
+  const offer = getConditionOffer(stage, history);
+  const newestEntry = [...diagnoses, heartFailure]
     .filter((entry) => entry !== null)
     .sort(compareByCreation)
     .at(-1);

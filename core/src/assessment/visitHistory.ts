@@ -1,3 +1,6 @@
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import { addMinutes } from 'date-fns/addMinutes';
 import { endOfDay } from 'date-fns/endOfDay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,6 +10,7 @@ import { assessSites, findLoudestTake } from './sites';
 
 export interface VisitGrade {
   visitId: string;
+  /** A calendar date. */
   date: string;
   grade: number;
 }
@@ -22,6 +26,26 @@ export function toCalendarDate(instant: string | Date): string {
   return lightFormat(new Date(instant), 'yyyy-MM-dd');
 }
 
+/** Returns the calendar date that is duration after calendarDate. */
+export function addToDate(calendarDate: string, duration: Duration): string {
+  return toCalendarDate(add(parseISO(calendarDate), duration));
+}
+
+/** Returns the fields that date a visit at instant, in the local time zone. */
+export function getVisitDateFields(instant: string): Pick<Visit, 'date' | 'utcOffsetMinutes'> {
+  // Subtraction, because negation would give -0 at UTC.
+  return { date: instant, utcOffsetMinutes: 0 - new Date(instant).getTimezoneOffset() };
+}
+
+/** Returns the calendar date (YYYY-MM-DD) of the visit where it took place. */
+export function getVisitDate({
+  date,
+  utcOffsetMinutes,
+}: Pick<Visit, 'date' | 'utcOffsetMinutes'>): string {
+  if (utcOffsetMinutes === null) return toCalendarDate(date);
+  return addMinutes(date, utcOffsetMinutes).toISOString().split('T')[0];
+}
+
 /** Orders oldest first. The id breaks ties, so that every phone computes the same order. */
 export function sortVisits(visits: Visit[]): Visit[] {
   return [...visits].sort(
@@ -33,7 +57,7 @@ export function sortVisits(visits: Visit[]): Visit[] {
 export function findLastGrade(visits: Visit[]): VisitGrade | null {
   for (const visit of sortVisits(visits).reverse()) {
     const grade = getSignedResult(visit)?.grade ?? findLoudestTake(assessSites(visit))?.grade;
-    if (grade !== undefined) return { visitId: visit.id, date: visit.date, grade };
+    if (grade !== undefined) return { visitId: visit.id, date: getVisitDate(visit), grade };
   }
   return null;
 }
@@ -69,21 +93,20 @@ export function getLastWeighing(patient: Patient, visits: Visit[], calendarDate:
         ? Math.max(0, ...unstatedVisitTimesMs)
         : Date.parse(patient.weighedAt),
   };
-  const endMs = getEndMs(calendarDate);
   const weighings = [
-    ...listWeighedVisits(visits).map(({ weightKg, date }) =>
-      createWeighing(weightKg, Date.parse(date)),
-    ),
+    ...listWeighedVisits(visits)
+      .filter((visit) => getVisitDate(visit) <= calendarDate)
+      .map(({ weightKg, date }) => createWeighing(weightKg, Date.parse(date))),
     ...patient.cardiacRecord.flatMap((entry) =>
-      entry.kind === 'test' && entry.weightKg !== null
+      entry.kind === 'test' && entry.weightKg !== null && entry.date <= calendarDate
         ? createWeighing(
             entry.weightKg,
             Math.min(Date.parse(entry.createdAt), getEndMs(entry.date)),
           )
         : [],
     ),
-    profileWeighing,
-  ].filter(({ timeMs }) => timeMs <= endMs);
+    ...(profileWeighing.timeMs <= getEndMs(calendarDate) ? [profileWeighing] : []),
+  ];
 
   const { weightKg, weighedAt } =
     weighings.sort((a, b) => a.timeMs - b.timeMs).at(-1) ?? profileWeighing;

@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import { getAgeYears } from '../clinical/age';
 import { isLessSevere, type DogFacts, type Patient, type Visit } from '../records';
 import { getCardiacHistory, type CardiacHistory } from './cardiacHistory';
@@ -6,7 +7,7 @@ import { getCauseAndStage, type CauseAndStage, type Finding } from './causeAndSt
 import { assessSitesAsSigned, getSignedResult, type SignedResult } from './review';
 import { assessSites, findLoudestTake, listSiteResults, type SiteAssessment } from './sites';
 import { getVisitDecisions } from './visitDecisions';
-import { getLastWeighing, toCalendarDate } from './visitHistory';
+import { getLastWeighing, getVisitDate } from './visitHistory';
 
 /** A profile weight typed this soon after a visit corrects the one that the visit carried over. */
 const WEIGHT_CORRECTION_DAYS = 30;
@@ -22,7 +23,7 @@ export interface VisitResult extends CauseAndStage {
 
 /** The profile keeps only its newest weight, so an overwritten one remains only in visit.weightKg. */
 function getCarriedWeightKg(patient: Patient, visit: Visit, visits: Visit[]): number {
-  const { weightKg, weighedAt } = getLastWeighing(patient, visits, toCalendarDate(visit.date));
+  const { weightKg, weighedAt } = getLastWeighing(patient, visits, getVisitDate(visit));
   const countDaysAfterVisit = (instant: string | null): number =>
     instant === null ? 0 : differenceInCalendarDays(instant, visit.date);
   const profileDayCount = countDaysAfterVisit(patient.weighedAt);
@@ -39,7 +40,7 @@ export function getDogFacts(
 ): DogFacts {
   const isCarriedOver = visit.isWeightMeasured === false;
   return {
-    ageYears: getAgeYears(patient, new Date(visit.date)),
+    ageYears: getAgeYears(patient, parseISO(getVisitDate(visit))),
     weightKg: isCarriedOver ? getCarriedWeightKg(patient, visit, visits) : visit.weightKg,
     ...history.recordFacts,
   };
@@ -78,11 +79,7 @@ function getCorrectedFacts(
   const cardiacRecord = patient.cardiacRecord.filter(
     ({ kind, id }) => kind !== 'diagnosis' || id === signedFacts.diagnosis?.entryId,
   );
-  const history = getCardiacHistory(
-    { ...patient, cardiacRecord },
-    visits,
-    toCalendarDate(visit.date),
-  );
+  const history = getCardiacHistory({ ...patient, cardiacRecord }, visits, getVisitDate(visit));
   return getDogFacts(patient, visit, visits, history);
 }
 

@@ -1,6 +1,7 @@
 import {
   formatDiagnosis,
   getLviddn,
+  getVisitDate,
   listCardiacEntries,
   toCalendarDate,
   type AssessedVisit,
@@ -102,7 +103,7 @@ function getReviewerName(
 const visitTable = createTable('visits.csv', ({ assessment }) => [...assessment.visits].reverse(), [
   ...DOG_COLUMNS,
   ['Visit ID', ({ visit }) => visit.id],
-  ['Date', ({ visit }) => toCalendarDate(visit.date)],
+  ['Date', ({ visit }) => getVisitDate(visit)],
   ['Status', ({ assessment }) => VISIT_STATUS_LABELS[assessment.status]],
   ['Reviewed by', getReviewerName],
   ['Reviewed at', ({ assessment }) => assessment.review?.signedAt],

@@ -117,6 +117,8 @@ export const recheckEntrySchema = createRecordSchema({
   dueDate: calendarDateSchema.nullable(),
   plan: createTextSchema(MAX_LINE_LENGTH),
   isAwaitingImaging: z.boolean(),
+  /** The visit whose review set it. The entry follows a correction of that visit's date. */
+  visitId: idSchema.optional(),
 });
 export type RecheckEntry = z.infer<typeof recheckEntrySchema>;
 

@@ -6,6 +6,8 @@ export const MIN_WEIGHT_KG = 0.5;
 export const MAX_WEIGHT_KG = 100;
 export const MAX_AGE_YEARS = 30;
 
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+
 export const MIN_GAIN = 1;
 export const MAX_GAIN = 40;
 

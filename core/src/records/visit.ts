@@ -11,7 +11,7 @@ import {
   weightKgSchema,
 } from './fields';
 import { heartFailureSchema } from './findings';
-import { MAX_RECORDING_COUNT } from './limits';
+import { MAX_RECORDING_COUNT, MAX_UTC_OFFSET_MINUTES } from './limits';
 import { recordingSchema } from './recording';
 import { signatureSchema } from './signature';
 import { roleSchema } from './user';
@@ -38,6 +38,13 @@ export const visitSchema = createRecordSchema({
   id: idSchema,
   patientId: idSchema,
   date: timestampSchema,
+  /** Local time minus UTC where the visit took place. When null, the reader's time zone applies. */
+  utcOffsetMinutes: z
+    .int()
+    .min(-MAX_UTC_OFFSET_MINUTES)
+    .max(MAX_UTC_OFFSET_MINUTES)
+    .nullable()
+    .default(null),
   weightKg: weightKgSchema,
   /** False when weightKg was carried over; null when that is not stated. */
   isWeightMeasured: z.boolean().nullable().default(null),

@@ -245,6 +245,17 @@ describe('reports that follow the cardiac record', () => {
     },
   );
 
+  it('states both of two diagnoses, and the stage of the valve disease', () => {
+    const secondDiagnosis = { id: 'diagnosis-2', diagnosis: 'pulmonic_stenosis', stage: null };
+
+    const { owner, colleague } = renderCase({
+      entries: [createDiagnosisFixture(), createDiagnosisFixture(secondDiagnosis)],
+    });
+
+    expect(owner).toMatch(/Leaky mitral valve.+Stage B2.+pulmonic stenosis/);
+    expect(colleague).toMatch(/MMVD, stage B2: confirmed.+Pulmonic stenosis: confirmed/);
+  });
+
   describe('with entries made after the review', () => {
     const date = '2027-01-15';
     const source = editPatient(sign(createSourceFixture({ today: '2027-01-20' })), {

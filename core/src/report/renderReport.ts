@@ -1,4 +1,4 @@
-import { toCalendarDate } from '../assessment';
+import { getVisitDate } from '../assessment';
 import { html, type Html } from '../html';
 import type { ReportTemplate } from '../records';
 import { COLLEAGUE_STYLES } from './colleague/colleagueStyles';
@@ -35,7 +35,7 @@ export function getReportTitle(
 ): string {
   const subject = template === 'owner' ? 'heart' : 'auscultation';
   const patientCode = patient.practiceId || getDigest([patient.id]).slice(0, PATIENT_CODE_LENGTH);
-  return `${patient.name} ${patientCode} ${subject} report ${toCalendarDate(visit.date)}`;
+  return `${patient.name} ${patientCode} ${subject} report ${getVisitDate(visit)}`;
 }
 
 function renderBody(content: ReportContent, options: ReportOptions, audio: ReportAudio): Html {
@@ -76,7 +76,7 @@ export function renderReport(
 
 /** Returns a digest of the report's text and recordings. The passing of days alone keeps it. */
 export function getReportDigest(content: ReportContent, options: ReportOptions): string {
-  const undatedContent = { ...content, recordDate: toCalendarDate(content.visit.date) };
+  const undatedContent = { ...content, recordDate: getVisitDate(content.visit) };
   const sections = options.sections.filter((section) => section !== 'graph');
   const body = String(renderBody(undatedContent, { ...options, sections }, {}));
   return getDigest([

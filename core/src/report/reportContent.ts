@@ -1,13 +1,13 @@
 import {
   findLastGrade,
   getPatientAssessment,
+  getVisitDate,
   listHistoryFlags,
   sortFlags,
-  toCalendarDate,
   type AssessedVisit,
   type CardiacHistory,
-  type ExplainedCauseAndStage,
   type ClinicalNote,
+  type ExplainedCauseAndStage,
   type Flag,
   type FlagCode,
   type PatientAssessment,
@@ -72,7 +72,7 @@ export interface ReportContent extends ExplainedCauseAndStage {
 
 function getTrendPoint({ visit, assessment }: AssessedVisit): TrendPoint {
   return {
-    date: visit.date,
+    date: getVisitDate(visit),
     weightKg: assessment.measuredWeightKg,
     grade: assessment.grade,
     isGradeAdjusted: assessment.loudestTake?.gradeSource === 'adjusted',
@@ -82,7 +82,7 @@ function getTrendPoint({ visit, assessment }: AssessedVisit): TrendPoint {
 }
 
 function getGradeOn(visits: Visit[], calendarDate: string): number | null {
-  const earlierVisits = visits.filter(({ date }) => toCalendarDate(date) <= calendarDate);
+  const earlierVisits = visits.filter((visit) => getVisitDate(visit) <= calendarDate);
   return findLastGrade(earlierVisits)?.grade ?? null;
 }
 
@@ -103,7 +103,7 @@ export function getReportContent(source: ReportSource): ReportContent {
   const otherVisits = source.visits.filter(({ id }) => id !== visit.id);
   const earlierVisits = otherVisits.filter(({ date }) => Date.parse(date) < Date.parse(visit.date));
   const isLatestVisit = earlierVisits.length === otherVisits.length;
-  const visitDate = toCalendarDate(visit.date);
+  const visitDate = getVisitDate(visit);
   const recordDate = isLatestVisit && today > visitDate ? today : visitDate;
   const visits = [...earlierVisits, visit];
 

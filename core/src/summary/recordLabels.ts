@@ -41,3 +41,13 @@ export function formatStagedDiagnosis(entry: DiagnosisEntry): string {
 export function getCauseHeading({ etiology }: Pick<VisitAssessment, 'etiology'>): string {
   return etiology.source === 'diagnosis' ? 'Diagnosis' : 'Likely cause';
 }
+
+/** Returns a line for each confirmed disease besides the one that gives the cause and stage. */
+export function listOtherDiagnosisLines({
+  diagnosis,
+  history,
+}: Pick<VisitAssessment, 'diagnosis' | 'history'>): string[] {
+  return history.diagnoses
+    .filter((entry) => history.diagnoses.length > 1 && entry.id !== diagnosis?.id)
+    .map((entry) => `Also confirmed: ${formatStagedDiagnosis(entry)}`);
+}

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { getLviddn, type SiteAssessment, type Take } from '../assessment';
 import { formatWeight, type WeightUnit } from '../clinic';
 import { getAgeYears, formatAge } from '../clinical/age';
@@ -39,7 +40,7 @@ export function joinParts(parts: (string | false | null | undefined)[], separato
 
 /** Returns the breed, the age on visitDate and the sex. It holds no owner details. */
 export function formatSignalment(patient: Patient, visitDate: string): string {
-  const ageYears = getAgeYears(patient, new Date(visitDate));
+  const ageYears = getAgeYears(patient, parseISO(visitDate));
   return joinParts([
     patient.breed,
     ageYears === null ? 'Age unknown' : formatAge(ageYears),

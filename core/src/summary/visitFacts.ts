@@ -74,15 +74,15 @@ function listRecordFacts(
   { history }: VisitAssessment,
   { weightUnit, dateOrder }: SummarySettings,
 ): VisitFact[] {
-  const { diagnosis, heartFailure, tests, medications, recheckDueDate, awaitingImagingSince } =
+  const { diagnoses, heartFailure, tests, medications, recheckDueDate, awaitingImagingSince } =
     history;
   const formatDate = (date: string): string => formatDateInOrder(date, dateOrder);
-  const diagnosisLines = diagnosis && [
+  const diagnosisLines = diagnoses.flatMap((diagnosis) => [
     formatStagedDiagnosis(diagnosis),
     joinParts([`Confirmed ${formatDate(diagnosis.date)}`, diagnosis.authorName], ' by '),
-  ];
+  ]);
   return [
-    { label: 'Diagnosis', lines: diagnosisLines ?? [] },
+    { label: 'Diagnosis', lines: diagnosisLines },
     {
       label: 'Heart failure',
       lines:

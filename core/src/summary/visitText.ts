@@ -1,4 +1,4 @@
-import type { VisitAssessment } from '../assessment';
+import { getVisitDate, type VisitAssessment } from '../assessment';
 import { formatDateInOrder } from '../clinic';
 import { DISCLAIMER, IMAGING_NOTE, SITE_LABELS, VALIDATION_NOTE } from '../clinical/labels';
 import type { ClinicMember, Patient, Visit } from '../records';
@@ -42,11 +42,11 @@ export function formatVisitText({
   ];
 
   return [
-    `Cardiac auscultation, ${formatDateInOrder(visit.date, settings.dateOrder)}`,
+    `Cardiac auscultation, ${formatDateInOrder(getVisitDate(visit), settings.dateOrder)}`,
     joinParts([
       patient.name,
       patient.practiceId && `ID ${patient.practiceId}`,
-      formatSignalment(patient, visit.date),
+      formatSignalment(patient, getVisitDate(visit)),
     ]),
     '',
     ...facts.map(formatFact),

@@ -27,7 +27,10 @@ const DECISION_RULES: ObjectRules = {
 export const VISIT_MERGE_RULES: MergeRules<Visit> = {
   notesField: 'clinicianNotes',
   derivedFields: ['edits', 'status', 'reviewedBy', 'reviewedAt'],
-  linkedFields: [['weightKg', 'isWeightMeasured']],
+  linkedFields: [
+    ['weightKg', 'isWeightMeasured'],
+    ['date', 'utcOffsetMinutes'],
+  ],
   objects: { findings: {} },
   lists: {
     recordings: () => ({}),

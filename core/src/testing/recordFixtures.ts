@@ -147,6 +147,7 @@ export function createVisitFixture(overrides: Partial<Visit> = {}): Visit {
     patientId: 'patient-1',
     date: TIMESTAMP,
     weightKg: 9,
+    utcOffsetMinutes: null,
     isWeightMeasured: null,
     status: 'analyzed',
     clinicianNotes: '',

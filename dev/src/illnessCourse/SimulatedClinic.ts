@@ -1,6 +1,7 @@
 import {
   getPatientAssessment,
   getVisitAssessment,
+  getVisitDate,
   saveCardiacEntry,
   setExamFindings,
   toCalendarDate,
@@ -168,7 +169,7 @@ export class SimulatedClinic {
     const { phone } = this.vet;
     const { patient, visit, visits } = await readLatestVisit(phone, patientId);
     const assessment = getVisitAssessment(patient, visit, visits);
-    const recheck = getRecheckFields(assessment, getInitialChoice(visit.date, assessment));
+    const recheck = getRecheckFields(assessment, getInitialChoice(getVisitDate(visit), assessment));
     await phone.visits.reviewVisit(visit, { signer: phone.user, recheck });
     await this.syncPhones();
   }

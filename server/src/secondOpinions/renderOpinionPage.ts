@@ -1,4 +1,4 @@
-import type { SiteAssessment, Take } from '@thrum/core/assessment';
+import { getVisitDate, type SiteAssessment, type Take } from '@thrum/core/assessment';
 import { formatDateInOrder, type ResolvedSettings } from '@thrum/core/clinic';
 import {
   DISCLAIMER,
@@ -153,10 +153,10 @@ export function renderOpinionPage(content: OpinionContent): string {
           <h1>
             ${patient.name}
             <span
-              >${joinParts([patient.practiceId && `ID ${patient.practiceId}`, `Recorded ${formatDate(visit.date)}`])}</span
+              >${joinParts([patient.practiceId && `ID ${patient.practiceId}`, `Recorded ${formatDate(getVisitDate(visit))}`])}</span
             >
           </h1>
-          <p>${formatSignalment(patient, visit.date)}</p>
+          <p>${formatSignalment(patient, getVisitDate(visit))}</p>
         </section>
         <section class="question">
           <h2>${content.authorName} asks</h2>

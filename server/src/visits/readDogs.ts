@@ -1,5 +1,6 @@
 import { patientSchema, visitSchema, type Patient, type Visit } from '@thrum/core/records';
 import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import type { Queryable } from '../database/connection';
 import { patients, visits } from '../database/recordTables';
@@ -38,7 +39,12 @@ export function shiftDogToClinicTime(dog: StoredDog, utcOffsetMinutes: number): 
         }),
       })),
     },
-    visits: dog.visits.map((visit) => ({ ...visit, date: shiftInstant(visit.date) })),
+    visits: dog.visits.map((visit) => {
+      const date = shiftInstant(visit.date);
+      const visitOffsetMinutes = visit.utcOffsetMinutes ?? utcOffsetMinutes;
+      const shiftMinutes = differenceInMinutes(date, visit.date);
+      return { ...visit, date, utcOffsetMinutes: visitOffsetMinutes - shiftMinutes };
+    }),
   };
 }
 

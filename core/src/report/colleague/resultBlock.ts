@@ -1,8 +1,9 @@
-import { formatDiagnosis, type FindingSource } from '../../assessment';
+import type { FindingSource } from '../../assessment';
 import { formatDateInOrder } from '../../clinic';
 import { getGradeWord, LOW_CONFIDENCE_LABEL, RHYTHM_LABELS } from '../../clinical';
 import { html, type Html } from '../../html';
-import { formatGrade, getCauseHeading, joinParts } from '../../summary';
+import type { DiagnosisEntry } from '../../records';
+import { formatGrade, formatStagedDiagnosis, getCauseHeading, joinParts } from '../../summary';
 import { CHIP_HEIGHT_PX, type Block } from '../layout/blocks';
 import {
   ADJUSTED_CHIP,
@@ -121,12 +122,8 @@ function describeReasons({ etiology, stage, assessment }: ReportContent): string
   );
 }
 
-function describeDiagnosis({ history: { diagnosis }, settings }: ReportContent): string | null {
-  if (diagnosis === null) return null;
-  const name = joinParts(
-    [formatDiagnosis(diagnosis), diagnosis.stage && `stage ${diagnosis.stage}`],
-    ', ',
-  );
+function describeDiagnosis({ settings }: ReportContent, diagnosis: DiagnosisEntry): string {
+  const name = formatStagedDiagnosis(diagnosis);
   const date = formatDateInOrder(diagnosis.date, settings.dateOrder);
   return `${joinParts([`${name}: confirmed ${date}`, diagnosis.authorName], ' by ')}.`;
 }
@@ -136,7 +133,7 @@ function describeCaveats(content: ReportContent): string {
   const { assessment, isUpdatedByRecord, isLatestVisit } = content;
   return joinParts(
     [
-      describeDiagnosis(content),
+      ...content.history.diagnoses.map((diagnosis) => describeDiagnosis(content, diagnosis)),
       describeReasons(content),
       ...content.notes.map(({ text }) => text),
       isUpdatedByRecord &&

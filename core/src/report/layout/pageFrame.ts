@@ -1,3 +1,4 @@
+import { getVisitDate } from '../../assessment';
 import { formatDateInOrder, type PaperSize } from '../../clinic';
 import { DISCLAIMER, IMAGING_NOTE } from '../../clinical';
 import { html, type Html } from '../../html';
@@ -60,7 +61,7 @@ function createHeader(content: ReportContent, title: string): Block {
     <div class="header-patient">
       <p><b dir="auto">${name}</b>${ownerLabel && html` · <bdi>${ownerLabel}</bdi>`}</p>
       ${practiceId && html`<p>${idLabel}</p>`}
-      <p>${formatDateInOrder(visit.date, settings.dateOrder, 'longDate')}</p>
+      <p>${formatDateInOrder(getVisitDate(visit), settings.dateOrder, 'longDate')}</p>
     </div>
   </header>`;
   return { markup, heightPx };

@@ -18,7 +18,7 @@ import { countLines } from '../layout/wrapText';
 import { findFlag, type ReportContent } from '../reportContent';
 import type { EditableText } from '../reportTexts';
 import { DIAGNOSIS_TOPICS } from './ownerTopics';
-import { getHeadline, getStatedDiagnosis } from './ownerWording';
+import { getHeadline, listStatedDiagnoses } from './ownerWording';
 import { insertName } from './patientName';
 
 const COLUMN_WIDTH_PX = 525;
@@ -91,16 +91,15 @@ function createFact(label: string, value: string, detail = '', chip?: Html | fal
 /** Only a confirmed stage is printed. */
 function listFacts(content: ReportContent): Block[] {
   const { assessment, etiology, stage, settings } = content;
-  const diagnosis = getStatedDiagnosis(content);
   const facts: Block[] = [];
-  if (diagnosis !== null) {
+  for (const diagnosis of listStatedDiagnoses(content)) {
     const name = DIAGNOSIS_TOPICS[diagnosis.diagnosis].name ?? formatDiagnosis(diagnosis);
     const date = formatDateInOrder(diagnosis.date, settings.dateOrder);
     const confirmation = joinParts([`, confirmed ${date}`, diagnosis.authorName], ' by ');
     facts.push(createFact('Diagnosis', name, confirmation));
-  }
-  if (stage.source === 'diagnosis') {
-    facts.push(createFact('Stage', stage.value, `: ${STAGE_MEANINGS[stage.value]}`));
+    if (stage.source === 'diagnosis' && diagnosis.stage !== null) {
+      facts.push(createFact('Stage', stage.value, `: ${STAGE_MEANINGS[stage.value]}`));
+    }
   }
   const isAdjusted = etiology.source === 'adjusted';
   if (isAdjusted || (assessment.grade && etiology.source !== 'diagnosis')) {

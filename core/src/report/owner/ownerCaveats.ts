@@ -6,7 +6,7 @@ import {
   type VisitStageReason,
 } from '../../assessment';
 import { findFlag, type ReportContent } from '../reportContent';
-import { getGradeChange, getStatedDiagnosis, isFollowUp } from './ownerWording';
+import { getGradeChange, isFollowUp, listStatedDiagnoses } from './ownerWording';
 
 type OwnerFlag = Pick<Flag, 'label' | 'advice'>;
 
@@ -104,7 +104,7 @@ function getResultCaveat(content: ReportContent): string | null {
   if (grade === 0) {
     return 'Some heart conditions make no murmur, so this does not rule out heart disease.';
   }
-  if (getStatedDiagnosis(content) === null) {
+  if (listStatedDiagnoses(content).length === 0) {
     return 'Sound alone cannot show the cause or the size of the heart. Only a scan can.';
   }
   return isFollowUp(content)

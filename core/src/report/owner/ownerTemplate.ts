@@ -18,14 +18,15 @@ import { canFitUnderHeadline, createHeadlineBlock } from './headlineBlock';
 import { createBreathsBlock, createWhenToCallBlock } from './homeCareBlocks';
 import { createLoudnessBlock } from './loudnessBlock';
 import { listOwnerCaveats, listOwnerFlags } from './ownerCaveats';
-import { getStatedDiagnosis } from './ownerWording';
+import { listStatedDiagnoses } from './ownerWording';
 import { createNextStepsSection, hasMedicineList, hasNextCheck, listPlanItems } from './planBlocks';
 
 /** The medicines, and a diagnosis with its next check, state their flags in full. */
 function createFlagSection(content: ReportContent): FlowItem {
   const statedCodes: FlagCode[] = [];
   if (hasMedicineList(content)) statedCodes.push('medication');
-  if (getStatedDiagnosis(content) && hasNextCheck(content)) statedCodes.push('heart_disease');
+  if (listStatedDiagnoses(content).length > 0 && hasNextCheck(content))
+    statedCodes.push('heart_disease');
   return {
     title: 'What needs attention',
     caption: content.assessment.isIncomplete ? 'This result is incomplete' : '',

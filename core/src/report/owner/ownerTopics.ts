@@ -49,6 +49,11 @@ export const OWNER_TOPICS = {
     summary: 'This check is part of your dog’s ongoing heart care.',
     steps: [],
   },
+  severalDiseases: {
+    headline: 'Following up {name}’s heart',
+    summary: 'Your dog has more than one heart condition. We follow them together.',
+    steps: [],
+  },
   heartFailure: {
     headline: 'Following up {name}’s heart failure',
     summary: 'Heart failure means that the heart cannot keep up, so fluid can build up.',

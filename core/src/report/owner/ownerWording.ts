@@ -32,11 +32,11 @@ const STAGE_TOPICS: Partial<Record<VisitStageReason, OwnerTopic>> = {
   under_two_years: OWNER_TOPICS.youngDog,
 };
 
-/** Returns the confirmed heart disease, or else the diagnosis that decides the cause. */
-export function getStatedDiagnosis({ history, diagnosis }: ReportContent): DiagnosisEntry | null {
-  return history.diagnosis && isHeartDisease(history.diagnosis.diagnosis)
-    ? history.diagnosis
-    : diagnosis;
+/** Returns the confirmed heart diseases, or else the diagnosis that decides the cause. */
+export function listStatedDiagnoses({ history, diagnosis }: ReportContent): DiagnosisEntry[] {
+  return history.diagnoses.filter(
+    (entry) => isHeartDisease(entry.diagnosis) || entry.id === diagnosis?.id,
+  );
 }
 
 function getMurmurTopic({ etiology, stage, diagnosis, assessment }: ReportContent): OwnerTopic {
@@ -67,6 +67,7 @@ function getFollowUpTopic(content: ReportContent): OwnerTopic | null {
     const isRefractory = stage.value === 'D' || history.heartFailure?.status === 'refractory';
     return isRefractory ? OWNER_TOPICS.refractoryHeartFailure : OWNER_TOPICS.heartFailure;
   }
+  if (history.diagnoses.length > 1) return OWNER_TOPICS.severalDiseases;
   if (stage.source === 'diagnosis' && stage.value === 'B2') return OWNER_TOPICS.enlargedHeart;
   if (history.diagnosis && isHeartDisease(history.diagnosis.diagnosis)) {
     return DIAGNOSIS_TOPICS[history.diagnosis.diagnosis];
@@ -142,10 +143,10 @@ export function suggestNextSteps(content: ReportContent): string {
 
 /** Returns true for a dog whose record shows heart failure, or a heart that is enlarged or weak. */
 export function needsBreathTable(content: ReportContent): boolean {
-  const { diagnosis } = content.history;
   return (
     Boolean(findFlag(content, 'heart_failure') ?? findFlag(content, 'sleeping_breaths')) ||
-    diagnosis?.stage === 'B2' ||
-    diagnosis?.diagnosis === 'dilated_cardiomyopathy'
+    content.history.diagnoses.some(
+      ({ diagnosis, stage }) => stage === 'B2' || diagnosis === 'dilated_cardiomyopathy',
+    )
   );
 }

@@ -1,6 +1,4 @@
-import { toCalendarDate } from '@thrum/core/assessment';
-import { addMonths } from 'date-fns/addMonths';
-import { parseISO } from 'date-fns/parseISO';
+import { addToDate } from '@thrum/core/assessment';
 import type { ReactElement } from 'react';
 import { SegmentedControl } from './SegmentedControl';
 
@@ -9,7 +7,7 @@ const MONTH_COUNT_LABELS = { 0: 'None', 1: '1 mo', 3: '3 mo', 6: '6 mo', 12: '12
 
 interface DueDateControlProps {
   label: string;
-  /** A calendar date or a timestamp. */
+  /** A calendar date. */
   startDate: string;
   /** A calendar date. No segment is selected when it is not one of the offered dates. */
   value: string | null;
@@ -24,7 +22,7 @@ export function DueDateControl({
   onChange,
 }: DueDateControlProps): ReactElement {
   const getDueDate = (monthCount: string): string | null =>
-    monthCount === '0' ? null : toCalendarDate(addMonths(parseISO(startDate), Number(monthCount)));
+    monthCount === '0' ? null : addToDate(startDate, { months: Number(monthCount) });
 
   return (
     <SegmentedControl

@@ -1,7 +1,6 @@
-import { chooseTake } from '@thrum/core/assessment';
+import { chooseTake, getVisitDate, toCalendarDate } from '@thrum/core/assessment';
 import { decodeWav } from '@thrum/core/audio';
 import type { Recording, Site, Visit } from '@thrum/core/records';
-import { isSameDay } from 'date-fns/isSameDay';
 import {
   createInputName,
   getImportFilePath,
@@ -38,7 +37,7 @@ export function findDestinationVisit(
 ): Visit | undefined {
   return (
     visits.find((visit) => visit.id === visitId && acceptsRecording(visit, recordedAt)) ??
-    visits.find(({ date }) => !isNewVisit && isSameDay(date, recordedAt))
+    visits.find((visit) => !isNewVisit && getVisitDate(visit) === toCalendarDate(recordedAt))
   );
 }
 

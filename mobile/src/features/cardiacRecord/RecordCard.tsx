@@ -1,7 +1,7 @@
 import { findEarlierDueDate, type PatientAssessment } from '@thrum/core/assessment';
 import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
 import type { MedicationEntry } from '@thrum/core/records';
-import { AWAITING_IMAGING_LABEL } from '@thrum/core/summary';
+import { AWAITING_IMAGING_LABEL, listOtherDiagnosisLines } from '@thrum/core/summary';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chevron } from '@/components/atoms/Chevron';
@@ -65,6 +65,11 @@ export function RecordCard({
           )}
           {confirmation === null ? details : ` · ${preventBreaksInDetails(details)}`}
         </Text>
+        {listOtherDiagnosisLines(assessment).map((line) => (
+          <Text key={line} variant="captionStrong">
+            {line}
+          </Text>
+        ))}
         {listCurrentNotes(assessment).map(({ code, text }) => (
           <Text key={code} variant="caption" color="textSecondary">
             {text}

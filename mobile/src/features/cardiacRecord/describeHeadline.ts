@@ -1,6 +1,7 @@
 import {
   formatDiagnosis,
   getFlagHeadline,
+  getVisitDate,
   hasEcho,
   type ClinicalNote,
   type PatientAssessment,
@@ -32,7 +33,7 @@ function describeEstimate({
   }
   if (lastGradedVisit === null) return { title: 'No diagnosis', details: 'No graded visit yet' };
   if (grade === 0) {
-    const date = formatDate(lastGradedVisit.visit.date);
+    const date = formatDate(getVisitDate(lastGradedVisit.visit));
     if (flags.length === 0) return { title: 'No murmur heard', details: `On ${date}` };
     const findingHeadline = getFlagHeadline(flags.filter(({ kind }) => kind !== 'incomplete'));
     return {

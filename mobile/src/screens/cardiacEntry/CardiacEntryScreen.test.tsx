@@ -5,18 +5,22 @@ import {
   createHeartFailureFixture,
   createMedicationFixture,
   createPatientFixture,
+  createTestEntryFixture,
   createUserFixture,
 } from '@thrum/core/testing';
+import { Button } from '@/components/atoms/Button';
+import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
 
 const ECHO_TEXTS = { Weight: '9.2', 'LA:Ao': '1,82', LVIDd: '3.6', VHS: '11.4' };
 
-async function renderEntry(kind, { entry, role = 'vet' } = {}) {
-  const patient = createPatientFixture({ cardiacRecord: entry ? [entry] : [] });
+async function renderEntry(kind, { entry, otherEntries = [], role = 'vet', services } = {}) {
+  const patient = createPatientFixture({ cardiacRecord: entry ? [entry, ...otherEntries] : [] });
   const params = { patientId: patient.id };
   const { repositories } = await renderApp({
     user: createUserFixture({ role }),
+    services,
     patients: [patient],
     visits: [createExamFixture([['mitral', 3]], { date: '2026-06-02T10:00:00.000Z' })],
     routes: [
@@ -60,6 +64,21 @@ describe('a test result', () => {
     await pressControl('Save and confirm stage B1');
 
     expect(await screen.findByText('MMVD, stage B1')).toBeOnTheScreen();
+  });
+
+  it('moves the diagnosis that it confirmed when a vet corrects its date', async () => {
+    const DatePicker = ({ onPick }) => <Button label="Pick" onPress={() => onPick('2026-07-02')} />;
+    await renderEntry('test', {
+      entry: createTestEntryFixture(),
+      otherEntries: [createDiagnosisFixture({ testEntryId: 'test-1' })],
+      services: { ...createTestServices(createUserFixture()), DatePicker },
+    });
+
+    await pressControl(/^Date/);
+    await pressControl('Pick');
+    await pressControl(/^Save/);
+
+    expect(await screen.findByText(/Confirmed by echo, 2 Jul 2026/)).toBeOnTheScreen();
   });
 
   it('does not let staff confirm a diagnosis', async () => {

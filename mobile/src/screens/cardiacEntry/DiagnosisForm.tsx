@@ -42,7 +42,11 @@ export function DiagnosisForm({ dog, entry, initialDate }: EntryProps<'diagnosis
       />
       <Text variant="caption" color="textSecondary">
         Signed as {displayName}. It applies to visits from this date, and a murmur’s loudness does
-        not change it. {entry && 'If the disease has progressed, add a new diagnosis instead.'}
+        not change it.{' '}
+        {entry
+          ? 'If the disease has progressed, add a new diagnosis instead.'
+          : dog.assessment.history.diagnosis &&
+            'A different disease is listed beside the earlier one; correct or remove that entry if it was wrong.'}
       </Text>
     </EntryForm>
   );

@@ -13,7 +13,7 @@ import { getPlanDateRange, recheckFormSchema } from '@/features/cardiacRecord/fo
 import { DateField } from '@/features/patients/form/DateField';
 import { EntryForm, type EntryProps } from './EntryForm';
 
-/** The newest entry's wait for imaging is over once a test result follows it. */
+/** The newest entry's wait for imaging is over once a test result or diagnosis follows it. */
 function isImagingAwaited(
   entry: RecheckEntry | null,
   { assessment }: EntryProps<'recheck'>['dog'],
@@ -66,7 +66,7 @@ export function RecheckForm({ dog, entry }: EntryProps<'recheck'>): ReactElement
         />
       </ListCard>
       <Text variant="caption" color="textSecondary">
-        A dog stays under Awaiting imaging until a test result is added.
+        A dog stays under Awaiting imaging until a test result or a diagnosis is added.
       </Text>
     </EntryForm>
   );

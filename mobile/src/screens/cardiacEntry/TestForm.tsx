@@ -53,6 +53,10 @@ export function TestForm({ dog, entry, initialDate }: EntryProps<'test'>): React
 
   function buildEntries({ test, diagnosis }: TestFormOutput, author: EntryAuthor): CardiacEntry[] {
     const testEntry = buildEntry<TestEntry>(entry, { kind: 'test', ...test }, author);
+    // A diagnosis that has the test's date follows a correction of it.
+    if (linkedDiagnosis && linkedDiagnosis.date === entry?.date && canReviewVisits(user)) {
+      return [testEntry, { ...linkedDiagnosis, date: test.date }];
+    }
     if (diagnosis === null) return [testEntry];
     const content = {
       ...getDiagnosisContent(diagnosis),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getVisitAssessment } from '@thrum/core/assessment';
+import { getVisitAssessment, getVisitDate } from '@thrum/core/assessment';
 import { SITE_LABELS } from '@thrum/core/clinical';
 import { joinParts } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
@@ -66,12 +66,12 @@ function CompareView(assessedRecording: AssessedRecording): ReactElement {
             style={styles.pillScroller}
             contentContainerStyle={styles.pills}
           >
-            {earlierResults.map(({ visit: { id, date } }) => (
+            {earlierResults.map(({ visit }) => (
               <Pill
-                key={id}
-                label={formatDate(date)}
-                isSelected={id === earlierResult.visit.id}
-                onPress={() => setSelectedVisitId(id)}
+                key={visit.id}
+                label={formatDate(getVisitDate(visit))}
+                isSelected={visit.id === earlierResult.visit.id}
+                onPress={() => setSelectedVisitId(visit.id)}
               />
             ))}
           </ScrollView>

@@ -1,4 +1,4 @@
-import type { VisitAssessment } from '@thrum/core/assessment';
+import { getVisitDate, type VisitAssessment } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
 import { ADJUSTED_LABEL } from '@thrum/core/clinical';
 import { joinParts } from '@thrum/core/summary';
@@ -36,7 +36,7 @@ export function ComparedResultCard({
       <View style={styles.header}>
         <View style={styles.texts}>
           <SectionLabel>{label}</SectionLabel>
-          <Text variant="subtitle">{formatDate(visit.date)}</Text>
+          <Text variant="subtitle">{formatDate(getVisitDate(visit))}</Text>
           <Text variant="caption" color="textSecondary">
             {joinParts([
               stage.value !== 'indeterminate' && stage.label,

@@ -1,4 +1,4 @@
-import { toCalendarDate } from '@thrum/core/assessment';
+import { getVisitDate, getVisitDateFields, toCalendarDate } from '@thrum/core/assessment';
 import { notesSchema, type Visit } from '@thrum/core/records';
 import { joinParts } from '@thrum/core/summary';
 import { mergeVisit } from '@thrum/core/sync';
@@ -55,6 +55,10 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
   const { DatePicker } = useServices();
   const editVisit = useVisitEditor(visit.id);
   const [defaultValues] = useState({ date: visit.date, clinicianNotes: visit.clinicianNotes });
+  const [initialDateFields] = useState({
+    date: visit.date,
+    utcOffsetMinutes: visit.utcOffsetMinutes,
+  });
   // Unchanged notes are accepted at any length, because a merge can exceed the form's limit.
   const clinicianNotes = notesSchema.or(z.literal(defaultValues.clinicianNotes));
   const form = useSchemaForm(z.object({ date: z.string(), clinicianNotes }), {
@@ -76,15 +80,24 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
   const moveSheet = useDialogControl();
   const deletionDialog = useDialogControl();
 
+  const getDateFields = (instant: string): Pick<Visit, 'date' | 'utcOffsetMinutes'> =>
+    instant === initialDateFields.date ? initialDateFields : getVisitDateFields(instant);
+  const selectedDate = getVisitDate(getDateFields(date));
+
   async function saveVisit(values: Pick<Visit, 'date' | 'clinicianNotes'>): Promise<void> {
-    if (!(await editVisit(mergeEdit((openedVisit) => ({ ...openedVisit, ...values }))))) return;
+    const edit = mergeEdit((openedVisit) => ({
+      ...openedVisit,
+      ...values,
+      ...getDateFields(values.date),
+    }));
+    if (!(await editVisit(edit))) return;
     guard.allowNavigation();
     navigation.goBack();
   }
 
   function handlePickedDate(calendarDate: string | null): void {
     datePicker.close();
-    if (calendarDate !== null && calendarDate !== toCalendarDate(date))
+    if (calendarDate !== null && calendarDate !== selectedDate)
       setDate(moveToDate(date, calendarDate));
   }
 
@@ -102,7 +115,7 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
       header={
         <NavigationBar
           title={TITLE}
-          subtitle={joinParts([formatPatientLabel(patient), formatDate(visit.date)])}
+          subtitle={joinParts([formatPatientLabel(patient), formatDate(getVisitDate(visit))])}
           onBack={navigation.goBack}
           action={{ label: 'Delete', isDestructive: true, onPress: deletionDialog.open }}
         />
@@ -129,7 +142,7 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
       <PickerField
         label="Date"
         icon="calendar-outline"
-        valueText={formatDate(date)}
+        valueText={formatDate(selectedDate)}
         placeholder=""
         onPress={datePicker.open}
       />
@@ -146,7 +159,7 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
       {datePicker.isOpen && (
         <DatePicker
           title="Date of the visit"
-          initialDate={toCalendarDate(min([date, new Date()]))}
+          initialDate={toCalendarDate(min([parseISO(selectedDate), new Date()]))}
           minimumDate={patient.birthDate ?? EARLIEST_DATE}
           maximumDate={toCalendarDate(new Date())}
           onPick={handlePickedDate}

@@ -1,6 +1,7 @@
 import {
   getCardiacHistory,
   getLastWeighing,
+  getVisitDate,
   toCalendarDate,
   type VisitAssessment,
 } from '@thrum/core/assessment';
@@ -9,7 +10,6 @@ import { HEART_FAILURE_LABELS } from '@thrum/core/clinical';
 import { NO_EXAM_FINDINGS, type Patient, type Visit } from '@thrum/core/records';
 import { joinParts, NOT_ASSESSED } from '@thrum/core/summary';
 import { mergeVisit } from '@thrum/core/sync';
-import { isToday } from 'date-fns/isToday';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/atoms/Button';
@@ -84,10 +84,11 @@ export function FindingsForm({
   const [hasThrill, breathsText] = useWatch({ control, name: ['hasThrill', 'sleepingBreaths'] });
   const guard = useUnsavedChangesGuard(formState.isDirty);
 
-  const date = visit?.date ?? new Date().toISOString();
+  const today = toCalendarDate(new Date());
+  const date = visit ? getVisitDate(visit) : today;
   const otherVisits = visits.filter(({ id }) => id !== visit?.id);
-  const lastWeighing = getLastWeighing(patient, otherVisits, toCalendarDate(date));
-  const { heartFailure } = getCardiacHistory(patient, visits, toCalendarDate(date));
+  const lastWeighing = getLastWeighing(patient, otherVisits, date);
+  const { heartFailure } = getCardiacHistory(patient, visits, date);
   const isAboveRecord = navigation.getState().routes.at(-2)?.name === 'Record';
 
   async function saveFindings(values: VisitFindings): Promise<void> {
@@ -135,7 +136,7 @@ export function FindingsForm({
         <NumberRow
           control={control}
           name="weight"
-          label={isToday(date) ? 'Today’s weight' : 'Weight'}
+          label={date === today ? 'Today’s weight' : 'Weight'}
           caption={`Last: ${formatWeight(lastWeighing.weightKg, weightUnit)}${lastWeighing.weighedAt === null ? '' : `, ${formatDate(lastWeighing.weighedAt)}`}`}
           unit={weightUnit}
           inputMode="decimal"
@@ -179,7 +180,7 @@ export function FindingsForm({
                 ? navigation.navigate('CardiacEntry', {
                     patientId: patient.id,
                     kind: 'heart_failure',
-                    date: toCalendarDate(date),
+                    date: date,
                   })
                 : navigation.navigate('CardiacRecord', { patientId: patient.id })
             }

@@ -1,6 +1,11 @@
-import { assessSites, removeRecording, type Take } from '@thrum/core/assessment';
+import {
+  assessSites,
+  getVisitDate,
+  removeRecording,
+  toCalendarDate,
+  type Take,
+} from '@thrum/core/assessment';
 import type { Patient, Recording } from '@thrum/core/records';
-import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
@@ -33,7 +38,9 @@ export function AssignmentSheet({
   const showToast = useToast();
   const [assignRecording, { isLoading: isSaving }] = useAssignRecordingMutation();
   const { data: visits, isLoading } = useListVisitsQuery(patient.id);
-  const visit = visits?.find(({ date }) => !isRecovered && isSameDay(date, take.createdAt));
+  const visit = visits?.find(
+    (candidate) => !isRecovered && getVisitDate(candidate) === toCalendarDate(take.createdAt),
+  );
   const { site, chosenTakeId, vetId, fields } = useSiteChoice(
     take,
     // Between the save and the sheet's closing, the visit holds the take itself.

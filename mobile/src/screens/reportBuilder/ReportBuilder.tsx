@@ -1,3 +1,4 @@
+import { getVisitDate } from '@thrum/core/assessment';
 import { reportTemplateSchema } from '@thrum/core/records';
 import { TEMPLATE_LABELS } from '@thrum/core/report';
 import { joinParts } from '@thrum/core/summary';
@@ -43,7 +44,10 @@ export function ReportBuilder({
   const header = (
     <NavigationBar
       title="Report"
-      subtitle={joinParts([formatPatientLabel(content.patient), formatDate(content.visit.date)])}
+      subtitle={joinParts([
+        formatPatientLabel(content.patient),
+        formatDate(getVisitDate(content.visit)),
+      ])}
       action={
         openedReport && {
           label: 'Delete',

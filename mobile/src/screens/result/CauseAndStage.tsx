@@ -1,7 +1,7 @@
 import type { FindingSource, VisitAssessment } from '@thrum/core/assessment';
 import { ADJUSTED_LABEL, STAGE_LABELS } from '@thrum/core/clinical';
 import type { Site } from '@thrum/core/records';
-import { getCauseHeading } from '@thrum/core/summary';
+import { getCauseHeading, listOtherDiagnosisLines } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -81,6 +81,11 @@ export function CauseCard({ assessment, site }: CauseCardProps): ReactElement {
         <Text variant="caption" color="textSecondary">
           {etiology.explanation}
         </Text>
+        {listOtherDiagnosisLines(assessment).map((line) => (
+          <Text key={line} variant="captionStrong">
+            {line}
+          </Text>
+        ))}
         {isRadiating && (
           <Text variant="caption" color="textSecondary">
             {`Probably radiating from the ${loudestTake?.site} site, where the murmur is louder.`}

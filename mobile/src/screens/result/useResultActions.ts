@@ -1,4 +1,4 @@
-import { chooseTake, isFinishedAnalysis } from '@thrum/core/assessment';
+import { chooseTake, getVisitDate, isFinishedAnalysis } from '@thrum/core/assessment';
 import { canReviewVisits, getUnreadableAdvice, SITE_LABELS } from '@thrum/core/clinical';
 import { formatGrade } from '@thrum/core/summary';
 import { isToday } from 'date-fns/isToday';
@@ -93,7 +93,7 @@ export function useResultActions(
   const compare: VisitAction | false | undefined = earlierResult && {
     label: 'Compare',
     icon: 'git-compare-outline',
-    detail: `${formatGrade(earlierResult.take.grade)} on ${formatDate(earlierResult.visit.date)}`,
+    detail: `${formatGrade(earlierResult.take.grade)} on ${formatDate(getVisitDate(earlierResult.visit))}`,
     onPress: () => navigation.navigate('Compare', { visitId, recordingId: take.id }),
   };
   const viewVisit: VisitAction = { label: 'View visit', icon: 'list-outline', onPress: openVisit };

@@ -7,7 +7,7 @@ import {
 } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
 import { ADJUSTED_LABEL, STAGE_LABELS } from '@thrum/core/clinical';
-import { getCauseHeading, joinParts } from '@thrum/core/summary';
+import { getCauseHeading, joinParts, listOtherDiagnosisLines } from '@thrum/core/summary';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
@@ -70,6 +70,11 @@ export function VisitCard({ patient, visits, assessment }: AssessedVisit): React
                   ? `Confirmed ${formatDate(diagnosis.date)}`
                   : etiology.explanation}
               </Text>
+              {listOtherDiagnosisLines(assessment).map((line) => (
+                <Text key={line} variant="captionStrong">
+                  {line}
+                </Text>
+              ))}
             </Finding>
             <Finding
               heading={getStageHeading(assessment)}

@@ -1,4 +1,4 @@
-import type { Take } from '@thrum/core/assessment';
+import { getVisitDate, type Take } from '@thrum/core/assessment';
 import { canReviewVisits } from '@thrum/core/clinical';
 import type { Site } from '@thrum/core/records';
 import { joinParts } from '@thrum/core/summary';
@@ -83,7 +83,7 @@ function VisitView({ assessedVisit, isReviewQueue }: VisitViewProps): ReactEleme
       header={
         <NavigationBar
           title="Visit"
-          subtitle={joinParts([formatPatientLabel(patient), formatDate(visit.date)])}
+          subtitle={joinParts([formatPatientLabel(patient), formatDate(getVisitDate(visit))])}
           onBack={navigation.goBack}
           action={{ label: 'Edit', onPress: openEditor }}
         />

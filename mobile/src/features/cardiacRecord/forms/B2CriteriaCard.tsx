@@ -1,7 +1,7 @@
 import {
   findLastGrade,
   getB2Criteria,
-  toCalendarDate,
+  getVisitDate,
   type B2Criterion,
 } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
@@ -37,7 +37,7 @@ interface B2CriteriaCardProps {
 
 export function B2CriteriaCard({ measurements, date, visits }: B2CriteriaCardProps): ReactElement {
   const { weightUnit } = useClinicSettings();
-  const lastGrade = findLastGrade(visits.filter((visit) => toCalendarDate(visit.date) <= date));
+  const lastGrade = findLastGrade(visits.filter((visit) => getVisitDate(visit) <= date));
   const { criteria, radiographicCriteria } = getB2Criteria(measurements, lastGrade?.grade ?? null);
   const metCount = criteria.filter(({ status }) => status === 'met').length;
   const hasRadiograph = radiographicCriteria.some(({ value }) => value !== null);

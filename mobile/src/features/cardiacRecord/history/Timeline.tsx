@@ -1,7 +1,7 @@
 import {
   formatDiagnosis,
+  getVisitDate,
   listCardiacEntries,
-  toCalendarDate,
   type AssessedVisit,
 } from '@thrum/core/assessment';
 import type { CardiacEntry, DiagnosisEntry } from '@thrum/core/records';
@@ -56,7 +56,7 @@ export function Timeline({ dog, onOpenVisit, onOpenEntry }: TimelineProps): Reac
     ...entries
       .filter((entry) => hasOwnRow(entries, entry))
       .map((entry) => ({ date: entry.date, entry })),
-    ...assessment.visits.map((visit) => ({ date: toCalendarDate(visit.visit.date), visit })),
+    ...assessment.visits.map((visit) => ({ date: getVisitDate(visit.visit), visit })),
   ].sort((a, b) => Date.parse(b.date) - Date.parse(a.date));
   if (items.length === 0) return null;
 

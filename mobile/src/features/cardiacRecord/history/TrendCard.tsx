@@ -1,4 +1,4 @@
-import { formatDiagnosis, toCalendarDate, type AssessedVisit } from '@thrum/core/assessment';
+import { formatDiagnosis, getVisitDate, type AssessedVisit } from '@thrum/core/assessment';
 import { formatWeightValue } from '@thrum/core/clinic';
 import { getGradeWord } from '@thrum/core/clinical';
 import { MAX_LEVINE_GRADE, type CardiacEntry } from '@thrum/core/records';
@@ -46,7 +46,7 @@ export function TrendCard({ visits, entries }: TrendCardProps): ReactElement {
   const [cardWidth, setCardWidth] = useState(useWindowDimensions().width - 2 * spacing.gutter);
   const plotWidth = cardWidth - 2 * CARD_INSET - PLOT_INSETS.left - PLOT_INSETS.right;
   const oldestFirst = [...visits].reverse();
-  const dates = oldestFirst.map(({ visit }) => toCalendarDate(visit.date));
+  const dates = oldestFirst.map(({ visit }) => getVisitDate(visit));
   const dateLabels = formatAxisDates(dates);
 
   const gradePoints = oldestFirst.map(createGradePoint);

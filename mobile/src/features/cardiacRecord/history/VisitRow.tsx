@@ -1,4 +1,4 @@
-import type { AssessedVisit } from '@thrum/core/assessment';
+import { getVisitDate, type AssessedVisit } from '@thrum/core/assessment';
 import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
 import { joinParts } from '@thrum/core/summary';
 import { parseISO } from 'date-fns/parseISO';
@@ -25,7 +25,7 @@ export function VisitRow({ visit, assessment, today, onPress }: VisitRowProps): 
   const isTraceShown = !useIsLargeText();
   const { grade, isClear, loudestTake, review, sites, flags } = assessment;
   const take = loudestTake ?? sites.flatMap(({ takes }) => takes).at(0);
-  const date = formatRelativeDate(visit.date, parseISO(today));
+  const date = formatRelativeDate(getVisitDate(visit), parseISO(today));
   const needsReview = review === null && sites.some(({ isRecorded }) => isRecorded);
   const unrecordedStatus = take === undefined ? 'No recording' : VISIT_STATUS_LABELS.draft;
   const status =

@@ -1,3 +1,4 @@
+import { getVisitDate } from '@thrum/core/assessment';
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { formatDate } from '@/formatting/dates';
@@ -27,7 +28,7 @@ export function DeleteVisitDialog({
     <ConfirmDialog
       isDestructive
       title="Delete this visit?"
-      message={`This permanently removes ${patient.name}’s visit of ${formatDate(visit.date)}, with ${formatCount(visit.recordings.length, 'recording')} and any reports, for everyone at your clinic.`}
+      message={`This permanently removes ${patient.name}’s visit of ${formatDate(getVisitDate(visit))}, with ${formatCount(visit.recordings.length, 'recording')} and any reports, for everyone at your clinic.`}
       confirmLabel="Delete"
       onConfirm={confirmDeletion}
       onClose={onClose}

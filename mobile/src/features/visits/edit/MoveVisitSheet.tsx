@@ -26,7 +26,7 @@ export function MoveVisitSheet({ patient, visit, onClose }: MoveVisitSheetProps)
       <ConfirmDialog
         icon="paw-outline"
         title={`Move this visit to ${dialog.value.name}?`}
-        message={`Its recordings, findings and notes go to ${formatPatientLabel(dialog.value)}, and it needs review. Tests, medication and rechecks stay in ${patient.name}’s record.`}
+        message={`Its recordings, findings and notes go to ${formatPatientLabel(dialog.value)}, and it needs review. A recheck set with its review is removed. Tests and medication stay in ${patient.name}’s record.`}
         confirmLabel="Move"
         onConfirm={() => confirmMove(dialog.value)}
         onClose={dialog.close}

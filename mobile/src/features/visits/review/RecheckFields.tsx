@@ -1,3 +1,4 @@
+import { addToDate } from '@thrum/core/assessment';
 import { AWAITING_IMAGING_LABEL } from '@thrum/core/summary';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { Section } from '@/components/molecules/Section';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { formatDate } from '@/formatting/dates';
 import { useServices } from '@/store/contexts';
-import { getDueDate, type RecheckChoice } from './recheckChoice';
+import type { RecheckChoice } from './recheckChoice';
 
 const MAX_INTERVAL = { years: 5 };
 
@@ -29,7 +30,7 @@ export function RecheckFields({
   const { DatePicker } = useServices();
   const picker = useDialogControl();
   const { dueDate, isAwaitingImaging } = value;
-  const minimumDate = getDueDate(visitDate, { days: 1 });
+  const minimumDate = addToDate(visitDate, { days: 1 });
 
   return (
     <Section label="Recheck">
@@ -49,7 +50,7 @@ export function RecheckFields({
         />
         <SwitchRow
           label={AWAITING_IMAGING_LABEL}
-          subtitle="Stays listed until a test result is added"
+          subtitle="Stays listed until a test or diagnosis is added"
           value={isAwaitingImaging}
           onChange={(isOn) => onChange({ ...value, isAwaitingImaging: isOn })}
         />
@@ -59,7 +60,7 @@ export function RecheckFields({
           title="Recheck date"
           initialDate={dueDate ?? minimumDate}
           minimumDate={minimumDate}
-          maximumDate={getDueDate(visitDate, MAX_INTERVAL)}
+          maximumDate={addToDate(visitDate, MAX_INTERVAL)}
           onPick={(date) => {
             picker.close();
             onChange({ ...value, dueDate: date });

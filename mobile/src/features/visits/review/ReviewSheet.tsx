@@ -1,4 +1,4 @@
-import { getRecheckOffer, getUnsignedAssessment } from '@thrum/core/assessment';
+import { getRecheckOffer, getUnsignedAssessment, getVisitDate } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
 import { getCauseHeading, joinParts } from '@thrum/core/summary';
 import { useState, type ReactElement } from 'react';
@@ -39,7 +39,7 @@ export function ReviewSheet({
 
   const assessment = getUnsignedAssessment(patient, visit, visits);
   const { grade, etiology, stage, history, measuredWeightKg } = assessment;
-  const initialChoice = getInitialChoice(visit.date, assessment);
+  const initialChoice = getInitialChoice(getVisitDate(visit), assessment);
   const choice = editedChoice ?? initialChoice;
   const isOffered =
     choice.dueDate !== null &&
@@ -103,7 +103,7 @@ export function ReviewSheet({
           </LabeledCard>
         ))}
       <RecheckFields
-        visitDate={visit.date}
+        visitDate={getVisitDate(visit)}
         value={choice}
         hint={isOffered ? `Offered: ${getRecheckOffer(assessment).reason}` : undefined}
         onChange={setEditedChoice}

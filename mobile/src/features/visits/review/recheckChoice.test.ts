@@ -8,10 +8,10 @@ import {
 import { describe, expect, it } from 'vitest';
 import { getInitialChoice, getRecheckFields } from './recheckChoice';
 
-const VISIT_DATE = '2027-01-08T12:00:00.000Z';
+const VISIT_DATE = '2027-01-08';
 
 function assessVisit(grade, cardiacRecord = []) {
-  const visit = createExamFixture([['mitral', grade]], { date: VISIT_DATE });
+  const visit = createExamFixture([['mitral', grade]], { date: `${VISIT_DATE}T12:00:00.000Z` });
   return getVisitAssessment(createPatientFixture({ cardiacRecord }), visit, []);
 }
 

@@ -1,16 +1,10 @@
-import { getRecheckOffer, toCalendarDate, type VisitAssessment } from '@thrum/core/assessment';
+import { addToDate, getRecheckOffer, type VisitAssessment } from '@thrum/core/assessment';
 import type { RecheckEntry } from '@thrum/core/records';
-import type { Duration } from 'date-fns';
-import { add } from 'date-fns/add';
 
 /** A visit in this last part of a recheck's interval is taken to be that recheck, held early. */
 const EARLY_RECHECK_FRACTION = 0.25;
 
 export type RecheckChoice = Pick<RecheckEntry, 'dueDate' | 'isAwaitingImaging'>;
-
-export function getDueDate(visitDate: string, interval: Duration): string {
-  return toCalendarDate(add(visitDate, interval));
-}
 
 function getRecordedChoice({ history }: VisitAssessment): RecheckChoice {
   return {
@@ -30,9 +24,8 @@ function getRemainingDueDate({ history }: VisitAssessment, calendarDate: string)
 }
 
 /** Returns the recheck that someone set on the visit's date, or else the one that the rules offer. */
-export function getInitialChoice(visitDate: string, assessment: VisitAssessment): RecheckChoice {
+export function getInitialChoice(calendarDate: string, assessment: VisitAssessment): RecheckChoice {
   const { recheck, tests } = assessment.history;
-  const calendarDate = toCalendarDate(visitDate);
   const recordedChoice = getRecordedChoice(assessment);
   if (recheck?.date === calendarDate) return recordedChoice;
 
@@ -42,7 +35,7 @@ export function getInitialChoice(visitDate: string, assessment: VisitAssessment)
     dueDate:
       interval === null
         ? getRemainingDueDate(assessment, calendarDate)
-        : getDueDate(visitDate, interval),
+        : addToDate(calendarDate, interval),
     isAwaitingImaging: recordedChoice.isAwaitingImaging || (isAwaitingImaging && !isTestedToday),
   };
 }

@@ -52,7 +52,7 @@ async function refreshBatch(orm: Orm, today: string): Promise<boolean> {
       version: SUMMARY_VERSION,
       assessedOn: today,
       expiresOn: summary.expiryDate,
-      lastActivityMs: Date.parse(summary.lastVisitDate ?? record.createdAt),
+      lastActivityMs: Date.parse(summary.lastVisitedAt ?? record.createdAt),
       needsReview: summary.visitIdsToReview.length > 0,
       recheckDueDate: summary.recheckDueDate,
       awaitingImagingSince: summary.awaitingImagingSince,

@@ -1,3 +1,4 @@
+import { getVisitDate } from '@thrum/core/assessment';
 import {
   createAnalysisFixture,
   createPatientFixture,
@@ -85,8 +86,8 @@ describe('a row', () => {
     expect(await getFirstSummary()).toMatchObject({
       grade: 3,
       stage: { value: 'B2' },
-      gradeDate: visits[0].date,
-      lastVisitDate: visits[1].date,
+      gradeDate: getVisitDate(visits[0]),
+      lastVisitDate: getVisitDate(visits[1]),
     });
   });
 });

@@ -1,6 +1,7 @@
 import {
   ASSESSMENT_RULES_VERSION,
   getPatientAssessment,
+  getVisitDate,
   type PatientAssessment,
 } from '@thrum/core/assessment';
 import type { Patient, Visit } from '@thrum/core/records';
@@ -15,6 +16,8 @@ export interface PatientSummary extends Pick<
   PatientAssessment,
   'etiology' | 'stage' | 'diagnosis' | 'flags' | 'isClear' | 'visitIdsToReview' | 'expiryDate'
 > {
+  /** An instant, which orders the list. */
+  lastVisitedAt: string | null;
   lastVisitDate: string | null;
   /** Of the newest graded visit. */
   grade: number | null;
@@ -28,6 +31,7 @@ export function summarizePatient(patient: Patient, visits: Visit[], today: strin
   const assessment = getPatientAssessment(patient, visits, today);
   const { etiology, stage, diagnosis, flags, isClear, visitIdsToReview, expiryDate } = assessment;
   const { lastGradedVisit, history } = assessment;
+  const lastVisit = assessment.visits.at(0);
   return {
     etiology,
     stage,
@@ -36,9 +40,10 @@ export function summarizePatient(patient: Patient, visits: Visit[], today: strin
     isClear,
     visitIdsToReview,
     expiryDate,
-    lastVisitDate: assessment.visits.at(0)?.visit.date ?? null,
+    lastVisitedAt: lastVisit?.visit.date ?? null,
+    lastVisitDate: lastVisit ? getVisitDate(lastVisit.visit) : null,
     grade: lastGradedVisit?.assessment.grade ?? null,
-    gradeDate: lastGradedVisit?.visit.date ?? null,
+    gradeDate: lastGradedVisit && getVisitDate(lastGradedVisit.visit),
     lastWeightKg: assessment.lastWeighing.weightKg,
     recheckDueDate: history.recheckDueDate,
     awaitingImagingSince: history.awaitingImagingSince,

@@ -1,8 +1,8 @@
 import {
   getContentDigest,
+  getVisitDate,
   saveCardiacEntry,
   signVisit,
-  toCalendarDate,
   type VisitAssessment,
 } from '@thrum/core/assessment';
 import { visitSchema, type RecheckEntry, type Visit } from '@thrum/core/records';
@@ -47,7 +47,8 @@ export async function reviewVisit(
       id: transaction.createId(),
       kind: 'recheck',
       // The visit's date makes the entry apply to the visit, and so to its reports.
-      date: toCalendarDate(visit.date),
+      date: getVisitDate(visit),
+      visitId: visit.id,
       authorId: signer.id,
       authorName: signer.displayName,
       createdAt: signedAt,

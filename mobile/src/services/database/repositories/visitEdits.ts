@@ -1,9 +1,12 @@
 import {
   applyVisitEdit,
   getLastWeighing,
+  getVisitDate,
+  getVisitDateFields,
   hasOverride,
   keepHeartFailure,
   removeRecording,
+  removeVisitRechecks,
   toCalendarDate,
 } from '@thrum/core/assessment';
 import { visitSchema, type Analysis, type Visit } from '@thrum/core/records';
@@ -35,9 +38,13 @@ function orderAddedAnalyses(previousVisit: Visit, editedVisit: Visit): Analysis[
   );
 }
 
-async function getCarriedWeightKg(orm: Orm, patientId: string, date: string): Promise<number> {
+async function getCarriedWeightKg(
+  orm: Orm,
+  patientId: string,
+  calendarDate: string,
+): Promise<number> {
   const patient = await requirePatient(orm, patientId);
-  return getLastWeighing(patient, await listVisits(orm, patientId), toCalendarDate(date)).weightKg;
+  return getLastWeighing(patient, await listVisits(orm, patientId), calendarDate).weightKg;
 }
 
 /** Returns a visit that is not stored yet. */
@@ -49,8 +56,8 @@ export async function createEmptyVisit(
   return visitSchema.parse({
     id: createId(),
     patientId,
-    date,
-    weightKg: await getCarriedWeightKg(orm, patientId, date),
+    ...getVisitDateFields(date),
+    weightKg: await getCarriedWeightKg(orm, patientId, toCalendarDate(date)),
     isWeightMeasured: false,
     status: 'draft',
     clinicianNotes: '',
@@ -103,8 +110,11 @@ export async function moveVisit(
 ): Promise<Visit> {
   const visit = await requireVisit(transaction.orm, visitId);
   if (visit.patientId === patientId) return visit;
-  const carriedWeightKg = await getCarriedWeightKg(transaction.orm, patientId, visit.date);
+  const carriedWeightKg = await getCarriedWeightKg(transaction.orm, patientId, getVisitDate(visit));
   const weightKg = visit.isWeightMeasured === false ? carriedWeightKg : visit.weightKg;
+  await updatePatient(transaction, visit.patientId, (patient) =>
+    removeVisitRechecks(patient, visitId),
+  );
   return saveVisitEdit(transaction, visit, { ...visit, patientId, weightKg });
 }
 

@@ -305,6 +305,16 @@ describe('moveVisit', () => {
     expect(await patients.getPatient('patient-1')).toEqual(createPatientFixture());
   });
 
+  it('removes the recheck that the review set from the first dog', async () => {
+    const { repository, patients } = await createTwoPatients(createVisitFixture());
+    const recheck = { dueDate: '2027-07-08', plan: '', isAwaitingImaging: true };
+    await repository.reviewVisit(createVisitFixture(), { signer: SIGNER, recheck });
+
+    await repository.moveVisit('visit-1', 'patient-2');
+
+    expect((await patients.getPatient('patient-1')).cardiacRecord).toEqual([]);
+  });
+
   it.each([
     [false, 30],
     [true, 9],
