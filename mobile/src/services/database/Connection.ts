@@ -22,6 +22,8 @@ export interface DatabaseChange {
   patientIds: Set<string>;
   /** Includes the visits of the changed reports. */
   visitIds: Set<string>;
+  /** True for a page of a download that more pages follow. */
+  hasMorePages: boolean;
   /** True when the patient list changed with no change of a record. */
   hasSummaryChange: boolean;
   hasUnassignedChange: boolean;
@@ -57,7 +59,7 @@ function translateError(error: unknown): unknown {
 }
 
 function isEmptyChange(change: DatabaseChange): boolean {
-  const { origin, patientIds, visitIds, ...flags } = change;
+  const { origin, patientIds, visitIds, hasMorePages, ...flags } = change;
   return patientIds.size + visitIds.size === 0 && !Object.values(flags).includes(true);
 }
 
@@ -136,6 +138,7 @@ export class Connection {
       origin,
       patientIds: new Set(),
       visitIds: new Set(),
+      hasMorePages: false,
       hasSummaryChange: false,
       hasUnassignedChange: false,
       hasMemberChange: false,

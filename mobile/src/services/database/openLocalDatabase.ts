@@ -23,6 +23,15 @@ import { deleteUnreferencedFiles } from './storedFiles/deleteUnreferencedFiles';
 import { registerRecoveredAudio, resolveRecoveredAudio } from './storedFiles/recoveredAudio';
 import { failPendingAnalyses } from './tables/unfinishedAnalyses';
 
+/**
+ * A sync page changes index pages all over the file. With the default 2 MB cache and a checkpoint
+ * after each 1 MB of log, every sync page would read them again and write them twice.
+ */
+const JOURNAL_AND_CACHE_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA wal_autocheckpoint = 16000;
+  PRAGMA cache_size = -16000;`;
+
 export interface LocalDatabaseOptions extends ConnectionOptions {
   clinicId: string;
 }
@@ -64,7 +73,7 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
     await connection.runQuery(async () => {
       await driver.executeScript('PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON;');
       await migrateDatabase(driver);
-      await driver.executeScript('PRAGMA journal_mode = WAL');
+      await driver.executeScript(JOURNAL_AND_CACHE_PRAGMAS);
     });
     await connection.runTransaction(async (transaction) => {
       await bindToClinic(transaction, clinicId);

@@ -19,9 +19,10 @@ async function readCursor(orm: Orm, tableName: SyncedTableName): Promise<number>
 async function storePage<TRecord extends SyncedRecord>(
   transaction: Transaction,
   resource: SyncResource<TRecord>,
-  { rows, cursor }: PullResponse<unknown>,
+  { rows, cursor, hasMore }: PullResponse<unknown>,
 ): Promise<void> {
-  const { orm } = transaction;
+  const { orm, change } = transaction;
+  change.hasMorePages = hasMore;
   const tableName = resource.table.name;
   const deletedIds = rows.filter(({ record }) => record === null).map(({ id }) => id);
   await applyTombstones(transaction, tableName, deletedIds);

@@ -1,13 +1,25 @@
 import { toCalendarDate } from '@thrum/core/assessment';
 import type { Patient } from '@thrum/core/records';
-import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { logError } from '../../diagnostics/log';
+import { waitForMs } from '../../waitForMs';
 import type { Connection, Orm } from '../Connection';
+import type { PatientListRow } from '../Repositories';
 import { patients, patientSummaries, visits } from '../schema';
-import { summarizePatient, SUMMARY_VERSION, type PatientSummary } from './patientSummary';
+import { summarizePatient, SUMMARY_VERSION } from './patientSummary';
 
 /** Screens wait for the connection while one batch is computed. */
 const BATCH_SIZE = 25;
+
+/** During a download, the background run waits this long for the next page, which ends the run. */
+const NEXT_PAGE_TIMEOUT_MS = 1000;
+
+const { patientId: _primaryKey, ...SUMMARY_COLUMNS } = getTableColumns(patientSummaries);
+
+/** The assignments that make an upsert replace the whole row. */
+const SUMMARY_UPDATES = Object.fromEntries(
+  Object.entries(SUMMARY_COLUMNS).map(([key, { name }]) => [key, sql.raw(`excluded.${name}`)]),
+);
 
 /** A write to the patient or to a visit clears version, through a trigger. */
 export function matchStaleSummary(today: string): SQL {
@@ -17,62 +29,72 @@ export function matchStaleSummary(today: string): SQL {
 }
 
 /** It omits pending and failed analyses, which raise the same flags as no analysis. */
-export async function computeSummary(
+export async function computeRow(
   orm: Orm,
   patient: Patient,
   today: string,
-): Promise<PatientSummary> {
+): Promise<PatientListRow> {
   const rows = await orm
     .select({ record: visits.record })
     .from(visits)
     .where(eq(visits.patientId, patient.id));
   const patientVisits = rows.map(({ record }) => record);
-  return summarizePatient(patient, patientVisits, today);
+  return { patient, summary: summarizePatient(patient, patientVisits, today) };
 }
 
-function selectStaleIds(orm: Orm, today: string): Promise<{ id: string }[]> {
-  return orm
+/** Runs one statement, so it needs no transaction. */
+export async function storeSummaries(
+  orm: Orm,
+  rows: PatientListRow[],
+  today: string,
+): Promise<void> {
+  if (rows.length === 0) return;
+  const values = rows.map(({ patient, summary }) => ({
+    patientId: patient.id,
+    version: SUMMARY_VERSION,
+    assessedOn: today,
+    expiresOn: summary.expiryDate,
+    lastActivityMs: Date.parse(summary.lastVisitedAt ?? patient.createdAt),
+    needsReview: summary.visitIdsToReview.length > 0,
+    recheckDueDate: summary.recheckDueDate,
+    awaitingImagingSince: summary.awaitingImagingSince,
+    isArchived: patient.archive !== null,
+    summary,
+  }));
+  await orm
+    .insert(patientSummaries)
+    .values(values)
+    .onConflictDoUpdate({ target: patientSummaries.patientId, set: SUMMARY_UPDATES });
+}
+
+/** Refreshes the stale summaries that the list shows first. Returns true when more may remain. */
+async function refreshBatch(orm: Orm, today: string): Promise<boolean> {
+  const staleIds = orm
     .select({ id: patientSummaries.patientId })
     .from(patientSummaries)
     .where(matchStaleSummary(today))
     .orderBy(desc(patientSummaries.lastActivityMs))
     .limit(BATCH_SIZE);
-}
-
-/** Refreshes the stale summaries that the list shows first. Returns true when more may remain. */
-async function refreshBatch(orm: Orm, today: string): Promise<boolean> {
-  const ids = (await selectStaleIds(orm, today)).map(({ id }) => id);
-  if (ids.length === 0) return false;
-
-  const values: (typeof patientSummaries.$inferInsert)[] = [];
-  for (const { record } of await orm.select().from(patients).where(inArray(patients.id, ids))) {
-    const summary = await computeSummary(orm, record, today);
-    values.push({
-      patientId: record.id,
-      version: SUMMARY_VERSION,
-      assessedOn: today,
-      expiresOn: summary.expiryDate,
-      lastActivityMs: Date.parse(summary.lastVisitedAt ?? record.createdAt),
-      needsReview: summary.visitIdsToReview.length > 0,
-      recheckDueDate: summary.recheckDueDate,
-      awaitingImagingSince: summary.awaitingImagingSince,
-      isArchived: record.archive !== null,
-      summary,
-    });
-  }
-  await orm.delete(patientSummaries).where(inArray(patientSummaries.patientId, ids));
-  await orm.insert(patientSummaries).values(values);
-  return ids.length === BATCH_SIZE;
+  const patientRows = await orm
+    .select({ record: patients.record })
+    .from(patients)
+    .where(inArray(patients.id, staleIds));
+  const rows: PatientListRow[] = [];
+  for (const { record } of patientRows) rows.push(await computeRow(orm, record, today));
+  await storeSummaries(orm, rows, today);
+  return rows.length === BATCH_SIZE;
 }
 
 /**
  * Recomputes stale summaries when a list needs them. A query waits for one batch, which covers any
  * ordinary edit. The rest follow in the background, and a change event reports their completion.
+ * During a download no batch runs until the pages pause, since they would make it stale again.
  */
 export class SummaryRefresher {
   /** Null unless a background run is in progress. */
   private runId: number | null = null;
   private runCount = 0;
+  private isNextPageExpected = false;
 
   constructor(
     private readonly connection: Connection,
@@ -80,13 +102,16 @@ export class SummaryRefresher {
   ) {
     // A write ends the run, so that a first sync or an import finishes first. It also makes the
     // list query again, which starts the next run.
-    connection.subscribe(({ patientIds }) => {
-      if (patientIds.size > 0) this.runId = null;
+    connection.subscribe(({ patientIds, hasMorePages }) => {
+      if (patientIds.size === 0) return;
+      this.runId = null;
+      this.isNextPageExpected = hasMorePages;
     });
   }
 
   async runQuery<TResult>(query: (orm: Orm, today: string) => Promise<TResult>): Promise<TResult> {
-    const hasMore = this.runId === null && (await this.refreshNextBatch(null));
+    const hasMore =
+      this.runId === null && (this.isNextPageExpected || (await this.refreshNextBatch(null)));
     const resultPromise = this.connection.runQuery((orm) =>
       query(orm, toCalendarDate(this.getNow())),
     );
@@ -97,8 +122,12 @@ export class SummaryRefresher {
   private async refreshRemaining(): Promise<void> {
     const runId = ++this.runCount;
     this.runId = runId;
+    if (this.isNextPageExpected) {
+      this.isNextPageExpected = false;
+      await waitForMs(NEXT_PAGE_TIMEOUT_MS);
+    }
     let hasMore = true;
-    while (hasMore) hasMore = await this.refreshNextBatch(runId);
+    while (hasMore && this.runId === runId) hasMore = await this.refreshNextBatch(runId);
     if (this.runId === runId) this.runId = null;
   }
 

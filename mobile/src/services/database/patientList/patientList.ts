@@ -2,6 +2,7 @@ import { toCalendarDate } from '@thrum/core/assessment';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { and, count, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { logError } from '../../diagnostics/log';
 import type { Orm } from '../Connection';
 import type {
   PatientCounts,
@@ -13,7 +14,7 @@ import type {
 } from '../Repositories';
 import { patients, patientSummaries as summaries, visits } from '../schema';
 import { splitSearchWords } from '../searchText';
-import { computeSummary, matchStaleSummary } from './SummaryRefresher';
+import { computeRow, matchStaleSummary, storeSummaries } from './SummaryRefresher';
 
 interface PageSelection {
   condition: SQL | undefined;
@@ -81,10 +82,17 @@ async function selectRows(
     .orderBy(...order);
 
   const rows: PatientListRow[] = [];
+  const refreshedRows: PatientListRow[] = [];
   for (const { patient, summary, isStale } of storedRows) {
     const isUsable = summary !== null && !isStale;
-    rows.push({ patient, summary: isUsable ? summary : await computeSummary(orm, patient, today) });
+    const row = isUsable ? { patient, summary } : await computeRow(orm, patient, today);
+    rows.push(row);
+    if (!isUsable) refreshedRows.push(row);
   }
+  // A failure, as on a full disk, only leaves the summaries stale.
+  await storeSummaries(orm, refreshedRows, today).catch((error: unknown) =>
+    logError('store patient summaries', error),
+  );
   return rows;
 }
 

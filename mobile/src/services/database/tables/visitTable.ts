@@ -25,15 +25,22 @@ export async function findMissingPatientIds(orm: Orm, records: Visit[]): Promise
 }
 
 /** The ids are bound as one JSON value, since a page can exceed SQLite's parameter limit. */
-async function replaceAudioRows(transaction: Transaction, records: Visit[]): Promise<void> {
-  const visitIds = records.map(({ id }) => id);
+async function replaceAudioRows(
+  transaction: Transaction,
+  records: Visit[],
+  previousVisitIds: string[],
+): Promise<void> {
   const visitIdByRecordingId = Object.fromEntries(
     records.flatMap((visit) => visit.recordings.map(({ id }) => [id, visit.id])),
   );
   const entries = sql`json_each(${JSON.stringify(visitIdByRecordingId)})`;
-  const isRemoved = sql`${audioFiles.recordingId} NOT IN (SELECT key FROM ${entries})`;
-
-  await deleteAudioRows(transaction, and(inArray(audioFiles.visitId, visitIds), isRemoved));
+  if (previousVisitIds.length > 0) {
+    const isRemoved = sql`${audioFiles.recordingId} NOT IN (SELECT key FROM ${entries})`;
+    await deleteAudioRows(
+      transaction,
+      and(inArray(audioFiles.visitId, previousVisitIds), isRemoved),
+    );
+  }
   await transaction.orm.run(sql`
     INSERT OR IGNORE INTO ${audioFiles} (recording_id, visit_id, is_unsent)
     SELECT key, value, 0 FROM ${entries}`);
@@ -73,7 +80,7 @@ export const visitTable: SyncedTable<Visit> = {
 
     // A visit that moves to another patient changes both.
     const previousRows = await orm
-      .select({ patientId: visits.patientId })
+      .select({ id: visits.id, patientId: visits.patientId })
       .from(visits)
       .where(
         inArray(
@@ -98,6 +105,7 @@ export const visitTable: SyncedTable<Visit> = {
     await replaceAudioRows(
       transaction,
       values.map(({ record }) => record),
+      previousRows.map(({ id }) => id),
     );
     for (const { id, patientId } of values) {
       change.visitIds.add(id);
