@@ -18,6 +18,8 @@ export interface PendingChange<TRecord> {
   baseRecord: TRecord | null;
   /** Null for a deletion. */
   record: TRecord | null;
+  /** For a deletion: the version that its author deleted, which returns if it is refused. */
+  deletedRecord: TRecord | null;
   /** The phone's clock at the edits that have not been sent, at most one for each few minutes. */
   editTimesMs: number[];
   /** For the deletion of a patient: the revision of each visit that its author had. */
@@ -38,6 +40,7 @@ export function createPendingChangeSchema<TRecord>(
     baseRevision: z.int().min(0),
     baseRecord: record,
     record,
+    deletedRecord: record.default(null),
     editTimesMs: z.array(z.number()).default([]),
     seenVisitRevisions: z.record(z.string(), z.int()).default({}),
     sentChange: z

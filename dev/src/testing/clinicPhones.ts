@@ -1,12 +1,14 @@
-import type { Recording, Visit } from '@thrum/core/records';
+import type { Recording, Report, Visit } from '@thrum/core/records';
 import {
   createAnalysisFixture,
   createPatientFixture,
   createRecordingFixture,
+  createReportFixture,
   WAV_FIXTURE,
 } from '@thrum/core/testing';
 import { addMember, createClinic, startTestServer, type TestServer } from '@thrum/server/testing';
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import type { LocalDatabase } from '@/services/database/openLocalDatabase';
 import { TestPhone } from './TestPhone';
 
 interface ClinicPhones {
@@ -83,4 +85,13 @@ export function setUpClinicPhones(onOpen: (clinic: ClinicPhones) => void | Promi
     await onOpen(clinic);
   });
   afterAll(() => server.close());
+}
+
+export async function saveTestReport(
+  { repositories, files }: LocalDatabase,
+  visitId: string,
+): Promise<Report> {
+  const report = createReportFixture({ visitId });
+  await files.writeBytes(report.pdfPath, Uint8Array.of(1));
+  return repositories.reports.saveReport(report);
 }

@@ -218,6 +218,10 @@ const MIGRATIONS: Migration[] = [
   `
   ALTER TABLE clinic ADD COLUMN replaced_values TEXT;
   `,
+  `
+  CREATE TABLE detached_files (id TEXT PRIMARY KEY NOT NULL, visit_id TEXT NOT NULL, report TEXT);
+  CREATE TABLE applied_deletions (id TEXT PRIMARY KEY NOT NULL, seen_revisions TEXT NOT NULL);
+  `,
 ];
 
 /** A failed step leaves its transaction open; closing the connection rolls it back. */

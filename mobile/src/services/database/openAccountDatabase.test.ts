@@ -1,4 +1,9 @@
-import { createPatientFixture, createRecordingFixture, WAV_FIXTURE } from '@thrum/core/testing';
+import {
+  createPatientFixture,
+  createRecordingFixture,
+  createVisitFixture,
+  WAV_FIXTURE,
+} from '@thrum/core/testing';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -11,12 +16,12 @@ import {
   launchFrozenPhone,
   startFrozenServer,
 } from '../../../../dev/src/testing/frozenData';
-import { synchronizeInOrder } from '../../../../dev/src/testing/clinicPhones';
+import { saveTestReport, synchronizeInOrder } from '../../../../dev/src/testing/clinicPhones';
 import { insertSyncedRecords } from '../../../../dev/src/testing/testDatabase';
 import { DAMAGE_MARKER_PATH } from './Connection';
 import { DatabaseDamagedError } from './errors';
 import { openAccountDatabase } from './openAccountDatabase';
-import { pendingChanges } from './schema';
+import { orphanedVisits, pendingChanges } from './schema';
 
 const CAPTURED_AUDIO = { fields: createRecordingFixture(), wavBytes: WAV_FIXTURE };
 
@@ -134,7 +139,53 @@ describe('damage that only a later query finds', () => {
   });
 });
 
-describe('a phone that has its audio and an empty database', () => {
+describe('a damaged database with readable rows', () => {
+  async function reopenAsDamaged(database) {
+    await database.close();
+    await files.writeBytes(DAMAGE_MARKER_PATH, Uint8Array.of(1));
+    return openDatabase();
+  }
+
+  it('keeps a form draft', async () => {
+    const database = await openDatabase();
+    await database.repositories.formDrafts.saveDraft('clinic', { phone: '555 0100' });
+
+    const { repositories } = await reopenAsDamaged(database);
+
+    expect(await repositories.formDrafts.getDraft('clinic')).toEqual({ phone: '555 0100' });
+  });
+
+  it('keeps orphaned notes with their audio', async () => {
+    const database = await openDatabase();
+    const recording = createRecordingFixture();
+    const visit = createVisitFixture({ clinicianNotes: 'Cough', recordings: [recording] });
+    const row = { id: 'orphan-1', patientId: 'patient-1', patient: createPatientFixture(), visit };
+    await database.connection.runQuery((orm) => orm.insert(orphanedVisits).values(row));
+    await files.writeBytes(recording.filePath, WAV_FIXTURE);
+
+    const { connection, reconcileAudioFiles } = await reopenAsDamaged(database);
+    await reconcileAudioFiles();
+
+    expect(await connection.runQuery((orm) => orm.select().from(orphanedVisits))).toEqual([row]);
+    expect(await files.listFiles('audio')).toEqual([recording.filePath]);
+  });
+});
+
+describe('a phone that has its files and an empty database', () => {
+  it('finds a saved PDF again', async () => {
+    const server = await startFrozenServer();
+    const { visitId } = FROZEN_CLINIC.visits[0];
+    const originalPhone = await launchFrozenPhone(server.url, { files });
+    await originalPhone.sync.syncRecords();
+    const report = await saveTestReport(originalPhone.database, visitId);
+    const phone = await launchFrozenPhone(server.url, { files });
+
+    await phone.sync.syncRecords();
+
+    expect(await phone.database.repositories.reports.listReports(visitId)).toEqual([report]);
+    expect(await files.hasFile(report.pdfPath)).toBe(true);
+  });
+
   it('downloads its records, and offers back only the audio that the server has no record of', async () => {
     const server = await startFrozenServer();
     const phone = await launchFrozenPhone(server.url, { files: copyFrozenPhone().files });

@@ -1,13 +1,27 @@
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { ClinicEdits } from '../clinic/clinicEdits';
 import { logError } from '../diagnostics/log';
-import { Connection, DAMAGE_MARKER_PATH } from './Connection';
+import { Connection, DAMAGE_MARKER_PATH, type Orm } from './Connection';
 import { DatabaseDamagedError, isDatabaseDamaged } from './errors';
 import {
   openLocalDatabase,
   type LocalDatabase,
   type LocalDatabaseOptions,
 } from './openLocalDatabase';
-import { clinic, pendingChanges, recoveredAudio, unassignedRecordings } from './schema';
+import {
+  clinic,
+  detachedFiles,
+  formDrafts,
+  orphanedPatients,
+  orphanedVisits,
+  pendingChanges,
+  preferences,
+  recoveredAudio,
+  refusedDeletions,
+  unassignedRecordings,
+} from './schema';
+import { listVisitlessRecordingIds } from './storedFiles/deleteUnreferencedFiles';
 import type { SqliteDatabases } from '../Services';
 
 interface AccountDatabaseOptions extends Omit<LocalDatabaseOptions, 'driver'> {
@@ -15,9 +29,21 @@ interface AccountDatabaseOptions extends Omit<LocalDatabaseOptions, 'driver'> {
   storageId: string;
 }
 
-interface UnsentRows {
-  changeRows: (typeof pendingChanges.$inferSelect)[];
-  unassignedRows: (typeof unassignedRecordings.$inferSelect)[];
+/** The tables that neither the server nor a file can fill again. */
+const LOCAL_TABLES: SQLiteTable[] = [
+  pendingChanges,
+  refusedDeletions,
+  detachedFiles,
+  unassignedRecordings,
+  orphanedPatients,
+  orphanedVisits,
+  formDrafts,
+  preferences,
+];
+
+interface LocalRows {
+  pendingEdits: ClinicEdits | null;
+  rowsByTable: Map<SQLiteTable, Record<string, unknown>[]>;
 }
 
 function logUnreadableRows(error: unknown): never[] {
@@ -26,33 +52,33 @@ function logUnreadableRows(error: unknown): never[] {
 }
 
 /** Returns what is still readable of the rows that the server does not hold. */
-async function readUnsentRows(options: LocalDatabaseOptions): Promise<UnsentRows> {
+async function readLocalRows(options: LocalDatabaseOptions): Promise<LocalRows> {
   const connection = new Connection(options);
   try {
     return await connection.runQuery(async (orm) => {
-      const clinicRows = await orm.select({ id: clinic.id }).from(clinic).catch(logUnreadableRows);
-      if (clinicRows.at(0)?.id !== options.clinicId) return { changeRows: [], unassignedRows: [] };
-      return {
-        changeRows: await orm.select().from(pendingChanges).catch(logUnreadableRows),
-        unassignedRows: await orm.select().from(unassignedRecordings).catch(logUnreadableRows),
-      };
+      const [clinicRow] = await orm.select().from(clinic).catch(logUnreadableRows);
+      const rowsByTable: LocalRows['rowsByTable'] = new Map();
+      if ((clinicRow?.id ?? options.clinicId) !== options.clinicId) {
+        return { pendingEdits: null, rowsByTable };
+      }
+      for (const table of LOCAL_TABLES) {
+        rowsByTable.set(table, await orm.select().from(table).catch(logUnreadableRows));
+      }
+      return { pendingEdits: clinicRow?.pendingEdits ?? null, rowsByTable };
     });
   } finally {
     await connection.close();
   }
 }
 
-function insertUnsentRows(
-  { connection }: LocalDatabase,
-  { changeRows, unassignedRows }: UnsentRows,
-): Promise<void> {
-  return connection.runTransaction(async ({ orm }) => {
-    for (const row of changeRows) await orm.insert(pendingChanges).values(row);
-    for (const row of unassignedRows) {
-      await orm.insert(unassignedRecordings).values(row);
-      await orm.delete(recoveredAudio).where(eq(recoveredAudio.recordingId, row.id));
-    }
-  });
+async function insertLocalRows(orm: Orm, { pendingEdits, rowsByTable }: LocalRows): Promise<void> {
+  await orm.update(clinic).set({ pendingEdits });
+  for (const [table, rows] of rowsByTable) {
+    for (const row of rows) await orm.insert(table).values(row).onConflictDoNothing();
+  }
+  // These rows account for their audio, which is therefore not offered as recovered.
+  const recordingIds = await listVisitlessRecordingIds(orm);
+  await orm.delete(recoveredAudio).where(inArray(recoveredAudio.recordingId, recordingIds));
 }
 
 /** Returns the clinic of a database of any version, or null when it is empty or damaged. */
@@ -90,10 +116,10 @@ export async function openAccountDatabase(options: AccountDatabaseOptions): Prom
     }
   }
 
-  const unsentRows = await readUnsentRows(await openDriver());
+  const localRows = await readLocalRows(await openDriver());
   await databases.deleteDatabase(storageId);
   await files.deleteFile(DAMAGE_MARKER_PATH);
   const database = await openLocalDatabase(await openDriver());
-  await insertUnsentRows(database, unsentRows);
+  await database.connection.runTransaction(({ orm }) => insertLocalRows(orm, localRows));
   return database;
 }

@@ -21,6 +21,7 @@ import { clinic } from './schema';
 import { evictAudio } from './storedFiles/audioEviction';
 import { deleteUnreferencedFiles } from './storedFiles/deleteUnreferencedFiles';
 import { registerRecoveredAudio, resolveRecoveredAudio } from './storedFiles/recoveredAudio';
+import { registerRecoveredReports, writeMissingReportMetadata } from './storedFiles/reportMetadata';
 import { failPendingAnalyses } from './tables/unfinishedAnalyses';
 
 /**
@@ -62,6 +63,7 @@ async function bindToClinic(transaction: Transaction, clinicId: string): Promise
   }
 
   await registerRecoveredAudio(transaction);
+  await registerRecoveredReports(transaction);
   await orm.insert(clinic).values({ id: clinicId });
 }
 
@@ -78,6 +80,7 @@ export async function openLocalDatabase(options: LocalDatabaseOptions): Promise<
     await connection.runTransaction(async (transaction) => {
       await bindToClinic(transaction, clinicId);
       await failPendingAnalyses(transaction.orm);
+      await writeMissingReportMetadata(transaction);
       await deleteUnreferencedFiles(transaction);
     });
   } catch (error) {

@@ -135,6 +135,15 @@ export const reports = sqliteTable('reports', {
   record: reportJson('record').notNull(),
 });
 
+/** The unsent audio and reports whose recording or visit is not in the database, but may return. */
+export const detachedFiles = sqliteTable('detached_files', {
+  /** The id of the recording or of the report. */
+  id: text('id').primaryKey(),
+  visitId: text('visit_id').notNull(),
+  /** Null for audio. */
+  report: reportJson('report'),
+});
+
 export type SyncedTableName = 'patients' | 'visits';
 
 /** The push queue: at most one row per record. */

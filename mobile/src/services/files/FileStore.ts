@@ -42,6 +42,9 @@ export const SHARED_COPY_DIRECTORY = `${TEMPORARY_DIRECTORY}/shared`;
 /** Holds saved PDFs. One that no report refers to is deleted when the account opens. */
 export const REPORT_DIRECTORY = 'reports';
 
+/** Holds a JSON copy of each report's row, from which a new database finds the PDF again. */
+export const REPORT_METADATA_DIRECTORY = 'reportMetadata';
+
 /** Names the file store for what belongs to no account: the log and the index of accounts. */
 export const DEVICE_STORAGE_ID = 'device';
 

@@ -1,11 +1,13 @@
-import { createPatientFixture, WAV_FIXTURE } from '@thrum/core/testing';
+import { createAnalysisFixture, createPatientFixture, WAV_FIXTURE } from '@thrum/core/testing';
 import {
   overrideGrade,
   saveTestRecording,
+  saveTestReport,
   setUpClinicPhones,
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
+import { throwNetworkError } from '../../../../dev/src/testing/TestPhone';
 
 let vet, nurse, patientId, visitId, recordingId;
 
@@ -75,6 +77,67 @@ describe.each([
       refusedDeletions: [{ id: patientId, patientName: 'Rex', visitDate: null }],
       unsentCount: 0,
     });
+  });
+});
+
+describe.each([
+  ['dog', () => nurse.patients.deletePatient(patientId)],
+  ['visit', () => nurse.visits.deleteVisit(visitId)],
+])('the deletion of a %s with a PDF and an unsent recording', (_subject, deleteRecord) => {
+  let report, unsentRecording;
+
+  beforeEach(async () => {
+    report = await saveTestReport(nurse.database, visitId);
+    unsentRecording = await saveTestRecording(nurse, patientId, visitId);
+    await deleteRecord();
+    await nurse.restartApp();
+  });
+
+  it('returns both when it is refused', async () => {
+    await setVisitNotes(vet, visitId, 'Cough');
+
+    await synchronizeInOrder(vet, nurse, vet);
+
+    expect(await nurse.database.repositories.reports.listReports(visitId)).toEqual([report]);
+    expect(await nurse.files.hasFile(report.pdfPath)).toBe(true);
+    expect(await vet.audioStore.getRecordingAudio(unsentRecording.id)).toEqual(WAV_FIXTURE);
+  });
+
+  it('deletes the files when it is accepted', async () => {
+    await nurse.sync.syncRecords();
+
+    const paths = await Promise.all(
+      ['audio', 'reports', 'reportMetadata'].map((directory) => nurse.files.listFiles(directory)),
+    );
+    expect(paths.flat()).toEqual([]);
+  });
+});
+
+describe('a refused deletion', () => {
+  it('returns a visit that was never sent', async () => {
+    const visit = await nurse.visits.createVisit(patientId, (emptyVisit) => emptyVisit);
+    await nurse.patients.deletePatient(patientId);
+    await vet.patients.updatePatient(patientId, { notes: 'Bites' });
+
+    await synchronizeInOrder(vet, nurse, vet);
+
+    expect(await vet.visits.getVisit(visit.id)).not.toBeNull();
+  });
+
+  it('returns a recording with the audio that was not uploaded yet', async () => {
+    const { id } = await saveTestRecording(nurse, patientId, visitId);
+    nurse.onResponse = ({ config }) => config.url === '/patients' && throwNetworkError();
+    await synchronizeInOrder(nurse, vet);
+    nurse.onResponse = vi.fn();
+    await vet.visits.updateVisit(visitId, (visit) => ({
+      ...visit,
+      analyses: [...visit.analyses, createAnalysisFixture({ id: 'analysis-2', recordingId: id })],
+    }));
+    await nurse.visits.deleteRecording(visitId, id);
+
+    await synchronizeInOrder(vet, nurse);
+
+    expect(await vet.audioStore.getRecordingAudio(id)).toEqual(WAV_FIXTURE);
   });
 });
 

@@ -1,8 +1,8 @@
 import type { ErrorResponse, PushResult, SyncRow } from '@thrum/core/api';
 import type { SyncedRecord } from '@thrum/core/records';
 import { isSameValue, listNewContent, type PendingChange } from '@thrum/core/sync';
-import type { Transaction } from '../database/Connection';
-import { refusedDeletions } from '../database/schema';
+import type { Orm, Transaction } from '../database/Connection';
+import { refusedDeletions, type SyncedTableName } from '../database/schema';
 import {
   deletePendingChanges,
   readPendingChanges,
@@ -31,41 +31,27 @@ interface RemoteVersion<TRecord> {
   revision: number;
 }
 
-/** Brings back a record that has changed since its deletion was made, so that its author is asked. */
-async function refuseDeletion<TRecord extends SyncedRecord>(
-  { transaction, resource: { table } }: PushResultContext<TRecord>,
-  { remote, revision }: Omit<RemoteVersion<TRecord>, 'base'>,
+/** Makes Patients ask the author of the deletion again. */
+export async function reportRefusedDeletion(
+  orm: Orm,
+  tableName: SyncedTableName,
+  id: string,
 ): Promise<void> {
-  const { orm } = transaction;
-  await table.writeRows(transaction, [{ record: remote, revision }]);
-  await deletePendingChanges(orm, table.name, [remote.id]);
-  await orm
-    .insert(refusedDeletions)
-    .values({ tableName: table.name, id: remote.id })
-    .onConflictDoNothing();
+  await orm.insert(refusedDeletions).values({ tableName, id }).onConflictDoNothing();
 }
 
-/** Merges change into the server's row, and keeps it queued only if the server lacks something. */
+/**
+ * Merges change into the server's row, and keeps it queued only if the server lacks something. A
+ * deleted record that has changed since returns, with the unsent edits that it had.
+ */
 async function rebaseChange<TRecord extends SyncedRecord>(
-  context: PushResultContext<TRecord>,
+  { transaction, resource, authorName }: PushResultContext<TRecord>,
   change: PendingChange<TRecord>,
-  remoteVersion: RemoteVersion<TRecord>,
+  { base, remote, revision }: RemoteVersion<TRecord>,
 ): Promise<void> {
-  const { transaction, resource, authorName } = context;
   const { orm, createId, getNow } = transaction;
   const { table } = resource;
-  const { base, remote, revision } = remoteVersion;
-  const localRecord = change.record;
-  const rebasedChange = { ...change, baseRevision: revision, baseRecord: remote, sentChange: null };
-
-  if (localRecord === null) {
-    // A deletion that is stale at its own revision has failed on a change to one of its visits.
-    const hasUnseenVisit = change.sentChange?.record === null && revision === change.baseRevision;
-    return hasUnseenVisit || listNewContent(base, remote, resource.mergeRules).length > 0
-      ? refuseDeletion(context, remoteVersion)
-      : writePendingChange(orm, table, rebasedChange);
-  }
-
+  const localRecord = change.record ?? change.deletedRecord ?? base;
   const mergeContext = { authorName, now: getNow(), createId };
   const record = isSameValue(localRecord, base)
     ? remote
@@ -77,11 +63,27 @@ async function rebaseChange<TRecord extends SyncedRecord>(
     return writePendingChange(orm, table, unmergedChange, TOO_LARGE_REJECTION);
   }
 
-  await table.writeRows(transaction, [{ record, revision }]);
-  if (isSameValue(record, remote)) return deletePendingChanges(orm, table.name, [change.id]);
   // The merge may have dated a replaced value by this phone's clock.
   const editTimesMs = [...change.editTimesMs, mergeContext.now.getTime()];
-  return writePendingChange(orm, table, { ...rebasedChange, record, editTimesMs });
+  const rebasedChange = {
+    ...change,
+    baseRevision: revision,
+    baseRecord: remote,
+    editTimesMs,
+    sentChange: null,
+  };
+  if (change.record === null) {
+    // A deletion that is stale at its own revision has failed on a change to one of its visits.
+    const hasUnseenVisit = change.sentChange?.record === null && revision === change.baseRevision;
+    if (!hasUnseenVisit && listNewContent(base, remote, resource.mergeRules).length === 0) {
+      return writePendingChange(orm, table, { ...rebasedChange, deletedRecord: record });
+    }
+    await reportRefusedDeletion(orm, table.name, change.id);
+  }
+
+  await table.writeRows(transaction, [{ record, revision }]);
+  if (isSameValue(record, remote)) return deletePendingChanges(orm, table.name, [change.id]);
+  return writePendingChange(orm, table, { ...rebasedChange, record, deletedRecord: null });
 }
 
 function getServerRow(
@@ -121,7 +123,11 @@ export async function applyPushResult<TRecord extends SyncedRecord>(
   if (base !== null) {
     return rebaseChange(context, change, { base, remote: row.record, revision: row.revision });
   }
-  if (sentChange.record === null) return refuseDeletion(context, { ...row, remote: row.record });
+  if (sentChange.record === null) {
+    await table.writeRows(transaction, [{ record: row.record, revision: row.revision }]);
+    await deletePendingChanges(orm, table.name, [row.id]);
+    return reportRefusedDeletion(orm, table.name, row.id);
+  }
   // A new record that already exists was accepted before a restore, and resent by another phone.
   const lostChange = { ...sentChange, changeId: transaction.createId(), isLost: true };
   return writePendingChange(orm, table, { ...change, sentChange: lostChange });

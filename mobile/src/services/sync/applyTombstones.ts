@@ -1,13 +1,9 @@
-import { inArray } from 'drizzle-orm';
 import type { Transaction } from '../database/Connection';
-import { deferredRows, type SyncedTableName } from '../database/schema';
+import type { SyncedTableName } from '../database/schema';
 import { deleteDeferredRows } from '../database/tables/deferredRows';
+import { discardUnstoredVisits } from '../database/tables/deleteLocalPatient';
 import { patientTable } from '../database/tables/patientTable';
-import {
-  cancelPendingChange,
-  deletePendingChanges,
-  readPendingChanges,
-} from '../database/tables/pendingChanges';
+import { deletePendingChanges } from '../database/tables/pendingChanges';
 import { listVisitIds, visitTable } from '../database/tables/visitTable';
 import { storeOrphanedPatients, storeOrphanedVisits } from './orphanedWork';
 
@@ -19,15 +15,10 @@ async function deleteVisits(transaction: Transaction, ids: string[]): Promise<vo
 
 async function deletePatients(transaction: Transaction, ids: string[]): Promise<void> {
   const { orm } = transaction;
-  const visitIds = await listVisitIds(orm, ids);
-  await deleteVisits(transaction, visitIds);
-  // One of these visits may exist under another patient, which the answer to its push will tell.
-  for (const change of await readPendingChanges(orm, visitTable, visitIds)) {
-    await cancelPendingChange(orm, visitTable, change);
-  }
+  await deleteVisits(transaction, await listVisitIds(orm, ids));
+  await discardUnstoredVisits(orm, ids);
   await storeOrphanedPatients(orm, ids);
   await patientTable.deleteRows(transaction, ids);
-  await orm.delete(deferredRows).where(inArray(deferredRows.patientId, ids));
 }
 
 /** Deletes what the server has deleted. Unsent work on it is kept, to be offered back. */

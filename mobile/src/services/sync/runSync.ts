@@ -4,6 +4,7 @@ import { syncClinic } from '../clinic/syncClinic';
 import type { Transaction } from '../database/Connection';
 import type { LocalDatabase } from '../database/openLocalDatabase';
 import { clinic, pendingChanges } from '../database/schema';
+import { resolveDetachedFiles } from '../database/tables/dependentFiles';
 import { releaseDeferredVisits } from './deferredRows';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
@@ -60,14 +61,23 @@ async function startRun(options: SyncRunOptions): Promise<SyncContext> {
 
 /** Returns true when it stored deferred visits, whose queued changes can then be sent. */
 async function exchangeRecords(context: SyncContext, onMorePages: () => void): Promise<boolean> {
+  const { connection } = context.database;
   // A patient is deleted after its visits are pushed, since one may have moved to another patient.
   await pushChanges(context, patientResource, { omitsDeletions: true });
   await pushChanges(context, visitResource);
   await pushChanges(context, patientResource);
+  // A refused deletion releases the unsent edits of the patient's visits.
+  if ((await connection.runTransaction(releaseDeferredVisits, 'sync')) > 0) {
+    await pushChanges(context, visitResource);
+  }
   // Pushing first leaves no unanswered push when a pull skips the rows with queued changes.
   await pullChanges(context, patientResource, onMorePages);
   await pullChanges(context, visitResource, onMorePages);
-  return (await context.database.connection.runTransaction(releaseDeferredVisits, 'sync')) > 0;
+  return connection.runTransaction(async (transaction) => {
+    const releasedCount = await releaseDeferredVisits(transaction);
+    await resolveDetachedFiles(transaction);
+    return releasedCount > 0;
+  }, 'sync');
 }
 
 async function exchangeRecordsAndAudio(options: SyncRunOptions): Promise<void> {

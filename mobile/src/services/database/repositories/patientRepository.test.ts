@@ -1,4 +1,5 @@
 import { createPatientFixture, createReportFixture, createVisitFixture } from '@thrum/core/testing';
+import { saveTestReport } from '../../../../../dev/src/testing/clinicPhones';
 import { insertSyncedRecords, openTestDatabase } from '../../../../../dev/src/testing/testDatabase';
 import { RecordNotFoundError } from '../errors';
 import { audioFiles, pendingChanges, reports, visits } from '../schema';
@@ -145,10 +146,9 @@ describe('deletePatient', () => {
     expect(await database.files.listFiles('temporary')).toEqual([]);
   });
 
-  it('deletes visits, reports, audio and PDFs', async () => {
+  it('deletes visits, reports and uploaded audio', async () => {
     const { database, repository } = await createRepository({ visits: [createVisitFixture()] });
     await database.files.writeBytes('audio/recording-1.wav', Uint8Array.of(1));
-    await database.files.writeBytes('reports/report-1.pdf', Uint8Array.of(2));
     await database.repositories.reports.saveReport(createReportFixture());
 
     await repository.deletePatient('patient-1');
@@ -157,6 +157,16 @@ describe('deletePatient', () => {
       expect(await database.connection.runQuery((orm) => orm.select().from(table))).toEqual([]);
     }
     expect(await database.files.listFiles('audio')).toEqual([]);
+  });
+
+  it('deletes the PDFs of a patient that the server never had', async () => {
+    const { database, repository } = await createRepository();
+    const { id } = await repository.createPatient(createPatientFixture());
+    const visit = await database.repositories.visits.createVisit(id, (emptyVisit) => emptyVisit);
+    await saveTestReport(database, visit.id);
+
+    await repository.deletePatient(id);
+
     expect(await database.files.listFiles('reports')).toEqual([]);
   });
 });

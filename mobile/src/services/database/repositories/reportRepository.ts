@@ -4,7 +4,8 @@ import { eq } from 'drizzle-orm';
 import type { Connection, Transaction } from '../Connection';
 import type { ReportRepository } from '../Repositories';
 import { reports } from '../schema';
-import { deleteReportRows } from '../tables/dependentFiles';
+import { writeReportMetadata } from '../storedFiles/reportMetadata';
+import { deleteReport, listFilePaths } from '../tables/dependentFiles';
 import { requireVisit } from './visitQueries';
 
 async function saveReport(transaction: Transaction, report: Report): Promise<Report> {
@@ -13,9 +14,10 @@ async function saveReport(transaction: Transaction, report: Report): Promise<Rep
   const { id, visitId, pdfPath } = record;
   await requireVisit(orm, visitId);
 
-  await deleteReportRows(transaction, eq(reports.id, id));
+  await deleteReport(transaction, id);
   await orm.insert(reports).values({ id, visitId, pdfPath, record });
-  obsoletePaths.delete(pdfPath);
+  await writeReportMetadata(transaction, record);
+  listFilePaths({ id, report: record }).forEach((path) => obsoletePaths.delete(path));
   change.visitIds.add(visitId);
   return record;
 }
@@ -32,9 +34,6 @@ export function createReportRepository(connection: Connection): ReportRepository
     saveReport: (report) =>
       connection.runTransaction((transaction) => saveReport(transaction, report)),
 
-    deleteReport: (reportId) =>
-      connection.runTransaction((transaction) =>
-        deleteReportRows(transaction, eq(reports.id, reportId)),
-      ),
+    deleteReport: connection.bindTransaction(deleteReport),
   };
 }

@@ -1,12 +1,30 @@
-import type { Transaction } from '../Connection';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Orm, Transaction } from '../Connection';
+import { deferredRows, pendingChanges } from '../schema';
 import { writeDeferredRows } from './deferredRows';
+import { resolveDetachedFiles } from './dependentFiles';
 import { patientTable } from './patientTable';
 import { cancelPendingChange, deleteLocalRecord, readPendingChanges } from './pendingChanges';
 import { listVisitIds, visitTable } from './visitTable';
 
+/** Drops the unsent edits and deferred versions of the visits of permanently deleted patients. */
+export async function discardUnstoredVisits(orm: Orm, patientIds: string[]): Promise<void> {
+  const { change, tableName } = pendingChanges;
+  const isOfPatients = inArray(sql`${change} ->> '$.record.patientId'`, patientIds);
+  const rows = await orm
+    .select({ change })
+    .from(pendingChanges)
+    .where(and(eq(tableName, 'visits'), isOfPatients));
+  // One of these visits may exist under another patient, which the answer to its push will tell.
+  for (const row of rows) {
+    await cancelPendingChange(orm, visitTable, visitTable.pendingChangeSchema.parse(row.change));
+  }
+  await orm.delete(deferredRows).where(inArray(deferredRows.patientId, patientIds));
+}
+
 /**
  * Deletes a patient with its visits, and queues the deletion. The server refuses it if anything
- * has changed since, so the server's version of each visit is kept aside until it has answered.
+ * has changed since, so each visit is deferred, which also holds back its unsent edits.
  */
 export async function deleteLocalPatient(
   transaction: Transaction,
@@ -19,16 +37,19 @@ export async function deleteLocalPatient(
 
   for (const { record, revision } of await visitTable.readRows(orm, visitIds)) {
     const { id } = record;
-    const change = queuedChanges.find((queuedChange) => queuedChange.id === id);
+    const { sentChange, baseRecord } = queuedChanges.find((change) => change.id === id) ?? {};
     seenVisitRevisions[id] = revision;
-    if (change === undefined) {
-      await writeDeferredRows(orm, 'visits', [{ id, revision, patientId, record }]);
-    } else if (change.sentChange === null && change.baseRecord?.patientId === patientId) {
-      await cancelPendingChange(orm, visitTable, change);
-    } else {
+    if (sentChange || (baseRecord && baseRecord.patientId !== patientId)) {
       // The server may hold this visit under another patient, or at a revision not yet known.
       await deleteLocalRecord(transaction, visitTable, id);
+    } else {
+      await writeDeferredRows(orm, 'visits', [{ id, revision, patientId, record }]);
     }
   }
   await deleteLocalRecord(transaction, patientTable, patientId, seenVisitRevisions);
+
+  const isQueued = (await readPendingChanges(orm, patientTable, [patientId])).length > 0;
+  if (isQueued) return;
+  await discardUnstoredVisits(orm, [patientId]);
+  await resolveDetachedFiles(transaction, new Set(visitIds));
 }

@@ -3,6 +3,7 @@ import type { PendingChange } from '@thrum/core/sync';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Orm, Transaction } from '../Connection';
 import { pendingChanges, type SyncedTableName } from '../schema';
+import { resolveDetachedFiles } from './dependentFiles';
 import type { SyncedTable } from './SyncedTable';
 
 const EDIT_TIME_RESOLUTION_MS = 600_000;
@@ -78,7 +79,9 @@ export async function getOrCreateChanges<TRecord extends { id: string }>(
     const { record, revision } = rowById.get(id) ?? { record: null, revision: 0 };
     const baseFields = { baseRevision: revision, baseRecord: record };
     const initialFields = { editTimesMs: [], seenVisitRevisions: {}, sentChange: null };
-    return changeById.get(id) ?? { id, ...baseFields, record, ...initialFields };
+    return (
+      changeById.get(id) ?? { id, ...baseFields, record, deletedRecord: null, ...initialFields }
+    );
   });
 }
 
@@ -105,6 +108,7 @@ export async function saveLocalRecords<TRecord extends { id: string }>(
     changes.map((change, index) => ({
       ...change,
       record: records[index],
+      deletedRecord: null,
       editTimesMs: addEditTime(change.editTimesMs, getNow().getTime()),
     })),
   );
@@ -112,6 +116,7 @@ export async function saveLocalRecords<TRecord extends { id: string }>(
     transaction,
     records.map((record, index) => ({ record, revision: changes[index].baseRevision })),
   );
+  await resolveDetachedFiles(transaction, transaction.change.visitIds);
 }
 
 export function saveLocalRecord<TRecord extends { id: string }>(
@@ -137,6 +142,8 @@ export async function deleteLocalRecord<TRecord extends { id: string }>(
   if (change.baseRecord === null && change.sentChange === null) {
     await deletePendingChanges(orm, table.name, [id]);
   } else {
-    await writePendingChange(orm, table, { ...change, record: null, seenVisitRevisions });
+    const deletion = { record: null, deletedRecord: change.record, seenVisitRevisions };
+    await writePendingChange(orm, table, { ...change, ...deletion });
   }
+  await resolveDetachedFiles(transaction, transaction.change.visitIds);
 }

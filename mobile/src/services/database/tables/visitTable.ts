@@ -2,8 +2,8 @@ import { visitSchema, type Visit } from '@thrum/core/records';
 import { createPendingChangeSchema } from '@thrum/core/sync';
 import { and, inArray, sql } from 'drizzle-orm';
 import type { Orm, Transaction } from '../Connection';
-import { audioFiles, patients, reports, visits } from '../schema';
-import { deleteAudioRows, deleteReportRows } from './dependentFiles';
+import { audioFiles, patients, visits } from '../schema';
+import { deleteAudioRows, deleteVisitReports } from './dependentFiles';
 import type { SyncedTable } from './SyncedTable';
 
 export async function listVisitIds(orm: Orm, patientIds: string[]): Promise<string[]> {
@@ -116,7 +116,7 @@ export const visitTable: SyncedTable<Visit> = {
   async deleteRows(transaction, ids) {
     const { orm, change } = transaction;
     await deleteAudioRows(transaction, inArray(audioFiles.visitId, ids));
-    await deleteReportRows(transaction, inArray(reports.visitId, ids));
+    await deleteVisitReports(transaction, ids);
     const rows = await orm
       .delete(visits)
       .where(inArray(visits.id, ids))
