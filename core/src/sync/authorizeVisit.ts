@@ -155,15 +155,26 @@ export function authorizeVisit(
   const storedHeartFailure = storedVisit?.heartFailure ?? 'none';
   const isHeartFailureAllowed =
     !isLessSevere(visit.heartFailure, storedHeartFailure) || checkIsVet(context, 'heartFailure');
+  const analyses = authorizeItems(
+    omitDetachedAnalyses(visit).analyses,
+    storedVisit?.analyses ?? [],
+    (...items) => authorizeAnalysis(context, ...items),
+  );
   const authorizedVisit = {
     ...visit,
     heartFailure: isHeartFailureAllowed ? visit.heartFailure : storedHeartFailure,
-    recordings: visit.recordings.map((item) => authorizeRecording(context, item, storedVisit)),
-    analyses: authorizeItems(
-      omitDetachedAnalyses(visit).analyses,
-      storedVisit?.analyses ?? [],
-      (...items) => authorizeAnalysis(context, ...items),
+    recordings: authorizeItems(
+      visit.recordings,
+      storedVisit?.recordings ?? [],
+      (item, storedItem) => {
+        if (item !== undefined) return authorizeRecording(context, item, storedVisit);
+        // An analysis that the caller may not remove keeps its recording.
+        return analyses.some(({ recordingId }) => recordingId === storedItem?.id)
+          ? storedItem
+          : undefined;
+      },
     ),
+    analyses,
     gradesByEar: authorizeItems(visit.gradesByEar, storedVisit?.gradesByEar ?? [], (...items) =>
       authorizeGradeByEar(context, storedVisit?.analyses ?? [], ...items),
     ),

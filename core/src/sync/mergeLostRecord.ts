@@ -25,9 +25,6 @@ interface LostMergeOptions<TRecord> {
   createId(): string;
 }
 
-/** These stay, because their audio, or a result that was added since, would be lost with them. */
-const UNREMOVABLE_LISTS = ['recordings', 'analyses'];
-
 export function findRange(ranges: RevisionRange[], revision: number): RevisionRange | undefined {
   return ranges.find(({ first, last }) => first <= revision && revision <= last);
 }
@@ -48,6 +45,8 @@ function findItemEdit(record: SyncedRecord, key: string): Edit | undefined {
  * version has seen the edit that wrote the other. If neither has, the higher revision wins.
  */
 class LostChangeResolver<TRecord extends SyncedRecord> {
+  /** The changes that turn the stored record into the lost one. */
+  readonly changes: RecordChange[];
   private readonly lostRecord: TRecord;
 
   constructor(
@@ -56,11 +55,11 @@ class LostChangeResolver<TRecord extends SyncedRecord> {
     private readonly options: LostMergeOptions<TRecord>,
   ) {
     this.lostRecord = lostVersion.record;
+    this.changes = listChanges(storedRecord, this.lostRecord, options.rules);
   }
 
   resolveChange(change: RecordChange): Resolution {
-    if (change.type === 'remove')
-      return this.isRemovalNewer(change) ? { appliedChange: change } : {};
+    if (change.type === 'remove') return this.resolveRemoval(change);
 
     const key = getChangeKey(change);
     const lostRevision = this.getLostRevision(key);
@@ -89,10 +88,24 @@ class LostChangeResolver<TRecord extends SyncedRecord> {
     return { appliedChange: change, replacedValue };
   }
 
-  private isRemovalNewer(change: RecordChange): boolean {
-    const key = getChangeKey(change);
+  /** An item and its parts are removed together, if the lost version had seen all of them. */
+  private resolveRemoval(change: RecordChange): Resolution {
+    const getOwnerKey = (removal: RecordChange): string =>
+      this.options.rules.getOwnerKey(removal, this.storedRecord);
+    const ownerKey = getOwnerKey(change);
+    const isNewer = this.changes
+      .filter((removal) => removal.type === 'remove' && getOwnerKey(removal) === ownerKey)
+      .every((removal) => this.isRemovalNewer(getChangeKey(removal)));
+    if (isNewer) return { appliedChange: change };
+
+    const lostRevision = findItemEdit(this.lostRecord, ownerKey)?.revision ?? 0;
+    const isShown =
+      getChangeKey(change) === ownerKey && !this.isInStoredHistory(lostRevision, ownerKey);
+    return isShown ? { replacedValue: this.describeReplacedChange(change, this.lostRecord) } : {};
+  }
+
+  private isRemovalNewer(key: string): boolean {
     return (
-      !UNREMOVABLE_LISTS.includes(change.path[0]) &&
       findItemEdit(this.lostRecord, key) !== undefined &&
       listEdits(this.storedRecord, key).every(({ revision }) => this.isInLostHistory(revision))
     );
@@ -184,9 +197,7 @@ export function mergeLostRecord<TRecord extends SyncedRecord>(
   const { rules, authorizeRecord, createId } = options;
   const lostRecord = lostVersion.record;
   const resolver = new LostChangeResolver(storedRecord ?? lostRecord, lostVersion, options);
-  const resolutions = listChanges(storedRecord ?? lostRecord, lostRecord, rules).map((change) =>
-    resolver.resolveChange(change),
-  );
+  const resolutions = resolver.changes.map((change) => resolver.resolveChange(change));
   const appliedChanges = resolutions.flatMap(({ appliedChange }) => appliedChange ?? []);
   const replacedValues = resolutions.flatMap(({ replacedValue }) => replacedValue ?? []);
 

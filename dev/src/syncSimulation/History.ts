@@ -29,7 +29,6 @@ export class History {
   readonly refusedIds = new Set<string>();
   /** One line for each step, which a failure prints with --verbose. */
   readonly log: string[] = [];
-  hasRestored = false;
 
   /** Records that a user who saw seenRecords made editedRecords of them. */
   recordEdit(step: string, seenRecords: ClinicRecord[], editedRecords: ClinicRecord[]): void {

@@ -1,4 +1,5 @@
 import { createSeededRandom } from '@thrum/core/testing';
+import { CHOSEN_YEAR } from './facts';
 
 /** Every choice of a run, so that its seed reproduces it. */
 export class Random {
@@ -6,6 +7,7 @@ export class Random {
   private idCount = 0;
   private weightCount = 0;
   private breathCount = 0;
+  private dayCount = 0;
 
   constructor(private readonly seed: number) {
     this.getFraction = createSeededRandom(seed);
@@ -29,6 +31,11 @@ export class Random {
   /** No two calls return the same count. */
   createBreathCount(): number {
     return 10 + ++this.breathCount;
+  }
+
+  /** No two calls return the same day. */
+  createVisitDate(): string {
+    return new Date(Date.UTC(Number(CHOSEN_YEAR), 0, 2 + this.dayCount++, 12)).toISOString();
   }
 
   getBoolean(probability: number): boolean {

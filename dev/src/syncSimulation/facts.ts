@@ -11,18 +11,32 @@ const UNIQUE_NUMBER_FIELDS = ['weightKg', 'sleepingBreathsPerMinute'];
 
 const DECISION_FIELDS = ['overrideGrade', 'overrideEtiology', 'overrideStage'];
 
-function collectFacts(value: unknown, parentId: unknown, facts: Set<string>): void {
+/** These have few values, so their facts name the visit. */
+const VISIT_CHOICE_FIELDS = ['heartFailure', 'hasCough', 'hasGallop'];
+
+/** Each visit date that a person chooses is a different day of this year, which no clock shows. */
+export const CHOSEN_YEAR = '2001';
+
+interface FactScope {
+  recordId: string;
+  itemId: unknown;
+}
+
+function collectFacts(value: unknown, scope: FactScope, facts: Set<string>): void {
   if (typeof value === 'string') value.match(TOKEN_PATTERN)?.forEach((token) => facts.add(token));
   if (typeof value !== 'object' || value === null) return;
 
   const fields = value as Record<string, unknown>;
   // A replaced value names the item that it belonged to in its path.
-  const id = Array.isArray(fields.path) ? fields.path[1] : (fields.id ?? parentId);
+  const itemId = Array.isArray(fields.path) ? fields.path[1] : (fields.id ?? scope.itemId);
   for (const [name, field] of Object.entries(fields)) {
     if (field === null) continue;
-    if (UNIQUE_NUMBER_FIELDS.includes(name)) facts.add(`${name} ${field}`);
-    else if (DECISION_FIELDS.includes(name)) facts.add(`${name} ${field} on ${id}`);
-    else collectFacts(field, id, facts);
+    const fact = typeof field === 'object' ? name : `${name} ${String(field)}`;
+    if (UNIQUE_NUMBER_FIELDS.includes(name) || fact.startsWith(`date ${CHOSEN_YEAR}`))
+      facts.add(fact);
+    else if (DECISION_FIELDS.includes(name)) facts.add(`${fact} on ${itemId}`);
+    else if (VISIT_CHOICE_FIELDS.includes(name)) facts.add(`${fact} on ${scope.recordId}`);
+    else collectFacts(field, { ...scope, itemId }, facts);
   }
 }
 
@@ -34,7 +48,8 @@ export function listFacts(records: (Patient | Visit)[]): Set<string> {
     const replacedValues = record.replacedValues.filter(({ type }) => type !== 'remove');
     const isWeightCarriedOver = 'patientId' in record && record.isWeightMeasured === false;
     const weight = isWeightCarriedOver && { weightKg: null };
-    collectFacts({ ...record, ...weight, replacedValues, signature: null }, null, facts);
+    const content = { ...record, ...weight, replacedValues, signature: null };
+    collectFacts(content, { recordId: record.id, itemId: null }, facts);
   }
   return facts;
 }

@@ -3,7 +3,7 @@ import { AUDIO_DIRECTORY } from '@thrum/core/records';
 import { omitUnfinishedAnalyses } from '@/services/database/tables/unfinishedAnalyses';
 import type { TestPhone } from '../testing/TestPhone';
 import { readPhoneRecords, type ClinicRecords } from './clinicRecords';
-import { listFacts, listTokens } from './facts';
+import { CHOSEN_YEAR, listFacts, listTokens } from './facts';
 import { serializeReview, type History } from './History';
 
 const MAX_DATE_ERROR_MS = 2 * 86_400_000;
@@ -21,9 +21,7 @@ export function assertNothingIsLost({ patients, visits }: ClinicRecords, history
   }
 }
 
-/** A restore undoes the deletions that were made after its backup. */
 export function assertDeletionsApply({ patients, visits }: ClinicRecords, history: History): void {
-  if (history.hasRestored) return;
   for (const { id } of [...patients, ...visits]) {
     const isReturned = history.deletedIds.has(id) && !history.refusedIds.has(id);
     assert.ok(!isReturned, `deleted record ${id} returned, and its author was not told`);
@@ -51,7 +49,7 @@ export function assertDatesAreTrue({ patients, visits }: ClinicRecords): void {
       ...recordings.map((item) => item.createdAt),
     ]),
   ];
-  for (const date of dates) {
+  for (const date of dates.filter((text) => !text.startsWith(CHOSEN_YEAR))) {
     assert.ok(Math.abs(Date.parse(date) - Date.now()) < MAX_DATE_ERROR_MS, `${date} is not today`);
   }
 }

@@ -1,5 +1,12 @@
 import { decideResult, removeCardiacEntry, saveCardiacEntry } from '@thrum/core/assessment';
-import type { CardiacEntry, Patient, User, Visit } from '@thrum/core/records';
+import {
+  heartFailureSchema,
+  isLessSevere,
+  type CardiacEntry,
+  type Patient,
+  type User,
+  type Visit,
+} from '@thrum/core/records';
 import {
   createDiagnosisFixture,
   createHeartFailureFixture,
@@ -75,6 +82,7 @@ export const PATIENT_EDITS: [number, RecordEdit<Patient>][] = [
   [3, (patient, { random }) => ({ ...patient, notes: editNotes(patient.notes, random) })],
   [2, (patient, { random }) => ({ ...patient, weightKg: random.createWeightKg() })],
   [1, (patient, { random }) => ({ ...patient, breed: random.createToken() })],
+  [1, (patient, { random }) => ({ ...patient, name: random.createToken() })],
   [3, addEntry],
   [4, changeEntry],
 ];
@@ -106,6 +114,19 @@ const writeNewerFields: RecordEdit<Visit> = (visit, { random, isOutdated }) => {
   return { ...visit, findings: { ...visit.findings, rhythm, newerFinding: random.createToken() } };
 };
 
+const setHeartFailure: RecordEdit<Visit> = (visit, { random, user }) => {
+  const heartFailure = random.pickItem(heartFailureSchema.options);
+  const isForbidden = user.role !== 'vet' && isLessSevere(heartFailure, visit.heartFailure);
+  return isForbidden ? visit : { ...visit, heartFailure };
+};
+
+const answerFinding: RecordEdit<Visit> = (visit, { random }) => {
+  const answer = {
+    [random.pickItem(['hasCough', 'hasGallop'])]: random.pickItem([true, false, null]),
+  };
+  return { ...visit, findings: { ...visit.findings, ...answer } };
+};
+
 export const VISIT_EDITS: [number, RecordEdit<Visit>][] = [
   [
     4,
@@ -126,6 +147,9 @@ export const VISIT_EDITS: [number, RecordEdit<Visit>][] = [
       findings: { ...visit.findings, sleepingBreathsPerMinute: random.createBreathCount() },
     }),
   ],
+  [1, (visit, { random }) => ({ ...visit, date: random.createVisitDate() })],
+  [2, setHeartFailure],
+  [2, answerFinding],
   [7, decideOnTake],
   [1, writeReportText],
   [1, writeNewerFields],

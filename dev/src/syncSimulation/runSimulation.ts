@@ -27,7 +27,7 @@ const LOST_PULL_RESPONSE_PROBABILITY = 0.03;
 const IN_FLIGHT_EDIT_PROBABILITY = 0.08;
 const IN_FLIGHT_RESTORE_PROBABILITY = 0.003;
 
-/** Takes and restores backups. Only runs with an odd seed restore, so the others check deletions. */
+/** Takes and restores backups. Only runs with an odd seed restore. */
 class Operator {
   private restoreLatestBackup: (() => Promise<void>) | null = null;
 
@@ -45,7 +45,6 @@ class Operator {
   readonly restoreBackup = async ({ history }: Actor): Promise<void> => {
     if (this.restoreLatestBackup === null) return;
     history.log.push('restore');
-    history.hasRestored = true;
     await this.restoreLatestBackup();
   };
 }

@@ -39,6 +39,10 @@ async function settleOrphanedWork({ name, phone, history, random }: Actor): Prom
     history.log.push(`${name} ${isKept ? 'keeps' : 'discards'} [${[...offeredFacts].join(', ')}]`);
     if (isKept) {
       await phone.sync.keepOrphanedWork(patientId, phone.user);
+      // A copy has a new id, so the facts that name the original end with it.
+      const isOfOriginal = (fact: string): boolean =>
+        offeredRecords.some(({ id }) => fact.endsWith(` on ${id}`));
+      [...offeredFacts].filter(isOfOriginal).forEach((fact) => history.discardedFacts.add(fact));
     } else {
       await phone.sync.discardOrphanedWork(patientId);
       offeredFacts.forEach((fact) => history.discardedFacts.add(fact));

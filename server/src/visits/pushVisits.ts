@@ -100,10 +100,11 @@ export async function pushVisits(
   const changedRows = batch.listChangedRows();
   await saveVisitRows(transaction, clinicId, changedRows);
   const storedVisits = new Map(storedRows.map(({ id, record }) => [id, record]));
-  await recordActivities(
-    transaction,
-    user,
-    changedRows.flatMap(({ id, record }) => listActivities(storedVisits.get(id) ?? null, record)),
-  );
+  // The sender of a lost version is not the member who deleted its recordings.
+  const lostIds = new Set(changes.filter(({ isLost }) => isLost).map(({ id }) => id));
+  const activities = changedRows
+    .flatMap(({ id, record }) => listActivities(storedVisits.get(id) ?? null, record))
+    .filter(({ action, visitId }) => action !== 'recording_deleted' || !lostIds.has(visitId ?? ''));
+  await recordActivities(transaction, user, activities);
   return results;
 }

@@ -10,6 +10,7 @@ import {
   type LocalDatabaseOptions,
 } from './openLocalDatabase';
 import {
+  appliedDeletions,
   clinic,
   detachedFiles,
   formDrafts,
@@ -33,6 +34,7 @@ interface AccountDatabaseOptions extends Omit<LocalDatabaseOptions, 'driver'> {
 const LOCAL_TABLES: SQLiteTable[] = [
   pendingChanges,
   refusedDeletions,
+  appliedDeletions,
   detachedFiles,
   unassignedRecordings,
   orphanedPatients,

@@ -175,6 +175,13 @@ export const refusedDeletions = sqliteTable('refused_deletions', {
   id: text('id').notNull(),
 });
 
+/** The patients and visits that this phone has deleted, in case a server restore brings one back. */
+export const appliedDeletions = sqliteTable('applied_deletions', {
+  id: text('id').primaryKey(),
+  /** The revisions of the edits that the record and its visits had when they were deleted. */
+  seenRevisions: text('seen_revisions', { mode: 'json' }).$type<number[]>().notNull(),
+});
+
 export const formDrafts = sqliteTable('form_drafts', {
   key: text('key').primaryKey(),
   draft: text('draft', { mode: 'json' }).notNull(),

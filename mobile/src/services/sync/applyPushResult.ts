@@ -1,8 +1,7 @@
 import type { ErrorResponse, PushResult, SyncRow } from '@thrum/core/api';
 import type { SyncedRecord } from '@thrum/core/records';
 import { isSameValue, listNewContent, type PendingChange } from '@thrum/core/sync';
-import type { Orm, Transaction } from '../database/Connection';
-import { refusedDeletions, type SyncedTableName } from '../database/schema';
+import type { Transaction } from '../database/Connection';
 import {
   deletePendingChanges,
   readPendingChanges,
@@ -10,6 +9,7 @@ import {
 } from '../database/tables/pendingChanges';
 import { applyTombstones } from './applyTombstones';
 import { parseOrDeferRows } from './deferredRows';
+import { storeRefusedDeletion } from './deletionOutcomes';
 import type { SyncResource } from './syncResources';
 import { raiseLastRevision } from './syncState';
 
@@ -29,15 +29,6 @@ interface RemoteVersion<TRecord> {
   base: TRecord;
   remote: TRecord;
   revision: number;
-}
-
-/** Makes Patients ask the author of the deletion again. */
-export async function reportRefusedDeletion(
-  orm: Orm,
-  tableName: SyncedTableName,
-  id: string,
-): Promise<void> {
-  await orm.insert(refusedDeletions).values({ tableName, id }).onConflictDoNothing();
 }
 
 /**
@@ -78,7 +69,7 @@ async function rebaseChange<TRecord extends SyncedRecord>(
     if (!hasUnseenVisit && listNewContent(base, remote, resource.mergeRules).length === 0) {
       return writePendingChange(orm, table, { ...rebasedChange, deletedRecord: record });
     }
-    await reportRefusedDeletion(orm, table.name, change.id);
+    await storeRefusedDeletion(orm, table.name, change.id);
   }
 
   await table.writeRows(transaction, [{ record, revision }]);
@@ -126,7 +117,7 @@ export async function applyPushResult<TRecord extends SyncedRecord>(
   if (sentChange.record === null) {
     await table.writeRows(transaction, [{ record: row.record, revision: row.revision }]);
     await deletePendingChanges(orm, table.name, [row.id]);
-    return reportRefusedDeletion(orm, table.name, row.id);
+    return storeRefusedDeletion(orm, table.name, row.id);
   }
   // A new record that already exists was accepted before a restore, and resent by another phone.
   const lostChange = { ...sentChange, changeId: transaction.createId(), isLost: true };

@@ -5,6 +5,7 @@ import { discardUnstoredVisits } from '../database/tables/deleteLocalPatient';
 import { patientTable } from '../database/tables/patientTable';
 import { deletePendingChanges } from '../database/tables/pendingChanges';
 import { listVisitIds, visitTable } from '../database/tables/visitTable';
+import { storeAppliedDeletions } from './deletionOutcomes';
 import { storeOrphanedPatients, storeOrphanedVisits } from './orphanedWork';
 
 async function deleteVisits(transaction: Transaction, ids: string[]): Promise<void> {
@@ -28,6 +29,7 @@ export async function applyTombstones(
   ids: string[],
 ): Promise<void> {
   if (ids.length === 0) return;
+  await storeAppliedDeletions(transaction.orm, tableName, ids);
   await (tableName === 'patients' ? deletePatients : deleteVisits)(transaction, ids);
   await deletePendingChanges(transaction.orm, tableName, ids);
   await deleteDeferredRows(transaction.orm, tableName, ids);

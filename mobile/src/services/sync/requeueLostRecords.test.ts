@@ -10,10 +10,10 @@ import {
 } from '../../../../dev/src/testing/clinicPhones';
 import { throwNetworkError } from '../../../../dev/src/testing/TestPhone';
 
-let server, vet, nurse, patientId, visitId, restoreBackup;
+let server, vet, nurse, patientId, visitId, recordingId, restoreBackup;
 
 setUpClinicPhones(async (clinic) => {
-  ({ server, vet, nurse, patientId, visitId } = clinic);
+  ({ server, vet, nurse, patientId, visitId, recordingId } = clinic);
   restoreBackup = await backUpClinic(server.database, vet.user.clinicId);
 });
 
@@ -176,14 +176,15 @@ describe('after a restore that nobody announces', () => {
     ]);
   });
 
-  it('a phone shows a patient whose deletion the server lost', async () => {
-    await vet.patients.deletePatient(patientId);
-    await vet.sync.syncRecords();
-
+  it('a second restore in one run is a temporary failure', async () => {
+    await setVisitNotes(nurse, visitId, 'Cough');
+    await nurse.sync.syncRecords();
     await restoreBackup();
-    await vet.sync.syncRecords();
+    nurse.onResponse = ({ config }) => config.method === 'put' && restoreBackup();
 
-    expect(await vet.visits.listVisits(patientId)).toHaveLength(1);
+    await nurse.sync.syncRecords();
+
+    expect(nurse.sync.getStatus().failure).toBe('server_unavailable');
   });
 
   it('a phone resends only once', async () => {
@@ -197,5 +198,57 @@ describe('after a restore that nobody announces', () => {
     await nurse.sync.syncRecords();
 
     expect(methods).not.toContain('put');
+  });
+});
+
+describe.each([
+  ['dog', () => vet.patients.deletePatient(patientId)],
+  ['visit', () => vet.visits.deleteVisit(visitId)],
+])('the deletion of a %s that a restore has undone', (_subject, deleteRecord) => {
+  beforeEach(async () => {
+    await deleteRecord();
+    await synchronizeInOrder(vet, nurse);
+    await restoreBackup();
+    await nurse.sync.syncRecords();
+  });
+
+  it('is repeated by the phone that made it', async () => {
+    await synchronizeInOrder(vet, nurse);
+
+    expect(await nurse.visits.getVisit(visitId)).toBeNull();
+  });
+
+  it('is put to its author again when the record has changed since', async () => {
+    await setVisitNotes(nurse, visitId, 'Cough');
+
+    await synchronizeInOrder(nurse, vet);
+
+    expect((await vet.visits.getVisit(visitId)).clinicianNotes).toBe('Cough');
+    expect(vet.sync.getStatus().refusedDeletions).toHaveLength(1);
+  });
+});
+
+describe('the deletion of a recording that a restore has undone', () => {
+  beforeEach(async () => {
+    await nurse.visits.deleteRecording(visitId, recordingId);
+    await nurse.sync.syncRecords();
+    await restoreBackup();
+  });
+
+  it('is repeated', async () => {
+    await synchronizeInOrder(nurse, vet);
+
+    expect(await vet.visits.getVisit(visitId)).toMatchObject({ recordings: [], analyses: [] });
+  });
+
+  it('is shown as a replaced value when a vet has adjusted the recording since', async () => {
+    await overrideGrade(vet, visitId, 4);
+
+    await synchronizeInOrder(vet, nurse);
+
+    expect(await nurse.visits.getVisit(visitId)).toMatchObject({
+      analyses: [{ overrideGrade: 4 }],
+      replacedValues: [{ type: 'remove', authorName: 'Sam Ortiz' }],
+    });
   });
 });

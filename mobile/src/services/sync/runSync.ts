@@ -6,6 +6,7 @@ import type { LocalDatabase } from '../database/openLocalDatabase';
 import { clinic, pendingChanges } from '../database/schema';
 import { resolveDetachedFiles } from '../database/tables/dependentFiles';
 import { releaseDeferredVisits } from './deferredRows';
+import { repeatLostDeletions } from './deletionOutcomes';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { requeueLostRecords } from './requeueLostRecords';
@@ -59,7 +60,7 @@ async function startRun(options: SyncRunOptions): Promise<SyncContext> {
   return context;
 }
 
-/** Returns true when it stored deferred visits, whose queued changes can then be sent. */
+/** Returns true when its pull has left changes to send: repeated deletions, or released visits. */
 async function exchangeRecords(context: SyncContext, onMorePages: () => void): Promise<boolean> {
   const { connection } = context.database;
   // A patient is deleted after its visits are pushed, since one may have moved to another patient.
@@ -76,7 +77,7 @@ async function exchangeRecords(context: SyncContext, onMorePages: () => void): P
   return connection.runTransaction(async (transaction) => {
     const releasedCount = await releaseDeferredVisits(transaction);
     await resolveDetachedFiles(transaction);
-    return releasedCount > 0;
+    return (await repeatLostDeletions(transaction)) || releasedCount > 0;
   }, 'sync');
 }
 
