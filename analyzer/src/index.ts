@@ -1,2 +1,2 @@
 export { loadAnalyzer, type Analyzer } from './analyzer';
-export { convertAudioFile, type ConvertedAudio } from './audioFiles/convertAudioFile';
+export { convertAudioFile } from './audioFiles/convertAudioFile';

@@ -1,8 +1,8 @@
 import helmet from '@fastify/helmet';
+import type { AudioAnalyzer } from '@thrum/analyzer/pool';
 import { APP_REDIRECT_URI, getTransferTimeoutMs, type Profile } from '@thrum/core/api';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import type { AudioAnalyzer } from './analysis/analyzerPool';
 import { analysisRoutes } from './analysis/routes';
 import { AttemptLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from './auth/AttemptLimiter';
 import type { Operator } from './auth/pages/renderPrivacyPage';
@@ -31,8 +31,6 @@ const UPLOAD_IDLE_TIMEOUT_MS = 15_000;
 const MAX_STORED_AUDIO_BYTES = 1_000_000;
 /** A connection that sends and receives nothing for this long is closed. */
 const IDLE_TIMEOUT_MS = 75_000;
-/** Under the 64 KiB of one socket read, so that an unread body buffers one read instead of two. */
-const STREAM_HIGH_WATER_MARK_BYTES = 16 * 1024;
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -80,7 +78,6 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: getTransferTimeoutMs(MAX_STORED_AUDIO_BYTES),
     connectionTimeout: IDLE_TIMEOUT_MS,
-    http: { highWaterMark: STREAM_HIGH_WATER_MARK_BYTES },
   });
   const database = connectDatabase(databaseUrl, server.log);
   server.decorate('database', database);

@@ -1,2 +1,1 @@
-export { createAnalyzerPool } from './analysis/analyzerPool';
 export { createServer } from './createServer';

@@ -1,5 +1,5 @@
+import { createAnalyzerPool } from '@thrum/analyzer/pool';
 import type { FastifyInstance } from 'fastify';
-import { createAnalyzerPool } from './analysis/analyzerPool';
 import { createServer } from './createServer';
 import { parseEnvironment } from './environment';
 import { serveMetrics } from './metrics';

@@ -9,7 +9,7 @@ import {
   VALIDATION_NOTE,
 } from '@thrum/core/clinical';
 import { analysisInputsSchema, siteSchema } from '@thrum/core/records';
-import { loadAnalyzer } from '../analyzer';
+import { createAnalyzerPool } from '../pool/analyzerPool';
 import { readAudioFile } from '../readWavFile';
 import { resolveArgumentPath, runCommand } from './commandLine';
 
@@ -65,7 +65,7 @@ await runCommand(USAGE, async () => {
     );
   }
 
-  const analyzer = await loadAnalyzer();
+  const analyzer = createAnalyzerPool(1);
   for (const filePath of filePaths) {
     const result = await readAudioFile(resolveArgumentPath(filePath))
       .then((fileBytes) => analyzer.analyzeAudio(fileBytes, inputs))
@@ -79,6 +79,7 @@ await runCommand(USAGE, async () => {
         : `${filePath}: ${describeResult(result)}${describeTruncation(result)}`,
     );
   }
+  await analyzer.close?.();
   if (!values.json) {
     console.log(`\n${DISCLAIMER} ${VALIDATION_NOTE}`);
   }

@@ -25,6 +25,10 @@ export async function runCommand(usage: string, command: () => Promise<void>): P
     console.log(usage);
     return;
   }
+  // A worker's output is piped to stdout, which makes a closed pipe, as with `| head`, an error.
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') throw error;
+  });
   try {
     await command();
   } catch (error) {

@@ -6,6 +6,8 @@ import { encodeWav } from '@thrum/core/audio';
 import { synthesizeHeartbeat } from '../../../dev/src/heartbeat';
 
 const directory = mkdtempSync(join(tmpdir(), 'thrum-analyzer-'));
+/** Its first frame declares 2 ** 28 samples. */
+const HUGE_FRAME_PATH = join(import.meta.dirname, '../audioFiles/fixtures/alac-huge-frame.m4a');
 
 /** Runs a command as npm does when it is called from directory. */
 function runScript(name, ...commandArguments) {
@@ -53,6 +55,13 @@ describe('npm run analyze', () => {
       { filePath: 'grades.csv', status: 'error', message: expect.stringContaining('WAV') },
       { filePath: 'loud.wav', status: 'done', etiology: 'tricuspid_regurgitation' },
     ]);
+  });
+
+  it('refuses a file that would take gigabytes to decode, and replaces the worker that it ends', () => {
+    expect(runScript('analyze', HUGE_FRAME_PATH)).toMatchObject({
+      status: 1,
+      stdout: expect.stringContaining('too much memory'),
+    });
   });
 
   it('rejects an unknown site, naming it', () => {

@@ -4,7 +4,7 @@ import {
   createMedicationFixture,
   createTestEntryFixture,
 } from '@thrum/core/testing';
-import { createAnalyzerPool } from '@thrum/server';
+import { createAnalyzerPool } from '@thrum/analyzer/pool';
 import { addMember, createClinic, signIn, startTestServer } from '@thrum/server/testing';
 import { TEST_LOGINS } from '../server/testLogins';
 import { FROZEN_CLINIC, launchFrozenPhone, startFrozenServer } from '../testing/frozenData';

@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import { APP_REDIRECT_URI, REVISION_HEADER } from '@thrum/core/api';
-import { createAnalyzerPool, createServer } from '@thrum/server';
+import { createAnalyzerPool } from '@thrum/analyzer/pool';
+import { createServer } from '@thrum/server';
 import type { FastifyInstance } from 'fastify';
 import { API_PORT } from '../ports';
 import { sendAnalysisFixture } from './analysisStandIn';

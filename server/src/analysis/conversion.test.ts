@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { createAnalyzerPool } from '@thrum/analyzer/pool';
 import { AUDIO_CONVERSION_PATH, MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import { readWavHeader } from '@thrum/core/audio';
 import { MAX_IMPORT_BYTES } from '@thrum/core/records';
 import { encodeSilence } from '@thrum/core/testing';
 import { createClinic, signUp, startTestServer } from '../testing';
-import { createAnalyzerPool } from './analyzerPool';
 
 const M4A_BYTES = readFileSync(
   new URL('../../../analyzer/src/audioFiles/fixtures/aac.m4a', import.meta.url),

@@ -1,4 +1,5 @@
 import multipart from '@fastify/multipart';
+import type { AudioAnalyzer } from '@thrum/analyzer/pool';
 import {
   ANALYSIS_AUDIO_FIELD,
   analysisResponseSchema,
@@ -15,7 +16,6 @@ import { HttpError } from '../http/HttpError';
 import { getUploadByteCount } from '../http/uploads';
 import { requireMember } from '../me/profile';
 import { analysisFieldsSchema } from './analysisFields';
-import type { AudioAnalyzer } from './analyzerPool';
 import { parseAnalysisInputs, readMultipartForm } from './readAnalysisRequest';
 
 /** About two seconds of work at 30 analyses a second. */

@@ -1,4 +1,4 @@
-import type { AudioAnalyzer } from '../analysis/analyzerPool';
+import type { AudioAnalyzer } from '@thrum/analyzer/pool';
 import { createServer, type ServerOptions } from '../createServer';
 import { createTestDatabase, type TestDatabase } from './createTestDatabase';
 

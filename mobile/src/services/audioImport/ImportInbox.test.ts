@@ -4,7 +4,7 @@ import { AUDIO_CONVERSION_PATH } from '@thrum/core/api';
 import { encodeWav, readWavHeader } from '@thrum/core/audio';
 import { createClinic, startTestServer } from '@thrum/server/testing';
 import MockAdapter from 'axios-mock-adapter';
-import { createAnalyzerPool } from '../../../../server/src/analysis/analyzerPool';
+import { createAnalyzerPool } from '../../../../analyzer/src/pool/analyzerPool';
 import { SimulatedNetwork } from '../../../../dev/src/controls/SimulatedNetwork';
 import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
 import {

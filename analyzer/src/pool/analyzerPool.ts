@@ -1,14 +1,12 @@
 import { availableParallelism } from 'node:os';
-import type { ConvertedAudio } from '@thrum/analyzer';
 import type { AnalysisResponse } from '@thrum/core/api';
 import { AudioInputError, createCorruptFileError } from '@thrum/core/audio';
 import type { AnalysisInputs } from '@thrum/core/records';
 import { Piscina } from 'piscina';
+import type { ConvertedAudio } from '../audioFiles/convertAudioFile';
 import type { AudioTask, AudioTaskResult } from './analysisWorker';
 
 const MAX_DEFAULT_WORKER_COUNT = 2;
-/** A worker uses about 40 MB. V8 collects sooner under a low limit than under the default. */
-const MAX_WORKER_HEAP_MB = 128;
 /** Holds 120 s at 4 kHz, which is the largest recording that the app sends. */
 const MAX_SMALL_AUDIO_BYTES = 1024 * 1024;
 
@@ -24,7 +22,7 @@ export interface AudioAnalyzer {
   ): Promise<AnalysisResponse>;
   /** Detaches and throws as analyzeAudio does. */
   convertAudio(fileBytes: Uint8Array<ArrayBuffer>): Promise<ConvertedAudio>;
-  /** Called when the server closes. */
+  /** Waits for the tasks in progress, and ends the workers. */
   close?(): Promise<void>;
 }
 
@@ -34,7 +32,7 @@ function isWavFile(fileBytes: Uint8Array): boolean {
 
 /**
  * Aborts task once the process has grown by MAX_DECODING_BYTES. A decoder allocates what a file's
- * headers declare, in typed arrays, which a worker's heap limit does not cover.
+ * headers declare, in typed arrays, which no heap limit covers.
  */
 async function runWithMemoryLimit<TResult>(
   task: (signal: AbortSignal) => Promise<TResult>,
@@ -63,16 +61,18 @@ export function createAnalyzerPool(
     filename: new URL('analysisWorkerEntry.js', import.meta.url).href,
     minThreads: workerCount,
     maxThreads: workerCount,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
   });
-  // Ending a thread while it loads ONNX Runtime aborts the process. Each idle worker takes one of
-  // these empty files, and refuses it only once it has loaded.
-  const workersLoaded = Promise.allSettled(
-    Array.from({ length: workerCount }, () =>
-      pool.run({ fileBytes: new Uint8Array(), inputs: null }),
-    ),
-  );
+  const workersLoaded = waitForWorkers();
   let largeTaskQueue: Promise<unknown> = Promise.resolve();
+
+  /** Each idle worker takes one empty file, and refuses it only once it has loaded. */
+  function waitForWorkers(): Promise<unknown> {
+    return Promise.allSettled(
+      Array.from({ length: workerCount }, () =>
+        pool.run({ fileBytes: new Uint8Array(), inputs: null }),
+      ),
+    );
+  }
 
   function runOnWorker(task: AudioTask): Promise<AudioTaskResult> {
     const transferList = [task.fileBytes.buffer];
@@ -97,6 +97,8 @@ export function createAnalyzerPool(
   return {
     analyzeAudio: (fileBytes, inputs) => runTask({ fileBytes, inputs }),
     convertAudio: (fileBytes) => runTask({ fileBytes, inputs: null }),
-    close: () => workersLoaded.then(() => pool.close()),
+    // Ending a thread while it loads ONNX Runtime aborts the process. The second wait is for a
+    // worker that replaces one that the memory limit ended.
+    close: () => workersLoaded.then(waitForWorkers).then(() => pool.close()),
   };
 }

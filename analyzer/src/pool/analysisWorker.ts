@@ -1,7 +1,8 @@
-import { convertAudioFile, loadAnalyzer, type ConvertedAudio } from '@thrum/analyzer';
 import type { AnalysisResponse } from '@thrum/core/api';
 import { AudioInputError } from '@thrum/core/audio';
 import type { AnalysisInputs } from '@thrum/core/records';
+import { loadAnalyzer } from '../analyzer';
+import { convertAudioFile, type ConvertedAudio } from '../audioFiles/convertAudioFile';
 
 export interface AudioTask {
   fileBytes: Uint8Array<ArrayBuffer>;
