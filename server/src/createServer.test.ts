@@ -139,6 +139,20 @@ describe('a clinic whose row is locked', () => {
       outcome: 'accepted',
     });
   });
+
+  it('gets 503 for a push once 16 MiB of its pushes wait', async () => {
+    const lock = await TableLock.lockClinicRow(database.url, vet.user.clinicId);
+    const body = { changes: [], padding: 'x'.repeat(4e6) };
+    const pendingResponses = Array.from({ length: 5 }, () =>
+      vet.sendRequest('PUT', '/patients', body),
+    );
+
+    await Promise.race(pendingResponses);
+    await lock.unlockTable();
+
+    const statuses = (await Promise.all(pendingResponses)).map(({ status }) => status);
+    expect(statuses.sort()).toEqual([200, 200, 200, 200, 503]);
+  });
 });
 
 describe('the log', () => {

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { finished } from 'node:stream/promises';
 import {
   createExamFixture,
   createMedicationFixture,
@@ -5,6 +8,7 @@ import {
   WAV_FIXTURE,
 } from '@thrum/core/testing';
 import { addMember, createClinic, downloadExport, startTestServer } from '../testing';
+import { TableLock } from '../testing/TableLock';
 
 const REVIEWED_AT = '2027-01-08T11:00:00.000Z';
 let server, vet, files;
@@ -143,5 +147,44 @@ describe('GET /clinic/export', () => {
     const nurse = await addMember(vet);
 
     expect((await nurse.sendRequest('GET', '/clinic/export')).status).toBe(403);
+  });
+});
+
+describe('a clinic with two exports in progress', () => {
+  let owner, lock, responses;
+
+  /** Not fetch, whose pool opens a spare connection after a cancellation, which delays close. */
+  async function requestExport({ token }) {
+    const options = { agent: false, headers: { authorization: `Bearer ${token}` } };
+    const [response] = await once(get(`${server.url}/clinic/export`, options), 'response');
+    responses.push(response.resume());
+    return response.statusCode;
+  }
+
+  beforeEach(async () => {
+    owner = await createClinic(server.url);
+    lock = await TableLock.lockTable(server.database.url, 'recordings', 'access exclusive');
+    responses = [];
+    await requestExport(owner);
+    await requestExport(owner);
+  });
+
+  afterEach(async () => {
+    await lock.unlockTable();
+    await Promise.allSettled(responses.map((response) => finished(response)));
+  });
+
+  it('gets 503 for a third', async () => {
+    expect(await requestExport(owner)).toBe(503);
+  });
+
+  it('does not block another clinic’s export', async () => {
+    expect(await requestExport(vet)).toBe(200);
+  });
+
+  it('can start another once a download is canceled', async () => {
+    responses[0].destroy();
+
+    await expect.poll(() => requestExport(owner), { timeout: 10_000 }).toBe(200);
   });
 });

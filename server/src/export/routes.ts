@@ -1,14 +1,19 @@
+import { finished } from 'node:stream/promises';
 import { exportQuerySchema } from '@thrum/core/api';
 import { makeZip } from 'client-zip';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { assertCanManageClinic } from '../clinic/clinics';
+import { AdmissionControl } from '../http/AdmissionControl';
 import { HttpError } from '../http/HttpError';
 import { requireMember } from '../me/profile';
 import { findDog } from '../visits/readDogs';
 import { streamExportFiles } from './exportFiles';
 
+const MAX_EXPORT_COUNT = 4;
+
 export const exportRoutes: FastifyPluginAsyncZod = async (server) => {
   const { database } = server;
+  const admissionControl = new AdmissionControl(MAX_EXPORT_COUNT);
 
   server.get(
     '/clinic/export',
@@ -27,10 +32,15 @@ export const exportRoutes: FastifyPluginAsyncZod = async (server) => {
       if (patientId !== undefined && (await findDog(database, clinicId, patientId)) === null) {
         throw new HttpError(404, 'not_found', `patientId ${patientId} does not exist`);
       }
-      return reply
-        .type('application/zip')
-        .header('content-disposition', 'attachment; filename="thrum-export.zip"')
-        .send(makeZip(streamExportFiles({ database, clinicId, ...query })));
+      await admissionControl.runTask(clinicId, 0, async () => {
+        reply
+          .type('application/zip')
+          .header('content-disposition', 'attachment; filename="thrum-export.zip"')
+          .send(makeZip(streamExportFiles({ database, clinicId, ...query })));
+        // Not `await reply`, which never settles when the client disconnects.
+        await Promise.allSettled([finished(reply.raw)]);
+      });
+      return reply;
     },
   );
 };

@@ -2,11 +2,12 @@ import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import { HttpError } from './HttpError';
 
 const MAX_PENDING_BYTES = 2 * MAX_UPLOAD_BYTES;
-/** The part of each bound that one account may hold, which leaves the rest to the others. */
-const ACCOUNT_SHARE = 0.5;
+/** The part of each bound that one account or clinic may hold, which leaves the rest to the others. */
+const HOLDER_SHARE = 0.5;
 
 interface Reservation {
-  accountId: string;
+  /** The id of an account or of a clinic. */
+  holderId: string;
   byteCount: number;
 }
 
@@ -16,7 +17,7 @@ export function createBusyError(): HttpError {
   });
 }
 
-/** Bounds the number and the total size of the uploads that are held in memory. */
+/** Bounds the number and the total size of the requests that hold memory. */
 export class AdmissionControl {
   private readonly reservations = new Set<Reservation>();
 
@@ -24,18 +25,18 @@ export class AdmissionControl {
 
   /** Runs task, or throws 503 without running it when byteCount more would exceed a bound. */
   async runTask<TResult>(
-    accountId: string,
+    holderId: string,
     byteCount: number,
     task: () => Promise<TResult>,
   ): Promise<TResult> {
-    const reservation = { accountId, byteCount };
+    const reservation = { holderId, byteCount };
     const reservations = [...this.reservations, reservation];
-    const accountReservations = reservations.filter(
-      (otherReservation) => otherReservation.accountId === accountId,
+    const holderReservations = reservations.filter(
+      (otherReservation) => otherReservation.holderId === holderId,
     );
     if (
       !this.isWithinBounds(reservations, 1) ||
-      !this.isWithinBounds(accountReservations, ACCOUNT_SHARE)
+      !this.isWithinBounds(holderReservations, HOLDER_SHARE)
     ) {
       throw createBusyError();
     }

@@ -14,6 +14,8 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { runClinicTransaction } from '../clinic/clinicLock';
 import type { Queryable } from '../database/connection';
+import { AdmissionControl } from '../http/AdmissionControl';
+import { getUploadByteCount } from '../http/uploads';
 import { requireMember } from '../me/profile';
 import { pullPageJson } from './pullPageJson';
 import { registerPushBodyParser } from './registerPushBodyParser';
@@ -41,6 +43,7 @@ export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): Fast
   });
 
   return async (server) => {
+    const admissionControl = new AdmissionControl(Infinity);
     registerPushBodyParser(server);
     // The lowest level is the fastest, and a first sync waits for every page.
     await server.register(compress, {
@@ -81,13 +84,18 @@ export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): Fast
           documentedBody: z.object({ changes: z.array(changeSchema).max(MAX_SYNC_PAGE_SIZE) }),
         },
       },
-      async ({ profile, query, body: { changes } }) => {
-        const caller = requireMember(profile);
-        await assertRevisionIsIssued(server.database, caller, query.lastRevision);
+      async (request) => {
+        const { changes } = request.body;
+        const caller = requireMember(request.profile);
         const ids = changes.map((change) => change.id);
-        return runClinicTransaction(server.database, caller, async (transaction, user) => {
-          await assertLoadableSize(transaction, table, user.clinicId, ids);
-          return { results: await pushChanges(transaction, user, changes) };
+        const byteCount = getUploadByteCount(request, MAX_SYNC_PAGE_BYTES);
+        // A parsed push stays in memory while it waits for its clinic's lock.
+        return admissionControl.runTask(caller.clinicId, byteCount, async () => {
+          await assertRevisionIsIssued(server.database, caller, request.query.lastRevision);
+          return runClinicTransaction(server.database, caller, async (transaction, user) => {
+            await assertLoadableSize(transaction, table, user.clinicId, ids);
+            return { results: await pushChanges(transaction, user, changes) };
+          });
         });
       },
     );

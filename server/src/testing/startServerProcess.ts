@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 /** As in `npm start`. */
-const NODE_ARGUMENTS = ['--max-semi-space-size=2', '--import', 'tsx'];
+const NODE_ARGUMENTS = ['--max-semi-space-size=2', '--heap-growing-percent=30', '--import', 'tsx'];
 const MAIN_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
 
 export interface ServerProcess {
