@@ -5,7 +5,7 @@ import { analysisFieldsSchema } from './analysis/analysisFields';
 import { authorizationRequestSchema, tokenRequestSchema } from './auth/AuthorizationServer';
 import { createClinic, signUp, startTestServer } from './testing';
 import { AuthorizationFlow } from './testing/AuthorizationFlow';
-import { seedVisit } from './testing/seedVisit';
+import { seedVisit } from './testing/testRecords';
 
 const rateLimits = {
   failuresPerAccountAndAddress: 1e6,

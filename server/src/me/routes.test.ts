@@ -1,6 +1,6 @@
 import { addMember, createClinic, signIn, signUp, startTestServer } from '../testing';
 import { AuthorizationFlow } from '../testing/AuthorizationFlow';
-import { seedVisit } from '../testing/seedVisit';
+import { seedVisit } from '../testing/testRecords';
 
 const server = await startTestServer();
 afterAll(() => server.close());

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Invite } from '@thrum/core/api';
-import type { User } from '@thrum/core/records';
+import type { Role, User } from '@thrum/core/records';
 import type { Credentials } from '../auth/accounts';
 import type { ApiClient } from './ApiClient';
 import { AuthorizationFlow } from './AuthorizationFlow';
@@ -49,15 +49,25 @@ export function createClinic(serverUrl: string, options: MemberOptions = {}): Pr
   });
 }
 
+export async function createInviteCode(inviter: ApiClient, role: Role = 'staff'): Promise<string> {
+  return (await inviter.fetchJson<Invite>('POST', '/clinic/invites', { role })).code;
+}
+
+/** Returns the response body. It requests the vet role, which the invite must override. */
+export async function submitInviteCode(client: ApiClient, inviteCode: string): Promise<unknown> {
+  const termsAcceptedAt = new Date().toISOString();
+  const update = { displayName: 'Jo', role: 'vet', inviteCode, termsAcceptedAt };
+  return (await client.sendRequest('PUT', '/me', update)).json();
+}
+
 /** Returns a new member of the clinic of inviter, by default staff. */
 export async function addMember(
   inviter: ApiClient,
   { role = 'staff', ...options }: MemberOptions = {},
 ): Promise<TestMember> {
-  const invite = await inviter.fetchJson<Invite>('POST', '/clinic/invites', { role });
   return onboardMember(inviter.serverUrl, {
     displayName: 'Sam Ortiz',
-    inviteCode: invite.code,
+    inviteCode: await createInviteCode(inviter, role),
     ...options,
   });
 }

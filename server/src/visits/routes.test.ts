@@ -5,7 +5,7 @@ import {
   WAV_FIXTURE,
 } from '@thrum/core/testing';
 import { addMember, createClinic, startTestServer } from '../testing';
-import { seedVisit } from '../testing/seedVisit';
+import { seedVisit } from '../testing/testRecords';
 
 const server = await startTestServer();
 afterAll(() => server.close());

@@ -1,3 +1,5 @@
+import type { SyncChange } from '@thrum/core/api';
+import type { Patient } from '@thrum/core/records';
 import { createPatientFixture, createVisitFixture, WAV_FIXTURE } from '@thrum/core/testing';
 import type { ApiClient } from './ApiClient';
 
@@ -10,4 +12,16 @@ export async function seedVisit(client: ApiClient, visit = createVisitFixture())
   }
   for (const recording of visit.recordings) await client.uploadAudio(recording.id, WAV_FIXTURE);
   return result.revision;
+}
+
+/** Returns the pushes of changeCount new patients, whose ids are ID_PREFIX-INDEX. */
+export function createPatientChanges(
+  changeCount: number,
+  overrides: Partial<Patient> = {},
+  idPrefix = 'patient',
+): SyncChange<Patient>[] {
+  return Array.from({ length: changeCount }, (_, index) => {
+    const id = `${idPrefix}-${index}`;
+    return { id, baseRevision: 0, record: createPatientFixture({ ...overrides, id }) };
+  });
 }
