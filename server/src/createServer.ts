@@ -20,6 +20,7 @@ import { registerOpenApi } from './http/openApi';
 import { createHelmetOptions } from './http/securityHeaders';
 import { meRoutes } from './me/routes';
 import { patientRoutes } from './patients/routes';
+import { publicReceiptRoutes, receiptRoutes } from './receipts/routes';
 import { recordingRoutes } from './recordings/routes';
 import { opinionPageRoutes } from './secondOpinions/pageRoutes';
 import { secondOpinionRoutes } from './secondOpinions/routes';
@@ -118,11 +119,13 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   server.register(healthRoutes);
   server.register(opinionPageRoutes);
+  server.register(publicReceiptRoutes);
   server.register(authRoutes, { redirectUris, isSignUpClosed, operator });
   server.register(async (authenticatedScope) => {
     authenticatedScope.addHook('onRequest', authenticateRequest);
     await authenticatedScope.register(meRoutes, { isSignUpClosed });
     await authenticatedScope.register(clinicRoutes);
+    await authenticatedScope.register(receiptRoutes);
     await authenticatedScope.register(analysisRoutes, { analyzer, maxPendingAnalyses });
     await authenticatedScope.register(patientRoutes);
     await authenticatedScope.register(visitRoutes);

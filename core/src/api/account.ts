@@ -98,3 +98,9 @@ export const removalListSchema = z.object({ removals: z.array(removalSchema) });
 
 /** The response of GET /me/former-accounts/:userId. An account that a restore lost is not deleted. */
 export const formerAccountSchema = z.object({ isDeleted: z.boolean() });
+
+/** The response of GET /access-receipt, and the body of POST /auth/access-receipt. */
+export const accessReceiptSchema = z.object({ receipt: z.string() });
+
+/** The response of POST /auth/access-receipt: whether its holder was removed or deleted since. */
+export const receiptStatusSchema = z.object({ isRevoked: z.boolean() });

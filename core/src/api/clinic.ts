@@ -87,6 +87,7 @@ export type ActivityAction =
   | 'member_joined'
   | 'member_left'
   | 'member_removed'
+  | 'member_removed_again'
   | 'role_changed'
   | 'creator_changed'
   | 'invite_created'

@@ -2,7 +2,7 @@ import type { Clinic, ClinicUpdate } from '@thrum/core/api';
 import { canManageClinic } from '@thrum/core/clinic';
 import type { User } from '@thrum/core/records';
 import { isSameValue } from '@thrum/core/sync';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { clinics } from '../database/accountTables';
 import type { Queryable } from '../database/connection';
 import { HttpError } from '../http/HttpError';
@@ -38,7 +38,10 @@ export async function updateClinic(
   if (isSameValue(updatedClinic, storedClinic)) return storedClinic;
 
   assertCanManageClinic(user);
-  await transaction.update(clinics).set({ name, settings }).where(eq(clinics.id, user.clinicId));
+  await transaction
+    .update(clinics)
+    .set({ name, settings, settingsChangedAt: sql`now()` })
+    .where(eq(clinics.id, user.clinicId));
   await recordActivities(transaction, user, [{ action: 'clinic_updated' }]);
   return updatedClinic;
 }

@@ -61,9 +61,26 @@ export async function endMembership(
   transaction: Queryable,
   clinicId: string,
   { id: userId, displayName, role }: ClinicMember,
+  removedAt?: Date,
 ): Promise<void> {
   await transaction.delete(memberships).where(eq(memberships.userId, userId));
-  await transaction.insert(formerMembers).values({ clinicId, userId, displayName, role });
+  await transaction
+    .insert(formerMembers)
+    .values({ clinicId, userId, displayName, role, removedAt });
+  await transaction
+    .update(sessions)
+    .set({ isMembershipRevoked: true })
+    .where(eq(sessions.userId, userId));
+}
+
+/** Makes the longest-standing member the creator if nobody could invite. Requires the clinic's lock. */
+export async function ensureManager(transaction: Queryable, clinicId: string): Promise<void> {
+  const members = await listMembers(transaction, clinicId);
+  if (members.some(canManageClinic)) return;
+  await transaction
+    .update(memberships)
+    .set({ isClinicCreator: true })
+    .where(eq(memberships.userId, members[0].id));
 }
 
 /** The account remains, with no clinic. Requires the clinic's lock. */
@@ -82,10 +99,6 @@ export async function removeMember(
   }
 
   await endMembership(transaction, user.clinicId, member);
-  await transaction
-    .update(sessions)
-    .set({ isMembershipRevoked: true })
-    .where(eq(sessions.userId, memberId));
   await recordActivities(transaction, user, [
     { action: 'member_removed', memberName: member.displayName },
   ]);
@@ -96,7 +109,7 @@ async function writeMember(transaction: Queryable, member: ClinicMember): Promis
   const { id, role, isClinicCreator } = member;
   await transaction
     .update(memberships)
-    .set({ role, isClinicCreator })
+    .set({ role, isClinicCreator, roleChangedAt: sql`now()` })
     .where(eq(memberships.userId, id));
   if (!canManageClinic(member)) await deleteInvitesCreatedBy(transaction, id);
 }

@@ -17,9 +17,10 @@ import {
 } from 'drizzle-orm/pg-core';
 
 /**
- * Changes when the data is restored from a dump, recovered to a point in time or failed over. An
- * invite or session is valid only under the fingerprint that it was issued with, because a backup
- * holds those that were used or revoked after it. A migration defines the function.
+ * Changes when the data is restored from a dump, recovered to a point in time or failed over, and
+ * with serverKeys.rollbackId. An invite, session or link is valid only under the fingerprint that it
+ * was issued with, because a backup holds those that were used or revoked after it. A migration
+ * defines the function.
  */
 export const CURRENT_DATABASE_FINGERPRINT = sql<string>`get_database_fingerprint()`;
 
@@ -30,6 +31,10 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   passwordHash: text().notNull(),
   recoveryCodeHash: text().notNull(),
+  credentialsChangedAt: timestamp({ withTimezone: true })
+    .notNull()
+    .defaultNow()
+    .$onUpdate(() => sql`now()`),
 });
 
 /** Lets a phone tell a deleted account from one that a restore lost. */
@@ -39,6 +44,7 @@ export const clinics = pgTable('clinics', {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),
   settings: jsonb().$type<StoredSettings>().notNull().default({}),
+  settingsChangedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   /** The last revision assigned to a patient or visit of this clinic. */
   revision: bigint({ mode: 'number' }).notNull().default(0),
   /** The gaps in issuedRevisions in which a client has presented a revision. */
@@ -58,6 +64,7 @@ export const memberships = pgTable(
     displayName: text().notNull(),
     role: memberRole().notNull(),
     isClinicCreator: boolean().notNull(),
+    roleChangedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
     /** Identifies a repeated onboarding request. Null when the user created the clinic. */
     inviteCodeHash: text(),
     termsAcceptedAt: text().notNull(),
@@ -146,6 +153,21 @@ export const sessions = pgTable(
     databaseFingerprint: text().notNull().default(CURRENT_DATABASE_FINGERPRINT),
   },
   (table) => [index('sessions_user').on(table.userId)],
+);
+
+/** One row, which a migration inserts. */
+export const serverKeys = pgTable('server_keys', {
+  /** 32 bytes as hex. */
+  receiptKey: text().primaryKey(),
+  /** Replaced when an access receipt proves that the database was rolled back in place. */
+  rollbackId: uuid(),
+});
+
+/** The access receipts whose content this database already has. */
+export const knownReceipts = pgTable(
+  'known_receipts',
+  { id: uuid().primaryKey(), issuedAt: timestamp({ withTimezone: true }).notNull() },
+  (table) => [index('known_receipts_issued_at').on(table.issuedAt)],
 );
 
 /** The table layout that rate-limiter-flexible requires. */

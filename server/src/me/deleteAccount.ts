@@ -1,18 +1,14 @@
-import { canManageClinic } from '@thrum/core/clinic';
 import type { User } from '@thrum/core/records';
 import { eq } from 'drizzle-orm';
 import { hashSecret } from '../auth/secrets';
 import { recordActivities } from '../clinic/activity';
 import { lockClinic } from '../clinic/clinicLock';
-import { endMembership, listMembers } from '../clinic/members';
-import { clinics, deletedUsers, memberships, users } from '../database/accountTables';
+import { endMembership, ensureManager, listMembers } from '../clinic/members';
+import { clinics, deletedUsers, users } from '../database/accountTables';
 import { runTransaction, type Database, type Queryable } from '../database/connection';
 import { lockProfile } from './profile';
 
-/**
- * Deletes the clinic with its last member. When no other member could invite or remove members,
- * the longest-standing one becomes the clinic's creator.
- */
+/** Deletes the clinic with its last member. */
 async function leaveClinic(transaction: Queryable, user: User): Promise<void> {
   const { clinicId } = user;
   await lockClinic(transaction, clinicId);
@@ -27,12 +23,7 @@ async function leaveClinic(transaction: Queryable, user: User): Promise<void> {
 
   await endMembership(transaction, clinicId, user);
   await recordActivities(transaction, user, [{ action: 'member_left' }]);
-  if (!otherMembers.some(canManageClinic)) {
-    await transaction
-      .update(memberships)
-      .set({ isClinicCreator: true })
-      .where(eq(memberships.userId, otherMembers[0].id));
-  }
+  await ensureManager(transaction, clinicId);
 }
 
 export async function deleteAccount(database: Database, userId: string): Promise<void> {

@@ -13,3 +13,4 @@ export {
   signUp,
   type TestMember,
 } from './testAccounts';
+export { backUpAccounts } from './backUpAccounts';

@@ -31,6 +31,11 @@ export function describeActivity(activity: ActivityRow): ActivityDescription {
     member_joined: { ...MEMBERSHIP, text: `joined as ${role}` },
     member_left: { ...MEMBERSHIP, text: 'deleted their account' },
     member_removed: { ...MEMBERSHIP, text: `removed ${memberName}` },
+    member_removed_again: {
+      ...MEMBERSHIP,
+      tone: 'danger',
+      text: 'could sign in again after a server restore, and was removed again',
+    },
     role_changed: { ...MEMBERSHIP, text: `made ${memberName} ${role}` },
     creator_changed: { ...MEMBERSHIP, text: `made ${memberName} the clinic’s creator` },
     invite_created: { ...INVITE, text: `created an invite for ${role}` },

@@ -1,5 +1,12 @@
 import { createPatientFixture, createRecordingFixture } from '@thrum/core/testing';
-import { addMember, ApiClient, createClinic, signUp, startTestServer } from '@thrum/server/testing';
+import {
+  addMember,
+  ApiClient,
+  backUpAccounts,
+  createClinic,
+  signUp,
+  startTestServer,
+} from '@thrum/server/testing';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import {
   AuthorizationFlow,
@@ -348,6 +355,55 @@ describe('an account that was deleted while the phone was signed out', () => {
     await signUpWithSameEmail();
 
     expect(await countLocalTablesAndFiles(vet.user.id)).toBe(0);
+  });
+});
+
+describe.each([
+  ['deleted their account', (nurse) => nurse.sendRequest('DELETE', '/me')],
+  ['was removed', (nurse) => vet.sendRequest('DELETE', `/clinic/members/${nurse.user.id}`)],
+])('the local copy of a signed-out member who %s', (_description, revokeAccess) => {
+  let nurse;
+
+  beforeEach(async () => {
+    nurse = await addMember(vet);
+    await signIn(nurse);
+    await sessionManager.refreshSession();
+    await sessionManager.signOut();
+  });
+
+  it('is deleted with nobody signed in', async () => {
+    await revokeAccess(nurse);
+
+    await sessionManager.refreshSession();
+
+    expect(await countLocalTablesAndFiles(nurse.user.id)).toBe(0);
+  });
+
+  it('is deleted while a colleague is signed in, whose copy stays open', async () => {
+    await signIn(vet);
+    await revokeAccess(nurse);
+
+    await sessionManager.refreshSession();
+
+    expect(await countLocalTablesAndFiles(nurse.user.id)).toBe(0);
+    expect(await countPatients()).toBe(0);
+  });
+});
+
+describe('a removal that a restore of the server has undone', () => {
+  it('is repeated by the phone that made it, before anyone signs in', async () => {
+    const nurse = await addMember(vet);
+    const restoreBackup = await backUpAccounts(server.database);
+    await signIn(vet);
+    await getSession().account.http.delete(`/clinic/members/${nurse.user.id}`);
+    await sessionManager.refreshSession();
+    await sessionManager.signOut();
+    await restoreBackup();
+
+    await sessionManager.refreshSession();
+
+    const response = await nurse.sendRequest('GET', '/patients');
+    expect(await response.json()).toMatchObject({ code: 'membership_revoked' });
   });
 });
 

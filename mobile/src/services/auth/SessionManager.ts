@@ -2,6 +2,7 @@ import {
   ACCOUNT_DELETED_CODE,
   MEMBERSHIP_REVOKED_CODE,
   ONBOARDING_REQUIRED_CODE,
+  REVISION_LOST_CODE,
   type ProfileUpdate,
 } from '@thrum/core/api';
 import { Mutex } from 'async-mutex';
@@ -10,12 +11,14 @@ import { logError, logEvent } from '../diagnostics/log';
 import { getErrorResponse, getErrorStatus } from '../http/httpClient';
 import { ListenerSet } from '../ListenerSet';
 import type { Services } from '../Services';
+import { sendStoredReceipts, storeReceipt } from './accessReceipts';
 import { openAccount, type Account } from './account';
 import {
   createSession,
   deleteProfile,
   fetchDeletedUserIds,
   fetchProfile,
+  fetchReceipt,
   fetchRemovals,
   putProfile,
 } from './accountRequests';
@@ -24,9 +27,11 @@ import {
   applyAccountDeletions,
   applyRemovals,
   deleteClinicData,
+  deleteStorage,
   deleteUserData,
   listFormerUserIds,
   listLocalAccounts,
+  type LocalAccount,
 } from './localAccounts';
 import { RevocationQueue } from './RevocationQueue';
 
@@ -41,6 +46,9 @@ export type Session =
   | { status: 'signedOut'; reason: SignOutReason | null }
   | { status: 'onboarding'; formerClinic: FormerClinic | null }
   | { status: 'active'; clinicId: string; account: Account };
+
+/** A write to one of these routes changes something that a restore must not undo. */
+const ACCESS_ROUTE_PATTERN = /^\/(me\/|clinic|second-opinions)/;
 
 function getSignOutReason(unauthorizedError: unknown): SignOutReason {
   const code = getErrorResponse(unauthorizedError)?.code;
@@ -61,6 +69,8 @@ export class SessionManager {
   private readonly listeners = new ListenerSet();
   /** Serializes state transitions. It is never held during a request. */
   private readonly mutex = new Mutex();
+  /** Keeps an older receipt from replacing a newer one. */
+  private readonly receiptMutex = new Mutex();
 
   constructor(private readonly services: Services) {
     this.revocationQueue = new RevocationQueue(services);
@@ -83,19 +93,23 @@ export class SessionManager {
     });
   }
 
-  /** Revokes signed-out tokens and detects a change of clinic. Never rejects. */
+  /** Revokes signed-out tokens, exchanges receipts and detects a change of clinic. Never rejects. */
   async refreshSession(): Promise<void> {
     await this.revocationQueue.revokeTokens();
     await this.refreshProfile().catch((error: unknown) => logError('refresh profile', error));
+    await this.exchangeReceipts();
   }
 
   async signIn(): Promise<void> {
     const anonymousHttp = this.services.createHttpClient(null);
+    // A restored server gets the newest passwords while the user types theirs.
+    const receiptExchange = this.exchangeReceipts();
     const grant = await this.services.requestAuthorization(
       anonymousHttp.getUri({ url: '/auth/authorize' }),
     );
     if (grant === null) return;
 
+    await receiptExchange;
     const token = await createSession(anonymousHttp, grant);
     const http = this.services.createHttpClient(token);
     const [profile, removals] = await Promise.all([fetchProfile(http), fetchRemovals(http)]);
@@ -112,6 +126,7 @@ export class SessionManager {
       if (this.session.status === 'signedOut') await this.services.tokenStorage.deleteValue();
     });
     void this.revocationQueue.revokeTokens();
+    void this.exchangeReceipts();
   }
 
   /** Works offline, and revokes the token when the server is next reachable. */
@@ -137,6 +152,36 @@ export class SessionManager {
       if (this.credentials?.token !== token) return;
       await this.storeCredentials({ token, profile });
     });
+    void this.exchangeReceipts();
+  }
+
+  /**
+   * Sends the stored receipts, deletes the records of signed-out users who have lost access, and
+   * gets a new receipt for the signed-in user. Never rejects.
+   */
+  private exchangeReceipts(): Promise<void> {
+    return this.receiptMutex
+      .runExclusive(async () => {
+        const { credentials } = this;
+        const revokedAccounts = await sendStoredReceipts(this.services);
+        await this.mutex.runExclusive(() => this.deleteSignedOutAccounts(revokedAccounts));
+        if (!credentials?.profile.clinicId || this.credentials?.token !== credentials.token) return;
+
+        const receipt = await fetchReceipt(this.createSessionClient(credentials.token));
+        await this.mutex.runExclusive(() =>
+          storeReceipt(this.services, credentials.profile, receipt),
+        );
+      })
+      .catch((error: unknown) => logError('exchange receipts', error));
+  }
+
+  /** The signed-in user's records are deleted by their 401, which also tells them why. */
+  private async deleteSignedOutAccounts(accounts: LocalAccount[]): Promise<void> {
+    for (const { authSubject, storageId } of accounts) {
+      if (authSubject === this.credentials?.profile.authSubject) continue;
+      if (this.session.status !== 'active') await this.closeAccount();
+      await deleteStorage(this.services, storageId);
+    }
   }
 
   private async refreshProfile(): Promise<void> {
@@ -152,13 +197,20 @@ export class SessionManager {
 
   private createSessionClient(token: string): AxiosInstance {
     const http = this.services.createHttpClient(token);
+    http.interceptors.response.use((response) => {
+      const { method, url = '' } = response.config;
+      if (method !== 'get' && ACCESS_ROUTE_PATTERN.test(url)) void this.exchangeReceipts();
+      return response;
+    });
     http.interceptors.response.use(undefined, (error: unknown) => {
       if (getErrorStatus(error) === 401) {
         this.endSession(token, getSignOutReason(error)).catch((endError: unknown) =>
           logError('end session', endError),
         );
       }
-      if (getErrorResponse(error)?.code === ONBOARDING_REQUIRED_CODE) void this.refreshSession();
+      const code = getErrorResponse(error)?.code;
+      if (code === ONBOARDING_REQUIRED_CODE || code === REVISION_LOST_CODE)
+        void this.refreshSession();
       throw error;
     });
     return http;
@@ -222,6 +274,8 @@ export class SessionManager {
       }
       // The token is deleted last, so that the next launch repeats an interrupted deletion.
       await this.services.tokenStorage.deleteValue();
+      // A restore of the server expires every session.
+      if (reason === 'expired') void this.exchangeReceipts();
     });
   }
 

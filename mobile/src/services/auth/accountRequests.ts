@@ -1,7 +1,9 @@
 import {
+  accessReceiptSchema,
   formerAccountSchema,
   OAUTH_CLIENT_ID,
   profileSchema,
+  receiptStatusSchema,
   recoveryCodeResponseSchema,
   removalListSchema,
   sessionResponseSchema,
@@ -74,6 +76,20 @@ export async function fetchDeletedUserIds(
     if (status === 200 && formerAccountSchema.parse(data).isDeleted) deletedUserIds.push(userId);
   }
   return deletedUserIds;
+}
+
+export async function fetchReceipt(http: AxiosInstance): Promise<string> {
+  return accessReceiptSchema.parse((await http.get('/access-receipt')).data).receipt;
+}
+
+/** A 422 means that the server has another key, as after restoring a backup from 1.0.0. */
+export async function sendReceipt(
+  http: AxiosInstance,
+  receipt: string,
+): Promise<{ isRevoked: boolean }> {
+  const validateStatus = (status: number): boolean => status === 200 || status === 422;
+  const { status, data } = await http.post('/auth/access-receipt', { receipt }, { validateStatus });
+  return status === 422 ? { isRevoked: false } : receiptStatusSchema.parse(data);
 }
 
 export async function putPassword(http: AxiosInstance, change: PasswordChange): Promise<void> {

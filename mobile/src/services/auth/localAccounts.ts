@@ -16,9 +16,9 @@ const INDEX_PATH = 'localAccounts.json';
 const localAccountSchema = userSchema
   .pick({ authSubject: true, clinicId: true, clinicName: true, joinedAt: true })
   .extend({ storageId: z.string(), userId: z.string() });
-type LocalAccount = z.infer<typeof localAccountSchema>;
+export type LocalAccount = z.infer<typeof localAccountSchema>;
 
-async function readIndex(services: Services): Promise<LocalAccount[]> {
+export async function readIndex(services: Services): Promise<LocalAccount[]> {
   const text = await readText(services.createFileStore(DEVICE_STORAGE_ID), INDEX_PATH);
   return parseStoredJson(z.array(localAccountSchema), text) ?? [];
 }
@@ -69,7 +69,7 @@ export async function registerLocalAccount(services: Services, user: User): Prom
 }
 
 /** The index entry is deleted last, so that an interrupted deletion can be repeated. */
-async function deleteStorage(services: Services, storageId: string): Promise<void> {
+export async function deleteStorage(services: Services, storageId: string): Promise<void> {
   await services.createFileStore(storageId).deleteAll();
   await services.databases.deleteDatabase(storageId);
   const accounts = await readIndex(services);
