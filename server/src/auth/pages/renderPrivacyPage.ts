@@ -23,7 +23,8 @@ export function renderPrivacyPage({
       <h2>What is stored</h2>
       <p>
         Your email, name and role, the time you accepted the terms, and one-way hashes of your
-        password and recovery code.
+        password and recovery code. Your clinic’s phones keep an encrypted copy of the hashes, which
+        only this server can read, in case it is restored from a backup.
       </p>
       <p>
         Your clinic’s name and contact details, its patients with any owner details that you enter,
