@@ -1,5 +1,5 @@
 import closeWithGrace from 'close-with-grace';
-import { getRootCause } from './http/getRootCause';
+import { getRootCause } from './http/errorHandler';
 
 /** Longer than the app's analysis timeout, so that requests in progress finish. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;

@@ -1,14 +1,15 @@
-import type {
-  AcvimStage,
-  Decisions,
-  Etiology,
-  ExamFindings,
-  GradeByEar,
-  Patient,
-  Recording,
-  Site,
-  User,
-  Visit,
+import {
+  NO_DECISIONS,
+  type AcvimStage,
+  type Decisions,
+  type Etiology,
+  type ExamFindings,
+  type GradeByEar,
+  type Patient,
+  type Recording,
+  type Site,
+  type User,
+  type Visit,
 } from '../records';
 import { getVisitAssessment, type VisitAssessment } from './getVisitAssessment';
 import { applySignature, getContentDigest } from './review';
@@ -91,12 +92,7 @@ function createGradeByEar(
     recordingId: take?.recording?.id ?? null,
     isSetAside: false,
     createdAt: decidedAt,
-    overrideGrade: null,
-    overrideStage: null,
-    overrideEtiology: null,
-    overriddenBy: null,
-    overriddenAt: null,
-    retakeConfirmedBy: null,
+    ...NO_DECISIONS,
     isOverrideExplicit: true,
   };
 }

@@ -37,6 +37,16 @@ const decisionsSchema = z.object({
 });
 export type Decisions = z.infer<typeof decisionsSchema>;
 
+export const NO_DECISIONS: Decisions = {
+  overrideGrade: null,
+  overrideStage: null,
+  overrideEtiology: null,
+  overriddenBy: null,
+  overriddenAt: null,
+  retakeConfirmedBy: null,
+  isOverrideExplicit: false,
+};
+
 /**
  * One run of the analyzer on a recording. Model fields are null unless status is done.
  * Retry replaces a failed row; Analyze again adds a row.

@@ -1,5 +1,6 @@
 import {
   getRecordingFilePath,
+  NO_DECISIONS,
   NO_EXAM_FINDINGS,
   type Analysis,
   type AnalysisInputs,
@@ -129,13 +130,7 @@ export function createUngradedAnalysisFixture(overrides: Partial<Analysis> = {})
     etiologyReason: null,
     stageReason: null,
     unreadableReason: null,
-    overrideGrade: null,
-    overrideStage: null,
-    overrideEtiology: null,
-    overriddenBy: null,
-    overriddenAt: null,
-    retakeConfirmedBy: null,
-    isOverrideExplicit: false,
+    ...NO_DECISIONS,
     ...overrides,
   };
 }

@@ -1,7 +1,6 @@
 import { analysisInputsSchema, type AnalysisInputs } from '@thrum/core/records';
 import type { FastifyRequest } from 'fastify';
-import { formatFirstIssue } from '../http/formatFirstIssue';
-import { HttpError } from '../http/HttpError';
+import { formatFirstIssue, HttpError } from '../http/HttpError';
 import { readBody, readUpload } from '../http/uploads';
 import { analysisFieldsSchema } from './analysisFields';
 

@@ -1,7 +1,7 @@
 // The operator's command for a user who has lost both the password and the recovery code.
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { parseEnvironment } from '../environment';
-import { getRootCause } from '../http/getRootCause';
+import { getRootCause } from '../http/errorHandler';
 import { replaceRecoveryCode } from './accounts';
 import { clearLockout } from './AttemptLimiter';
 import { emailSchema } from './email';

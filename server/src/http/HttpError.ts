@@ -1,3 +1,5 @@
+import type { ZodError } from 'zod';
+
 /** An expected failure. Its code and message are sent to the client. */
 export class HttpError extends Error {
   constructor(
@@ -8,4 +10,10 @@ export class HttpError extends Error {
   ) {
     super(message);
   }
+}
+
+/** Returns the first issue as "path: message". */
+export function formatFirstIssue(error: ZodError): string {
+  const [{ path, message }] = error.issues;
+  return path.length > 0 ? `${path.join('/')}: ${message}` : message;
 }

@@ -1,6 +1,5 @@
 import type { ErrorResponse } from '@thrum/core/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { getRootCause } from './getRootCause';
 import { HttpError } from './HttpError';
 
 /** Socket errors, and the SQLSTATE codes for connections, resources, lock timeouts and shutdown. */
@@ -8,6 +7,12 @@ const OUTAGE_CODE_PATTERN =
   /^(ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|08|53|55P03|57)/;
 /** The errors that pg raises for a lost connection have no code. */
 const OUTAGE_MESSAGE_PATTERN = /Connection terminated|not queryable|trying to connect|read timeout/;
+
+/** Follows the standard `cause` property, and `inner` as set by @node-oauth/oauth2-server. */
+export function getRootCause(error: Error): NodeJS.ErrnoException {
+  const cause = 'inner' in error ? error.inner : error.cause;
+  return cause instanceof Error ? getRootCause(cause) : error;
+}
 
 function isDatabaseOutage(error: Error): boolean {
   const { code, message } = getRootCause(error);

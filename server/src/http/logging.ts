@@ -1,6 +1,6 @@
 import type { FastifyLoggerOptions } from 'fastify';
 import { DatabaseError } from 'pg';
-import { getRootCause } from './getRootCause';
+import { getRootCause } from './errorHandler';
 
 export type LogOptions = Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 

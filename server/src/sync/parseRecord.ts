@@ -1,7 +1,7 @@
 import { MAX_SYNC_PAGE_BYTES } from '@thrum/core/api';
 import type { Fields } from '@thrum/core/sync';
 import { z } from 'zod';
-import { formatFirstIssue } from '../http/formatFirstIssue';
+import { formatFirstIssue } from '../http/HttpError';
 import { RejectedChangeError } from './RejectedChangeError';
 
 // Keys that no schema knows are stored too, so these limits apply to a record as plain JSON.

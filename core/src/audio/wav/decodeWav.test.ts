@@ -1,9 +1,11 @@
 import { synthesizeHeartbeat } from '../../../../dev/src/heartbeat';
 import { createWaveFile } from '../../testing/createWaveFile';
 import { createNoise, createTone, measureErrorDb } from '../../testing/signals';
-import { decodeWav } from './decodeWav';
+import { decodeWav, decodeWavAtRate } from './decodeWav';
 import { encodeWav } from './encodeWav';
 import { importWav } from './importWav';
+import { resampleAudio } from '../resampling/resampleAudio';
+import { readWavHeader } from './readWavHeader';
 
 const TONE = createTone(110);
 const CLEAN_FILE = Buffer.from(encodeWav({ samples: TONE, sampleRateHz: 4000 }));
@@ -168,4 +170,18 @@ describe.each([
       expect(measureErrorDb(samples, expectedAudio.samples)).toBeLessThan(-80);
     });
   });
+});
+
+describe('decodeWavAtRate', () => {
+  it.each([2000, 4000, 44_100, 96_000])(
+    'equals resampleAudio after decodeWav from %i Hz',
+    (sampleRateHz) => {
+      const samples = createNoise(10_000).map((sample) => 0.2 + sample / 2);
+      const wavBytes = encodeWav({ samples, sampleRateHz });
+
+      expect(decodeWavAtRate(readWavHeader(wavBytes), 2000)).toEqual(
+        resampleAudio(decodeWav(wavBytes).samples, sampleRateHz, 2000),
+      );
+    },
+  );
 });

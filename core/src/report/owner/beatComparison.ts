@@ -1,8 +1,7 @@
 import { html, type Html } from '../../html';
 import type { MurmurTiming } from '../../records';
-import type { Trace } from '../../waveform';
+import { createTrace, type Size, type Trace } from '../../waveform';
 import type { ReportAudio } from '../graphs/audioExcerpt';
-import { createNormalBeatTrace } from '../graphs/normalBeat';
 import { renderTrace } from '../graphs/traceShapes';
 import { createTakeTrace } from '../graphs/traceSource';
 import type { Block } from '../layout/blocks';
@@ -10,6 +9,16 @@ import { renderSvg } from '../layout/elements';
 import { PALETTE } from '../layout/palette';
 import type { RecordedTake } from '../reportTakes';
 import { getInlineName, insertName } from './patientName';
+import { synthesizeNormalHeartbeat } from '../../audio';
+
+const NORMAL_RATE_BPM = 110;
+const NORMAL_DURATION_SEC = 1.05;
+
+/** Returns an illustration of two beats without a murmur. It comes from no recording. */
+function createNormalBeatTrace(size: Size): Trace {
+  const { beats, ...audio } = synthesizeNormalHeartbeat(NORMAL_RATE_BPM, NORMAL_DURATION_SEC);
+  return createTrace({ audio, window: { startSec: 0, endSec: NORMAL_DURATION_SEC }, size, beats });
+}
 
 const TRACE_SIZE = { width: 312, height: 72 };
 const LABEL_HEIGHT_PX = 22;

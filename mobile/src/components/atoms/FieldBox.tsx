@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type TextInputProps } from 'react-native';
 import { borderWidths, radii, sizes } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -8,6 +8,24 @@ interface FieldBoxProps {
   hasError?: boolean;
   minHeight?: number;
   children: ReactNode;
+}
+
+type FocusHandlers = Pick<TextInputProps, 'onFocus' | 'onBlur'>;
+
+/** Returns FieldBox's isFocused, and the props that track it on an input and call the handlers. */
+export function useFocusState({ onFocus, onBlur }: FocusHandlers = {}): [boolean, FocusHandlers] {
+  const [isFocused, setIsFocused] = useState(false);
+  const focusHandlers: FocusHandlers = {
+    onFocus(event) {
+      setIsFocused(true);
+      onFocus?.(event);
+    },
+    onBlur(event) {
+      setIsFocused(false);
+      onBlur?.(event);
+    },
+  };
+  return [isFocused, focusHandlers];
 }
 
 /** The bordered row that holds an input and its accessories. */

@@ -1,8 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/layout';
 import { textStyles } from '@/theme/typography';
-import { FieldBox } from '../atoms/FieldBox';
+import { FieldBox, useFocusState } from '../atoms/FieldBox';
 import { Text } from '../atoms/Text';
 import { TextInput, type TextInputProps } from '../atoms/TextInput';
 import { Field, type FieldProps } from './Field';
@@ -25,7 +25,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useFocusState({ onFocus, onBlur });
 
   return (
     <Field label={label} error={error} hint={hint}>
@@ -33,14 +33,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          {...focusHandlers}
           style={[inputProps.multiline && styles.multiline, style]}
           {...inputProps}
         />

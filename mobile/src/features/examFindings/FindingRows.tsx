@@ -10,10 +10,10 @@ import {
   type Site,
 } from '@thrum/core/records';
 import { NOT_ASSESSED } from '@thrum/core/summary';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FieldBox } from '@/components/atoms/FieldBox';
+import { FieldBox, useFocusState } from '@/components/atoms/FieldBox';
 import { Icon } from '@/components/atoms/Icon';
 import { Text } from '@/components/atoms/Text';
 import { TextInput, type TextInputProps } from '@/components/atoms/TextInput';
@@ -180,7 +180,7 @@ export function NumberRow({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useFocusState({ onBlur });
   return (
     <Row {...rowProps} error={error?.message}>
       <View style={styles.input}>
@@ -193,11 +193,7 @@ export function NumberRow({
             placeholder="–"
             value={value}
             onChangeText={onChange}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => {
-              setIsFocused(false);
-              onBlur();
-            }}
+            {...focusHandlers}
             style={styles.inputText}
           />
           <Text

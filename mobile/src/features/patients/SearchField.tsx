@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldBox } from '@/components/atoms/FieldBox';
+import { FieldBox, useFocusState } from '@/components/atoms/FieldBox';
 import { Icon } from '@/components/atoms/Icon';
 import { IconButton } from '@/components/atoms/IconButton';
 import { TextInput } from '@/components/atoms/TextInput';
@@ -16,7 +16,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps): ReactElement {
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useFocusState();
 
   return (
     <FieldBox isFocused={isFocused} minHeight={sizes.touchTarget}>
@@ -33,8 +33,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
         autoCorrect={false}
         enterKeyHint="search"
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        {...focusHandlers}
         style={styles.input}
       />
       {value !== '' && (
