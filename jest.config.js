@@ -1,3 +1,6 @@
+// The workers inherit it.
+process.env.TZ = 'UTC';
+
 const TRANSFORMED_PACKAGES = [
   '@exodus/bytes',
   'react-native',

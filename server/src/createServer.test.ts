@@ -33,6 +33,11 @@ function sendPatient(overrides) {
   });
 }
 
+/** Polls, because the health check gives a new database connection only two seconds. */
+function waitUntilHealthy() {
+  return expect.poll(async () => (await fetch(`${server.url}/health`)).status).toBe(200);
+}
+
 describe('migrateDatabase', () => {
   it('succeeds on both of two concurrent instances', () => {
     expect(migrationResults).toMatchObject([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
@@ -107,7 +112,7 @@ describe('a database outage', () => {
     await proxy.startListening();
 
     expect(responses.map((response) => response.status)).toEqual([503, 503, 503]);
-    expect((await fetch(`${server.url}/health`)).status).toBe(200);
+    await waitUntilHealthy();
   });
 });
 
@@ -118,7 +123,7 @@ describe('a paused database', () => {
     onTestFinished(async () => {
       await proxy.stopListening();
       await proxy.startListening();
-      await vi.waitUntil(async () => (await fetch(`${server.url}/health`)).ok, 10_000);
+      await waitUntilHealthy();
     });
 
     expect((await fetch(`${server.url}/health`)).status).toBe(503);

@@ -27,6 +27,8 @@ afterAll(async () => {
 });
 
 async function openClinic(calendarDate) {
+  // PostgreSQL checks the invite's expiry against the real time.
+  vi.useRealTimers();
   const vet = await createClinic(server.url);
   const nurse = await addMember(vet);
   const clinic = new SimulatedClinic(

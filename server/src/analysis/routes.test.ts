@@ -6,7 +6,6 @@ import { AdmissionControl } from '../http/AdmissionControl';
 import { createClinic, signUp, startTestServer } from '../testing';
 import { TableLock } from '../testing/TableLock';
 
-const POLL_OPTIONS = { timeout: 10_000 };
 const FILE_PART_HEADER =
   '--b\r\nContent-Disposition: form-data; name="audio"; filename="a.wav"\r\n\r\n';
 
@@ -128,13 +127,11 @@ describe('POST /analysis', () => {
 
   it('frees the queue when a client disconnects during its upload', async () => {
     const upload = startUpload();
-    await expect.poll(() => runTask, POLL_OPTIONS).toHaveBeenCalledTimes(1);
+    await expect.poll(() => runTask).toHaveBeenCalledTimes(1);
 
     upload.destroy();
 
-    await expect
-      .poll(async () => (await client.requestAnalysis(WAV_FIXTURE)).status, POLL_OPTIONS)
-      .toBe(200);
+    await expect.poll(async () => (await client.requestAnalysis(WAV_FIXTURE)).status).toBe(200);
   });
 
   it('frees the queue when a client disconnects during authentication', async () => {
@@ -147,8 +144,6 @@ describe('POST /analysis', () => {
 
     await lock.unlockTable();
 
-    await expect
-      .poll(() => runTask.mock.settledResults, POLL_OPTIONS)
-      .toMatchObject([{ type: 'rejected' }]);
+    await expect.poll(() => runTask.mock.settledResults).toMatchObject([{ type: 'rejected' }]);
   });
 });

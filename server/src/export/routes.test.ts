@@ -185,6 +185,6 @@ describe('a clinic with two exports in progress', () => {
   it('can start another once a download is canceled', async () => {
     responses[0].destroy();
 
-    await expect.poll(() => requestExport(owner), { timeout: 10_000 }).toBe(200);
+    await expect.poll(() => requestExport(owner)).toBe(200);
   });
 });

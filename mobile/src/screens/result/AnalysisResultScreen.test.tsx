@@ -338,6 +338,7 @@ describe('a recording without a grade', () => {
     await fireEvent.press(analyzeButton);
     await fireEvent.press(analyzeButton);
     await screen.findByText('Analyzing the recording');
+    await waitFor(() => expect(sendResponse).toBeDefined());
     await pressControl('Back');
     await act(() => sendResponse([200, DONE_RESPONSE]));
 
@@ -356,16 +357,16 @@ describe('a recording without a grade', () => {
 
   it('offers Retry when the disk is too full to store the response', async () => {
     const { services } = await renderResult({ analyses: [] });
+    const runTransaction = jest.spyOn(Connection.prototype, 'runTransaction');
     services.server.onPost('/analysis').replyOnce(() => {
-      jest
-        .spyOn(Connection.prototype, 'runTransaction')
-        .mockRejectedValueOnce(new StorageFullError(null));
+      runTransaction.mockRejectedValue(new StorageFullError(null));
       return [200, DONE_RESPONSE];
     });
     services.server.onPost('/analysis').reply(200, DONE_RESPONSE);
 
     await pressControl('Analyze');
     await screen.findByText(/storage is full/);
+    runTransaction.mockRestore();
     await pressControl('Retry');
 
     expect(await screen.findByText('Murmur detected')).toBeOnTheScreen();

@@ -199,7 +199,7 @@ describe('the outcome', () => {
 
     await queue.startAnalysis('recording-1');
 
-    await vi.waitFor(() => expect(queue.getLatestAnalysis()).toMatchObject(DONE_RESPONSE));
+    await expect.poll(queue.getLatestAnalysis).toMatchObject(DONE_RESPONSE);
   });
 
   it('is withdrawn when it cannot be stored', async () => {
@@ -320,7 +320,7 @@ describe('with no network event', () => {
 
     await http.get('/me');
 
-    await vi.waitFor(async () => expect(await listAnalyses()).toMatchObject([{ status: 'done' }]));
+    await expect.poll(listAnalyses).toMatchObject([{ status: 'done' }]);
   });
 
   it('does not retry while only the analysis fails', async () => {

@@ -127,7 +127,7 @@ describe('offline', () => {
 
     network.setAirplaneMode(false);
 
-    await expect.poll(inbox.getBatches, { timeout: 10_000 }).toMatchObject([
+    await expect.poll(inbox.getBatches).toMatchObject([
       {
         destination: { patientId: 'patient-1' },
         files: [{ suggestedSite: 'aortic', state: { status: 'converted' } }],

@@ -77,7 +77,7 @@ function getUser() {
 }
 
 function waitForStatus(status) {
-  return expect.poll(() => getSession().status, { timeout: 20_000 }).toBe(status);
+  return expect.poll(() => getSession().status).toBe(status);
 }
 
 async function readToken() {
@@ -135,9 +135,7 @@ describe('SessionManager', () => {
     await server.database.runQuery('delete from sessions where user_id = $1', [vet.user.id]);
 
     services.network.setAirplaneMode(false);
-    await expect
-      .poll(getSession, { timeout: 20_000 })
-      .toEqual({ status: 'signedOut', reason: 'expired' });
+    await expect.poll(getSession).toEqual({ status: 'signedOut', reason: 'expired' });
     await signIn(vet);
 
     expect(await countPatients()).toBe(1);
@@ -167,7 +165,7 @@ describe('SessionManager', () => {
     services.network.setAirplaneMode(false);
 
     const getStatus = async () => (await client.sendRequest('GET', '/me')).status;
-    await expect.poll(getStatus, { timeout: 20_000 }).toBe(401);
+    await expect.poll(getStatus).toBe(401);
   });
 
   it('hides the records of the previous account', async () => {
@@ -188,7 +186,7 @@ describe('SessionManager', () => {
     await vet.sendRequest('DELETE', `/clinic/members/${nurse.user.id}`);
 
     await sessionManager.refreshSession();
-    await expect.poll(services.tokenStorage.readValue, { timeout: 20_000 }).toBeNull();
+    await expect.poll(services.tokenStorage.readValue).toBeNull();
 
     expect(await countLocalTablesAndFiles(nurse.user.id)).toBe(0);
   });
@@ -207,7 +205,7 @@ describe('SessionManager', () => {
     await vet.sendRequest('DELETE', '/me');
 
     await sessionManager.refreshSession();
-    await expect.poll(services.tokenStorage.readValue, { timeout: 20_000 }).toBeNull();
+    await expect.poll(services.tokenStorage.readValue).toBeNull();
 
     expect(getSession()).toEqual({ status: 'signedOut', reason: 'deleted' });
     expect(await countLocalTablesAndFiles(vet.user.id)).toBe(0);

@@ -249,6 +249,6 @@ describe('deleted content', () => {
     await patients.deletePatient(id);
 
     expect(initialFileCount).toBeGreaterThan(0);
-    await vi.waitFor(() => expect(countFilesContaining(NOTES)).toBe(0), { timeout: 10_000 });
+    await expect.poll(() => countFilesContaining(NOTES)).toBe(0);
   });
 });

@@ -92,7 +92,7 @@ describe('a started engine', () => {
 
     await setVisitNotes(nurse, visitId, 'Cough');
 
-    await expect.poll(pullNotes, { timeout: 10_000 }).toBe('Cough');
+    await expect.poll(pullNotes).toBe('Cough');
   });
 
   it('pushes on reconnection', async () => {
@@ -102,7 +102,7 @@ describe('a started engine', () => {
 
     nurse.network.setAirplaneMode(false);
 
-    await expect.poll(pullNotes, { timeout: 10_000 }).toBe('Cough');
+    await expect.poll(pullNotes).toBe('Cough');
   });
 
   it.each([

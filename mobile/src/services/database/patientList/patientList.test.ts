@@ -291,9 +291,9 @@ describe('more stale summaries than one batch', () => {
       repository.updatePatient('Dog0', { name: 'Rex' }),
     ]);
 
-    await vi.waitFor(async () =>
-      expect((await repository.countPatients()).countByFilter.needsReview).toBe(60),
-    );
+    await expect
+      .poll(() => repository.countPatients())
+      .toMatchObject({ countByFilter: { needsReview: 60 } });
   });
 
   it('reports a change once the counts are complete', async () => {
