@@ -242,10 +242,6 @@ export interface PreferenceRepository {
   updatePreferences(changedFields: Partial<Preferences>): Promise<Preferences>;
 }
 
-/**
- * A write stores everything or nothing. It throws StorageFullError on a full disk, and an update
- * of a deleted record throws RecordNotFoundError. Deletions are idempotent.
- */
 /** What was typed into a form when its session ended. */
 export interface FormDraftRepository {
   /** Returns null when key has no draft. */
@@ -254,6 +250,10 @@ export interface FormDraftRepository {
   deleteDraft(key: string): Promise<void>;
 }
 
+/**
+ * A write stores everything or nothing. It throws StorageFullError on a full disk, and an update
+ * of a deleted record throws RecordNotFoundError. Deletions are idempotent.
+ */
 export interface Repositories {
   formDrafts: FormDraftRepository;
   patients: PatientRepository;
