@@ -33,7 +33,11 @@ export const ABOUT_ANALYSIS_SECTIONS: AboutSection[] = [
       { title: 'Not a diagnosis', text: IMAGING_NOTE },
       {
         title: 'No murmur is not a healthy heart',
-        text: 'Soft murmurs can be missed, and some heart conditions make none. Thrum does not assess rhythm, gallop sounds or diastolic murmurs.',
+        text: 'Soft murmurs can be missed, and some heart conditions make none. Thrum does not detect gallop sounds or clicks.',
+      },
+      {
+        title: 'Rhythm is not an ECG',
+        text: 'It comes from the time between heart sounds, and names no arrhythmia.',
       },
       {
         title: 'Large dogs',
@@ -51,7 +55,7 @@ export const ABOUT_ANALYSIS_SECTIONS: AboutSection[] = [
       { title: 'PhysioNet/CinC Challenge 2016', text: 'Liu et al., ODC Attribution License.' },
       {
         title: 'Background sounds',
-        text: 'The CC0 clips of ESC-10 (Piczak 2015, CC BY 3.0).',
+        text: 'ESC-10 (Piczak 2015), CC BY 3.0. Breath sounds from SPRSound (Zhang et al. 2022), CC BY 4.0.',
       },
     ],
   },
