@@ -22,6 +22,12 @@ describe('describeReplacedValue', () => {
       ['Weight', '10 kg', '11 kg'],
     ],
     [
+      'an age that was entered in weeks',
+      createPatientFixture({ birthDate: null, estAgeYears: 0.5 }),
+      { type: 'set', path: ['birthDate'], values: { birthDate: null, estAgeYears: 0.1534 } },
+      ['Age', 'About 6 mo', 'About 8 wk'],
+    ],
+    [
       'a dose, with the medicine’s name',
       patient,
       {

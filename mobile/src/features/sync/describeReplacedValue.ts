@@ -2,6 +2,7 @@ import { formatDiagnosis } from '@thrum/core/assessment';
 import { formatWeight, type WeightUnit } from '@thrum/core/clinic';
 import {
   ETIOLOGY_LABELS,
+  formatAge,
   HEART_FAILURE_LABELS,
   RHYTHM_LABELS,
   SEX_LABELS,
@@ -32,7 +33,7 @@ import { formatDate } from '@/formatting/dates';
 type ValueFormatter = (value: never, weightUnit: WeightUnit) => string | null;
 
 export interface ReplacedValueDescription {
-  /** Such as "Weight" or "Pimobendan: Name and dose". */
+  /** Such as "Weight" or "Aortic result · Grade". */
   subject: string;
   currentText: string;
   replacedText: string;
@@ -43,7 +44,7 @@ const UNKNOWN_TEXT = 'Update Thrum to see it';
 
 const formatText = (text: string | number): string | null => String(text) || null;
 const formatAnswer = (isTrue: boolean): string => (isTrue ? 'Yes' : 'No');
-const formatWith = (labels: Record<string, string>) => (key: string) => labels[key];
+const createLabelFormatter = (labels: Record<string, string>) => (key: string) => labels[key];
 
 function formatThrills(thrills: Thrill[]): string {
   const texts = thrills.map(
@@ -57,10 +58,10 @@ const FIELDS: Record<string, [label: string, format: ValueFormatter] | undefined
   name: ['Name', formatText],
   practiceId: ['Practice ID', formatText],
   breed: ['Breed', formatText],
-  sex: ['Sex', formatWith(SEX_LABELS)],
+  sex: ['Sex', createLabelFormatter(SEX_LABELS)],
   neutered: ['Neutered', formatAnswer],
   birthDate: ['Age', (date: string) => `Born ${formatDate(date)}`],
-  estAgeYears: ['Age', (years: number) => `About ${years} years`],
+  estAgeYears: ['Age', (years: number) => `About ${formatAge(years)}`],
   weightKg: ['Weight', formatWeight],
   ownerLabel: ['Owner', formatText],
   notes: ['Notes', formatText],
@@ -70,19 +71,19 @@ const FIELDS: Record<string, [label: string, format: ValueFormatter] | undefined
   ],
   date: ['Date', (date: string) => formatDate(date)],
   clinicianNotes: ['Notes', formatText],
-  heartFailure: ['Heart failure', formatWith(HEART_FAILURE_LABELS)],
+  heartFailure: ['Heart failure', createLabelFormatter(HEART_FAILURE_LABELS)],
   thrills: ['Thrill', formatThrills],
-  rhythm: ['Rhythm', formatWith(RHYTHM_LABELS)],
+  rhythm: ['Rhythm', createLabelFormatter(RHYTHM_LABELS)],
   hasGallop: ['Gallop', formatAnswer],
   hasPulseDeficit: ['Pulse deficit', formatAnswer],
   hasCough: ['Cough', formatAnswer],
   hasFainting: ['Fainting', formatAnswer],
   sleepingBreathsPerMinute: ['Sleeping breaths', (count: number) => `${count} a minute`],
-  site: ['Site', formatWith(SITE_LABELS)],
-  precordialThrill: ['Thrill', formatWith(THRILL_LABELS)],
+  site: ['Site', createLabelFormatter(SITE_LABELS)],
+  precordialThrill: ['Thrill', createLabelFormatter(THRILL_LABELS)],
   overrideGrade: ['Grade', (grade: number) => `Grade ${formatGrade(grade)}`],
-  overrideEtiology: ['Cause', formatWith(ETIOLOGY_LABELS)],
-  overrideStage: ['Stage', formatWith(STAGE_LABELS)],
+  overrideEtiology: ['Cause', createLabelFormatter(ETIOLOGY_LABELS)],
+  overrideStage: ['Stage', createLabelFormatter(STAGE_LABELS)],
   text: ['Text', formatText],
   laAo: ['LA:Ao', (ratio: number) => `LA:Ao ${ratio}`],
   lviddCm: ['LVIDd', (length: number) => `LVIDd ${length} cm`],
@@ -90,7 +91,7 @@ const FIELDS: Record<string, [label: string, format: ValueFormatter] | undefined
   vlas: ['VLAS', (score: number) => `VLAS ${score}`],
   ntProBnpPmolL: ['NT-proBNP', (level: number) => `NT-proBNP ${level} pmol/L`],
   stage: ['Stage', (stage: string) => `Stage ${stage}`],
-  status: ['Status', formatWith(HEART_FAILURE_LABELS)],
+  status: ['Status', createLabelFormatter(HEART_FAILURE_LABELS)],
   retractedAt: ['Retraction', (date: string) => `Retracted ${formatDate(date)}`],
   dose: ['Dose', formatText],
   stopDate: ['Stop date', (date: string) => `Stopped ${formatDate(date)}`],
