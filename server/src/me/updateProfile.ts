@@ -1,7 +1,7 @@
 import type { ProfileUpdate } from '@thrum/core/api';
 import { canChangeOwnRole } from '@thrum/core/clinic';
 import type { User } from '@thrum/core/records';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { recordActivities } from '../clinic/activity';
 import { runClinicTransaction } from '../clinic/clinicLock';
 import { updateClinic } from '../clinic/clinics';
@@ -32,7 +32,12 @@ export function updateProfile(
 
     await transaction
       .update(memberships)
-      .set({ displayName, role, isClinicCreator })
+      .set({
+        displayName,
+        role,
+        isClinicCreator,
+        ...(isRoleChanged && { roleChangedAt: sql`now()` }),
+      })
       .where(eq(memberships.userId, user.id));
     const clinic = await updateClinic(transaction, user, { name: update.clinicName });
     return { ...user, displayName, role, clinicName: clinic.name, isClinicCreator };

@@ -64,6 +64,16 @@ describe('a receipt that a restore has lost', () => {
     expect((await fetchAfterSignIn(locum, '/me')).role).toBe('staff');
   });
 
+  it('repeats the role change of a clinic’s only member', async () => {
+    await removeLocum();
+    const { displayName, clinicName } = vet.user;
+    await vet.fetchJson('PUT', '/me', { displayName, clinicName, role: 'staff' });
+
+    await restoreAndSendReceipt(vet);
+
+    expect((await fetchAfterSignIn(vet, '/me')).role).toBe('staff');
+  });
+
   it('changes a colleague’s password again', async () => {
     const { email, password } = locum.credentials;
     await locum.sendRequest('PUT', '/me/password', { password, newPassword: NEW_PASSWORD });
