@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/molecules/Notice';
 import type { ClinicEdits } from '@/services/clinic/clinicEdits';
 import { useAccount, useClinic } from '@/store/contexts';
+import { useSaveErrorHandler } from '@/store/useMutationFeedback';
 import { CLINIC_FIELD_LABELS, PAPER_SIZE_LABELS, WEIGHT_UNIT_LABELS } from './useClinicForm';
 import { useClinicRequests } from './useClinicRequests';
 
@@ -22,6 +23,7 @@ export function ClinicEditNotices(): ReactElement {
   const { clinic } = useAccount().repositories;
   const { refusedEdits, replacedValues } = useClinic();
   const { saveEdits } = useClinicRequests();
+  const handleSaveError = useSaveErrorHandler('resolve clinic edits');
   const [refusedText, replacedText] = [refusedEdits, replacedValues].map(formatEdits);
 
   return (
@@ -31,7 +33,10 @@ export function ClinicEditNotices(): ReactElement {
           tone="warning"
           title="Your clinic changes weren’t saved"
           message={`Only a veterinarian or the clinic’s creator can make them.\n${refusedText}`}
-          action={{ label: 'Dismiss', onPress: () => clinic.removePendingEdits(refusedEdits) }}
+          action={{
+            label: 'Dismiss',
+            onPress: () => clinic.removePendingEdits(refusedEdits).catch(handleSaveError),
+          }}
         />
       )}
       {replacedText !== '' && (
@@ -42,9 +47,12 @@ export function ClinicEditNotices(): ReactElement {
           message={`This was saved on another phone meanwhile.\n${replacedText}`}
           action={{
             label: 'Keep mine',
-            onPress: () => clinic.dismissReplacedValues(replacedValues),
+            onPress: () => clinic.dismissReplacedValues(replacedValues).catch(handleSaveError),
           }}
-          secondaryAction={{ label: 'Use theirs', onPress: () => saveEdits(replacedValues) }}
+          secondaryAction={{
+            label: 'Use theirs',
+            onPress: () => saveEdits(replacedValues).catch(handleSaveError),
+          }}
         />
       )}
     </>

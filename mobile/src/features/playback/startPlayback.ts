@@ -39,7 +39,9 @@ export function startPlayback(options: PlaybackOptions): () => void {
     isStopped = true;
     interruptActivePlayback = null;
     cleanups.forEach((cleanup) => cleanup());
-    void renderPromise.then(() => files.deleteFile(renderPath));
+    renderPromise
+      .then(() => files.deleteFile(renderPath))
+      .catch((error) => logError('delete playback file', error));
   }
 
   function endPlayback(outcome: PlaybackOutcome): void {
