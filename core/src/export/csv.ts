@@ -16,6 +16,6 @@ const EVALUATED_TEXT_PATTERN = /^(?:[=+\-@\t\r]|(?:0\d+|\d{12,}|\d+[Ee/-]\d+)$)/
  * would evaluate gets a leading apostrophe.
  */
 export function formatCsvRows(rows: CsvCell[][]): string {
-  const quotes = (value: CsvCell): boolean => typeof value === 'string';
-  return `${Papa.unparse(rows, { quotes, escapeFormulae: EVALUATED_TEXT_PATTERN })}\r\n`;
+  const needsQuotes = (value: CsvCell): boolean => typeof value === 'string';
+  return `${Papa.unparse(rows, { quotes: needsQuotes, escapeFormulae: EVALUATED_TEXT_PATTERN })}\r\n`;
 }

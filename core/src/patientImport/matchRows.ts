@@ -118,8 +118,9 @@ export function matchRows(
 
   for (const search of changedSearches) {
     const { rowNumber, values, hasSpecies } = search.row;
-    const skipRow = (reason: string): unknown =>
+    const skipRow = (reason: string): void => {
       plan.skippedRows.push({ rowNumber, name: values.name, reason });
+    };
     const match = matchChangedRow(
       search.row,
       listCandidates(search),
@@ -127,8 +128,9 @@ export function matchRows(
       answers,
     );
     if ('question' in match) return match.question;
-    if ('skipReason' in match) skipRow(match.skipReason);
-    else if (match.dog !== null) {
+    if ('skipReason' in match) {
+      skipRow(match.skipReason);
+    } else if (match.dog !== null) {
       const { dog } = match;
       claimedDogs.add(dog);
       plan.updates.push({
@@ -136,10 +138,15 @@ export function matchRows(
         changes: getChanges(dog, values, today),
         edit: (patient) => ({ ...patient, ...getChanges({ ...dog, patient }, values, today) }),
       });
-    } else if (matches.species === undefined && answers.species === undefined) return askSpecies();
-    else if (!hasSpecies && answers.species !== 'dogs') skipRow('No species');
-    else if (values.weightKg === undefined) skipRow(NO_WEIGHT_REASON);
-    else plan.additions.push(createPatientFields(values, values.weightKg, today));
+    } else if (matches.species === undefined && answers.species === undefined) {
+      return askSpecies();
+    } else if (!hasSpecies && answers.species !== 'dogs') {
+      skipRow('No species');
+    } else if (values.weightKg === undefined) {
+      skipRow(NO_WEIGHT_REASON);
+    } else {
+      plan.additions.push(createPatientFields(values, values.weightKg, today));
+    }
   }
   return null;
 }

@@ -89,8 +89,10 @@ function formatThrills(thrills: Thrill[]): string {
 /** Returns every finding with its answer. One that nobody entered is "Not assessed". */
 export function listFindingAnswers(findings: ExamFindings): [label: string, answer: string][] {
   const { thrills, rhythm, sleepingBreathsPerMinute: breathCount } = findings;
-  const formatAnswer = (answer: boolean | null): string =>
-    answer === null ? NOT_ASSESSED : answer ? 'Yes' : 'No';
+  const formatAnswer = (answer: boolean | null): string => {
+    if (answer === null) return NOT_ASSESSED;
+    return answer ? 'Yes' : 'No';
+  };
   return [
     ['Thrill', thrills === null ? NOT_ASSESSED : formatThrills(thrills)],
     ['Rhythm', rhythm === null ? NOT_ASSESSED : RHYTHM_LABELS[rhythm]],

@@ -40,7 +40,8 @@ export function compactEdits(edits: Edit[]): Edit[] {
       (key) => !laterKeys.some((laterKey) => isWithinKey(key, laterKey)),
     );
     laterKeys.push(...keys);
-    const isKept = keys.length > 0 || ++overwrittenCount <= MAX_OVERWRITTEN_EDIT_COUNT;
+    if (keys.length === 0) overwrittenCount++;
+    const isKept = keys.length > 0 || overwrittenCount <= MAX_OVERWRITTEN_EDIT_COUNT;
     if (isKept) compactedEdits.unshift({ ...edit, keys });
   }
   return compactedEdits;

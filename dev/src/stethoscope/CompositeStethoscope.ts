@@ -8,19 +8,19 @@ import { FAKE_INPUT } from './FakeStethoscope';
 
 /** Adds the fake's input to a real stethoscope's list, and delegates to the one last chosen. */
 export class CompositeStethoscope implements Stethoscope {
-  private readonly real: Stethoscope;
-  private readonly fake: Stethoscope;
+  private readonly realStethoscope: Stethoscope;
+  private readonly fakeStethoscope: Stethoscope;
   private readonly listeners = new ListenerSet<StethoscopeState>();
-  private selected: Stethoscope;
+  private selectedStethoscope: Stethoscope;
   private state: StethoscopeState;
 
-  constructor(real: Stethoscope, fake: Stethoscope) {
-    this.real = real;
-    this.fake = fake;
-    this.selected = real;
+  constructor(realStethoscope: Stethoscope, fakeStethoscope: Stethoscope) {
+    this.realStethoscope = realStethoscope;
+    this.fakeStethoscope = fakeStethoscope;
+    this.selectedStethoscope = realStethoscope;
     this.state = this.mergeStates();
-    real.subscribe(() => this.publishState());
-    fake.subscribe(() => this.publishState());
+    realStethoscope.subscribe(() => this.publishState());
+    fakeStethoscope.subscribe(() => this.publishState());
   }
 
   readonly getState = (): StethoscopeState => this.state;
@@ -28,28 +28,29 @@ export class CompositeStethoscope implements Stethoscope {
   readonly subscribe = this.listeners.subscribe;
 
   async searchInputs(): Promise<void> {
-    await Promise.all([this.real.searchInputs(), this.fake.searchInputs()]);
+    await Promise.all([this.realStethoscope.searchInputs(), this.fakeStethoscope.searchInputs()]);
   }
 
   connectInput(inputId: string): Promise<boolean> {
-    this.selected = inputId === FAKE_INPUT.id ? this.fake : this.real;
-    const connection = this.selected.connectInput(inputId);
+    this.selectedStethoscope =
+      inputId === FAKE_INPUT.id ? this.fakeStethoscope : this.realStethoscope;
+    const connection = this.selectedStethoscope.connectInput(inputId);
     this.publishState();
     return connection;
   }
 
   startStream(listener: StreamListener): () => void {
-    return this.selected.startStream(listener);
+    return this.selectedStethoscope.startStream(listener);
   }
 
   waitUntilInactive(): Promise<void> {
-    return this.selected.waitUntilInactive();
+    return this.selectedStethoscope.waitUntilInactive();
   }
 
   private mergeStates(): StethoscopeState {
-    const states = [this.real.getState(), this.fake.getState()];
+    const states = [this.realStethoscope.getState(), this.fakeStethoscope.getState()];
     return {
-      ...this.selected.getState(),
+      ...this.selectedStethoscope.getState(),
       inputs: states.flatMap((state) => state.inputs),
       isSearching: states.some((state) => state.isSearching),
       isBluetoothOff: states.some((state) => state.isBluetoothOff),

@@ -40,7 +40,11 @@ export async function pushPatients(
     tombstone: { record: null },
     hasUnseenChildren: ({ id, seenVisitRevisions }) =>
       seenVisitRevisions !== undefined &&
-      listVisits(id).some((visit) => !(visit.revision <= seenVisitRevisions[visit.id])),
+      listVisits(id).some(
+        (visit) =>
+          !Object.hasOwn(seenVisitRevisions, visit.id) ||
+          visit.revision > seenVisitRevisions[visit.id],
+      ),
     authorizeRecord: (record, currentRow, authorization) =>
       authorizePatient(record, currentRow.record, authorization),
     buildContent: (record) => ({ record }),

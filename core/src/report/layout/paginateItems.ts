@@ -14,8 +14,11 @@ const MIN_OPENING_ROW_COUNT = 3;
 /** Returns how many leading rows fit under a heading in heightPx, and at least 1. */
 function countFittingRows(rows: Block[], heightPx: number): number {
   let usedHeightPx = HEADING_HEIGHT_PX;
-  const overflowIndex = rows.findIndex((row) => (usedHeightPx += row.heightPx) > heightPx);
-  return overflowIndex === -1 ? rows.length : Math.max(1, overflowIndex);
+  for (const [index, row] of rows.entries()) {
+    usedHeightPx += row.heightPx;
+    if (usedHeightPx > heightPx) return Math.max(1, index);
+  }
+  return rows.length;
 }
 
 function splitSection(section: RowSection, freeHeightPx: number, pageHeightPx: number): Block[] {

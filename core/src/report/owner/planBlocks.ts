@@ -73,8 +73,13 @@ function createMedicineSection(content: ReportContent, widthPx: number): RowSect
   const medicines = listConfirmedMedicines(content);
   const vetNames = joinParts([...new Set(medicines.map((entry) => entry.confirmedByName))], ', ');
   const medicineRows = medicines.map(({ name, dose, stopDate }) => {
-    const ending = stopDate && `stop on ${formatDateInOrder(stopDate, settings.dateOrder)}`;
-    return createNameValueRow(name, joinParts([dose, ending], '; '), widthPx, MEDICINE_PADDING_PX);
+    const stopText = stopDate && `stop on ${formatDateInOrder(stopDate, settings.dateOrder)}`;
+    return createNameValueRow(
+      name,
+      joinParts([dose, stopText], '; '),
+      widthPx,
+      MEDICINE_PADDING_PX,
+    );
   });
   const footnote = joinParts(
     [

@@ -92,7 +92,7 @@ export class Recorder {
       onBuffer: (buffer) => this.handleBuffer(buffer),
       onEnd: (reason) => this.handleStreamEnd(reason),
     });
-    this.updateState({ streamEndReason: null });
+    this.publishState({ streamEndReason: null });
   }
 
   /** A capture in progress resolves with the audio so far. */
@@ -114,7 +114,7 @@ export class Recorder {
   /** Forgets the beats heard so far, so that the next heart rate comes from new ones. */
   resetHeartbeat(): void {
     this.processor?.resetHeartbeat();
-    this.updateState({ heartRateBpm: null });
+    this.publishState({ heartRateBpm: null });
   }
 
   /** Resolves after exactly lengthSec of audio, on stopCapture, or when the stream ends. */
@@ -122,7 +122,7 @@ export class Recorder {
     if (this.capture) throw new Error('captureAudio was called during a capture');
     if (!this.stopStream) return Promise.resolve({ samples: new Float32Array() });
 
-    this.updateState({ elapsedSec: 0 });
+    this.publishState({ elapsedSec: 0 });
     const maxSampleCount = lengthSec * STORED_SAMPLE_RATE_HZ;
     return new Promise((resolve) => {
       this.capture = { chunks: [], sampleCount: 0, maxSampleCount, resolve };
@@ -161,7 +161,7 @@ export class Recorder {
     // The connection state can change, and end monitoring, before the stream reports its end.
     const isConnected = this.stethoscope.getState().status === 'connected';
     this.stopCapture(streamEndReason ?? (isConnected ? 'background' : 'disconnected'));
-    this.updateState({ quality: null, heartRateBpm: null, streamEndReason });
+    this.publishState({ quality: null, heartRateBpm: null, streamEndReason });
   }
 
   private handleBuffer({ samples, sampleRateHz, level }: StethoscopeBuffer): void {
@@ -171,7 +171,7 @@ export class Recorder {
     this.hasStreamSignal ||= level > 0;
     if (this.hasStreamSignal) this.inputBuffer.writeSamples(output.storedSamples);
     this.appendToCapture(output.storedSamples);
-    this.updateState({
+    this.publishState({
       quality: output.quality,
       heartRateBpm:
         output.heartRateBpm &&
@@ -186,16 +186,17 @@ export class Recorder {
     capture.chunks.push(chunk);
     capture.sampleCount += chunk.length;
     if (capture.sampleCount === capture.maxSampleCount) this.stopCapture();
-    this.setState({ elapsedSec: Math.floor(capture.sampleCount / STORED_SAMPLE_RATE_HZ) });
+    this.mergeState({ elapsedSec: Math.floor(capture.sampleCount / STORED_SAMPLE_RATE_HZ) });
   }
 
-  private setState(changes: Partial<RecorderState>): void {
+  /** Does not notify the listeners. */
+  private mergeState(changes: Partial<RecorderState>): void {
     const nextState = { ...this.state, ...changes };
     if (!isSameValue(nextState, this.state)) this.state = nextState;
   }
 
-  private updateState(changes: Partial<RecorderState>): void {
-    this.setState(changes);
+  private publishState(changes: Partial<RecorderState>): void {
+    this.mergeState(changes);
     this.listeners.notifyAll();
   }
 }

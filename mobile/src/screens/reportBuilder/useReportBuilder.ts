@@ -56,7 +56,7 @@ export function useReportBuilder(
     return sections ? createOptions(template, sections) : getDefaultOptions(content, template);
   }, [chosenSections, template, content]);
   const { html, isAudioMissing, loadAudio } = useReportPreview(content, options);
-  const sharing = useReportSharing();
+  const reportSharing = useReportSharing();
   const [checkedDigests, setCheckedDigests] = useState<Partial<Record<ReportTextId, string>>>({});
   const [isSharing, setIsSharing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -71,7 +71,11 @@ export function useReportBuilder(
     const storedContent = await loadContent();
     // The refetch that follows shows the prompt to check the text.
     if (findUncheckedTextId(storedContent) !== undefined) return null;
-    return sharing.shareNewReport(storedContent, options, await loadAudio(storedContent, template));
+    return reportSharing.shareNewReport(
+      storedContent,
+      options,
+      await loadAudio(storedContent, template),
+    );
   }
 
   async function trackSharing(outcome: Promise<string | null>): Promise<void> {
@@ -103,6 +107,6 @@ export function useReportBuilder(
     markTextChecked: (id) =>
       setCheckedDigests({ ...checkedDigests, [id]: getEditableText(content, id).resultDigest }),
     shareNewReport: () => trackSharing(printAndShare()),
-    shareSavedReport: (report) => trackSharing(sharing.shareSavedReport(content, report)),
+    shareSavedReport: (report) => trackSharing(reportSharing.shareSavedReport(content, report)),
   };
 }

@@ -105,7 +105,8 @@ export async function applyPushResult<TRecord extends SyncedRecord>(
 
   const serverRow = getServerRow(result, sentChange.record);
   await raiseLastRevision(orm, serverRow.revision);
-  // A deferred row holds its change back as sent, so that the push is repeated once it is readable.
+  // A row that this release cannot parse is deferred. sentChange stays set, so the push is
+  // repeated once the row can be parsed.
   const row = (await parseOrDeferRows(orm, resource, [serverRow])).at(0);
   if (row === undefined) return;
   if (row.record === null) return applyTombstones(transaction, table.name, [row.id]);

@@ -69,7 +69,7 @@ export async function uploadAudio(
   const { connection } = context.database;
   const getAttemptCount = (recordingId: string): number => attemptCounts.get(recordingId) ?? 0;
   const recordingIds = await connection.runQuery(listUploadableIds);
-  recordingIds.sort((first, second) => getAttemptCount(first) - getAttemptCount(second));
+  recordingIds.sort((firstId, secondId) => getAttemptCount(firstId) - getAttemptCount(secondId));
 
   const deadlineMs = performance.now() + BATCH_DURATION_MS;
   let hasProgressed = false;

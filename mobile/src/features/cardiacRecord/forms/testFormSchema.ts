@@ -54,7 +54,8 @@ function createRangeSchema(
   unitText = '',
   scale = 1,
 ): z.ZodType<number, string> {
-  const [min, max] = Object.values(TEST_MEASUREMENT_RANGES[name]).map((limit) => limit * scale);
+  const range = TEST_MEASUREMENT_RANGES[name];
+  const [min, max] = [range.min * scale, range.max * scale];
   const message = `Enter ${label} from ${min} to ${max.toLocaleString('en')}${unitText}`;
   return createDecimalTextSchema(z.number(message).min(min, message).max(max, message));
 }

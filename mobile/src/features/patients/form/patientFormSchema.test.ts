@@ -9,7 +9,7 @@ function createContext({
   lastWeightKg = patient?.weightKg,
   weightUnit = 'kg',
 } = {}) {
-  return { opened: patient && { patient, lastWeightKg }, weightUnit, today: TODAY };
+  return { openedDog: patient && { patient, lastWeightKg }, weightUnit, today: TODAY };
 }
 
 function parseForm(typedValues, options = {}) {

@@ -39,7 +39,7 @@ export type PatientFormControl = Control<PatientFormValues, unknown, ProfileValu
 
 export interface PatientFormContext {
   /** The patient as the form opened it, with its newest weight from any source; null adds one. */
-  opened: { patient: Patient; lastWeightKg: number } | null;
+  openedDog: { patient: Patient; lastWeightKg: number } | null;
   weightUnit: WeightUnit;
   today: string;
 }
@@ -82,16 +82,16 @@ function getAgeValues(patient: Patient, today: string): AgeValues {
 }
 
 export function getFormValues({
-  opened,
+  openedDog,
   weightUnit,
   today,
 }: PatientFormContext): PatientFormValues {
-  if (opened === null) return EMPTY_FORM_VALUES;
-  const { name, practiceId, breed, sex, neutered, ownerLabel, notes } = opened.patient;
+  if (openedDog === null) return EMPTY_FORM_VALUES;
+  const { name, practiceId, breed, sex, neutered, ownerLabel, notes } = openedDog.patient;
   return {
     ...{ name, practiceId, breed, sex, neutered, ownerLabel, notes },
-    ...getAgeValues(opened.patient, today),
-    weight: formatWeightValue(opened.lastWeightKg, weightUnit),
+    ...getAgeValues(openedDog.patient, today),
+    weight: formatWeightValue(openedDog.lastWeightKg, weightUnit),
   };
 }
 
@@ -127,9 +127,9 @@ function isAgeUnchanged(values: AgeValues, initialValues: AgeValues): boolean {
     : values.birthDate === initialValues.birthDate;
 }
 
-function getAgeFields(values: AgeValues, { opened, today }: PatientFormContext): AgeFields {
-  if (opened !== null && isAgeUnchanged(values, getAgeValues(opened.patient, today))) {
-    const { birthDate, estAgeYears, ageEstimatedOn } = opened.patient;
+function getAgeFields(values: AgeValues, { openedDog, today }: PatientFormContext): AgeFields {
+  if (openedDog !== null && isAgeUnchanged(values, getAgeValues(openedDog.patient, today))) {
+    const { birthDate, estAgeYears, ageEstimatedOn } = openedDog.patient;
     return { birthDate, estAgeYears, ageEstimatedOn };
   }
   if (isAgeEmpty(values)) return UNKNOWN_AGE;
@@ -141,17 +141,19 @@ function getAgeFields(values: AgeValues, { opened, today }: PatientFormContext):
 /** The profile weight changes only when the shown weight was edited. */
 function getWeightFields(
   weightKg: number,
-  { opened }: PatientFormContext,
+  { openedDog }: PatientFormContext,
 ): Pick<Patient, 'weightKg' | 'weighedAt'> {
-  if (weightKg !== opened?.lastWeightKg) return { weightKg, weighedAt: new Date().toISOString() };
-  return { weightKg: opened.patient.weightKg, weighedAt: opened.patient.weighedAt };
+  if (weightKg !== openedDog?.lastWeightKg) {
+    return { weightKg, weighedAt: new Date().toISOString() };
+  }
+  return { weightKg: openedDog.patient.weightKg, weighedAt: openedDog.patient.weighedAt };
 }
 
 /** An untouched field parses to exactly the value that the opened patient has. */
 export function createPatientFormSchema(
   context: PatientFormContext,
 ): z.ZodType<ProfileValues, PatientFormValues> {
-  const { opened, weightUnit, today } = context;
+  const { openedDog, weightUnit, today } = context;
   const { minimumDate, maximumDate } = getPastDateRange(today);
   const { shape } = patientSchema;
   const commonSchema = z.object({
@@ -163,10 +165,10 @@ export function createPatientFormSchema(
     birthDate: shape.birthDate,
     estimatedAge: z.string(),
     ageUnit: z.enum(['years', 'months', 'weeks']),
-    weight: createWeightTextSchema(weightUnit, opened?.lastWeightKg),
+    weight: createWeightTextSchema(weightUnit, openedDog?.lastWeightKg),
     ownerLabel: shape.ownerLabel,
     // A sync merge can make the stored notes exceed the form's limit.
-    notes: z.literal(opened?.patient.notes ?? '').or(notesSchema),
+    notes: z.literal(openedDog?.patient.notes ?? '').or(notesSchema),
   });
   const birthDateSchema = calendarDateSchema
     .refine((date) => date <= maximumDate, 'Date of birth can’t be in the future')

@@ -43,7 +43,7 @@ export function usePatientForm(dog: AssessedPatient | null): PatientFormState {
     useState<PatientFormState['duplicateWarning']>(null);
 
   const [context] = useState<PatientFormContext>({
-    opened: dog && { patient: dog.patient, lastWeightKg: dog.assessment.lastWeighing.weightKg },
+    openedDog: dog && { patient: dog.patient, lastWeightKg: dog.assessment.lastWeighing.weightKg },
     weightUnit: useClinicSettings().weightUnit,
     today: useToday(),
   });
@@ -59,7 +59,7 @@ export function usePatientForm(dog: AssessedPatient | null): PatientFormState {
 
   async function describeDuplicate(values: ProfileValues): Promise<string | null> {
     const { name, ownerLabel, practiceId } = values;
-    const openedPatient = context.opened?.patient;
+    const openedPatient = context.openedDog?.patient;
     const isSameIdentity =
       name === openedPatient?.name &&
       ownerLabel === openedPatient.ownerLabel &&

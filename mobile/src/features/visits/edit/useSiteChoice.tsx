@@ -26,7 +26,7 @@ export function useSiteChoice(
 ): SiteChoice {
   const user = useUser();
   const [site, setSite] = useState(initialSite);
-  const [selectedTakeId, setChosenTakeId] = useState<string | null>(null);
+  const [selectedTakeId, setSelectedTakeId] = useState<string | null>(null);
 
   const vetId = canReviewVisits(user) ? user.id : null;
   const recordedSites = otherSites.filter(({ isRecorded }) => isRecorded);
@@ -39,7 +39,7 @@ export function useSiteChoice(
 
   function selectSite(selectedSite: Site): void {
     setSite(selectedSite);
-    setChosenTakeId(null);
+    setSelectedTakeId(null);
   }
 
   const fields = (
@@ -58,7 +58,7 @@ export function useSiteChoice(
             [existingTake.id]: `The other take, ${describeTake(existingTake)}`,
           }}
           value={chosenTakeId ?? ''}
-          onChange={setChosenTakeId}
+          onChange={setSelectedTakeId}
         />
       )}
       {destination?.isDecided && vetId === null && (

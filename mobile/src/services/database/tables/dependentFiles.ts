@@ -26,7 +26,10 @@ export async function deleteSharedCopies({ files, obsoletePaths }: Transaction):
   for (const path of await files.listFiles(SHARED_COPY_DIRECTORY)) obsoletePaths.add(path);
 }
 
-function deleteFiles({ obsoletePaths }: Transaction, dependentFiles: DependentFile[]): void {
+function deleteFilesAfterCommit(
+  { obsoletePaths }: Transaction,
+  dependentFiles: DependentFile[],
+): void {
   dependentFiles.flatMap(listFilePaths).forEach((path) => obsoletePaths.add(path));
 }
 
@@ -36,7 +39,7 @@ async function deleteOrDetachFiles(
   rows: (typeof detachedFiles.$inferInsert)[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  if (transaction.change.origin === 'sync') return deleteFiles(transaction, rows);
+  if (transaction.change.origin === 'sync') return deleteFilesAfterCommit(transaction, rows);
   await transaction.orm.insert(detachedFiles).values(rows).onConflictDoNothing();
 }
 
@@ -52,7 +55,7 @@ export async function deleteAudioRows(
     .returning({ id, visitId, isUnsent });
   if (rows.length === 0) return;
   await deleteSharedCopies(transaction);
-  deleteFiles(
+  deleteFilesAfterCommit(
     transaction,
     rows.filter((row) => !row.isUnsent),
   );
@@ -82,9 +85,11 @@ export async function deleteVisitReports(
   await deleteOrDetachFiles(transaction, rows);
 }
 
-/** Deletes the report, and its files after the commit. */
 export async function deleteReport(transaction: Transaction, reportId: string): Promise<void> {
-  deleteFiles(transaction, await deleteReportRows(transaction, eq(reports.id, reportId)));
+  deleteFilesAfterCommit(
+    transaction,
+    await deleteReportRows(transaction, eq(reports.id, reportId)),
+  );
 }
 
 export async function markAudioUnsent(
@@ -130,5 +135,8 @@ export async function resolveDetachedFiles(
       WHERE ${pendingChanges.recordId} = ${visitId}
       AND (${report} IS NOT NULL OR instr(${pendingChanges.change}, json_quote(${id})))))`;
   const isObsolete = and(filter, not(canOwnerReturn));
-  deleteFiles(transaction, await orm.delete(detachedFiles).where(isObsolete).returning());
+  deleteFilesAfterCommit(
+    transaction,
+    await orm.delete(detachedFiles).where(isObsolete).returning(),
+  );
 }
