@@ -38,6 +38,7 @@ interface OnboardingForm {
   offerInvite(): void;
   changeInviteCode(inviteCode: string): void;
   submitForm(): Promise<void>;
+  signOut(): Promise<void>;
 }
 
 /** Staff, who seldom set up a clinic, are offered the invite code first, as is a returning member. */
@@ -93,5 +94,6 @@ export function useOnboardingForm(formerClinic: FormerClinic | null): Onboarding
     submitForm: handleSubmit(({ hasInvite, hasAcceptedTerms, ...update }) =>
       runRequest(() => joinClinic(update)),
     ),
+    signOut: () => runRequest(() => sessionManager.signOut()),
   };
 }

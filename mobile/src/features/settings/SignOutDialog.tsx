@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
+import { useRequest } from '@/features/session/useRequest';
 import { formatCount } from '@/formatting/text';
 import { useAccount, useSessionManager } from '@/store/contexts';
 
@@ -9,6 +10,7 @@ interface SignOutDialogProps {
 
 export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
   const sessionManager = useSessionManager();
+  const { errorMessage, runRequest } = useRequest();
   const { unsentCount } = useAccount().sync.getStatus();
 
   return (
@@ -21,7 +23,8 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
           : 'Your records stay on this phone. Signing in again needs a connection.'
       }
       confirmLabel="Sign out"
-      onConfirm={() => sessionManager.signOut()}
+      errorMessage={errorMessage}
+      onConfirm={() => runRequest(() => sessionManager.signOut())}
       onClose={onClose}
     />
   );

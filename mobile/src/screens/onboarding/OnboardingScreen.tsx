@@ -10,7 +10,6 @@ import { TextField } from '@/components/molecules/TextField';
 import { RoleSelector } from '@/components/organisms/RoleSelector';
 import { Screen } from '@/components/templates/Screen';
 import { useOnboardingForm, type FormerClinic } from '@/features/session/useOnboardingForm';
-import { useSessionManager } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
 import { Checkbox } from './Checkbox';
 
@@ -34,7 +33,6 @@ interface OnboardingScreenProps {
 }
 
 export function OnboardingScreen({ formerClinic }: OnboardingScreenProps): ReactElement {
-  const sessionManager = useSessionManager();
   const { control, hasInvite, isInviteOffered, ...form } = useOnboardingForm(formerClinic);
   const role = useController({ control, name: 'role' });
   const inviteCode = useController({ control, name: 'inviteCode' });
@@ -101,7 +99,7 @@ export function OnboardingScreen({ formerClinic }: OnboardingScreenProps): React
       )}
       <View style={styles.links}>
         {!isInviteOffered && <TextLink label="Have an invite code?" onPress={form.offerInvite} />}
-        <TextLink label="Sign out" color="textSecondary" onPress={() => sessionManager.signOut()} />
+        <TextLink label="Sign out" color="textSecondary" onPress={form.signOut} />
       </View>
     </Screen>
   );

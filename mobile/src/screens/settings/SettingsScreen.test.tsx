@@ -78,6 +78,17 @@ describe('SettingsScreen', () => {
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
+  it('shows an error when the keychain refuses a sign-out', async () => {
+    const { revocationStorage } = (await renderRoute('Settings')).services;
+    jest.spyOn(revocationStorage, 'writeValue').mockRejectedValue(new Error('keychain is locked'));
+
+    await pressControl(/Sign out/);
+    await screen.findByText('Sign out?');
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
+  });
+
   it('deletes the account after confirmation', async () => {
     const { server } = (await renderRoute('Settings')).services;
     server.onGet('/clinic/members').reply(200, { members: [VET] });
