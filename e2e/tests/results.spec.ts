@@ -86,6 +86,7 @@ test('an analysis finishes while the next site is recorded', async ({ phone, vet
 
   await phone.tapButton('Analyze');
   await expect(phone.getText('Analyzing the recording')).toBeVisible();
+  await expect.poll(() => interceptedRoutes.length).toBe(1);
   await phone.tapButton('Next site');
   await importRecording(phone, 'pulmonic', 'normal');
   await interceptedRoutes[0].continue();
