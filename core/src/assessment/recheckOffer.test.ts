@@ -35,6 +35,18 @@ describe('getRecheckOffer', () => {
       { months: 3 },
       false,
     ],
+    [
+      'confirmed C that has become refractory',
+      ['mitral', 4],
+      {
+        cardiacRecord: [
+          createDiagnosisFixture({ stage: 'C' }),
+          createHeartFailureFixture({ status: 'refractory' }),
+        ],
+      },
+      { months: 1 },
+      false,
+    ],
     ['a puppy’s soft murmur', ['aortic', 1], { birthDate: '2026-11-20' }, { weeks: 4 }, false],
     ['a soft diastolic murmur', ['mitral', 1, { murmurTiming: 'diastolic' }], {}, null, true],
     ['a large dog’s soft murmur', ['mitral', 1], { weightKg: 35 }, null, true],

@@ -36,32 +36,36 @@ function isPossibleProgression({ grade, stage, notes }: VisitAssessment): boolea
   );
 }
 
-/**
- * Heart failure that has no stage, as in a large dog, is rechecked as often as stage C or D. A
- * second disease shortens the interval of stage B1.
- */
+/** Returns the shortest interval that the stage, heart failure or another heart disease calls for. */
 function getConditionOffer(
   stage: VisitAssessment['stage'],
-  { recordFacts: { heartFailure, diagnosis }, diagnoses }: CardiacHistory,
+  { recordFacts: { heartFailure }, diagnoses }: CardiacHistory,
 ): { interval: { months: number }; reason: string } | null {
-  if (stage.value !== 'indeterminate' && (stage.value !== 'B1' || diagnoses.length < 2)) {
-    return { interval: { months: STAGE_INTERVAL_MONTHS[stage.value] }, reason: stage.label };
-  }
-  if (heartFailure !== 'none') {
-    const months = STAGE_INTERVAL_MONTHS[heartFailure === 'refractory' ? 'D' : 'C'];
-    return { interval: { months }, reason: 'heart failure' };
-  }
-  return diagnosis !== null && isHeartDisease(diagnosis.diagnosis)
-    ? { interval: { months: HEART_DISEASE_INTERVAL_MONTHS }, reason: 'heart disease' }
-    : null;
+  const hasUnstagedDisease = diagnoses.some(
+    ({ diagnosis }) =>
+      isHeartDisease(diagnosis) && (diagnosis !== 'mmvd' || stage.value === 'indeterminate'),
+  );
+  const offers = [
+    stage.value !== 'indeterminate' && {
+      months: STAGE_INTERVAL_MONTHS[stage.value],
+      reason: stage.label,
+    },
+    heartFailure !== 'none' && {
+      months: STAGE_INTERVAL_MONTHS[heartFailure === 'refractory' ? 'D' : 'C'],
+      reason: 'heart failure',
+    },
+    hasUnstagedDisease && { months: HEART_DISEASE_INTERVAL_MONTHS, reason: 'heart disease' },
+  ].filter((offer) => offer !== false);
+  const offer = offers.sort((a, b) => a.months - b.months).at(0);
+  return offer ? { interval: { months: offer.months }, reason: offer.reason } : null;
 }
 
 function getIntervalOffer(assessment: VisitAssessment): Omit<RecheckOffer, 'isAwaitingImaging'> {
   const { grade, stage, dogFacts, history } = assessment;
-  if (isPossibleProgression(assessment)) {
+  const conditionOffer = getConditionOffer(stage, history);
+  if (isPossibleProgression(assessment) && dogFacts.heartFailure === 'none') {
     return { interval: { months: STAGE_INTERVAL_MONTHS.B2 }, reason: 'a louder murmur' };
   }
-  const conditionOffer = getConditionOffer(stage, history);
   if (conditionOffer !== null) return conditionOffer;
   const isSoft = grade !== null && grade > 0 && grade <= MAX_SOFT_GRADE;
   return isSoft && isPuppy(dogFacts.ageYears)

@@ -239,7 +239,7 @@ describe('reports that follow the cardiac record', () => {
         entries: [createDiagnosisFixture({ diagnosis, stage })],
       });
 
-      expect(owner).toMatch(/Diagnosis .+, confirmed 14 Jul 2026 by Dr Anna Lee/);
+      expect(owner).toMatch(/Diagnosis: .+, confirmed 14 Jul 2026 by Dr Anna Lee/);
       expect(owner).not.toMatch(/Likely cause|probably|Book a heart scan/);
       expect(/leak/i.test(owner)).toBe(diagnosis === 'mmvd');
     },

@@ -41,6 +41,7 @@ function getResultDigest({ assessment, etiology, stage, flags, history }: Report
     etiology.label,
     stage.label,
     flags.map(({ label }) => label),
+    history.diagnoses.map(({ diagnosis }) => diagnosis),
     history.medications.map(({ name, dose }) => [name, dose]),
   ]);
 }

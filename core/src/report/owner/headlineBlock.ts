@@ -96,7 +96,7 @@ function listFacts(content: ReportContent): Block[] {
     const name = DIAGNOSIS_TOPICS[diagnosis.diagnosis].name ?? formatDiagnosis(diagnosis);
     const date = formatDateInOrder(diagnosis.date, settings.dateOrder);
     const confirmation = joinParts([`, confirmed ${date}`, diagnosis.authorName], ' by ');
-    facts.push(createFact('Diagnosis', name, confirmation));
+    facts.push(createFact('Diagnosis:', name, confirmation));
     if (stage.source === 'diagnosis' && diagnosis.stage !== null) {
       facts.push(createFact('Stage', stage.value, `: ${STAGE_MEANINGS[stage.value]}`));
     }
@@ -105,7 +105,7 @@ function listFacts(content: ReportContent): Block[] {
   if (isAdjusted || (assessment.grade && etiology.source !== 'diagnosis')) {
     const alternative = stage.estimatedReason === 'large_dog' ? ', or a weak heart muscle' : '';
     const cause = CAUSE_LABELS[etiology.value] + alternative;
-    facts.push(createFact('Likely cause', cause, '', isAdjusted && ADJUSTED_CHIP));
+    facts.push(createFact('Likely cause:', cause, '', isAdjusted && ADJUSTED_CHIP));
   }
   return facts;
 }
