@@ -136,6 +136,19 @@ test('refused clinic changes', async ({ phone, vet }) => {
   await phone.captureScreenshots('settings-changes-refused');
 });
 
+test('a replaced clinic setting', async ({ phone, vet }) => {
+  await phone.launchApp(vet);
+  await phone.tapButton('Settings');
+  await phone.setControl('Airplane mode', 'on');
+  await phone.tapButton(/Kilograms/);
+  await phone.fillField('Phone', '020 7946 0000');
+  await phone.tapButton('Save clinic');
+  await vet.fetchJson('PUT', '/clinic', { settings: { phone: '020 7946 0999' } });
+  await phone.setControl('Airplane mode', 'off');
+  await expect(phone.getButton('Use theirs')).toBeVisible();
+  await phone.captureScreenshots('settings-value-replaced');
+});
+
 test('members', async ({ phone, vet, nurse }) => {
   await addMember(vet, { role: 'vet', displayName: 'Dr Maximiliana Okonkwo-Featherstonehaugh' });
   await phone.launchApp(vet);

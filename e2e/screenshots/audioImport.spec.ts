@@ -1,3 +1,4 @@
+import { AUDIO_CONVERSION_PATH } from '@thrum/core/api';
 import { expect, test } from '../support/fixtures';
 import {
   createHeartbeatFile,
@@ -58,4 +59,12 @@ test('the picker', async ({ phone }) => {
   await phone.setControl('Airplane mode', 'off');
   await expect(phone.getButton('Import as mitral')).toBeVisible();
   await phone.captureScreenshots('import');
+});
+
+test('a conversion in progress', async ({ phone }) => {
+  await phone.page.route(`**${AUDIO_CONVERSION_PATH}*`, () => {});
+  await startVisit(phone);
+  await pickFile(phone, TEST_M4A_PATH);
+  await expect(phone.getButton('Finish later')).toBeVisible();
+  await phone.captureScreenshots('import-converting');
 });

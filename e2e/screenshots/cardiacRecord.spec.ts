@@ -1,3 +1,4 @@
+import { addToDate, toCalendarDate } from '@thrum/core/assessment';
 import {
   createDiagnosisFixture,
   createHeartFailureFixture,
@@ -80,4 +81,34 @@ test('the cardiac record as staff', async ({ phone, vet, nurse }) => {
   await phone.tapButton('Back');
   await phone.tapButton(/^Pimobendan/);
   await phone.captureScreenshots('entry-medication-unconfirmed');
+});
+
+test('a second diagnosis that calls for an earlier recheck', async ({ phone, vet }) => {
+  const now = new Date();
+  const entryFields = { authorId: vet.user.id };
+  const patient = await seedPatient(vet, {
+    cardiacRecord: [
+      createDiagnosisFixture({ ...entryFields, stage: 'B1' }),
+      createRecheckFixture({
+        ...entryFields,
+        dueDate: addToDate(toCalendarDate(now), { months: 10 }),
+      }),
+      createDiagnosisFixture({
+        ...entryFields,
+        id: 'diagnosis-2',
+        diagnosis: 'pulmonic_stenosis',
+        stage: null,
+        date: toCalendarDate(now),
+        createdAt: now.toISOString(),
+      }),
+    ],
+  });
+  await seedVisit(vet, patient);
+  await phone.launchApp(vet);
+  await phone.tapButton(/^Rex,.*Grade/);
+  await expect(phone.getText(/Consider a recheck by/)).toBeVisible();
+  await phone.captureScreenshots('patient-detail-earlier-recheck');
+
+  await phone.tapButton(/^Today/);
+  await phone.captureScreenshots('visit-two-diagnoses');
 });

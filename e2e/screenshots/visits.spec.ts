@@ -83,6 +83,19 @@ test('editing a visit', async ({ phone, vet }) => {
   await phone.captureScreenshots('delete-visit');
 });
 
+test('typed text on a deleted visit', async ({ phone, vet, nurse }) => {
+  const { id } = await seedVisit(vet, await seedPatient(vet));
+  await phone.launchApp(vet);
+  await openVisit(phone);
+  await phone.tapButton('Edit');
+  await phone.fillField('Notes', 'Coughs at night, and tires on the stairs since November.');
+  await nurse.pushChanges('visits', [{ id, baseRevision: 0, record: null }]);
+  await phone.setControl('Airplane mode', 'on');
+  await phone.setControl('Airplane mode', 'off');
+  await expect(phone.getText('What you typed wasn’t saved')).toBeVisible();
+  await phone.captureScreenshots('edit-visit-deleted');
+});
+
 test('visit with no recording', async ({ phone, vet }) => {
   await seedVisit(vet, await seedPatient(vet, { weightKg: 38 }), { recordings: [] });
   await phone.launchApp(vet);

@@ -9,14 +9,14 @@ import { Pressable, type PressableProps } from './Pressable';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
-type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'destructiveText';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'destructiveSecondary';
 
 const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; fill?: ColorName }> = {
   primary: { content: 'onPrimary', fill: 'primary' },
   secondary: { content: 'textPrimary', fill: 'primaryTint' },
   destructive: { content: 'onDanger', fill: 'danger' },
   text: { content: 'accent' },
-  destructiveText: { content: 'danger' },
+  destructiveSecondary: { content: 'dangerText', fill: 'primaryTint' },
 };
 
 interface ButtonProps extends Pick<PressableProps, 'onPress' | 'ignoresDoubleTap'> {

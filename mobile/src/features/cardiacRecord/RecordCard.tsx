@@ -147,7 +147,11 @@ interface RecordRowProps {
 function RecordRow({ label, onPress, children }: RecordRowProps): ReactElement {
   const isInline = !useIsLargeText();
   return (
-    <Pressable feedback="opacity" onPress={onPress} style={styles.row}>
+    <Pressable
+      feedback="opacity"
+      onPress={onPress}
+      style={[styles.row, label === undefined && styles.headlineRow]}
+    >
       <View style={[styles.growing, isInline && styles.inline]}>
         {label !== undefined && (
           <Text variant="caption" color="textSecondary" style={isInline && styles.label}>
@@ -207,6 +211,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
+  headlineRow: { paddingVertical: spacing.md },
   inline: { flexDirection: 'row', alignItems: 'center' },
   growing: { flex: 1 },
   label: { width: LABEL_WIDTH },

@@ -24,7 +24,7 @@ export function SaveFailedView({
     <>
       <Button
         label="Discard"
-        variant="destructiveText"
+        variant="destructiveSecondary"
         disabled={isSaving}
         onPress={discardDialog.open}
       />

@@ -62,7 +62,7 @@ export function ReplacedValueCard({
           />
           <Button
             label={isDeletion ? 'Delete it' : 'Use replaced'}
-            variant={isDeletion ? 'destructiveText' : 'secondary'}
+            variant={isDeletion ? 'destructiveSecondary' : 'secondary'}
             ignoresDoubleTap
             onPress={onRestore}
           />

@@ -25,5 +25,12 @@ interface FindingsRowProps {
 
 /** A list row that summarizes a visit's exam findings. */
 export function FindingsRow({ findings, onPress }: FindingsRowProps): ReactElement {
-  return <ListRow title="Exam findings" subtitle={describeFindings(findings)} onPress={onPress} />;
+  return (
+    <ListRow
+      icon="clipboard-outline"
+      title="Exam findings"
+      subtitle={describeFindings(findings)}
+      onPress={onPress}
+    />
+  );
 }

@@ -3,6 +3,7 @@ import { joinParts } from '@thrum/core/summary';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { ButtonRow } from '@/components/molecules/ButtonRow';
+import { ClinicalNotes } from '@/components/molecules/ClinicalNotes';
 import { Notice } from '@/components/molecules/Notice';
 import { StateView } from '@/components/molecules/StateView';
 import { Screen } from '@/components/templates/Screen';
@@ -140,6 +141,7 @@ function LoadedExamScreen({
         isRecording={phase === 'recording'}
         onRetake={(selectedSite) => exam.queueRetake(selectedSite)}
       />
+      {!site && <ClinicalNotes />}
     </Screen>
   );
 }

@@ -120,7 +120,7 @@ function LoadedResultScreen({
         <Button
           label="Discard"
           icon="trash-outline"
-          variant="destructiveText"
+          variant="destructiveSecondary"
           size={leadingAction ? 'medium' : 'large'}
           onPress={discardDialog.open}
         />

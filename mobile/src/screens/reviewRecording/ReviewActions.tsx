@@ -42,7 +42,7 @@ export function ReviewActions({ visit, recording, take }: ReviewActionsProps): R
       <ButtonRow>
         <Button
           label="Discard"
-          variant="destructiveText"
+          variant="destructiveSecondary"
           disabled={!canEditRecording(user, visit, recording.id)}
           onPress={discardDialog.open}
         />

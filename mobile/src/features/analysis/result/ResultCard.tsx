@@ -87,13 +87,15 @@ export function ResultCard(props: ResultCardProps): ReactElement {
 function getCaution({
   take,
   leadingFlags,
-}: ResultCardProps): { title?: string; message: string } | undefined {
+}: ResultCardProps): { title: string; message: string } | undefined {
   if (take.isLowConfidence) {
     const { title, explanation } = getLowConfidenceAdvice(take.lowConfidenceReason);
     return { title, message: explanation };
   }
   const lastFlag = leadingFlags.at(-1);
-  return lastFlag && { message: lastFlag.advice };
+  if (lastFlag === undefined) return undefined;
+  const [title, ...otherSentences] = lastFlag.advice.split('. ');
+  return { title, message: otherSentences.join('. ') };
 }
 
 function MainValue({ take, leadingFlags, isClear }: ResultCardProps): ReactElement {
