@@ -1,15 +1,27 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  isValidElement,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/layout';
+import type { Button } from '../atoms/Button';
 
-/** Sets buttons side by side, the main one last, and stacks them when their labels do not fit. */
+function isPrimary({ props }: ReactElement): boolean {
+  const { variant = 'primary' } = props as ComponentProps<typeof Button>;
+  return variant === 'primary';
+}
+
+/** Sets buttons side by side, and stacks them when their labels do not fit on one line. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
-        .map((button, index) => (
-          <View key={button.key} style={[styles.cell, index > 0 && styles.mainCell]}>
+        .map((button) => (
+          <View key={button.key} style={[styles.cell, isPrimary(button) && styles.primaryCell]}>
             {button}
           </View>
         ))}
@@ -19,6 +31,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '35%' },
-  mainCell: { flexGrow: 2 },
+  // Labels narrower than minWidth get equal widths.
+  cell: { flexGrow: 1, minWidth: '30%' },
+  primaryCell: { flexGrow: 2 },
 });

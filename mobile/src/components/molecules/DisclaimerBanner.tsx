@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { sizes, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 
@@ -11,7 +12,12 @@ export function DisclaimerBanner(): ReactElement {
   return (
     <View style={styles.banner}>
       <Icon name="information-circle" size={18} color="warningText" />
-      <Text variant="captionStrong" color="warningText" style={styles.text}>
+      <Text
+        variant="captionStrong"
+        color="warningText"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {DISCLAIMER}
       </Text>
     </View>

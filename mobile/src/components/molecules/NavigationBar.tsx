@@ -8,6 +8,8 @@ import { Text } from '../atoms/Text';
 
 /** Both sides reserve the same width, which keeps a truncated title centered. */
 const WIDE_SIDE_WIDTH = 80;
+/** In a narrower bar, or under larger text, the title needs that width instead. */
+const MIN_CENTERED_WIDTH = 360;
 const COMPACT_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
 
 interface NavigationBarProps {
@@ -27,9 +29,10 @@ export function NavigationBar({
   action,
   trailing,
 }: NavigationBarProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
+  const { width, fontScale } = useWindowDimensions();
+  const canCenterTitle = width / fontScale >= MIN_CENTERED_WIDTH;
   const sideStyle = {
-    minWidth: action || trailing ? WIDE_SIDE_WIDTH * fontScale : sizes.touchTarget,
+    minWidth: (action || trailing) && canCenterTitle ? WIDE_SIDE_WIDTH : sizes.touchTarget,
   };
 
   return (

@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/useTheme';
 import { Icon, type IconName } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 import { TextLink } from '../atoms/TextLink';
+import { useIsLargeText } from '../hooks/windowSize';
 
 /** A single action whose label is at most this long is placed beside the text, not below it. */
 const MAX_INLINE_LABEL_LENGTH = 10;
@@ -45,7 +46,10 @@ export function Notice({
   const { text: textColor, icon: iconColor, tint } = TONE_COLORS[tone];
   const linkColor = tone === 'neutral' ? 'accentText' : textColor;
   const isActionInline =
-    !!action && !secondaryAction && action.label.length <= MAX_INLINE_LABEL_LENGTH;
+    !useIsLargeText() &&
+    !!action &&
+    !secondaryAction &&
+    action.label.length <= MAX_INLINE_LABEL_LENGTH;
 
   return (
     <View

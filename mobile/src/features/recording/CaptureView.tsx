@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/atoms/Text';
 import { formatGain } from '@/components/molecules/GainRow';
+import { useIsShortWindow } from '@/components/hooks/windowSize';
 import { Screen } from '@/components/templates/Screen';
 import { spacing } from '@/theme/layout';
 import { LiveCard, LiveStatusRow } from './LiveCard';
@@ -21,6 +22,7 @@ interface CaptureViewProps {
 
 export function CaptureView({ header, input, settings, isSaving }: CaptureViewProps): ReactElement {
   const elapsedSec = useRecorderField(input.recorder, 'elapsedSec');
+  const isShortWindow = useIsShortWindow();
   const settingsSummary = joinParts([
     `Gain ${formatGain(settings.gain)}`,
     `${FILTER_MODE_LABELS[settings.filterMode]} filter`,
@@ -36,7 +38,7 @@ export function CaptureView({ header, input, settings, isSaving }: CaptureViewPr
 
   return (
     <Screen header={header} footer={stopButton} contentStyle={styles.content}>
-      <View style={styles.countdown}>
+      <View style={[styles.countdown, isShortWindow && styles.shortCountdown]}>
         <RecordingCountdown lengthSec={settings.lengthSec} elapsedSec={elapsedSec} />
         <Text variant="subtitle">{joinParts([SITE_LABELS[settings.site], 'Hold still'])}</Text>
       </View>
@@ -51,4 +53,5 @@ export function CaptureView({ header, input, settings, isSaving }: CaptureViewPr
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
   countdown: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  shortCountdown: { gap: spacing.xs, paddingVertical: 0 },
 });

@@ -5,6 +5,7 @@ import { Spinner } from '@/components/atoms/Spinner';
 import { Text } from '@/components/atoms/Text';
 import { radii, sizes, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
 const LABELS = { record: 'Record', stop: 'Stop', saving: 'Saving…' };
 
@@ -34,7 +35,11 @@ export function RecordButton({ mode, disabled, onPress }: RecordButtonProps): Re
           <View style={[styles.shape, styles[mode], isUnavailable && styles.unavailableShape]} />
         )}
       </View>
-      <Text variant="captionStrong" color={isUnavailable ? 'textSecondary' : 'textPrimary'}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        color={isUnavailable ? 'textSecondary' : 'textPrimary'}
+      >
         {LABELS[mode]}
       </Text>
     </Pressable>

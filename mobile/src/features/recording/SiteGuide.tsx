@@ -34,7 +34,7 @@ export function SiteGuide({ site, takeTimestamps }: SiteGuideProps): ReactElemen
       <View style={styles.column}>
         <DogDrawing activeSite={site} height={height} />
       </View>
-      <View style={styles.column}>
+      <View style={[styles.column, styles.texts]}>
         <Text variant="overline" color="textSecondary">
           {side}
         </Text>
@@ -52,4 +52,5 @@ export function SiteGuide({ site, takeTimestamps }: SiteGuideProps): ReactElemen
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 2 },
   column: { flex: 1 },
+  texts: { paddingVertical: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { SectionLabel } from '@/components/molecules/Section';
 import { TracePlayer } from '@/features/analysis/trace/TracePlayer';
 import type { SiteResult } from '@/features/visits/earlierResults';
 import { formatDate } from '@/formatting/dates';
+import { preventBreaksInDetails } from '@/formatting/text';
 import { useClinicSettings } from '@/store/contexts';
 import { spacing } from '@/theme/layout';
 
@@ -38,12 +39,14 @@ export function ComparedResultCard({
           <SectionLabel>{label}</SectionLabel>
           <Text variant="subtitle">{formatDate(getVisitDate(visit))}</Text>
           <Text variant="caption" color="textSecondary">
-            {joinParts([
-              stage.value !== 'indeterminate' && stage.label,
-              heartRateBpm !== null && `${heartRateBpm} bpm`,
-              measuredWeightKg !== null && formatWeight(measuredWeightKg, weightUnit),
-              recording === null && 'No recording',
-            ])}
+            {preventBreaksInDetails(
+              joinParts([
+                stage.value !== 'indeterminate' && stage.label,
+                heartRateBpm !== null && `${heartRateBpm} bpm`,
+                measuredWeightKg !== null && formatWeight(measuredWeightKg, weightUnit),
+                recording === null && 'No recording',
+              ]),
+            )}
           </Text>
           {(gradeSource === 'adjusted' || gradeSource === 'by_ear') && (
             <Text variant="captionStrong" color="accentText">

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
+import { useIsLargeText } from '@/components/hooks/windowSize';
 import { DogDrawing } from '@/components/molecules/DogDrawing';
 import type { GuidedExamControls } from '@/features/exam/useGuidedExam';
 import { RecordingCountdown } from '@/features/recording/RecordingCountdown';
@@ -33,6 +34,7 @@ export function CurrentSitePanel({ site, controls }: CurrentSitePanelProps): Rea
   const { side, landmark } = SITE_PLACEMENTS[site];
   const instruction =
     phase === 'awaitingLift' || phase === 'awaitingHeartbeat' ? INSTRUCTIONS[phase] : null;
+  const isStacked = useIsLargeText() && instruction !== null;
 
   useEffect(() => {
     if (instruction)
@@ -50,9 +52,9 @@ export function CurrentSitePanel({ site, controls }: CurrentSitePanelProps): Rea
       <Text variant="captionStrong" color="textSecondary">
         {side}, {landmark}
       </Text>
-      <View style={styles.body}>
+      <View style={isStacked ? styles.stackedBody : styles.body}>
         {instruction ? (
-          <View style={styles.instruction}>
+          <View style={[styles.instruction, !isStacked && styles.column]}>
             <Text variant="headline">{instruction.title}</Text>
             <Text variant="caption" color="textSecondary">
               {instruction.message}
@@ -68,7 +70,7 @@ export function CurrentSitePanel({ site, controls }: CurrentSitePanelProps): Rea
         ) : (
           <RecordingCountdown lengthSec={lengthSec} elapsedSec={elapsedSec} />
         )}
-        <View style={styles.drawing}>
+        <View style={[styles.drawing, !isStacked && styles.growing]}>
           <DogDrawing activeSite={site} height={DRAWING_HEIGHT} />
           {!instruction && (
             <Text variant="subtitle" align="center">
@@ -96,7 +98,10 @@ const styles = StyleSheet.create({
     minHeight: sizes.countdownRing,
     marginTop: spacing.sm,
   },
-  instruction: { width: sizes.countdownRing, gap: spacing.xs },
+  stackedBody: { gap: spacing.md, marginTop: spacing.sm },
+  instruction: { gap: spacing.xs },
+  column: { width: sizes.countdownRing },
   startButton: { marginTop: spacing.xs },
-  drawing: { flex: 1, gap: spacing.sm },
+  drawing: { gap: spacing.sm },
+  growing: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
 import { radii, sizes, spacing } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
 interface CheckboxProps {
   label: string;
@@ -27,7 +28,9 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactEl
       <View style={[styles.box, isChecked && styles.checked]}>
         {isChecked && <Icon name="checkmark" size={18} color="onPrimary" />}
       </View>
-      <Text style={styles.label}>{label}</Text>
+      <Text style={styles.label} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {label}
+      </Text>
     </Pressable>
   );
 }

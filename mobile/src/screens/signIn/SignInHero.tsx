@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { Text } from '@/components/atoms/Text';
 import { radii, spacing } from '@/theme/layout';
@@ -21,11 +21,14 @@ const BARS = SEGMENTS.flatMap(({ isMurmur, heights }) =>
 const BAR_PITCH = 7;
 const BAR_WIDTH = 4;
 const ARTWORK_HEIGHT = 240;
+/** Of the window's height, which keeps Sign in on screen on a small phone. */
+const MAX_ARTWORK_FRACTION = 0.28;
 
 export function SignInHero(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useSafeAreaFrame();
 
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.xxxl }]}>
@@ -49,7 +52,7 @@ export function SignInHero(): ReactElement {
       <View aria-hidden style={styles.artwork}>
         <Svg
           width="100%"
-          height={ARTWORK_HEIGHT}
+          height={Math.min(ARTWORK_HEIGHT, MAX_ARTWORK_FRACTION * windowHeight)}
           viewBox={`0 0 ${BARS.length * BAR_PITCH} ${ARTWORK_HEIGHT}`}
           preserveAspectRatio="none"
         >

@@ -12,6 +12,7 @@ import { usePlayback, usePlayheadStep } from '@/features/playback/usePlayback';
 import { useRecordingAudio } from '@/features/playback/useRecordingAudio';
 import { formatDuration } from '@/formatting/dates';
 import { spacing, traceHeights } from '@/theme/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 import { AnnotatedTrace, SOUND_LABEL_HEIGHT } from './AnnotatedTrace';
 import { PagedTrace } from './PagedTrace';
 import { TraceLegend } from './TraceLegend';
@@ -89,7 +90,7 @@ export function TracePlayer({
         />
         <View style={styles.details}>
           <View style={styles.legendRow}>
-            <Text variant="captionStrong" isTabular>
+            <Text variant="captionStrong" isTabular maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {formatDuration(elapsedSec ?? recording.durationSec)}
             </Text>
             <TraceLegend hasMurmur={isMurmurMarked} />

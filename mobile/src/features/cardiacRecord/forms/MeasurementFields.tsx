@@ -6,8 +6,10 @@ import { Icon } from '@/components/atoms/Icon';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
 import { TextInput } from '@/components/atoms/TextInput';
+import { useIsLargeText } from '@/components/hooks/windowSize';
 import { Field } from '@/components/molecules/Field';
 import { sizes, spacing } from '@/theme/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 import type { MeasurementField, TestFormValues } from './testFormSchema';
 
 /** Edits the imaging and blood values of the enclosing FormProvider's TestFormValues. */
@@ -52,10 +54,17 @@ interface MeasurementInputProps {
 function MeasurementInput({ name, label, isWide, children }: MeasurementInputProps): ReactElement {
   const { field, fieldState } = useController<TestFormValues, MeasurementField>({ name });
   const { ref, value, onChange, onBlur } = field;
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View style={[styles.cell, isWide && styles.wideCell]}>
+    <View
+      style={[
+        styles.cell,
+        (isWide || isLargeText) && styles.wideCell,
+        isWide && isLargeText && styles.fullCell,
+      ]}
+    >
       <FieldBox isFocused={isFocused} hasError={fieldState.invalid}>
         <View style={styles.texts}>
           <Text aria-hidden variant="axisLabel" color="textSecondary" style={styles.label}>
@@ -98,7 +107,7 @@ function LengthUnitButton(): ReactElement {
       }}
       style={styles.unitButton}
     >
-      <Text variant="bodyStrong" color="accent">
+      <Text variant="bodyStrong" color="accent" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {field.value}
       </Text>
       <Icon name="swap-vertical" size={14} color="accent" />
@@ -110,6 +119,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, flexBasis: 72 },
   wideCell: { flexBasis: 128 },
+  fullCell: { flexBasis: '100%' },
   texts: { flex: 1, flexDirection: 'row', alignSelf: 'stretch' },
   // The input fills the box under the label, so that the whole box takes a tap.
   label: { position: 'absolute', top: 6, left: spacing.md },

@@ -46,7 +46,8 @@ export const PatientRow = memo(function PatientRow({
   onOpen,
 }: PatientRowProps): ReactElement {
   const styles = useStyles();
-  const lineStyle = useIsLargeText() ? undefined : styles.line;
+  const isLargeText = useIsLargeText();
+  const lineStyle = isLargeText ? undefined : styles.line;
   const { name, practiceId, breed, ownerLabel } = row.patient;
   const { grade, isClear, lastVisitDate, flags } = row.summary;
   const ageAndOwner = joinParts([formatPatientAge(row.patient), ownerLabel]);
@@ -89,14 +90,18 @@ export const PatientRow = memo(function PatientRow({
           </View>
         </View>
         <View style={lineStyle}>
-          <View style={styles.leading}>
-            <Text {...EMPHASIS_PROPS.none} numberOfLines={1} style={styles.shrinking}>
-              {breed}
-            </Text>
-            <Text {...EMPHASIS_PROPS.none} numberOfLines={1} style={styles.details}>
-              {breed && ageAndOwner ? `\u00A0· ${ageAndOwner}` : ageAndOwner}
-            </Text>
-          </View>
+          {isLargeText ? (
+            <Text {...EMPHASIS_PROPS.none}>{joinParts([breed, ageAndOwner])}</Text>
+          ) : (
+            <View style={styles.leading}>
+              <Text {...EMPHASIS_PROPS.none} numberOfLines={1} style={styles.shrinking}>
+                {breed}
+              </Text>
+              <Text {...EMPHASIS_PROPS.none} numberOfLines={1} style={styles.details}>
+                {breed && ageAndOwner ? `\u00A0· ${ageAndOwner}` : ageAndOwner}
+              </Text>
+            </View>
+          )}
           {seenText && (
             <Text {...EMPHASIS_PROPS.none} style={styles.fixed}>
               {seenText}
@@ -157,7 +162,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: radii.card,
   },
   row: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: 7 },
-  divided: { borderTopWidth: borderWidths.regular, borderColor: colors.border },
+  // FlashList ignores a height change of one pixel, so the row above can cover the first pixel.
+  divided: {
+    marginTop: 1,
+    paddingTop: 6,
+    borderTopWidth: borderWidths.regular,
+    borderColor: colors.border,
+  },
   line: {
     flexDirection: 'row',
     alignItems: 'baseline',
