@@ -106,6 +106,17 @@ describe('GET /clinic/export', () => {
     );
   });
 
+  it('dates a visit that has an offset in its own time zone', async () => {
+    const owner = await createClinic(server.url);
+    const dateFields = { date: '2026-01-08T22:00:00.000Z', utcOffsetMinutes: 660 };
+    await owner.pushRecord('patients', createPatientFixture());
+    await owner.pushRecord('visits', createExamFixture([['mitral', 3]], dateFields));
+
+    const source = await downloadExport(owner, '?utcOffsetMinutes=-300');
+
+    expect(readText('visits.csv', source)).toContain('"2026-01-09"');
+  });
+
   it.each([
     [-300, '2026-01-08T14:00:00.000Z', 12],
     [600, '2026-01-08T16:00:00.000Z', 10],

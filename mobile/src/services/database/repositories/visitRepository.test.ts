@@ -112,6 +112,16 @@ describe('createVisit', () => {
       { date: DAY_OF_FIXTURES, status: 'draft', findings, recordings: [] },
     ]);
   });
+
+  it('stores the offset of the phone’s time zone', async () => {
+    vi.stubEnv('TZ', 'Pacific/Honolulu');
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const { repository } = await openVisitRepository([]);
+
+    const visit = await repository.createVisit('patient-1', (emptyVisit) => emptyVisit);
+
+    expect(visit.utcOffsetMinutes).toBe(-600);
+  });
 });
 
 describe('reviewVisit', () => {
