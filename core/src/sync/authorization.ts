@@ -1,6 +1,7 @@
 import { canReviewVisits } from '../clinical';
-import type { User } from '../records';
-import type { Item } from './recordChanges';
+import type { Patient, ReplacedValue, User, Visit } from '../records';
+import { getValueAtPath, type Fields, type Item } from './recordChanges';
+import { hasDecision } from './visitDecisions';
 
 export type ViolationCode = 'vet_only' | 'invalid_signature';
 
@@ -49,4 +50,33 @@ export function authorizeItems<TItem extends Pick<Item, 'id'>>(
   );
   const ids = new Set([...writtenById.keys(), ...storedById.keys()]);
   return [...ids].flatMap((id) => authorizeItem(writtenById.get(id), storedById.get(id)) ?? []);
+}
+
+/** Returns false for a value that only a vet may write or overwrite, unless user is one. */
+export function canSettleReplacedValue(
+  user: Pick<User, 'role'>,
+  record: Patient | Visit,
+  { path, values }: ReplacedValue,
+): boolean {
+  if (user.role === 'vet') return true;
+  if (['analyses', 'gradesByEar', 'heartFailure'].includes(path[0])) return false;
+  if (path[0] === 'recordings' && 'recordings' in record) return !hasDecision(record, path[1]);
+  const { kind, authorRole } = (getValueAtPath(record, path.slice(0, 2)) ?? values) as Fields;
+  if (path[0] === 'reportTexts') return authorRole !== 'vet' && values.authorRole !== 'vet';
+  return path[0] !== 'cardiacRecord' || (kind !== 'diagnosis' && kind !== 'heart_failure');
+}
+
+/**
+ * Keeps each stored replaced value that user may not settle. That is no violation, because a vet's
+ * edit can make a value vet-only after staff have settled it offline.
+ */
+export function authorizeReplacedValues(
+  { user }: AuthorizationContext,
+  record: Patient | Visit,
+  storedRecord: Patient | Visit | null,
+): ReplacedValue[] {
+  if (storedRecord === null) return record.replacedValues;
+  return authorizeItems(record.replacedValues, storedRecord.replacedValues, (value, storedValue) =>
+    storedValue && !canSettleReplacedValue(user, storedRecord, storedValue) ? storedValue : value,
+  );
 }

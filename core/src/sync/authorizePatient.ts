@@ -1,6 +1,7 @@
 import type { CardiacEntry, MedicationEntry, Patient } from '../records';
 import {
   authorizeItems,
+  authorizeReplacedValues,
   checkIsOwnId,
   checkIsVet,
   type AuthorizationContext,
@@ -86,5 +87,6 @@ export function authorizePatient(
     storedPatient?.cardiacRecord ?? [],
     (entry, storedEntry) => authorizeEntry(context, entry, storedEntry),
   );
-  return { ...patient, cardiacRecord };
+  const replacedValues = authorizeReplacedValues(context, patient, storedPatient);
+  return { ...patient, cardiacRecord, replacedValues };
 }

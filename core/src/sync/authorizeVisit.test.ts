@@ -257,3 +257,23 @@ describe('a report text', () => {
     ]);
   });
 });
+
+describe('a replaced grade', () => {
+  const replacedValues = [
+    {
+      id: 'replaced-1',
+      type: 'set',
+      path: ['analyses', 'analysis-1', 'overrideGrade'],
+      values: { overrideGrade: 4 },
+    },
+  ];
+
+  it.each([
+    ['stays when staff dismiss it', staff, replacedValues],
+    ['is removed when a vet dismisses it', vet, []],
+  ])('%s', (_description, user, expectedValues) => {
+    const result = authorizePush(user, visit, { ...visit, replacedValues });
+
+    expect(result.visit.replacedValues).toEqual(expectedValues);
+  });
+});

@@ -12,6 +12,7 @@ import {
 } from '../records';
 import {
   authorizeItems,
+  authorizeReplacedValues,
   checkIsOwnId,
   checkIsVet,
   type AuthorizationContext,
@@ -181,6 +182,7 @@ export function authorizeVisit(
     reportTexts: authorizeItems(visit.reportTexts, storedVisit?.reportTexts ?? [], (...items) =>
       authorizeReportText(context, ...items),
     ),
+    replacedValues: authorizeReplacedValues(context, visit, storedVisit),
   };
   return applySignature(authorizedVisit, authorizeSignature(sentVisit, storedVisit, context));
 }

@@ -1,4 +1,8 @@
-export type { AuthorizationContext, ViolationCode } from './authorization';
+export {
+  canSettleReplacedValue,
+  type AuthorizationContext,
+  type ViolationCode,
+} from './authorization';
 export { authorizePatient } from './authorizePatient';
 export { authorizeVisit } from './authorizeVisit';
 export * from './correctClockDates';

@@ -20,6 +20,7 @@ interface LostVersion<TRecord> {
 interface LostMergeOptions<TRecord> {
   rules: MergeRules<TRecord>;
   lostRanges: RevisionRange[];
+  senderId: string;
   /** Returns record without what the sender may not write over the stored one. */
   authorizeRecord(record: TRecord): TRecord;
   createId(): string;
@@ -111,10 +112,7 @@ class LostChangeResolver<TRecord extends SyncedRecord> {
     );
   }
 
-  private describeReplacedChange(
-    change: RecordChange,
-    record: TRecord,
-  ): Resolution['replacedValue'] {
+  describeReplacedChange(change: RecordChange, record: TRecord): Resolution['replacedValue'] {
     const { rules } = this.options;
     if (change.path[0] === 'signature' || rules.isMinorChange(change)) return undefined;
     const shownChange = change.type === 'add' ? rules.getOrphanedChange(change, record) : change;
@@ -194,7 +192,7 @@ export function mergeLostRecord<TRecord extends SyncedRecord>(
   lostVersion: LostVersion<TRecord>,
   options: LostMergeOptions<TRecord>,
 ): TRecord {
-  const { rules, authorizeRecord, createId } = options;
+  const { rules, senderId, authorizeRecord, createId } = options;
   const lostRecord = lostVersion.record;
   const resolver = new LostChangeResolver(storedRecord ?? lostRecord, lostVersion, options);
   const resolutions = resolver.changes.map((change) => resolver.resolveChange(change));
@@ -203,7 +201,12 @@ export function mergeLostRecord<TRecord extends SyncedRecord>(
 
   const mergedRecord = applyChanges(storedRecord ?? lostRecord, appliedChanges);
   const record = authorizeRecord(mergedRecord);
-  const refusedKeys = listChanges(record, mergedRecord, rules).map(getChangeKey);
+  const refusedChanges = listChanges(record, mergedRecord, rules);
+  const refusedKeys = refusedChanges.map(getChangeKey);
+  // A refused value is left for its author's phone to send, unless that phone has just sent it.
+  const refusedValues = refusedChanges
+    .filter((change) => findLastEdit(lostRecord, getChangeKey(change))?.authorId === senderId)
+    .flatMap((change) => resolver.describeReplacedChange(change, lostRecord) ?? []);
   const edits = mergeEdits(record, storedRecord?.edits ?? [], lostRecord, refusedKeys, options);
-  return addReplacedValues({ ...record, edits }, replacedValues, createId);
+  return addReplacedValues({ ...record, edits }, [...replacedValues, ...refusedValues], createId);
 }

@@ -1,6 +1,7 @@
 import { createMedicationFixture, createPatientFixture, createTestEntryFixture } from '../testing';
+import { canSettleReplacedValue } from './authorization';
 import { mergePatient } from './mergePatient';
-import { canSettleReplacedValue, restorePatientValue } from './settleReplacedValue';
+import { restorePatientValue } from './settleReplacedValue';
 
 const NOW = new Date('2027-01-09T10:00:00.000Z');
 const CONTEXT = { authorName: 'Sam', now: NOW, createId: () => 'replaced-1' };

@@ -87,15 +87,25 @@ describe('merged fields', () => {
 });
 
 describe('merged decisions', () => {
-  it('hold one vet’s grade beside another’s stage and cause', () => {
+  it('hold one vet’s grade and another’s stage and cause, each under its author', () => {
     const visit = mergeEdits(
       decideAsVet({ grade: 0 }),
       decideAsVet({ stage: 'C', etiology: 'other' }, 'vet-2'),
     );
 
     expect(visit).toMatchObject({
-      analyses: [{ overrideGrade: 0, overrideStage: 'C', overrideEtiology: 'other' }, {}],
+      analyses: [{ overrideStage: 'C', overrideEtiology: 'other', overriddenBy: 'vet-2' }, {}],
+      gradesByEar: [{ recordingId: mitralTake.id, overrideGrade: 0, overriddenBy: 'vet-1' }],
       replacedValues: [],
+    });
+  });
+
+  it('keep a grade’s author when another vet’s stage is pushed later', () => {
+    expect(
+      mergeEdits(decideAsVet({ stage: 'C' }), decideAsVet({ grade: 4 }, 'vet-2')),
+    ).toMatchObject({
+      analyses: [{ overrideGrade: 4, overrideStage: null, overriddenBy: 'vet-2' }, {}],
+      gradesByEar: [{ overrideStage: 'C', overriddenBy: 'vet-1' }],
     });
   });
 

@@ -15,7 +15,12 @@ import {
   type Fields,
   type ObjectRules,
 } from './recordChanges';
-import { describeDecisions, listRefusedMoves, resolveConflictingDecisions } from './visitDecisions';
+import {
+  describeDecisions,
+  listRefusedMoves,
+  resolveConflictingDecisions,
+  separateAuthors,
+} from './visitDecisions';
 
 const MINOR_ITEM_FIELDS = ['gain', 'filterMode', 'noiseCancel', 'isSetAside', 'overriddenBy'];
 
@@ -65,8 +70,6 @@ export const VISIT_MERGE_RULES: MergeRules<Visit> = {
     values.authorRole === 'staff' &&
     getValueAtPath(visit, [...path.slice(0, 2), 'authorRole']) === 'vet',
   isRemotePreferred({ path, values }, { values: remoteValues }) {
-    // The decisions that remain after local withdrew its own are remote's.
-    if (path[2] === 'overriddenBy') return values.overriddenBy === null;
     // Lowering heart failure takes a vet who has seen the higher value.
     return (
       path[0] === 'heartFailure' &&
@@ -97,9 +100,10 @@ function selectSignature(mergedVisit: Visit, versions: Versions<Visit>): Signatu
   return candidates.find((signature) => signature?.contentDigest === digest) ?? candidates[0];
 }
 
-export function mergeVisit(versions: Versions<Visit>, context: MergeContext): Visit {
-  const { base } = versions;
+export function mergeVisit(inputVersions: Versions<Visit>, context: MergeContext): Visit {
   const { authorName, now, createId } = context;
+  const versions = { ...inputVersions, local: separateAuthors(inputVersions, createId) };
+  const { base } = versions;
   const refusedMoves = listRefusedMoves(versions);
   const localVisit = applyChanges(
     { ...versions.local, signature: base.signature },

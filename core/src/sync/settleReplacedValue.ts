@@ -12,8 +12,8 @@ import {
 import type { AuthorizationContext } from './authorization';
 import { authorizePatient } from './authorizePatient';
 import { authorizeVisit } from './authorizeVisit';
-import { applyChanges, getValueAtPath, type Fields } from './recordChanges';
-import { DECISION_FIELDS, hasDecision } from './visitDecisions';
+import { applyChanges, getValueAtPath } from './recordChanges';
+import { DECISION_FIELDS } from './visitDecisions';
 
 interface SettlementContext {
   user: Pick<User, 'id' | 'role' | 'displayName'>;
@@ -32,20 +32,6 @@ export function dismissReplacedValue<TRecord extends SyncedRecord>(
 
 function isDecision({ path }: ReplacedValue): boolean {
   return DECISION_FIELDS.some((field) => field === path[2]);
-}
-
-/** Returns false for a value that only a vet may write, unless user is one. */
-export function canSettleReplacedValue(
-  user: Pick<User, 'role'>,
-  record: Patient | Visit,
-  { path, values }: ReplacedValue,
-): boolean {
-  if (user.role === 'vet') return true;
-  if (['analyses', 'gradesByEar', 'heartFailure'].includes(path[0])) return false;
-  if (path[0] === 'recordings' && 'recordings' in record) return !hasDecision(record, path[1]);
-  const { kind, authorRole } = (getValueAtPath(record, path.slice(0, 2)) ?? values) as Fields;
-  if (path[0] === 'reportTexts') return authorRole !== 'vet';
-  return path[0] !== 'cardiacRecord' || (kind !== 'diagnosis' && kind !== 'heart_failure');
 }
 
 /** Whoever restores an entry or a text becomes its author, since nobody writes in another's name. */

@@ -1,6 +1,6 @@
 import { hasOverride, type DecisionRecord } from '../assessment';
 import { canEditRecording } from '../clinical';
-import type { RecordChange, Site, Visit } from '../records';
+import { gradeByEarSchema, type RecordChange, type Site, type Visit } from '../records';
 import { getAttribution } from './edits';
 import type { Versions } from './mergeNotes';
 import { addReplacedValues } from './mergeRecord';
@@ -8,6 +8,8 @@ import { applyChanges, getChangeKey, getValueAtPath } from './recordChanges';
 
 export const DECISION_FIELDS = ['overrideGrade', 'overrideEtiology', 'overrideStage'] as const;
 type DecisionField = (typeof DECISION_FIELDS)[number];
+
+const DECISION_LISTS = ['analyses', 'gradesByEar'] as const;
 
 interface Decision {
   /** Decisions with one subject exclude each other, even when different records hold them. */
@@ -54,7 +56,7 @@ export function describeDecisions(
 }
 
 function listNewDecisions(base: Visit, visit: Visit): Decision[] {
-  return (['analyses', 'gradesByEar'] as const).flatMap((listName) =>
+  return DECISION_LISTS.flatMap((listName) =>
     visit[listName].flatMap((record) =>
       DECISION_FIELDS.flatMap((field) => {
         const value = record[field];
@@ -65,6 +67,68 @@ function listNewDecisions(base: Visit, visit: Visit): Decision[] {
       }),
     ),
   );
+}
+
+function listNewFields(base: Visit, visit: Visit, recordPath: string[]): DecisionField[] {
+  return DECISION_FIELDS.filter((field) => {
+    const value = getValueAtPath(visit, [...recordPath, field]) ?? null;
+    return value !== null && value !== getValueAtPath(base, [...recordPath, field]);
+  });
+}
+
+function listSeparations(
+  { base, local, remote }: Versions<Visit>,
+  recordPath: string[],
+  createId: () => string,
+): RecordChange[] {
+  const [baseRecord, localRecord, remoteRecord] = [base, local, remote].map(
+    (visit) => getValueAtPath(visit, recordPath) as DecisionRecord | undefined,
+  );
+  if (!baseRecord || !localRecord || localRecord.overriddenBy === remoteRecord?.overriddenBy)
+    return [];
+  const keepsRemoteDecision = listNewFields(base, remote, recordPath).some(
+    (field) => localRecord[field] === baseRecord[field],
+  );
+  if (!keepsRemoteDecision) return [];
+
+  const movedFields = listNewFields(base, local, recordPath);
+  const { overriddenBy, overriddenAt, isOverrideExplicit } = baseRecord;
+  const withdrawnValues = Object.fromEntries(movedFields.map((field) => [field, null]));
+  const reversal: RecordChange = {
+    type: 'set',
+    path: [...recordPath, 'overriddenBy'],
+    values: { ...withdrawnValues, overriddenBy, overriddenAt, isOverrideExplicit },
+  };
+  if (movedFields.length === 0) return [reversal];
+
+  const ownRecord = gradeByEarSchema.parse({
+    ...Object.fromEntries(
+      DECISION_FIELDS.map((field) => [
+        field,
+        movedFields.includes(field) ? localRecord[field] : null,
+      ]),
+    ),
+    id: createId(),
+    site: findSite(local, localRecord),
+    recordingId: localRecord.recordingId,
+    createdAt: localRecord.overriddenAt ?? localRecord.createdAt,
+    overriddenBy: localRecord.overriddenBy,
+    overriddenAt: localRecord.overriddenAt,
+    isOverrideExplicit: true,
+  });
+  return [reversal, { type: 'add', path: ['gradesByEar', ownRecord.id], values: ownRecord }];
+}
+
+/**
+ * A record has one author. So where a new decision of another vet will stay in it, this returns local
+ * with that record left to them, and with its own new decisions in a record of their own.
+ */
+export function separateAuthors(versions: Versions<Visit>, createId: () => string): Visit {
+  const { local } = versions;
+  const changes = DECISION_LISTS.flatMap((listName) =>
+    local[listName].flatMap(({ id }) => listSeparations(versions, [listName, id], createId)),
+  );
+  return applyChanges(local, changes);
 }
 
 /** Withdraws each new remote decision that local has made again in another record, and shows it. */

@@ -1,6 +1,6 @@
 import { getContentDigest } from '@thrum/core/assessment';
 import type { Patient, Visit } from '@thrum/core/records';
-import { listFacts } from './facts';
+import { listFacts, listGradeCredits } from './facts';
 
 type ClinicRecord = Patient | Visit;
 
@@ -22,6 +22,8 @@ export class History {
   readonly offeredFacts = new Set<string>();
   /** Keyed by the token in the recording's inputName. */
   readonly audioByToken = new Map<string, Uint8Array>();
+  /** The grades that a vet has set, as listGradeCredits describes them. */
+  readonly gradeCredits = new Set<string>();
   readonly reviews = new Set<string>();
   /** The patients and visits that someone deleted. */
   readonly deletedIds = new Set<string>();
@@ -37,6 +39,10 @@ export class History {
     const removedFacts = [...seenFacts].filter((fact) => !editedFacts.has(fact));
     addedFacts.forEach((fact) => this.writtenFacts.set(fact, step));
     removedFacts.forEach((fact) => this.removedFacts.add(fact));
+    const seenCredits = listGradeCredits(seenRecords);
+    listGradeCredits(editedRecords)
+      .filter((text) => !seenCredits.includes(text))
+      .forEach((text) => this.gradeCredits.add(text));
     this.log.push(
       `${step}: wrote [${addedFacts.join(', ')}], removed [${removedFacts.join(', ')}]`,
     );

@@ -1,4 +1,4 @@
-import type { Patient, Visit } from '@thrum/core/records';
+import type { Analysis, GradeByEar, Patient, Visit } from '@thrum/core/records';
 
 // A fact is one value that a person wrote, as text. It is found by scanning a record as plain JSON,
 // so that the checker shares no code with the merge.
@@ -22,6 +22,28 @@ interface FactScope {
   itemId: unknown;
 }
 
+/** A merge can move a decision to another record of its take, so a fact names the take. */
+const takeIdsByRecordId = new Map<unknown, string>();
+
+function getTakeId(recordId: unknown): unknown {
+  return takeIdsByRecordId.get(recordId) ?? recordId;
+}
+
+function listDecisionRecords(record: Patient | Visit): (Analysis | GradeByEar)[] {
+  return 'patientId' in record ? [...record.analyses, ...record.gradesByEar] : [];
+}
+
+/** Returns each grade that a vet has set, with the vet whom the record credits. */
+export function listGradeCredits(records: (Patient | Visit)[]): string[] {
+  return records
+    .flatMap(listDecisionRecords)
+    .filter(({ overrideGrade }) => overrideGrade !== null)
+    .map(
+      ({ id, overrideGrade, overriddenBy }) =>
+        `grade ${overrideGrade} on ${getTakeId(id)} by ${overriddenBy}`,
+    );
+}
+
 function collectFacts(value: unknown, scope: FactScope, facts: Set<string>): void {
   if (typeof value === 'string') value.match(TOKEN_PATTERN)?.forEach((token) => facts.add(token));
   if (typeof value !== 'object' || value === null) return;
@@ -34,7 +56,7 @@ function collectFacts(value: unknown, scope: FactScope, facts: Set<string>): voi
     const fact = typeof field === 'object' ? name : `${name} ${String(field)}`;
     if (UNIQUE_NUMBER_FIELDS.includes(name) || fact.startsWith(`date ${CHOSEN_YEAR}`))
       facts.add(fact);
-    else if (DECISION_FIELDS.includes(name)) facts.add(`${fact} on ${itemId}`);
+    else if (DECISION_FIELDS.includes(name)) facts.add(`${fact} on ${getTakeId(itemId)}`);
     else if (VISIT_CHOICE_FIELDS.includes(name)) facts.add(`${fact} on ${scope.recordId}`);
     else collectFacts(field, { ...scope, itemId }, facts);
   }
@@ -44,6 +66,10 @@ function collectFacts(value: unknown, scope: FactScope, facts: Set<string>): voi
 export function listFacts(records: (Patient | Visit)[]): Set<string> {
   const facts = new Set<string>();
   for (const record of records) {
+    for (const { id, recordingId } of listDecisionRecords(record)) {
+      if (recordingId !== null && !takeIdsByRecordId.has(id))
+        takeIdsByRecordId.set(id, recordingId);
+    }
     // A signature and the item of a refused removal hold copies, which do not keep a value present.
     const replacedValues = record.replacedValues.filter(({ type }) => type !== 'remove');
     const isWeightCarriedOver = 'patientId' in record && record.isWeightMeasured === false;

@@ -3,7 +3,7 @@ import { AUDIO_DIRECTORY } from '@thrum/core/records';
 import { omitUnfinishedAnalyses } from '@/services/database/tables/unfinishedAnalyses';
 import type { TestPhone } from '../testing/TestPhone';
 import { readPhoneRecords, type ClinicRecords } from './clinicRecords';
-import { CHOSEN_YEAR, listFacts, listTokens } from './facts';
+import { CHOSEN_YEAR, listFacts, listGradeCredits, listTokens } from './facts';
 import { serializeReview, type History } from './History';
 
 const MAX_DATE_ERROR_MS = 2 * 86_400_000;
@@ -18,6 +18,12 @@ export function assertNothingIsLost({ patients, visits }: ClinicRecords, history
     const isAccountedFor =
       facts.has(fact) || history.removedFacts.has(fact) || history.discardedFacts.has(fact);
     assert.ok(isAccountedFor, `${fact} from "${step}" disappeared unseen`);
+  }
+}
+
+export function assertGradesAreCredited({ visits }: ClinicRecords, history: History): void {
+  for (const credit of listGradeCredits(visits)) {
+    assert.ok(history.gradeCredits.has(credit), `${credit} names a vet who did not set it`);
   }
 }
 

@@ -8,6 +8,7 @@ import {
   assertConverged,
   assertDatesAreTrue,
   assertDeletionsApply,
+  assertGradesAreCredited,
   assertNoLineIsDuplicated,
   assertNothingIsLost,
 } from './invariants';
@@ -141,6 +142,7 @@ export async function runSimulation(
 
     const records = await readServerRecords(creator);
     assertNothingIsLost(records, history);
+    assertGradesAreCredited(records, history);
     assertDeletionsApply(records, history);
     assertNoLineIsDuplicated(records);
     assertDatesAreTrue(records);

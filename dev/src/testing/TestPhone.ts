@@ -26,6 +26,7 @@ export class TestPhone {
   readonly network = new SimulatedNetwork();
   readonly http: AxiosInstance;
   readonly user: User;
+  readonly token: string;
   /** Added to the time that the database reads. */
   clockOffsetMs = 0;
   /** Runs after the server handled a request and before the app sees the response. */
@@ -38,6 +39,7 @@ export class TestPhone {
     private readonly databaseOptions: Partial<LocalDatabaseOptions>,
   ) {
     this.user = session.user;
+    this.token = session.token;
     this.http = createHttpClient(session.serverUrl, session.token);
     this.network.interceptRequests(this.http);
     this.http.interceptors.response.use(async (response) => {

@@ -179,6 +179,7 @@ export class PushBatch<TRecord extends SyncedRecord, TContent extends { record: 
       {
         rules: this.rules.mergeRules,
         lostRanges,
+        senderId: user.id,
         authorizeRecord: (record) => this.rules.authorizeRecord(record, currentRow, authorization),
         createId: randomUUID,
       },

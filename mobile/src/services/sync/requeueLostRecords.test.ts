@@ -1,5 +1,6 @@
-import { saveCardiacEntry } from '@thrum/core/assessment';
+import { decideResult, saveCardiacEntry } from '@thrum/core/assessment';
 import { createMedicationFixture, createPatientFixture, WAV_FIXTURE } from '@thrum/core/testing';
+import { addMember, ApiClient } from '@thrum/server/testing';
 import { backUpClinic } from '../../../../dev/src/testing/clinicBackup';
 import {
   overrideGrade,
@@ -8,7 +9,7 @@ import {
   setVisitNotes,
   synchronizeInOrder,
 } from '../../../../dev/src/testing/clinicPhones';
-import { throwNetworkError } from '../../../../dev/src/testing/TestPhone';
+import { TestPhone, throwNetworkError } from '../../../../dev/src/testing/TestPhone';
 
 let server, vet, nurse, patientId, visitId, recordingId, restoreBackup;
 
@@ -174,6 +175,33 @@ describe('after a restore that nobody announces', () => {
     expect((await vet.visits.getVisit(visitId)).replacedValues).toMatchObject([
       { values: { overrideGrade: 4 }, authorName: 'Dr Anna Lee' },
     ]);
+  });
+
+  it('a vet’s lost grade is shown when another vet has set the stage of that take since', async () => {
+    const otherVet = await TestPhone.launchApp(
+      await addMember(new ApiClient(server.url, vet.token), { role: 'vet' }),
+    );
+    onTestFinished(() => otherVet.close());
+    await overrideGrade(vet, visitId, 4);
+    await vet.sync.syncRecords();
+    await restoreBackup();
+    await otherVet.sync.syncRecords();
+    const decision = {
+      site: 'mitral',
+      takeId: recordingId,
+      changes: { stage: 'B1' },
+      vetId: otherVet.user.id,
+    };
+    await otherVet.visits.updateVisit(visitId, (visit) =>
+      decideResult(visit, { ...decision, decidedAt: visit.date, newId: 'grade-1' }),
+    );
+
+    await synchronizeInOrder(otherVet, vet);
+
+    expect(await vet.visits.getVisit(visitId)).toMatchObject({
+      analyses: [{ overrideStage: 'B1', overriddenBy: otherVet.user.id }],
+      replacedValues: [{ values: { overrideGrade: 4 }, authorName: 'Dr Anna Lee' }],
+    });
   });
 
   it('a second restore in one run is a temporary failure', async () => {
