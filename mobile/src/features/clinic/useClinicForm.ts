@@ -38,7 +38,7 @@ export function useClinicForm(): ClinicForm {
   const defaultValues: ClinicValues = { ...settings, clinicName: user.clinicName };
   const form = useSchemaForm(clinicFormSchema, { defaultValues });
   const { control, handleSubmit, formState } = form;
-  const getInitialValues = useFormDraft('clinic', form, defaultValues);
+  const getInitialValues = useFormDraft('clinic', form, { record: defaultValues });
 
   function saveChangedFields(values: ClinicValues): Promise<void> {
     const initialValueByName = new Map(Object.entries(getInitialValues()));

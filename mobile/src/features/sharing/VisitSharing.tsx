@@ -23,7 +23,7 @@ export function VisitSharing({ patient, visit, assessment }: AssessedVisit): Rea
   const isVet = canReviewVisits(useUser());
   const opinionSheet = useDialogControl();
   const form = useSchemaForm(questionFormSchema, { defaultValues: { question: '' } });
-  useFormDraft(`question:${visit.id}`, form);
+  useFormDraft(`question:${visit.id}`, form, { isKeptOnClose: true });
   const question = useWatch({ control: form.control, name: 'question' });
 
   async function copyText(): Promise<void> {

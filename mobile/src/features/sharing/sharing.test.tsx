@@ -97,6 +97,20 @@ describe('a second opinion', () => {
     expect(await screen.findByDisplayValue('Echo now?')).toBeOnTheScreen();
   });
 
+  it('stores the question when the visit’s screen closes', async () => {
+    const { repositories } = await renderRoute(VISIT_ROUTE);
+    await pressControl(/Ask for a second opinion/);
+    await fireEvent.changeText(await screen.findByLabelText('Your question'), 'Echo now?');
+
+    await screen.unmount();
+
+    await waitFor(async () =>
+      expect(await repositories.formDrafts.getDraft('question:visit-1')).toMatchObject({
+        values: { question: 'Echo now?' },
+      }),
+    );
+  });
+
   it('is listed with the dog’s practice ID', async () => {
     const services = createTestServices(createUserFixture());
     services.server.onGet('/second-opinions').reply(200, { secondOpinions: [LINK] });

@@ -38,6 +38,15 @@ async function receiveVisitDeletion({ server, network }) {
   await screen.findAllByText('This visit was deleted');
 }
 
+async function expireSessionAndSignIn({ server, network }) {
+  server.onGet('/clinic/members').replyOnce(401, { code: 'unauthorized', message: '' });
+  await act(async () => network.setAirplaneMode(false));
+  server.onPost('/auth/session').reply(200, { access_token: 'token-2', token_type: 'Bearer' });
+  server.onGet('/me/removals').reply(200, { removals: [] });
+  server.onGet('/me').reply(200, createUserFixture());
+  await pressControl('Sign in');
+}
+
 describe('a replaced value', () => {
   it.each([
     ['Keep current', 9],
@@ -58,19 +67,38 @@ describe('a replaced value', () => {
   });
 });
 
+describe('a choice in an open sheet', () => {
+  it('of Adjust is back after the session ends and its user signs in again', async () => {
+    const { services } = await renderVisitScreens(['AnalysisResult']);
+    await pressControl('Adjust');
+    await pressControl(/Quieter than/, 'radio');
+    await expireSessionAndSignIn(services);
+
+    await pressControl('Adjust');
+
+    expect(
+      await screen.findByRole('radio', { name: /Quieter than/, checked: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('of Review is back after the session ends and its user signs in again', async () => {
+    const { services } = await renderVisitScreens(['VisitDetail']);
+    await pressControl('Mark reviewed');
+    await pressControl('None', 'radio');
+    await expireSessionAndSignIn(services);
+
+    await pressControl('Mark reviewed');
+
+    expect(await screen.findByRole('radio', { name: 'None', checked: true })).toBeOnTheScreen();
+  });
+});
+
 describe('text in an open form', () => {
   it('is back in the form after the session ends and its user signs in again', async () => {
     const { services } = await renderVisitScreens(['VisitDetail', 'EditVisit']);
     await fireEvent.changeText(await screen.findByLabelText('Notes'), 'Coughs at night.');
-    services.server.onGet('/clinic/members').replyOnce(401, { code: 'unauthorized', message: '' });
-    await act(async () => services.network.setAirplaneMode(false));
-    services.server
-      .onPost('/auth/session')
-      .reply(200, { access_token: 'token-2', token_type: 'Bearer' });
-    services.server.onGet('/me/removals').reply(200, { removals: [] });
-    services.server.onGet('/me').reply(200, createUserFixture());
 
-    await pressControl('Sign in');
+    await expireSessionAndSignIn(services);
 
     expect(await screen.findByDisplayValue('Coughs at night.')).toBeOnTheScreen();
   });

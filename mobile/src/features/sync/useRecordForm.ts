@@ -1,15 +1,22 @@
 import { isSameValue, type MergeContext, type Versions } from '@thrum/core/sync';
-import { useEffect, useRef } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useEffect, useRef, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useToast } from '@/components/molecules/Toast';
 import { logError } from '@/services/diagnostics/log';
 import { useAccount, useServices, useSessionManager, useUser } from '@/store/contexts';
 import { useUnsavedTextSource, type TextLabels } from './unsavedText';
 
-type DraftableForm<TValues extends FieldValues> = Pick<
-  UseFormReturn<TValues>,
-  'getValues' | 'reset'
->;
+/** The part of react-hook-form's UseFormReturn that a draft needs. Both functions must be stable. */
+interface DraftableForm<TValues> {
+  getValues: () => TValues;
+  reset: (values: TValues, options: { keepDefaultValues: boolean }) => void;
+}
+
+interface DraftOptions<TRecord> {
+  record?: TRecord;
+  /** For a form that closes without asking: its text is then stored on every unmount. */
+  isKeptOnClose?: boolean;
+}
 
 interface Draft<TValues, TRecord> {
   values: TValues;
@@ -37,7 +44,7 @@ interface RecordFormOptions<TValues extends FieldValues, TRecord> {
 export function useFormDraft<TValues extends FieldValues, TRecord = undefined>(
   draftKey: string,
   form: DraftableForm<TValues>,
-  record?: TRecord,
+  { record, isKeptOnClose = false }: DraftOptions<TRecord> = {},
 ): () => TRecord {
   const { formDrafts } = useAccount().repositories;
   const sessionManager = useSessionManager();
@@ -54,7 +61,7 @@ export function useFormDraft<TValues extends FieldValues, TRecord = undefined>(
       if (draft === null || !isOpen) return;
       openedRecord.current = draft.openedRecord;
       reset(draft.values, { keepDefaultValues: true });
-      showToast('Restored what you were typing');
+      if (!isKeptOnClose) showToast('Restored what you were typing');
       await formDrafts.deleteDraft(draftKey);
     }
 
@@ -62,7 +69,7 @@ export function useFormDraft<TValues extends FieldValues, TRecord = undefined>(
       const draft = { values: getValues(), openedRecord: openedRecord.current };
       const isEdited = !isSameValue(draft.values, JSON.parse(initialJson));
       const hasSessionEnded = sessionManager.getSession().status !== 'active';
-      return isEdited && hasSessionEnded
+      return isEdited && (hasSessionEnded || isKeptOnClose)
         ? formDrafts.saveDraft(draftKey, draft)
         : Promise.resolve();
     }
@@ -72,9 +79,29 @@ export function useFormDraft<TValues extends FieldValues, TRecord = undefined>(
       isOpen = false;
       keepDraft().catch((error: unknown) => logError('save form draft', error));
     };
-  }, [draftKey, formDrafts, getValues, reset, sessionManager, showToast]);
+  }, [draftKey, formDrafts, getValues, isKeptOnClose, reset, sessionManager, showToast]);
 
   return () => openedRecord.current;
+}
+
+/** Like useState for a JSON value, which is stored as the draft of a form that has no fields. */
+export function useDraftState<TValue>(
+  draftKey: string,
+  initialValue: TValue,
+): [TValue, (value: TValue) => void] {
+  const [value, setValue] = useState(initialValue);
+  const [form] = useState(() => {
+    let currentValues = { value: initialValue };
+    return {
+      getValues: () => currentValues,
+      reset: (values: { value: TValue }): void => {
+        currentValues = values;
+        setValue(values.value);
+      },
+    };
+  });
+  useFormDraft(draftKey, form);
+  return [value, (newValue) => form.reset({ value: newValue })];
 }
 
 /**
@@ -90,7 +117,7 @@ export function useRecordForm<TValues extends FieldValues, TRecord>({
 }: RecordFormOptions<TValues, TRecord>): (edit: RecordEdit<TRecord>) => RecordEdit<TRecord> {
   const { displayName: authorName } = useUser();
   const { createId } = useServices();
-  const getOpenedRecord = useFormDraft(draftKey, form, record);
+  const getOpenedRecord = useFormDraft(draftKey, form, { record });
   useUnsavedTextSource<TValues>(form.getValues, textLabels);
 
   return (edit) => (storedRecord) => {

@@ -30,6 +30,16 @@ describe('the deletion of a dog', () => {
     expect(nurse.sync.getStatus().orphanedWork).toEqual([]);
   });
 
+  it('removes the drafts of its forms', async () => {
+    const { formDrafts } = nurse.database.repositories;
+    await formDrafts.saveDraft(`visit:${visitId}`, { values: {} });
+    await vet.patients.deletePatient(patientId);
+
+    await synchronizeInOrder(vet, nurse);
+
+    expect(await formDrafts.getDraft(`visit:${visitId}`)).toBeNull();
+  });
+
   it('applies after its author’s own unsent edits', async () => {
     await setVisitNotes(vet, visitId, 'Wrong dog');
     await vet.patients.deletePatient(patientId);

@@ -1,5 +1,6 @@
+import { sql } from 'drizzle-orm';
 import type { Transaction } from '../database/Connection';
-import type { SyncedTableName } from '../database/schema';
+import { formDrafts, type SyncedTableName } from '../database/schema';
 import { deleteDeferredRows } from '../database/tables/deferredRows';
 import { discardUnstoredVisits } from '../database/tables/deleteLocalPatient';
 import { patientTable } from '../database/tables/patientTable';
@@ -33,4 +34,10 @@ export async function applyTombstones(
   await (tableName === 'patients' ? deletePatients : deleteVisits)(transaction, ids);
   await deletePendingChanges(transaction.orm, tableName, ids);
   await deleteDeferredRows(transaction.orm, tableName, ids);
+  // A draft holds a copy of its record, and its key holds the record's id.
+  await transaction.orm
+    .delete(formDrafts)
+    .where(
+      sql`EXISTS (SELECT 1 FROM json_each(${JSON.stringify(ids)}) WHERE instr(${formDrafts.key} || ':', ':' || value || ':'))`,
+    );
 }

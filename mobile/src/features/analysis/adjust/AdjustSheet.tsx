@@ -25,6 +25,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { RadioRow } from '@/components/molecules/RadioRow';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
+import { useDraftState } from '@/features/sync/useRecordForm';
 import { useVisitEditor, type AssessedVisit } from '@/features/visits/visitsApi';
 import { useServices, useUser } from '@/store/contexts';
 import { DecisionSection } from './DecisionSection';
@@ -55,7 +56,11 @@ export function AdjustSheet({
   const storedTake = takeId === null ? null : findTake(assessment.sites, takeId);
   const currentBase = { visit, takeId: storedTake?.id ?? null };
   // Choosing another site discards what was chosen for the one before.
-  const [draft, setDraft] = useState({ site, changes: {} as ResultChanges, base: currentBase });
+  const [draft, setDraft] = useDraftState(`adjust:${visit.id}:${takeId ?? site}`, {
+    site,
+    changes: {} as ResultChanges,
+    base: currentBase,
+  });
   const changes = draft.site === site ? draft.changes : {};
   const isChanged = Object.keys(changes).length > 0;
   // After the first choice, the sheet no longer shows a colleague's decision that arrives.

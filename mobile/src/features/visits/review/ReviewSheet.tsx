@@ -1,12 +1,13 @@
 import { getRecheckOffer, getUnsignedAssessment, getVisitDate } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
 import { getCauseHeading, joinParts } from '@thrum/core/summary';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
 import { LabeledCard } from '@/components/molecules/LabeledCard';
 import { ListCard } from '@/components/molecules/ListCard';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
+import { useDraftState } from '@/features/sync/useRecordForm';
 import { useClinicSettings, useUser } from '@/store/contexts';
 import { useMutationFeedback } from '@/store/useMutationFeedback';
 import { FindingsRow } from '../FindingsRow';
@@ -35,7 +36,10 @@ export function ReviewSheet({
   const { weightUnit } = useClinicSettings();
   const awaitMutation = useMutationFeedback();
   const [reviewVisit] = useReviewVisitMutation();
-  const [editedChoice, setEditedChoice] = useState<RecheckChoice | null>(null);
+  const [editedChoice, setEditedChoice] = useDraftState<RecheckChoice | null>(
+    `review:${visit.id}`,
+    null,
+  );
 
   const assessment = getUnsignedAssessment(patient, visit, visits);
   const { grade, etiology, stage, history, measuredWeightKg } = assessment;
