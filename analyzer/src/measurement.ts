@@ -7,20 +7,17 @@ import {
   readWavHeader,
 } from '@thrum/core/audio';
 import type { Beat, UnreadableReason } from '@thrum/core/records';
-import { decodeDoubtfulBeats } from './doubtfulBeats';
 import { selectMurmurEvidence, type MurmurEvidence } from './murmurEvidence';
 import { MAX_SOFT_LEVEL_DB, measureSystolicLevels, type SystolicLevels } from './murmurLevel';
-import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type Networks } from './network';
+import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type NetworkOutput, type Networks } from './network';
 import { findUnreadableReason } from './readability';
 import {
+  decodeDoubtfulRhythm,
   decodeRhythm,
   getHeartRateBpm,
-  sumWeightedDurationsSec,
   type BeatInterval,
+  type DecodedBeats,
 } from './rhythm';
-
-/** Noise reduction turns some noise into bursts, which pass for doubtful beats. */
-const MIN_DENOISED_WEIGHTED_FRACTION = 0.3;
 
 export interface HeartMeasurement extends MurmurEvidence, SystolicLevels {
   status: 'done';
@@ -45,20 +42,10 @@ export function decodeSamples(wavBytes: Uint8Array): Float32Array {
   return decodeWavAtRate(header, NETWORK_SAMPLE_RATE_HZ);
 }
 
-async function measureHeartSounds(networks: Networks, samples: Float32Array): Promise<Measurement> {
-  const peak = getPeak(samples);
-  const output = await runNetworks(
-    networks,
-    samples.map((sample) => sample / (peak || 1)),
-  );
-  const durationSec = samples.length / NETWORK_SAMPLE_RATE_HZ;
-  const clearBeats = decodeRhythm(output.stateProbabilities);
-  const isClear = findUnreadableReason({ peak, durationSec, ...clearBeats }) === null;
-  const { beats, intervals } = isClear ? clearBeats : (decodeDoubtfulBeats(output) ?? clearBeats);
-  const unreadableReason = findUnreadableReason({ peak, durationSec, intervals });
-  if (unreadableReason !== null) {
-    return { status: 'unreadable', unreadableReason };
-  }
+function measureBeats(
+  output: NetworkOutput,
+  { beats, intervals }: DecodedBeats,
+): Omit<HeartMeasurement, 'hasDoubtfulBeats' | 'isDenoised'> {
   const evidence = selectMurmurEvidence(output, intervals);
   const { startSec, endSec } = evidence.murmurSpan;
   const murmurBeats = beats.filter(
@@ -71,15 +58,43 @@ async function measureHeartSounds(networks: Networks, samples: Float32Array): Pr
     intervals,
     heartRateBpm: Math.round(getHeartRateBpm(intervals)),
     heartbeatLogit: output.whole.heartbeatLogit,
-    hasDoubtfulBeats: !isClear,
     ...evidence,
     ...levels,
     loudnessDb:
       levels.murmurLevelDb > MAX_SOFT_LEVEL_DB ? evidence.maxLoudnessDb : evidence.loudnessDb,
     hasBreathNoise: output.hasBreathNoise,
     hasLimitedBandwidth: output.hasLimitedBandwidth,
-    isDenoised: false,
   };
+}
+
+/** Tries the clear beats, then the doubtful ones. The first attempt gives the unreadableReason. */
+async function measureHeartSounds(
+  networks: Networks,
+  samples: Float32Array,
+  { isDenoised }: { isDenoised: boolean },
+): Promise<Measurement> {
+  const peak = getPeak(samples);
+  const output = await runNetworks(
+    networks,
+    samples.map((sample) => sample / (peak || 1)),
+  );
+  const durationSec = samples.length / NETWORK_SAMPLE_RATE_HZ;
+  const murmurLogit = output.whole.logits.atLeastGrade1;
+
+  function measureAttempt(decodedBeats: DecodedBeats, hasDoubtfulBeats: boolean): Measurement {
+    const attempt = { intervals: decodedBeats.intervals, hasDoubtfulBeats, isDenoised };
+    const unreadableReason = findUnreadableReason({ peak, durationSec, murmurLogit, ...attempt });
+    return unreadableReason === null
+      ? { ...measureBeats(output, decodedBeats), ...attempt }
+      : { status: 'unreadable', unreadableReason };
+  }
+
+  const measurement = measureAttempt(decodeRhythm(output.stateProbabilities), false);
+  if (measurement.status === 'done') {
+    return measurement;
+  }
+  const doubtfulMeasurement = measureAttempt(decodeDoubtfulRhythm(output.stateProbabilities), true);
+  return doubtfulMeasurement.status === 'done' ? doubtfulMeasurement : measurement;
 }
 
 /** Runs the first second through twice, so that the canceller has adapted when the audio starts. */
@@ -95,13 +110,12 @@ export async function measureSamples(
   samples: Float32Array,
   { noiseCancel }: { noiseCancel: boolean },
 ): Promise<Measurement> {
-  const measurement = await measureHeartSounds(networks, samples);
+  const measurement = await measureHeartSounds(networks, samples, { isDenoised: false });
   if (measurement.status === 'done' || !noiseCancel) {
     return measurement;
   }
-  const denoised = await measureHeartSounds(networks, denoiseSamples(samples));
-  const minWeightedSec = (MIN_DENOISED_WEIGHTED_FRACTION * samples.length) / NETWORK_SAMPLE_RATE_HZ;
-  return denoised.status === 'done' && sumWeightedDurationsSec(denoised.intervals) >= minWeightedSec
-    ? { ...denoised, isDenoised: true }
-    : measurement;
+  const denoisedMeasurement = await measureHeartSounds(networks, denoiseSamples(samples), {
+    isDenoised: true,
+  });
+  return denoisedMeasurement.status === 'done' ? denoisedMeasurement : measurement;
 }

@@ -4,6 +4,9 @@ function createIntervals(count, durationSec, weight = 0.7) {
   return Array(count).fill({ startSec: 0, endSec: durationSec, weight });
 }
 
+const FAIRLY_CLEAR_INTERVALS = createIntervals(20, 0.5, 0.15);
+const FIXED_RATE_MURMUR = { intervals: createIntervals(20, 0.5), murmurLogit: 5 };
+
 describe('findUnreadableReason', () => {
   it.each([
     ['40 bpm', null, { intervals: createIntervals(10, 1.5) }],
@@ -12,13 +15,26 @@ describe('findUnreadableReason', () => {
     ['no beats and almost no sound', 'silence', { intervals: [], peak: 0.0005 }],
     ['no beats', 'no_heartbeat', { intervals: [] }],
     ['2 s of beats', 'too_few_beats', { intervals: createIntervals(4, 0.5) }],
-    ['doubtful beats', 'too_noisy', { intervals: createIntervals(20, 0.5, 0.04) }],
+    ['indistinct beats', 'too_noisy', { intervals: createIntervals(20, 0.5, 0.04) }],
     ['5 s of beats in 30 s', null, { intervals: createIntervals(10, 0.5), durationSec: 30 }],
     [
       '4 s of beats in 120 s',
       'too_noisy',
       { intervals: createIntervals(8, 0.5), durationSec: 120 },
     ],
+    ['fairly clear beats', null, { intervals: FAIRLY_CLEAR_INTERVALS }],
+    [
+      'the same when doubtful',
+      'too_noisy',
+      { intervals: FAIRLY_CLEAR_INTERVALS, hasDoubtfulBeats: true },
+    ],
+    [
+      'the same when denoised',
+      'too_noisy',
+      { intervals: FAIRLY_CLEAR_INTERVALS, isDenoised: true },
+    ],
+    ['a murmur at a fixed rate', null, FIXED_RATE_MURMUR],
+    ['the same when doubtful', 'no_heartbeat', { ...FIXED_RATE_MURMUR, hasDoubtfulBeats: true }],
     ['33 bpm', 'heart_rate_out_of_range', { intervals: createIntervals(8, 1.8) }],
     ['300 bpm', 'heart_rate_out_of_range', { intervals: createIntervals(70, 0.2) }],
   ])('classifies %s as %s', (_, expectedReason, evidence) => {

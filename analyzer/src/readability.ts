@@ -1,4 +1,5 @@
 import type { UnreadableReason } from '@thrum/core/records';
+import { standardDeviation } from 'simple-statistics';
 import {
   getHeartRateBpm,
   sumDurationsSec,
@@ -10,10 +11,15 @@ import {
 const MAX_SILENT_PEAK = 0.001;
 /** In seconds of beats times their weights. Noise that resembles beats gets weights near 0.05. */
 const MIN_WEIGHTED_SEC = 0.5;
-/** Keeps chance resemblances in a long stretch of noise from adding up to a heartbeat. */
-const MIN_WEIGHTED_FRACTION = 0.03;
+/**
+ * The same as a fraction of the recording, so that chance resemblances in long noise do not add up.
+ * Each further attempt finds more false beats in noise, and so needs a higher fraction.
+ */
+const MIN_WEIGHTED_FRACTIONS = { clear: 0.03, doubtful: 0.14, denoised: 0.3 };
 /** Little of a 5 s recording lies between two complete beats when the rate is slow. */
 const MIN_BEATS_SEC = 2.8;
+/** A machine's intervals vary only by the decoder's error, which is one frame. */
+const MAX_MECHANICAL_DEVIATION_SEC = 0.016;
 /** The canine range of 40–260 bpm, widened by the 5% error of the measurement. */
 const MIN_HEART_RATE_BPM = 38;
 const MAX_HEART_RATE_BPM = 273;
@@ -22,6 +28,29 @@ interface ReadabilityEvidence {
   peak: number;
   durationSec: number;
   intervals: BeatInterval[];
+  /** The atLeastGrade1 logit of the whole recording. */
+  murmurLogit: number;
+  hasDoubtfulBeats: boolean;
+  isDenoised: boolean;
+}
+
+function isTooNoisy(evidence: ReadabilityEvidence): boolean {
+  const decoding = evidence.hasDoubtfulBeats ? 'doubtful' : 'clear';
+  const minFraction = MIN_WEIGHTED_FRACTIONS[evidence.isDenoised ? 'denoised' : decoding];
+  const minWeightedSec = Math.max(MIN_WEIGHTED_SEC, minFraction * evidence.durationSec);
+  return sumWeightedDurationsSec(evidence.intervals) < minWeightedSec;
+}
+
+/** Noise bursts resemble a murmur that masks S1 and S2, but their rate is fixed. */
+function isMachine({ hasDoubtfulBeats, murmurLogit, intervals }: ReadabilityEvidence): boolean {
+  const durationsSec = intervals.map(({ startSec, endSec }) => endSec - startSec);
+  const hasFixedRate = standardDeviation(durationsSec) <= MAX_MECHANICAL_DEVIATION_SEC;
+  return hasDoubtfulBeats && murmurLogit > 0 && hasFixedRate;
+}
+
+function isHeartRateOutOfRange({ intervals }: ReadabilityEvidence): boolean {
+  const heartRateBpm = getHeartRateBpm(intervals);
+  return heartRateBpm < MIN_HEART_RATE_BPM || heartRateBpm > MAX_HEART_RATE_BPM;
 }
 
 /** The first rule that matches gives the reason. Irregularity is normal in dogs, and is no rule. */
@@ -29,19 +58,9 @@ const UNREADABLE_RULES: [UnreadableReason, (evidence: ReadabilityEvidence) => bo
   ['silence', ({ intervals, peak }) => intervals.length === 0 && peak <= MAX_SILENT_PEAK],
   ['no_heartbeat', ({ intervals }) => intervals.length === 0],
   ['too_few_beats', ({ intervals }) => sumDurationsSec(intervals) < MIN_BEATS_SEC],
-  [
-    'too_noisy',
-    ({ intervals, durationSec }) =>
-      sumWeightedDurationsSec(intervals) <
-      Math.max(MIN_WEIGHTED_SEC, MIN_WEIGHTED_FRACTION * durationSec),
-  ],
-  [
-    'heart_rate_out_of_range',
-    ({ intervals }) => {
-      const heartRateBpm = getHeartRateBpm(intervals);
-      return heartRateBpm < MIN_HEART_RATE_BPM || heartRateBpm > MAX_HEART_RATE_BPM;
-    },
-  ],
+  ['too_noisy', isTooNoisy],
+  ['no_heartbeat', isMachine],
+  ['heart_rate_out_of_range', isHeartRateOutOfRange],
 ];
 
 /** Returns null when the recording supports a grade. */

@@ -12,6 +12,7 @@ const MIN_BEAT_PROBABILITY = 0.4;
 const BEAT_WEIGHT_EXPONENT = 3;
 /** This close to S2 or the next S1, the network is unsure of diastole even in a clean beat. */
 const BOUNDARY_FRAME_COUNT = 3;
+const NO_HEARTBEAT_WEIGHT = 0.1;
 
 export interface BeatInterval extends TimeSpan {
   /** From 0 to 1; low when the interval may hold more or less than one beat. */
@@ -87,6 +88,20 @@ export function decodeRhythm(stateProbabilities: Float32Array): DecodedBeats {
   }
 
   return { beats, intervals };
+}
+
+/**
+ * The segmenter can take a simulator's pure tones, or a murmur that masks S1 and S2, for a machine,
+ * and still find their phases. Decodes those with the probability of no heartbeat discounted.
+ */
+export function decodeDoubtfulRhythm(stateProbabilities: Float32Array): DecodedBeats {
+  const discountedProbabilities = stateProbabilities.map((probability, index) => {
+    const state = index % STATE_COUNT;
+    const noHeartbeatProbability = stateProbabilities[index - state + State.noHeartbeat];
+    const total = 1 - (1 - NO_HEARTBEAT_WEIGHT) * noHeartbeatProbability;
+    return (probability * (state === State.noHeartbeat ? NO_HEARTBEAT_WEIGHT : 1)) / total;
+  });
+  return decodeRhythm(discountedProbabilities);
 }
 
 export function sumDurationsSec(intervals: TimeSpan[]): number {
