@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPatientFixture, createUserFixture } from '@thrum/core/testing';
+import { openBrowserAsync } from 'expo-web-browser';
 import { DEVICE_STORAGE_ID } from '@/services/files/FileStore';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
+
+jest.mock('expo-web-browser');
 
 const VET = createUserFixture();
 const NURSE = createUserFixture({
@@ -27,6 +30,14 @@ describe('SettingsScreen', () => {
 
     await screen.findByRole('button', { name: /20 s/ });
     expect((await repositories.preferences.getPreferences()).recordingLengthSec).toBe(20);
+  });
+
+  it('opens the privacy page of its server', async () => {
+    await renderRoute('Settings');
+
+    await pressControl(/Privacy/);
+
+    expect(openBrowserAsync).toHaveBeenCalledWith('https://thrum.test/auth/privacy');
   });
 
   it('shares the diagnostics as a text file', async () => {
