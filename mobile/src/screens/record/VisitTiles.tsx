@@ -1,3 +1,4 @@
+import { getVisitDate } from '@thrum/core/assessment';
 import { formatWeight } from '@thrum/core/clinic';
 import type { Visit } from '@thrum/core/records';
 import { useState, type ReactElement } from 'react';
@@ -30,7 +31,7 @@ export function VisitTiles({ visit, onOpenFindings }: VisitTilesProps): ReactEle
           {visit ? 'Visit' : 'New visit'}
         </Text>
         <Text variant="captionStrong" {...TEXT_PROPS}>
-          {formatDate(visit?.date ?? openedAt)}
+          {formatDate(visit ? getVisitDate(visit) : openedAt)}
         </Text>
       </Card>
       <Card
