@@ -2,6 +2,7 @@ import { applySignature, getSignature, hasOverride } from '../assessment';
 import {
   hasVetOnlyValue,
   isLessSevere,
+  NO_DECISIONS,
   type Analysis,
   type Decisions,
   type GradeByEar,
@@ -20,16 +21,6 @@ import {
 import { omitDetachedAnalyses } from './mergeVisit';
 import { isSameValue } from './recordChanges';
 import { DECISION_FIELDS, hasDecision } from './visitDecisions';
-
-const NO_DECISIONS: Decisions = {
-  overrideGrade: null,
-  overrideStage: null,
-  overrideEtiology: null,
-  overriddenBy: null,
-  overriddenAt: null,
-  retakeConfirmedBy: null,
-  isOverrideExplicit: false,
-};
 
 /** Returns record with the caller as the author of any new decision, or null if it is forbidden. */
 function signDecisions<TRecord extends Analysis | GradeByEar>(

@@ -1,7 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FieldBox } from '@/components/atoms/FieldBox';
+import { FieldBox, useFocusState } from '@/components/atoms/FieldBox';
 import { Icon } from '@/components/atoms/Icon';
 import { Pressable } from '@/components/atoms/Pressable';
 import { Text } from '@/components/atoms/Text';
@@ -55,7 +55,7 @@ function MeasurementInput({ name, label, isWide, children }: MeasurementInputPro
   const { field, fieldState } = useController<TestFormValues, MeasurementField>({ name });
   const { ref, value, onChange, onBlur } = field;
   const isLargeText = useIsLargeText();
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useFocusState({ onBlur });
 
   return (
     <View
@@ -77,11 +77,7 @@ function MeasurementInput({ name, label, isWide, children }: MeasurementInputPro
             inputMode="decimal"
             value={value}
             onChangeText={onChange}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => {
-              setIsFocused(false);
-              onBlur();
-            }}
+            {...focusHandlers}
             style={styles.input}
           />
         </View>
