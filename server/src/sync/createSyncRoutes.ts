@@ -45,10 +45,10 @@ export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): Fast
   return async (server) => {
     const admissionControl = new AdmissionControl(Infinity);
     registerPushBodyParser(server);
-    // The lowest level is the fastest, and a first sync waits for every page.
+    // A first sync waits for every page. The lowest level is the fastest, and a page fits one chunk.
     await server.register(compress, {
       encodings: ['gzip'],
-      zlibOptions: { level: 1 },
+      zlibOptions: { level: 1, chunkSize: 256 * 1024 },
       globalDecompression: false,
     });
 

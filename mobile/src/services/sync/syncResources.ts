@@ -82,7 +82,7 @@ export const visitResource: SyncResource<Visit> = {
   path: '/visits',
   // Screens wait while a page is parsed and stored, and one visit is about 10 KB of JSON.
   pullPageSize: 100,
-  chunkSize: 34,
+  chunkSize: 25,
   table: visitTable,
   schema: visitSchema,
   serverRecordSchema: serverVisitSchema,
