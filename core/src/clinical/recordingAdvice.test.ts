@@ -3,19 +3,15 @@ import { lowConfidenceReasonSchema } from '../records';
 import { getLowConfidenceAdvice, getUnreadableAdvice } from './recordingAdvice';
 
 describe('getUnreadableAdvice', () => {
-  it.each([
-    null,
-    'too_noisy',
-    'no_heartbeat',
-    'too_few_beats',
-    'silence',
-    'heart_rate_out_of_range',
-  ])('advises noise cancellation for reason %s', (reason) => {
-    expect(getUnreadableAdvice(reason).steps).toContain('cancel_noise');
-  });
+  it.each([null, 'too_noisy', 'no_heartbeat', 'too_few_beats'])(
+    'advises noise cancellation for reason %s',
+    (reason) => {
+      expect(getUnreadableAdvice(reason).steps).toContain('cancel_noise');
+    },
+  );
 
-  it('advises checking the stethoscope first for silence', () => {
-    expect(getUnreadableAdvice('silence').steps[0]).toBe('check_stethoscope');
+  it('advises checking the stethoscope, not noise cancellation, for silence', () => {
+    expect(getUnreadableAdvice('silence').steps).toEqual(['check_stethoscope', 'hold_steady']);
   });
 });
 

@@ -70,7 +70,7 @@ const LOW_CONFIDENCE_ADVICE: Record<LowConfidenceReason | 'unknown', RecordingAd
 const UNREADABLE_ADVICE: Record<UnreadableReason | 'unknown', Omit<RecordingAdvice, 'title'>> = {
   silence: {
     explanation: 'The stethoscope may be off or muted.',
-    steps: ['check_stethoscope', 'hold_steady', 'cancel_noise'],
+    steps: ['check_stethoscope', 'hold_steady'],
   },
   no_heartbeat: {
     explanation: 'There is sound, but no steady beat in it.',
@@ -86,7 +86,7 @@ const UNREADABLE_ADVICE: Record<UnreadableReason | 'unknown', Omit<RecordingAdvi
   },
   heart_rate_out_of_range: {
     explanation: 'Either the rate is extreme, or another sound was counted.',
-    steps: ['count_rate', 'wait_for_panting', 'cancel_noise'],
+    steps: ['count_rate', 'wait_for_panting'],
   },
   thrill_without_murmur: {
     explanation: 'A thrill goes with a loud murmur.',
