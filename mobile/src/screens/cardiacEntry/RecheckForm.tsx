@@ -66,7 +66,7 @@ export function RecheckForm({ dog, entry }: EntryProps<'recheck'>): ReactElement
         />
       </ListCard>
       <Text variant="caption" color="textSecondary">
-        A dog stays under Awaiting imaging until a test result or a diagnosis is added.
+        A dog stays under Awaiting imaging until a test result is added.
       </Text>
     </EntryForm>
   );
