@@ -1,13 +1,18 @@
 import { isSameValue, type MergeContext, type Versions } from '@thrum/core/sync';
 import { useEffect, useRef, useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useToast } from '@/components/molecules/Toast';
 import { logError } from '@/services/diagnostics/log';
 import { useAccount, useServices, useSessionManager, useUser } from '@/store/contexts';
 import { useUnsavedTextSource, type TextLabels } from './unsavedText';
 
-/** The part of react-hook-form's UseFormReturn that a draft needs. Both functions must be stable. */
-interface DraftableForm<TValues> {
+type DraftableForm<TValues extends FieldValues> = Pick<
+  UseFormReturn<TValues>,
+  'getValues' | 'reset'
+>;
+
+/** Both functions must keep their identity across renders. */
+interface ValueStore<TValues> {
   getValues: () => TValues;
   reset: (values: TValues, options: { keepDefaultValues: boolean }) => void;
 }
@@ -43,14 +48,14 @@ interface RecordFormOptions<TValues extends FieldValues, TRecord> {
  */
 export function useFormDraft<TValues extends FieldValues, TRecord = undefined>(
   draftKey: string,
-  form: DraftableForm<TValues>,
+  form: DraftableForm<TValues> | ValueStore<NoInfer<TValues>>,
   { record, isKeptOnClose = false }: DraftOptions<TRecord> = {},
 ): () => TRecord {
   const { formDrafts } = useAccount().repositories;
   const sessionManager = useSessionManager();
   const showToast = useToast();
   const openedRecord = useRef(record as TRecord);
-  const { getValues, reset } = form;
+  const { getValues, reset }: ValueStore<TValues> = form;
 
   useEffect(() => {
     const initialJson = JSON.stringify(getValues());
@@ -100,7 +105,7 @@ export function useDraftState<TValue>(
       },
     };
   });
-  useFormDraft(draftKey, form);
+  useFormDraft<{ value: TValue }>(draftKey, form);
   return [value, (newValue) => form.reset({ value: newValue })];
 }
 
