@@ -225,14 +225,13 @@ describe('deleting a patient', () => {
     expect(await checkFilesExist()).toEqual([true, true]);
   });
 
-  it('acceptance check 12: removes the patient, its visits and audio', async () => {
+  it('acceptance check 12: removes the patient, its visits, audio and PDFs', async () => {
     const { repositories, visit, checkFilesExist } = await openDeleteDialog();
 
     await pressControl('Delete');
 
     expect(await screen.findByText('No patients yet')).toBeOnTheScreen();
     expect(await repositories.visits.getVisit(visit.id)).toBeNull();
-    // The PDF stays until the server has accepted the deletion.
-    expect(await checkFilesExist()).toEqual([false, true]);
+    expect(await checkFilesExist()).toEqual([false, false]);
   });
 });

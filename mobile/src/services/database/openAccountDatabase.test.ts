@@ -155,6 +155,17 @@ describe('a damaged database with readable rows', () => {
     expect(await repositories.formDrafts.getDraft('clinic')).toEqual({ phone: '555 0100' });
   });
 
+  it('keeps a form draft when the repair is interrupted', async () => {
+    const database = await openDatabase();
+    await database.repositories.formDrafts.saveDraft('clinic', { phone: '555 0100' });
+    vi.spyOn(files, 'deleteFile').mockRejectedValueOnce(new Error('killed'));
+    await reopenAsDamaged(database).catch(() => undefined);
+
+    const { repositories } = await openDatabase();
+
+    expect(await repositories.formDrafts.getDraft('clinic')).toEqual({ phone: '555 0100' });
+  });
+
   it('keeps orphaned notes with their audio', async () => {
     const database = await openDatabase();
     const recording = createRecordingFixture();

@@ -5,7 +5,7 @@ const AUDIO_UNAVAILABLE_TEXTS = {
   server_error: 'The server had a problem sending this recording. Please try again.',
   invalid_response: 'The download wasn’t a recording. This Wi-Fi may need you to sign in first.',
   signed_out: 'You were signed out before this recording was downloaded.',
-  not_uploaded: 'The phone that made this recording hasn’t sent its audio yet.',
+  not_uploaded: 'The phone that made this recording hasn’t sent its audio yet, or has deleted it.',
 };
 export type AudioUnavailableReason = keyof typeof AUDIO_UNAVAILABLE_TEXTS;
 

@@ -1,5 +1,5 @@
 import { createPatientFixture, createReportFixture, createVisitFixture } from '@thrum/core/testing';
-import { saveTestReport } from '../../../../../dev/src/testing/clinicPhones';
+import { saveTestRecording, saveTestReport } from '../../../../../dev/src/testing/clinicPhones';
 import { insertSyncedRecords, openTestDatabase } from '../../../../../dev/src/testing/testDatabase';
 import { RecordNotFoundError } from '../errors';
 import { audioFiles, pendingChanges, reports, visits } from '../schema';
@@ -159,14 +159,14 @@ describe('deletePatient', () => {
     expect(await database.files.listFiles('audio')).toEqual([]);
   });
 
-  it('deletes the PDFs of a patient that the server never had', async () => {
+  it('deletes PDFs and unsent audio before the server has answered', async () => {
     const { database, repository } = await createRepository();
-    const { id } = await repository.createPatient(createPatientFixture());
-    const visit = await database.repositories.visits.createVisit(id, (emptyVisit) => emptyVisit);
-    await saveTestReport(database, visit.id);
+    const { visitId } = await saveTestRecording(database.repositories, 'patient-1');
+    await saveTestReport(database, visitId);
 
-    await repository.deletePatient(id);
+    await repository.deletePatient('patient-1');
 
+    expect(await database.files.listFiles('audio')).toEqual([]);
     expect(await database.files.listFiles('reports')).toEqual([]);
   });
 });

@@ -2,7 +2,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Orm, Transaction } from '../Connection';
 import { deferredRows, pendingChanges } from '../schema';
 import { writeDeferredRows } from './deferredRows';
-import { resolveDetachedFiles } from './dependentFiles';
+import { deleteDetachedFiles } from './dependentFiles';
 import { patientTable } from './patientTable';
 import { cancelPendingChange, deleteLocalRecord, readPendingChanges } from './pendingChanges';
 import { listVisitIds, visitTable } from './visitTable';
@@ -22,9 +22,17 @@ export async function discardUnstoredVisits(orm: Orm, patientIds: string[]): Pro
   await orm.delete(deferredRows).where(inArray(deferredRows.patientId, patientIds));
 }
 
+async function listQueuedVisitDeletions(orm: Orm, patientId: string): Promise<string[]> {
+  const rows = await orm
+    .select({ id: pendingChanges.recordId })
+    .from(pendingChanges)
+    .where(eq(sql`${pendingChanges.change} ->> '$.deletedRecord.patientId'`, patientId));
+  return rows.map(({ id }) => id);
+}
+
 /**
- * Deletes a patient with its visits, and queues the deletion. The server refuses it if anything
- * has changed since, so each visit is deferred, which also holds back its unsent edits.
+ * Deletes a patient with its visits and all their files, and queues the deletion. The server refuses
+ * it if anything has changed since, so each visit is deferred, which also holds back its unsent edits.
  */
 export async function deleteLocalPatient(
   transaction: Transaction,
@@ -47,9 +55,9 @@ export async function deleteLocalPatient(
     }
   }
   await deleteLocalRecord(transaction, patientTable, patientId, seenVisitRevisions);
+  const deletedVisitIds = await listQueuedVisitDeletions(orm, patientId);
+  await deleteDetachedFiles(transaction, [...visitIds, ...deletedVisitIds]);
 
   const isQueued = (await readPendingChanges(orm, patientTable, [patientId])).length > 0;
-  if (isQueued) return;
-  await discardUnstoredVisits(orm, [patientId]);
-  await resolveDetachedFiles(transaction, new Set(visitIds));
+  if (!isQueued) await discardUnstoredVisits(orm, [patientId]);
 }

@@ -100,6 +100,17 @@ export async function markAudioUnsent(
   await orm.update(audioFiles).set({ isUnsent: true }).where(inArray(audioFiles.recordingId, ids));
 }
 
+export async function deleteDetachedFiles(
+  transaction: Transaction,
+  visitIds: string[],
+): Promise<void> {
+  const isOfVisits = inArray(detachedFiles.visitId, visitIds);
+  deleteFilesAfterCommit(
+    transaction,
+    await transaction.orm.delete(detachedFiles).where(isOfVisits).returning(),
+  );
+}
+
 async function reattachFiles({ orm, change }: Transaction, filter?: SQL): Promise<void> {
   const isOwnerStored = sql`iif(
     ${isNull(detachedFiles.report)},
