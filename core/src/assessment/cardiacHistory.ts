@@ -58,10 +58,7 @@ function getStatus(entry: HeartFailureEntry | null): HeartFailure {
 /** entries holds recheck, and is sorted oldest first. */
 function isImagingAwaited(recheck: RecheckEntry, entries: CardiacEntry[]): boolean {
   const laterEntries = entries.slice(entries.indexOf(recheck));
-  return (
-    recheck.isAwaitingImaging &&
-    !laterEntries.some(({ kind }) => kind === 'test' || kind === 'diagnosis')
-  );
+  return recheck.isAwaitingImaging && !laterEntries.some(({ kind }) => kind === 'test');
 }
 
 function getDiseaseKey({ diagnosis, note }: DiagnosisEntry): string {
