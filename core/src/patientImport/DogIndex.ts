@@ -34,6 +34,14 @@ function canBeSameDog({ practiceId, birthDate }: Patient, values: RowValues): bo
   return birthDate === null || values.birthDate === undefined || birthDate === values.birthDate;
 }
 
+/** An ID that differs in its leading zeros needs the birth date, or else the owner, not to differ. */
+function isConsistentWithRow({ birthDate, ownerLabel }: Patient, values: RowValues): boolean {
+  if (birthDate !== null && values.birthDate !== undefined) return birthDate === values.birthDate;
+  return (
+    ownerLabel === '' || getNameKey(ownerLabel) === getNameKey(values.ownerLabel ?? ownerLabel)
+  );
+}
+
 /** Finds the stored dogs that a row may describe. */
 export class DogIndex {
   private readonly dogsByThrumId: Map<string, StoredDog[]>;
@@ -52,11 +60,14 @@ export class DogIndex {
     this.dogsByNameAndOwner = groupDogs(dogs, getNameAndOwnerKey);
   }
 
-  findById({ thrumId = '', practiceId = '' }: RowValues): StoredDog[] {
+  findById(values: RowValues): StoredDog[] {
+    const { thrumId = '', practiceId = '' } = values;
     return (
       this.dogsByThrumId.get(thrumId) ??
       this.dogsByPracticeId.get(practiceId.toLowerCase()) ??
-      this.dogsByUnpaddedId.get(getUnpaddedId(practiceId)) ??
+      this.dogsByUnpaddedId
+        .get(getUnpaddedId(practiceId))
+        ?.filter(({ patient }) => isConsistentWithRow(patient, values)) ??
       []
     );
   }

@@ -78,9 +78,14 @@ function matchChangedRow(
   return { question: askSameName(rowNumber, values.name) };
 }
 
+function hasSameStatus({ patient }: StoredDog, { values }: ValueRow): boolean {
+  return Boolean(patient.archive) === Boolean(values.archive);
+}
+
 /**
  * Adds each row's outcome to plan, or returns the first open question. Each stored dog matches at
- * most one row, and a row that equals a dog has priority.
+ * most one row. Owners reuse names, so a row with the dog's ID has priority, then one that is archived
+ * exactly when the dog is, then one that equals the dog.
  */
 export function matchRows(
   rows: ValueRow[],
@@ -103,9 +108,16 @@ export function matchRows(
   const dogsWithListedId = new Set(
     searches.flatMap(({ isMatchedById, dogs }) => (isMatchedById ? dogs : [])),
   );
+  const dogsWithListedStatus = new Set(
+    searches.flatMap(({ row, dogs }) => dogs.filter((dog) => hasSameStatus(dog, row))),
+  );
+  const isReservedForOtherRow = (dog: StoredDog, row: ValueRow): boolean =>
+    dogsWithListedId.has(dog) || (dogsWithListedStatus.has(dog) && !hasSameStatus(dog, row));
   const claimedDogs = new Set<StoredDog>();
-  const listCandidates = ({ dogs, isMatchedById }: (typeof searches)[number]): StoredDog[] =>
-    dogs.filter((dog) => !claimedDogs.has(dog) && (isMatchedById || !dogsWithListedId.has(dog)));
+  const listCandidates = ({ row, dogs, isMatchedById }: (typeof searches)[number]): StoredDog[] =>
+    dogs.filter(
+      (dog) => !claimedDogs.has(dog) && (isMatchedById || !isReservedForOtherRow(dog, row)),
+    );
 
   const changedSearches = searches.filter((search) => {
     const equalDog = listCandidates(search).find(

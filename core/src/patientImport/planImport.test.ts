@@ -145,8 +145,20 @@ describe('a new dog', () => {
     { Inactive: 'false' },
     { Status: 'Active' },
     { 'Client status': 'Inactive' },
+    { Status: 'Active', 'Inactive since': '2020-03-14' },
   ])('is not archived for %j', (cells) => {
     expect(planRow(cells).plan.additions).toMatchObject([{ archive: null }]);
+  });
+
+  it.each([
+    [{ Deceased: 'No' }, 'Date of death “01/01/00”, but it is not marked deceased'],
+    [{ DOB: '2017-03-14' }, 'Date of death “01/01/00” is before the date of birth'],
+  ])('is skipped when %j contradicts its date of death', (cells, reason) => {
+    const options = { answers: { dateOrder: 'dmy' } };
+
+    const { plan } = planRow({ ...cells, 'Date of death': '01/01/00' }, options);
+
+    expect(plan).toMatchObject({ additions: [], skippedRows: [{ reason }] });
   });
 
   it.each([
@@ -263,7 +275,28 @@ describe('a stored dog', () => {
   });
 
   it('is found by an ID whose leading zero a spreadsheet dropped, and keeps the zero', () => {
-    expect(getChanges({ ID: '517', Owner: 'Lee' })).toEqual([{ ownerLabel: 'Lee' }]);
+    expect(getChanges({ ID: '517', Owner: 'Lee', DOB: rex.birthDate })).toEqual([
+      { ownerLabel: 'Lee' },
+    ]);
+  });
+
+  it.each([{ Owner: 'Lee' }, { DOB: '2021-05-20' }])(
+    'is another dog than a namesake with ID 517 and %j',
+    (cells) => {
+      const { plan } = planRow({ ID: '517', Name: 'Rex', ...cells }, { patients: [rex] });
+
+      expect(plan).toMatchObject({ additions: [{ practiceId: '517' }], updates: [] });
+    },
+  );
+
+  it('is not archived by the row of its owner’s earlier dog of that name', () => {
+    const text = 'ID,Name,Owner,Weight kg,Status\n1,Rex,Patel,30,Deceased\n2,Rex,Patel,9,Active';
+    const options = { patients: [{ ...rex, practiceId: '' }], answers: { sameName: 'same' } };
+
+    const { plan } = planText(text, options);
+
+    expect(plan.updates.map(({ changes }) => changes)).toEqual([{ practiceId: '2' }]);
+    expect(plan.additions).toMatchObject([{ practiceId: '1', archive: { reason: 'died' } }]);
   });
 
   it('regains a leading zero that an earlier file lacked', () => {

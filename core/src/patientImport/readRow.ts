@@ -166,21 +166,35 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
       'is not a possible date',
     );
 
-  function readArchive(): RowValues['archive'] {
+  function readFlagStatus([field, setStatus, clearedStatus]: (typeof FLAG_STATUSES)[number]):
+    PatientStatus | undefined {
+    return readField(field, (text) => {
+      const isSet = parseFlag(text);
+      if (isSet === null) return parseStatus(text);
+      return isSet ? setStatus : clearedStatus;
+    });
+  }
+
+  function readArchive(birthDate = ''): RowValues['archive'] {
+    const [deceasedStatus, ...flagStatuses] = FLAG_STATUSES.map(readFlagStatus);
     const deathDate = readDate('deathDate');
-    if (deathDate !== undefined) return { date: deathDate, reason: 'died' };
+    if (deathDate !== undefined) {
+      // Some programs write a default date for a living dog.
+      const deathText = `Date of death ${quoteCell(texts.deathDate)}`;
+      if (deceasedStatus === 'active')
+        throw new RowError(`${deathText}, but it is not marked deceased`);
+      if (deathDate < birthDate) throw new RowError(`${deathText} is before the date of birth`);
+      return { date: deathDate, reason: 'died' };
+    }
+    const recordStatuses = [readField('status', parseStatus), ...flagStatuses];
+    // A record that is active again can keep the date on which it was made inactive.
     const archiveDate = readDate('archiveDate');
-    const statuses: (PatientStatus | null | undefined)[] = [
-      archiveDate === undefined ? null : 'other',
+    const isDatedArchive = archiveDate !== undefined && !recordStatuses.includes('active');
+    const statuses = [
+      isDatedArchive ? 'other' : null,
       parseStatus(texts.archiveReason),
-      readField('status', parseStatus),
-      ...FLAG_STATUSES.map(([field, setStatus, clearedStatus]) =>
-        readField(field, (text) => {
-          const isSet = parseFlag(text);
-          if (isSet === null) return parseStatus(text);
-          return isSet ? setStatus : clearedStatus;
-        }),
-      ),
+      deceasedStatus,
+      ...recordStatuses,
     ];
     const reason = ARCHIVE_REASONS.find((archiveReason) => statuses.includes(archiveReason));
     return reason && { date: archiveDate ?? today, reason };
@@ -211,6 +225,6 @@ export function readRow(texts: RowTexts, format: RowFormat): RowValues {
     weightKg: readField('weight', () => parseWeight(texts, format)),
     ownerLabel: readText('ownerLabel'),
     notes: readText('notes'),
-    archive: readArchive(),
+    archive: readArchive(birthDate),
   };
 }
