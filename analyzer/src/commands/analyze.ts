@@ -13,9 +13,12 @@ import { createAnalyzerPool } from '../pool/analyzerPool';
 import { readAudioFile } from '../readWavFile';
 import { resolveArgumentPath, runCommand } from './commandLine';
 
+const ASSUMED_DOG = 'an adult dog of up to 20 kg with no heart failure';
+
 const USAGE = `Usage: npm run analyze -- [--site SITE] [--json] FILE...
 
 Grades the murmur in each WAV, M4A, MP3, FLAC, Ogg or AIFF file of 5 to 120 seconds.
+Cause and stage assume ${ASSUMED_DOG}.
 
   --site SITE  ${siteSchema.options.join(', ')}; the default is mitral
   --json       Prints one JSON object a line
@@ -35,7 +38,7 @@ function describeResult(result: FileResult): string {
     ? [
         `grade ${result.levineGrade}/6 ${result.murmurTiming} murmur`,
         `cause: ${ETIOLOGY_LABELS[result.etiology].toLowerCase()}`,
-        `stage ${result.acvimStage}`,
+        `${result.acvimStage === 'indeterminate' ? '' : 'probable '}stage ${result.acvimStage}`,
       ]
     : ['grade 0/6', 'no murmur'];
   const rhythm = `rhythm: ${RHYTHM_LABELS[result.rhythm ?? 'undetermined'].toLowerCase()}`;
@@ -82,5 +85,6 @@ await runCommand(USAGE, async () => {
   await analyzer.close?.();
   if (!values.json) {
     console.log(`\n${DISCLAIMER} ${VALIDATION_NOTE}`);
+    console.log(`They assume the ${inputs.site} site, and ${ASSUMED_DOG}.`);
   }
 });

@@ -57,6 +57,12 @@ describe('npm run analyze', () => {
     ]);
   });
 
+  it('calls the stage probable, and states what it assumes', () => {
+    expect(runScript('analyze', 'loud.wav').stdout).toMatch(
+      /probable stage B2.*assume the mitral site, and an adult dog of up to 20 kg/s,
+    );
+  });
+
   it('refuses a file that would take gigabytes to decode, and replaces the worker that it ends', () => {
     expect(runScript('analyze', HUGE_FRAME_PATH)).toMatchObject({
       status: 1,

@@ -86,6 +86,7 @@ describe('parseClinicCsv', () => {
     ['a.wav,mitral,1,Rex,Kim', /Row 1: column 5 .* header/],
     ['file,site,grade', /no rows/],
     ['', /no rows/],
+    ['PK\x03\x04,"', /ZIP archive or a workbook/],
   ])('rejects %j', (csvText, expectedMessage) => {
     expect(() => parseText(csvText)).toThrow(expectedMessage);
   });

@@ -27,6 +27,7 @@ const HEADER_PATTERNS: Record<Column, RegExp[]> = {
     /^name$/,
   ],
 };
+const ZIP_SIGNATURE = 'PK\x03\x04';
 /** What a decoder writes for a byte that is not valid in its encoding. */
 const REPLACEMENT_CHARACTER = '\ufffd';
 
@@ -78,6 +79,9 @@ function findColumnIndices(header: string[]): number[] {
 
 /** Returns the text of each row by column, from a CSV file in UTF-8 or UTF-16. */
 export function parseGradeRows(csvBytes: Uint8Array): GradeRow[] {
+  if (String.fromCharCode(...csvBytes.subarray(0, ZIP_SIGNATURE.length)) === ZIP_SIGNATURE) {
+    throw new Error('The file is a ZIP archive or a workbook. Unzip it, or save it as CSV.');
+  }
   const rows = selectRows(csvBytes);
   const firstCells = rows.at(0)?.cells ?? [];
   // A row of data holds a file name with an extension.
