@@ -53,6 +53,8 @@ export interface ServerOptions {
   redirectUris?: string[];
   /** Admits only people with an invite code, and no new clinic. */
   isSignUpClosed?: boolean;
+  /** Part of the key of access receipts, which backups then do not hold. */
+  receiptSecret?: string;
   /** Named on the privacy page. */
   operator?: Operator;
   maxPendingAnalyses?: number;
@@ -70,7 +72,7 @@ export interface ServerOptions {
 /** Migrates the database and returns a server that still accepts hooks and plugins. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
   const { databaseUrl, analyzer, maxPendingAnalyses, redirectUris = [APP_REDIRECT_URI] } = options;
-  const { isSignUpClosed = false, operator = {} } = options;
+  const { isSignUpClosed = false, operator = {}, receiptSecret = '' } = options;
   await migrateDatabase(databaseUrl);
 
   const server = Fastify({
@@ -119,13 +121,13 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   server.register(healthRoutes);
   server.register(opinionPageRoutes);
-  server.register(publicReceiptRoutes);
+  server.register(publicReceiptRoutes, { receiptSecret });
   server.register(authRoutes, { redirectUris, isSignUpClosed, operator });
   server.register(async (authenticatedScope) => {
     authenticatedScope.addHook('onRequest', authenticateRequest);
     await authenticatedScope.register(meRoutes, { isSignUpClosed });
     await authenticatedScope.register(clinicRoutes);
-    await authenticatedScope.register(receiptRoutes);
+    await authenticatedScope.register(receiptRoutes, { receiptSecret });
     await authenticatedScope.register(analysisRoutes, { analyzer, maxPendingAnalyses });
     await authenticatedScope.register(patientRoutes);
     await authenticatedScope.register(visitRoutes);

@@ -26,6 +26,7 @@ const environmentSchema = z.object({
   REDIRECT_URIS: createListSchema(z.url()).optional(),
   TRUSTED_PROXIES: createListSchema(proxySchema).optional(),
   SIGN_UP: z.enum(['open', 'closed']).default('open'),
+  RECEIPT_SECRET: z.string().min(32).optional(),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_CONTACT: z.string().optional(),
   ANALYSIS_WORKERS: countSchema.optional(),

@@ -16,6 +16,7 @@ export async function startServer(variables: NodeJS.ProcessEnv): Promise<Fastify
       redirectUris: environment.REDIRECT_URIS,
       trustedProxies: environment.TRUSTED_PROXIES,
       isSignUpClosed: environment.SIGN_UP === 'closed',
+      receiptSecret: environment.RECEIPT_SECRET,
       operator: { name: environment.OPERATOR_NAME, contact: environment.OPERATOR_CONTACT },
       analyzer,
       maxPendingAnalyses: environment.MAX_PENDING_ANALYSES,

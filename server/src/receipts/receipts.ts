@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHmac, randomBytes, randomUUID } from 'node:crypto';
 import { storedSettingsSchema } from '@thrum/core/clinic';
 import { roleSchema, type User } from '@thrum/core/records';
 import { subDays } from 'date-fns/subDays';
@@ -65,11 +65,15 @@ const receiptSchema = z.object({
 /** Who could open a clinic at issuedAt. Phones keep it encrypted, so that it outlives a restore. */
 export type Receipt = z.infer<typeof receiptSchema>;
 
-async function readKey(database: Queryable): Promise<{ key: Buffer; fingerprint: string }> {
+/** The key depends on secret, so that a copy of the database is not enough to forge a receipt. */
+async function readKey(
+  database: Queryable,
+  secret: string,
+): Promise<{ key: Buffer; fingerprint: string }> {
   const [{ receiptKey, fingerprint }] = await database
     .select({ receiptKey: serverKeys.receiptKey, fingerprint: CURRENT_DATABASE_FINGERPRINT })
     .from(serverKeys);
-  return { key: Buffer.from(receiptKey, 'hex'), fingerprint };
+  return { key: createHmac('sha256', receiptKey).update(secret).digest(), fingerprint };
 }
 
 async function listReceiptMembers(
@@ -106,9 +110,10 @@ async function listReceiptRemovals(
 /** Returns the encrypted receipt. Also forgets the receipts that are past their retention. */
 export async function issueReceipt(
   database: Queryable,
+  secret: string,
   { id: holderId, clinicId }: User,
 ): Promise<string> {
-  const { key, fingerprint } = await readKey(database);
+  const { key, fingerprint } = await readKey(database, secret);
   const [clinic] = await database.select().from(clinics).where(eq(clinics.id, clinicId));
   if (clinic === undefined) throw createClinicChangedError();
   // Parsing strips the columns that receiptSchema does not name.
@@ -132,9 +137,13 @@ export async function issueReceipt(
   return Buffer.concat([iv, ciphertext, cipher.getAuthTag()]).toString('base64url');
 }
 
-/** Throws 422 unless issueReceipt returned encryptedText under this database's key. */
-export async function decryptReceipt(database: Queryable, encryptedText: string): Promise<Receipt> {
-  const { key } = await readKey(database);
+/** Throws 422 unless issueReceipt returned encryptedText for this database and secret. */
+export async function decryptReceipt(
+  database: Queryable,
+  secret: string,
+  encryptedText: string,
+): Promise<Receipt> {
+  const { key } = await readKey(database, secret);
   const bytes = Buffer.from(encryptedText, 'base64url');
   try {
     const iv = bytes.subarray(0, IV_BYTE_COUNT);

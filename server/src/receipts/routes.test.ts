@@ -7,7 +7,7 @@ import {
   startTestServer,
 } from '../testing';
 
-const server = await startTestServer();
+const server = await startTestServer({ receiptSecret: 'the secret of the live server' });
 afterAll(() => server.close());
 
 const NEW_PASSWORD = 'a new password';
@@ -137,6 +137,14 @@ describe('POST /auth/access-receipt', () => {
 
     expect(await response.json()).toEqual({ isRevoked: false });
     expect((await vet.sendRequest('GET', '/me')).status).toBe(200);
+  });
+
+  it('answers 422 to a receipt from a server that has the database and not the secret', async () => {
+    const otherServer = await startTestServer({ database: server.database });
+    onTestFinished(() => otherServer.close());
+    const receipt = await fetchReceipt(await signIn(otherServer.url, vet.credentials));
+
+    expect((await sendReceipt(receipt)).status).toBe(422);
   });
 
   it.each([

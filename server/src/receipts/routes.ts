@@ -7,7 +7,14 @@ import { decryptReceipt, issueReceipt } from './receipts';
 /** A member takes about 600 bytes of a receipt, and a former member about 150. */
 const MAX_RECEIPT_BYTES = 512 * 1024;
 
-export const receiptRoutes: FastifyPluginAsyncZod = async (server) => {
+interface ReceiptRouteOptions {
+  receiptSecret: string;
+}
+
+export const receiptRoutes: FastifyPluginAsyncZod<ReceiptRouteOptions> = async (
+  server,
+  { receiptSecret },
+) => {
   server.get(
     '/access-receipt',
     {
@@ -17,13 +24,16 @@ export const receiptRoutes: FastifyPluginAsyncZod = async (server) => {
       },
     },
     async ({ profile }) => ({
-      receipt: await issueReceipt(server.database, requireMember(profile)),
+      receipt: await issueReceipt(server.database, receiptSecret, requireMember(profile)),
     }),
   );
 };
 
 /** Needs no token, because a restore signs everyone out and only the server can write a receipt. */
-export const publicReceiptRoutes: FastifyPluginAsyncZod = async (server) => {
+export const publicReceiptRoutes: FastifyPluginAsyncZod<ReceiptRouteOptions> = async (
+  server,
+  { receiptSecret },
+) => {
   const { database } = server;
   server.post(
     '/auth/access-receipt',
@@ -37,7 +47,7 @@ export const publicReceiptRoutes: FastifyPluginAsyncZod = async (server) => {
       },
     },
     async ({ body }) => {
-      const receipt = await decryptReceipt(database, body.receipt);
+      const receipt = await decryptReceipt(database, receiptSecret, body.receipt);
       await applyReceipt(database, receipt);
       return { isRevoked: await isHolderRevoked(database, receipt) };
     },
