@@ -33,7 +33,7 @@ export const clinicSchema = z.object({
 export type Clinic = z.infer<typeof clinicSchema>;
 
 /** The body of PUT /clinic. An omitted name or setting keeps its value. */
-export const clinicUpdateSchema = z.object({
+export const clinicUpdateSchema = z.strictObject({
   name: clinicNameSchema.optional(),
   settings: storedSettingsSchema.optional(),
 });
@@ -54,7 +54,7 @@ export const memberListSchema = z.object({
 export type MemberList = z.infer<typeof memberListSchema>;
 
 /** The body of PUT /clinic/members/:id. isClinicCreator moves that role from the caller. */
-export const memberUpdateSchema = z.object({
+export const memberUpdateSchema = z.strictObject({
   role: roleSchema.optional(),
   isClinicCreator: z.literal(true).optional(),
 });

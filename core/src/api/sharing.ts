@@ -12,8 +12,8 @@ const utcOffsetMinutesSchema = z.coerce
   .max(MAX_UTC_OFFSET_MINUTES)
   .default(0);
 
-/** The query of GET /clinic/export. patientId limits the export to one dog. */
-export const exportQuerySchema = z.object({
+/** The query of GET /clinic/export. Strict, since a misspelled patientId would export every dog. */
+export const exportQuerySchema = z.strictObject({
   patientId: idSchema.optional(),
   utcOffsetMinutes: utcOffsetMinutesSchema,
 });

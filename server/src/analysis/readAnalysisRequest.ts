@@ -26,7 +26,13 @@ async function readParts(
       fileBytes = await readUpload(request, part.file, maxByteCount);
     } else {
       const value = String(part.value).trim().toLowerCase();
-      if (value !== '') fields[part.fieldname] = value;
+      if (value === '') continue;
+      const name = part.fieldname;
+      if (Object.hasOwn(fields, name) && fields[name] !== value) {
+        const message = `${name}: expected one value, received ${fields[name]} and ${value}`;
+        throw new HttpError(422, 'invalid_request', message);
+      }
+      fields[name] = value;
     }
   }
   return { fileBytes, fields };

@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import { WAV_FIXTURE } from '@thrum/core/testing';
 import { AdmissionControl } from '../http/AdmissionControl';
-import { createClinic, signUp, startTestServer } from '../testing';
+import { createAnalysisForm, createClinic, signUp, startTestServer } from '../testing';
 import { TableLock } from '../testing/TableLock';
 
 const FILE_PART_HEADER =
@@ -79,6 +79,25 @@ describe('POST /analysis', () => {
 
     expect(response.status).toBe(422);
     expect((await response.json()).message).toContain(`${name}:`);
+  });
+
+  it('refuses a field in the query, naming it', async () => {
+    const form = createAnalysisForm(WAV_FIXTURE, {});
+
+    expect(await (await client.sendRequest('POST', '/analysis?weightKg=40', form)).json()).toEqual({
+      code: 'invalid_request',
+      message: expect.stringContaining('weightKg'),
+    });
+  });
+
+  it('refuses a field that has two values', async () => {
+    const form = createAnalysisForm(WAV_FIXTURE, { weightKg: '40' });
+    form.append('weightKg', '9');
+
+    expect(await (await client.sendRequest('POST', '/analysis', form)).json()).toEqual({
+      code: 'invalid_request',
+      message: 'weightKg: expected one value, received 40 and 9',
+    });
   });
 
   it('refuses an account with no clinic', async () => {

@@ -47,6 +47,8 @@ export const analysisRoutes: FastifyPluginAsyncZod<AnalysisRouteOptions> = async
       schema: {
         summary: 'Grade the murmur in a recording',
         consumes: ['multipart/form-data'],
+        // Ignoring ?weightKg=40 would change the stage unnoticed.
+        querystring: z.strictObject({}),
         response: { 200: analysisResponseSchema },
       },
       config: { documentedBody: analysisFieldsSchema.extend({ [ANALYSIS_AUDIO_FIELD]: z.file() }) },

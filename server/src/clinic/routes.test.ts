@@ -30,6 +30,10 @@ describe('PUT /clinic', () => {
     });
   });
 
+  it('refuses a setting that is outside settings', async () => {
+    expect((await vet.sendRequest('PUT', '/clinic', { weightUnit: 'lb' })).status).toBe(422);
+  });
+
   it.each([{ name: 'Sam’s Vets' }, { settings: { weightUnit: 'lb' } }])(
     'refuses %o from staff',
     async (update) => {
@@ -49,6 +53,10 @@ describe('PUT /clinic/members/:id', () => {
     await updateMember(vet, member, { role: 'vet' });
 
     expect(await member.fetchJson('GET', '/me')).toMatchObject({ role: 'vet' });
+  });
+
+  it('refuses an unknown field', async () => {
+    expect((await updateMember(vet, staff, { Role: 'vet' })).status).toBe(422);
   });
 
   it('invalidates the invites of a vet who becomes staff', async () => {

@@ -149,6 +149,7 @@ describe('GET /clinic/export', () => {
   it.each([
     ['?patientId=foreign', 404],
     ['?patientId=../x', 422],
+    ['?patient_id=foreign', 422],
     ['?utcOffsetMinutes=9999', 422],
   ])('answers %s with %i', async (query, expectedStatus) => {
     expect((await vet.sendRequest('GET', `/clinic/export${query}`)).status).toBe(expectedStatus);
