@@ -159,7 +159,7 @@ export const sessions = pgTable(
 export const serverKeys = pgTable('server_keys', {
   /** 32 bytes as hex. */
   receiptKey: text().primaryKey(),
-  /** Replaced when an access receipt proves that the database was rolled back in place. */
+  /** The time, in hex, at which an access receipt last proved a rollback in place. */
   rollbackId: uuid(),
 });
 

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { canManageClinic } from '@thrum/core/clinic';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { deleteUserSessions } from '../auth/sessions';
 import { recordActivities } from '../clinic/activity';
 import { lockClinic } from '../clinic/clinicLock';
@@ -20,16 +19,26 @@ import { runTransaction, type Database, type Queryable } from '../database/conne
 import { deleteAccount, isAccountDeleted } from '../me/deleteAccount';
 import { RECEIPT_RETENTION_DAYS, type Receipt } from './receipts';
 
-/** A disk snapshot keeps the fingerprint, so its sessions, invites and links are voided here. */
+/** The colon-separated parts of a fingerprint that precede its rollbackId. */
+const DATABASE_PART_COUNT = 4;
+const UUID_DIGIT_COUNT = 32;
+
+/**
+ * A disk snapshot keeps the fingerprint, so its sessions, invites and links are voided here. Rollback
+ * ids ascend: a receipt with an older one proves only a rollback that has been handled.
+ */
 async function changeFingerprintAfterRollback(
   database: Queryable,
-  receipt: Receipt,
+  { issuedAt, databaseFingerprint }: Receipt,
 ): Promise<void> {
-  if (receipt.issuedAt < subDays(new Date(), RECEIPT_RETENTION_DAYS)) return;
+  if (issuedAt < subDays(new Date(), RECEIPT_RETENTION_DAYS)) return;
+  const prefix = `${databaseFingerprint.split(':', DATABASE_PART_COUNT).join(':')}:`;
+  const isSameDatabase = sql`starts_with(${CURRENT_DATABASE_FINGERPRINT} || ':', ${prefix})`;
+  const isUnhandled = sql`${CURRENT_DATABASE_FINGERPRINT} collate "C" <= ${databaseFingerprint}`;
   await database
     .update(serverKeys)
-    .set({ rollbackId: randomUUID() })
-    .where(eq(CURRENT_DATABASE_FINGERPRINT, receipt.databaseFingerprint));
+    .set({ rollbackId: Date.now().toString(16).padStart(UUID_DIGIT_COUNT, '0') })
+    .where(and(isSameDatabase, isUnhandled));
 }
 
 /** Signs out whoever has signed in with the backup's password. */

@@ -120,6 +120,14 @@ describe('a receipt that a restore has lost', () => {
     expect(await fetchAfterSignIn(vet, '/clinic/invites')).toEqual({ invites: [] });
   });
 
+  it('voids the sessions of a disk snapshot that is rolled back twice', async () => {
+    await restoreAndSendReceipt(vet);
+
+    await restoreAndSendReceipt(await signIn(server.url, vet.credentials));
+
+    expect((await locum.sendRequest('GET', '/me')).status).toBe(401);
+  });
+
   it('signs nobody out after the first such receipt', async () => {
     const secondReceipt = await fetchReceipt(locum);
     await restoreAndSendReceipt(vet);
