@@ -54,7 +54,7 @@ export interface ServerOptions {
   /** Admits only people with an invite code, and no new clinic. */
   isSignUpClosed?: boolean;
   /** Part of the key of access receipts, which backups then do not hold. */
-  receiptSecret?: string;
+  receiptSecret: string;
   /** Named on the privacy page. */
   operator?: Operator;
   maxPendingAnalyses?: number;
@@ -72,7 +72,7 @@ export interface ServerOptions {
 /** Migrates the database and returns a server that still accepts hooks and plugins. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
   const { databaseUrl, analyzer, maxPendingAnalyses, redirectUris = [APP_REDIRECT_URI] } = options;
-  const { isSignUpClosed = false, operator = {}, receiptSecret = '' } = options;
+  const { isSignUpClosed = false, operator = {}, receiptSecret } = options;
   await migrateDatabase(databaseUrl);
 
   const server = Fastify({

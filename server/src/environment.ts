@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { Client } from 'pg';
 import { z } from 'zod';
 
 function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[], string> {
@@ -34,10 +36,10 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
+type Environment = z.infer<typeof environmentSchema>;
+
 /** An empty variable counts as unset. Throws an error that names every invalid variable. */
-export function parseEnvironment(
-  variables: Record<string, string | undefined>,
-): z.infer<typeof environmentSchema> {
+export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
   const entries = Object.entries(variables).map(([name, value]) => [
     name,
     value?.trim() || undefined,
@@ -46,4 +48,9 @@ export function parseEnvironment(
   if (!parseResult.success)
     throw new Error(`invalid environment\n${z.prettifyError(parseResult.error)}`);
   return parseResult.data;
+}
+
+/** Returns a value that no backup holds. The random one lasts only as long as this process. */
+export function getReceiptSecret({ RECEIPT_SECRET, DATABASE_URL }: Environment): string {
+  return RECEIPT_SECRET ?? (new Client(DATABASE_URL).password || randomUUID());
 }

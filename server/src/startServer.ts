@@ -1,7 +1,7 @@
 import { createAnalyzerPool } from '@thrum/analyzer/pool';
 import type { FastifyInstance } from 'fastify';
 import { createServer } from './createServer';
-import { parseEnvironment } from './environment';
+import { getReceiptSecret, parseEnvironment } from './environment';
 import { serveMetrics } from './metrics';
 
 /** Starts the server with the real analyzer and the settings in variables. */
@@ -16,7 +16,7 @@ export async function startServer(variables: NodeJS.ProcessEnv): Promise<Fastify
       redirectUris: environment.REDIRECT_URIS,
       trustedProxies: environment.TRUSTED_PROXIES,
       isSignUpClosed: environment.SIGN_UP === 'closed',
-      receiptSecret: environment.RECEIPT_SECRET,
+      receiptSecret: getReceiptSecret(environment),
       operator: { name: environment.OPERATOR_NAME, contact: environment.OPERATOR_CONTACT },
       analyzer,
       maxPendingAnalyses: environment.MAX_PENDING_ANALYSES,

@@ -14,6 +14,7 @@ export function createDevelopmentServer(
   previewUrls: string[],
 ): Promise<FastifyInstance> {
   return createServer({
+    receiptSecret: 'development',
     databaseUrl,
     publicUrl: `http://localhost:${API_PORT}`,
     analyzer: createAnalyzerPool(ANALYZER_WORKER_COUNT),

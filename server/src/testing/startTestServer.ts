@@ -22,6 +22,7 @@ export interface TestServer {
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const database = options.database ?? (await createTestDatabase());
   const server = await createServer({
+    receiptSecret: 'test',
     databaseUrl: database.url,
     publicUrl: 'http://127.0.0.1',
     analyzer: stubAnalyzer,
