@@ -28,7 +28,7 @@ const OWNER_FLAG_PATTERNS = {
   low_confidence: /an uncertain result/,
   base_not_assessed: /No result from the top of the heart/,
   mitral_not_assessed: /No result from the mitral valve/,
-  heart_disease: /Known heart disease|Diagnosis (?!Innocent|No heart).*(Next check|Check planned)/,
+  heart_disease: /Known heart disease|Diagnosis: (?!Innocent|No heart).*(Next check|Check planned)/,
   medication: /On heart medicine|As listed by/,
 };
 
@@ -109,7 +109,7 @@ describe('the list, the screens and both reports, for random dogs', () => {
 
       expect(colleague).toContain(`${getCauseHeading(assessment)} ${etiology.label}`);
       expect(colleague).toContain(`ACVIM stage ${stage.label}`);
-      expect(owner.includes(`Likely cause ${OWNER_CAUSES[etiology.value]}`)).toBe(isCausePrinted);
+      expect(owner.includes(`Likely cause: ${OWNER_CAUSES[etiology.value]}`)).toBe(isCausePrinted);
       expect(owner.match(/Stage (\w+):/)?.[1]).toBe(
         getStageHeading(assessment) === 'Confirmed stage' ? stage.value : undefined,
       );
