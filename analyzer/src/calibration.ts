@@ -10,6 +10,8 @@ export interface Calibration {
   /** Between these two atLeastGrade1 logits, confidence is low. */
   minBorderlineLogit: number;
   maxBorderlineLogit: number;
+  /** Over this maxPartLogit, confidence in grade 0 is low. */
+  maxNormalPartLogit: number;
   /** Maps the atLeastGrade1 logit to the probability of a murmur. */
   murmurModel: LogisticModel;
   /** Maps loudnessDb to the probability that a murmur, if any, is grade 3 or louder. */

@@ -2,7 +2,6 @@ import type { LowConfidenceReason } from '@thrum/core/records';
 import { mean } from 'simple-statistics';
 import type { Calibration } from './calibration';
 import type { HeartMeasurement } from './measurement';
-import { MAX_SOFT_LEVEL_DB } from './murmurLevel';
 import { isHeartRateUncertain } from './rhythmClassifier';
 
 /** The highest confidence that the app labels as low. */
@@ -12,14 +11,16 @@ const MAX_CONFIDENCE = 0.95;
 /** A heartbeat probability of 0.98. */
 const MIN_CERTAIN_HEARTBEAT_LOGIT = 4;
 /** Clear beats have a mean weight near 0.7. */
-const MIN_DISTINCT_WEIGHT = 0.12;
-/** A misplaced edge of S1 resembles a faint murmur, so one under this logit needs clearer beats. */
+const MIN_DISTINCT_WEIGHT = 0.2;
+/** A long S1 or its ringing can reach this atLeastGrade1 logit, but rarely misleads the segmenter. */
 const MAX_FAINT_MURMUR_LOGIT = 3.5;
-const MIN_FAINT_MURMUR_WEIGHT = 0.5;
-/** Noise at this systolicFloorDb can mask a murmur. */
-const MASKING_LEVEL_DB = -9;
-/** Breath noise lowers loudnessDb, so a murmur over this murmurLevelDb may then be grade 3. */
-const MAX_SOFT_LEVEL_WITH_BREATHING_DB = -12;
+const MIN_CONFIRMING_SEGMENTER_LOGIT = 1;
+/** Noise over this systolicFloorDb can mask a murmur, and lower its logit as far as the next value. */
+const MASKING_LEVEL_DB = -13;
+const MIN_MASKED_MURMUR_LOGIT = -2.5;
+/** Noise lowers loudnessDb more than the atLeastGrade3 logit, which is about 0 at the boundary. */
+const MIN_MASKED_LOUD_LOGIT = -1;
+const MIN_MASKED_LOUD_LEVEL_DB = -8;
 
 export interface Confidence {
   /** Probability that the class of the grade is right: absent, grade 1–2, or 3 and louder. */
@@ -54,16 +55,35 @@ function isSoft({ grade }: GradedMeasurement): boolean {
   return grade === 1 || grade === 2;
 }
 
-function hasWeakBeats(measurement: GradedMeasurement): boolean {
-  const { hasDoubtfulBeats, heartbeatLogit, intervals, logits } = measurement;
-  const isFaintMurmur = isSoft(measurement) && logits.atLeastGrade1 < MAX_FAINT_MURMUR_LOGIT;
-  const minWeight = isFaintMurmur ? MIN_FAINT_MURMUR_WEIGHT : MIN_DISTINCT_WEIGHT;
-  const meanWeight = mean(intervals.map(({ weight }) => weight));
-  return hasDoubtfulBeats || heartbeatLogit < MIN_CERTAIN_HEARTBEAT_LOGIT || meanWeight < minWeight;
+function hasWeakBeats({ hasDoubtfulBeats, heartbeatLogit, intervals }: GradedMeasurement): boolean {
+  return (
+    hasDoubtfulBeats ||
+    heartbeatLogit < MIN_CERTAIN_HEARTBEAT_LOGIT ||
+    mean(intervals.map(({ weight }) => weight)) < MIN_DISTINCT_WEIGHT
+  );
 }
 
-function mayBeLoud({ murmurLevelDb, hasBreathNoise }: GradedMeasurement): boolean {
-  return murmurLevelDb > (hasBreathNoise ? MAX_SOFT_LEVEL_WITH_BREATHING_DB : MAX_SOFT_LEVEL_DB);
+function mayMaskMurmur(measurement: GradedMeasurement): boolean {
+  const { grade, logits, hasBreathNoise, systolicFloorDb } = measurement;
+  const isNoisy = hasBreathNoise || systolicFloorDb > MASKING_LEVEL_DB;
+  return grade === 0 && isNoisy && logits.atLeastGrade1 > MIN_MASKED_MURMUR_LOGIT;
+}
+
+function isInconsistent(measurement: GradedMeasurement, calibration: Calibration): boolean {
+  return measurement.grade === 0
+    ? measurement.maxPartLogit > calibration.maxNormalPartLogit
+    : isSoft(measurement) && measurement.hasNormalStretch;
+}
+
+function isUnconfirmed(measurement: GradedMeasurement): boolean {
+  const isFaint = isSoft(measurement) && measurement.logits.atLeastGrade1 < MAX_FAINT_MURMUR_LOGIT;
+  return isFaint && measurement.segmenterMurmurLogit < MIN_CONFIRMING_SEGMENTER_LOGIT;
+}
+
+function mayBeLoud(measurement: GradedMeasurement): boolean {
+  const { logits, murmurLevelDb, hasBreathNoise } = measurement;
+  const mayBeMasked = hasBreathNoise || murmurLevelDb > MIN_MASKED_LOUD_LEVEL_DB;
+  return isSoft(measurement) && mayBeMasked && logits.atLeastGrade3 > MIN_MASKED_LOUD_LOGIT;
 }
 
 /** A rule that matches makes the confidence low, and the first gives the reason. */
@@ -71,11 +91,11 @@ const LOW_CONFIDENCE_RULES: Rule[] = [
   ['noise', ({ isDenoised }) => isDenoised],
   ['irregular_rhythm', ({ intervals }) => isHeartRateUncertain(intervals)],
   ['weak_beats', hasWeakBeats],
-  ['breathing', ({ grade, hasBreathNoise }) => grade === 0 && hasBreathNoise],
-  ['noise', ({ grade, systolicFloorDb }) => grade === 0 && systolicFloorDb > MASKING_LEVEL_DB],
-  ['inconsistent', (measurement) => isSoft(measurement) && measurement.hasNormalStretch],
-  ['borderline', (measurement) => isSoft(measurement) && mayBeLoud(measurement)],
+  ['noise', mayMaskMurmur],
   ['borderline', isBorderline],
+  ['inconsistent', isInconsistent],
+  ['borderline', isUnconfirmed],
+  ['borderline', mayBeLoud],
 ];
 
 /** A fault of the recording is the likelier cause of a doubt, and the user can correct it. */

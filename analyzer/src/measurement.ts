@@ -25,6 +25,7 @@ export interface HeartMeasurement extends MurmurEvidence, SystolicLevels {
   intervals: BeatInterval[];
   heartRateBpm: number;
   heartbeatLogit: number;
+  segmenterMurmurLogit: number;
   hasDoubtfulBeats: boolean;
   hasBreathNoise: boolean;
   hasLimitedBandwidth: boolean;
@@ -58,6 +59,7 @@ function measureBeats(
     intervals,
     heartRateBpm: Math.round(getHeartRateBpm(intervals)),
     heartbeatLogit: output.whole.heartbeatLogit,
+    segmenterMurmurLogit: output.segmenterMurmurLogit,
     ...evidence,
     ...levels,
     loudnessDb:
@@ -79,11 +81,12 @@ async function measureHeartSounds(
     samples.map((sample) => sample / (peak || 1)),
   );
   const durationSec = samples.length / NETWORK_SAMPLE_RATE_HZ;
-  const murmurLogit = output.whole.logits.atLeastGrade1;
+  const { heartbeatLogit, logits } = output.whole;
+  const evidence = { peak, durationSec, heartbeatLogit, murmurLogit: logits.atLeastGrade1 };
 
   function measureAttempt(decodedBeats: DecodedBeats, hasDoubtfulBeats: boolean): Measurement {
     const attempt = { intervals: decodedBeats.intervals, hasDoubtfulBeats, isDenoised };
-    const unreadableReason = findUnreadableReason({ peak, durationSec, murmurLogit, ...attempt });
+    const unreadableReason = findUnreadableReason({ ...evidence, ...attempt });
     return unreadableReason === null
       ? { ...measureBeats(output, decodedBeats), ...attempt }
       : { status: 'unreadable', unreadableReason };

@@ -1,13 +1,15 @@
 import type { TimeSpan } from '@thrum/core/waveform';
-import { sum } from 'simple-statistics';
+import { mean, sum } from 'simple-statistics';
 import type { MurmurLogits, NetworkOutput, SpanOutput } from './network';
 
 /** How far the loudness may lie from the network's estimate. */
-const MAX_DEVIATION_DB = 1.5;
+const MAX_DEVIATION_DB = 1;
 const MIN_CLEAN_STRETCH_SEC = 5;
 /** The highest of several stretches is high by chance, and more so the more there are. */
 const STRETCH_LOGIT_MARGIN = 1.5;
 const LOGIT_MARGIN_PER_LOG_COUNT = 0.3;
+/** A stretch may cause doubt on less evidence than it needs to decide the grade. */
+const DOUBTFUL_STRETCH_LOGIT_MARGIN = 1;
 const STRETCH_MARGIN_DB = 3;
 const MAX_NORMAL_STRETCH_LOGIT = -1;
 
@@ -21,6 +23,8 @@ export interface MurmurEvidence {
   murmurSpan: TimeSpan;
   /** Whether some stretch of clean beats holds no murmur. */
   hasNormalStretch: boolean;
+  /** The highest atLeastGrade1 logit of the whole recording and of its parts, clean or not. */
+  maxPartLogit: number;
 }
 
 /**
@@ -46,6 +50,16 @@ function getOverlapSec(first: TimeSpan, second: TimeSpan): number {
 function isCleanStretch(stretch: SpanOutput, intervals: TimeSpan[]): boolean {
   const cleanSec = sum(intervals.map((interval) => getOverlapSec(interval, stretch)));
   return cleanSec >= MIN_CLEAN_STRETCH_SEC && stretch.heartbeatLogit > 0;
+}
+
+/** Returns each stretch's discounted logit, and the mean of each run that spans half of them. */
+function listPartLogits(stretches: SpanOutput[]): number[] {
+  const logits = stretches.map((stretch) => stretch.logits.atLeastGrade1);
+  const runLength = Math.max(1, Math.floor((logits.length - 1) / 2));
+  const halfLogits = logits
+    .slice(runLength - 1)
+    .map((_, index) => mean(logits.slice(index, index + runLength)));
+  return [...halfLogits, ...logits.map((logit) => logit - DOUBTFUL_STRETCH_LOGIT_MARGIN)];
 }
 
 /**
@@ -77,6 +91,7 @@ export function selectMurmurEvidence(
     loudnessDb,
     maxLoudnessDb: Math.max(loudnessDb, whole.estimatedLoudnessDb + MAX_DEVIATION_DB),
     murmurSpan: { startSec: strongest.startSec, endSec: strongest.endSec },
+    maxPartLogit: Math.max(whole.logits.atLeastGrade1, ...listPartLogits(stretches)),
     hasNormalStretch: cleanStretches.some(
       ({ logits }) => logits.atLeastGrade1 < MAX_NORMAL_STRETCH_LOGIT,
     ),

@@ -47,6 +47,8 @@ export interface NetworkOutput {
   framePowers: Float32Array;
   hasBreathNoise: boolean;
   hasLimitedBandwidth: boolean;
+  /** The segmenter's own log-odds of a murmur. Unlike logits, it needs no correct phases. */
+  segmenterMurmurLogit: number;
   whole: SpanOutput;
   /** Overlapping spans of equal length that cover the recording. */
   stretches: SpanOutput[];
@@ -124,6 +126,7 @@ export async function runNetworks(
     framePowers: framePowers.data as Float32Array,
     hasBreathNoise: breathingLogit > 0,
     hasLimitedBandwidth: limitedBandwidthLogit > 0,
+    segmenterMurmurLogit: averageOutput(outputs, 'segmenterMurmurLogit')[0],
     whole,
     stretches,
   };

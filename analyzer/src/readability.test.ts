@@ -35,6 +35,7 @@ describe('findUnreadableReason', () => {
     ],
     ['a murmur at a fixed rate', null, FIXED_RATE_MURMUR],
     ['the same when doubtful', 'no_heartbeat', { ...FIXED_RATE_MURMUR, hasDoubtfulBeats: true }],
+    ['the same when unverified', 'no_heartbeat', { ...FIXED_RATE_MURMUR, heartbeatLogit: 0 }],
     ['33 bpm', 'heart_rate_out_of_range', { intervals: createIntervals(8, 1.8) }],
     ['300 bpm', 'heart_rate_out_of_range', { intervals: createIntervals(70, 0.2) }],
   ])('classifies %s as %s', (_, expectedReason, evidence) => {

@@ -16,10 +16,12 @@ const MIN_WEIGHTED_SEC = 0.5;
  * Each further attempt finds more false beats in noise, and so needs a higher fraction.
  */
 const MIN_WEIGHTED_FRACTIONS = { clear: 0.03, doubtful: 0.14, denoised: 0.3 };
+/** Under this heartbeatLogit, even beats that the segmenter finds clear count as doubtful. */
+const MIN_VERIFIED_LOGIT = 2;
 /** Little of a 5 s recording lies between two complete beats when the rate is slow. */
 const MIN_BEATS_SEC = 2.8;
-/** A machine's intervals vary only by the decoder's error, which is one frame. */
-const MAX_MECHANICAL_DEVIATION_SEC = 0.016;
+/** A machine's intervals vary only by the decoder's error, which is under one frame. */
+const MAX_MECHANICAL_DEVIATION_SEC = 0.0125;
 /** The canine range of 40–260 bpm, widened by the 5% error of the measurement. */
 const MIN_HEART_RATE_BPM = 38;
 const MAX_HEART_RATE_BPM = 273;
@@ -30,22 +32,30 @@ interface ReadabilityEvidence {
   intervals: BeatInterval[];
   /** The atLeastGrade1 logit of the whole recording. */
   murmurLogit: number;
+  heartbeatLogit: number;
   hasDoubtfulBeats: boolean;
   isDenoised: boolean;
 }
 
+function getBeatQuality(evidence: ReadabilityEvidence): keyof typeof MIN_WEIGHTED_FRACTIONS {
+  if (evidence.isDenoised) {
+    return 'denoised';
+  }
+  const isDoubtful = evidence.hasDoubtfulBeats || evidence.heartbeatLogit < MIN_VERIFIED_LOGIT;
+  return isDoubtful ? 'doubtful' : 'clear';
+}
+
 function isTooNoisy(evidence: ReadabilityEvidence): boolean {
-  const decoding = evidence.hasDoubtfulBeats ? 'doubtful' : 'clear';
-  const minFraction = MIN_WEIGHTED_FRACTIONS[evidence.isDenoised ? 'denoised' : decoding];
+  const minFraction = MIN_WEIGHTED_FRACTIONS[getBeatQuality(evidence)];
   const minWeightedSec = Math.max(MIN_WEIGHTED_SEC, minFraction * evidence.durationSec);
   return sumWeightedDurationsSec(evidence.intervals) < minWeightedSec;
 }
 
 /** Noise bursts resemble a murmur that masks S1 and S2, but their rate is fixed. */
-function isMachine({ hasDoubtfulBeats, murmurLogit, intervals }: ReadabilityEvidence): boolean {
-  const durationsSec = intervals.map(({ startSec, endSec }) => endSec - startSec);
+function isMachine(evidence: ReadabilityEvidence): boolean {
+  const durationsSec = evidence.intervals.map(({ startSec, endSec }) => endSec - startSec);
   const hasFixedRate = standardDeviation(durationsSec) <= MAX_MECHANICAL_DEVIATION_SEC;
-  return hasDoubtfulBeats && murmurLogit > 0 && hasFixedRate;
+  return getBeatQuality(evidence) !== 'clear' && evidence.murmurLogit > 0 && hasFixedRate;
 }
 
 function isHeartRateOutOfRange({ intervals }: ReadabilityEvidence): boolean {

@@ -22,6 +22,8 @@ function createMeasurement(audibleGrade, timing = 'systolic') {
     loudnessDb: [0, 2, 4, 15, 20][audibleGrade],
     systolicFloorDb: -20,
     heartbeatLogit: 10,
+    segmenterMurmurLogit: toLogit(audibleGrade >= 1),
+    maxPartLogit: toLogit(audibleGrade >= 1),
     logits: {
       atLeastGrade1: toLogit(audibleGrade >= 1),
       atLeastGrade2: toLogit(audibleGrade >= 2),
@@ -101,16 +103,13 @@ describe('createResponse', () => {
   });
 
   it.each([
-    ['noise', 0, { systolicFloorDb: -6 }],
     ['noise', 4, { isDenoised: true }],
-    ['breathing', 0, { hasBreathNoise: true }],
-    ['breathing', 2, { hasBreathNoise: true, murmurLevelDb: -10 }],
     ['weak_beats', 0, { heartbeatLogit: 3 }],
     ['weak_beats', 2, { hasDoubtfulBeats: true }],
     ['weak_beats', 4, { intervals: createIntervals([0.55], 0.1) }],
     ['limited_bandwidth', 0, { heartbeatLogit: 3, hasLimitedBandwidth: true }],
     ['inconsistent', 2, { hasNormalStretch: true }],
-    ['borderline', 2, { murmurLevelDb: -2 }],
+    ['inconsistent', 0, { maxPartLogit: 1 }],
   ])('gives the reason %s for grade %i with %o', (lowConfidenceReason, levineGrade, overrides) => {
     const measurement = { ...createMeasurement(levineGrade), ...overrides };
 
@@ -121,14 +120,33 @@ describe('createResponse', () => {
     });
   });
 
-  it('has low confidence in a faint murmur between beats that are only fairly clear', () => {
-    const measurement = { ...createFaintMeasurement(3), intervals: createIntervals([0.55], 0.4) };
+  it.each([
+    ['noise', { systolicFloorDb: -10 }],
+    ['breathing', { hasBreathNoise: true }],
+  ])('gives the reason %s when %o may mask a murmur', (expectedReason, overrides) => {
+    const measurement = { ...createFaintMeasurement(-2), maxPartLogit: -2, ...overrides };
 
-    expect(createResponse(measurement, createInputs()).lowConfidenceReason).toBe('weak_beats');
+    expect(createResponse(measurement, createInputs()).lowConfidenceReason).toBe(expectedReason);
   });
 
-  it('stays confident in a loud murmur under breath noise', () => {
-    const measurement = { ...createMeasurement(4), hasBreathNoise: true };
+  it.each([
+    ['borderline', { murmurLevelDb: -6 }],
+    ['breathing', { hasBreathNoise: true }],
+  ])('gives the reason %s when %o may hide that a murmur is loud', (expectedReason, overrides) => {
+    const measurement = { ...createMeasurement(2), ...overrides };
+    measurement.logits.atLeastGrade3 = -0.5;
+
+    expect(createResponse(measurement, createInputs()).lowConfidenceReason).toBe(expectedReason);
+  });
+
+  it('has low confidence in a faint murmur that the segmenter does not confirm', () => {
+    const measurement = { ...createFaintMeasurement(3), segmenterMurmurLogit: 0 };
+
+    expect(createResponse(measurement, createInputs()).lowConfidenceReason).toBe('borderline');
+  });
+
+  it.each([0, 4])('stays confident in an unambiguous grade %i under breath noise', (grade) => {
+    const measurement = { ...createMeasurement(grade), hasBreathNoise: true };
 
     expect(createResponse(measurement, createInputs()).lowConfidenceReason).toBeUndefined();
   });

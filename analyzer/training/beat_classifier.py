@@ -12,11 +12,14 @@ from spectrogram import BAND_COUNT
 CHANNEL_COUNT = 32
 MURMUR_TARGET_COUNT = len(Targets._fields)
 MURMUR_INPUT_COUNT = 2 * PHASE_COUNT + 1
+DETAILED_INPUT_COUNT = MURMUR_INPUT_COUNT + 2 * PHASE_COUNT + 1
 VERIFIER_INPUT_COUNT = 4 * PHASE_COUNT
 INPUT_NOISE_LEVEL = 0.05
 FLOOR_LOG_POWER = -3.2
 """14 dB below the heart sounds. It hides the normal ringing after S1, which a very quiet
 stethoscope reveals and which resembles a murmur."""
+LOW_FLOOR_LOG_POWER = -5.7
+"""25 dB below the heart sounds."""
 
 
 def apply_floor(levels: Tensor, floors: Tensor) -> Tensor:
@@ -43,6 +46,13 @@ def get_share_inputs(shares: Tensor) -> Tensor:
 
 def get_murmur_inputs(spectra: Tensor, shares: Tensor) -> Tensor:
     return torch.cat([get_phase_contrasts(spectra, FLOOR_LOG_POWER), get_share_inputs(shares)], 1)
+
+
+def get_detailed_inputs(beat: AverageBeat) -> Tensor:
+    """Adds fainter contrasts, and the deviations: a murmur varies more between beats than S1."""
+    faint_contrasts = get_phase_contrasts(beat.spectra, LOW_FLOOR_LOG_POWER)
+    murmur_inputs = get_murmur_inputs(beat.spectra, beat.shares)
+    return torch.cat([murmur_inputs, faint_contrasts, beat.deviations.sqrt() - 1], 1)
 
 
 def get_verifier_inputs(beat: AverageBeat) -> Tensor:

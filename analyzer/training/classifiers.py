@@ -7,17 +7,17 @@ from torch import Tensor, nn
 
 from average_beat import AverageBeat
 from beat_classifier import (
-    MURMUR_INPUT_COUNT,
+    DETAILED_INPUT_COUNT,
     MURMUR_TARGET_COUNT,
     VERIFIER_INPUT_COUNT,
     BeatClassifier,
-    get_murmur_inputs,
+    get_detailed_inputs,
     get_verifier_inputs,
 )
 from frame_classifier import FrameClassifier
 from loudness import LoudnessNetwork, LoudnessScale, get_group_contrasts_db
 
-BEAT_CLASSIFIER_COUNT = 3
+BEAT_CLASSIFIER_COUNT = 2
 
 
 class BeatOutput(NamedTuple):
@@ -34,7 +34,7 @@ class Classifiers(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.beat_classifiers = nn.ModuleList(
-            BeatClassifier(MURMUR_INPUT_COUNT, MURMUR_TARGET_COUNT)
+            BeatClassifier(DETAILED_INPUT_COUNT, MURMUR_TARGET_COUNT)
             for _ in range(BEAT_CLASSIFIER_COUNT)
         )
         self.frame_classifier = FrameClassifier()
@@ -44,7 +44,7 @@ class Classifiers(nn.Module):
 
     def classify_murmur(self, beat: AverageBeat) -> Tensor:
         """Returns [classifier, batch, target] logits."""
-        inputs = get_murmur_inputs(beat.spectra, beat.shares)
+        inputs = get_detailed_inputs(beat)
         return torch.stack([classifier(inputs) for classifier in self.beat_classifiers])
 
     def measure_loudness_db(self, beat: AverageBeat) -> tuple[Tensor, Tensor]:

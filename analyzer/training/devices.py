@@ -13,8 +13,10 @@ from signals import (
     get_times_sec,
     measure_envelope,
     measure_rms,
+    normalize_rms,
     sample_gain,
     sample_log_uniform,
+    smooth_signal,
     to_gain,
     to_sample_count,
 )
@@ -88,6 +90,25 @@ def add_reverberation(rng: Generator, samples: Signal) -> Signal:
     return apply_response(samples, 1 + fft.rfft(tail, len(samples)))
 
 
+def add_ringing(rng: Generator, samples: Signal) -> Signal:
+    """Adds a low resonance of the chest wall or the sensor, which carries S1 into systole."""
+    times_sec = get_times_sec(to_sample_count(0.3))
+    tail = np.sin(2 * np.pi * sample_log_uniform(rng, 22, 80) * times_sec)
+    response = fft.rfft(tail * np.exp(-times_sec / rng.uniform(0.02, 0.07)), len(samples))
+    ringing = normalize_rms(apply_response(samples, response))
+    return samples + ringing * measure_rms(samples) * sample_gain(rng, -10, 8)
+
+
+def add_gated_hiss(rng: Generator, samples: Signal) -> Signal:
+    """Adds hiss only while there is sound, as a noise gate or a simulator's sound samples do."""
+    envelope = measure_envelope(samples, 0.03)
+    floor, peak = np.quantile(envelope[::4], [0.15, 0.98]).tolist()
+    is_open = envelope > max(2.5 * floor, peak * sample_gain(rng, -40, -20))
+    hiss = generate_band_noise(rng, len(samples), sample_log_uniform(rng, 30, 400), 2000)
+    gains = smooth_signal(1.0 * is_open, 0.01) * peak * sample_gain(rng, -40, -10)
+    return np.asarray(samples + hiss * gains)
+
+
 def add_codec_noise(rng: Generator, samples: Signal) -> Signal:
     """Adds quantization noise that follows the level, as CVSD, mSBC and mu-law coding do."""
     envelope = measure_envelope(samples, sample_log_uniform(rng, 0.005, 0.06))
@@ -130,6 +151,7 @@ def distort_signal(rng: Generator, samples: Signal) -> Signal:
         (0.3, clip_peaks),
         (0.25, add_codec_noise),
         (0.3, add_reverberation),
+        (0.06, add_gated_hiss),
         (0.25, add_hiss),
         (0.07, quantize_samples),
     ]:

@@ -7,7 +7,13 @@ from typing import NamedTuple
 import numpy as np
 from numpy.random import Generator
 
-from devices import distort_signal, generate_device_response, has_limited_bandwidth
+from devices import (
+    add_gated_hiss,
+    add_ringing,
+    distort_signal,
+    generate_device_response,
+    has_limited_bandwidth,
+)
 from murmurs import add_murmur, generate_extra_sound
 from noises import (
     generate_breath_noise,
@@ -140,6 +146,10 @@ def add_extra_sound(rng: Generator, clip: Clip) -> Clip:
     return Clip(normalize_rms(clip.samples) + generate_extra_sound(rng, clip.phases), clip.phases)
 
 
+def generate_loud_rumble(rng: Generator) -> Signal:
+    return normalize_rms(generate_rumble(rng, SAMPLE_COUNT)) * sample_gain(rng, -12, 8)
+
+
 def generate_simulated_heart(rng: Generator, sources: Sources) -> Example:
     recording = sample_item(
         rng, sources.circor_normals if rng.random() < 0.7 else sources.cinc_normals
@@ -152,6 +162,10 @@ def generate_simulated_heart(rng: Generator, sources: Sources) -> Example:
     if rate_bpm < 160 and rng.random() < 0.25:
         clip = add_extra_sound(rng, clip)
     clip, targets = add_murmur(rng, clip) if rng.random() < 0.55 else (clip, ABSENT_TARGETS)
+    if rng.random() < 0.3:
+        clip = Clip(add_gated_hiss(rng, clip.samples), clip.phases)
+    if rng.random() < 0.3:
+        clip = Clip(normalize_rms(clip.samples) + generate_loud_rumble(rng), clip.phases)
     return Example(loop_one_beat(rng, clip) if rng.random() < 0.25 else clip, targets)
 
 
@@ -162,8 +176,8 @@ def generate_background(rng: Generator, sources: Sources) -> tuple[Signal, float
         noise = generate_noise(rng, SAMPLE_COUNT, sources.noise_clips)
         background += noise * sample_gain(rng, -32, 0)
     if rng.random() < 0.06:
-        background += normalize_rms(generate_rumble(rng, SAMPLE_COUNT)) * sample_gain(rng, -10, 8)
-    if rng.random() < 0.7:
+        background += generate_loud_rumble(rng)
+    if rng.random() < 0.66:
         return background, 0
     if rng.random() < 0.3:
         lung_clip = sample_item(rng, sources.lung_clips)
@@ -193,6 +207,8 @@ def degrade_example(rng: Generator, sources: Sources, example: Example) -> Examp
     samples = example.clip.samples
     is_other_device = rng.random() < 0.58
     is_bandwidth_limited = False
+    if rng.random() < 0.15:
+        samples = add_ringing(rng, samples)
     if is_other_device:
         response = generate_device_response(rng, SAMPLE_COUNT)
         samples = apply_response(samples, response)
@@ -219,7 +235,7 @@ def generate_real_example(rng: Generator, sources: Sources) -> Example:
 
 def generate_simulated_example(rng: Generator, sources: Sources) -> Example:
     example = generate_simulated_heart(rng, sources)
-    return degrade_example(rng, sources, example) if rng.random() < 0.7 else example
+    return degrade_example(rng, sources, example) if rng.random() < 0.55 else example
 
 
 def generate_joined_example(rng: Generator, sources: Sources) -> Example:
@@ -255,10 +271,10 @@ def generate_noise_example(rng: Generator, sources: Sources) -> Example:
 
 def generate_example(rng: Generator, sources: Sources) -> Example:
     generators = [
-        (0.55, generate_real_example),
-        (0.12, generate_plain_example),
-        (0.15, generate_simulated_example),
-        (0.02, generate_joined_example),
-        (0.16, generate_noise_example),
+        (0.53, generate_real_example),
+        (0.11, generate_plain_example),
+        (0.18, generate_simulated_example),
+        (0.03, generate_joined_example),
+        (0.15, generate_noise_example),
     ]
     return sample_weighted(rng, generators)(rng, sources)

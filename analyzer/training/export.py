@@ -43,6 +43,7 @@ class ExportedNetwork(nn.Module):
     output_names = (
         "stateProbabilities",
         "conditionLogits",
+        "segmenterMurmurLogit",
         "murmurLogits",
         "measuredLoudnessDb",
         "estimatedLoudnessDb",
@@ -59,7 +60,7 @@ class ExportedNetwork(nn.Module):
         """stretch_frames are [stretch, frame] indices into the one recording of log_powers.
 
         The last four outputs have a row for the whole recording, then one for each stretch. The
-        frame classifier, which costs the most, reads only the whole recording.
+        frame classifier's features, which cost the most, are extracted once for all rows.
         """
         segmentation = self.segmenter(log_powers)
         state_probabilities = segmentation.state_logits.softmax(2)
@@ -70,11 +71,16 @@ class ExportedNetwork(nn.Module):
         whole_beat, stretch_beats = compute_average_beat(frames), compute_average_beat(stretches)
         beats = AverageBeat(*map(torch.cat, zip(whole_beat, stretch_beats, strict=True)))
         beat_logits, *beat_outputs = self.classifiers(beats)
-        whole_logits = torch.cat([beat_logits[:, :1], self.classifiers.frame_classifier(frames)])
+        frame_classifier = self.classifiers.frame_classifier
+        features = frame_classifier.extract_features(frames)
+        whole_logits = frame_classifier.classify_features(frames, features)
+        stretch_logits = frame_classifier.classify_features(stretches, features[0][stretch_frames])
+        frame_logits = torch.cat([whole_logits, stretch_logits], 1)
         return (
             state_probabilities @ self.state_merger,
             segmentation.condition_logits,
-            torch.cat([whole_logits.mean(0), beat_logits[:, 1:].mean(0)]),
+            segmentation.murmur_logits,
+            torch.cat([beat_logits.mean(0, keepdim=True), frame_logits]).mean(0),
             *beat_outputs,
         )
 

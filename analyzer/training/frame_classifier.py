@@ -48,10 +48,13 @@ class FrameClassifier(nn.Module):
             nn.Linear(PHASE_COUNT * CHANNEL_COUNT, MURMUR_TARGET_COUNT),
         )
 
-    def forward(self, frames: AlignedFrames) -> Tensor:
-        """Returns [head, batch, target] logits."""
+    def extract_features(self, frames: AlignedFrames) -> Tensor:
+        """Returns [batch, frame, channel] features."""
         inputs = to_image(get_frame_inputs(frames))
-        features = to_sequence(upsample_frames(self.convolutions(inputs), FRAME_STRIDE, inputs))
+        return to_sequence(upsample_frames(self.convolutions(inputs), FRAME_STRIDE, inputs))
+
+    def classify_features(self, frames: AlignedFrames, features: Tensor) -> Tensor:
+        """Returns [head, batch, target] logits."""
         spectra = average_spectra(frames, (self.cell_gate(features) - frames.residuals).sigmoid())
         feature_weights = frames.phase_weights * self.frame_gate(features).sigmoid().transpose(1, 2)
         return torch.stack(
@@ -60,3 +63,6 @@ class FrameClassifier(nn.Module):
                 self.feature_head(average_by_phase(feature_weights, features)),
             ]
         )
+
+    def forward(self, frames: AlignedFrames) -> Tensor:
+        return self.classify_features(frames, self.extract_features(frames))

@@ -83,6 +83,16 @@ def generate_puffs(rng: Generator, sample_count: int, lung_clip: Signal, rate_hz
     return normalize_rms(texture * np.array(puffs[:sample_count]))
 
 
+def simulate_phone_recording(rng: Generator, samples: Signal, room_clip: Signal) -> Signal:
+    """Returns samples as a phone's microphone hears them: with no bass, a room and gain control."""
+    heart = normalize_rms(filter_samples(samples, 2, rng.uniform(80, 200), "highpass"))
+    room = normalize_rms(filter_samples(np.resize(room_clip, len(samples)), 2, 100, "highpass"))
+    hiss = rng.standard_normal(len(samples))
+    mixture = heart + room * sample_gain(rng, -24, -9) + hiss * sample_gain(rng, -30, -15)
+    recent_powers = signal.lfilter([0.002], [1, -0.998], mixture**2)
+    return np.asarray(np.tanh(mixture / np.sqrt(recent_powers + 0.5) / 3))
+
+
 def strike_surface(rng: Generator, sample_count: int, onsets_sec: Signal) -> Signal:
     """Returns a floor or a door as damped modes in a room. Each strike excites them differently."""
     times_sec = get_times_sec(to_sample_count(0.5))

@@ -40,10 +40,10 @@ SYSTOLIC_SHAPES: list[tuple[float, Shape]] = [
     (0.17, ([0.3, 0.7, 2.0, 2.3], [0, 1, 1, 0])),  # Plateau that begins inside S1
     (0.2, ([0.1, 0.35, 2.7, 3.0], [0, 1, 1, 0])),  # Pansystolic: covers S1 and S2
     (0.12, ([0.8, 1.4, 1.6, 2.1], [0, 1, 1, 0])),  # Crescendo-decrescendo
-    (0.08, ([1.1, 1.35, 1.6, 1.85], [0, 1, 1, 0])),  # Mid-systolic
+    (0.12, ([1.1, 1.35, 1.6, 1.85], [0, 1, 1, 0])),  # Mid-systolic
     (0.1, ([0.6, 1.0, 1.3, 2.0], [0, 1, 1, 0])),  # Decrescendo
     (0.07, ([0.9, 1.6, 2.0, 2.3], [0, 1, 1, 0])),  # Crescendo
-    (0.06, ([1.4, 1.65, 2.0, 2.3], [0, 1, 1, 0])),  # Late systolic
+    (0.08, ([1.4, 1.65, 2.0, 2.3], [0, 1, 1, 0])),  # Late systolic
 ]
 DIASTOLIC_SHAPES: list[tuple[float, Shape]] = [
     (0.3, ([2.5, 3.0, 3.15, 3.95], [0, 1, 0.9, 0])),  # Decrescendo of aortic regurgitation
@@ -51,7 +51,7 @@ DIASTOLIC_SHAPES: list[tuple[float, Shape]] = [
     (0.2, ([2.8, 3.08, 3.75, 3.92], [0, 1, 0.4, 0])),  # Holodiastolic decrescendo
     (0.08, ([2.8, 3.1, 3.85, 4.0], [0, 1, 1, 0])),  # Holodiastolic plateau
     (0.09, ([3.1, 3.3, 3.55, 3.8], [0, 1, 1, 0])),  # Mid-diastolic
-    (0.09, ([3.5, 3.8, 4.0, 4.4], [0, 0.6, 1, 0])),  # Presystolic crescendo
+    (0.16, ([3.6, 3.85, 4.0, 4.4], [0, 0.6, 1, 0])),  # Presystolic crescendo
     (0.09, ([3.1, 3.25, 3.65, 4.0, 4.4], [0, 0.8, 0.3, 1, 0])),  # Mitral stenosis
 ]
 
@@ -154,6 +154,9 @@ def add_murmur(rng: Generator, clip: Clip) -> tuple[Clip, Targets]:
     """The murmur is audible in clip. Noise that is added later may mask it, as in a clinic."""
     timing = sample_timing(rng, clip.phases)
     envelope = generate_envelope(rng, clip.phases, timing)
+    if timing == "diastolic" and rng.random() < 0.15:
+        # Aortic regurgitation often has a softer systolic murmur too.
+        envelope += generate_envelope(rng, clip.phases, "systolic") * sample_gain(rng, -18, -6)
     murmur = envelope * generate_turbulence(rng, len(envelope))
     level_db = measure_level_db(murmur, envelope, clip)
     min_db, max_db = LEVEL_RANGES_DB[timing]

@@ -36,6 +36,8 @@ class SegmenterOutput(NamedTuple):
     """[batch, frame, state]"""
     condition_logits: Tensor
     """[batch, condition], in the order of examples.Conditions."""
+    murmur_logits: Tensor
+    """[batch] log-odds of a murmur. Unlike the classifiers', they need no correct phases."""
 
 
 def average_locally(values: Tensor) -> Tensor:
@@ -88,6 +90,7 @@ class Segmenter(nn.Module):
         self.second_pass = UNetLevel((CHANNEL_COUNT, 64, 64))
         self.second_head = nn.Linear(CHANNEL_COUNT, FRAME_STRIDE * STATE_COUNT)
         self.condition_head = nn.Linear(CHANNEL_COUNT, CONDITION_COUNT)
+        self.murmur_head = nn.Linear(CHANNEL_COUNT, 1)
 
     def forward(self, log_powers: Tensor) -> SegmenterOutput:
         """log_powers are [batch, frame, band]."""
@@ -104,4 +107,5 @@ class Segmenter(nn.Module):
             first_logits.flatten(1, 2)[:, :frame_count],
             second_logits.flatten(1, 2)[:, :frame_count],
             self.condition_head(features.mean(1)),
+            self.murmur_head(features.mean(1))[:, 0],
         )

@@ -8,7 +8,7 @@ from torch.nn import functional
 
 from average_beat import align_frames
 from batches import NO_SITE, compute_binary_loss, find_rows, sample_crops, sample_rows, shift_bands
-from beat_classifier import get_murmur_inputs
+from beat_classifier import get_detailed_inputs
 from classifiers import Classifiers
 from fit_loudness_scale import MurmurSites, fit_loudness_scale
 from loudness import LoudnessScale, to_loud_logits
@@ -73,8 +73,11 @@ class FoldLosses:
 
     def compute_beat_loss(self, classifier: nn.Module) -> Tensor:
         rows = sample_rows(self.labelled_rows, BEAT_BATCH_SIZE)
-        beats = self.data.beats
-        inputs = get_murmur_inputs(shift_bands(beats.spectra[rows]), beats.shares[rows])
+        beats = self.data.select_beats(rows)
+        spectra, deviations = shift_bands(torch.cat([beats.spectra, beats.deviations], 1)).chunk(
+            2, 1
+        )
+        inputs = get_detailed_inputs(beats._replace(spectra=spectra, deviations=deviations))
         return self.compare_murmur_logits(classifier(inputs), rows)
 
     def compute_frame_loss(self) -> Tensor:

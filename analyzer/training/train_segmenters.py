@@ -21,9 +21,10 @@ from segmenter import Segmenter
 from stages import parse_data_directory, save_networks
 
 STEP_COUNT = 30_000
-BATCH_SIZE = 24
+BATCH_SIZE = 32
 FIRST_PASS_WEIGHT = 0.3
 CONDITION_WEIGHT = 0.1
+MURMUR_WEIGHT = 0.15
 
 
 def compute_loss(segmenter: Segmenter, examples: Examples, training_rows: Tensor) -> Tensor:
@@ -35,7 +36,9 @@ def compute_loss(segmenter: Segmenter, examples: Examples, training_rows: Tensor
         for logits in (output.first_pass_logits, output.state_logits)
     )
     condition_loss = compute_binary_loss(output.condition_logits, examples.conditions[rows])
-    return second_loss.lerp(first_loss, FIRST_PASS_WEIGHT) + CONDITION_WEIGHT * condition_loss
+    murmur_loss = compute_binary_loss(output.murmur_logits, examples.targets[rows, 0])
+    state_loss = second_loss.lerp(first_loss, FIRST_PASS_WEIGHT)
+    return state_loss + CONDITION_WEIGHT * condition_loss + MURMUR_WEIGHT * murmur_loss
 
 
 def main() -> None:

@@ -32,6 +32,7 @@ from speech import synthesize_speech_clips
 from stages import parse_data_directory
 
 SAMPLE_COUNT = to_sample_count(15)
+PHONE_SAMPLE_COUNT = to_sample_count(8)
 SEED = 1000
 TIMED_MURMUR_COUNT = 40
 NOISE_COUNT = 15
@@ -75,13 +76,17 @@ def generate_canine_entries(rng: Generator, sources: Sources) -> Iterator[Entry]
 
 
 def generate_degraded_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
-    """Adds panting to whole recordings, or removes their low frequencies."""
+    """Adds panting to whole recordings, removes their low frequencies, or simulates a phone."""
     for recording in sources.murmurs + sources.circor_normals[::6]:
         name, samples = recording.name, recording.samples
         lung_clip = sample_item(rng, sources.lung_clips)
         panting = held_out_sounds.generate_puffs(rng, len(samples), lung_clip, rng.uniform(3, 7))
         yield Entry("panting", name, samples + panting * to_gain(PANTING_LEVEL_DB))
         yield Entry("high-pass", name, held_out_sounds.filter_samples(samples, 4, 300, "highpass"))
+        excerpt, room_clip = samples[:PHONE_SAMPLE_COUNT], sample_item(rng, sources.noise_clips)
+        yield Entry(
+            "phone", name, held_out_sounds.simulate_phone_recording(rng, excerpt, room_clip)
+        )
 
 
 def generate_joined_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:

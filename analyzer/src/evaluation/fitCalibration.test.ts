@@ -18,7 +18,7 @@ const recordings = Array.from({ length: 4000 }, (_, index) => {
     fold: index % 5,
     hasMurmur,
     grade: hasMurmur ? murmurGrade : 0,
-    measurement: { status: 'done', logits: { atLeastGrade1 }, loudnessDb },
+    measurement: { status: 'done', logits: { atLeastGrade1 }, maxPartLogit: 0, loudnessDb },
   };
 });
 
@@ -39,14 +39,14 @@ describe('fitCalibration', () => {
     );
   });
 
-  it('sets the murmur threshold above 96% of normal recordings', () => {
+  it('sets the murmur threshold above 96.6% of normal recordings', () => {
     const normals = recordings.filter(({ hasMurmur }) => !hasMurmur);
 
     const negatives = normals.filter(
       ({ measurement }) => measurement.logits.atLeastGrade1 < murmurThreshold,
     );
 
-    expect(negatives.length / normals.length).toBeCloseTo(0.96);
+    expect(negatives.length / normals.length).toBeCloseTo(0.966);
   });
 
   it('gives soft and loud equal odds where the true probability is the share of loud murmurs', () => {

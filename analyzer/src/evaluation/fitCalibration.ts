@@ -8,9 +8,9 @@ import { balanceClasses, type Prediction } from './statistics';
 /** The mixture of devices, noise and canine timing that the probability of a murmur is fitted to. */
 export const CALIBRATION_KINDS = ['circor', 'cinc', 'canine', 'panting', 'high-pass'];
 /** The shares of normal CirCor recordings that lie under each threshold. */
-const TARGET_SPECIFICITY = 0.96;
-const MIN_BORDERLINE_QUANTILE = 0.89;
-const MAX_BORDERLINE_QUANTILE = 0.985;
+const TARGET_SPECIFICITY = 0.966;
+const MIN_BORDERLINE_QUANTILE = 0.91;
+const MAX_BORDERLINE_QUANTILE = 0.975;
 
 type MeasuredFold = Measured<FoldRecording>;
 
@@ -47,11 +47,15 @@ export function fitCalibration(recordings: MeasuredFold[]): Calibration {
   const normalScores = listMurmurExamples(circorRecordings)
     .filter(({ isPositive }) => !isPositive)
     .map(({ score }) => score);
+  const normalPartLogits = circorRecordings.flatMap(({ measurement, hasMurmur }) =>
+    measurement.status === 'done' && hasMurmur === false ? [measurement.maxPartLogit] : [],
+  );
   const murmurThreshold = quantile(normalScores, TARGET_SPECIFICITY);
   return {
     murmurThreshold,
     minBorderlineLogit: quantile(normalScores, MIN_BORDERLINE_QUANTILE),
     maxBorderlineLogit: quantile(normalScores, MAX_BORDERLINE_QUANTILE),
+    maxNormalPartLogit: quantile(normalPartLogits, MIN_BORDERLINE_QUANTILE),
     murmurModel: fitBalancedModel(
       listMurmurExamples(selectKinds(recordings, ...CALIBRATION_KINDS)),
     ),

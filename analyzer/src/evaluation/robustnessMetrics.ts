@@ -29,6 +29,10 @@ function isPredictedMurmur(recording: Scored): boolean {
   return getPredictedGrade(recording) > 0;
 }
 
+function isConfidentMurmur(recording: Scored): boolean {
+  return isConfident(recording) && isPredictedMurmur(recording);
+}
+
 function isGraded({ result }: Scored): boolean {
   return result !== null;
 }
@@ -64,10 +68,7 @@ export function getDegradationMetrics(recordings: ScoredFold[], kind: string): M
     ),
     'Detected murmurs still detected': estimateRate(murmurs, isPredictedMurmur),
     'Normal recordings given a murmur': estimateRate(normals, isPredictedMurmur),
-    'Normal recordings confidently given a murmur': estimateRate(
-      normals,
-      (normal) => isConfident(normal) && isPredictedMurmur(normal),
-    ),
+    'Normal recordings confidently given a murmur': estimateRate(normals, isConfidentMurmur),
   };
 }
 
@@ -111,6 +112,10 @@ export function getSweepMetrics(recordings: ScoredFold[]): Metrics {
       selectFromLevel(0),
       (recording) => getPredictedGrade(recording) >= 3,
     ),
+    'Murmurs at or over S1 and S2 confidently graded under 3': estimateRate(
+      selectFromLevel(0),
+      (recording) => isConfident(recording) && getPredictedGrade(recording) < 3,
+    ),
     'Continuous murmurs reported as continuous': estimateRate(
       selectKinds(audibleMurmurs, 'continuous'),
       isPredictedContinuous,
@@ -126,6 +131,7 @@ export function getSweepMetrics(recordings: ScoredFold[]): Metrics {
 export function getRobustnessTables(recordings: ScoredFold[]): Record<string, Metrics> {
   const cincRecordings = selectKinds(recordings, 'cinc');
   return {
+    'Simulated phone, all recordings': getRecordingMetrics(selectKinds(recordings, 'phone')),
     'Canine timing, simulated devices and noise': getRecordingMetrics(
       selectKinds(recordings, 'canine'),
     ),
@@ -133,11 +139,16 @@ export function getRobustnessTables(recordings: ScoredFold[]): Record<string, Me
     'Murmur in half of the recording': getDegradationMetrics(recordings, 'half'),
     'Four normal recordings joined': getDegradationMetrics(recordings, 'long'),
     '300 Hz high-pass': getDegradationMetrics(recordings, 'high-pass'),
+    'Simulated phone, 8 s': getDegradationMetrics(recordings, 'phone'),
     'Steady noise at −18 to 6 dB': getDegradationMetrics(recordings, 'masked'),
     'Murmur timing': getTimingMetrics(recordings),
     'Level sweeps': getSweepMetrics(recordings),
     'No heartbeat, given a grade': estimateBySource(selectKinds(recordings, 'noise'), isGraded),
     'CinC 2016 normals given a murmur': estimateBySource(cincRecordings, isPredictedMurmur),
+    'CinC 2016 normals confidently given a murmur': estimateBySource(
+      cincRecordings,
+      isConfidentMurmur,
+    ),
     'CinC 2016 normals graded': estimateBySource(cincRecordings, isGraded),
     'Mixture of devices, noise and canine timing': {
       'Calibration error of confidence': estimateCalibrationError(
