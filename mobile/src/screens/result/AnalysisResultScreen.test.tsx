@@ -397,13 +397,13 @@ describe('a recording without a grade', () => {
     expect(await screen.findByRole('switch', { name: /Noise cancellation/ })).toBeChecked();
   });
 
-  it('advises checking the stethoscope and noise cancellation for silence', async () => {
+  it('does not advise noise cancellation for silence', async () => {
     await renderResult(
       createExamFixture([['mitral', 'unreadable', { unreadableReason: 'silence' }]]),
     );
 
     expect(screen.getByText('Check that the stethoscope is on')).toBeOnTheScreen();
-    expect(screen.getByText('Record with noise cancellation on')).toBeOnTheScreen();
+    expect(screen.queryByText(/noise cancellation/)).toBeNull();
   });
 
   it('shows the deleted state for a deleted recording', async () => {
