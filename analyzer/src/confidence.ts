@@ -12,14 +12,17 @@ const MAX_CONFIDENCE = 0.95;
 const MIN_CERTAIN_HEARTBEAT_LOGIT = 4;
 /** Clear beats have a mean weight near 0.7. */
 const MIN_DISTINCT_WEIGHT = 0.2;
-/** A long S1 or its ringing can reach this atLeastGrade1 logit, but rarely misleads the segmenter. */
+/** A long or ringing S1 can reach this atLeastGrade1 logit. */
 const MAX_FAINT_MURMUR_LOGIT = 3.5;
+/** Such an S1 rarely reaches this segmenterMurmurLogit. */
 const MIN_CONFIRMING_SEGMENTER_LOGIT = 1;
-/** Noise over this systolicFloorDb can mask a murmur, and lower its logit as far as the next value. */
+/** Noise over this systolicFloorDb can mask a murmur. */
 const MASKING_LEVEL_DB = -13;
+/** The atLeastGrade1 logit of a masked murmur is rarely lower. */
 const MIN_MASKED_MURMUR_LOGIT = -2.5;
 /** Noise lowers loudnessDb more than the atLeastGrade3 logit, which is about 0 at the boundary. */
 const MIN_MASKED_LOUD_LOGIT = -1;
+/** The murmurLevelDb of a loud murmur under steady noise is rarely lower. */
 const MIN_MASKED_LOUD_LEVEL_DB = -8;
 
 export interface Confidence {
