@@ -110,6 +110,17 @@ describe('the deletion of a visit with a PDF and an unsent recording', () => {
     expect(await vet.audioStore.getRecordingAudio(unsentRecording.id)).toEqual(WAV_FIXTURE);
   });
 
+  it('returns both when the sync is interrupted after the refusal', async () => {
+    await setVisitNotes(vet, visitId, 'Cough');
+    await vet.sync.syncRecords();
+    nurse.onResponse = ({ config }) => config.url === '/patients' && throwNetworkError();
+
+    await nurse.sync.syncRecords();
+
+    expect(await nurse.database.repositories.reports.listReports(visitId)).toEqual([report]);
+    expect(nurse.sync.getStatus().unsentCount).toBeGreaterThan(0);
+  });
+
   it('deletes the files when the dog is deleted too', async () => {
     await nurse.patients.deletePatient(patientId);
 

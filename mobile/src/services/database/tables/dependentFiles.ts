@@ -111,7 +111,8 @@ export async function deleteDetachedFiles(
   );
 }
 
-async function reattachFiles({ orm, change }: Transaction, filter?: SQL): Promise<void> {
+/** Restores the row of each detached file whose recording or visit is stored again. */
+export async function reattachFiles({ orm, change }: Transaction, filter?: SQL): Promise<void> {
   const isOwnerStored = sql`iif(
     ${isNull(detachedFiles.report)},
     ${detachedFiles.id} IN (SELECT ${audioFiles.recordingId} FROM ${audioFiles}),

@@ -3,7 +3,7 @@ import { createPendingChangeSchema } from '@thrum/core/sync';
 import { and, inArray, sql } from 'drizzle-orm';
 import type { Orm, Transaction } from '../Connection';
 import { audioFiles, patients, visits } from '../schema';
-import { deleteAudioRows, deleteVisitReports } from './dependentFiles';
+import { deleteAudioRows, deleteVisitReports, reattachFiles } from './dependentFiles';
 import type { SyncedTable } from './SyncedTable';
 
 export async function listVisitIds(orm: Orm, patientIds: string[]): Promise<string[]> {
@@ -107,6 +107,8 @@ export const visitTable: SyncedTable<Visit> = {
       values.map(({ record }) => record),
       previousRows.map(({ id }) => id),
     );
+    // Without this, the only copy of a returned recording's audio would count as uploaded.
+    await reattachFiles(transaction);
     for (const { id, patientId } of values) {
       change.visitIds.add(id);
       change.patientIds.add(patientId);
