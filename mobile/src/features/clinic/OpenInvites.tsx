@@ -11,9 +11,8 @@ import { ConfirmDialog } from '@/components/organisms/ConfirmDialog';
 import { useRequest } from '@/features/session/useRequest';
 import { formatDayAndMonth, formatTime } from '@/formatting/dates';
 import { revokeInvite } from '@/services/clinic/clinicRequests';
-import { useAccount } from '@/store/contexts';
+import { useAccount, useMembers } from '@/store/contexts';
 import { useListInvitesQuery } from './clinicApi';
-import { useMembers } from '../../store/contexts';
 
 /** Renders nothing while the clinic has no unused invite. */
 export function OpenInvites(): ReactElement | null {

@@ -2,10 +2,10 @@ import { WAV_FIXTURE } from '@thrum/core/testing';
 import MockAdapter from 'axios-mock-adapter';
 import { setUpClinicPhones } from '../../../../dev/src/testing/clinicPhones';
 
-let vet, nurse, visitId, recordingId;
+let vet, visitId, recordingId;
 
 setUpClinicPhones((clinic) => {
-  ({ vet, nurse, visitId, recordingId } = clinic);
+  ({ vet, visitId, recordingId } = clinic);
 });
 
 function getAudio() {
