@@ -82,4 +82,10 @@ describe('npm run evaluate', () => {
   it('scores the recordings that a CSV lists', () => {
     expect(runScript('evaluate', 'grades.csv').stdout).toMatch(/Grade within one step +\| 1\.000/);
   });
+
+  it('says that each recording counts as one dog when no column names the dog', () => {
+    expect(runScript('evaluate', 'grades.csv').stdout).toContain(
+      'each recording counts as one dog',
+    );
+  });
 });

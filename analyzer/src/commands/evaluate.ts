@@ -52,6 +52,9 @@ async function evaluateClinicData(csvPath: string): Promise<void> {
     'Grade within one step': estimateRate(scoredRecordings, isWithinOneGrade),
   });
   printMetrics('Per dog, highest site', getSubjectMetrics(scoredRecordings));
+  if (recordings.every(({ subjectId, filePath }) => subjectId === filePath)) {
+    console.log('No column named dog or patient has a value, so each recording counts as one dog.');
+  }
 }
 
 /** Scores each recording with the network and the calibration that were fitted without its fold. */
