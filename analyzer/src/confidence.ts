@@ -4,7 +4,9 @@ import type { Calibration } from './calibration';
 import type { HeartMeasurement } from './measurement';
 import { isHeartRateUncertain } from './rhythmClassifier';
 
-/** The highest confidence that the app labels as low. */
+/** The app labels a confidence under this as low. */
+const LOW_CONFIDENCE_THRESHOLD = 0.6;
+/** The upper bound of the confidence when a rule of LOW_CONFIDENCE_RULES matches. */
 export const MAX_LOW_CONFIDENCE = 0.59;
 /** The calibration holds for people, and the model has heard no dog. */
 const MAX_CONFIDENCE = 0.95;
@@ -14,7 +16,7 @@ const MIN_CERTAIN_HEARTBEAT_LOGIT = 4;
 const MIN_DISTINCT_WEIGHT = 0.2;
 /** A long or ringing S1 can reach this atLeastGrade1 logit. */
 const MAX_FAINT_MURMUR_LOGIT = 3.5;
-/** Such an S1 rarely reaches this segmenterMurmurLogit. */
+/** A long or ringing S1 rarely reaches this segmenterMurmurLogit. */
 const MIN_CONFIRMING_SEGMENTER_LOGIT = 1;
 /** Noise over this systolicFloorDb can mask a murmur. */
 const MASKING_LEVEL_DB = -13;
@@ -28,7 +30,7 @@ const MIN_MASKED_LOUD_LEVEL_DB = -8;
 export interface Confidence {
   /** Probability that the class of the grade is right: absent, grade 1–2, or 3 and louder. */
   confidence: number;
-  /** Null unless confidence is at most MAX_LOW_CONFIDENCE. */
+  /** Null unless confidence is under LOW_CONFIDENCE_THRESHOLD. */
   lowConfidenceReason: LowConfidenceReason | null;
 }
 
@@ -43,15 +45,9 @@ type Rule = [
   (measurement: GradedMeasurement, calibration: Calibration) => boolean,
 ];
 
-function isBorderline(
-  { logits, classProbability }: GradedMeasurement,
-  calibration: Calibration,
-): boolean {
+function isBorderline({ logits }: GradedMeasurement, calibration: Calibration): boolean {
   const { minBorderlineLogit, maxBorderlineLogit } = calibration;
-  return (
-    classProbability <= MAX_LOW_CONFIDENCE ||
-    (logits.atLeastGrade1 > minBorderlineLogit && logits.atLeastGrade1 < maxBorderlineLogit)
-  );
+  return logits.atLeastGrade1 > minBorderlineLogit && logits.atLeastGrade1 < maxBorderlineLogit;
 }
 
 function isSoft({ grade }: GradedMeasurement): boolean {
@@ -114,11 +110,13 @@ export function getConfidence(
   calibration: Calibration,
 ): Confidence {
   const reason = LOW_CONFIDENCE_RULES.find(([, isMatch]) => isMatch(measurement, calibration))?.[0];
+  const confidence = Math.min(
+    measurement.classProbability,
+    reason ? MAX_LOW_CONFIDENCE : MAX_CONFIDENCE,
+  );
+  const isLow = confidence < LOW_CONFIDENCE_THRESHOLD;
   return {
-    confidence: Math.min(
-      measurement.classProbability,
-      reason ? MAX_LOW_CONFIDENCE : MAX_CONFIDENCE,
-    ),
-    lowConfidenceReason: reason ? (findRecordingFault(measurement) ?? reason) : null,
+    confidence,
+    lowConfidenceReason: isLow ? (findRecordingFault(measurement) ?? reason ?? 'borderline') : null,
   };
 }

@@ -63,7 +63,7 @@ function isHeartRateOutOfRange({ intervals }: ReadabilityEvidence): boolean {
   return heartRateBpm < MIN_HEART_RATE_BPM || heartRateBpm > MAX_HEART_RATE_BPM;
 }
 
-/** The first rule that matches gives the reason. Irregularity is normal in dogs, and is no rule. */
+/** The first rule that matches gives the reason. None tests regularity, since dogs' rhythms vary. */
 const UNREADABLE_RULES: [UnreadableReason, (evidence: ReadabilityEvidence) => boolean][] = [
   ['silence', ({ intervals, peak }) => intervals.length === 0 && peak <= MAX_SILENT_PEAK],
   ['no_heartbeat', ({ intervals }) => intervals.length === 0],

@@ -199,6 +199,15 @@ describe('createResponse', () => {
     );
   });
 
+  it('gives a reason for a confidence between 0.59 and 0.6', () => {
+    const offsetDb = Math.log(0.595 / 0.405) / MODEL_CALIBRATION.loudnessModel.slope;
+
+    expect(createResponse(createBorderlineMeasurement(offsetDb), createInputs())).toMatchObject({
+      confidence: expect.closeTo(0.595, 3),
+      lowConfidenceReason: 'borderline',
+    });
+  });
+
   it.each([
     [2, -0.1],
     [3, 0.1],

@@ -2,10 +2,10 @@ import type { Rhythm } from '@thrum/core/records';
 import { mean, median, quantile, sampleCorrelation } from 'simple-statistics';
 import { getHeartRateBpm, type BeatInterval } from './rhythm';
 
-/** A lighter interval may hold a missed or a false beat. */
+/** An interval with a lower weight may hold a missed or a false beat. */
 const MIN_INTERVAL_WEIGHT = 0.15;
 const MIN_TRIPLET_COUNT = 4;
-/** Log ratios. A steady rhythm reaches about half of each, through the 16 ms frames alone. */
+/** Log ratios of intervals. Rounding to 16 ms frames gives a steady rhythm about half of each. */
 const MIN_VARIABLE_CHANGE = 0.075;
 const MIN_VARIABLE_SPREAD = 0.18;
 /** Sinus arrhythmia fades over this range, so variation there must follow breathing to be normal. */
@@ -22,7 +22,7 @@ const STEADY_TOLERANCE = 0.08;
 const MAX_PREMATURE_RATIO = 0.78;
 const MIN_PAUSE_RATIO = 1.12;
 const MIN_PREMATURE_BEAT_COUNT = 2;
-/** Beyond either, beats of a fast irregular rhythm are probably being missed. */
+/** With a lower mean weight or a larger spread, beats of a fast rhythm are probably missed. */
 const MIN_COUNTABLE_WEIGHT = 0.4;
 const MAX_COUNTABLE_SPREAD = 0.7;
 
