@@ -1,4 +1,3 @@
-import stringify from 'fast-json-stable-stringify';
 import type { RecordChange } from '../records';
 
 export type Fields = Record<string, unknown>;
@@ -15,14 +14,27 @@ export interface ObjectRules {
   lists?: Record<string, (item: Item) => ObjectRules>;
 }
 
-/** Compares JSON values, ignoring the order of object keys. */
+function isContainer(value: unknown): value is Fields {
+  return typeof value === 'object' && value !== null;
+}
+
+function hasSameContent(first: unknown, second: unknown): boolean {
+  if (first === second) return true;
+  if (!isContainer(first) || !isContainer(second)) return false;
+  return (
+    Array.isArray(first) === Array.isArray(second) &&
+    Object.keys(second).every((key) => first[key] !== undefined || second[key] === undefined) &&
+    Object.keys(first).every((key) => hasSameContent(first[key], second[key]))
+  );
+}
+
+/** Compares JSON values, ignoring the order of object keys and keys whose value is undefined. */
 export function isSameValue(firstValue: unknown, secondValue: unknown): boolean {
-  if (typeof firstValue !== 'object' || typeof secondValue !== 'object')
-    return firstValue === secondValue;
-  // The native serializer is several times faster, and settles the usual case of an equal order.
+  if (!isContainer(firstValue) || !isContainer(secondValue)) return firstValue === secondValue;
+  // With no JIT the native serializer is faster, and settles the usual case of an equal order.
   return (
     JSON.stringify(firstValue) === JSON.stringify(secondValue) ||
-    stringify(firstValue) === stringify(secondValue)
+    hasSameContent(firstValue, secondValue)
   );
 }
 

@@ -1,7 +1,7 @@
 import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import { HttpError } from './HttpError';
 
-const MAX_PENDING_BYTES = 2 * MAX_UPLOAD_BYTES;
+const DEFAULT_MAX_PENDING_BYTES = 2 * MAX_UPLOAD_BYTES;
 /** The part of each bound that one account or clinic may hold, which leaves the rest to the others. */
 const HOLDER_SHARE = 0.5;
 
@@ -21,7 +21,10 @@ export function createBusyError(): HttpError {
 export class AdmissionControl {
   private readonly reservations = new Set<Reservation>();
 
-  constructor(private readonly maxPendingCount: number) {}
+  constructor(
+    private readonly maxPendingCount: number,
+    private readonly maxPendingBytes = DEFAULT_MAX_PENDING_BYTES,
+  ) {}
 
   /** Runs task, or throws 503 without running it when byteCount more would exceed a bound. */
   async runTask<TResult>(
@@ -52,7 +55,7 @@ export class AdmissionControl {
     const byteCount = reservations.reduce((sum, reservation) => sum + reservation.byteCount, 0);
     return (
       reservations.length <= Math.ceil(share * this.maxPendingCount) &&
-      byteCount <= share * MAX_PENDING_BYTES
+      byteCount <= share * this.maxPendingBytes
     );
   }
 }

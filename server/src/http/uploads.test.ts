@@ -6,6 +6,7 @@ import { createClinic, startTestServer } from '../testing';
 const STALLED_UPLOADS = [
   ['POST', '/analysis', 'multipart/form-data; boundary=x'],
   ['PUT', '/recordings/recording-1/audio', 'audio/wav'],
+  ['PUT', '/visits', 'application/json'],
 ];
 
 async function startServer(uploadIdleTimeoutMs) {
@@ -37,6 +38,15 @@ describe('a stalled upload', () => {
     await once(stallUpload(vet, STALLED_UPLOADS[0]), 'error');
 
     await expect.poll(async () => (await vet.requestAnalysis(encodeSilence(5))).status).toBe(200);
+  });
+
+  it('counts a push against its clinic’s share before its body is read', async () => {
+    const vet = await createClinic((await startServer()).url);
+    const pushes = Array.from({ length: 2 }, () => stallUpload(vet, STALLED_UPLOADS[2]));
+
+    const [response] = await Promise.race(pushes.map((push) => once(push, 'response')));
+
+    expect(response.statusCode).toBe(503);
   });
 
   it('does not make another clinic’s analysis fail', async () => {

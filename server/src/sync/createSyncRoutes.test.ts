@@ -132,6 +132,18 @@ describe('a push', () => {
     expect(response.status).toBe(413);
   });
 
+  it.each([
+    ['malformed JSON', '{"changes":'],
+    ['an empty body', ''],
+    ['invalid UTF-8', Buffer.from('{"changes":[],"é":0}', 'latin1')],
+  ])('refuses %s with 400', async (_name, body) => {
+    const headers = { authorization: `Bearer ${vet.token}`, 'content-type': 'application/json' };
+
+    const response = await fetch(`${server.url}/patients`, { method: 'PUT', headers, body });
+
+    expect(response.status).toBe(400);
+  });
+
   it('refuses 501 changes with 422', async () => {
     expect(
       (await vet.sendRequest('PUT', '/patients', { changes: createPatientChanges(501) })).status,

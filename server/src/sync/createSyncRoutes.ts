@@ -18,7 +18,7 @@ import { AdmissionControl } from '../http/AdmissionControl';
 import { getUploadByteCount } from '../http/uploads';
 import { requireMember } from '../me/profile';
 import { pullPageJson } from './pullPageJson';
-import { registerPushBodyParser } from './registerPushBodyParser';
+import { readPushedChanges } from './readPushedChanges';
 import { assertRevisionIsIssued } from './revisions';
 import { assertLoadableSize, type SyncTable } from './syncQueries';
 
@@ -34,6 +34,9 @@ interface SyncResource<TRecord> {
   ): Promise<PushResult<TRecord>[]>;
 }
 
+/** Shared by all resources. A push takes about ten times its size while it is applied. */
+const admissionControl = new AdmissionControl(Infinity, 2 * MAX_SYNC_PAGE_BYTES);
+
 /** Returns a plugin with the pull route and the push route of resource. */
 export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): FastifyPluginAsyncZod {
   const { name, table, pushChanges } = resource;
@@ -43,8 +46,9 @@ export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): Fast
   });
 
   return async (server) => {
-    const admissionControl = new AdmissionControl(Infinity);
-    registerPushBodyParser(server);
+    // The handler reads the body, after admission.
+    server.removeAllContentTypeParsers();
+    server.addContentTypeParser('application/json', async () => undefined);
     // A first sync waits for every page. The lowest level is the fastest, and a page fits one chunk.
     await server.register(compress, {
       encodings: ['gzip'],
@@ -73,11 +77,9 @@ export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): Fast
     server.put(
       `/${name}`,
       {
-        bodyLimit: MAX_SYNC_PAGE_BYTES,
         schema: {
           summary: `Push changes to ${name}`,
           querystring: syncQuerySchema,
-          body: pushRequestSchema,
           response: { 200: schemas.pushResponse },
         },
         config: {
@@ -85,12 +87,11 @@ export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): Fast
         },
       },
       async (request) => {
-        const { changes } = request.body;
         const caller = requireMember(request.profile);
-        const ids = changes.map((change) => change.id);
         const byteCount = getUploadByteCount(request, MAX_SYNC_PAGE_BYTES);
-        // A parsed push stays in memory while it waits for its clinic's lock.
         return admissionControl.runTask(caller.clinicId, byteCount, async () => {
+          const changes = await readPushedChanges(request);
+          const ids = changes.map((change) => change.id);
           await assertRevisionIsIssued(server.database, caller, request.query.lastRevision);
           return runClinicTransaction(server.database, caller, async (transaction, user) => {
             await assertLoadableSize(transaction, table, user.clinicId, ids);
