@@ -231,18 +231,28 @@ describe('a slow link', () => {
 
 describe('a new patient whose push is too large', () => {
   let newPatient;
+  let otherPatient;
 
   beforeEach(async () => {
     newPatient = await nurse.patients.createPatient(createPatientFixture());
+    otherPatient = await nurse.patients.createPatient(createPatientFixture({ name: 'Bella' }));
     await saveTestRecording(nurse, newPatient.id);
     const error = new AxiosError('Payload Too Large', undefined, undefined, undefined, {
       status: 413,
     });
     const interceptorId = nurse.http.interceptors.request.use((config) =>
-      config.method === 'put' ? Promise.reject(error) : config,
+      config.method === 'put' && config.data.includes(newPatient.id)
+        ? Promise.reject(error)
+        : config,
     );
     await nurse.sync.syncRecords();
     nurse.http.interceptors.request.eject(interceptorId);
+  });
+
+  it('does not affect another patient of its batch', async () => {
+    await vet.sync.syncRecords();
+
+    expect(await vet.patients.getPatient(otherPatient.id)).toMatchObject({ name: 'Bella' });
   });
 
   it('is rejected while its visit waits', () => {

@@ -106,6 +106,7 @@ async function prepareBatch<TRecord extends SyncedRecord>(
   return batch;
 }
 
+/** Halves a batch that gets 413, so that only a change that is too large by itself is rejected. */
 async function sendBatch(
   context: SyncContext,
   path: string,
@@ -123,8 +124,14 @@ async function sendBatch(
     return results;
   } catch (error) {
     if (getErrorStatus(error) !== 413) throw error;
-    return changes.map(({ id }) => ({ id, outcome: 'rejected', ...TOO_LARGE_REJECTION }));
   }
+  if (changes.length === 1)
+    return [{ id: changes[0].id, outcome: 'rejected', ...TOO_LARGE_REJECTION }];
+  const middleIndex = Math.ceil(changes.length / 2);
+  return [
+    ...(await sendBatch(context, path, changes.slice(0, middleIndex))),
+    ...(await sendBatch(context, path, changes.slice(middleIndex))),
+  ];
 }
 
 /** Returns once every sendable change is accepted, rejected or deferred, merging where needed. */
