@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { MAX_UPLOAD_BYTES } from '@thrum/core/api';
 import { Piscina } from 'piscina';
@@ -40,6 +42,21 @@ describe('createAnalyzerPool', () => {
     await setImmediate();
 
     expect(await pool.analyzeAudio(SMALL_AUDIO, {})).toEqual(RESULT);
+  });
+
+  it('analyzes an ordinary file while other work makes the process grow by a gigabyte', async () => {
+    const fileBytes = readFileSync(new URL('../audioFiles/fixtures/layer3.mp3', import.meta.url));
+    const readMemory = vi
+      .spyOn(process.memoryUsage, 'rss')
+      .mockReturnValueOnce(0)
+      .mockReturnValue(1e9);
+    onTestFinished(() => readMemory.mockRestore());
+    runOnWorker.mockImplementationOnce(async (_task, { signal }) => {
+      await once(signal, 'abort');
+      throw signal.reason;
+    });
+
+    expect(await pool.analyzeAudio(new Uint8Array(fileBytes), {})).toEqual(RESULT);
   });
 
   it('analyzes queued large audio after a worker fails', async () => {

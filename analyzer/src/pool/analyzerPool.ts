@@ -5,14 +5,11 @@ import type { AnalysisInputs } from '@thrum/core/records';
 import { Piscina } from 'piscina';
 import type { ConvertedAudio } from '../audioFiles/convertAudioFile';
 import type { AudioTask, AudioTaskResult } from './analysisWorker';
+import { exceedsMemoryLimit, runWithMemoryLimit } from './memoryLimit';
 
 const MAX_DEFAULT_WORKER_COUNT = 2;
 /** Holds 120 s at 4 kHz, which is the largest recording that the app sends. */
 const MAX_SMALL_AUDIO_BYTES = 1024 * 1024;
-
-/** The largest valid file takes about 100 MB to decode. */
-const MAX_DECODING_BYTES = 400 * 1024 ** 2;
-const MEMORY_POLL_INTERVAL_MS = 20;
 
 export interface AudioAnalyzer {
   /** May detach the buffer of fileBytes. Throws AudioInputError for audio outside the limits. */
@@ -30,27 +27,14 @@ function isWavFile(fileBytes: Uint8Array): boolean {
   return String.fromCharCode(...fileBytes.subarray(8, 12)) === 'WAVE';
 }
 
-/**
- * Aborts task once the process has grown by MAX_DECODING_BYTES. A decoder allocates what a file's
- * headers declare, in typed arrays, which no heap limit covers.
- */
-async function runWithMemoryLimit<TResult>(
-  task: (signal: AbortSignal) => Promise<TResult>,
-): Promise<TResult> {
-  const controller = new AbortController();
-  const maxResidentBytes = process.memoryUsage.rss() + MAX_DECODING_BYTES;
-  const timer = setInterval(() => {
-    if (process.memoryUsage.rss() > maxResidentBytes) controller.abort();
-  }, MEMORY_POLL_INTERVAL_MS);
-  try {
-    return await task(controller.signal);
-  } catch (error) {
-    throw controller.signal.aborted
-      ? createCorruptFileError('it needs too much memory to decode')
-      : error;
-  } finally {
-    clearInterval(timer);
-  }
+/** Returns a function that runs the tasks passed to it one at a time. */
+function createSerialQueue(): <TResult>(task: () => Promise<TResult>) => Promise<TResult> {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = Promise.allSettled([result]);
+    return result;
+  };
 }
 
 /** Returns an analyzer that runs on worker threads, each with its own copy of the model. */
@@ -63,7 +47,9 @@ export function createAnalyzerPool(
     maxThreads: workerCount,
   });
   const workersLoaded = waitForWorkers();
-  let largeTaskQueue: Promise<unknown> = Promise.resolve();
+  // One large task at a time bounds memory and leaves the other workers available.
+  const runLargeTask = createSerialQueue();
+  const runProbe = createSerialQueue();
 
   /** Each idle worker takes one empty file, and refuses it only once it has loaded. */
   function waitForWorkers(): Promise<unknown> {
@@ -74,22 +60,22 @@ export function createAnalyzerPool(
     );
   }
 
-  function runOnWorker(task: AudioTask): Promise<AudioTaskResult> {
-    const transferList = [task.fileBytes.buffer];
-    if (isWavFile(task.fileBytes)) return pool.run(task, { transferList });
-    return runWithMemoryLimit((signal) => pool.run(task, { transferList, signal }));
-  }
-
-  /** Runs one task at a time, which bounds memory and leaves the other workers available. */
-  function runLargeTask(task: AudioTask): Promise<AudioTaskResult> {
-    const result = largeTaskQueue.then(() => runOnWorker(task));
-    largeTaskQueue = Promise.allSettled([result]);
-    return result;
+  async function runOnWorker(task: AudioTask): Promise<AudioTaskResult> {
+    const { fileBytes } = task;
+    if (!isWavFile(fileBytes)) {
+      const result = await runWithMemoryLimit((signal) => pool.run(task, { signal }));
+      if (result !== null) return result;
+      // Other work may have caused the growth, so only the file's own memory refuses it.
+      if (await runProbe(() => exceedsMemoryLimit(fileBytes))) {
+        throw createCorruptFileError('it needs too much memory to decode');
+      }
+    }
+    return pool.run(task, { transferList: [fileBytes.buffer] });
   }
 
   async function runTask<Result extends AudioTaskResult>(task: AudioTask): Promise<Result> {
     const isLarge = task.fileBytes.length > MAX_SMALL_AUDIO_BYTES;
-    const result = await (isLarge ? runLargeTask(task) : runOnWorker(task));
+    const result = await (isLarge ? runLargeTask(() => runOnWorker(task)) : runOnWorker(task));
     if ('refusal' in result) throw new AudioInputError(result.refusal.code, result.refusal.message);
     return result as Result;
   }
