@@ -16,7 +16,7 @@ import { getVisitDecisions, type Decision, type VisitDecisions } from './visitDe
 import { getLastWeighing, sortVisits, type Weighing } from './visitHistory';
 
 /** Increase it with any change to the rules or their labels, so that stored summaries are rebuilt. */
-export const ASSESSMENT_RULES_VERSION = 3;
+export const ASSESSMENT_RULES_VERSION = 4;
 
 const NO_DECISIONS: VisitDecisions = { etiology: null, stage: null };
 

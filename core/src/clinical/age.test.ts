@@ -24,6 +24,16 @@ describe('getAgeYears', () => {
     expect(getAgeYears(patient, new Date(2027, 0, 8))).toBe(7);
   });
 
+  it.each([
+    [{ birthDate: '2027-01-09' }, 0],
+    [{ birthDate: '2027-01-11' }, null],
+    [{ birthDate: '2071-03-14' }, null],
+    [{ birthDate: null, estAgeYears: 1, ageEstimatedOn: '2028-04-08' }, 0],
+    [{ birthDate: null, estAgeYears: 5, ageEstimatedOn: '2040-01-08' }, null],
+  ])('for %o, which is a birth after the date, returns %s', (fields, expectedAge) => {
+    expect(getAgeYears(createPatientFixture(fields), new Date(2027, 0, 8))).toBe(expectedAge);
+  });
+
   it('returns null with no birth date and no estimate', () => {
     expect(getAgeYears(createPatientFixture({ birthDate: null }), new Date())).toBeNull();
   });

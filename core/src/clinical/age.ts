@@ -19,6 +19,11 @@ export type AgeUnit = keyof typeof AGE_UNITS_PER_YEAR;
 /** Keeps an age that was typed in weeks or months from rounding down to the unit before. */
 const FLOAT_TOLERANCE = 1e-9;
 
+/** The dates of two time zones differ by at most two days. */
+const BIRTH_DATE_TOLERANCE_YEARS = 2 / 365;
+/** An estimate may be rounded down to whole years. */
+const ESTIMATE_TOLERANCE_YEARS = 1;
+
 /** Returns fractional years that reach each integer exactly on the anniversary of startDate. */
 function getElapsedYears(startDate: Date, endDate: Date): number {
   const wholeYears = differenceInYears(endDate, startOfDay(startDate));
@@ -27,14 +32,25 @@ function getElapsedYears(startDate: Date, endDate: Date): number {
   return wholeYears + differenceInCalendarDays(endDate, anniversary) / dayCount;
 }
 
-/** Returns the age on the given date, or null when unknown. An estimated age advances with time. */
+/** Returns 0 for an age that is negative by at most toleranceYears, and null for a lower one. */
+function clampAge(ageYears: number, toleranceYears: number): number | null {
+  return ageYears < -toleranceYears ? null : Math.max(0, ageYears);
+}
+
+/**
+ * Returns the age on the given date, or null when unknown. An estimated age advances with time. A
+ * birth after that date is a mistake, and gives null, so that it does not make the dog a puppy.
+ */
 export function getAgeYears(patient: PatientAge, date: Date): number | null {
   if (patient.birthDate !== null) {
-    return Math.max(0, getElapsedYears(parseISO(patient.birthDate), date));
+    return clampAge(getElapsedYears(parseISO(patient.birthDate), date), BIRTH_DATE_TOLERANCE_YEARS);
   }
   if (patient.estAgeYears !== null) {
     const estimateDate = parseISO(patient.ageEstimatedOn ?? patient.createdAt);
-    return Math.max(0, patient.estAgeYears + getElapsedYears(estimateDate, date));
+    return clampAge(
+      patient.estAgeYears + getElapsedYears(estimateDate, date),
+      ESTIMATE_TOLERANCE_YEARS,
+    );
   }
   return null;
 }

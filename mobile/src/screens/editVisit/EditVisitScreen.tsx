@@ -77,6 +77,8 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
   const { value: date, onChange: setDate } = useController({ control, name: 'date' }).field;
   const guard = useUnsavedChangesGuard(formState.isDirty);
   const datePicker = useDialogControl();
+  const { birthDate } = patient;
+  const today = toCalendarDate(new Date());
   const moveSheet = useDialogControl();
   const deletionDialog = useDialogControl();
 
@@ -160,8 +162,8 @@ function VisitForm({ patient, visit, assessment }: AssessedVisit): ReactElement 
         <DatePicker
           title="Date of the visit"
           initialDate={toCalendarDate(min([parseISO(selectedDate), new Date()]))}
-          minimumDate={patient.birthDate ?? EARLIEST_DATE}
-          maximumDate={toCalendarDate(new Date())}
+          minimumDate={birthDate !== null && birthDate <= today ? birthDate : EARLIEST_DATE}
+          maximumDate={today}
           onPick={handlePickedDate}
           onCancel={datePicker.close}
         />
