@@ -42,6 +42,7 @@ export {
   type Take,
   type TakeStatus,
 } from './takes';
+export { getVisitDecisions } from './visitDecisions';
 export * from './visitEdits';
 export {
   addToDate,

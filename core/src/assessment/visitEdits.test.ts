@@ -6,6 +6,7 @@ import {
   createPatientFixture,
 } from '../testing';
 import { getVisitAssessment } from './getVisitAssessment';
+import { getVisitDecisions } from './visitDecisions';
 import {
   chooseTake,
   decideResult,
@@ -35,19 +36,35 @@ describe('decideResult', () => {
     ['aortic', 2],
   ]);
 
-  it('keeps the author of a grade when another vet sets the stage', () => {
-    const visit = decideResult(decideAsVet(createExamFixture([['mitral', 3]]), { grade: 4 }), {
-      site: 'mitral',
-      takeId: 'visit-1-0',
-      changes: { stage: 'C' },
+  describe.each([
+    ['a recording', [['mitral', 3]], 'visit-1-0'],
+    ['a grade by ear', [], 'by-ear'],
+  ])('by a second vet on %s', (_name, takes, takeId) => {
+    const firstChanges = { grade: 4, etiology: 'other', stage: 'C' };
+    const storedVisit = decideAsVet(
+      createExamFixture(takes),
+      firstChanges,
+      takes.length > 0 ? takeId : null,
+    );
+    const secondVet = {
       vetId: 'user-2',
       decidedAt: '2027-01-08T11:00:00.000Z',
       newId: 'second-vet',
-    });
+    };
 
-    expect(assessVisit(visit)).toMatchObject({
-      stage: { value: 'C' },
-      loudestTake: { grade: 4, decisionRecord: { overriddenBy: 'user-1' } },
+    it.each([
+      [{ grade: 2 }, 2, ['user-2', 'user-1', 'user-1']],
+      [{ etiology: 'unknown' }, 4, ['user-1', 'user-2', 'user-1']],
+      [{ grade: 2, stage: 'B1' }, 2, ['user-2', 'user-1', 'user-2']],
+      [{ grade: 2, etiology: 'unknown', stage: 'B1' }, 2, ['user-2', 'user-2', 'user-2']],
+    ])('attributes only %o to that vet', (changes, expectedGrade, expectedAuthors) => {
+      const visit = decideResult(storedVisit, { site: 'mitral', takeId, changes, ...secondVet });
+
+      const { grade, loudestTake, sites } = assessVisit(visit);
+      const { etiology, stage } = getVisitDecisions(visit, sites);
+      const records = [loudestTake.decisionRecord, etiology.record, stage.record];
+      expect(grade).toBe(expectedGrade);
+      expect(records.map(({ overriddenBy }) => overriddenBy)).toEqual(expectedAuthors);
     });
   });
 
@@ -238,6 +255,19 @@ describe('a thrill that was entered on a recording', () => {
 });
 
 describe('removeRecording', () => {
+  it('removes the grade that a second vet set on the recording', () => {
+    const visit = decideResult(decideAsVet(createExamFixture([['mitral', 3]]), { stage: 'C' }), {
+      site: 'mitral',
+      takeId: 'visit-1-0',
+      changes: { grade: 4 },
+      vetId: 'user-2',
+      decidedAt: '2027-01-08T11:00:00.000Z',
+      newId: 'second-vet',
+    });
+
+    expect(assessVisit(removeRecording(visit, 'visit-1-0')).grade).toBeNull();
+  });
+
   const changes = { stage: 'C', etiology: 'other' };
 
   it('keeps the visit’s cause and stage when another take has a grade', () => {

@@ -14,7 +14,13 @@ import {
 import { getVisitAssessment, type VisitAssessment } from './getVisitAssessment';
 import { applySignature, getContentDigest } from './review';
 import { assessSites, findLoudestTake, findTake, hasTakeDecision, listThrills } from './sites';
-import { hasOverride, isFinishedAnalysis, type DecisionRecord, type Take } from './takes';
+import {
+  compareByCreation,
+  hasOverride,
+  isFinishedAnalysis,
+  type DecisionRecord,
+  type Take,
+} from './takes';
 import { getVisitDecisions } from './visitDecisions';
 
 // Pass the result of each edit, except signVisit, through applyVisitEdit to update its status.
@@ -106,6 +112,15 @@ function removeEmptyDecisions(visit: Visit): Visit {
   return { ...editedVisit, gradesByEar: editedVisit.gradesByEar.filter(hasOverride) };
 }
 
+/** Returns null for each decision that changes replaces or withdraws. */
+function getWithdrawals({ grade, etiology, stage }: ResultChanges): Partial<Decisions> {
+  return {
+    ...(grade !== undefined && { overrideGrade: null }),
+    ...(etiology !== undefined && { overrideEtiology: null }),
+    ...(stage !== undefined && { overrideStage: null }),
+  };
+}
+
 /**
  * Stores a vet's decisions; a value that equals the estimate confirms it. The grade is the take's,
  * and makes that take count. The etiology and stage are the visit's.
@@ -118,14 +133,6 @@ export function decideResult(visit: Visit, decision: ResultDecision): Visit {
     throw new Error(`takeId ${takeId} is not in visit ${visit.id}`);
 
   const takeRecord = findWritableRecord(take);
-  // A record has one author, so a cause or stage must not join the grade that another vet set.
-  const holdsOtherVetsGrade =
-    changes.grade === undefined &&
-    typeof takeRecord?.overrideGrade === 'number' &&
-    takeRecord.overriddenBy !== vetId;
-  const existingRecord = holdsOtherVetsGrade ? null : takeRecord;
-  const newRecords = existingRecord === null ? [createGradeByEar(decision, take)] : [];
-  const record = existingRecord ?? newRecords[0];
   const { etiology: etiologyDecision, stage: stageDecision } = getVisitDecisions(visit, sites);
   // Leaves out what 1.0.0 only prefilled.
   const getHeldDecisions = (
@@ -135,6 +142,14 @@ export function decideResult(visit: Visit, decision: ResultDecision): Visit {
     overrideStage: stageDecision?.record === holder ? stageDecision.value : null,
     isOverrideExplicit: true,
   });
+  // A record has one author, so another vet's record that keeps a decision stays theirs.
+  const isOtherVetsRecord =
+    takeRecord !== null &&
+    takeRecord.overriddenBy !== vetId &&
+    hasOverride({ ...takeRecord, ...getHeldDecisions(takeRecord), ...getWithdrawals(changes) });
+  const existingRecord = isOtherVetsRecord ? null : takeRecord;
+  const newRecords = existingRecord === null ? [createGradeByEar(decision, take)] : [];
+  const record = existingRecord ?? newRecords[0];
   const heldDecisions = getHeldDecisions(record);
   const {
     grade = record.overrideGrade,
@@ -155,14 +170,16 @@ export function decideResult(visit: Visit, decision: ResultDecision): Visit {
             isOverrideExplicit: true,
           }
         : {
-            ...(id === takeRecord?.id && getHeldDecisions(takeRecord)),
-            ...(changes.etiology !== undefined && { overrideEtiology: null }),
-            ...(changes.stage !== undefined && { overrideStage: null }),
+            ...getWithdrawals({ ...changes, grade: undefined }),
+            ...(id === takeRecord?.id && {
+              ...getHeldDecisions(takeRecord),
+              ...getWithdrawals(changes),
+            }),
           },
   );
   const isGradeSet = typeof changes.grade === 'number';
   return removeEmptyDecisions(
-    isGradeSet ? chooseTake(editedVisit, take?.id ?? record.id, vetId) : editedVisit,
+    isGradeSet ? chooseTake(editedVisit, take?.recording?.id ?? record.id, vetId) : editedVisit,
   );
 }
 
@@ -200,6 +217,16 @@ function detachVisitDecisions(visit: Visit, recording: Recording): GradeByEar[] 
     .filter(hasOverride);
 }
 
+/** Returns true when entry adjusts an estimate, and is a record of its own only for its author. */
+function isAdjustment({ analyses }: Visit, entry: GradeByEar): boolean {
+  return analyses.some(
+    (analysis) =>
+      analysis.recordingId === entry.recordingId &&
+      analysis.status === 'done' &&
+      compareByCreation(analysis, entry) < 0,
+  );
+}
+
 /**
  * Removes a recording and its analyses. The site's thrill and a grade by ear stay, and so do the
  * visit's cause and stage while it has a grade.
@@ -213,9 +240,11 @@ export function removeRecording(visit: Visit, recordingId: string): Visit {
     ...editedVisit,
     recordings: editedVisit.recordings.filter(({ id }) => id !== recordingId),
     analyses: visit.analyses.filter((analysis) => analysis.recordingId !== recordingId),
-    gradesByEar: visit.gradesByEar.map((entry) =>
-      entry.recordingId === recordingId ? { ...entry, isSetAside } : entry,
-    ),
+    gradesByEar: visit.gradesByEar.flatMap((entry) => {
+      if (entry.recordingId !== recordingId) return entry;
+      const overrideGrade = isAdjustment(visit, entry) ? null : entry.overrideGrade;
+      return [{ ...entry, overrideGrade, isSetAside }].filter(hasOverride);
+    }),
   };
   if (findLoudestTake(assessSites(remainingVisit)) === null) return remainingVisit;
   const gradesByEar = [...remainingVisit.gradesByEar, ...detachVisitDecisions(visit, recording)];

@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { applyVisitEdit, decideResult, removeRecording, signVisit } from '../assessment';
+import {
+  applyVisitEdit,
+  assessSites,
+  decideResult,
+  removeRecording,
+  signVisit,
+} from '../assessment';
 import { createExamFixture, createPatientFixture } from '../testing';
 import { mergeVisit } from './mergeVisit';
 import { restoreVisitValue } from './settleReplacedValue';
@@ -146,12 +152,32 @@ describe('merged decisions', () => {
 
     const visit = mergeEdits(
       decideAsVet({ etiology: null }),
-      decideAsVet({ stage: 'C' }, 'vet-2'),
+      decideAsVet({ stage: 'C', etiology: 'unknown' }, 'vet-2'),
       base,
     );
 
     expect(visit.analyses[0]).toMatchObject({ overrideStage: 'C', overriddenBy: 'vet-2' });
   });
+
+  it.each([
+    ['local', decideAsVet({ grade: 4 }, 'vet-2'), decideAsVet({ grade: 5 }), 4],
+    ['remote', decideAsVet({ grade: 5 }), decideAsVet({ grade: 4 }, 'vet-2'), 5],
+  ])(
+    'show one replaced grade when %s regraded over another vet’s stage',
+    (_side, editLocal, editRemote, expectedGrade) => {
+      const visit = mergeEdits(
+        editLocal,
+        editRemote,
+        decideAsVet({ grade: 2, stage: 'C' })(baseVisit),
+      );
+
+      expect(assessSites(visit)[0].result.grade).toBe(expectedGrade);
+      expect(visit).toMatchObject({
+        analyses: [{ overrideStage: 'C', overriddenBy: 'vet-1' }, {}],
+        replacedValues: [{ values: { overrideGrade: 9 - expectedGrade } }],
+      });
+    },
+  );
 
   it('stay at their site when local moved the recording without seeing them', () => {
     expect(

@@ -144,10 +144,22 @@ export function resolveConflictingDecisions(
     localDecisions.find(
       (decision) => decision.subject === subject && decision.change.path[1] !== change.path[1],
     );
-  const losingChanges = listNewDecisions(versions.base, versions.remote)
-    .filter((decision) => (findConflictingDecision(decision) ?? decision).value !== decision.value)
-    .map(({ change }) => change);
-  if (losingChanges.length === 0) return mergedVisit;
+  const losingDecisions = listNewDecisions(versions.base, versions.remote).filter(
+    (decision) => (findConflictingDecision(decision) ?? decision).value !== decision.value,
+  );
+  if (losingDecisions.length === 0) return mergedVisit;
+
+  // Moving a decision to another record also changes its old one, which is the same conflict.
+  const conflictKeys = losingDecisions
+    .flatMap((decision) => [decision, findConflictingDecision(decision) ?? decision])
+    .map(({ change }) => getChangeKey(change));
+  const earlierValues = [...versions.local.replacedValues, ...versions.remote.replacedValues];
+  const replacedValues = mergedVisit.replacedValues.filter(
+    (value) =>
+      !conflictKeys.includes(getChangeKey(value)) ||
+      earlierValues.some(({ id }) => id === value.id),
+  );
+  const losingChanges = losingDecisions.map(({ change }) => change);
 
   const withdrawals = losingChanges.map((change) => ({
     ...change,
@@ -155,7 +167,7 @@ export function resolveConflictingDecisions(
   }));
   const visit = applyChanges(mergedVisit, withdrawals);
   return addReplacedValues(
-    { ...visit, gradesByEar: visit.gradesByEar.filter(hasOverride) },
+    { ...visit, gradesByEar: visit.gradesByEar.filter(hasOverride), replacedValues },
     losingChanges.map((change) => ({
       ...change,
       ...getAttribution(versions, getChangeKey(change)),

@@ -98,7 +98,7 @@ function ResultView(storedRecording: AssessedRecording): ReactElement {
       >
         {isCounted && <CauseCard assessment={assessment} site={take.site} />}
       </RecordingResult>
-      <DecisionCard take={take} />
+      <DecisionCard take={take} visit={visit} assessment={assessment} />
       {hasLinks && (
         <ResultLinks result={result} actions={linkActions} onOpenFindings={openFindings} />
       )}

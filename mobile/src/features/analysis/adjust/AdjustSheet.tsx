@@ -83,7 +83,8 @@ export function AdjustSheet({
         visits,
       )
     : assessment;
-  const take = findTake(sites, storedTake?.id ?? newId);
+  // A grade by ear with no recording is a take of its own, under newId.
+  const take = findTake(sites, newId) ?? (storedTake && findTake(sites, storedTake.id));
   const estimatedGrade = storedTake?.estimatedGrade ?? null;
   const hasCauseAndStage =
     grade !== null && (grade > 0 || etiology.source !== 'estimate' || stage.source !== 'estimate');
