@@ -44,7 +44,7 @@ export function SiteStep({
   // During the save, the visit already holds the file's own recording.
   const [visitBeforeSave, setVisitBeforeSave] = useState(visit);
   const displayedVisit = isSaving ? visitBeforeSave : visit;
-  const { site, chosenTakeId, vetId, fields } = useSiteChoice(
+  const { site, takeChoice, fields } = useSiteChoice(
     { id: file.id, createdAt: batch.destination.recordedAt, status: 'not_analyzed', grade: null },
     displayedVisit ? assessSites(displayedVisit) : [],
     file.suggestedSite,
@@ -61,7 +61,10 @@ export function SiteStep({
     if (site === null) return;
     setVisitBeforeSave(visit);
     const destination = patientId === null ? null : { patientId, visitId: visit?.id };
-    await saver.saveFile(batch, file, { site, destination, chosenTakeId, vetId });
+    await saver.saveFile(batch, file, {
+      site,
+      destination: destination && { ...destination, takeChoice },
+    });
   }
 
   const saveProps = { disabled: site === null, isLoading: isSaving, onPress: saveFile };

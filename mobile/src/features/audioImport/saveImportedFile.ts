@@ -1,4 +1,4 @@
-import { chooseTake, getVisitDate, toCalendarDate } from '@thrum/core/assessment';
+import { getVisitDate, toCalendarDate } from '@thrum/core/assessment';
 import { decodeWav } from '@thrum/core/audio';
 import type { Recording, Site, Visit } from '@thrum/core/records';
 import {
@@ -20,10 +20,6 @@ export interface ImportChoice {
   site: Site;
   /** Null saves a recording that belongs to no dog. */
   destination: RecordingDestination | null;
-  /** When the site has a take, the one that counts: the file's id, or that take's. */
-  chosenTakeId: string | null;
-  /** Null unless the user is a vet. */
-  vetId: string | null;
 }
 
 export function isConverted(file: ImportFile): file is ConvertedFile {
@@ -46,7 +42,7 @@ export async function saveImportedFile(
   { files, repositories, importInbox }: Pick<Account, 'files' | 'repositories' | 'importInbox'>,
   batch: ImportBatch,
   file: ConvertedFile,
-  { site, destination, chosenTakeId, vetId }: ImportChoice,
+  { site, destination }: ImportChoice,
 ): Promise<Recording> {
   const { filterMode, noiseCancel } = await repositories.preferences.getPreferences();
   const audio = {
@@ -61,16 +57,6 @@ export async function saveImportedFile(
     ? repositories.unassignedRecordings.saveRecording(audio)
     : repositories.visits.saveRecording({ ...destination, ...audio }));
 
-  if (chosenTakeId !== null) {
-    const takeId = chosenTakeId === file.id ? recording.id : chosenTakeId;
-    await repositories.visits
-      .updateVisit(recording.visitId, (visit) => chooseTake(visit, takeId, vetId))
-      .catch(async (error: unknown) => {
-        // The newer take would otherwise count against the user's choice.
-        await repositories.visits.discardRecording(recording.visitId, recording.id);
-        throw error;
-      });
-  }
   await Promise.all([
     importInbox.updateBatch(batch.id, (storedBatch) => ({
       ...storedBatch,

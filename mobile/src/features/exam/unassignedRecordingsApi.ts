@@ -1,15 +1,7 @@
-import { chooseTake } from '@thrum/core/assessment';
 import type { Recording } from '@thrum/core/records';
 import type { CapturedAudio, RecordingAssignment } from '@/services/database/Repositories';
 import type { UnassignedRecording } from '@/services/database/unassignedRecording';
 import { api, createQueryFn } from '@/store/api';
-
-interface AssignmentRequest extends RecordingAssignment {
-  /** The take that is to count, when the site already has one. */
-  chosenTakeId: string | null;
-  /** Null unless the user is a vet. */
-  vetId: string | null;
-}
 
 export const {
   useListUnassignedRecordingsQuery,
@@ -37,16 +29,10 @@ export const {
         repositories.unassignedRecordings.saveRecording(audio),
       ),
     }),
-    assignRecording: build.mutation<Recording, AssignmentRequest>({
-      queryFn: createQueryFn(async ({ repositories }, { chosenTakeId, vetId, ...assignment }) => {
-        const recording = await repositories.unassignedRecordings.assignRecording(assignment);
-        if (chosenTakeId !== null) {
-          await repositories.visits.updateVisit(recording.visitId, (visit) =>
-            chooseTake(visit, chosenTakeId, vetId),
-          );
-        }
-        return recording;
-      }),
+    assignRecording: build.mutation<Recording, RecordingAssignment>({
+      queryFn: createQueryFn(({ repositories }, assignment) =>
+        repositories.unassignedRecordings.assignRecording(assignment),
+      ),
     }),
     discardUnassignedRecording: build.mutation<null, string>({
       queryFn: createQueryFn(async ({ repositories }, recordingId) => {

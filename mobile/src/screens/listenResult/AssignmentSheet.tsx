@@ -41,7 +41,7 @@ export function AssignmentSheet({
   const visit = visits?.find(
     (candidate) => !isRecovered && getVisitDate(candidate) === toCalendarDate(take.createdAt),
   );
-  const { site, chosenTakeId, vetId, fields } = useSiteChoice(
+  const { site, takeChoice, fields } = useSiteChoice(
     take,
     // Between the save and the sheet's closing, the visit holds the take itself.
     visit ? assessSites(removeRecording(visit, take.id)) : [],
@@ -54,8 +54,7 @@ export function AssignmentSheet({
       patientId: patient.id,
       visitId: visit?.id,
       site: site ?? undefined,
-      chosenTakeId,
-      vetId,
+      takeChoice,
     });
     if (recording) onAssigned(recording);
     else showToast(describeSaveError(error), 'danger');

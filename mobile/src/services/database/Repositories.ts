@@ -106,6 +106,13 @@ export interface CapturedAudio {
   recordedAt?: string;
 }
 
+export interface TakeChoice {
+  /** Null chooses the recording that is being added. */
+  takeId: string | null;
+  /** Null unless the user is a vet. */
+  vetId: string | null;
+}
+
 export interface RecordingDestination {
   patientId: string;
   /**
@@ -113,6 +120,8 @@ export interface RecordingDestination {
    * meanwhile, or names a visit of an earlier day.
    */
   visitId?: string;
+  /** Which take counts when the site already has one. Without it, the newest graded take does. */
+  takeChoice?: TakeChoice;
 }
 
 export type NewRecording = RecordingDestination & CapturedAudio;

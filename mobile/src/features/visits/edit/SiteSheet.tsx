@@ -15,11 +15,13 @@ interface SiteSheetProps extends Pick<AssessedRecording, 'visit' | 'assessment' 
 export function SiteSheet({ visit, assessment, take, onClose }: SiteSheetProps): ReactElement {
   const editVisit = useVisitEditor(visit.id);
   const otherSites = assessment.sites.filter((entry) => entry.site !== take.site);
-  const { site, chosenTakeId, vetId, fields } = useSiteChoice(take, otherSites, take.site);
+  const { site, takeChoice, fields } = useSiteChoice(take, otherSites, take.site);
 
   function applyMove(storedVisit: Visit): Visit {
     const editedVisit = moveRecording(storedVisit, take.id, site ?? take.site);
-    return chosenTakeId === null ? editedVisit : chooseTake(editedVisit, chosenTakeId, vetId);
+    return takeChoice
+      ? chooseTake(editedVisit, takeChoice.takeId ?? take.id, takeChoice.vetId)
+      : editedVisit;
   }
 
   return (

@@ -5,16 +5,15 @@ import { useState, type ReactElement } from 'react';
 import { Notice } from '@/components/molecules/Notice';
 import { RadioList } from '@/components/molecules/RadioList';
 import { SiteTiles } from '@/components/molecules/SiteTiles';
+import type { TakeChoice } from '@/services/database/Repositories';
 import { useUser } from '@/store/contexts';
 import { describeTake, type TakeOutline } from '../visitLabels';
 
 interface SiteChoice {
   /** Null until a site is chosen and, if that site has a take, also the take that counts. */
   site: Site | null;
-  /** Null when the site has no other take. */
-  chosenTakeId: string | null;
-  /** Null unless the user is a vet. */
-  vetId: string | null;
+  /** Undefined when the site has no other take. */
+  takeChoice?: TakeChoice;
   fields: ReactElement;
 }
 
@@ -66,5 +65,7 @@ export function useSiteChoice(
       )}
     </>
   );
-  return { site: existingTake && chosenTakeId === null ? null : site, chosenTakeId, vetId, fields };
+  if (chosenTakeId === null) return { site: existingTake ? null : site, fields };
+  const takeId = chosenTakeId === take.id ? null : chosenTakeId;
+  return { site, takeChoice: { takeId, vetId }, fields };
 }

@@ -1,3 +1,4 @@
+import { chooseTake } from '@thrum/core/assessment';
 import {
   getRecordingFilePath,
   MAX_RECORDING_COUNT,
@@ -46,7 +47,7 @@ export async function createRecording(
 
 export async function addRecordingToVisit(
   transaction: Transaction,
-  { patientId, visitId }: RecordingDestination,
+  { patientId, visitId, takeChoice }: RecordingDestination,
   sourceRecording: Recording,
   analyses: Analysis[],
 ): Promise<Recording> {
@@ -60,11 +61,18 @@ export async function addRecordingToVisit(
 
   const createdAt = getTimestampAfter([...visit.recordings, ...visit.gradesByEar], recordedAt);
   const recording = { ...sourceRecording, visitId: visit.id, createdAt };
-  await saveVisitEdit(transaction, visit, {
+  const editedVisit = {
     ...visit,
     recordings: [...visit.recordings, recording],
     analyses: [...visit.analyses, ...analyses],
-  });
+  };
+  await saveVisitEdit(
+    transaction,
+    visit,
+    takeChoice
+      ? chooseTake(editedVisit, takeChoice.takeId ?? recording.id, takeChoice.vetId)
+      : editedVisit,
+  );
   await markAudioUnsent(transaction.orm, [recording]);
   return recording;
 }

@@ -99,6 +99,27 @@ describe('assignRecording', () => {
     });
   });
 
+  it('sets the recording aside when the visit’s own take is chosen', async () => {
+    const visit = createVisitFixture();
+    await insertSyncedRecords(database, { visits: [visit] });
+    const takeChoice = { takeId: visit.recordings[0].id, vetId: null };
+
+    await assignRecording({ visitId: visit.id, takeChoice });
+
+    expect(await database.repositories.visits.listVisits('patient-1')).toMatchObject([
+      { recordings: [{ isSetAside: false }, { id: recording.id, isSetAside: true }] },
+    ]);
+  });
+
+  it('saves nothing when the chosen take was deleted meanwhile', async () => {
+    const takeChoice = { takeId: 'deleted', vetId: null };
+
+    await expect(assignRecording({ takeChoice })).rejects.toThrow('takeId deleted');
+
+    expect(await repository.listRecordings()).toHaveLength(1);
+    expect(await database.repositories.visits.listVisits('patient-1')).toEqual([]);
+  });
+
   it('queues the audio for upload', async () => {
     await assignRecording();
 
