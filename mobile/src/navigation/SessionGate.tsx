@@ -1,21 +1,27 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 import { OverlayHost } from '@/components/templates/OverlayHost';
 import { StatusLineContext } from '@/components/templates/Screen';
 import { AccountProvider } from '@/features/session/AccountProvider';
+import { describeRequestError } from '@/features/session/useRequest';
 import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import type { Session } from '@/services/auth/SessionManager';
+import { logError } from '@/services/diagnostics/log';
 import { useSessionManager } from '@/store/contexts';
-
-import * as SplashScreen from 'expo-splash-screen';
 
 const STATUS_LINE = <SyncStatusLine />;
 
 interface SessionGateProps {
   children: ReactElement;
+}
+
+function reportPressError(error: unknown): string {
+  logError('handle press', error);
+  return describeRequestError(error);
 }
 
 /** Renders its children only for a signed-in user who has completed onboarding. */
@@ -39,7 +45,7 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
       return (
         <AccountProvider key={session.clinicId} account={session.account}>
           <StatusLineContext value={STATUS_LINE}>
-            <OverlayHost>{children}</OverlayHost>
+            <OverlayHost onPressError={reportPressError}>{children}</OverlayHost>
           </StatusLineContext>
         </AccountProvider>
       );

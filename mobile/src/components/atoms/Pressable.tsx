@@ -15,7 +15,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 type ReplacedProps = 'onPress' | 'onPressIn' | 'onPressOut' | 'style' | 'children';
 
 export interface PressableProps extends Omit<NativePressableProps, ReplacedProps> {
-  /** When onPress returns a promise, presses are ignored until it settles. */
+  /** When onPress returns a promise, presses are ignored until it settles, and a rejection is shown. */
   onPress: () => unknown;
   /** Set it on a consequential control that another press can make appear under the finger. */
   ignoresDoubleTap?: boolean;

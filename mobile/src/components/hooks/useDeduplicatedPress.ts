@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { createContext, use, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 /** The two taps of a double tap are at most this far apart, in time and in points. */
@@ -10,6 +10,11 @@ interface Tap {
   y: number;
   timeMs: number;
 }
+
+/** Receives the error of each press action that rejects, so that none fails silently. */
+export const PressErrorContext = createContext((error: unknown): void => {
+  throw error;
+});
 
 /** Shared by all controls, because the two taps of a double tap can reach different ones. */
 let previousTap: Tap | null = null;
@@ -38,6 +43,7 @@ export function useDeduplicatedPress(
   ignoresDoubleTap: boolean,
 ): (event: GestureResponderEvent) => void {
   const isRunningRef = useRef(false);
+  const handleError = use(PressErrorContext);
 
   return (event) => {
     const tap = getTap(event);
@@ -47,7 +53,7 @@ export function useDeduplicatedPress(
     const result = action();
     if (result instanceof Promise) {
       isRunningRef.current = true;
-      void result.finally(() => {
+      void result.catch(handleError).finally(() => {
         isRunningRef.current = false;
       });
     }

@@ -59,6 +59,7 @@ export function useImportAction(origin: ImportOrigin): ImportAction {
 /** Opens the import of whatever another app shares, or shared before the user signed in. */
 export function useIncomingShares(): void {
   const navigation = useStackNavigation();
+  const showToast = useToast();
   const { incomingShares } = useServices();
   const { importInbox } = useAccount();
 
@@ -67,9 +68,15 @@ export function useIncomingShares(): void {
       importInbox
         .receiveShares(incomingShares)
         .then((batchId) => batchId !== null && navigation.push('AudioImport', { batchId }))
-        .catch((error: unknown) => logError('open shares', error));
+        .catch((error: unknown) => {
+          logError('open shares', error);
+          showToast(
+            'Couldn’t open the shared files. Check the phone’s storage, then share them again.',
+            'danger',
+          );
+        });
     }
     openShares();
     return incomingShares.subscribe(openShares);
-  }, [importInbox, incomingShares, navigation]);
+  }, [importInbox, incomingShares, navigation, showToast]);
 }

@@ -45,6 +45,15 @@ describe('a visit', () => {
     expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining('Murmur: 3/6 Moderate'));
   });
 
+  it('shows an error when it cannot be copied', async () => {
+    setStringAsync.mockRejectedValueOnce(new Error('the clipboard is unavailable'));
+    await renderRoute(VISIT_ROUTE);
+
+    await pressControl(/Copy as text/);
+
+    expect(await screen.findByText(/^That didn’t work/)).toBeOnTheScreen();
+  });
+
   it('offers staff no second opinion', async () => {
     await renderRoute(VISIT_ROUTE, { user: NURSE });
     await screen.findByText('Copy as text');
