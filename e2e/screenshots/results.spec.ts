@@ -1,4 +1,5 @@
 import { createDiagnosisFixture } from '@thrum/core/testing';
+import { addMember } from '@thrum/server/testing';
 import { expect, test } from '../support/fixtures';
 import { seedPatient, seedVisit } from '../support/seedRecords';
 import { openResult, openVisit, signVisit } from '../support/visitSteps';
@@ -49,6 +50,21 @@ test('result, adjusted and reviewed', async ({ phone, vet }) => {
   await captureResult(phone, 'result-reviewed');
   await phone.getText(/validated on dogs/).scrollIntoViewIfNeeded();
   await phone.captureScreenshots('result-details');
+});
+
+test('result decided by two vets', async ({ phone, vet }) => {
+  await seedResult(vet, await seedPatient(vet), {
+    preset: 'moderate',
+    overrideStage: 'B1',
+    isOverrideExplicit: true,
+  });
+  await launchAtResult(phone, await addMember(vet, { role: 'vet', displayName: 'Dr Morgan Hale' }));
+  await phone.tapButton('Adjust');
+  await phone.selectOption(/Louder than/);
+  await phone.tapButton('Save adjustment');
+  await expect(phone.getText(/^Adjusted by/)).toBeVisible();
+  await phone.getText(/^Stage set by/).scrollIntoViewIfNeeded();
+  await phone.captureScreenshots('result-two-vets');
 });
 
 test('result without a murmur, for staff', async ({ phone, nurse }) => {

@@ -7,7 +7,7 @@ import type { ColorName } from '@/theme/colors';
 import { borderWidths, spacing } from '@/theme/layout';
 import { textStyles } from '@/theme/typography';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
-import { getPointOffset, selectLabelIndices } from './trendLayout';
+import { getPointOffset, listLineVertices, selectLabelIndices } from './trendLayout';
 
 /** LineChart's padding around its plot, given Y_AXIS_LABEL_WIDTH and hidden x labels. */
 export const CHART_PADDING = { top: 16, right: 18, bottom: 12, left: 40 };
@@ -20,14 +20,14 @@ const LABEL_CHARACTER_WIDTH = 7;
 const GAP_LABEL_WIDTH = 76;
 const CHART_THEME = { background: 'transparent', plotBackground: 'transparent' };
 
-export type TrendPoint = {
+export interface TrendPoint {
   id: string;
   /** Null keeps the visit's position on the x axis and draws no point. */
   value: number | null;
   valueLabel: string;
   color: ColorName;
   isHollow: boolean;
-};
+}
 
 interface TrendChartProps {
   seriesName: string;
@@ -61,6 +61,11 @@ export function TrendChart({
   const labelIndices = selectLabelIndices(points.length, plotWidth, labelWidth);
   const valueListLabel = points.map(({ valueLabel }) => valueLabel).join(', ');
 
+  // LineChart's own step curve changes value midway between two points.
+  const vertices = listLineVertices(
+    points.map(({ value }) => value),
+    isStepped,
+  );
   const hasGapLabels =
     points.length === 1 || plotWidth / (points.length - 1) >= GAP_LABEL_WIDTH * 0.8;
 
@@ -72,9 +77,11 @@ export function TrendChart({
     x: number;
     y: number;
     dataIndex: number;
-  }): ReactElement {
-    const { valueLabel, color, isHollow } = points[dataIndex];
-    const hasLabel = labelIndices.includes(dataIndex);
+  }): ReactElement | null {
+    const { pointIndex, isPoint } = vertices[dataIndex];
+    if (!isPoint) return null;
+    const { valueLabel, color, isHollow } = points[pointIndex];
+    const hasLabel = labelIndices.includes(pointIndex);
     return (
       <G testID={`${seriesName.toLowerCase()}-point`}>
         {hasLabel && <Circle cx={x} cy={y} r={6} fill={colors.surface} />}
@@ -121,10 +128,10 @@ export function TrendChart({
       </View>
       <LineChart
         accessibilityLabel={`${seriesName} by visit, oldest first: ${valueListLabel}`}
-        data={points}
-        xKey="id"
+        data={vertices}
+        xKey="pointIndex"
         series={[{ yKey: 'value', color: colors[lineColor], strokeWidth: 2, area: isStepped }]}
-        curve={isStepped ? 'step' : 'linear'}
+        decimation={false}
         areaFill={{ fromOpacity: 0.22, toOpacity: 0 }}
         yDomain={domain}
         width={CHART_PADDING.left + plotWidth + CHART_PADDING.right}

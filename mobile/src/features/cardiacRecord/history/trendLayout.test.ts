@@ -2,6 +2,7 @@ import {
   formatAxisDates,
   getDateOffset,
   getPointOffset,
+  listLineVertices,
   placeLabels,
   selectLabelIndices,
 } from './trendLayout';
@@ -49,5 +50,16 @@ describe('formatAxisDates', () => {
 
   it('labels months across a long span', () => {
     expect(formatAxisDates(['2025-07-15', '2027-01-08'])).toEqual(['Jul 2025', 'Jan 2027']);
+  });
+});
+
+describe('listLineVertices', () => {
+  it('holds a stepped value until the next visit that has one', () => {
+    expect(listLineVertices([0, null, 3], true)).toEqual([
+      { pointIndex: 0, value: 0, isPoint: true },
+      { pointIndex: 1, value: null, isPoint: true },
+      { pointIndex: 2, value: 0, isPoint: false },
+      { pointIndex: 2, value: 3, isPoint: true },
+    ]);
   });
 });

@@ -59,3 +59,20 @@ export function formatAxisDates(dates: string[]): string[] {
   const spanDays = differenceInCalendarDays(dates[dates.length - 1], dates[0]);
   return dates.map(spanDays > MAX_DAY_LABEL_SPAN_DAYS ? formatMonth : formatDayAndMonth);
 }
+
+/** A corner of a trend's line. A type, because LineChart needs an index signature. */
+export type LineVertex = { pointIndex: number; value: number | null; isPoint: boolean };
+
+/** When isStepped, each value holds until the next one, where the line rises or falls. */
+export function listLineVertices(values: (number | null)[], isStepped: boolean): LineVertex[] {
+  const vertices: LineVertex[] = [];
+  let heldValue: number | null = null;
+  for (const [pointIndex, value] of values.entries()) {
+    if (isStepped && value !== null && heldValue !== null && value !== heldValue) {
+      vertices.push({ pointIndex, value: heldValue, isPoint: false });
+    }
+    vertices.push({ pointIndex, value, isPoint: true });
+    heldValue = value ?? heldValue;
+  }
+  return vertices;
+}

@@ -1,6 +1,7 @@
 import { joinParts } from '@thrum/core/summary';
 import { Fragment, memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { GradeNumber } from '@/components/atoms/GradeNumber';
 import { GradeWord } from '@/components/atoms/GradeWord';
 import { Icon } from '@/components/atoms/Icon';
@@ -15,6 +16,7 @@ import { formatPatientAge } from '../patientLabels';
 import {
   describeCondition,
   describeNextStep,
+  formatBreedLine,
   formatInlineDate,
   type StatusText,
 } from './describeRow';
@@ -26,6 +28,10 @@ const EMPHASIS_PROPS = {
   warning: { variant: 'captionStrong', color: 'warningText' },
   flag: { variant: 'captionStrong', color: 'warningText' },
 } as const;
+
+/** The mean width of a character, and what the margins and the gap in a line leave unused. */
+const CAPTION_CHARACTER_WIDTH = 6.4;
+const LINE_INSETS = 82;
 
 interface PatientRowProps {
   row: PatientListRow;
@@ -47,6 +53,8 @@ export const PatientRow = memo(function PatientRow({
 }: PatientRowProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const characterWidth = CAPTION_CHARACTER_WIDTH * useWindowDimensions().fontScale;
+  const lineLength = (useSafeAreaFrame().width - LINE_INSETS) / characterWidth;
   const lineStyle = isLargeText ? undefined : styles.line;
   const { name, practiceId, breed, ownerLabel } = row.patient;
   const { grade, isClear, lastVisitDate, flags } = row.summary;
@@ -93,14 +101,9 @@ export const PatientRow = memo(function PatientRow({
           {isLargeText ? (
             <Text {...EMPHASIS_PROPS.none}>{joinParts([breed, ageAndOwner])}</Text>
           ) : (
-            <View style={styles.leading}>
-              <Text {...EMPHASIS_PROPS.none} numberOfLines={1} style={styles.shrinking}>
-                {breed}
-              </Text>
-              <Text {...EMPHASIS_PROPS.none} numberOfLines={1} style={styles.details}>
-                {breed && ageAndOwner ? `\u00A0· ${ageAndOwner}` : ageAndOwner}
-              </Text>
-            </View>
+            <Text {...EMPHASIS_PROPS.none} numberOfLines={1} style={styles.shrinking}>
+              {formatBreedLine(breed, ageAndOwner, lineLength - (seenText?.length ?? 0))}
+            </Text>
           )}
           {seenText && (
             <Text {...EMPHASIS_PROPS.none} style={styles.fixed}>
@@ -182,5 +185,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   shrinking: { flexShrink: 1 },
   fixed: { flexShrink: 0 },
   minor: { flexShrink: 0, maxWidth: 96 },
-  details: { flexShrink: 0, maxWidth: 150 },
 }));

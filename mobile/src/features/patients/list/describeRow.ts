@@ -1,6 +1,6 @@
 import { formatDiagnosis, getFlagHeadline, type Flag } from '@thrum/core/assessment';
 import { VISIT_STATUS_LABELS } from '@thrum/core/clinical';
-import { AWAITING_IMAGING_LABEL } from '@thrum/core/summary';
+import { AWAITING_IMAGING_LABEL, joinParts } from '@thrum/core/summary';
 import { parseISO } from 'date-fns/parseISO';
 import { formatDate, formatMonth, formatRelativeDate } from '@/formatting/dates';
 import type { PatientFilter, PatientListRow } from '@/services/database/Repositories';
@@ -71,4 +71,14 @@ export function describeNextStep(
   return recheckDueDate < today
     ? { text: formatTimeUntilDue(recheckDueDate, today), emphasis: 'warning' }
     : { text: `Due ${formatInlineDate(recheckDueDate, today)}`, emphasis: 'none' };
+}
+
+/** Drops the last words of breed, but never its first, until the line fits maxLength characters. */
+export function formatBreedLine(breed: string, details: string, maxLength: number): string {
+  const words = breed.split(' ');
+  let line = joinParts([breed, details]);
+  for (let wordCount = words.length - 1; wordCount > 0 && line.length > maxLength; wordCount--) {
+    line = joinParts([`${words.slice(0, wordCount).join(' ')}…`, details]);
+  }
+  return line;
 }
