@@ -1,4 +1,9 @@
-import { createMedicationFixture, createPatientFixture, createTestEntryFixture } from '../testing';
+import {
+  createDiagnosisFixture,
+  createMedicationFixture,
+  createPatientFixture,
+  createTestEntryFixture,
+} from '../testing';
 import { canSettleReplacedValue } from './authorization';
 import { mergePatient } from './mergePatient';
 import { restorePatientValue } from './settleReplacedValue';
@@ -119,6 +124,22 @@ describe('a merged cardiac record', () => {
     expect(mergeEntries([], [{ ...medication, dose: '5 mg' }])).toMatchObject({
       cardiacRecord: [{ dose: '5 mg' }],
       replacedValues: [{ type: 'remove', authorName: 'Sam' }],
+    });
+  });
+
+  it('keeps a diagnosis with its author when two vets change it', () => {
+    const diagnosis = createDiagnosisFixture({
+      stage: 'B1',
+      authorId: 'vet-1',
+      authorName: 'Dr Lee',
+    });
+    const remoteDiagnosis = { ...diagnosis, stage: 'B2', authorId: 'vet-2', authorName: 'Dr Hale' };
+
+    expect(
+      mergeEntries([{ ...diagnosis, stage: 'C' }], [remoteDiagnosis], [diagnosis]),
+    ).toMatchObject({
+      cardiacRecord: [{ stage: 'C', authorId: 'vet-1', authorName: 'Dr Lee' }],
+      replacedValues: [{ values: { stage: 'B2', authorName: 'Dr Hale' } }],
     });
   });
 

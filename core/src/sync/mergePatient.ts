@@ -5,9 +5,9 @@ import { getValueAtPath, type Fields } from './recordChanges';
 
 const AUTHOR_FIELDS = ['authorId', 'authorName', 'createdAt'];
 
-/** A confirmation covers one name and dose, so a merge never attaches it to another. */
+/** A merge never attaches a confirmation to another dose, or an author to another diagnosis. */
 const LINKED_ENTRY_FIELDS: Partial<Record<CardiacEntry['kind'], string[]>> = {
-  diagnosis: ['diagnosis', 'stage', 'testEntryId', 'note'],
+  diagnosis: ['diagnosis', 'stage', 'testEntryId', 'note', ...AUTHOR_FIELDS],
   heart_failure: ['retractedBy', 'retractedAt'],
   medication: ['name', 'dose', 'confirmedBy', 'confirmedByName'],
 };
@@ -21,7 +21,7 @@ export const PATIENT_MERGE_RULES: MergeRules<Patient> = {
   ],
   lists: {
     cardiacRecord: ({ kind }) => ({
-      linkedFields: [AUTHOR_FIELDS, LINKED_ENTRY_FIELDS[kind as CardiacEntry['kind']] ?? []],
+      linkedFields: [LINKED_ENTRY_FIELDS[kind as CardiacEntry['kind']] ?? [], AUTHOR_FIELDS],
     }),
     replacedValues: () => ({}),
   },

@@ -74,7 +74,8 @@ const changeEntry: RecordEdit<Patient> = (patient, { random, user, now }) => {
   const text = random.createToken();
   const fields =
     entry.kind === 'medication' ? { dose: text, ...getConfirmation(user) } : { note: text };
-  return saveCardiacEntry(patient, { ...entry, ...fields });
+  const author = { authorId: user.id, authorName: user.displayName };
+  return saveCardiacEntry(patient, { ...entry, ...fields, ...author });
 };
 
 /** Pairs of a relative frequency and an edit. */
