@@ -1,8 +1,9 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createUserFixture } from '@thrum/core/testing';
 import { ThrumApp } from '@/ThrumApp';
 import { createTestServices } from '../../dev/src/testing/createTestServices';
 import { insertSyncedRecords, openTestDatabase } from '../../dev/src/testing/testDatabase';
+import { pressControl } from './pressControl';
 
 async function seedAccount(
   services,
@@ -46,4 +47,14 @@ export async function renderApp({
   await render(<ThrumApp services={services} initialNavigationState={initialNavigationState} />);
   await screen.findAllByRole('button');
   return { services, ...account };
+}
+
+/** Ends the rendered app's session with a 401 response, then signs the same user in again. */
+export async function expireSessionAndSignIn({ server, network }) {
+  server.onGet('/clinic/members').replyOnce(401, { code: 'unauthorized', message: '' });
+  await act(async () => network.setAirplaneMode(false));
+  server.onPost('/auth/session').reply(200, { access_token: 'token-2', token_type: 'Bearer' });
+  server.onGet('/me/removals').reply(200, { removals: [] });
+  server.onGet('/me').reply(200, createUserFixture());
+  await pressControl('Sign in');
 }

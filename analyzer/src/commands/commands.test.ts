@@ -79,13 +79,17 @@ describe('npm run analyze', () => {
 });
 
 describe('npm run evaluate', () => {
+  let stdout;
+
+  beforeAll(() => {
+    ({ stdout } = runScript('evaluate', 'grades.csv'));
+  });
+
   it('scores the recordings that a CSV lists', () => {
-    expect(runScript('evaluate', 'grades.csv').stdout).toMatch(/Grade within one step +\| 1\.000/);
+    expect(stdout).toMatch(/Grade within one step +\| 1\.000/);
   });
 
   it('says that each recording counts as one dog when no column names the dog', () => {
-    expect(runScript('evaluate', 'grades.csv').stdout).toContain(
-      'each recording counts as one dog',
-    );
+    expect(stdout).toContain('each recording counts as one dog');
   });
 });

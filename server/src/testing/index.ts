@@ -1,6 +1,6 @@
 export { ensureDatabase } from './adminDatabase';
 export { ApiClient, createAnalysisForm } from './ApiClient';
-export { AuthorizationFlow } from './AuthorizationFlow';
+export { AuthorizationFlow, readAuthorizationCode } from './AuthorizationFlow';
 export { createTestDatabase } from './createTestDatabase';
 export { downloadExport } from './downloadExport';
 export { startServerProcess } from './startServerProcess';
@@ -8,6 +8,7 @@ export { startTestServer, type TestServer } from './startTestServer';
 export {
   addMember,
   createClinic,
+  createInviteCode,
   generateCredentials,
   signIn,
   signUp,

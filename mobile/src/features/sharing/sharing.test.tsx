@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPatientFixture, createUserFixture, createVisitFixture } from '@thrum/core/testing';
 import { setStringAsync } from 'expo-clipboard';
 import { useKeepAwake } from 'expo-keep-awake';
 import { createTestServices } from '../../../../dev/src/testing/createTestServices';
 import { pressControl } from '../../../test/pressControl';
-import { renderApp } from '../../../test/renderApp';
+import { expireSessionAndSignIn, renderApp } from '../../../test/renderApp';
 
 jest.mock('expo-keep-awake');
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -91,15 +91,10 @@ describe('a second opinion', () => {
   });
 
   it('keeps the question when the session ends and the vet signs in again', async () => {
-    const { server, network } = (await renderRoute(VISIT_ROUTE)).services;
+    const { services } = await renderRoute(VISIT_ROUTE);
     await pressControl(/Ask for a second opinion/);
     await fireEvent.changeText(await screen.findByLabelText('Your question'), 'Echo now?');
-    server.onGet('/clinic/members').replyOnce(401, { code: 'unauthorized', message: '' });
-    await act(async () => network.setAirplaneMode(false));
-    server.onPost('/auth/session').reply(200, { access_token: 'token-2', token_type: 'Bearer' });
-    server.onGet('/me/removals').reply(200, { removals: [] });
-    server.onGet('/me').reply(200, createUserFixture());
-    await pressControl('Sign in');
+    await expireSessionAndSignIn(services);
 
     await pressControl(/Your question has no link yet/);
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createUserFixture } from '@thrum/core/testing';
 import { pressControl } from '../../../test/pressControl';
+import { expireSessionAndSignIn } from '../../../test/renderApp';
 import { renderVisitScreens } from '../../../test/visitScreens';
 
 const ATTRIBUTION = {
@@ -36,15 +37,6 @@ async function receiveVisitDeletion({ server, network }) {
   server.onGet('/visits').reply(200, { rows, cursor: 100, hasMore: false });
   await act(async () => network.setAirplaneMode(false));
   await screen.findAllByText('This visit was deleted');
-}
-
-async function expireSessionAndSignIn({ server, network }) {
-  server.onGet('/clinic/members').replyOnce(401, { code: 'unauthorized', message: '' });
-  await act(async () => network.setAirplaneMode(false));
-  server.onPost('/auth/session').reply(200, { access_token: 'token-2', token_type: 'Bearer' });
-  server.onGet('/me/removals').reply(200, { removals: [] });
-  server.onGet('/me').reply(200, createUserFixture());
-  await pressControl('Sign in');
 }
 
 describe('a replaced value', () => {
