@@ -18,7 +18,7 @@ import { AdmissionControl } from '../http/AdmissionControl';
 import { getUploadByteCount } from '../http/uploads';
 import { requireMember } from '../me/profile';
 import { pullPageJson } from './pullPageJson';
-import { readPushedChanges } from './readPushedChanges';
+import { parsePushedChanges, readPushBody } from './pushBody';
 import { assertRevisionIsIssued } from './revisions';
 import { assertLoadableSize, type SyncTable } from './syncQueries';
 
@@ -34,8 +34,10 @@ interface SyncResource<TRecord> {
   ): Promise<PushResult<TRecord>[]>;
 }
 
-/** Shared by all resources. A push takes about ten times its size while it is applied. */
-const admissionControl = new AdmissionControl(Infinity, 2 * MAX_SYNC_PAGE_BYTES);
+/** Bounds the bodies that are arriving, which takes minutes on a slow connection. */
+const uploadAdmission = new AdmissionControl(Infinity, 4 * MAX_SYNC_PAGE_BYTES);
+/** Bounds the pushes that have arrived. Each takes about ten times its size while it is applied. */
+const writeAdmission = new AdmissionControl(Infinity, 2 * MAX_SYNC_PAGE_BYTES);
 
 /** Returns a plugin with the pull route and the push route of resource. */
 export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): FastifyPluginAsyncZod {
@@ -88,9 +90,13 @@ export function createSyncRoutes<TRecord>(resource: SyncResource<TRecord>): Fast
       },
       async (request) => {
         const caller = requireMember(request.profile);
-        const byteCount = getUploadByteCount(request, MAX_SYNC_PAGE_BYTES);
-        return admissionControl.runTask(caller.clinicId, byteCount, async () => {
-          const changes = await readPushedChanges(request);
+        const bytes = await uploadAdmission.runTask(
+          caller.id,
+          getUploadByteCount(request, MAX_SYNC_PAGE_BYTES),
+          () => readPushBody(request),
+        );
+        return writeAdmission.runTask(caller.clinicId, bytes.length, async () => {
+          const changes = await parsePushedChanges(request, bytes);
           const ids = changes.map((change) => change.id);
           await assertRevisionIsIssued(server.database, caller, request.query.lastRevision);
           return runClinicTransaction(server.database, caller, async (transaction, user) => {

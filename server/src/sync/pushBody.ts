@@ -16,11 +16,19 @@ function countOpeningBrackets(text: string): number {
   return count;
 }
 
-/** Refuses a body of too many objects and arrays unparsed: a million take 100 MB of heap. */
-export async function readPushedChanges(request: FastifyRequest): Promise<SyncChange<unknown>[]> {
+export async function readPushBody(request: FastifyRequest): Promise<Uint8Array> {
   const bytes = await readBody(request, () =>
     readUpload(request, request.raw, MAX_SYNC_PAGE_BYTES),
   );
+  // With no Content-Length the allocation has the limit's size, which a waiting push must not hold.
+  return bytes.length < bytes.buffer.byteLength ? bytes.slice() : bytes;
+}
+
+/** Refuses a body of too many objects and arrays unparsed: a million take 100 MB of heap. */
+export async function parsePushedChanges(
+  request: FastifyRequest,
+  bytes: Uint8Array,
+): Promise<SyncChange<unknown>[]> {
   if (!isUtf8(bytes)) throw new HttpError(400, 'bad_request', 'body: expected UTF-8');
   const text = new TextDecoder().decode(bytes);
   if (countOpeningBrackets(text) > MAX_CONTAINER_COUNT) {
