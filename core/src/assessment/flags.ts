@@ -31,6 +31,7 @@ const FLAG_RULES = {
   pulse_deficit: ['exam', 'An ECG is advised.'],
   sleeping_breaths: ['exam', 'Count again during sleep. Chest X-rays are advised if it persists.'],
   cough: ['exam', FULL_EXAM],
+  future_visit: ['incomplete', 'Correct that visit’s date, or this phone’s clock.'],
   louder_retake: ['incomplete', 'A vet chooses which recording counts.'],
   ungraded_site: ['incomplete', RECORD_AGAIN],
   unanalyzed_site: ['incomplete', 'Analyze this recording, or grade it by ear.'],
@@ -152,6 +153,11 @@ export function listCoverageFlags(sites: SiteAssessment[], ageYears: number | nu
     [isPuppy(ageYears) && !isBaseGraded, 'base_not_assessed', 'Base not assessed'],
     [isMitralMissing, 'mitral_not_assessed', 'Mitral not assessed'],
   ]);
+}
+
+/** The true order of a dog's visits is unknown while one is dated in the future. */
+export function listDateFlags(futureVisitCount: number): Flag[] {
+  return createFlags([[futureVisitCount > 0, 'future_visit', 'Visit dated in the future']]);
 }
 
 /**

@@ -144,6 +144,35 @@ describe('a dog’s recheck', () => {
   });
 });
 
+describe('a visit that is dated in the future', () => {
+  const createFutureVisit = (grade, date = '2030-01-10T12:00:00.000Z') =>
+    createExamFixture([['mitral', grade]], { id: 'future', date });
+
+  it('does not hide a louder murmur', () => {
+    expect(assessPatient([], [visit, createFutureVisit(0)]).stage.label).toBe('Probable B2');
+  });
+
+  it('counts when it is louder, since it may be the latest', () => {
+    const visits = [createExamFixture([['mitral', 0]]), createFutureVisit(3)];
+
+    expect(assessPatient([], visits).stage.label).toBe('Probable B2');
+  });
+
+  it('is flagged until two days before its date', () => {
+    expect(assessPatient([], [createFutureVisit(0)])).toMatchObject({
+      flags: [{ code: 'future_visit' }],
+      isClear: false,
+      expiryDate: '2030-01-08',
+    });
+  });
+
+  it('is the latest when another time zone explains its date', () => {
+    const visits = [visit, createFutureVisit(0, '2027-01-11T12:00:00.000Z')];
+
+    expect(assessPatient([], visits).isClear).toBe(true);
+  });
+});
+
 describe('getPatientAssessment', () => {
   it('lists an unanalyzed visit for review', () => {
     expect(

@@ -9,14 +9,23 @@ import { getStageHeartFailure, listCardiacEntries } from './cardiacEntries';
 import { getCardiacHistory, type CardiacHistory } from './cardiacHistory';
 import { getCauseAndStage } from './causeAndStage';
 import { explainCauseAndStage, type ExplainedCauseAndStage } from './explanations';
-import { listHistoryFlags, sortFlags, type Flag } from './flags';
+import { listDateFlags, listHistoryFlags, sortFlags, type Flag } from './flags';
 import { findDecidingEntry, getVisitAssessment, type VisitAssessment } from './getVisitAssessment';
 import { listSiteResults } from './sites';
 import { getVisitDecisions, type Decision, type VisitDecisions } from './visitDecisions';
-import { getLastWeighing, sortVisits, type Weighing } from './visitHistory';
+import {
+  addToDate,
+  getLastWeighing,
+  getVisitDate,
+  sortVisits,
+  type Weighing,
+} from './visitHistory';
 
 /** Increase it with any change to the rules or their labels, so that stored summaries are rebuilt. */
-export const ASSESSMENT_RULES_VERSION = 4;
+export const ASSESSMENT_RULES_VERSION = 5;
+
+/** The dates of two time zones differ by at most two days. */
+const VISIT_DATE_TOLERANCE_DAYS = 2;
 
 const NO_DECISIONS: VisitDecisions = { etiology: null, stage: null };
 
@@ -29,6 +38,7 @@ export interface AssessedVisit {
 export interface PatientAssessment extends ExplainedCauseAndStage {
   /** Newest first. */
   visits: AssessedVisit[];
+  /** A visit that is dated in the future counts only if it is louder than the last one before it. */
   lastGradedVisit: AssessedVisit | null;
   /** The visits that have a take and no review in force, oldest first. */
   visitIdsToReview: string[];
@@ -116,13 +126,40 @@ function getCurrentCauseAndStage(
   return { ...explainCauseAndStage(result, results, dogFacts.ageYears, diagnosis), diagnosis };
 }
 
-function findExpiryDate(patient: Patient, visits: Visit[], today: string): string | null {
+/** Returns the first calendar date on which the date of visit is not in the future. */
+function getFirstPlausibleDate(visit: Visit): string {
+  return addToDate(getVisitDate(visit), { days: -VISIT_DATE_TOLERANCE_DAYS });
+}
+
+function isFutureVisit({ visit }: AssessedVisit, today: string): boolean {
+  return getVisitDate(visit) > today && getFirstPlausibleDate(visit) > today;
+}
+
+/** Returns the visits that may describe the dog today: the last graded one and those after it. */
+function listCurrentVisits(visits: AssessedVisit[], today: string): AssessedVisit[] {
+  const isGraded = ({ assessment }: AssessedVisit): boolean => assessment.grade !== null;
+  if (!visits.some(isGraded)) return visits.slice(0, 1);
+  const lastIndex = visits.findIndex((entry) => isGraded(entry) && !isFutureVisit(entry, today));
+  return lastIndex === -1 ? visits : visits.slice(0, lastIndex + 1);
+}
+
+/** visits is ordered newest first, and a tie goes to the oldest. */
+function findLoudestVisit(visits: AssessedVisit[]): AssessedVisit | null {
+  const maxGrade = Math.max(...visits.flatMap(({ assessment }) => assessment.grade ?? []));
+  return visits.filter(({ assessment }) => assessment.grade === maxGrade).at(-1) ?? null;
+}
+
+function findExpiryDate(
+  entries: CardiacEntry[],
+  futureVisits: AssessedVisit[],
+  today: string,
+): string | null {
+  const entryDates = entries.flatMap((entry) => [
+    entry.date,
+    (entry.kind === 'medication' && entry.stopDate) || entry.date,
+  ]);
   return (
-    listCardiacEntries(patient, visits)
-      .flatMap((entry) => [
-        entry.date,
-        (entry.kind === 'medication' && entry.stopDate) || entry.date,
-      ])
+    [...entryDates, ...futureVisits.map(({ visit }) => getFirstPlausibleDate(visit))]
       .filter((date) => date > today)
       .sort()
       .at(0) ?? null
@@ -138,19 +175,20 @@ export function getPatientAssessment(
   const visits = sortVisits(patientVisits)
     .reverse()
     .map((visit) => ({ visit, assessment: getVisitAssessment(patient, visit, patientVisits) }));
-  const gradedIndex = visits.findIndex(({ assessment }) => assessment.grade !== null);
-  const lastGradedVisit = visits[gradedIndex] ?? null;
+  const currentVisits = listCurrentVisits(visits, today);
+  const futureVisits = currentVisits.filter((entry) => isFutureVisit(entry, today));
+  const lastGradedVisit = findLoudestVisit(currentVisits);
   const grade = lastGradedVisit?.assessment.grade ?? null;
   const history = getCardiacHistory(patient, patientVisits, today);
   const causeAndStage = getCurrentCauseAndStage(patient, history, lastGradedVisit);
 
-  const visitFlags = visits
-    .slice(0, Math.max(gradedIndex, 0) + 1)
+  const visitFlags = currentVisits
     .flatMap(({ assessment }) => assessment.flags)
     .filter((flag, index, flags) => flags.findIndex(({ label }) => label === flag.label) === index);
   const flags = sortFlags([
     ...visitFlags.filter(({ kind }) => kind !== 'history'),
     ...listHistoryFlags(history, causeAndStage, grade),
+    ...listDateFlags(futureVisits.length),
   ]);
 
   return {
@@ -168,6 +206,6 @@ export function getPatientAssessment(
     lastWeighing: getLastWeighing(patient, patientVisits, today),
     flags,
     isClear: lastGradedVisit !== null && lastGradedVisit.assessment.isClear && flags.length === 0,
-    expiryDate: findExpiryDate(patient, patientVisits, today),
+    expiryDate: findExpiryDate(listCardiacEntries(patient, patientVisits), futureVisits, today),
   };
 }

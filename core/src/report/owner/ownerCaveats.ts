@@ -45,6 +45,7 @@ const OWNER_FLAGS: Record<FlagCode, [label: string, advice: string]> = {
     'Cough',
     'It can come from the airways or the heart. Finding out may take X-rays or a scan.',
   ],
+  future_visit: ['A visit has the wrong date', 'Ask us to correct it.'],
   louder_retake: [
     'Another recording sounded louder',
     'A vet will decide which one counts, so the grade may rise.',

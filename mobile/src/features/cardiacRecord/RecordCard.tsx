@@ -45,9 +45,11 @@ export function RecordCard({
     assessment.history;
   const { title, details, confirmation } = describeHeadline(assessment);
   const visitFlags = assessment.flags.filter(({ kind }) => kind !== 'history');
-  const flaggedVisitId = assessment.visits.find((visit) =>
-    visit.assessment.flags.some(({ label }) => label === visitFlags.at(0)?.label),
-  )?.visit.id;
+  // No visit holds the flag for a future date, which concerns the newest one.
+  const flaggedVisit =
+    assessment.visits.find((visit) =>
+      visit.assessment.flags.some(({ label }) => label === visitFlags.at(0)?.label),
+    ) ?? assessment.visits[0];
   const isRecheckDone = !!recheck?.dueDate && recheckDueDate === null && !awaitingImagingSince;
   const openRecheck = isRecheckDone ? null : recheck;
   const earlierDueDate = findEarlierDueDate(assessment);
@@ -76,8 +78,8 @@ export function RecordCard({
           </Text>
         ))}
       </RecordRow>
-      {flaggedVisitId !== undefined && (
-        <RecordRow label="Flags" onPress={() => onOpenVisit(flaggedVisitId)}>
+      {visitFlags.length > 0 && (
+        <RecordRow label="Flags" onPress={() => onOpenVisit(flaggedVisit.visit.id)}>
           {visitFlags.map(({ label }) => (
             <Value key={label} text={label} isWarning />
           ))}

@@ -54,6 +54,12 @@ describe('PatientDetailScreen', () => {
     expect(screen.getByText('No visits yet')).toBeOnTheScreen();
   });
 
+  it('flags a visit that is dated in the future', async () => {
+    await renderDetail({ visits: [createVisitFixture({ date: '2030-01-10T12:00:00.000Z' })] });
+
+    expect(screen.getByText('Visit dated in the future')).toBeOnTheScreen();
+  });
+
   it('acceptance check 10: charts 3 points for 3 visits, oldest first', async () => {
     await renderDetail({ visits: createVisits([1, 2, 3]) });
 
