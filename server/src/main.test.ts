@@ -2,6 +2,18 @@ import { createPatientFixture, createVisitFixture, encodeSilence } from '@thrum/
 import { ApiClient, createClinic, createTestDatabase, startServerProcess } from './testing';
 import { TableLock } from './testing/TableLock';
 
+/** Sends SIGTERM as startServer resolves, if no handler is set. Node 20 has no registerHooks. */
+const EARLY_SIGNAL_MODULE = `
+  import module from 'node:module';
+  module.registerHooks?.({
+    resolve(specifier, context, resolveNext) {
+      if (specifier.includes('/startServer') && process.listenerCount('SIGTERM') === 0) {
+        process.kill(process.pid, 'SIGTERM');
+      }
+      return resolveNext(specifier, context);
+    },
+  });`;
+
 const database = await createTestDatabase();
 // Both instances migrate the empty database at the same time.
 const [instance, secondInstance] = await Promise.all([
@@ -62,8 +74,10 @@ describe('the server process', () => {
     );
   });
 
-  it('exits with 0 on SIGTERM while its workers are loading', async () => {
-    const newInstance = await startServerProcess(database.url);
+  it('exits with 0 on SIGTERM while its modules or workers are loading', async () => {
+    const newInstance = await startServerProcess(database.url, {
+      NODE_OPTIONS: `--import data:text/javascript,${encodeURIComponent(EARLY_SIGNAL_MODULE)}`,
+    });
 
     expect(await newInstance.stopProcess('SIGTERM')).toBe(0);
   });
