@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 // The workers inherit it.
 process.env.TZ = 'UTC';
 
@@ -73,6 +75,7 @@ export default {
     createProject('ios', ['**/*.test.tsx']),
     createProject('android', ANDROID_TEST_PATTERNS),
   ],
-  maxWorkers: 2,
+  // `npm test` runs Vitest at the same time, and each worker repeats the imports and transforms.
+  maxWorkers: availableParallelism() > 2 ? 2 : 1,
   testTimeout: 120_000,
 };

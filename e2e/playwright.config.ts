@@ -6,7 +6,8 @@ const [width, height] = (process.env.VIEWPORT ?? '390x844').split('x').map(Numbe
 export default defineConfig({
   globalSetup: './support/startServers.ts',
   fullyParallel: true,
-  workers: 2,
+  // A flow spends about a quarter of its time waiting, so three workers fill two cores.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -15,7 +16,11 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // A page closes too soon for V8's optimizing compilers to save the CPU time that they use.
+      args: ['--js-flags=--no-opt --no-maglev --liftoff-only'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'tests' },

@@ -1,6 +1,12 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because it opens a page with far less CPU time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function findChromium(): string {
   const executablePath =

@@ -6,6 +6,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runExpo } from './runExpo';
 
+/** Metro limits this to the number of cores. Its default uses only one of two cores. */
+const MAX_WORKER_COUNT = 4;
+
 interface StaticServer {
   url: string;
   close(): Promise<void>;
@@ -19,6 +22,8 @@ export async function serveBrowserBuild(): Promise<StaticServer> {
     '--platform',
     'web',
     '--no-minify',
+    '--max-workers',
+    String(MAX_WORKER_COUNT),
     '--output-dir',
     outputDirectory,
   ]);
