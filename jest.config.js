@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 // The workers inherit it.
 process.env.TZ = 'UTC';
 
@@ -21,17 +19,21 @@ const SWC_PACKAGES = [
 ];
 
 const SWC_OPTIONS = {
+  // Every test file loads its modules again, so they hold no inline map and load on first use.
+  sourceMaps: true,
+  module: { lazy: { patterns: ['.'] } },
   jsc: {
     parser: { syntax: 'typescript', tsx: true },
     transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
   },
 };
 
-/** Android runs the code that calls the platform, and the screens of an exam. iOS runs every test. */
+/** Android runs the code that calls the platform, and the flows of an exam. iOS runs every test. */
 const ANDROID_TEST_PATTERNS = [
   '<rootDir>/mobile/*.test.tsx',
   '<rootDir>/mobile/src/{components,services}/**/*.test.tsx',
-  '<rootDir>/mobile/src/screens/{guidedExam,listen,record,result,reviewRecording,stethoscope}/*.test.tsx',
+  '<rootDir>/mobile/src/screens/{guidedExam,listen,record,reviewRecording}/*.test.tsx',
+  '<rootDir>/mobile/src/screens/result/*.offline.test.tsx',
 ];
 
 function createProject(platform, testMatch) {
@@ -75,7 +77,8 @@ export default {
     createProject('ios', ['**/*.test.tsx']),
     createProject('android', ANDROID_TEST_PATTERNS),
   ],
-  // `npm test` runs Vitest at the same time, and each worker repeats the imports and transforms.
-  maxWorkers: availableParallelism() > 2 ? 2 : 1,
+  maxWorkers: 2,
+  // Each test file leaves compiled modules on its worker's heap.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
 };

@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -10,8 +9,7 @@ export default defineConfig({
     // A vi.mock would apply to later files too, so tests use vi.spyOn on the project's modules.
     isolate: false,
     include: ['{core,analyzer,server,mobile,dev}/**/*.test.ts'],
-    // `npm test` runs Jest at the same time.
-    maxWorkers: availableParallelism() > 2 ? 2 : 1,
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },

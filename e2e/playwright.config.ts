@@ -16,11 +16,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath: findChromium(),
-      // A page closes too soon for V8's optimizing compilers to save the CPU time that they use.
-      args: ['--js-flags=--no-opt --no-maglev --liftoff-only'],
-    },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'flows', testDir: 'tests' },

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { applySignature, signVisit } from '@thrum/core/assessment';
 import { encodeWav } from '@thrum/core/audio';
 import {
@@ -63,4 +64,11 @@ export async function renderVisitScreens(
     readVisit: () => app.repositories.visits.getVisit('visit-1'),
     readPatient: () => app.repositories.patients.getPatient(patient.id),
   };
+}
+
+/** Renders the result of the visit's first recording, and waits until it has loaded. */
+export async function renderResult(visit = {}, options = {}) {
+  const app = await renderVisitScreens(['AnalysisResult'], { visit, ...options });
+  await screen.findByText(/Not a diagnosis/);
+  return app;
 }

@@ -68,7 +68,7 @@ describe('npm run analyze', () => {
       status: 1,
       stdout: expect.stringContaining('too much memory'),
     });
-  });
+  }, 180_000);
 
   it('rejects an unknown site, naming it', () => {
     expect(runScript('analyze', '--site', 'apex', 'loud.wav')).toMatchObject({

@@ -18,7 +18,7 @@ export async function readAuthorizationCode(response: Response): Promise<string>
 
 /** One run of the authorization code flow, as the app and its browser perform it. */
 export class AuthorizationFlow {
-  private readonly codeVerifier = randomBytes(32).toString('base64url');
+  readonly codeVerifier = randomBytes(32).toString('base64url');
 
   constructor(
     private readonly serverUrl: string,
