@@ -115,6 +115,22 @@ describe('grades', () => {
     expect(await analyzeSamples(samples)).toMatchObject({ levineGrade: 4 });
   });
 
+  it.each([
+    ['soft', 3.3, [1, 2]],
+    ['loud', 0, [4]],
+    ['loud', 3.3, [4]],
+    ['loud', 6.1, [4]],
+    ['loud', 10, [4]],
+  ])(
+    'grades a %s murmur that lasts 5 s of 15 s from %d s as one of %j',
+    async (preset, startSec, expectedGrades) => {
+      const samples = createSamples('normal', { durationSec: 15 });
+      samples.set(createSamples(preset, { durationSec: 5 }), startSec * SAMPLE_RATE_HZ);
+
+      expect(expectedGrades).toContain((await analyzeSamples(samples)).levineGrade);
+    },
+  );
+
   it('keeps a soft murmur soft when a noise gate attenuates diastole', async () => {
     const beats = listHeartbeatBeats({ preset: 'soft', durationSec: DURATION_SEC + 1 });
     const isDiastole = (timeSec) =>
@@ -149,7 +165,7 @@ describe('grades', () => {
 
 describe('confidence', () => {
   const addPanting = (samples) =>
-    addNoise(samples, (timeSec) => 0.05 * Math.sin(Math.PI * 5.8 * timeSec) ** 2);
+    addNoise(samples, (timeSec) => 0.08 * Math.sin(Math.PI * 5.8 * timeSec) ** 2);
 
   it.each(['normal', 'soft', 'moderate', 'loud'])('is high for the %s preset', async (preset) => {
     const response = await analyzeSamples(createSamples(preset));

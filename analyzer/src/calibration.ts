@@ -7,11 +7,10 @@ export interface LogisticModel {
 export interface Calibration {
   /** The atLeastGrade1 logit from which a murmur is reported. */
   murmurThreshold: number;
-  /** Between these two atLeastGrade1 logits, confidence is low. */
-  minBorderlineLogit: number;
-  maxBorderlineLogit: number;
-  /** Over this maxPartLogit, confidence in grade 0 is low. */
-  maxNormalPartLogit: number;
+  /** Over this logit of a masked or brief murmur, confidence in grade 0 is low. */
+  maxNormalLogit: number;
+  /** Under this atLeastGrade1 logit, confidence in a murmur is low. */
+  minCertainMurmurLogit: number;
   /** Maps the atLeastGrade1 logit to the probability of a murmur. */
   murmurModel: LogisticModel;
   /** Maps loudnessDb to the probability that a murmur, if any, is grade 3 or louder. */

@@ -1,31 +1,30 @@
 import type { LowConfidenceReason } from '@thrum/core/records';
-import { mean } from 'simple-statistics';
 import type { Calibration } from './calibration';
 import type { HeartMeasurement } from './measurement';
 import { isHeartRateUncertain } from './rhythmClassifier';
 
 /** The app labels a confidence under this as low. */
-const LOW_CONFIDENCE_THRESHOLD = 0.6;
+export const LOW_CONFIDENCE_THRESHOLD = 0.6;
 /** The upper bound of the confidence when a rule of LOW_CONFIDENCE_RULES matches. */
-export const MAX_LOW_CONFIDENCE = 0.59;
+const MAX_LOW_CONFIDENCE = 0.59;
 /** The calibration holds for people, and the model has heard no dog. */
 const MAX_CONFIDENCE = 0.95;
 /** A heartbeat probability of 0.98. */
 const MIN_CERTAIN_HEARTBEAT_LOGIT = 4;
-/** Clear beats have a mean weight near 0.7. */
-const MIN_DISTINCT_WEIGHT = 0.2;
+/** Over this soundImbalanceDb, the louder sound may be a murmur that covers both S1 and S2. */
+const MAX_SOUND_IMBALANCE_DB = 15;
 /** A long or ringing S1 can reach this atLeastGrade1 logit. */
 const MAX_FAINT_MURMUR_LOGIT = 3.5;
 /** A long or ringing S1 rarely reaches this segmenterMurmurLogit. */
 const MIN_CONFIRMING_SEGMENTER_LOGIT = 1;
 /** Noise over this systolicFloorDb can mask a murmur. */
 const MASKING_LEVEL_DB = -13;
-/** The atLeastGrade1 logit of a masked murmur is rarely lower. */
-const MIN_MASKED_MURMUR_LOGIT = -2.5;
+/** How far each kind of masking can lower the atLeastGrade1 logit of a murmur. */
+const MASKING_LOGIT_MARGINS = { breath: 2, steady: 1.5, oneSound: 2 };
 /** Noise lowers loudnessDb more than the atLeastGrade3 logit, which is about 0 at the boundary. */
-const MIN_MASKED_LOUD_LOGIT = -1;
+const MIN_MASKED_LOUD_LOGIT = -2;
 /** The murmurLevelDb of a loud murmur under steady noise is rarely lower. */
-const MIN_MASKED_LOUD_LEVEL_DB = -8;
+const MIN_MASKED_LOUD_LEVEL_DB = -10;
 
 export interface Confidence {
   /** Probability that the class of the grade is right: absent, grade 1–2, or 3 and louder. */
@@ -45,32 +44,45 @@ type Rule = [
   (measurement: GradedMeasurement, calibration: Calibration) => boolean,
 ];
 
-function isBorderline({ logits }: GradedMeasurement, calibration: Calibration): boolean {
-  const { minBorderlineLogit, maxBorderlineLogit } = calibration;
-  return logits.atLeastGrade1 > minBorderlineLogit && logits.atLeastGrade1 < maxBorderlineLogit;
+function getUnmaskedLogit({ logits, hasBreathNoise, systolicFloorDb }: HeartMeasurement): number {
+  const steadyMargin = systolicFloorDb > MASKING_LEVEL_DB ? MASKING_LOGIT_MARGINS.steady : 0;
+  return logits.atLeastGrade1 + (hasBreathNoise ? MASKING_LOGIT_MARGINS.breath : steadyMargin);
+}
+
+/** Returns the highest logit that is compared with Calibration.maxNormalLogit. */
+export function getMaxMurmurLogit(measurement: HeartMeasurement): number {
+  return Math.max(getUnmaskedLogit(measurement), measurement.maxPartLogit);
+}
+
+function isBorderline({ grade, logits }: GradedMeasurement, calibration: Calibration): boolean {
+  return grade === 0
+    ? logits.atLeastGrade1 > calibration.maxNormalLogit
+    : logits.atLeastGrade1 < calibration.minCertainMurmurLogit;
 }
 
 function isSoft({ grade }: GradedMeasurement): boolean {
   return grade === 1 || grade === 2;
 }
 
-function hasWeakBeats({ hasDoubtfulBeats, heartbeatLogit, intervals }: GradedMeasurement): boolean {
-  return (
-    hasDoubtfulBeats ||
-    heartbeatLogit < MIN_CERTAIN_HEARTBEAT_LOGIT ||
-    mean(intervals.map(({ weight }) => weight)) < MIN_DISTINCT_WEIGHT
-  );
+function hasWeakBeats({ hasDoubtfulBeats, heartbeatLogit }: GradedMeasurement): boolean {
+  return hasDoubtfulBeats || heartbeatLogit < MIN_CERTAIN_HEARTBEAT_LOGIT;
 }
 
-function mayMaskMurmur(measurement: GradedMeasurement): boolean {
-  const { grade, logits, hasBreathNoise, systolicFloorDb } = measurement;
-  const isNoisy = hasBreathNoise || systolicFloorDb > MASKING_LEVEL_DB;
-  return grade === 0 && isNoisy && logits.atLeastGrade1 > MIN_MASKED_MURMUR_LOGIT;
+function mayCoverBothSounds(
+  { grade, logits, soundImbalanceDb }: GradedMeasurement,
+  { maxNormalLogit }: Calibration,
+): boolean {
+  const unmaskedLogit = logits.atLeastGrade1 + MASKING_LOGIT_MARGINS.oneSound;
+  return grade === 0 && soundImbalanceDb > MAX_SOUND_IMBALANCE_DB && unmaskedLogit > maxNormalLogit;
+}
+
+function mayMaskMurmur(measurement: GradedMeasurement, { maxNormalLogit }: Calibration): boolean {
+  return measurement.grade === 0 && getUnmaskedLogit(measurement) > maxNormalLogit;
 }
 
 function isInconsistent(measurement: GradedMeasurement, calibration: Calibration): boolean {
   return measurement.grade === 0
-    ? measurement.maxPartLogit > calibration.maxNormalPartLogit
+    ? measurement.maxPartLogit > calibration.maxNormalLogit
     : isSoft(measurement) && measurement.hasNormalStretch;
 }
 
@@ -90,8 +102,9 @@ const LOW_CONFIDENCE_RULES: Rule[] = [
   ['noise', ({ isDenoised }) => isDenoised],
   ['irregular_rhythm', ({ intervals }) => isHeartRateUncertain(intervals)],
   ['weak_beats', hasWeakBeats],
-  ['noise', mayMaskMurmur],
   ['borderline', isBorderline],
+  ['noise', mayMaskMurmur],
+  ['weak_beats', mayCoverBothSounds],
   ['inconsistent', isInconsistent],
   ['borderline', isUnconfirmed],
   ['borderline', mayBeLoud],

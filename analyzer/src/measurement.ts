@@ -7,17 +7,12 @@ import {
   readWavHeader,
 } from '@thrum/core/audio';
 import type { Beat, UnreadableReason } from '@thrum/core/records';
+import { decodeEnsemble, type DecodedOutput } from './decodeEnsemble';
 import { selectMurmurEvidence, type MurmurEvidence } from './murmurEvidence';
 import { MAX_SOFT_LEVEL_DB, measureSystolicLevels, type SystolicLevels } from './murmurLevel';
-import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type NetworkOutput, type Networks } from './network';
-import { findUnreadableReason } from './readability';
-import {
-  decodeDoubtfulRhythm,
-  decodeRhythm,
-  getHeartRateBpm,
-  type BeatInterval,
-  type DecodedBeats,
-} from './rhythm';
+import { NETWORK_SAMPLE_RATE_HZ, runNetworks, type Networks } from './network';
+import { findUnreadableReason, isHeartbeatVerified } from './readability';
+import { getHeartRateBpm, type BeatInterval } from './rhythm';
 
 export interface HeartMeasurement extends MurmurEvidence, SystolicLevels {
   status: 'done';
@@ -25,7 +20,6 @@ export interface HeartMeasurement extends MurmurEvidence, SystolicLevels {
   intervals: BeatInterval[];
   heartRateBpm: number;
   heartbeatLogit: number;
-  segmenterMurmurLogit: number;
   hasDoubtfulBeats: boolean;
   hasBreathNoise: boolean;
   hasLimitedBandwidth: boolean;
@@ -43,61 +37,59 @@ export function decodeSamples(wavBytes: Uint8Array): Float32Array {
   return decodeWavAtRate(header, NETWORK_SAMPLE_RATE_HZ);
 }
 
-function measureBeats(
-  output: NetworkOutput,
-  { beats, intervals }: DecodedBeats,
-): Omit<HeartMeasurement, 'hasDoubtfulBeats' | 'isDenoised'> {
+function measureBeats({
+  output,
+  beats,
+  intervals,
+  hasDoubtfulBeats,
+}: DecodedOutput): Omit<HeartMeasurement, 'isDenoised'> {
   const evidence = selectMurmurEvidence(output, intervals);
   const { startSec, endSec } = evidence.murmurSpan;
   const murmurBeats = beats.filter(
     (beat) => beat.s1StartSec >= startSec && beat.s1StartSec < endSec,
   );
-  const levels = measureSystolicLevels(output.framePowers, murmurBeats);
+  const { murmurLevelDb } = measureSystolicLevels(output.framePowers, murmurBeats);
   return {
     status: 'done',
     beats,
     intervals,
     heartRateBpm: Math.round(getHeartRateBpm(intervals)),
     heartbeatLogit: output.whole.heartbeatLogit,
-    segmenterMurmurLogit: output.segmenterMurmurLogit,
     ...evidence,
-    ...levels,
-    loudnessDb:
-      levels.murmurLevelDb > MAX_SOFT_LEVEL_DB ? evidence.maxLoudnessDb : evidence.loudnessDb,
+    ...measureSystolicLevels(output.framePowers, beats),
+    murmurLevelDb,
+    loudnessDb: murmurLevelDb > MAX_SOFT_LEVEL_DB ? evidence.maxLoudnessDb : evidence.loudnessDb,
+    hasDoubtfulBeats,
     hasBreathNoise: output.hasBreathNoise,
     hasLimitedBandwidth: output.hasLimitedBandwidth,
   };
 }
 
-/** Tries the clear beats, then the doubtful ones. The first attempt gives the unreadableReason. */
 async function measureHeartSounds(
   networks: Networks,
   samples: Float32Array,
   { isDenoised }: { isDenoised: boolean },
 ): Promise<Measurement> {
   const peak = getPeak(samples);
-  const output = await runNetworks(
+  const ensembleOutput = await runNetworks(
     networks,
     samples.map((sample) => sample / (peak || 1)),
   );
   const durationSec = samples.length / NETWORK_SAMPLE_RATE_HZ;
-  const { heartbeatLogit, logits } = output.whole;
-  const evidence = { peak, durationSec, heartbeatLogit, murmurLogit: logits.atLeastGrade1 };
-
-  function measureAttempt(decodedBeats: DecodedBeats, hasDoubtfulBeats: boolean): Measurement {
-    const attempt = { intervals: decodedBeats.intervals, hasDoubtfulBeats, isDenoised };
-    const unreadableReason = findUnreadableReason({ ...evidence, ...attempt });
-    return unreadableReason === null
-      ? { ...measureBeats(output, decodedBeats), ...attempt }
-      : { status: 'unreadable', unreadableReason };
-  }
-
-  const measurement = measureAttempt(decodeRhythm(output.stateProbabilities), false);
-  if (measurement.status === 'done') {
-    return measurement;
-  }
-  const doubtfulMeasurement = measureAttempt(decodeDoubtfulRhythm(output.stateProbabilities), true);
-  return doubtfulMeasurement.status === 'done' ? doubtfulMeasurement : measurement;
+  const decodedOutput = decodeEnsemble(ensembleOutput, durationSec);
+  const unreadableReason = findUnreadableReason({
+    peak,
+    durationSec,
+    isDenoised,
+    intervals: decodedOutput.intervals,
+    hasDoubtfulBeats: decodedOutput.hasDoubtfulBeats,
+    murmurLogit: decodedOutput.output.whole.logits.atLeastGrade1,
+    heartbeatLogit: ensembleOutput.average.whole.heartbeatLogit,
+    isVerified: isHeartbeatVerified(ensembleOutput.average),
+  });
+  return unreadableReason === null
+    ? { ...measureBeats(decodedOutput), isDenoised }
+    : { status: 'unreadable', unreadableReason };
 }
 
 /** Runs the first second through twice, so that the canceller has adapted when the audio starts. */

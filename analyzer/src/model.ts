@@ -5,7 +5,7 @@ import type { Calibration } from './calibration';
 import type { Networks } from './network';
 
 /** Stored with every analysis. Change it whenever the model files change. */
-export const MODEL_VERSION = 'm5';
+export const MODEL_VERSION = 'm6';
 export const MODEL_CALIBRATION: Calibration = calibration;
 export const FOLDS = [0, 1, 2, 3, 4];
 

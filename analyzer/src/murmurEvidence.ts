@@ -2,42 +2,47 @@ import type { TimeSpan } from '@thrum/core/waveform';
 import { mean, sum } from 'simple-statistics';
 import type { MurmurLogits, NetworkOutput, SpanOutput } from './network';
 
-/** How far the loudness may lie from the network's estimate. */
-const MAX_DEVIATION_DB = 1;
-const MIN_CLEAN_STRETCH_SEC = 5;
+/** How far the loudness may lie under and over the network's estimate. */
+const MIN_DEVIATION_DB = -1;
+const MAX_DEVIATION_DB = 2;
+/** The deviation of a murmur that the measured contrast with diastole understates. */
+const UNDERSTATED_DEVIATION_DB = 1;
+/** The beats at each end of a stretch may be lost where the chest piece moved. */
+const MIN_CLEAN_STRETCH_SEC = 2.5;
 /** The highest of several stretches is high by chance, and more so the more there are. */
-const STRETCH_LOGIT_MARGIN = 1.5;
-const LOGIT_MARGIN_PER_LOG_COUNT = 0.3;
+const LOGIT_MARGIN_PER_LOG_COUNT = 0.6;
 /** A stretch may cause doubt on less evidence than it needs to decide the grade. */
-const DOUBTFUL_STRETCH_LOGIT_MARGIN = 1;
+const STRETCH_LOGIT_MARGINS = { doubt: 0.6, grade: 1 };
+const HALF_LOGIT_MARGIN = 0.5;
 const STRETCH_MARGIN_DB = 3;
 const MAX_NORMAL_STRETCH_LOGIT = -1;
 
 export interface MurmurEvidence {
   logits: MurmurLogits;
+  segmenterMurmurLogit: number;
   /** How far the murmur, if any, stands out. It decides grade 3 or louder. */
   loudnessDb: number;
-  /** The highest loudnessDb that the network's estimate allows. */
+  /** The loudnessDb of a murmur that the measured contrast is known to understate. */
   maxLoudnessDb: number;
   /** The span whose average beat gave logits. */
   murmurSpan: TimeSpan;
   /** Whether some stretch of clean beats holds no murmur. */
   hasNormalStretch: boolean;
-  /** The highest atLeastGrade1 logit of the whole recording and of its parts, clean or not. */
+  /** The highest discounted atLeastGrade1 logit of a stretch or a half, clean or not. */
   maxPartLogit: number;
 }
 
 /**
  * Returns the mean of the measured and the estimated value. Noise or a fast rate lowers the measured
  * one and a noise gate raises it, so the estimate bounds the mean. The measured one is a contrast
- * with diastole, so a murmur there takes the upper bound.
+ * with diastole, so it is ignored for a murmur there.
  */
 function getLoudnessDb({ logits, measuredLoudnessDb, estimatedLoudnessDb }: SpanOutput): number {
   const isInDiastole = logits.atLeastGrade1 > 0 && (logits.continuous > 0 || logits.diastolic > 0);
   const deviationDb = isInDiastole
-    ? MAX_DEVIATION_DB
+    ? UNDERSTATED_DEVIATION_DB
     : (measuredLoudnessDb - estimatedLoudnessDb) / 2;
-  return estimatedLoudnessDb + Math.max(-MAX_DEVIATION_DB, Math.min(deviationDb, MAX_DEVIATION_DB));
+  return estimatedLoudnessDb + Math.max(MIN_DEVIATION_DB, Math.min(deviationDb, MAX_DEVIATION_DB));
 }
 
 function getOverlapSec(first: TimeSpan, second: TimeSpan): number {
@@ -52,14 +57,14 @@ function isCleanStretch(stretch: SpanOutput, intervals: TimeSpan[]): boolean {
   return cleanSec >= MIN_CLEAN_STRETCH_SEC && stretch.heartbeatLogit > 0;
 }
 
-/** Returns each stretch's discounted logit, and the mean of each run that spans half of them. */
-function listPartLogits(stretches: SpanOutput[]): number[] {
+/** Returns the mean logit of each run of stretches that spans about half of the recording. */
+function listHalfLogits(stretches: SpanOutput[]): number[] {
   const logits = stretches.map((stretch) => stretch.logits.atLeastGrade1);
-  const runLength = Math.max(1, Math.floor((logits.length - 1) / 2));
-  const halfLogits = logits
+  // The stretches overlap, so a run of half of them would span more than half.
+  const runLength = Math.max(1, Math.ceil(logits.length / 2) - 2);
+  return logits
     .slice(runLength - 1)
     .map((_, index) => mean(logits.slice(index, index + runLength)));
-  return [...halfLogits, ...logits.map((logit) => logit - DOUBTFUL_STRETCH_LOGIT_MARGIN)];
 }
 
 /**
@@ -71,10 +76,15 @@ export function selectMurmurEvidence(
   intervals: TimeSpan[],
 ): MurmurEvidence {
   const cleanStretches = stretches.filter((stretch) => isCleanStretch(stretch, intervals));
-  const margin = STRETCH_LOGIT_MARGIN + LOGIT_MARGIN_PER_LOG_COUNT * Math.log(stretches.length);
+  const countMargin = LOGIT_MARGIN_PER_LOG_COUNT * Math.log(stretches.length);
+  const discountLogit = ({ logits }: SpanOutput, margin: number): number =>
+    logits.atLeastGrade1 - countMargin - margin;
   const candidates = cleanStretches.map((stretch) => ({
     ...stretch,
-    logits: { ...stretch.logits, atLeastGrade1: stretch.logits.atLeastGrade1 - margin },
+    logits: {
+      ...stretch.logits,
+      atLeastGrade1: discountLogit(stretch, STRETCH_LOGIT_MARGINS.grade),
+    },
   }));
   const strongest = candidates.reduce(
     (best, span) => (span.logits.atLeastGrade1 > best.logits.atLeastGrade1 ? span : best),
@@ -88,10 +98,14 @@ export function selectMurmurEvidence(
   const loudnessDb = Math.max(wholeLoudnessDb, ...louderValuesDb);
   return {
     logits: strongest.logits,
+    segmenterMurmurLogit: strongest.segmenterMurmurLogit,
     loudnessDb,
-    maxLoudnessDb: Math.max(loudnessDb, whole.estimatedLoudnessDb + MAX_DEVIATION_DB),
+    maxLoudnessDb: Math.max(loudnessDb, whole.estimatedLoudnessDb + UNDERSTATED_DEVIATION_DB),
     murmurSpan: { startSec: strongest.startSec, endSec: strongest.endSec },
-    maxPartLogit: Math.max(whole.logits.atLeastGrade1, ...listPartLogits(stretches)),
+    maxPartLogit: Math.max(
+      ...stretches.map((stretch) => discountLogit(stretch, STRETCH_LOGIT_MARGINS.doubt)),
+      ...listHalfLogits(stretches).map((logit) => logit - HALF_LOGIT_MARGIN),
+    ),
     hasNormalStretch: cleanStretches.some(
       ({ logits }) => logits.atLeastGrade1 < MAX_NORMAL_STRETCH_LOGIT,
     ),

@@ -106,7 +106,6 @@ describe('createResponse', () => {
     ['noise', 4, { isDenoised: true }],
     ['weak_beats', 0, { heartbeatLogit: 3 }],
     ['weak_beats', 2, { hasDoubtfulBeats: true }],
-    ['weak_beats', 4, { intervals: createIntervals([0.55], 0.1) }],
     ['limited_bandwidth', 0, { heartbeatLogit: 3, hasLimitedBandwidth: true }],
     ['inconsistent', 2, { hasNormalStretch: true }],
     ['inconsistent', 0, { maxPartLogit: 1 }],
@@ -122,9 +121,11 @@ describe('createResponse', () => {
 
   it.each([
     ['noise', { systolicFloorDb: -10 }],
+    ['weak_beats', { soundImbalanceDb: 20 }],
     ['breathing', { hasBreathNoise: true }],
   ])('gives the reason %s when %o may mask a murmur', (expectedReason, overrides) => {
-    const measurement = { ...createFaintMeasurement(-2), maxPartLogit: -2, ...overrides };
+    const logit = MODEL_CALIBRATION.maxNormalLogit - 1;
+    const measurement = { ...createFaintMeasurement(logit), maxPartLogit: logit, ...overrides };
 
     expect(createResponse(measurement, createInputs()).lowConfidenceReason).toBe(expectedReason);
   });
@@ -152,8 +153,8 @@ describe('createResponse', () => {
   });
 
   it.each([
-    [0, MODEL_CALIBRATION.minBorderlineLogit + 0.1],
-    [1, MODEL_CALIBRATION.maxBorderlineLogit - 0.1],
+    [0, MODEL_CALIBRATION.maxNormalLogit + 0.1],
+    [1, MODEL_CALIBRATION.minCertainMurmurLogit - 0.1],
   ])('gives grade %i low confidence near the murmur threshold', (levineGrade, logit) => {
     expect(createResponse(createFaintMeasurement(logit), createInputs())).toMatchObject({
       levineGrade,

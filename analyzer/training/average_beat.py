@@ -47,15 +47,19 @@ def average_by_phase(phase_weights: Tensor, values: Tensor) -> Tensor:
     return phase_weights @ values / (phase_weights.sum(2, keepdim=True) + MIN_WEIGHT)
 
 
-def align_frames(log_powers: Tensor, state_probabilities: Tensor) -> AlignedFrames:
-    """log_powers are [batch, frame, band]; state_probabilities are [batch, frame, state]."""
+def get_levels(log_powers: Tensor) -> Tensor:
+    """Returns [batch, frame, band] log_powers with a floor, which digital silence would lack."""
     powers = log_powers.exp()
-    levels = (powers + POWER_FLOOR * powers.mean((1, 2), keepdim=True)).log()
+    return (powers + POWER_FLOOR * powers.mean((1, 2), keepdim=True)).log()
+
+
+def align_frames(levels: Tensor, state_probabilities: Tensor) -> AlignedFrames:
+    """levels come from get_levels; state_probabilities are [batch, frame, state]."""
     phase_probabilities = state_probabilities[..., :PHASE_COUNT]
     phase_weights = phase_probabilities.square().transpose(1, 2)
     mean_spectra = average_by_phase(phase_weights, levels)
     heartbeat_probabilities = phase_probabilities.sum(2, keepdim=True) + 1e-6
-    residuals = levels - phase_probabilities @ mean_spectra / heartbeat_probabilities
+    residuals = levels - (phase_probabilities / heartbeat_probabilities) @ mean_spectra
     offset = mean_spectra.mean((1, 2), keepdim=True)
     return AlignedFrames(
         levels - offset, residuals, phase_probabilities, phase_weights, mean_spectra - offset

@@ -8,9 +8,8 @@ from torch import Tensor
 from torch.nn import functional
 
 from spectrogram import BAND_COUNT
-from stages import get_work_path
+from stages import load_columns
 
-SHARD_COUNT = 20
 CROP_FRAME_COUNT = 448
 BAND_SHIFT_DEVIATION = 1.2
 UNANNOTATED_STATE = -1
@@ -22,6 +21,8 @@ class Examples(NamedTuple):
 
     log_powers: Tensor
     states: Tensor
+    murmur_presence: Tensor
+    """The probability of a murmur in each frame. Unlike targets, it is known for joined hearts."""
     targets: Tensor
     conditions: Tensor
     has_heartbeat: Tensor
@@ -30,14 +31,8 @@ class Examples(NamedTuple):
     folds: Tensor
 
 
-def get_shard_path(data_directory: Path, shard: int) -> Path:
-    return get_work_path(data_directory, f"examples-{shard}")
-
-
 def load_examples(data_directory: Path) -> Examples:
-    paths = [get_shard_path(data_directory, shard) for shard in range(SHARD_COUNT)]
-    shards = [torch.load(path, mmap=True) for path in paths]
-    return Examples(*(torch.cat(column) for column in zip(*shards, strict=True)))
+    return Examples(*load_columns(data_directory, "examples"))
 
 
 def find_rows(mask: Tensor) -> Tensor:

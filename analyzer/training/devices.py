@@ -100,13 +100,27 @@ def add_ringing(rng: Generator, samples: Signal) -> Signal:
 
 
 def add_gated_hiss(rng: Generator, samples: Signal) -> Signal:
-    """Adds hiss only while there is sound, as a noise gate or a simulator's sound samples do."""
+    """Adds hiss only while there is sound, as a noise gate or a simulator's sound samples do.
+
+    Faint hiss may outlast the sound. Loud hiss does not, because it would then be a murmur.
+    """
     envelope = measure_envelope(samples, 0.03)
     floor, peak = np.quantile(envelope[::4], [0.15, 0.98]).tolist()
     is_open = envelope > max(2.5 * floor, peak * sample_gain(rng, -40, -20))
     hiss = generate_band_noise(rng, len(samples), sample_log_uniform(rng, 30, 400), 2000)
-    gains = smooth_signal(1.0 * is_open, 0.01) * peak * sample_gain(rng, -40, -10)
+    level_db = rng.uniform(-42, -10)
+    hold_sec = rng.uniform(0.3, 1) * float(np.interp(level_db, [-24, -16], [0.08, 0]))
+    gate = signal.lfilter(np.ones(1 + to_sample_count(hold_sec)), [1], 1.0 * is_open).clip(max=1)
+    gains = smooth_signal(gate, 0.01) * peak * to_gain(level_db)
     return np.asarray(samples + hiss * gains)
+
+
+def play_through_speaker(rng: Generator, samples: Signal) -> Signal:
+    """Returns samples as a manikin's small speaker plays them: with little bass, and distorted."""
+    ratios = sample_log_uniform(rng, 40, 700) / get_frequencies_hz(len(samples))
+    samples = apply_response(samples, to_minimum_phase(-10 * np.log10(1 + ratios**3).clip(max=5)))
+    samples = add_rattle(rng, samples) if rng.random() < 0.5 else samples
+    return add_gated_hiss(rng, samples) if rng.random() < 0.8 else samples
 
 
 def add_codec_noise(rng: Generator, samples: Signal) -> Signal:

@@ -8,15 +8,17 @@ import numpy as np
 from numpy.random import Generator
 
 from devices import (
-    add_gated_hiss,
     add_ringing,
     distort_signal,
     generate_device_response,
     has_limited_bandwidth,
+    play_through_speaker,
 )
 from murmurs import add_murmur, generate_extra_sound
 from noises import (
     generate_breath_noise,
+    generate_hum,
+    generate_knocks,
     generate_noise,
     generate_rumble,
     generate_steady_noise,
@@ -44,6 +46,7 @@ from rhythmic_sounds import generate_rhythmic_sound
 from signals import (
     Signal,
     apply_response,
+    get_frequencies_hz,
     normalize_rms,
     sample_gain,
     sample_item,
@@ -88,6 +91,8 @@ class Example(NamedTuple):
     conditions: Conditions = Conditions()
     source_name: str = ""
     has_heartbeat: bool = True
+    murmur_presence: Signal | None = None
+    """Per sample, the probability of a murmur. None when targets hold throughout clip."""
 
 
 def load_sources(data_directory: Path, fold: int) -> Sources:
@@ -150,6 +155,17 @@ def generate_loud_rumble(rng: Generator) -> Signal:
     return normalize_rms(generate_rumble(rng, SAMPLE_COUNT)) * sample_gain(rng, -12, 8)
 
 
+def record_manikin(rng: Generator, clip: Clip) -> Clip:
+    """The stethoscope adds low handling noise after the speaker has removed the heart's bass."""
+    noise = generate_loud_rumble(rng)
+    for generate_samples, max_level_db in [(generate_hum, -10), (generate_knocks, 0)]:
+        samples = normalize_rms(generate_samples(rng, SAMPLE_COUNT))
+        noise += samples * sample_gain(rng, -45, max_level_db)
+    ratios = get_frequencies_hz(SAMPLE_COUNT) / sample_log_uniform(rng, 80, 400)
+    heart = normalize_rms(play_through_speaker(rng, clip.samples))
+    return Clip(heart + apply_response(noise, 1 / (1 + ratios**4)), clip.phases)
+
+
 def generate_simulated_heart(rng: Generator, sources: Sources) -> Example:
     recording = sample_item(
         rng, sources.circor_normals if rng.random() < 0.7 else sources.cinc_normals
@@ -162,10 +178,6 @@ def generate_simulated_heart(rng: Generator, sources: Sources) -> Example:
     if rate_bpm < 160 and rng.random() < 0.25:
         clip = add_extra_sound(rng, clip)
     clip, targets = add_murmur(rng, clip) if rng.random() < 0.55 else (clip, ABSENT_TARGETS)
-    if rng.random() < 0.3:
-        clip = Clip(add_gated_hiss(rng, clip.samples), clip.phases)
-    if rng.random() < 0.3:
-        clip = Clip(normalize_rms(clip.samples) + generate_loud_rumble(rng), clip.phases)
     return Example(loop_one_beat(rng, clip) if rng.random() < 0.25 else clip, targets)
 
 
@@ -177,14 +189,14 @@ def generate_background(rng: Generator, sources: Sources) -> tuple[Signal, float
         background += noise * sample_gain(rng, -32, 0)
     if rng.random() < 0.06:
         background += generate_loud_rumble(rng)
-    if rng.random() < 0.66:
+    if rng.random() < 0.62:
         return background, 0
-    if rng.random() < 0.3:
+    if rng.random() < 0.35:
         lung_clip = sample_item(rng, sources.lung_clips)
         breaths = normalize_rms(resample_at_random_speed(rng, SAMPLE_COUNT, lung_clip, 0.8, 2))
     else:
         breaths = generate_breath_noise(rng, SAMPLE_COUNT)
-    level_db = rng.triangular(-30, -6, 2)
+    level_db = rng.triangular(-30, -5, 5)
     return background + breaths * to_gain(level_db), float(level_db > AUDIBLE_BREATHING_DB)
 
 
@@ -235,16 +247,24 @@ def generate_real_example(rng: Generator, sources: Sources) -> Example:
 
 def generate_simulated_example(rng: Generator, sources: Sources) -> Example:
     example = generate_simulated_heart(rng, sources)
-    return degrade_example(rng, sources, example) if rng.random() < 0.55 else example
+    if rng.random() < 0.35:
+        return example._replace(clip=record_manikin(rng, example.clip))
+    return degrade_example(rng, sources, example) if rng.random() < 0.6 else example
 
 
 def generate_joined_example(rng: Generator, sources: Sources) -> Example:
-    """Returns two hearts in turn, as when the chest piece moves. It has no murmur targets."""
-    first, second = (generate_real_heart(rng, sources).clip for _ in range(2))
-    is_first = np.arange(SAMPLE_COUNT) < rng.uniform(0.3, 0.7) * SAMPLE_COUNT
-    second_samples = normalize_rms(second.samples) * sample_gain(rng, -8, 8)
-    samples = np.where(is_first, normalize_rms(first.samples), second_samples)
-    return Example(Clip(samples, np.where(is_first, first.phases, second.phases)))
+    """Returns two hearts in turn, as when the chest piece moves."""
+    generators = [generate_plain_example, generate_real_heart, generate_real_example]
+    first, second = (sample_item(rng, generators)(rng, sources) for _ in range(2))
+    is_first = np.arange(SAMPLE_COUNT) < rng.uniform(0.25, 0.75) * SAMPLE_COUNT
+    second_samples = normalize_rms(second.clip.samples) * sample_gain(rng, -10, 10)
+    samples = np.where(is_first, normalize_rms(first.clip.samples), second_samples)
+    return Example(
+        Clip(samples, np.where(is_first, first.clip.phases, second.clip.phases)),
+        murmur_presence=np.where(
+            is_first, first.targets.at_least_grade_1, second.targets.at_least_grade_1
+        ),
+    )
 
 
 def generate_noise_example(rng: Generator, sources: Sources) -> Example:
@@ -271,10 +291,10 @@ def generate_noise_example(rng: Generator, sources: Sources) -> Example:
 
 def generate_example(rng: Generator, sources: Sources) -> Example:
     generators = [
-        (0.53, generate_real_example),
+        (0.5, generate_real_example),
         (0.11, generate_plain_example),
-        (0.18, generate_simulated_example),
-        (0.03, generate_joined_example),
+        (0.17, generate_simulated_example),
+        (0.07, generate_joined_example),
         (0.15, generate_noise_example),
     ]
     return sample_weighted(rng, generators)(rng, sources)

@@ -1,5 +1,6 @@
 """Exports the spectrogram and each fold's networks to ONNX, and checks them against PyTorch."""
 
+from collections.abc import Iterable
 from pathlib import Path
 
 import numpy as np
@@ -10,12 +11,13 @@ from onnx import helper, numpy_helper
 from torch import Tensor, nn
 from torch.nn import functional
 
-from average_beat import AverageBeat, align_frames, compute_average_beat
+from average_beat import AverageBeat, align_frames, compute_average_beat, get_levels
 from classifiers import Classifiers
-from recordings import list_murmur_patient_files, read_samples
+from frame_classifier import FrameFeatures
+from recordings import FOLD_COUNT, list_murmur_patient_files, read_samples
 from segmenter import Segmenter
 from spectrogram import FIRST_AUDIBLE_BAND, Spectrogram
-from stages import load_networks, parse_data_directory
+from stages import load_network, parse_data_directory
 
 MODEL_DIRECTORY = Path(__file__).resolve().parents[1] / "model"
 # Maps the segmenter's states to S1, systole, S2, diastole and no heartbeat.
@@ -39,11 +41,16 @@ class ExportedSpectrogram(nn.Module):
         return log_powers, log_powers[..., FIRST_AUDIBLE_BAND:].exp().sum(2)
 
 
+def select_frames(fields: Iterable[Tensor], frames: Tensor) -> list[Tensor]:
+    """Indexes each [1, frame, ...] field with the [stretch, frame] frames."""
+    return [field.flatten(0, 1)[frames] for field in fields]
+
+
 class ExportedNetwork(nn.Module):
     output_names = (
         "stateProbabilities",
         "conditionLogits",
-        "segmenterMurmurLogit",
+        "localMurmurLogits",
         "murmurLogits",
         "measuredLoudnessDb",
         "estimatedLoudnessDb",
@@ -64,17 +71,17 @@ class ExportedNetwork(nn.Module):
         """
         segmentation = self.segmenter(log_powers)
         state_probabilities = segmentation.state_logits.softmax(2)
-        frames = align_frames(log_powers, state_probabilities)
-        stretches = align_frames(
-            log_powers[0][stretch_frames], state_probabilities[0][stretch_frames]
-        )
+        levels = get_levels(log_powers)
+        frames = align_frames(levels, state_probabilities)
+        stretches = align_frames(*select_frames([levels, state_probabilities], stretch_frames))
         whole_beat, stretch_beats = compute_average_beat(frames), compute_average_beat(stretches)
         beats = AverageBeat(*map(torch.cat, zip(whole_beat, stretch_beats, strict=True)))
         beat_logits, *beat_outputs = self.classifiers(beats)
         frame_classifier = self.classifiers.frame_classifier
         features = frame_classifier.extract_features(frames)
+        stretch_features = FrameFeatures(*select_frames(features, stretch_frames))
         whole_logits = frame_classifier.classify_features(frames, features)
-        stretch_logits = frame_classifier.classify_features(stretches, features[0][stretch_frames])
+        stretch_logits = frame_classifier.classify_features(stretches, stretch_features)
         frame_logits = torch.cat([whole_logits, stretch_logits], 1)
         return (
             state_probabilities @ self.state_merger,
@@ -131,7 +138,7 @@ def export_network(
 
 
 def create_network_inputs(log_powers: Tensor) -> Inputs:
-    stretch_frames = torch.arange(log_powers.shape[1]).unfold(0, 313, 156)
+    stretch_frames = torch.arange(log_powers.shape[1]).unfold(0, 281, 140)
     return {"logPowers": log_powers, "stretchFrames": stretch_frames.int()}
 
 
@@ -146,11 +153,12 @@ def main() -> None:
     )
 
     test_inputs = [create_network_inputs(spectrogram(samples)[0]) for samples in recordings]
-    segmenters = load_networks(data_directory, Segmenter)
-    for fold, classifiers in enumerate(load_networks(data_directory, Classifiers)):
-        export_network(
-            ExportedNetwork(segmenters[fold], classifiers), f"fold-{fold}.onnx", test_inputs
+    for fold in range(FOLD_COUNT):
+        network = ExportedNetwork(
+            load_network(data_directory, Segmenter, fold),
+            load_network(data_directory, Classifiers, fold),
         )
+        export_network(network, f"fold-{fold}.onnx", test_inputs)
 
 
 if __name__ == "__main__":

@@ -1,5 +1,7 @@
 """A murmur classifier that reads each frame before it averages them by phase."""
 
+from typing import NamedTuple
+
 import torch
 from torch import Tensor, nn
 
@@ -18,6 +20,15 @@ from spectrogram import BAND_COUNT
 
 CHANNEL_COUNT = 48
 FRAME_STRIDE = 2
+
+
+class FrameFeatures(NamedTuple):
+    values: Tensor
+    """[batch, frame, channel]"""
+    cell_logits: Tensor
+    """[batch, frame, band] log-odds that a cell belongs in the average beat."""
+    frame_weights: Tensor
+    """[batch, frame, 1] weights of the frames in the mean of values."""
 
 
 def get_frame_inputs(frames: AlignedFrames) -> Tensor:
@@ -48,19 +59,19 @@ class FrameClassifier(nn.Module):
             nn.Linear(PHASE_COUNT * CHANNEL_COUNT, MURMUR_TARGET_COUNT),
         )
 
-    def extract_features(self, frames: AlignedFrames) -> Tensor:
-        """Returns [batch, frame, channel] features."""
+    def extract_features(self, frames: AlignedFrames) -> FrameFeatures:
         inputs = to_image(get_frame_inputs(frames))
-        return to_sequence(upsample_frames(self.convolutions(inputs), FRAME_STRIDE, inputs))
+        values = to_sequence(upsample_frames(self.convolutions(inputs), FRAME_STRIDE, inputs))
+        return FrameFeatures(values, self.cell_gate(values), self.frame_gate(values).sigmoid())
 
-    def classify_features(self, frames: AlignedFrames, features: Tensor) -> Tensor:
+    def classify_features(self, frames: AlignedFrames, features: FrameFeatures) -> Tensor:
         """Returns [head, batch, target] logits."""
-        spectra = average_spectra(frames, (self.cell_gate(features) - frames.residuals).sigmoid())
-        feature_weights = frames.phase_weights * self.frame_gate(features).sigmoid().transpose(1, 2)
+        spectra = average_spectra(frames, (features.cell_logits - frames.residuals).sigmoid())
+        feature_weights = frames.phase_weights * features.frame_weights.transpose(1, 2)
         return torch.stack(
             [
                 self.beat_head(get_murmur_inputs(spectra, frames.phase_probabilities.mean(1))),
-                self.feature_head(average_by_phase(feature_weights, features)),
+                self.feature_head(average_by_phase(feature_weights, features.values)),
             ]
         )
 

@@ -32,7 +32,7 @@ MIN_DIASTOLIC_SHARE = 0.36
 LEVEL_RANGES_DB: dict[Timing, tuple[float, float]] = {
     "systolic": (-24, 24),
     "early_systolic": (-15, 8),
-    "diastolic": (-24, 8),
+    "diastolic": (-24, 12),
     "continuous": (-20, 14),
 }
 SYSTOLIC_SHAPES: list[tuple[float, Shape]] = [
@@ -51,7 +51,8 @@ DIASTOLIC_SHAPES: list[tuple[float, Shape]] = [
     (0.2, ([2.8, 3.08, 3.75, 3.92], [0, 1, 0.4, 0])),  # Holodiastolic decrescendo
     (0.08, ([2.8, 3.1, 3.85, 4.0], [0, 1, 1, 0])),  # Holodiastolic plateau
     (0.09, ([3.1, 3.3, 3.55, 3.8], [0, 1, 1, 0])),  # Mid-diastolic
-    (0.16, ([3.6, 3.85, 4.0, 4.4], [0, 0.6, 1, 0])),  # Presystolic crescendo
+    (0.08, ([3.25, 3.5, 4.0, 4.4], [0, 0.8, 1, 0])),  # From mid-diastole into S1
+    (0.12, ([3.6, 3.85, 4.0, 4.4], [0, 0.6, 1, 0])),  # Presystolic crescendo
     (0.09, ([3.1, 3.25, 3.65, 4.0, 4.4], [0, 0.8, 0.3, 1, 0])),  # Mitral stenosis
 ]
 

@@ -14,11 +14,6 @@ DECAY_FRACTION = 0.7
 MIN_HIDDEN_ROW_COUNT = 24
 
 
-def configure_torch() -> None:
-    torch.manual_seed(0)
-    torch.set_flush_denormal(True)
-
-
 def get_learning_rate(step: int, step_count: int) -> float:
     warmup = (step + 1) / WARMUP_STEP_COUNT
     decay = (step_count - step) / (step_count * DECAY_FRACTION)

@@ -1,4 +1,4 @@
-"""The examples as each one's own fold's segmenter finds them, with its errors on unseen audio."""
+"""Segments each example with its own fold's segmenter, which errs as it does on unseen audio."""
 
 from pathlib import Path
 from typing import NamedTuple
@@ -6,17 +6,16 @@ from typing import NamedTuple
 import torch
 from torch import Tensor
 
-from average_beat import AverageBeat, align_frames, compute_average_beat
-from batches import Examples, load_examples
+from average_beat import AverageBeat, align_frames, compute_average_beat, get_levels
+from batches import Examples, find_rows, load_examples
 from fit_loudness_scale import MurmurSites
 from loudness import get_group_contrasts_db
-from recordings import get_patient_grade, list_murmur_patient_files, read_samples
-from segmenter import STATE_COUNT, Segmenter
+from recordings import FOLD_COUNT, get_patient_grade, list_murmur_patient_files, read_samples
+from segmenter import Segmenter
 from spectrogram import Spectrogram
-from stages import load_networks
+from stages import load_columns, load_network, parse_data_directory, write_columns
 
-BATCH_SIZE = 100
-"""Divides the size of a shard, so that a batch holds one fold."""
+BATCH_SIZE = 16
 
 
 class SegmentedExamples(NamedTuple):
@@ -31,24 +30,26 @@ class SegmentedExamples(NamedTuple):
 
 def segment_frames(segmenter: Segmenter, log_powers: Tensor) -> tuple[Tensor, AverageBeat]:
     state_probabilities = segmenter(log_powers).state_logits.softmax(2)
-    return state_probabilities, compute_average_beat(align_frames(log_powers, state_probabilities))
+    frames = align_frames(get_levels(log_powers), state_probabilities)
+    return state_probabilities, compute_average_beat(frames)
 
 
-def segment_examples(segmenters: list[Segmenter], examples: Examples) -> tuple[Tensor, AverageBeat]:
-    state_probabilities = torch.empty(*examples.states.shape, STATE_COUNT, dtype=torch.float16)
-    beats = []
-    for start in range(0, len(examples.folds), BATCH_SIZE):
-        rows = slice(start, start + BATCH_SIZE)
-        segmenter = segmenters[int(examples.folds[start])]
-        state_probabilities[rows], beat = segment_frames(
-            segmenter, examples.log_powers[rows].float()
-        )
-        beats.append(beat)
-    return state_probabilities, AverageBeat(*map(torch.cat, zip(*beats, strict=True)))
+@torch.no_grad()
+def segment_examples(data_directory: Path, fold: int) -> list[Tensor]:
+    """Returns the state probabilities of the examples of fold, then the fields of AverageBeat."""
+    examples = load_examples(data_directory)
+    segmenter = load_network(data_directory, Segmenter, fold)
+    batches = []
+    for rows in torch.split(find_rows(examples.folds == fold), BATCH_SIZE):
+        state_probabilities, beat = segment_frames(segmenter, examples.log_powers[rows].float())
+        batches.append((state_probabilities.half(), *beat))
+    return [torch.cat(column) for column in zip(*batches, strict=True)]
 
 
-def measure_murmur_sites(segmenters: list[Segmenter], data_directory: Path) -> MurmurSites:
+@torch.no_grad()
+def measure_murmur_sites(data_directory: Path) -> MurmurSites:
     spectrogram = Spectrogram()
+    segmenters = [load_network(data_directory, Segmenter, fold) for fold in range(FOLD_COUNT)]
     rows = []
     for path, patient, site, fold in list_murmur_patient_files(data_directory):
         _, beat = segment_frames(
@@ -61,9 +62,15 @@ def measure_murmur_sites(segmenters: list[Segmenter], data_directory: Path) -> M
     return MurmurSites(*(torch.tensor(column) for column in zip(*rows, strict=True)))
 
 
-@torch.no_grad()
 def load_segmented_examples(data_directory: Path) -> SegmentedExamples:
-    examples = load_examples(data_directory)
-    segmenters = load_networks(data_directory, Segmenter)
-    sites = measure_murmur_sites(segmenters, data_directory)
-    return SegmentedExamples(examples, *segment_examples(segmenters, examples), sites)
+    state_probabilities, *beat_fields = load_columns(data_directory, "segmentations")
+    return SegmentedExamples(
+        load_examples(data_directory),
+        state_probabilities,
+        AverageBeat(*beat_fields),
+        measure_murmur_sites(data_directory),
+    )
+
+
+if __name__ == "__main__":
+    write_columns(parse_data_directory(__doc__), "segmentations", segment_examples)

@@ -37,7 +37,7 @@ class SegmenterOutput(NamedTuple):
     condition_logits: Tensor
     """[batch, condition], in the order of examples.Conditions."""
     murmur_logits: Tensor
-    """[batch] log-odds of a murmur. Unlike the classifiers', they need no correct phases."""
+    """[batch, frame] log-odds of a murmur within 1.5 s. They need no correct phases."""
 
 
 def average_locally(values: Tensor) -> Tensor:
@@ -103,9 +103,12 @@ class Segmenter(nn.Module):
         features = features + self.projection(comparisons)
         features = to_sequence(self.second_pass(to_image(features)))
         second_logits = first_logits + self.second_head(features).reshape_as(first_logits)
+        murmur_logits = upsample_frames(
+            to_image(self.murmur_head(features)), FRAME_STRIDE, to_image(log_powers)
+        )
         return SegmenterOutput(
             first_logits.flatten(1, 2)[:, :frame_count],
             second_logits.flatten(1, 2)[:, :frame_count],
             self.condition_head(features.mean(1)),
-            self.murmur_head(features.mean(1))[:, 0],
+            average_locally(murmur_logits)[:, 0, 0],
         )

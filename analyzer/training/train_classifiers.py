@@ -1,25 +1,25 @@
 """Trains the murmur classifiers and the verifier of each fold, on the other folds' examples."""
 
 from functools import partial
+from pathlib import Path
 
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from average_beat import align_frames
+from average_beat import align_frames, get_levels
 from batches import NO_SITE, compute_binary_loss, find_rows, sample_crops, sample_rows, shift_bands
 from beat_classifier import get_detailed_inputs
 from classifiers import Classifiers
 from fit_loudness_scale import MurmurSites, fit_loudness_scale
 from loudness import LoudnessScale, to_loud_logits
-from optimization import Task, configure_torch, train_networks
-from recordings import FOLD_COUNT
+from optimization import Task, train_networks
 from segmented_examples import SegmentedExamples, load_segmented_examples
-from stages import parse_data_directory, save_networks
+from stages import parse_data_directory, save_folds
 
-BEAT_STEP_COUNT = 1500
+BEAT_STEP_COUNT = 2500
 BEAT_BATCH_SIZE = 128
-FRAME_STEP_COUNT = 3000
+FRAME_STEP_COUNT = 3500
 FRAME_BATCH_SIZE = 32
 VERIFIER_NOISE_COUNT = 32
 MIN_HEARTBEAT_SHARE = 0.02
@@ -85,7 +85,7 @@ class FoldLosses:
         log_powers, state_probabilities = sample_crops(
             rows, self.data.examples.log_powers, self.data.state_probabilities
         )
-        frames = align_frames(shift_bands(log_powers), state_probabilities.float())
+        frames = align_frames(get_levels(shift_bands(log_powers)), state_probabilities.float())
         return self.compare_murmur_logits(self.classifiers.frame_classifier(frames), rows)
 
     def compute_loudness_loss(self) -> Tensor:
@@ -100,29 +100,22 @@ class FoldLosses:
         return compute_binary_loss(logits, self.data.examples.has_heartbeat[rows].float())
 
 
-def train_classifiers(data: SegmentedExamples) -> list[Classifiers]:
-    fold_classifiers = [Classifiers() for _ in range(FOLD_COUNT)]
-    beat_tasks: list[Task] = []
-    frame_tasks: list[Task] = []
-    for fold, classifiers in enumerate(fold_classifiers):
-        training_sites = MurmurSites(*(field[data.sites.folds != fold] for field in data.sites))
-        fit_loudness_scale(classifiers.loudness_scale, training_sites)
-        losses = FoldLosses(data, classifiers, fold)
-        for classifier in classifiers.beat_classifiers:
-            beat_tasks.append((classifier, partial(losses.compute_beat_loss, classifier)))
-        beat_tasks.append((classifiers.loudness_network, losses.compute_loudness_loss))
-        beat_tasks.append((classifiers.verifier, losses.compute_verifier_loss))
-        frame_tasks.append((classifiers.frame_classifier, losses.compute_frame_loss))
-    train_networks("beat networks", beat_tasks, BEAT_STEP_COUNT)
-    train_networks("frame classifiers", frame_tasks, FRAME_STEP_COUNT)
-    return fold_classifiers
-
-
-def main() -> None:
-    data_directory = parse_data_directory(__doc__)
-    configure_torch()
-    save_networks(data_directory, train_classifiers(load_segmented_examples(data_directory)))
+def train_classifiers(data_directory: Path, fold: int) -> dict[str, Tensor]:
+    data = load_segmented_examples(data_directory)
+    classifiers = Classifiers()
+    training_sites = MurmurSites(*(field[data.sites.folds != fold] for field in data.sites))
+    fit_loudness_scale(classifiers.loudness_scale, training_sites)
+    losses = FoldLosses(data, classifiers, fold)
+    beat_tasks: list[Task] = [
+        *((item, partial(losses.compute_beat_loss, item)) for item in classifiers.beat_classifiers),
+        (classifiers.loudness_network, losses.compute_loudness_loss),
+        (classifiers.verifier, losses.compute_verifier_loss),
+    ]
+    train_networks(f"beat networks {fold}", beat_tasks, BEAT_STEP_COUNT)
+    frame_task = (classifiers.frame_classifier, losses.compute_frame_loss)
+    train_networks(f"frame classifier {fold}", [frame_task], FRAME_STEP_COUNT)
+    return classifiers.state_dict()
 
 
 if __name__ == "__main__":
-    main()
+    save_folds(parse_data_directory(__doc__), Classifiers.__name__, train_classifiers)

@@ -1,6 +1,7 @@
 """Trains one segmenter for each fold, on the examples of the other folds."""
 
 from functools import partial
+from pathlib import Path
 
 from torch import Tensor
 from torch.nn import functional
@@ -15,44 +16,41 @@ from batches import (
     sample_rows,
     shift_bands,
 )
-from optimization import Task, configure_torch, train_networks
-from recordings import FOLD_COUNT
+from optimization import train_networks
 from segmenter import Segmenter
-from stages import parse_data_directory, save_networks
+from stages import parse_data_directory, save_folds
 
-STEP_COUNT = 30_000
+STEP_COUNT = 20_000
 BATCH_SIZE = 32
 FIRST_PASS_WEIGHT = 0.3
 CONDITION_WEIGHT = 0.1
-MURMUR_WEIGHT = 0.15
+MURMUR_WEIGHT = 0.2
 
 
 def compute_loss(segmenter: Segmenter, examples: Examples, training_rows: Tensor) -> Tensor:
     rows = sample_rows(training_rows, BATCH_SIZE)
-    log_powers, states = sample_crops(rows, examples.log_powers, examples.states)
+    log_powers, states, murmur_presence = sample_crops(
+        rows, examples.log_powers, examples.states, examples.murmur_presence
+    )
     output = segmenter(shift_bands(log_powers))
     first_loss, second_loss = (
         functional.cross_entropy(logits.mT, states.long(), ignore_index=UNANNOTATED_STATE)
         for logits in (output.first_pass_logits, output.state_logits)
     )
     condition_loss = compute_binary_loss(output.condition_logits, examples.conditions[rows])
-    murmur_loss = compute_binary_loss(output.murmur_logits, examples.targets[rows, 0])
+    murmur_loss = compute_binary_loss(output.murmur_logits, murmur_presence.float())
     state_loss = second_loss.lerp(first_loss, FIRST_PASS_WEIGHT)
     return state_loss + CONDITION_WEIGHT * condition_loss + MURMUR_WEIGHT * murmur_loss
 
 
-def main() -> None:
-    data_directory = parse_data_directory(__doc__)
-    configure_torch()
+def train_segmenter(data_directory: Path, fold: int) -> dict[str, Tensor]:
     examples = load_examples(data_directory)
-    segmenters = [Segmenter() for _ in range(FOLD_COUNT)]
-    tasks: list[Task] = [
-        (segmenter, partial(compute_loss, segmenter, examples, find_rows(examples.folds != fold)))
-        for fold, segmenter in enumerate(segmenters)
-    ]
-    train_networks("segmenters", tasks, STEP_COUNT)
-    save_networks(data_directory, segmenters)
+    segmenter = Segmenter()
+    training_rows = find_rows(examples.folds != fold)
+    task = (segmenter, partial(compute_loss, segmenter, examples, training_rows))
+    train_networks(f"segmenter {fold}", [task], STEP_COUNT)
+    return segmenter.state_dict()
 
 
 if __name__ == "__main__":
-    main()
+    save_folds(parse_data_directory(__doc__), Segmenter.__name__, train_segmenter)

@@ -33,6 +33,7 @@ from stages import parse_data_directory
 
 SAMPLE_COUNT = to_sample_count(15)
 PHONE_SAMPLE_COUNT = to_sample_count(8)
+BRIEF_SAMPLE_COUNT = to_sample_count(5)
 SEED = 1000
 TIMED_MURMUR_COUNT = 40
 NOISE_COUNT = 15
@@ -100,6 +101,23 @@ def generate_joined_entries(rng: Generator, sources: Sources) -> Iterator[Entry]
         recordings = sources.circor_normals[index : index + 4]
         samples = np.concatenate([recording.samples for recording in recordings])
         yield Entry("long", recordings[0].name, samples[: to_sample_count(120)])
+
+
+def generate_brief_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
+    """Puts 5 s of each murmur's annotated beats anywhere in a normal recording of 15 s."""
+    for recording in select_annotated(sources.murmurs):
+        samples = np.resize(sample_item(rng, sources.circor_normals).samples, SAMPLE_COUNT)
+        murmur = recording.samples[recording.cycles[0, 0] :][:BRIEF_SAMPLE_COUNT]
+        start = rng.integers(SAMPLE_COUNT - len(murmur) + 1)
+        samples[start : start + len(murmur)] = normalize_rms(murmur)
+        yield Entry("brief", recording.name, samples)
+
+
+def generate_lung_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
+    """Adds a lung recording that is as loud as the heart's."""
+    for recording in sources.murmurs + sources.circor_normals[::6]:
+        breaths = np.resize(sample_item(rng, sources.lung_clips), len(recording.samples))
+        yield Entry("lung", recording.name, recording.samples + breaths)
 
 
 def generate_timed_entries(rng: Generator, sources: Sources) -> Iterator[Entry]:
@@ -172,6 +190,8 @@ def generate_entries(rng: Generator, sources: Sources, fold: int) -> Iterator[En
         generate_sweep_entries(rng, sources),
         generate_masked_entries(rng, sources),
         generate_noise_entries(rng, sources, fold),
+        generate_brief_entries(rng, sources),
+        generate_lung_entries(rng, sources),
     )
 
 

@@ -1,5 +1,6 @@
 import { quantile } from 'simple-statistics';
 import type { Calibration, LogisticModel } from '../calibration';
+import { getMaxMurmurLogit } from '../confidence';
 import { FOLDS } from '../model';
 import { fitLogisticModel } from './logisticRegression';
 import { groupBySubject, selectKinds, type FoldRecording, type Measured } from './recordings';
@@ -8,9 +9,9 @@ import { balanceClasses, type Prediction } from './statistics';
 /** The mixture of devices, noise and canine timing that the probability of a murmur is fitted to. */
 export const CALIBRATION_KINDS = ['circor', 'cinc', 'canine', 'panting', 'high-pass'];
 /** The shares of normal CirCor recordings that lie under each threshold. */
-const TARGET_SPECIFICITY = 0.966;
-const MIN_BORDERLINE_QUANTILE = 0.91;
-const MAX_BORDERLINE_QUANTILE = 0.975;
+const TARGET_SPECIFICITY = 0.96;
+const MAX_NORMAL_QUANTILE = 0.87;
+const MIN_CERTAIN_MURMUR_QUANTILE = 0.975;
 
 type MeasuredFold = Measured<FoldRecording>;
 
@@ -47,15 +48,14 @@ export function fitCalibration(recordings: MeasuredFold[]): Calibration {
   const normalScores = listMurmurExamples(circorRecordings)
     .filter(({ isPositive }) => !isPositive)
     .map(({ score }) => score);
-  const normalPartLogits = circorRecordings.flatMap(({ measurement, hasMurmur }) =>
-    measurement.status === 'done' && hasMurmur === false ? [measurement.maxPartLogit] : [],
+  const normalMaxLogits = circorRecordings.flatMap(({ measurement, hasMurmur }) =>
+    measurement.status === 'done' && hasMurmur === false ? [getMaxMurmurLogit(measurement)] : [],
   );
   const murmurThreshold = quantile(normalScores, TARGET_SPECIFICITY);
   return {
     murmurThreshold,
-    minBorderlineLogit: quantile(normalScores, MIN_BORDERLINE_QUANTILE),
-    maxBorderlineLogit: quantile(normalScores, MAX_BORDERLINE_QUANTILE),
-    maxNormalPartLogit: quantile(normalPartLogits, MIN_BORDERLINE_QUANTILE),
+    maxNormalLogit: quantile(normalMaxLogits, MAX_NORMAL_QUANTILE),
+    minCertainMurmurLogit: quantile(normalScores, MIN_CERTAIN_MURMUR_QUANTILE),
     murmurModel: fitBalancedModel(
       listMurmurExamples(selectKinds(recordings, ...CALIBRATION_KINDS)),
     ),

@@ -1,6 +1,6 @@
 import type { TimeSpan } from '@thrum/core/waveform';
 import { mean } from 'simple-statistics';
-import { MAX_LOW_CONFIDENCE } from '../confidence';
+import { LOW_CONFIDENCE_THRESHOLD } from '../confidence';
 import { getHeartRateBpm } from '../rhythm';
 import {
   getExpectedClass,
@@ -60,7 +60,7 @@ function getMurmurPrediction(recording: Scored): Prediction | null {
 }
 
 export function isConfident({ result }: Scored): boolean {
-  return result !== null && result.confidence > MAX_LOW_CONFIDENCE;
+  return result !== null && result.confidence >= LOW_CONFIDENCE_THRESHOLD;
 }
 
 export function isConfidentGrade0(recording: Scored): boolean {

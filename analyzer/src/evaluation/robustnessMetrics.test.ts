@@ -12,7 +12,7 @@ describe('getDegradationMetrics', () => {
   const metrics = getDegradationMetrics(
     [
       ...createPair('a', 3, { grade: 2, confidence: 0.6 }),
-      ...createPair('b', 2, { grade: 0, confidence: 0.59 }),
+      ...createPair('b', 2, { grade: 0, confidence: 0.595 }),
       ...createPair('c', 2, { grade: 1, confidence: 0.9 }),
       ...createPair('d', 2, null),
       ...createPair('missed before panting', 0, { grade: 0, confidence: 0.9 }),
