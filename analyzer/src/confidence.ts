@@ -7,24 +7,22 @@ import { isHeartRateUncertain } from './rhythmClassifier';
 export const LOW_CONFIDENCE_THRESHOLD = 0.6;
 /** The upper bound of the confidence when a rule of LOW_CONFIDENCE_RULES matches. */
 const MAX_LOW_CONFIDENCE = 0.59;
-/** The calibration holds for people, and the model has heard no dog. */
-const MAX_CONFIDENCE = 0.95;
+/** The most certain results for people are right about this often, and the model has heard no dog. */
+const MAX_CONFIDENCE = 0.93;
 /** A heartbeat probability of 0.98. */
 const MIN_CERTAIN_HEARTBEAT_LOGIT = 4;
 /** Over this soundImbalanceDb, the louder sound may be a murmur that covers both S1 and S2. */
 const MAX_SOUND_IMBALANCE_DB = 15;
 /** A long or ringing S1 can reach this atLeastGrade1 logit. */
-const MAX_FAINT_MURMUR_LOGIT = 3.5;
+const MAX_FAINT_MURMUR_LOGIT = 2;
 /** A long or ringing S1 rarely reaches this segmenterMurmurLogit. */
-const MIN_CONFIRMING_SEGMENTER_LOGIT = 1;
+const MIN_CONFIRMING_SEGMENTER_LOGIT = 0.5;
 /** Noise over this systolicFloorDb can mask a murmur. */
 const MASKING_LEVEL_DB = -13;
 /** How far each kind of masking can lower the atLeastGrade1 logit of a murmur. */
 const MASKING_LOGIT_MARGINS = { breath: 2, steady: 1.5, oneSound: 2 };
 /** Noise lowers loudnessDb more than the atLeastGrade3 logit, which is about 0 at the boundary. */
-const MIN_MASKED_LOUD_LOGIT = -2;
-/** The murmurLevelDb of a loud murmur under steady noise is rarely lower. */
-const MIN_MASKED_LOUD_LEVEL_DB = -10;
+const MIN_MASKED_LOUD_LOGIT = -1.5;
 
 export interface Confidence {
   /** Probability that the class of the grade is right: absent, grade 1–2, or 3 and louder. */
@@ -92,8 +90,8 @@ function isUnconfirmed(measurement: GradedMeasurement): boolean {
 }
 
 function mayBeLoud(measurement: GradedMeasurement): boolean {
-  const { logits, murmurLevelDb, hasBreathNoise } = measurement;
-  const mayBeMasked = hasBreathNoise || murmurLevelDb > MIN_MASKED_LOUD_LEVEL_DB;
+  const { logits, systolicFloorDb, hasBreathNoise } = measurement;
+  const mayBeMasked = hasBreathNoise || systolicFloorDb > MASKING_LEVEL_DB;
   return isSoft(measurement) && mayBeMasked && logits.atLeastGrade3 > MIN_MASKED_LOUD_LOGIT;
 }
 

@@ -131,7 +131,7 @@ describe('createResponse', () => {
   });
 
   it.each([
-    ['borderline', { murmurLevelDb: -6 }],
+    ['borderline', { systolicFloorDb: -10 }],
     ['breathing', { hasBreathNoise: true }],
   ])('gives the reason %s when %o may hide that a murmur is loud', (expectedReason, overrides) => {
     const measurement = { ...createMeasurement(2), ...overrides };
@@ -141,7 +141,7 @@ describe('createResponse', () => {
   });
 
   it('has low confidence in a faint murmur that the segmenter does not confirm', () => {
-    const measurement = { ...createFaintMeasurement(3), segmenterMurmurLogit: 0 };
+    const measurement = { ...createFaintMeasurement(1.5), segmenterMurmurLogit: 0 };
 
     expect(createResponse(measurement, createInputs()).lowConfidenceReason).toBe('borderline');
   });
@@ -190,8 +190,8 @@ describe('createResponse', () => {
     });
   });
 
-  it.each([0, 2, 4])('limits the confidence of an unambiguous grade %i to 0.95', (grade) => {
-    expect(createResponse(createMeasurement(grade), createInputs()).confidence).toBe(0.95);
+  it.each([0, 2, 4])('limits the confidence of an unambiguous grade %i to 0.93', (grade) => {
+    expect(createResponse(createMeasurement(grade), createInputs()).confidence).toBe(0.93);
   });
 
   it('has low confidence when a certain murmur lies between soft and loud', () => {
